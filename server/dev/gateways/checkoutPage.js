@@ -1,0 +1,55 @@
+import { readFileSync } from 'node:fs';
+
+const STYLESHEET = readFileSync(new URL('checkoutPage.css', import.meta.url), 'utf8');
+const AUD_FORMAT = new Intl.NumberFormat('en-AU', { style: 'currency', currency: 'AUD' });
+
+export const DECLINE_REASONS = new Map([
+  ['insufficient_funds', 'Insufficient funds'],
+  ['expired_card', 'Card expired'],
+  ['incorrect_cvc', 'Incorrect security code'],
+]);
+
+export function renderCheckoutPage({ amountAud }) {
+  const amount = AUD_FORMAT.format(amountAud);
+  const declineButtons = [...DECLINE_REASONS].map(
+    ([code, reason]) => `<button name="declineCode" value="${code}">${reason}</button>`,
+  );
+  return renderPage(`
+    <h1>Card payment</h1>
+    <p class="amount">${amount} <small>AUD</small></p>
+    <div class="card" role="img" aria-label="Test card ending in 4242">
+      <span class="chip"></span>
+      <span class="number">•••• •••• •••• 4242</span>
+      <span>Test card</span>
+    </div>
+    <form method="post">
+      <button class="primary">Pay ${amount}</button>
+      <h2>Or decline the payment</h2>
+      ${declineButtons.join('')}
+    </form>`);
+}
+
+export function renderExpiredPage() {
+  return renderPage(`
+    <h1>This checkout has expired</h1>
+    <p>Go back to the app and start a new payment.</p>`);
+}
+
+function renderPage(content) {
+  return `<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1">
+    <link rel="icon" href="data:,">
+    <title>Test checkout</title>
+    <style>${STYLESHEET}</style>
+  </head>
+  <body>
+    <main>
+      <p class="badge">Test checkout · no card is charged</p>
+      ${content}
+    </main>
+  </body>
+</html>`;
+}

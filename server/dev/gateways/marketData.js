@@ -1,0 +1,33 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
+/** Units of each payout currency per AUD. */
+export const BASELINE_MID_RATES = {
+  GHS: '7.2',
+  GNF: '5700',
+  KES: '85',
+  MWK: '1140',
+  RWF: '950',
+  TZS: '1650',
+  UGX: '2350',
+  USD: '0.66',
+  XAF: '372',
+  XOF: '372',
+  ZMW: '15.2',
+};
+
+/** AUD per unit of each asset that has an exchange feed. */
+export const BASELINE_PRICES = { BTC: '100000', ETH: '5000', XRP: '3.2', BCH: '750', USDT: '1.5' };
+
+/** Lists every whole UTC hour from `since` to `until`, both inclusive. */
+export function listWholeHours(since, until) {
+  const firstHour = Math.ceil(since / millisecondsInHour);
+  const lastHour = Math.floor(until / millisecondsInHour);
+  return Array.from(
+    { length: lastHour - firstHour + 1 },
+    (_, index) => new Date((firstHour + index) * millisecondsInHour),
+  );
+}
+
+export function formatUtcDate(date) {
+  return date.toISOString().slice(0, 10);
+}

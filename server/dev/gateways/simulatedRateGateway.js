@@ -1,0 +1,75 @@
+import { createHash } from 'node:crypto';
+import Big from 'big.js';
+import { millisecondsInDay } from 'date-fns/constants';
+import {
+  BASELINE_MID_RATES,
+  BASELINE_PRICES,
+  formatUtcDate,
+  listWholeHours,
+} from './marketData.js';
+
+const ASSET_VOLATILITY = { BTC: 0.012, ETH: 0.016, XRP: 0.02, BCH: 0.018, USDT: 0.001 };
+const CURRENCY_VOLATILITY = 0.002;
+const SIGNIFICANT_DIGITS = 7;
+
+/** From 20 seconds to 41 days, each three times the previous one. */
+const NOISE_PERIODS_MS = Array.from({ length: 12 }, (_, index) => 20_000 * 3 ** index);
+
+export function createSimulatedRateGateway({ clock }) {
+  return {
+    async getCurrencyRates() {
+      const date = formatUtcDate(clock.now());
+      return Object.entries(BASELINE_MID_RATES).map(([currency, baseline]) => {
+        // One seed moves AUD against every currency, which keeps XOF and XAF at parity.
+        const series = { seed: 'AUD', baseline, dailyVolatility: CURRENCY_VOLATILITY };
+        return { currency, midRate: simulateValue(series, new Date(date)), date };
+      });
+    },
+
+    async getAssetPrices() {
+      const now = clock.now();
+      return Object.keys(BASELINE_PRICES).map((asset) => ({
+        asset,
+        aud: simulatePrice(asset, now),
+      }));
+    },
+
+    async getAssetHistory({ asset, since }) {
+      return listWholeHours(since, clock.now()).map((at) => ({
+        aud: simulatePrice(asset, at),
+        at,
+      }));
+    },
+  };
+}
+
+/**
+ * Returns the series' value at the time `at`, as a decimal string. It resembles a random walk, as
+ * each noise layer's amplitude grows with the square root of its period, but depends only on `at`.
+ */
+export function simulateValue({ seed, baseline, dailyVolatility }, at) {
+  const deviation = NOISE_PERIODS_MS.reduce((sum, periodMs) => {
+    const amplitude = dailyVolatility * Math.sqrt(periodMs / millisecondsInDay);
+    return sum + amplitude * interpolateNoise(`${seed}:${periodMs}`, at / periodMs);
+  }, 0);
+  return new Big(baseline)
+    .times(String(Math.exp(deviation)))
+    .prec(SIGNIFICANT_DIGITS)
+    .toFixed();
+}
+
+function simulatePrice(asset, at) {
+  const baseline = BASELINE_PRICES[asset];
+  return simulateValue({ seed: asset, baseline, dailyVolatility: ASSET_VOLATILITY[asset] }, at);
+}
+
+function interpolateNoise(seed, position) {
+  const index = Math.floor(position);
+  const fraction = position - index;
+  return getNoise(seed, index) * (1 - fraction) + getNoise(seed, index + 1) * fraction;
+}
+
+/** Returns a deterministic number in [-1, 1). */
+function getNoise(seed, index) {
+  return createHash('sha256').update(`${seed}:${index}`).digest().readInt32BE() / 2 ** 31;
+}
