@@ -1,0 +1,123 @@
+openapi: '3.0.3'
+
+info:
+  title: Boab API
+  version: '1.0.0'
+  description: >-
+    Transfers from Australia to Africa, digital asset trading and an interest vault. Amounts are
+    plain decimal strings. A list is { items, nextCursor }, and an error is { code, message, params
+    }. Routes under /operator need the operator role.
+
+servers:
+  - { url: / }
+
+security:
+  - { bearerAuth: [] }
+
+tags:
+  - { name: auth, description: Sign-up and sessions }
+  - { name: passwords, description: Password reset and change }
+  - { name: users, description: The signed-in user }
+  - { name: closure, description: Emptying an account before it closes }
+  - { name: home, description: The Home screen }
+  - { name: config, description: Fees and limits }
+  - { name: wallets, description: Balances }
+  - { name: idempotency, description: Outcomes of money actions }
+  - { name: kyc, description: Identity verification }
+  - { name: fundings, description: Card top-ups }
+  - { name: corridors, description: Destinations and payout providers }
+  - { name: recipients, description: Saved recipients }
+  - { name: payees, description: Other users as payees }
+  - { name: quotes, description: Transfer quotes }
+  - { name: transfers, description: Transfers and their review }
+  - { name: prices, description: Asset prices }
+  - { name: holdings, description: Asset holdings }
+  - { name: trades, description: Buying and selling assets }
+  - { name: otc, description: Negotiated large trades }
+  - { name: vault, description: Interest on assets }
+  - { name: activity, description: Account history }
+  - { name: statements, description: Yearly statements }
+  - { name: notifications, description: In-app and push notifications }
+  - { name: customers, description: Customer support }
+  - { name: audit, description: Operator actions }
+  - { name: overview, description: Operator queues and platform positions }
+  - { name: health, description: Probes }
+
+paths:
+  /auth/signup: { $ref: './openapi/auth.yaml#/paths/signup' }
+  /auth/login: { $ref: './openapi/auth.yaml#/paths/login' }
+  /auth/logout: { $ref: './openapi/auth.yaml#/paths/logout' }
+  /auth/password-resets: { $ref: './openapi/passwords.yaml#/paths/passwordResets' }
+  /auth/password-resets/confirm:
+    $ref: './openapi/passwords.yaml#/paths/passwordResetConfirmation'
+  /me/password: { $ref: './openapi/passwords.yaml#/paths/password' }
+  /me: { $ref: './openapi/users.yaml#/paths/me' }
+  /me/closure: { $ref: './openapi/closure.yaml#/paths/closure' }
+  /me/closing-withdrawal: { $ref: './openapi/closure.yaml#/paths/closingWithdrawal' }
+  /me/vault-closure: { $ref: './openapi/closure.yaml#/paths/vaultClosure' }
+  /me/forfeitures: { $ref: './openapi/closure.yaml#/paths/forfeitures' }
+  /fundings/refunds: { $ref: './openapi/closure.yaml#/paths/fundingRefunds' }
+  /home: { $ref: './openapi/home.yaml#/paths/home' }
+  /config: { $ref: './openapi/config.yaml#/paths/config' }
+  /wallets: { $ref: './openapi/wallets.yaml#/paths/wallets' }
+  /idempotency-keys/{key}: { $ref: './openapi/idempotency.yaml#/paths/idempotencyKey' }
+  /kyc: { $ref: './openapi/kyc.yaml#/paths/kyc' }
+  /operator/kyc: { $ref: './openapi/kyc.yaml#/paths/operatorSubmissions' }
+  /operator/kyc/{id}: { $ref: './openapi/kyc.yaml#/paths/operatorSubmission' }
+  /operator/kyc/{id}/approve: { $ref: './openapi/kyc.yaml#/paths/approval' }
+  /operator/kyc/{id}/reject: { $ref: './openapi/kyc.yaml#/paths/rejection' }
+  /fundings: { $ref: './openapi/fundings.yaml#/paths/fundings' }
+  /fundings/{id}: { $ref: './openapi/fundings.yaml#/paths/funding' }
+  /checkout-return: { $ref: './openapi/fundings.yaml#/paths/checkoutReturn' }
+  /corridors: { $ref: './openapi/corridors.yaml#/paths/corridors' }
+  /recipients: { $ref: './openapi/recipients.yaml#/paths/recipients' }
+  /recipients/name-checks: { $ref: './openapi/recipients.yaml#/paths/nameChecks' }
+  /recipients/{id}: { $ref: './openapi/recipients.yaml#/paths/recipient' }
+  /payees/{identifier}: { $ref: './openapi/payees.yaml#/paths/payee' }
+  /quotes: { $ref: './openapi/quotes.yaml#/paths/quotes' }
+  /transfers: { $ref: './openapi/transfers.yaml#/paths/transfers' }
+  /transfers/{id}: { $ref: './openapi/transfers.yaml#/paths/transfer' }
+  /operator/transfers: { $ref: './openapi/transfers.yaml#/paths/operatorTransfers' }
+  /operator/transfers/{id}: { $ref: './openapi/transfers.yaml#/paths/operatorTransfer' }
+  /operator/transfers/{id}/release: { $ref: './openapi/transfers.yaml#/paths/release' }
+  /operator/transfers/{id}/refund: { $ref: './openapi/transfers.yaml#/paths/refund' }
+  /operator/transfers/{id}/recheck: { $ref: './openapi/transfers.yaml#/paths/recheck' }
+  /prices: { $ref: './openapi/prices.yaml#/paths/prices' }
+  /prices/{asset}/history: { $ref: './openapi/prices.yaml#/paths/history' }
+  /operator/prices/EPT: { $ref: './openapi/prices.yaml#/paths/platformPrice' }
+  /holdings: { $ref: './openapi/holdings.yaml#/paths/holdings' }
+  /trades/quotes: { $ref: './openapi/trades.yaml#/paths/tradeQuotes' }
+  /trades: { $ref: './openapi/trades.yaml#/paths/trades' }
+  /trades/{id}: { $ref: './openapi/trades.yaml#/paths/trade' }
+  /otc: { $ref: './openapi/otc.yaml#/paths/otcRequests' }
+  /otc/{id}: { $ref: './openapi/otc.yaml#/paths/otcRequest' }
+  /otc/{id}/accept: { $ref: './openapi/otc.yaml#/paths/acceptance' }
+  /otc/{id}/decline: { $ref: './openapi/otc.yaml#/paths/decline' }
+  /operator/otc: { $ref: './openapi/otc.yaml#/paths/operatorOtcRequests' }
+  /operator/otc/{id}/quote: { $ref: './openapi/otc.yaml#/paths/operatorQuote' }
+  /operator/otc/{id}/decline: { $ref: './openapi/otc.yaml#/paths/operatorDecline' }
+  /vault: { $ref: './openapi/vault.yaml#/paths/vault' }
+  /vault/deposits: { $ref: './openapi/vault.yaml#/paths/deposits' }
+  /vault/withdrawals: { $ref: './openapi/vault.yaml#/paths/withdrawals' }
+  /vault/moves/{id}: { $ref: './openapi/vault.yaml#/paths/move' }
+  /vault/interest-payments: { $ref: './openapi/vault.yaml#/paths/interestPayments' }
+  /vault/interest-payments/{id}: { $ref: './openapi/vault.yaml#/paths/interestPayment' }
+  /operator/interest-rates: { $ref: './openapi/vault.yaml#/paths/interestRates' }
+  /activity: { $ref: './openapi/activity.yaml#/paths/activity' }
+  /statements: { $ref: './openapi/statements.yaml#/paths/statements' }
+  /statements/{financialYear}: { $ref: './openapi/statements.yaml#/paths/statement' }
+  /notifications: { $ref: './openapi/notifications.yaml#/paths/notifications' }
+  /notifications/read: { $ref: './openapi/notifications.yaml#/paths/read' }
+  /me/push-token: { $ref: './openapi/notifications.yaml#/paths/pushToken' }
+  /operator/customers: { $ref: './openapi/customers.yaml#/paths/customers' }
+  /operator/customers/{id}: { $ref: './openapi/customers.yaml#/paths/customer' }
+  /operator/customers/{id}/freeze: { $ref: './openapi/customers.yaml#/paths/freeze' }
+  /operator/customers/{id}/unfreeze: { $ref: './openapi/customers.yaml#/paths/unfreeze' }
+  /operator/audit-log: { $ref: './openapi/audit.yaml#/paths/auditLog' }
+  /operator/queues: { $ref: './openapi/overview.yaml#/paths/queues' }
+  /operator/positions: { $ref: './openapi/overview.yaml#/paths/positions' }
+  /health: { $ref: './openapi/health.yaml#/paths/health' }
+  /ready: { $ref: './openapi/health.yaml#/paths/ready' }
+
+components:
+  securitySchemes: { bearerAuth: { type: http, scheme: bearer } }

@@ -1,0 +1,71 @@
+paths:
+  activity:
+    get:
+      operationId: listActivity
+      summary: List account events, newest first
+      tags: [activity]
+      parameters:
+        - { name: type, in: query, schema: { $ref: '#/schemas/ActivityType' } }
+        - { $ref: './common.yaml#/parameters/Cursor' }
+        - { $ref: './common.yaml#/parameters/Limit' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/ActivityList' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+schemas:
+  ActivityType: { type: string, enum: [transfer, funding, trade, vault, interest, forfeiture] }
+
+  Activity:
+    type: object
+    additionalProperties: false
+    required:
+      - id
+      - type
+      - direction
+      - resourceId
+      - status
+      - amount
+      - currency
+      - counterAmount
+      - counterCurrency
+      - counterpartyName
+      - counterpartyCountryCode
+      - valueAud
+      - createdAt
+    properties:
+      id: { $ref: './common.yaml#/schemas/Id' }
+      type: { $ref: '#/schemas/ActivityType' }
+      direction:
+        type: string
+        enum: [in, out]
+        description: >-
+          The value in marks a received transfer, a top-up, a purchase, a vault deposit or
+          interest. The value out marks a sent transfer, a card refund, a sale, a vault withdrawal
+          or a forfeiture.
+      resourceId:
+        allOf: [{ $ref: './common.yaml#/schemas/Id' }]
+        description: The transfer, funding, trade, vault move, interest payment or forfeiture.
+      status:
+        type: string
+        enum:
+          [created, processing, flagged, paid_out, failed, refunded, pending, succeeded, completed]
+        description: The status of a transfer or funding. Other events are completed.
+      amount: { allOf: [{ $ref: './common.yaml#/schemas/Decimal' }], description: Unsigned. }
+      currency: { $ref: './common.yaml#/schemas/Currency' }
+      counterAmount:
+        allOf: [{ $ref: './common.yaml#/schemas/NullableDecimal' }]
+        description: What the recipient gets, or the quote amount of a trade.
+      counterCurrency: { type: string, nullable: true }
+      counterpartyName: { type: string, nullable: true }
+      counterpartyCountryCode: { type: string, nullable: true }
+      valueAud: { $ref: './common.yaml#/schemas/Decimal' }
+      createdAt: { type: string, format: date-time }
+
+  ActivityList:
+    type: object
+    required: [items, nextCursor]
+    properties:
+      items: { type: array, items: { $ref: '#/schemas/Activity' } }
+      nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }

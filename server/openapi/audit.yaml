@@ -1,0 +1,47 @@
+paths:
+  auditLog:
+    get:
+      operationId: listAuditEntries
+      summary: List operator actions, newest first
+      tags: [audit]
+      parameters:
+        - { name: customerId, in: query, schema: { $ref: './common.yaml#/schemas/Id' } }
+        - { $ref: './common.yaml#/parameters/Cursor' }
+        - { $ref: './common.yaml#/parameters/Limit' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/AuditEntryList' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+schemas:
+  AuditEntry:
+    type: object
+    additionalProperties: false
+    required:
+      - id
+      - operatorId
+      - operatorEmail
+      - action
+      - customerId
+      - customerEmail
+      - resourceId
+      - details
+      - createdAt
+    properties:
+      id: { $ref: './common.yaml#/schemas/Id' }
+      operatorId: { $ref: './common.yaml#/schemas/Id' }
+      operatorEmail: { type: string }
+      action: { type: string }
+      customerId: { type: string, format: uuid, nullable: true }
+      customerEmail: { type: string, nullable: true }
+      resourceId: { type: string, nullable: true }
+      details: { type: object, additionalProperties: true }
+      createdAt: { type: string, format: date-time }
+
+  AuditEntryList:
+    type: object
+    required: [items, nextCursor]
+    properties:
+      items: { type: array, items: { $ref: '#/schemas/AuditEntry' } }
+      nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }

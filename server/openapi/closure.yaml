@@ -1,0 +1,106 @@
+paths:
+  closure:
+    get:
+      operationId: getClosure
+      summary: List what blocks closing the account
+      tags: [closure]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Closure' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  closingWithdrawal:
+    post:
+      operationId: createClosingWithdrawal
+      summary: Withdraw the whole AUD balance to the customer’s own bank account
+      tags: [closure]
+      parameters: [{ $ref: './common.yaml#/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/schemas/ClosingWithdrawalRequest' } } }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: './transfers.yaml#/schemas/Transfer' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  vaultClosure:
+    post:
+      operationId: closeVault
+      summary: Pay accrued interest early and move every vault balance to the wallet
+      tags: [closure]
+      parameters: [{ $ref: './common.yaml#/parameters/IdempotencyKey' }]
+      requestBody: { $ref: './common.yaml#/requestBodies/Empty' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Closure' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  forfeitures:
+    post:
+      operationId: forfeitHoldings
+      summary: Forfeit every holding worth under one cent
+      tags: [closure]
+      parameters: [{ $ref: './common.yaml#/parameters/IdempotencyKey' }]
+      requestBody: { $ref: './common.yaml#/requestBodies/Empty' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Closure' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  fundingRefunds:
+    post:
+      operationId: refundFundings
+      summary: Refund an unapproved customer’s AUD to the cards that funded it
+      tags: [closure]
+      parameters: [{ $ref: './common.yaml#/parameters/IdempotencyKey' }]
+      requestBody: { $ref: './common.yaml#/requestBodies/Empty' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Closure' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+schemas:
+  Closure:
+    type: object
+    additionalProperties: false
+    required: [canClose, blockers]
+    properties:
+      canClose: { type: boolean }
+      blockers: { type: array, items: { $ref: '#/schemas/ClosureBlocker' } }
+
+  ClosureBlocker:
+    type: object
+    additionalProperties: false
+    required: [type, action, currency, amount, valueAud, resourceId]
+    properties:
+      type:
+        type: string
+        enum:
+          - aud_balance
+          - asset_balance
+          - vault_balance
+          - unpaid_interest
+          - open_transfer
+          - pending_funding
+          - pending_refund
+          - open_otc_request
+      action:
+        type: string
+        enum: [withdraw, refund, sell, forfeit, close_vault, decline_otc, wait, contact_support]
+        description: What clears the blocker.
+      currency: { type: string, nullable: true }
+      amount: { $ref: './common.yaml#/schemas/NullableDecimal' }
+      valueAud: { $ref: './common.yaml#/schemas/NullableDecimal' }
+      resourceId: { type: string, format: uuid, nullable: true }
+
+  ClosingWithdrawalRequest:
+    type: object
+    required: [bsb, accountNumber]
+    properties:
+      bsb: { type: string, minLength: 1, maxLength: 32, pattern: '^[^\x00\p{Cs}]*$' }
+      accountNumber: { type: string, minLength: 1, maxLength: 64, pattern: '^[^\x00\p{Cs}]*$' }

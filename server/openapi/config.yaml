@@ -1,0 +1,84 @@
+paths:
+  config:
+    get:
+      operationId: getConfig
+      summary: Get the fees, limits and legal statements
+      tags: [config]
+      security: []
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Config' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+schemas:
+  Config:
+    type: object
+    additionalProperties: false
+    required: [transfers, fundings, trades, otc, legal]
+    properties:
+      transfers: { $ref: '#/schemas/TransferConfig' }
+      fundings: { $ref: '#/schemas/FundingConfig' }
+      trades: { $ref: '#/schemas/TradeConfig' }
+      otc: { $ref: '#/schemas/OtcConfig' }
+      legal: { $ref: '#/schemas/LegalConfig' }
+
+  TransferConfig:
+    type: object
+    additionalProperties: false
+    required:
+      - fixedFeeAud
+      - feePct
+      - rateMarginPct
+      - minimumAud
+      - maximumAud
+      - rollingLimitAud
+      - rollingLimitDays
+      - quoteTtlSeconds
+    properties:
+      fixedFeeAud: { $ref: './common.yaml#/schemas/Decimal' }
+      feePct: { $ref: './common.yaml#/schemas/Decimal' }
+      rateMarginPct: { $ref: './common.yaml#/schemas/Decimal' }
+      minimumAud: { $ref: './common.yaml#/schemas/Decimal' }
+      maximumAud: { $ref: './common.yaml#/schemas/Decimal' }
+      rollingLimitAud: { $ref: './common.yaml#/schemas/Decimal' }
+      rollingLimitDays: { type: integer }
+      quoteTtlSeconds: { type: integer }
+
+  FundingConfig:
+    type: object
+    additionalProperties: false
+    required: [minimumAud, maximumAud]
+    properties:
+      minimumAud: { $ref: './common.yaml#/schemas/Decimal' }
+      maximumAud: { $ref: './common.yaml#/schemas/Decimal' }
+
+  TradeConfig:
+    type: object
+    additionalProperties: false
+    required: [minimumAud, spreadBps, quoteTtlSeconds, maximumPriceAgeSeconds]
+    properties:
+      minimumAud: { $ref: './common.yaml#/schemas/Decimal' }
+      spreadBps: { type: object, description: By asset., additionalProperties: { type: integer } }
+      quoteTtlSeconds: { type: integer }
+      maximumPriceAgeSeconds: { type: integer }
+
+  OtcConfig:
+    type: object
+    additionalProperties: false
+    required: [thresholdAud, maximumPriceDeviationPct, maximumQuoteTtlSeconds, requestTtlHours]
+    properties:
+      thresholdAud: { $ref: './common.yaml#/schemas/Decimal' }
+      maximumPriceDeviationPct: { $ref: './common.yaml#/schemas/Decimal' }
+      maximumQuoteTtlSeconds: { type: integer }
+      requestTtlHours: { type: integer }
+
+  LegalConfig:
+    description: Each is null until the deployment sets it.
+    type: object
+    additionalProperties: false
+    required: [austracRegistrationNumber, custodianName, insuranceStatement]
+    properties:
+      austracRegistrationNumber: { type: string, nullable: true }
+      custodianName: { type: string, nullable: true }
+      insuranceStatement: { type: string, nullable: true }

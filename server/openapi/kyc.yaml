@@ -1,0 +1,169 @@
+paths:
+  kyc:
+    get:
+      operationId: getKyc
+      summary: Get the verification status and the latest submission
+      tags: [kyc]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Kyc' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+    post:
+      operationId: submitKyc
+      summary: Submit identity details for review
+      tags: [kyc]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/schemas/KycRequest' } } }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/schemas/Kyc' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  operatorSubmissions:
+    get:
+      operationId: listKycSubmissions
+      summary: List pending submissions, oldest first
+      tags: [kyc]
+      parameters:
+        - { $ref: './common.yaml#/parameters/Cursor' }
+        - { $ref: './common.yaml#/parameters/Limit' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/OperatorKycSubmissionList' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  operatorSubmission:
+    get:
+      operationId: getKycSubmission
+      summary: Get a submission
+      tags: [kyc]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/OperatorKycSubmission' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  approval:
+    post:
+      operationId: approveKycSubmission
+      summary: Approve a pending submission
+      tags: [kyc]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      requestBody: { $ref: './common.yaml#/requestBodies/Empty' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/OperatorKycSubmission' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  rejection:
+    post:
+      operationId: rejectKycSubmission
+      summary: Reject a pending submission with a reason that the customer sees
+      tags: [kyc]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: './common.yaml#/schemas/ReasonRequest' } } }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/OperatorKycSubmission' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+schemas:
+  DocType: { type: string, enum: [passport, licence] }
+
+  Address:
+    type: object
+    required: [line1, suburb, state, postcode]
+    properties:
+      line1: { type: string, minLength: 1, maxLength: 120, pattern: '^[^\x00\p{Cs}]*$' }
+      suburb: { type: string, minLength: 1, maxLength: 60, pattern: '^[^\x00\p{Cs}]*$' }
+      state: { type: string, enum: [ACT, NSW, NT, QLD, SA, TAS, VIC, WA] }
+      postcode: { type: string, pattern: '^\d{4}$' }
+
+  KycRequest:
+    type: object
+    required: [legalName, dob, address, docType, docNumber]
+    properties:
+      legalName: { type: string, minLength: 1, maxLength: 120, pattern: '^[^\x00\p{Cs}]*$' }
+      dob: { type: string, format: date }
+      address: { $ref: '#/schemas/Address' }
+      docType: { $ref: '#/schemas/DocType' }
+      docNumber: { type: string, minLength: 1, maxLength: 40, pattern: '^[^\x00\p{Cs}]*$' }
+
+  Kyc:
+    type: object
+    additionalProperties: false
+    required: [kycStatus, kycRejectReason]
+    properties:
+      kycStatus: { $ref: './common.yaml#/schemas/KycStatus' }
+      kycRejectReason: { type: string, nullable: true }
+      submission: { $ref: '#/schemas/KycSubmission' }
+
+  KycSubmission:
+    description: The customer’s view, which omits the document number.
+    type: object
+    additionalProperties: false
+    required: [id, userId, status, legalName, dob, address, docType, submittedAt]
+    properties:
+      id: { $ref: './common.yaml#/schemas/Id' }
+      userId: { $ref: './common.yaml#/schemas/Id' }
+      status: { type: string, enum: [pending, approved, rejected] }
+      legalName: { type: string }
+      dob: { type: string, format: date }
+      address: { $ref: '#/schemas/Address' }
+      docType: { $ref: '#/schemas/DocType' }
+      submittedAt: { type: string, format: date-time }
+
+  OperatorKycSubmission:
+    type: object
+    additionalProperties: false
+    required:
+      - id
+      - userId
+      - status
+      - legalName
+      - dob
+      - address
+      - docType
+      - submittedAt
+      - docNumber
+      - rejectReason
+      - reviewedBy
+      - reviewedAt
+      - ageSeconds
+      - customer
+      - duplicateCustomers
+    properties:
+      id: { $ref: './common.yaml#/schemas/Id' }
+      userId: { $ref: './common.yaml#/schemas/Id' }
+      status: { type: string, enum: [pending, approved, rejected] }
+      legalName: { type: string }
+      dob: { type: string, format: date }
+      address: { $ref: '#/schemas/Address' }
+      docType: { $ref: '#/schemas/DocType' }
+      submittedAt: { type: string, format: date-time }
+      docNumber: { type: string }
+      rejectReason: { type: string, nullable: true }
+      reviewedBy: { type: string, format: uuid, nullable: true }
+      reviewedAt: { type: string, format: date-time, nullable: true }
+      ageSeconds: { type: integer }
+      customer: { $ref: './common.yaml#/schemas/CustomerSummary' }
+      duplicateCustomers:
+        type: array
+        items: { $ref: './common.yaml#/schemas/CustomerSummary' }
+        description: Other accounts that submitted the same document.
+
+  OperatorKycSubmissionList:
+    type: object
+    required: [items, nextCursor]
+    properties:
+      items: { type: array, items: { $ref: '#/schemas/OperatorKycSubmission' } }
+      nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }

@@ -1,0 +1,57 @@
+paths:
+  queues:
+    get:
+      operationId: listQueues
+      summary: List the size and waiting time of each operator queue
+      tags: [overview]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/QueueList' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  positions:
+    get:
+      operationId: listPositions
+      summary: List customer liabilities and the platform’s net position per currency
+      tags: [overview]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/PositionList' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+schemas:
+  Queue:
+    type: object
+    additionalProperties: false
+    required: [name, count, oldestAgeSeconds]
+    properties:
+      name: { type: string, enum: [kyc, flagged_transfers, stuck_transfers, otc] }
+      count: { type: integer }
+      oldestAgeSeconds: { type: integer, nullable: true }
+
+  QueueList:
+    type: object
+    required: [items, nextCursor]
+    properties:
+      items: { type: array, items: { $ref: '#/schemas/Queue' } }
+      nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }
+
+  Position:
+    type: object
+    additionalProperties: false
+    required: [currency, customerLiabilities, netPosition, customerLiabilitiesAud, netPositionAud]
+    properties:
+      currency: { $ref: './common.yaml#/schemas/WalletCurrency' }
+      customerLiabilities: { $ref: './common.yaml#/schemas/Decimal' }
+      netPosition: { $ref: './common.yaml#/schemas/Decimal' }
+      customerLiabilitiesAud: { $ref: './common.yaml#/schemas/NullableDecimal' }
+      netPositionAud: { $ref: './common.yaml#/schemas/NullableDecimal' }
+
+  PositionList:
+    type: object
+    required: [items, nextCursor]
+    properties:
+      items: { type: array, items: { $ref: '#/schemas/Position' } }
+      nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }

@@ -1,0 +1,60 @@
+paths:
+  passwordResets:
+    post:
+      operationId: requestPasswordReset
+      summary: Email a single-use reset code
+      description: Answers the same for known and unknown addresses.
+      tags: [passwords]
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/schemas/PasswordResetRequest' } } }
+      responses:
+        '204': { description: No content }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  passwordResetConfirmation:
+    post:
+      operationId: confirmPasswordReset
+      summary: Set a password with a reset code and revoke every session
+      tags: [passwords]
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/schemas/PasswordResetConfirmation' } } }
+      responses:
+        '204': { description: No content }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  password:
+    put:
+      operationId: changePassword
+      summary: Change the password and revoke the other sessions
+      tags: [passwords]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/schemas/PasswordChangeRequest' } } }
+      responses:
+        '204': { description: No content }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+schemas:
+  PasswordResetRequest:
+    type: object
+    required: [email]
+    properties: { email: { $ref: './common.yaml#/schemas/EmailInput' } }
+
+  PasswordResetConfirmation:
+    type: object
+    required: [email, code, newPassword]
+    properties:
+      email: { $ref: './common.yaml#/schemas/EmailInput' }
+      code: { type: string, minLength: 1, maxLength: 32, pattern: '^[^\x00\p{Cs}]*$' }
+      newPassword: { $ref: './common.yaml#/schemas/NewPassword' }
+
+  PasswordChangeRequest:
+    type: object
+    required: [currentPassword, newPassword]
+    properties:
+      currentPassword: { $ref: './common.yaml#/schemas/CurrentPassword' }
+      newPassword: { $ref: './common.yaml#/schemas/NewPassword' }

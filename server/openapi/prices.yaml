@@ -1,0 +1,89 @@
+paths:
+  prices:
+    get:
+      operationId: listPrices
+      summary: List the latest AUD price of each asset
+      tags: [prices]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/PriceList' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  history:
+    get:
+      operationId: getPriceHistory
+      summary: List downsampled prices, oldest first
+      tags: [prices]
+      parameters:
+        - name: asset
+          in: path
+          required: true
+          schema: { $ref: './common.yaml#/schemas/Asset' }
+        - name: range
+          in: query
+          schema: { type: string, enum: ['1D', '1W', '1M'], default: '1D' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/PricePointList' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  platformPrice:
+    put:
+      operationId: setPlatformPrice
+      summary: Set the price of EPT
+      tags: [prices]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/schemas/PriceRequest' } } }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Price' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+schemas:
+  PriceRequest:
+    type: object
+    required: [aud]
+    properties: { aud: { $ref: './common.yaml#/schemas/AmountInput' } }
+
+  Price:
+    type: object
+    additionalProperties: false
+    required: [asset, aud, change24hPct, change24hAud, spreadBps, sparkline, fetchedAt, ageSeconds]
+    properties:
+      asset: { $ref: './common.yaml#/schemas/Asset' }
+      aud: { $ref: './common.yaml#/schemas/Decimal' }
+      change24hPct: { $ref: './common.yaml#/schemas/Decimal' }
+      change24hAud: { $ref: './common.yaml#/schemas/Decimal' }
+      spreadBps: { type: integer }
+      sparkline:
+        type: array
+        items: { $ref: './common.yaml#/schemas/Decimal' }
+        description: The last 24 hours, oldest first.
+      fetchedAt: { type: string, format: date-time }
+      ageSeconds: { type: integer }
+
+  PriceList:
+    type: object
+    required: [items, nextCursor]
+    properties:
+      items: { type: array, items: { $ref: '#/schemas/Price' } }
+      nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }
+
+  PricePoint:
+    type: object
+    additionalProperties: false
+    required: [aud, fetchedAt]
+    properties:
+      aud: { $ref: './common.yaml#/schemas/Decimal' }
+      fetchedAt: { type: string, format: date-time }
+
+  PricePointList:
+    type: object
+    required: [items, nextCursor]
+    properties:
+      items: { type: array, items: { $ref: '#/schemas/PricePoint' } }
+      nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }

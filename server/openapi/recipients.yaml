@@ -1,0 +1,154 @@
+paths:
+  recipients:
+    get:
+      operationId: listRecipients
+      summary: List every saved recipient, by name
+      tags: [recipients]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/RecipientList' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+    post:
+      operationId: createRecipient
+      summary: Save a recipient
+      tags: [recipients]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/schemas/RecipientRequest' } } }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/schemas/Recipient' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  nameChecks:
+    post:
+      operationId: checkRecipientName
+      summary: Validate the details and compare the name with the account holder’s
+      tags: [recipients]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/schemas/RecipientRequest' } } }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/NameCheck' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  recipient:
+    get:
+      operationId: getRecipient
+      summary: Get a recipient
+      tags: [recipients]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Recipient' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+    put:
+      operationId: replaceRecipient
+      summary: Replace a recipient’s details and invalidate its unused quotes
+      tags: [recipients]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/schemas/RecipientRequest' } } }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Recipient' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+    patch:
+      operationId: updateRecipient
+      summary: Change some of a recipient’s details and invalidate its unused quotes
+      tags: [recipients]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/schemas/RecipientFields' } } }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Recipient' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+    delete:
+      operationId: deleteRecipient
+      summary: Delete a recipient; past transfers keep their snapshot
+      tags: [recipients]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      responses:
+        '204': { description: No content }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+schemas:
+  RecipientFields:
+    type: object
+    properties:
+      name: { type: string, minLength: 1, maxLength: 120, pattern: '^[^\x00\p{Cs}]*$' }
+      countryCode: { $ref: './common.yaml#/schemas/CountryCode' }
+      method: { $ref: './common.yaml#/schemas/PayoutMethod' }
+      accountNumber:
+        type: string
+        minLength: 1
+        maxLength: 64
+        pattern: '^[^\x00\p{Cs}]*$'
+        description: A bank account number, or a mobile number for mobile money and cash pickup.
+      providerCode:
+        type: string
+        minLength: 0
+        maxLength: 32
+        pattern: '^[^\x00\p{Cs}]*$'
+        nullable: true
+        description: A provider from /corridors, or the BSB for Australia. Cash pickup has none.
+
+  RecipientRequest:
+    allOf:
+      - { $ref: '#/schemas/RecipientFields' }
+      - { type: object, required: [name, countryCode, method, accountNumber] }
+
+  Recipient:
+    type: object
+    additionalProperties: false
+    required:
+      - id
+      - userId
+      - name
+      - countryCode
+      - payoutCurrency
+      - method
+      - accountNumber
+      - formattedAccountNumber
+      - providerCode
+      - providerName
+      - lastSendAud
+      - createdAt
+    properties:
+      id: { $ref: './common.yaml#/schemas/Id' }
+      userId: { $ref: './common.yaml#/schemas/Id' }
+      name: { type: string }
+      countryCode: { $ref: './common.yaml#/schemas/CountryCode' }
+      payoutCurrency: { $ref: './common.yaml#/schemas/Currency' }
+      method: { $ref: './common.yaml#/schemas/PayoutMethod' }
+      accountNumber: { type: string, description: Normalised. Mobile numbers are E.164. }
+      formattedAccountNumber: { type: string, description: Grouped for display. }
+      providerCode: { type: string, nullable: true }
+      providerName: { type: string, nullable: true }
+      lastSendAud: { $ref: './common.yaml#/schemas/NullableDecimal' }
+      createdAt: { type: string, format: date-time }
+
+  RecipientList:
+    type: object
+    required: [items, nextCursor]
+    properties:
+      items: { type: array, items: { $ref: '#/schemas/Recipient' } }
+      nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }
+
+  NameCheck:
+    type: object
+    additionalProperties: false
+    required: [result, accountName]
+    properties:
+      result: { type: string, enum: [match, mismatch, unavailable] }
+      accountName: { type: string, nullable: true }

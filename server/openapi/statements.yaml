@@ -1,0 +1,43 @@
+paths:
+  statements:
+    get:
+      operationId: listStatements
+      summary: List the financial years that have a statement, newest first
+      tags: [statements]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/StatementList' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  statement:
+    get:
+      operationId: getStatement
+      summary: Download the CSV statement of a financial year
+      tags: [statements]
+      parameters:
+        - name: financialYear
+          in: path
+          required: true
+          description: The year of its last day, 30 June.
+          schema: { type: integer, minimum: 2000, maximum: 2200 }
+      responses:
+        '200': { description: OK, content: { text/csv: { schema: { type: string } } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+schemas:
+  Statement:
+    type: object
+    additionalProperties: false
+    required: [financialYear, startDate, endDate]
+    properties:
+      financialYear: { type: integer }
+      startDate: { type: string, format: date }
+      endDate: { type: string, format: date }
+
+  StatementList:
+    type: object
+    required: [items, nextCursor]
+    properties:
+      items: { type: array, items: { $ref: '#/schemas/Statement' } }
+      nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }

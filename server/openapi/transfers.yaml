@@ -1,0 +1,204 @@
+paths:
+  transfers:
+    get:
+      operationId: listTransfers
+      summary: List sent or received transfers, newest first
+      tags: [transfers]
+      parameters:
+        - { name: direction, in: query, schema: { type: string, enum: [out, in], default: out } }
+        - { $ref: './common.yaml#/parameters/Cursor' }
+        - { $ref: './common.yaml#/parameters/Limit' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/TransferList' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+    post:
+      operationId: createTransfer
+      summary: Confirm a quote and debit the wallet
+      tags: [transfers]
+      parameters: [{ $ref: './common.yaml#/parameters/IdempotencyKey' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/schemas/TransferRequest' } } }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/schemas/Transfer' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  transfer:
+    get:
+      operationId: getTransfer
+      summary: Get a sent or received transfer
+      tags: [transfers]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Transfer' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  operatorTransfers:
+    get:
+      operationId: listOperatorTransfers
+      summary: List flagged or stuck transfers, or one customer’s
+      tags: [transfers]
+      parameters:
+        - { name: status, in: query, schema: { type: string, enum: [flagged, stuck] } }
+        - { name: userId, in: query, schema: { $ref: './common.yaml#/schemas/Id' } }
+        - { $ref: './common.yaml#/parameters/Cursor' }
+        - { $ref: './common.yaml#/parameters/Limit' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/OperatorTransferList' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  operatorTransfer:
+    get:
+      operationId: getOperatorTransfer
+      summary: Get a transfer with its review details
+      tags: [transfers]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/OperatorTransfer' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  release:
+    post:
+      operationId: releaseTransfer
+      summary: Release a flagged transfer at its quoted rate
+      tags: [transfers]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      requestBody: { $ref: './common.yaml#/requestBodies/Empty' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/OperatorTransfer' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  refund:
+    post:
+      operationId: refundTransfer
+      summary: Refund a flagged transfer in full
+      tags: [transfers]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: './common.yaml#/schemas/ReasonRequest' } } }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/OperatorTransfer' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  recheck:
+    post:
+      operationId: recheckTransfer
+      summary: Read the payout status from the provider again
+      tags: [transfers]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      requestBody: { $ref: './common.yaml#/requestBodies/Empty' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/OperatorTransfer' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+schemas:
+  TransferRequest:
+    type: object
+    required: [quoteId]
+    properties: { quoteId: { $ref: './common.yaml#/schemas/Id' } }
+
+  TransferStatus: { type: string, enum: [created, processing, flagged, paid_out, failed, refunded] }
+
+  Transfer:
+    type: object
+    required:
+      - id
+      - userId
+      - quoteId
+      - recipientId
+      - toUserId
+      - direction
+      - status
+      - reference
+      - payoutRef
+      - recipient
+      - sendAud
+      - feeAud
+      - rate
+      - receiveAmount
+      - payoutCurrency
+      - deliveryEstimate
+      - collectionCode
+      - timeline
+      - createdAt
+      - updatedAt
+    properties:
+      id: { $ref: './common.yaml#/schemas/Id' }
+      userId: { $ref: './common.yaml#/schemas/Id' }
+      quoteId: { type: string, format: uuid, nullable: true }
+      recipientId: { type: string, format: uuid, nullable: true }
+      toUserId: { type: string, format: uuid, nullable: true }
+      direction: { type: string, enum: [out, in] }
+      status: { $ref: '#/schemas/TransferStatus' }
+      reference: { type: string }
+      payoutRef: { type: string, nullable: true }
+      recipient: { $ref: './quotes.yaml#/schemas/RecipientSnapshot' }
+      sender:
+        allOf: [{ $ref: './payees.yaml#/schemas/Payee' }]
+        description: Present on a received transfer.
+      sendAud: { $ref: './common.yaml#/schemas/Decimal' }
+      feeAud: { $ref: './common.yaml#/schemas/Decimal' }
+      rate: { $ref: './common.yaml#/schemas/Decimal' }
+      receiveAmount: { $ref: './common.yaml#/schemas/Decimal' }
+      payoutCurrency: { $ref: './common.yaml#/schemas/Currency' }
+      deliveryEstimate: { $ref: './common.yaml#/schemas/DeliveryEstimate' }
+      collectionCode: { type: string, nullable: true, description: For cash pickup. }
+      timeline: { type: array, items: { $ref: '#/schemas/TransferEvent' } }
+      createdAt: { type: string, format: date-time }
+      updatedAt: { type: string, format: date-time }
+
+  TransferEvent:
+    type: object
+    additionalProperties: false
+    required: [status, createdAt]
+    properties:
+      status: { $ref: '#/schemas/TransferStatus' }
+      createdAt: { type: string, format: date-time }
+
+  TransferList:
+    type: object
+    required: [items, nextCursor]
+    properties:
+      items: { type: array, items: { $ref: '#/schemas/Transfer' } }
+      nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }
+
+  OperatorTransfer:
+    allOf:
+      - { $ref: '#/schemas/Transfer' }
+      - type: object
+        required: [customer, flagReason, failureReason, ageSeconds]
+        properties:
+          customer: { $ref: './common.yaml#/schemas/CustomerSummary' }
+          flagReason:
+            type: string
+            enum: [large_amount, velocity, closing_withdrawal, null]
+            nullable: true
+          failureReason:
+            type: string
+            nullable: true
+            description: The provider’s reason, or the operator’s reason for a refund.
+          ageSeconds: { type: integer }
+
+  OperatorTransferList:
+    type: object
+    required: [items, nextCursor]
+    properties:
+      items: { type: array, items: { $ref: '#/schemas/OperatorTransfer' } }
+      nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }
