@@ -102,5 +102,5 @@ schemas:
     type: object
     required: [bsb, accountNumber]
     properties:
-      bsb: { type: string, minLength: 1, maxLength: 32, pattern: '^[^\x00\p{Cs}]*$' }
-      accountNumber: { type: string, minLength: 1, maxLength: 64, pattern: '^[^\x00\p{Cs}]*$' }
+      bsb: { type: string, minLength: 1, maxLength: 32 }
+      accountNumber: { type: string, minLength: 1, maxLength: 64 }

@@ -5,7 +5,7 @@ parameters:
     name: cursor
     in: query
     description: The nextCursor of the previous page.
-    schema: { type: string, pattern: '^\d{1,18}$' }
+    schema: { type: string, pattern: '^\d{1,15}$' }
 
   Limit:
     name: limit
@@ -43,7 +43,7 @@ schemas:
       message: { type: string, description: English text for the user. }
       params: { type: object, additionalProperties: true }
 
-  Id: { type: string, format: uuid, maxLength: 36 }
+  Id: { type: string, format: uuid }
 
   NextCursor: { description: Null on the last page., type: string, nullable: true }
 
@@ -95,11 +95,7 @@ schemas:
 
   CurrentPassword: { type: string, minLength: 1, maxLength: 128 }
 
-  Reason:
-    description: Non-blank text without NUL or unpaired surrogates, which PostgreSQL cannot store.
-    type: string
-    maxLength: 500
-    pattern: '^(?=\s*\S)[^\x00\p{Cs}]*$'
+  Reason: { type: string, maxLength: 500, pattern: '\S' }
 
   ReasonRequest:
     type: object

@@ -9,7 +9,7 @@ paths:
           in: query
           required: true
           description: An email address, handle, wallet ID or transfer reference.
-          schema: { type: string, minLength: 1, maxLength: 254, pattern: '^[^\x00\p{Cs}]*$' }
+          schema: { type: string, minLength: 1, maxLength: 254 }
           allowReserved: true
       responses:
         '200':

@@ -83,8 +83,8 @@ schemas:
     type: object
     required: [line1, suburb, state, postcode]
     properties:
-      line1: { type: string, minLength: 1, maxLength: 120, pattern: '^[^\x00\p{Cs}]*$' }
-      suburb: { type: string, minLength: 1, maxLength: 60, pattern: '^[^\x00\p{Cs}]*$' }
+      line1: { type: string, minLength: 1, maxLength: 120 }
+      suburb: { type: string, minLength: 1, maxLength: 60 }
       state: { type: string, enum: [ACT, NSW, NT, QLD, SA, TAS, VIC, WA] }
       postcode: { type: string, pattern: '^\d{4}$' }
 
@@ -92,11 +92,11 @@ schemas:
     type: object
     required: [legalName, dob, address, docType, docNumber]
     properties:
-      legalName: { type: string, minLength: 1, maxLength: 120, pattern: '^[^\x00\p{Cs}]*$' }
+      legalName: { type: string, minLength: 1, maxLength: 120 }
       dob: { type: string, format: date }
       address: { $ref: '#/schemas/Address' }
       docType: { $ref: '#/schemas/DocType' }
-      docNumber: { type: string, minLength: 1, maxLength: 40, pattern: '^[^\x00\p{Cs}]*$' }
+      docNumber: { type: string, minLength: 1, maxLength: 40 }
 
   Kyc:
     type: object

@@ -78,5 +78,4 @@ schemas:
   PushTokenRequest:
     type: object
     required: [token]
-    properties:
-      token: { type: string, minLength: 1, maxLength: 255, pattern: '^[^\x00\p{Cs}]*$' }
+    properties: { token: { type: string, minLength: 1, maxLength: 255 } }

@@ -49,7 +49,7 @@ schemas:
     required: [email, code, newPassword]
     properties:
       email: { $ref: './common.yaml#/schemas/EmailInput' }
-      code: { type: string, minLength: 1, maxLength: 32, pattern: '^[^\x00\p{Cs}]*$' }
+      code: { type: string, minLength: 1, maxLength: 32 }
       newPassword: { $ref: './common.yaml#/schemas/NewPassword' }
 
   PasswordChangeRequest:

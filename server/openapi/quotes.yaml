@@ -18,12 +18,7 @@ schemas:
     type: object
     properties:
       recipientId: { $ref: './common.yaml#/schemas/Id' }
-      handle:
-        type: string
-        minLength: 1
-        maxLength: 64
-        pattern: '^[^\x00\p{Cs}]*$'
-        description: A handle or a wallet ID.
+      handle: { type: string, minLength: 1, maxLength: 64, description: A handle or a wallet ID. }
       sendAud: { $ref: './common.yaml#/schemas/AudInput' }
       receiveAmount: { $ref: './common.yaml#/schemas/AmountInput' }
     allOf:

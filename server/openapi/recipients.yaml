@@ -86,20 +86,18 @@ schemas:
   RecipientFields:
     type: object
     properties:
-      name: { type: string, minLength: 1, maxLength: 120, pattern: '^[^\x00\p{Cs}]*$' }
+      name: { type: string, minLength: 1, maxLength: 120 }
       countryCode: { $ref: './common.yaml#/schemas/CountryCode' }
       method: { $ref: './common.yaml#/schemas/PayoutMethod' }
       accountNumber:
         type: string
         minLength: 1
         maxLength: 64
-        pattern: '^[^\x00\p{Cs}]*$'
         description: A bank account number, or a mobile number for mobile money and cash pickup.
       providerCode:
         type: string
         minLength: 0
         maxLength: 32
-        pattern: '^[^\x00\p{Cs}]*$'
         nullable: true
         description: A provider from /corridors, or the BSB for Australia. Cash pickup has none.
 

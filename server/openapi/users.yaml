@@ -66,6 +66,6 @@ schemas:
   UserUpdate:
     type: object
     properties:
-      handle: { type: string, minLength: 1, maxLength: 64, pattern: '^[^\x00\p{Cs}]*$' }
+      handle: { type: string, minLength: 1, maxLength: 64 }
       language: { $ref: './common.yaml#/schemas/Language' }
       isPushEnabled: { type: boolean }
