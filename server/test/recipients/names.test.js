@@ -1,0 +1,40 @@
+import { describe, expect, it } from 'vitest';
+import { isSameName, normalizeRecipientName } from '../../src/modules/recipients/names.js';
+
+describe('normalizeRecipientName', () => {
+  it.each(['N’Guessan Kouamé-Traoré', "Ng'ang'a", 'Amina', 'St. Mary’s School & College'])(
+    'accepts %j unchanged',
+    (name) => {
+      expect(normalizeRecipientName(name)).toBe(name);
+    },
+  );
+
+  it('removes extra spaces and invisible characters', () => {
+    expect(normalizeRecipientName(' \u200eGrace \u00a0Wanjiru\n')).toBe('Grace Wanjiru');
+  });
+
+  it.each(['<b>x</b>', '=1+1', '-Grace', '0712345678', ' '])('refuses %j', (name) => {
+    expect(() => normalizeRecipientName(name)).toThrow(
+      expect.objectContaining({ code: 'invalid_recipient_name' }),
+    );
+  });
+});
+
+describe('isSameName', () => {
+  it.each([
+    ['Grace Wanjiru', 'WANJIRU GRACE'],
+    ['Grace Wanjiru', 'Grace Njeri Wanjiru'],
+    ['N’Guessan Kouamé-Traoré', 'NGUESSAN KOUAME TRAORE'],
+    ['Amina', 'AMINA'],
+  ])('matches %j with %j', (typedName, accountName) => {
+    expect(isSameName(typedName, accountName)).toBe(true);
+  });
+
+  it.each([
+    ['Grace Wanjiru', 'Joseph Kamau'],
+    ['Grace Wanjiru', 'Grace Kamau'],
+    ['Grace', 'Grace Kamau'],
+  ])('does not match %j with %j', (typedName, accountName) => {
+    expect(isSameName(typedName, accountName)).toBe(false);
+  });
+});
