@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from '../../src/utils/amounts.js';
 import { createCheckoutRouter, getCheckoutPath } from './checkoutRouter.js';
 
 export function createFakeFundingGateway() {

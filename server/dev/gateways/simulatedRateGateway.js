@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import Big from 'big.js';
 import { millisecondsInDay } from 'date-fns/constants';
+import { Big } from '../../src/utils/amounts.js';
 import {
   BASELINE_MID_RATES,
   BASELINE_PRICES,

@@ -1,0 +1,76 @@
+import ccxt from 'ccxt';
+import { millisecondsInHour } from 'date-fns/constants';
+import { Big } from '../utils/amounts.js';
+import { toPositiveDecimal } from './decimal.js';
+
+const CANDLES_PER_REQUEST = 200;
+
+export const EXCHANGE_IDS = ccxt.exchanges;
+
+/** The asset half of RateGateway, from the public API of any exchange that ccxt supports. */
+export function createExchangeGateway({ exchangeId, apiUrl, assets, timeoutMs }) {
+  const exchange = new ccxt[exchangeId]({
+    timeout: timeoutMs,
+    // ccxt spaces its requests for the exchange's own limits, which do not apply at another address.
+    ...(apiUrl && { urls: { api: { public: apiUrl } }, enableRateLimit: false }),
+  });
+  let tradedAssets = [];
+
+  async function listTradedAssets() {
+    // ccxt caches the first result, even a failure, so it reloads while any market is missing.
+    const markets = await exchange.loadMarkets(tradedAssets.length < assets.length);
+    tradedAssets = assets.filter((asset) => {
+      const market = markets[toSymbol(asset)];
+      return market && market.active !== false;
+    });
+    if (tradedAssets.length === 0) {
+      throw new Error(`Exchange ${exchangeId} has no AUD market for ${assets.join(', ')}`);
+    }
+    return tradedAssets;
+  }
+
+  async function fetchTickers(symbols) {
+    if (exchange.has.fetchTickers) return exchange.fetchTickers(symbols);
+
+    const tickers = await Promise.all(symbols.map((symbol) => exchange.fetchTicker(symbol)));
+    return Object.fromEntries(tickers.map((ticker) => [ticker.symbol, ticker]));
+  }
+
+  async function fetchCandles(symbol, sinceMs) {
+    const candles = await exchange.fetchOHLCV(symbol, '1h', sinceMs, CANDLES_PER_REQUEST);
+    if (candles.length < CANDLES_PER_REQUEST) return candles;
+
+    const [lastOpenedAtMs] = candles.at(-1);
+    return [...candles, ...(await fetchCandles(symbol, lastOpenedAtMs + millisecondsInHour))];
+  }
+
+  return {
+    async getAssetPrices() {
+      const tickers = await fetchTickers((await listTradedAssets()).map(toSymbol));
+      return assets
+        .map((asset) => ({ asset, aud: getMidPrice(tickers[toSymbol(asset)]) }))
+        .filter(({ aud }) => aud !== null);
+    },
+
+    async getAssetHistory({ asset, since }) {
+      const isTraded = (await listTradedAssets()).includes(asset);
+      if (!isTraded || !exchange.has.fetchOHLCV) return [];
+
+      const candles = await fetchCandles(toSymbol(asset), since.getTime());
+      return candles
+        .map(([openedAtMs, open]) => ({ aud: toPositiveDecimal(open), at: new Date(openedAtMs) }))
+        .filter(({ aud }) => aud !== null);
+    },
+  };
+}
+
+function toSymbol(asset) {
+  return `${asset}/AUD`;
+}
+
+/** The last trade can be hours old in a thin AUD market, whereas the order book is current. */
+function getMidPrice(ticker) {
+  const bid = toPositiveDecimal(ticker?.bid);
+  const ask = toPositiveDecimal(ticker?.ask);
+  return bid && ask && new Big(bid).plus(ask).div('2').toFixed();
+}

@@ -1,0 +1,33 @@
+import { isMatch } from 'date-fns/isMatch';
+import { toPositiveDecimal } from './decimal.js';
+import { createResponseError, joinUrl, requestJson } from './http.js';
+
+/** The currency half of RateGateway, over the Frankfurter v2 API. */
+export function createFrankfurterGateway({ baseUrl, currencies, timeoutMs }) {
+  const url = joinUrl(baseUrl, `/v2/rates?base=AUD&quotes=${currencies.join(',')}`);
+
+  function isUsableRow({ base, quote, rate, date }) {
+    return (
+      base === 'AUD' &&
+      currencies.includes(quote) &&
+      toPositiveDecimal(rate) !== null &&
+      isMatch(String(date), 'yyyy-MM-dd')
+    );
+  }
+
+  return {
+    async getCurrencyRates() {
+      const response = await requestJson('Frankfurter rates read', url, { timeoutMs });
+      if (!Array.isArray(response.body)) {
+        throw createResponseError(response, response.body.message ?? 'the body is not an array');
+      }
+      return response.body
+        .filter(isUsableRow)
+        .map(({ quote, rate, date }) => ({
+          currency: quote,
+          midRate: toPositiveDecimal(rate),
+          date,
+        }));
+    },
+  };
+}

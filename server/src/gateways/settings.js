@@ -1,0 +1,47 @@
+import { bool, makeValidator, str, url } from 'envalid';
+import { EXCHANGE_IDS } from './exchange.js';
+
+function createPatternValidator(pattern, expectation, parse = String) {
+  return makeValidator((value) => {
+    // The message omits the value, which can be a secret.
+    if (!pattern.test(value)) throw new Error(`Expected ${expectation}`);
+    return parse(value);
+  });
+}
+
+const nonEmptyString = createPatternValidator(/\S/, 'a non-empty value');
+const positiveInteger = createPatternValidator(/^[1-9]\d*$/, 'a positive integer', Number);
+const smtpUrl = createPatternValidator(/^smtps?:\/\/\S+$/, 'an smtp:// or smtps:// URL');
+const mailbox = createPatternValidator(/\S@\S/, 'an email address');
+const stringList = createPatternValidator(/\w/, 'a comma-separated list', (value) =>
+  value.split(',').map((item) => item.trim()),
+);
+
+/** The envalid specification of every setting that createGateways reads. */
+export const GATEWAY_SETTINGS = {
+  GATEWAY_TIMEOUT_MS: positiveInteger({ default: 10_000 }),
+
+  GSMA_URL: url({ desc: "The payout provider's base URL, ending in /{version}/mm" }),
+  GSMA_TOKEN_URL: url({ desc: "The payout provider's OAuth 2 token URL" }),
+  GSMA_CLIENT_ID: nonEmptyString({ desc: 'The OAuth 2 client ID' }),
+  GSMA_CLIENT_SECRET: nonEmptyString({ desc: 'The OAuth 2 client secret' }),
+  GSMA_API_KEY: nonEmptyString({ default: undefined }),
+  GSMA_DEBIT_ACCOUNT_ID: nonEmptyString({ desc: 'The account that payouts are debited from' }),
+  GSMA_SUCCESS_STATUSES: stringList({ default: ['completed'] }),
+  GSMA_FAILURE_STATUSES: stringList({ default: ['failed'] }),
+
+  HYPERSWITCH_URL: url({ desc: 'The public base URL of the Hyperswitch server' }),
+  HYPERSWITCH_API_KEY: nonEmptyString({ desc: "The merchant's secret API key" }),
+  HYPERSWITCH_PROFILE_ID: nonEmptyString({ default: undefined }),
+
+  FRANKFURTER_URL: url({ desc: 'The base URL of the Frankfurter server' }),
+  EXCHANGE_ID: str({ choices: EXCHANGE_IDS, desc: 'The ccxt ID of an exchange with AUD markets' }),
+  EXCHANGE_API_URL: url({ default: undefined }),
+
+  SMTP_URL: smtpUrl({ desc: 'The mail server, such as smtps://user:password@host:465' }),
+  SMTP_REQUIRE_TLS: bool({ default: true }),
+  MAIL_FROM: mailbox({ desc: 'The sender, such as "Boab <no-reply@example.com>"' }),
+
+  EXPO_PUSH_URL: url({ default: undefined }),
+  EXPO_ACCESS_TOKEN: nonEmptyString({ default: undefined }),
+};

@@ -1,0 +1,106 @@
+import { Router } from 'express';
+import { startMockServer } from './mockServer.js';
+
+const API_KEY = 'hyperswitch-test-key';
+const MERCHANT_ID = 'merchant_boab';
+
+export async function startHyperswitchMock() {
+  const payments = new Map();
+  const refunds = new Map();
+  let refundStatus = 'succeeded';
+
+  function createPayment({ body }, response) {
+    const isValid =
+      /^[\w-]{30}$/.test(body.payment_id) &&
+      Number.isInteger(body.amount) &&
+      body.payment_link === true &&
+      URL.canParse(body.return_url);
+    if (!isValid) return sendError(response, 422, 'IR_06');
+    if (payments.has(body.payment_id)) return sendError(response, 400, 'HE_01');
+
+    const payment = {
+      ...body,
+      merchant_id: MERCHANT_ID,
+      status: 'requires_payment_method',
+      amount_received: null,
+      error_message: null,
+      payment_link: null,
+    };
+    payments.set(payment.payment_id, payment);
+    const link = `${server.url}/payment_link/${MERCHANT_ID}/${payment.payment_id}`;
+    return response.json({ ...payment, payment_link: { link, payment_link_id: 'plink_1' } });
+  }
+
+  function cancelPayment({ params }, response) {
+    const payment = payments.get(params.id);
+    if (!payment) return sendError(response, 404, 'HE_02');
+    if (payment.status !== 'requires_payment_method') return sendError(response, 400, 'IR_16');
+
+    payment.status = 'cancelled';
+    return response.json(payment);
+  }
+
+  function createRefund({ body }, response) {
+    const payment = payments.get(body.payment_id);
+    if (!payment) return sendError(response, 404, 'HE_02');
+
+    const totalCents = [...refunds.values()]
+      .filter((refund) => refund.payment_id === body.payment_id && refund.status !== 'failed')
+      .reduce((sum, refund) => sum + refund.amount, body.amount);
+    if (totalCents > payment.amount_received) return sendError(response, 400, 'IR_13');
+    if (refunds.has(body.refund_id)) return sendError(response, 400, 'HE_01');
+
+    refunds.set(body.refund_id, { ...body, status: refundStatus });
+    return response.json(refunds.get(body.refund_id));
+  }
+
+  function getRefund({ params }, response) {
+    const refund = refunds.get(params.id);
+    if (refund?.status === 'pending') refund.status = refundStatus;
+    return sendResource(response, refund);
+  }
+
+  function completePayment(paymentId, changes) {
+    const payment = payments.get(paymentId);
+    if (payment.status === 'requires_payment_method') Object.assign(payment, changes);
+  }
+
+  const router = Router();
+  router.use((request, response, next) =>
+    request.get('api-key') === API_KEY ? next() : sendError(response, 401, 'IR_01'),
+  );
+  router.post('/payments', createPayment);
+  router.get('/payments/:id', ({ params }, response) =>
+    sendResource(response, payments.get(params.id)),
+  );
+  router.post('/payments/:id/cancel', cancelPayment);
+  router.post('/refunds', createRefund);
+  router.get('/refunds/:id', getRefund);
+  const server = await startMockServer(router);
+
+  return {
+    ...server,
+    environment: { HYPERSWITCH_URL: server.url, HYPERSWITCH_API_KEY: API_KEY },
+    listPayments: () => [...payments.values()],
+    listRefunds: () => [...refunds.values()],
+    completePayment,
+    approvePayment(paymentId) {
+      const { amount } = payments.get(paymentId);
+      completePayment(paymentId, { status: 'succeeded', amount_received: amount });
+    },
+    declinePayment(paymentId, failureReason) {
+      completePayment(paymentId, { status: 'failed', error_message: failureReason });
+    },
+    setRefundOutcome(status) {
+      refundStatus = status;
+    },
+  };
+}
+
+function sendResource(response, resource) {
+  return resource ? response.json(resource) : sendError(response, 404, 'HE_02');
+}
+
+function sendError(response, status, code) {
+  return response.status(status).json({ error: { type: 'invalid_request', code, message: code } });
+}

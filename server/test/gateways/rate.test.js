@@ -1,0 +1,152 @@
+import { subHours } from 'date-fns/subHours';
+import { describe, expect, it } from 'vitest';
+import { createFixedRateGateway } from '../../dev/gateways/fixedRateGateway.js';
+import { BASELINE_MID_RATES } from '../../dev/gateways/marketData.js';
+import { createSimulatedRateGateway } from '../../dev/gateways/simulatedRateGateway.js';
+import { REPLY_FAULTS } from './mocks/mockServer.js';
+import { clock, SHORT_TIMEOUT, startAdapters } from './setup.js';
+
+const ASSETS = ['BTC', 'ETH', 'XRP', 'BCH', 'USDT'];
+const DECIMAL_STRING = expect.stringMatching(/^\d+(\.\d+)?$/);
+
+async function listPricedAssets(gateway) {
+  return (await gateway.getAssetPrices()).map(({ asset }) => asset);
+}
+
+async function createAdapter(exchangeId) {
+  return (await startAdapters({ exchangeId })).gateways.rate;
+}
+
+describe.each([
+  ['fixed fake', () => createFixedRateGateway({ clock })],
+  ['simulated fake', () => createSimulatedRateGateway({ clock })],
+  ['Frankfurter and Kraken', () => createAdapter('kraken')],
+  ['Frankfurter and BTC Markets', () => createAdapter('btcmarkets')],
+])('RateGateway contract: %s', (_name, createGateway) => {
+  it('returns a dated mid rate for every payout currency', async () => {
+    const gateway = await createGateway();
+
+    const rates = await gateway.getCurrencyRates();
+
+    expect(rates.toSorted((left, right) => left.currency.localeCompare(right.currency))).toEqual(
+      Object.keys(BASELINE_MID_RATES).map((currency) => ({
+        currency,
+        midRate: DECIMAL_STRING,
+        date: '2026-03-02',
+      })),
+    );
+  });
+
+  it('returns an AUD price for every asset with an exchange feed', async () => {
+    const gateway = await createGateway();
+
+    expect(await gateway.getAssetPrices()).toEqual(
+      ASSETS.map((asset) => ({ asset, aud: DECIMAL_STRING })),
+    );
+  });
+
+  it('returns a month of hourly history, oldest first', async () => {
+    const gateway = await createGateway();
+
+    const history = await gateway.getAssetHistory({
+      asset: 'BTC',
+      since: subHours(clock.now(), 720),
+    });
+
+    expect(history).toHaveLength(720);
+    expect(history[0]).toEqual({ aud: DECIMAL_STRING, at: new Date('2026-01-31T05:00:00Z') });
+    expect(history.at(-1).at).toEqual(new Date('2026-03-02T04:00:00Z'));
+  });
+});
+
+describe('simulated rate gateway', () => {
+  it('reports in its history the price that it quoted at that time', async () => {
+    const since = new Date('2026-02-27T00:00:00Z');
+    const [quoted] = await createSimulatedRateGateway({
+      clock: { now: () => since },
+    }).getAssetPrices();
+
+    const history = await createSimulatedRateGateway({ clock }).getAssetHistory({
+      asset: 'BTC',
+      since,
+    });
+
+    expect(history[0].aud).toBe(quoted.aud);
+    expect(history[1].aud).not.toBe(quoted.aud);
+  });
+});
+
+describe('Frankfurter adapter', () => {
+  it.each([{ rate: 0 }, { rate: null }, { date: 'yesterday' }, { base: 'EUR' }])(
+    'omits a row with %j',
+    async (fields) => {
+      const { gateways, mocks } = await startAdapters();
+      mocks.frankfurter.overrideRow('KES', fields);
+
+      const rates = await gateways.rate.getCurrencyRates();
+
+      expect(rates).toHaveLength(10);
+      expect(rates).not.toContainEqual(expect.objectContaining({ currency: 'KES' }));
+    },
+  );
+
+  it.each([...REPLY_FAULTS, 'lost_response'])('throws on %s', async (fault) => {
+    const { gateways, mocks } = await startAdapters();
+    mocks.frankfurter.injectFault(fault);
+
+    await expect(gateways.rate.getCurrencyRates()).rejects.toThrow();
+  });
+
+  it('times out without a response', async () => {
+    const { gateways, mocks } = await startAdapters(SHORT_TIMEOUT);
+    mocks.frankfurter.injectFault('no_response');
+
+    await expect(gateways.rate.getCurrencyRates()).rejects.toThrow('timeout');
+  });
+});
+
+describe('exchange adapter', () => {
+  it('prices an asset midway between the bid and the ask', async () => {
+    const { gateways } = await startAdapters();
+
+    expect(await gateways.rate.getAssetPrices()).toContainEqual({ asset: 'XRP', aud: '3.2' });
+  });
+
+  it('omits a halted market until it resumes', async () => {
+    const { gateways, mocks } = await startAdapters();
+    mocks.exchange.haltMarket('BCH');
+    expect(await listPricedAssets(gateways.rate)).toEqual(['BTC', 'ETH', 'XRP', 'USDT']);
+
+    mocks.exchange.resumeMarket('BCH');
+
+    expect(await listPricedAssets(gateways.rate)).toEqual(ASSETS);
+  });
+
+  it.each([...REPLY_FAULTS, 'lost_response'])(
+    'recovers from %s while loading markets',
+    async (fault) => {
+      const { gateways, mocks } = await startAdapters();
+      mocks.exchange.injectFault(fault, /AssetPairs/);
+      await expect(gateways.rate.getAssetPrices()).rejects.toThrow();
+
+      expect(await listPricedAssets(gateways.rate)).toEqual(ASSETS);
+    },
+  );
+
+  it.each(['invalid_json', 'missing_fields'])(
+    'returns no price for a ticker with %s',
+    async (fault) => {
+      const { gateways, mocks } = await startAdapters();
+      mocks.exchange.injectFault(fault, /Ticker/);
+
+      expect(await gateways.rate.getAssetPrices()).toEqual([]);
+    },
+  );
+
+  it('times out without a response', async () => {
+    const { gateways, mocks } = await startAdapters(SHORT_TIMEOUT);
+    mocks.exchange.injectFault('no_response');
+
+    await expect(gateways.rate.getAssetPrices()).rejects.toThrow('timed out');
+  });
+});
