@@ -1,0 +1,11 @@
+/** The `config` of the dev server. src/config.js documents each property. */
+export const devConfig = {
+  // A phone on the network and a browser on this computer reach the API at different addresses.
+  getPublicUrl: (request) => `${request.protocol}://${request.host}`,
+  documentEncryptionKey: Buffer.alloc(32, 'boab-dev'),
+  legal: { austracRegistrationNumber: null, custodianName: null, insuranceStatement: null },
+  trustedProxyCount: 0,
+  isRateLimitEnabled: true,
+  userRequestsPerMinute: 600,
+  isResponseValidationEnabled: false,
+};

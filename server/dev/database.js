@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+import { migrateDatabase } from '../src/db/migrate.js';
+
+const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/boab_dev';
+const MISSING_DATABASE_CODE = '3D000';
+
+export const configuredDatabaseUrl = process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
+
+/** Creates the database at `databaseUrl` if it is missing, and migrates it. */
+export async function prepareDatabase({ databaseUrl, logger }) {
+  if (!(await isDatabasePresent(databaseUrl))) {
+    await runOnServer(databaseUrl, `CREATE DATABASE ${getQuotedName(databaseUrl)}`);
+  }
+  await migrateDatabase({ databaseUrl, logger });
+}
+
+export function dropDatabase(databaseUrl) {
+  return runOnServer(databaseUrl, `DROP DATABASE ${getQuotedName(databaseUrl)} WITH (FORCE)`);
+}
+
+/** Returns the URL of a database that does not exist yet, on the configured PostgreSQL server. */
+export function generateDatabaseUrl(namePrefix) {
+  return replaceDatabaseName(configuredDatabaseUrl, `${namePrefix}_${randomUUID().slice(0, 8)}`);
+}
+
+async function isDatabasePresent(databaseUrl) {
+  try {
+    await runStatement(databaseUrl, 'SELECT');
+    return true;
+  } catch (error) {
+    if (error.code === MISSING_DATABASE_CODE) return false;
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host}. ` +
+        `Start it, or set DATABASE_URL (for example ${DEFAULT_DATABASE_URL}).`,
+      { cause: error },
+    );
+  }
+}
+
+function runOnServer(databaseUrl, statement) {
+  return runStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
+}
+
+async function runStatement(connectionString, statement) {
+  const client = new pg.Client({ connectionString });
+  await client.connect();
+  try {
+    await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}
+
+function replaceDatabaseName(databaseUrl, name) {
+  const url = new URL(databaseUrl);
+  url.pathname = `/${name}`;
+  return url.href;
+}
+
+function getQuotedName(databaseUrl) {
+  return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+}

@@ -1,0 +1,40 @@
+import { addHours } from 'date-fns/addHours';
+import { subMinutes } from 'date-fns/subMinutes';
+import { queryRow, sql } from '../../src/db/sql.js';
+import { runAllJobs } from '../../src/jobs/runner.js';
+import { addCalendarDays, getStartOfSydneyDate, getSydneyDate } from '../../src/utils/dates.js';
+import { accountSteps } from './accounts.js';
+import { marketSteps } from './markets.js';
+import { otcSteps } from './otc.js';
+import { createSeedTools } from './tools.js';
+import { vaultSteps } from './vault.js';
+
+/**
+ * A step is `{ daysAgo, hour, run }`, in Sydney time, or `{ minutesAgo, run }`. `run` receives the
+ * result of `createSeedTools`.
+ */
+const STEPS = [...accountSteps, ...marketSteps, ...vaultSteps, ...otcSteps];
+
+/** Replays three months of use through the API, unless the database already has users. */
+export async function seedDatabase(context) {
+  if (await queryRow(context, sql`SELECT FROM users LIMIT 1`)) return;
+
+  const { clock } = context;
+  const tools = createSeedTools(context);
+  const now = clock.now();
+  const timedSteps = STEPS.map((step) => ({ ...step, time: getStepTime(step, now) }));
+
+  console.log('Seeding the database...');
+  for (const { time, run } of timedSteps.sort((first, second) => first.time - second.time)) {
+    clock.freezeAt(time);
+    await runAllJobs(context);
+    await run(tools);
+  }
+  clock.unfreeze();
+  await runAllJobs(context);
+}
+
+function getStepTime({ daysAgo, hour = 12, minutesAgo }, now) {
+  if (minutesAgo !== undefined) return subMinutes(now, minutesAgo);
+  return addHours(getStartOfSydneyDate(addCalendarDays(getSydneyDate(now), -daysAgo)), hour);
+}

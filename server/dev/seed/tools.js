@@ -1,0 +1,40 @@
+import { createApp } from '../../src/app.js';
+import { runAllJobs } from '../../src/jobs/runner.js';
+import { createApiClient } from '../apiClient.js';
+import { TEST_PASSWORD } from '../testLogins.js';
+
+/** Creates what a seed step works with. */
+export function createSeedTools(context) {
+  const app = createApp({ ...context, config: { ...context.config, isRateLimitEnabled: false } });
+
+  async function startSession(path, { email }) {
+    const { token } = await createSeedClient(app).post(path, { email, password: TEST_PASSWORD });
+    return createSeedClient(app, token);
+  }
+
+  return {
+    context,
+    signUp: (login) => startSession('/auth/signup', login),
+    signIn: (login) => startSession('/auth/login', login),
+
+    /** Pays `amountAud` by card into the wallet of `client`. */
+    async fundWallet(client, amountAud) {
+      const { processorRef } = await client.post('/fundings', { amountAud });
+      context.gateways.funding.approvePayment(processorRef);
+      await runAllJobs(context);
+    },
+  };
+}
+
+/** Creates an API client whose methods return the response body, and throw on an error status. */
+function createSeedClient(app, token) {
+  const methods = Object.entries(createApiClient(app, token)).map(([method, sendRequest]) => [
+    method,
+    async (path, body) => {
+      const response = await sendRequest(path, body);
+      if (!response.ok) throw new Error(`Seed request ${method} ${path} failed: ${response.text}`);
+      return response.body;
+    },
+  ]);
+  return Object.fromEntries(methods);
+}

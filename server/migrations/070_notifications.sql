@@ -1,0 +1,10 @@
+CREATE TABLE notifications (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  sequence bigint GENERATED ALWAYS AS IDENTITY,
+  user_id uuid NOT NULL REFERENCES users,
+  type text NOT NULL,
+  resource_id uuid NOT NULL,
+  created_at timestamptz NOT NULL
+);
+
+CREATE INDEX ON notifications (user_id, sequence);

@@ -1,0 +1,39 @@
+/** An error that the API reports as `{ code, message, params }` with HTTP status `status`. */
+export class ApiError extends Error {
+  constructor({ status, code, message, params }) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.params = params;
+  }
+}
+
+/**
+ * Turns a table of `code: { status, message, field? }` into a factory `(code, params) => ApiError`.
+ * `{name}` in a message is replaced by `params.name`, and `field` becomes `params.field`.
+ */
+export function defineErrors(definitions) {
+  return (code, params = {}) => {
+    const { status, message, field } = definitions[code];
+    return new ApiError({
+      status,
+      code,
+      message: message.replace(/\{(\w+)\}/g, (_match, name) => params[name]),
+      params: field ? { field, ...params } : params,
+    });
+  };
+}
+
+export const createCommonError = defineErrors({
+  invalid_request: { status: 400, message: 'The value of {field} is missing or not valid.' },
+  too_many_decimals: { status: 400, message: '{currency} allows at most {decimals} decimals.' },
+  unauthenticated: { status: 401, message: 'Your session has ended. Sign in again.' },
+  operator_required: { status: 403, message: 'This is only available to Boab staff.' },
+  not_found: { status: 404, message: "We couldn't find that." },
+  method_not_allowed: { status: 405, message: "That action isn't available." },
+  request_too_large: { status: 413, message: 'That request is too large.' },
+  rate_limited: { status: 429, message: 'Too many attempts. Wait a moment and try again.' },
+  internal_error: { status: 500, message: 'Something went wrong on our side. Try again.' },
+  service_unavailable: { status: 503, message: 'Boab is unavailable right now. Try again soon.' },
+});

@@ -1,0 +1,42 @@
+import { withTransaction } from '../db/transaction.js';
+import { runOncePerKey } from '../modules/idempotency/service.js';
+import { assertCanMoveMoney } from '../modules/users/guards.js';
+import { lockUser } from '../modules/users/repository.js';
+import { hashText } from '../utils/hashing.js';
+
+/**
+ * Wraps the route handler `handle` in one transaction that locks the user, replays a repeated
+ * Idempotency-Key, and checks `assertCanMoveMoney` with `requirements`.
+ *
+ * An action that also changes another user's balance passes `lockParties(transaction, request)`,
+ * which locks both and returns the signed-in user.
+ */
+export function asMoneyAction(handle, { lockParties = lockSignedInUser, ...requirements } = {}) {
+  return (context, request, response) =>
+    withTransaction(context, async (transaction) => {
+      const { body, params, headers } = request;
+      const user = await lockParties(transaction, request);
+      const attempt = {
+        userId: user.id,
+        key: headers['idempotency-key'],
+        requestHash: hashRequest(request),
+        statusCode: response.statusCode,
+      };
+
+      return runOncePerKey(transaction, attempt, () => {
+        assertCanMoveMoney(user, requirements);
+        return handle(transaction, { user, body, params });
+      });
+    });
+}
+
+function lockSignedInUser(transaction, request) {
+  return lockUser(transaction, request.user.id);
+}
+
+function hashRequest({ path, body = {} }) {
+  const sortedFields = Object.keys(body)
+    .sort()
+    .map((field) => [field, body[field]]);
+  return hashText(JSON.stringify([path, sortedFields]));
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import pinoHttp from 'pino-http';
+import { serializeError } from '../logger.js';
+
+const REQUEST_ID_PATTERN = /^[\w-]{8,64}$/;
+
+/** Logs one line per request. It has the route's pattern, never its URL, headers or body. */
+export function createRequestLogger(logger) {
+  return pinoHttp({
+    logger,
+    genReqId: assignRequestId,
+    quietReqLogger: true,
+    quietResLogger: true,
+    wrapSerializers: false,
+    serializers: { err: serializeError },
+    customAttributeKeys: { reqId: 'requestId' },
+    customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
+    customSuccessObject: describeRequest,
+    customErrorObject: (request, response, error, timing) => ({
+      ...describeRequest(request, response, timing),
+      err: error,
+    }),
+  });
+}
+
+function assignRequestId(request, response) {
+  const proxyRequestId = request.headers['x-request-id'] ?? '';
+  const requestId = REQUEST_ID_PATTERN.test(proxyRequestId) ? proxyRequestId : randomUUID();
+  response.setHeader('X-Request-Id', requestId);
+  return requestId;
+}
+
+function describeRequest(request, response, { responseTime }) {
+  return {
+    method: request.method,
+    route: request.route?.path,
+    statusCode: response.statusCode,
+    userId: request.user?.id,
+    durationMs: responseTime,
+  };
+}

@@ -1,0 +1,30 @@
+import { tz } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+const inSydney = tz('Australia/Sydney');
+
+/** Returns the Sydney calendar date (YYYY-MM-DD) of the Date `instant`. */
+export function getSydneyDate(instant) {
+  return formatISO(instant, { representation: 'date', in: inSydney });
+}
+
+/** Returns the Date at which the Sydney calendar date `date` (YYYY-MM-DD) starts. */
+export function getStartOfSydneyDate(date) {
+  return new Date(parseISO(date, { in: inSydney }).getTime());
+}
+
+/** Returns the calendar date `dayCount` days after `date`; both are YYYY-MM-DD. */
+export function addCalendarDays(date, dayCount) {
+  return getSydneyDate(addDays(parseISO(date, { in: inSydney }), dayCount));
+}
+
+export function isExpired(expiresAt, now) {
+  return now >= expiresAt;
+}
+
+/** Returns the seconds from `now` to `expiresAt`, rounded up, or 0 once it has passed. */
+export function getSecondsUntil(expiresAt, now) {
+  return Math.max(0, Math.ceil((expiresAt - now) / 1000));
+}

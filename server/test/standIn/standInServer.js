@@ -1,0 +1,37 @@
+import { devConfig } from '../../dev/config.js';
+import { prepareDatabase } from '../../dev/database.js';
+import { createDevApp } from '../../dev/devApp.js';
+import { createStandInGateways } from '../../dev/gateways/index.js';
+import { createContext } from '../../src/context.js';
+import { createPool } from '../../src/db/pool.js';
+import { startHttpServer, stopHttpServer } from '../../src/httpServer.js';
+import { runAllJobs } from '../../src/jobs/runner.js';
+import { createControlRouter } from './controlRouter.js';
+
+const HOST = '127.0.0.1';
+
+/** Serves the real API on loopback, with fake gateways and the `/test` routes that control them. */
+export async function startStandInServer({ databaseUrl, port, poolSize, clock, config, logger }) {
+  await prepareDatabase({ databaseUrl, logger });
+  const context = createContext({
+    pool: createPool({ databaseUrl, poolSize, logger }),
+    clock,
+    gateways: createStandInGateways({ clock }),
+    config: { ...devConfig, isRateLimitEnabled: false, ...config },
+    logger,
+  });
+
+  // The first run stores the fixed prices and rates.
+  await runAllJobs(context);
+  const app = createDevApp(context, [createControlRouter(context)]);
+  const server = await startHttpServer(app, { port, host: HOST });
+
+  return {
+    context,
+    url: `http://${HOST}:${server.address().port}`,
+    async stop() {
+      await stopHttpServer(server);
+      await context.pool.end();
+    },
+  };
+}
