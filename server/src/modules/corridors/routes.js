@@ -1,1 +1,5 @@
-export const corridorRoutes = [];
+import { listCorridors } from './service.js';
+
+export const corridorRoutes = [
+  { method: 'get', path: '/corridors', access: 'public', handle: listCorridors },
+];

@@ -1,0 +1,72 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../ledger/accounts.js';
+import { postToLedger } from '../../ledger/postings.js';
+import { formatAmount } from '../../utils/amounts.js';
+import { isExpired } from '../../utils/dates.js';
+import { updateActivityStatus } from '../activity/repository.js';
+import { withUserLock } from '../users/service.js';
+import { selectPendingFundings, updatePendingFunding } from './repository.js';
+import { ensureCheckout } from './service.js';
+
+const CHECKOUT_TTL_MINUTES = 15;
+const BATCH_SIZE = 10;
+
+/** Reads the processor's status of every pending funding, and settles those that have ended. */
+export async function pollPendingFundings(context) {
+  let afterSequence = 0;
+  while (true) {
+    const fundings = await selectPendingFundings(context, { afterSequence, rowLimit: BATCH_SIZE });
+    await Promise.all(fundings.map((funding) => pollFunding(context, funding)));
+    if (fundings.length < BATCH_SIZE) return;
+    afterSequence = fundings.at(-1).sequence;
+  }
+}
+
+async function pollFunding(context, pendingFunding) {
+  try {
+    const funding = await ensureCheckout(context, pendingFunding);
+    const outcome = await readOutcome(context, funding);
+    if (outcome.status !== 'pending') await settleFunding(context, funding, outcome);
+  } catch (error) {
+    context.logger.warn({ err: error, fundingId: pendingFunding.id }, 'Failed to poll the funding');
+  }
+}
+
+// The status is read after the cancellation, because the customer may have paid just before it.
+async function readOutcome({ gateways, clock }, { processorRef, amountAud, createdAt }) {
+  const readStatus = () =>
+    gateways.funding.getStatus({ processorRef, amountAud: formatAmount(amountAud, 'AUD') });
+
+  const outcome = await readStatus();
+  const isAbandoned = isExpired(addMinutes(createdAt, CHECKOUT_TTL_MINUTES), clock.now());
+  if (outcome.status !== 'pending' || !isAbandoned) return outcome;
+
+  await gateways.funding.cancel({ processorRef });
+  return readStatus();
+}
+
+function settleFunding(context, { id: fundingId, userId, amountAud }, { status, failureReason }) {
+  return withUserLock(context, userId, async (transaction) => {
+    const wasPending = await updatePendingFunding(transaction, {
+      fundingId,
+      status,
+      failureReason,
+    });
+    if (!wasPending) return;
+
+    await updateActivityStatus(transaction, { resourceId: fundingId, direction: 'in', status });
+    if (status === 'succeeded') await creditWallet(transaction, { fundingId, userId, amountAud });
+  });
+}
+
+function creditWallet(context, { fundingId, userId, amountAud }) {
+  const movement = {
+    from: PLATFORM_ACCOUNTS.funding,
+    to: getAvailableAccount(userId),
+    currency: 'AUD',
+    amount: amountAud,
+  };
+  return postToLedger(context, [
+    { type: 'funding', referenceId: fundingId, movements: [movement] },
+  ]);
+}

@@ -1,0 +1,148 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { queryRows, sql } from '../../src/db/sql.js';
+import { submitKyc } from '../support/kyc.js';
+import { startTestServer } from '../support/testServer.js';
+
+const { context, clock, createUser, createOperator } = await startTestServer();
+const operator = await createOperator();
+
+async function listQueuedIds() {
+  const { body } = await operator.get('/operator/kyc').expect(200);
+  return body.items.map((submission) => submission.id);
+}
+
+async function getSubmission(submissionId) {
+  const { body } = await operator.get(`/operator/kyc/${submissionId}`).expect(200);
+  return body;
+}
+
+describe('the KYC queue', () => {
+  it('lists pending submissions oldest first', async () => {
+    const first = await submitKyc(await createUser());
+    const second = await submitKyc(await createUser());
+
+    expect((await listQueuedIds()).slice(-2)).toEqual([first.id, second.id]);
+  });
+
+  it('drops a decided submission', async () => {
+    const { id } = await submitKyc(await createUser());
+
+    await operator.post(`/operator/kyc/${id}/approve`).expect(200);
+
+    expect(await listQueuedIds()).not.toContain(id);
+  });
+
+  it('shows the decrypted document number', async () => {
+    const { id } = await submitKyc(await createUser(), { docNumber: 'ak 0123456' });
+
+    expect((await getSubmission(id)).docNumber).toBe('AK0123456');
+  });
+
+  it('shows the waiting time', async () => {
+    const { id } = await submitKyc(await createUser());
+    clock.advanceBy({ minutes: 5 });
+
+    expect((await getSubmission(id)).ageSeconds).toBe(300);
+  });
+
+  it('shows another account that typed the same document differently', async () => {
+    const otherUser = await createUser();
+    await submitKyc(otherUser, { docNumber: 'PB7654321' });
+
+    const { id } = await submitKyc(await createUser(), { docNumber: 'pb 765-4321' });
+
+    expect((await getSubmission(id)).duplicateCustomers).toMatchObject([
+      { email: otherUser.email },
+    ]);
+  });
+
+  it("does not count the customer's own earlier submission as a duplicate", async () => {
+    const user = await createUser();
+    const rejected = await submitKyc(user, { docNumber: 'PC1112223' });
+    await operator.post(`/operator/kyc/${rejected.id}/reject`, { reason: 'Typo' }).expect(200);
+
+    const { id } = await submitKyc(user, { docNumber: 'PC1112223' });
+
+    expect((await getSubmission(id)).duplicateCustomers).toEqual([]);
+  });
+});
+
+describe.each([
+  { action: 'approve', kycStatus: 'approved', kycRejectReason: null },
+  { action: 'reject', kycStatus: 'rejected', kycRejectReason: 'The passport has expired.' },
+])('POST /operator/kyc/{id}/$action', ({ action, kycStatus, kycRejectReason }) => {
+  const requestBody = kycRejectReason ? { reason: kycRejectReason } : undefined;
+  const sendDecision = (client, id) => client.post(`/operator/kyc/${id}/${action}`, requestBody);
+
+  async function createDecidedUser() {
+    const user = await createUser();
+    const { id } = await submitKyc(user);
+    await sendDecision(operator, id).expect(200);
+    return user;
+  }
+
+  it("sets the customer's status and reason", async () => {
+    const user = await createDecidedUser();
+
+    const { body } = await user.get('/me').expect(200);
+
+    expect(body).toMatchObject({ kycStatus, kycRejectReason });
+  });
+
+  it('notifies the customer', async () => {
+    const user = await createDecidedUser();
+
+    const rows = await queryRows(
+      context,
+      sql`SELECT type FROM notifications WHERE user_id = ${user.id}`,
+    );
+
+    expect(rows).toEqual([{ type: `kyc_${kycStatus}` }]);
+  });
+
+  it('writes the audit log', async () => {
+    const user = await createDecidedUser();
+
+    const rows = await queryRows(
+      context,
+      sql`SELECT operator_id, action FROM audit_entries WHERE customer_id = ${user.id}`,
+    );
+
+    expect(rows).toEqual([{ operatorId: operator.id, action: `kyc_${kycStatus}` }]);
+  });
+
+  it("refuses the operator's own submission", async () => {
+    const applicant = await createOperator();
+    const { id } = await submitKyc(applicant);
+
+    const { body } = await sendDecision(applicant, id).expect(403);
+
+    expect(body.code).toBe('own_kyc_submission');
+  });
+
+  it('answers 404 for an unknown submission', async () => {
+    const { body } = await sendDecision(operator, randomUUID()).expect(404);
+
+    expect(body.code).toBe('not_found');
+  });
+});
+
+it('refuses a rejection with a blank reason', async () => {
+  const { id } = await submitKyc(await createUser());
+
+  const { body } = await operator.post(`/operator/kyc/${id}/reject`, { reason: ' ' }).expect(400);
+
+  expect(body.params.field).toBe('reason');
+});
+
+it('applies exactly one of two concurrent decisions', async () => {
+  const { id } = await submitKyc(await createUser());
+
+  const responses = await Promise.all([
+    operator.post(`/operator/kyc/${id}/approve`),
+    operator.post(`/operator/kyc/${id}/reject`, { reason: 'Unreadable' }),
+  ]);
+
+  expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
+});
