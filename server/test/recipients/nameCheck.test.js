@@ -1,0 +1,46 @@
+import { afterEach, expect, it, vi } from 'vitest';
+import { startTestServer } from '../support/testServer.js';
+import { KENYAN_RECIPIENT } from '../support/transfers.js';
+
+const { createUser, gateways } = await startTestServer();
+const user = await createUser();
+
+afterEach(() => vi.restoreAllMocks());
+
+function checkName(fields) {
+  return user.post('/recipients/name-checks', {
+    ...KENYAN_RECIPIENT,
+    name: 'amina wanjiru',
+    ...fields,
+  });
+}
+
+it.each([
+  { accountNumber: '0700 000 002', result: 'match', accountName: 'Amina Wanjiru' },
+  { accountNumber: '0700 000 003', result: 'mismatch', accountName: 'Joseph Kamau' },
+  { accountNumber: '0712 345 678', result: 'unavailable', accountName: null },
+])('answers $result for $accountNumber', async ({ accountNumber, ...expectedBody }) => {
+  const { body } = await checkName({ accountNumber }).expect(200);
+
+  expect(body).toEqual(expectedBody);
+});
+
+it('answers unavailable when the gateway fails', async () => {
+  vi.spyOn(gateways.payout, 'findAccountName').mockRejectedValue(new Error('Request timed out'));
+
+  const { body } = await checkName({ accountNumber: '0700 000 002' }).expect(200);
+
+  expect(body.result).toBe('unavailable');
+});
+
+it('looks up no name for cash pickup, which pays no account', async () => {
+  const { body } = await checkName({ method: 'cash', accountNumber: '0700 000 003' }).expect(200);
+
+  expect(body.result).toBe('unavailable');
+});
+
+it('names the field of an invalid number', async () => {
+  const { body } = await checkName({ accountNumber: '0712' }).expect(400);
+
+  expect(body.params.field).toBe('accountNumber');
+});
