@@ -58,7 +58,7 @@ export function simulateValue({ seed, baseline, dailyVolatility }, at) {
     .toFixed();
 }
 
-function simulatePrice(asset, at) {
+export function simulatePrice(asset, at) {
   const baseline = BASELINE_PRICES[asset];
   return simulateValue({ seed: asset, baseline, dailyVolatility: ASSET_VOLATILITY[asset] }, at);
 }

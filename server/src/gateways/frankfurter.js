@@ -21,13 +21,11 @@ export function createFrankfurterGateway({ baseUrl, currencies, timeoutMs }) {
       if (!Array.isArray(response.body)) {
         throw createResponseError(response, response.body.message ?? 'the body is not an array');
       }
-      return response.body
-        .filter(isUsableRow)
-        .map(({ quote, rate, date }) => ({
-          currency: quote,
-          midRate: toPositiveDecimal(rate),
-          date,
-        }));
+      return response.body.filter(isUsableRow).map(({ quote, rate, date }) => ({
+        currency: quote,
+        midRate: toPositiveDecimal(rate),
+        date,
+      }));
     },
   };
 }

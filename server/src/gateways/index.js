@@ -1,3 +1,5 @@
+import { PAYOUT_CURRENCIES } from '../modules/corridors/service.js';
+import { EXCHANGE_ASSETS } from '../modules/prices/rules.js';
 import { createExchangeGateway } from './exchange.js';
 import { createExpoPushGateway, DISABLED_PUSH_GATEWAY } from './expoPush.js';
 import { createFrankfurterGateway } from './frankfurter.js';
@@ -7,20 +9,7 @@ import { createSmtpGateway } from './smtp.js';
 
 export { GATEWAY_SETTINGS } from './settings.js';
 
-const EXCHANGE_ASSETS = ['BTC', 'ETH', 'XRP', 'BCH', 'USDT'];
-const FOREIGN_CURRENCIES = [
-  'GHS',
-  'GNF',
-  'KES',
-  'MWK',
-  'RWF',
-  'TZS',
-  'UGX',
-  'USD',
-  'XAF',
-  'XOF',
-  'ZMW',
-];
+const FOREIGN_CURRENCIES = PAYOUT_CURRENCIES.filter((currency) => currency !== 'AUD');
 
 /** Builds the production gateways from settings that envalid validated against GATEWAY_SETTINGS. */
 export function createGateways(settings) {

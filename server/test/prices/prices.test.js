@@ -1,0 +1,174 @@
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { executeStatement, queryRow, sql } from '../../src/db/sql.js';
+import { backfillHistory } from '../../src/modules/prices/history.js';
+import { refreshExchangePrices } from '../../src/modules/prices/service.js';
+import { START_TIME, startTestServer } from '../support/testServer.js';
+import { requestTradeQuote } from '../support/trades.js';
+
+const { context, clock, gateways, createApprovedUser, createOperator, runJobs } =
+  await startTestServer();
+
+let customer;
+
+beforeEach(async () => {
+  await executeStatement(context, sql`TRUNCATE prices, price_history`);
+  gateways.rate.setAssetPrice('BTC', '100000');
+  await runJobs();
+  customer = await createApprovedUser();
+});
+
+async function getPrice(asset) {
+  const { body } = await customer.get('/prices').expect(200);
+  return body.items.find((price) => price.asset === asset);
+}
+
+async function getHistory(asset, range) {
+  return (await customer.get(`/prices/${asset}/history?range=${range}`).expect(200)).body.items;
+}
+
+async function refreshBitcoinPrice(aud, delay = { seconds: 10 }) {
+  clock.advanceBy(delay);
+  gateways.rate.setAssetPrice('BTC', aud);
+  await refreshExchangePrices(context);
+}
+
+describe('GET /prices', () => {
+  it('reports the change over 24 hours', async () => {
+    await refreshBitcoinPrice('102410');
+
+    expect(await getPrice('BTC')).toMatchObject({
+      aud: '102410',
+      change24hAud: '2410',
+      change24hPct: '2.41',
+    });
+  });
+
+  it('has an hourly sparkline that ends at the current price', async () => {
+    await refreshBitcoinPrice('102410');
+
+    expect((await getPrice('BTC')).sparkline).toEqual([...Array(24).fill('100000'), '102410']);
+  });
+
+  it('lets the price of an asset that the exchange omits grow old', async () => {
+    await refreshBitcoinPrice(null, { seconds: 70 });
+
+    expect(await getPrice('BTC')).toMatchObject({ aud: '100000', ageSeconds: 70 });
+    expect(await getPrice('ETH')).toMatchObject({ ageSeconds: 0 });
+  });
+
+  it('shows the newly fetched price after the clock moved backwards', async () => {
+    await refreshBitcoinPrice('90000', { days: -1 });
+
+    expect(await getPrice('BTC')).toMatchObject({
+      aud: '90000',
+      fetchedAt: clock.now().toISOString(),
+    });
+  });
+});
+
+describe('GET /prices/{asset}/history', () => {
+  it.each([
+    ['1D', 97],
+    ['1W', 169],
+    ['1M', 182],
+  ])('downsamples %s to %i points', async (range, pointCount) => {
+    await executeStatement(
+      context,
+      sql`INSERT INTO price_history
+          SELECT 'BTC', generate_series('2026-04-01Z', ${START_TIME}::timestamptz, '15 minutes'), 1
+          ON CONFLICT DO NOTHING`,
+    );
+
+    expect(await getHistory('BTC', range)).toHaveLength(pointCount);
+  });
+
+  it('keeps the first price of each 15 minutes, followed by the current price', async () => {
+    await refreshBitcoinPrice('101000', { minutes: 15 });
+    await refreshBitcoinPrice('102000');
+    await refreshBitcoinPrice('103000');
+
+    const history = await getHistory('BTC', '1D');
+
+    expect(history.slice(-3).map(({ aud }) => aud)).toEqual(['100000', '101000', '103000']);
+  });
+
+  it('is empty for an asset without a price', async () => {
+    expect(await getHistory('EPT', '1D')).toEqual([]);
+  });
+});
+
+describe('price history jobs', () => {
+  it('back-fill the hours missed during downtime', async () => {
+    clock.advanceBy({ days: 3 });
+
+    await runJobs();
+
+    expect(await getHistory('BTC', '1W')).toHaveLength(169);
+  });
+
+  it('request no candles while the history is complete', async () => {
+    const rate = { getAssetHistory: vi.fn() };
+
+    await backfillHistory({ ...context, gateways: { rate } });
+
+    expect(rate.getAssetHistory).not.toHaveBeenCalled();
+  });
+
+  it('delete history older than 30 days', async () => {
+    clock.advanceBy({ days: 30 });
+
+    await runJobs();
+
+    const { oldest } = await queryRow(
+      context,
+      sql`SELECT min(interval_start) AS oldest FROM price_history`,
+    );
+    expect(oldest).toEqual(new Date(START_TIME));
+  });
+});
+
+describe('PUT /operator/prices/EPT', () => {
+  let operator;
+
+  beforeEach(async () => {
+    operator = await createOperator();
+  });
+
+  it('opens trading in EPT', async () => {
+    const order = { base: 'EPT', quoteAmount: '10' };
+    expect((await requestTradeQuote(customer, order)).body.code).toBe('price_stale');
+
+    await operator.put('/operator/prices/EPT', { aud: '2' }).expect(200);
+
+    expect((await requestTradeQuote(customer, order)).body.price).toBe('2.01');
+  });
+
+  it('sets a price that the price job keeps fresh', async () => {
+    await operator.put('/operator/prices/EPT', { aud: '0.45' }).expect(200);
+    clock.advanceBy({ hours: 1 });
+
+    await runJobs();
+
+    expect(await getPrice('EPT')).toMatchObject({ aud: '0.45', ageSeconds: 0 });
+  });
+
+  it('writes the previous and the new price to the audit log', async () => {
+    await operator.put('/operator/prices/EPT', { aud: '0.45' });
+    await operator.put('/operator/prices/EPT', { aud: '0.5' });
+
+    const entry = await queryRow(
+      context,
+      sql`SELECT operator_id, action, details FROM audit_entries ORDER BY sequence DESC LIMIT 1`,
+    );
+    expect(entry).toMatchObject({
+      operatorId: operator.id,
+      details: { previousAud: '0.45', aud: '0.5' },
+    });
+  });
+
+  it('refuses a price of zero', async () => {
+    const { body } = await operator.put('/operator/prices/EPT', { aud: '0' }).expect(422);
+
+    expect(body).toMatchObject({ code: 'price_too_low', params: { field: 'aud' } });
+  });
+});

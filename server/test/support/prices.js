@@ -1,0 +1,14 @@
+import { BASELINE_PRICES } from '../../dev/gateways/marketData.js';
+import { STARTING_PLATFORM_PRICE_AUD } from '../../dev/platformPrice.js';
+import { publishPrices } from '../../src/modules/prices/service.js';
+
+/** Publishes `pricesAud`, such as `{ BTC: '110000' }`, as fetched at the clock's time. */
+export function setPrices(context, pricesAud) {
+  const fetchedAt = context.clock.now();
+  const prices = Object.entries(pricesAud).map(([asset, aud]) => ({ asset, aud, fetchedAt }));
+  return publishPrices(context, prices);
+}
+
+export function resetPrices(context) {
+  return setPrices(context, { ...BASELINE_PRICES, EPT: STARTING_PLATFORM_PRICE_AUD });
+}
