@@ -17,8 +17,9 @@ export async function startJobs(context, { concurrency }) {
   };
 }
 
-/** Runs every periodic job once, in order, and then every queued job. */
+/** Runs the queued jobs, every periodic job once, and then the jobs that those have queued. */
 export async function runAllJobs(context) {
+  await runQueuedJobs(context);
   for (const job of periodicJobs) await job.run(context);
   await runQueuedJobs(context);
 }

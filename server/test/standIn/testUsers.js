@@ -7,56 +7,60 @@ import { postToLedger } from '../../src/ledger/postings.js';
 import { createAuthError } from '../../src/modules/auth/errors.js';
 import { hashPassword } from '../../src/modules/auth/passwordHashing.js';
 import { startSession } from '../../src/modules/auth/service.js';
+import { protectDocument } from '../../src/modules/kyc/documents.js';
+import {
+  copySubmissionToUser,
+  insertSubmission,
+  updatePendingSubmission,
+} from '../../src/modules/kyc/repository.js';
 import { normalizeEmail, parseHandle } from '../../src/modules/users/identifiers.js';
 import { USER_COLUMNS } from '../../src/modules/users/repository.js';
 import { createUser } from '../../src/modules/users/service.js';
 import { Big } from '../../src/utils/amounts.js';
+import { generateCode } from '../../src/utils/randomCodes.js';
+
+const ADDRESS = { line1: '12 Wattle Street', suburb: 'Blacktown', state: 'NSW', postcode: '2148' };
+const REJECT_REASON = 'The document number could not be matched.';
 
 const defaultPasswordHash = await hashPassword(TEST_PASSWORD);
 
 /** Creates a user in the given state, without the steps that lead there. Returns `{ token, user }`. */
 export async function createTestUser(context, attributes = {}) {
-  const {
-    email = `user-${randomUUID()}@boab.test`,
-    password,
-    language,
-    balances = {},
-  } = attributes;
+  const { email = `user-${randomUUID()}@boab.test`, password, language } = attributes;
   const passwordHash = password ? await hashPassword(password) : defaultPasswordHash;
   const account = { email: normalizeEmail(email), passwordHash, language };
 
   return withTransaction(context, async (transaction) => {
-    const newUser = await createUser(transaction, account);
-    if (!newUser) throw createAuthError('email_taken');
+    const user = await createUser(transaction, account);
+    if (!user) throw createAuthError('email_taken');
 
-    const user = await setAccountState(transaction, newUser, attributes);
-    await creditBalances(transaction, user.id, balances);
-    return startSession(transaction, user);
+    await setKycStatus(transaction, user.id, attributes);
+    await creditBalances(transaction, user.id, attributes);
+    return startSession(transaction, await setAccountState(transaction, user, attributes));
   });
 }
 
-function setAccountState(context, user, attributes) {
-  const {
-    role = 'customer',
-    kycStatus = 'none',
-    legalName = kycStatus === 'none' ? null : 'Jordan Taylor',
-    handle = user.handle,
-    isFrozen = false,
-  } = attributes;
-  const rejectReason =
-    kycStatus === 'rejected' ? 'The document number could not be matched.' : null;
+async function setKycStatus(context, userId, { kycStatus = 'none', legalName = 'Jordan Taylor' }) {
+  if (kycStatus === 'none') return;
 
-  return queryRow(
-    context,
-    sql`UPDATE users
-        SET role = ${role}, kyc_status = ${kycStatus}, kyc_reject_reason = ${rejectReason},
-            legal_name = ${legalName}, handle = ${parseHandle(handle)}, is_frozen = ${isFrozen}
-        WHERE id = ${user.id}
-        RETURNING ${USER_COLUMNS}`,
-  );
+  const document = { docType: 'passport', docNumber: generateCode(9) };
+  const { id: submissionId } = await insertSubmission(context, {
+    userId,
+    legalName,
+    dob: '1990-01-01',
+    address: ADDRESS,
+    ...document,
+    ...protectDocument(context.config.documentEncryptionKey, document),
+  });
+
+  const reason = kycStatus === 'rejected' ? REJECT_REASON : null;
+  if (kycStatus !== 'pending') {
+    await updatePendingSubmission(context, { submissionId, status: kycStatus, reason });
+  }
+  await copySubmissionToUser(context, submissionId);
 }
 
-function creditBalances(context, userId, balances) {
+function creditBalances(context, userId, { balances = {} }) {
   const movements = Object.entries(balances).map(([currency, amount]) => ({
     from: currency === 'AUD' ? PLATFORM_ACCOUNTS.funding : PLATFORM_ACCOUNTS.exchange,
     to: getAvailableAccount(userId),
@@ -64,4 +68,14 @@ function creditBalances(context, userId, balances) {
     amount: new Big(amount),
   }));
   return postToLedger(context, [{ type: 'opening_balance', referenceId: userId, movements }]);
+}
+
+function setAccountState(context, user, attributes) {
+  const { role = user.role, handle = user.handle, isFrozen = false } = attributes;
+  return queryRow(
+    context,
+    sql`UPDATE users SET role = ${role}, handle = ${parseHandle(handle)}, is_frozen = ${isFrozen}
+        WHERE id = ${user.id}
+        RETURNING ${USER_COLUMNS}`,
+  );
 }

@@ -1,1 +1,6 @@
-export const currencyRateJobs = [];
+import { millisecondsInHour } from 'date-fns/constants';
+import { refreshCurrencyRates } from './service.js';
+
+export const currencyRateJobs = [
+  { name: 'refresh_currency_rates', intervalMs: millisecondsInHour, run: refreshCurrencyRates },
+];

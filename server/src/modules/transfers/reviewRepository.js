@@ -1,0 +1,36 @@
+import { subMinutes } from 'date-fns/subMinutes';
+import { queryRow, queryRows, sql } from '../../db/sql.js';
+import { SELECT_TRANSFERS, selectNewestTransfers } from './repository.js';
+
+const STUCK_AFTER_MINUTES = 15;
+
+/** Lists the queue `flagged` or `stuck` oldest first, or without `queue`, all transfers newest first. */
+export function selectOperatorTransfers(context, { queue, userId, ...range }) {
+  const userCondition = userId ? sql`user_id = ${userId}` : sql`true`;
+  if (!queue) return selectNewestTransfers(context, userCondition, range);
+
+  return queryRows(
+    context,
+    sql`${SELECT_TRANSFERS}
+        WHERE ${getQueueCondition(context, queue)} AND ${userCondition}
+          AND transfers.sequence > ${range.afterSequence}
+        ORDER BY transfers.sequence LIMIT ${range.rowLimit}`,
+  );
+}
+
+/** Returns `{ count, oldestAt }` for the queue `flagged` or `stuck`. */
+export function selectQueueSummary(context, queue) {
+  return queryRow(
+    context,
+    sql`SELECT count(*), min(updated_at) AS oldest_at FROM transfers
+        WHERE ${getQueueCondition(context, queue)}`,
+  );
+}
+
+function getQueueCondition({ clock }, queue) {
+  if (queue === 'flagged') return sql`status = 'flagged'`;
+
+  // A transfer with a collection code is waiting for its recipient, not for the provider.
+  return sql`status = 'processing' AND collection_code IS NULL
+             AND updated_at <= ${subMinutes(clock.now(), STUCK_AFTER_MINUTES)}`;
+}
