@@ -1,4 +1,4 @@
-/** The `config` of the dev server. src/config.js documents each property. */
+/** The dev counterpart of `createConfig` in src/config.js. */
 export const devConfig = {
   // A phone on the network and a browser on this computer reach the API at different addresses.
   getPublicUrl: (request) => `${request.protocol}://${request.host}`,

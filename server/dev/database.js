@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { migrateDatabase } from '../src/db/migrate.js';
+import { assertConnectable } from '../src/db/pool.js';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres@127.0.0.1:5432/boab_dev';
 const MISSING_DATABASE_CODE = '3D000';
@@ -26,23 +27,16 @@ export function generateDatabaseUrl(namePrefix) {
 
 async function isDatabasePresent(databaseUrl) {
   try {
-    await runStatement(databaseUrl, 'SELECT');
+    await assertConnectable(databaseUrl);
     return true;
   } catch (error) {
-    if (error.code === MISSING_DATABASE_CODE) return false;
-    throw new Error(
-      `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host}. ` +
-        `Start it, or set DATABASE_URL (for example ${DEFAULT_DATABASE_URL}).`,
-      { cause: error },
-    );
+    if (error.cause?.code === MISSING_DATABASE_CODE) return false;
+    throw error;
   }
 }
 
-function runOnServer(databaseUrl, statement) {
-  return runStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
-}
-
-async function runStatement(connectionString, statement) {
+async function runOnServer(databaseUrl, statement) {
+  const connectionString = replaceDatabaseName(databaseUrl, 'postgres');
   const client = new pg.Client({ connectionString });
   await client.connect();
   try {

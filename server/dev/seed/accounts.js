@@ -1,9 +1,30 @@
 import { grantOperatorRole } from '../../src/modules/users/service.js';
 import { TEST_LOGINS } from '../testLogins.js';
+import { CUSTOMERS } from './customers.js';
 
-export const accountSteps = [{ daysAgo: 100, run: createTestLogins }];
+export const accountSteps = [
+  { daysAgo: 100, run: createOperator },
+  { daysAgo: 98, run: (tools) => createApprovedCustomer(tools, CUSTOMERS.kofi) },
+  { daysAgo: 97, run: (tools) => createApprovedCustomer(tools, CUSTOMERS.amina) },
+  { minutesAgo: 190, run: (tools) => createPendingCustomer(tools, CUSTOMERS.fatou) },
+  { minutesAgo: 35, run: (tools) => createPendingCustomer(tools, CUSTOMERS.chanda) },
+  { minutesAgo: 5, run: ({ signUp }) => signUp(TEST_LOGINS.newCustomer) },
+];
 
-async function createTestLogins({ context, signUp }) {
-  for (const login of Object.values(TEST_LOGINS)) await signUp(login);
+async function createOperator({ context, signUp }) {
+  await signUp(TEST_LOGINS.operator);
   await grantOperatorRole(context, TEST_LOGINS.operator.email);
+}
+
+async function createPendingCustomer({ signUp }, { email, handle, identity }) {
+  const customer = await signUp({ email });
+  await customer.patch('/me', { handle });
+  const { submission } = await customer.post('/kyc', identity);
+  return submission;
+}
+
+async function createApprovedCustomer(tools, customer) {
+  const submission = await createPendingCustomer(tools, customer);
+  const operator = await tools.signIn(TEST_LOGINS.operator);
+  await operator.post(`/operator/kyc/${submission.id}/approve`);
 }

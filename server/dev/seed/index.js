@@ -7,13 +7,14 @@ import { accountSteps } from './accounts.js';
 import { marketSteps } from './markets.js';
 import { otcSteps } from './otc.js';
 import { createSeedTools } from './tools.js';
+import { transferSteps } from './transfers.js';
 import { vaultSteps } from './vault.js';
 
 /**
  * A step is `{ daysAgo, hour, run }`, in Sydney time, or `{ minutesAgo, run }`. `run` receives the
  * result of `createSeedTools`.
  */
-const STEPS = [...accountSteps, ...marketSteps, ...vaultSteps, ...otcSteps];
+const STEPS = [...accountSteps, ...transferSteps, ...marketSteps, ...vaultSteps, ...otcSteps];
 
 /** Replays three months of use through the API, unless the database already has users. */
 export async function seedDatabase(context) {

@@ -2,6 +2,8 @@ import pg from 'pg';
 import { Big } from '../utils/amounts.js';
 
 const CONNECTION_TIMEOUT_MS = 30_000;
+// Frees the row locks of a process that has hung or lost its network.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const { NUMERIC, INT8, DATE } = pg.types.builtins;
 
 const types = new pg.TypeOverrides();
@@ -15,6 +17,7 @@ export function createPool({ databaseUrl, poolSize, logger }) {
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types,
   });
 
@@ -24,4 +27,22 @@ export function createPool({ databaseUrl, poolSize, logger }) {
   });
   pool.on('error', () => logger.debug('Removed a lost connection from the pool'));
   return pool;
+}
+
+/** Throws an error that names the address of `databaseUrl` unless it accepts a connection. */
+export async function assertConnectable(databaseUrl) {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  try {
+    await client.connect();
+    await client.end();
+  } catch (error) {
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} ` +
+        `(${error.message || error.code}). Start it, or check DATABASE_URL.`,
+      { cause: error },
+    );
+  }
 }

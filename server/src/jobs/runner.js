@@ -1,17 +1,28 @@
 import { run, runOnce } from 'graphile-worker';
-import { jobs } from '../modules/jobs.js';
+import { jobs as allJobs } from '../modules/jobs.js';
 import { createQueueLogger } from './queueLogger.js';
 
-const periodicJobs = jobs.filter((job) => job.intervalMs);
-const queuedJobs = jobs.filter((job) => !job.intervalMs);
+/**
+ * Runs `jobs` until `stop` is called, which waits for the runs in progress. After each run,
+ * `onRunEnd` receives `{ name, outcome }`, where `outcome` is `succeeded` or `failed`.
+ */
+export async function startJobs(context, { jobs = allJobs, concurrency, onRunEnd }) {
+  const observedJobs = onRunEnd ? jobs.map((job) => observeJob(job, onRunEnd)) : jobs;
+  const queueRunner = await run({ ...getQueueOptions(context, observedJobs), concurrency });
+  const stopFunctions = observedJobs
+    .filter(isPeriodic)
+    .map((job) => startPeriodicJob(context, job));
 
-/** Runs queued and periodic jobs until `stop` is called, which waits for those in progress. */
-export async function startJobs(context, { concurrency }) {
-  const queueRunner = await run({ ...getQueueOptions(context), concurrency });
-  const stopFunctions = periodicJobs.map((job) => startPeriodicJob(context, job));
+  // The queue can end by itself after database errors. The rejection then ends the process, so that
+  // its supervisor restarts it.
+  let isStopRequested = false;
+  queueRunner.promise.finally(() => {
+    if (!isStopRequested) throw new Error('The job queue stopped unexpectedly');
+  });
 
   return {
     async stop() {
+      isStopRequested = true;
       await Promise.all([queueRunner.stop(), ...stopFunctions.map((stopJob) => stopJob())]);
     },
   };
@@ -20,16 +31,36 @@ export async function startJobs(context, { concurrency }) {
 /** Runs the queued jobs, every periodic job once, and then the jobs that those have queued. */
 export async function runAllJobs(context) {
   await runQueuedJobs(context);
-  for (const job of periodicJobs) await job.run(context);
+  for (const job of allJobs.filter(isPeriodic)) await job.run(context);
   await runQueuedJobs(context);
 }
 
 export function runQueuedJobs(context) {
-  return runOnce(getQueueOptions(context));
+  return runOnce(getQueueOptions(context, allJobs));
 }
 
-function getQueueOptions(context) {
-  const tasks = queuedJobs.map((job) => [job.name, (payload) => job.run(context, payload)]);
+function isPeriodic(job) {
+  return job.intervalMs !== undefined;
+}
+
+function observeJob(job, onRunEnd) {
+  async function runAndReport(context, payload) {
+    let outcome = 'failed';
+    try {
+      await job.run(context, payload);
+      outcome = 'succeeded';
+    } finally {
+      onRunEnd({ name: job.name, outcome });
+    }
+  }
+  return { ...job, run: runAndReport };
+}
+
+function getQueueOptions(context, jobs) {
+  const tasks = jobs
+    .filter((job) => !isPeriodic(job))
+    .map((job) => [job.name, (payload) => job.run(context, payload)]);
+
   return {
     pgPool: context.pool,
     logger: createQueueLogger(context.logger),

@@ -1,0 +1,21 @@
+import { cleanEnv } from 'envalid';
+import { BASE_SETTINGS } from '../config.js';
+import { assertConnectable, createPool } from '../db/pool.js';
+import { createLogger } from '../logger.js';
+
+/** Calls `command` with a database context. An error prints its message and sets exit code 1. */
+export async function runCommand(command) {
+  const { DATABASE_URL: databaseUrl, LOG_LEVEL: level } = cleanEnv(process.env, BASE_SETTINGS);
+  const logger = createLogger({ level });
+  const pool = createPool({ databaseUrl, poolSize: 1, logger });
+
+  try {
+    await assertConnectable(databaseUrl);
+    await command({ db: pool, databaseUrl, logger });
+  } catch (error) {
+    console.error(error.message);
+    process.exitCode = 1;
+  } finally {
+    await pool.end();
+  }
+}

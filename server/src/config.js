@@ -1,0 +1,65 @@
+import { host, str } from 'envalid';
+import { createPatternValidator, positiveInteger } from './settingValidators.js';
+
+// A payout attempt makes a few provider calls, each bounded by GATEWAY_TIMEOUT_MS.
+const GATEWAY_TIMEOUTS_PER_PAYOUT_LEASE = 3;
+
+const postgresUrl = createPatternValidator(/^postgres(ql)?:\/\/\S+$/, 'a postgres:// URL');
+const wholeNumber = createPatternValidator(/^\d+$/, 'a whole number', Number);
+const httpsUrl = createPatternValidator(
+  /^https:\/\/[^\s/?#][^\s?#]*$/,
+  'an https:// URL',
+  (value) => value.replace(/\/$/, ''),
+);
+const encryptionKey = createPatternValidator(/^[\da-f]{64}$/i, '64 hexadecimal digits', (value) =>
+  Buffer.from(value, 'hex'),
+);
+// envalid's own validator refuses 0, which asks the system for a free port.
+const portNumber = createPatternValidator(/^\d+$/, 'a port number', (value) => {
+  if (Number(value) > 65_535) throw new Error('Expected a port number up to 65535');
+  return Number(value);
+});
+
+/** The envalid specification of what every process and command reads. */
+export const BASE_SETTINGS = {
+  DATABASE_URL: postgresUrl({ desc: 'The PostgreSQL connection URL' }),
+  LOG_LEVEL: str({ choices: ['debug', 'info', 'warn', 'error'], default: 'info' }),
+};
+
+/** The envalid specification of what the API and the worker read, besides the gateway settings. */
+export const SERVER_SETTINGS = {
+  ...BASE_SETTINGS,
+  PUBLIC_URL: httpsUrl({ desc: "The API's public address, to which the card checkout returns" }),
+  DOCUMENT_ENCRYPTION_KEY: encryptionKey({ desc: 'The output of "openssl rand -hex 32"' }),
+  TRUSTED_PROXY_COUNT: wholeNumber({ desc: 'The number of proxies in front of the API' }),
+
+  HOST: host({ default: undefined }),
+  PORT: portNumber({ default: 4000 }),
+  METRICS_HOST: host({ default: '127.0.0.1' }),
+  METRICS_PORT: portNumber({ default: undefined }),
+  DATABASE_POOL_SIZE: positiveInteger({ default: 16 }),
+  WORKER_CONCURRENCY: positiveInteger({ default: 8 }),
+  USER_REQUESTS_PER_MINUTE: positiveInteger({ default: 600 }),
+
+  AUSTRAC_REGISTRATION_NUMBER: str({ default: '' }),
+  CUSTODIAN_NAME: str({ default: '' }),
+  INSURANCE_STATEMENT: str({ default: '' }),
+};
+
+/** Returns the `config` of a production context. */
+export function createConfig(settings) {
+  return {
+    getPublicUrl: () => settings.PUBLIC_URL,
+    documentEncryptionKey: settings.DOCUMENT_ENCRYPTION_KEY,
+    legal: {
+      austracRegistrationNumber: settings.AUSTRAC_REGISTRATION_NUMBER || null,
+      custodianName: settings.CUSTODIAN_NAME || null,
+      insuranceStatement: settings.INSURANCE_STATEMENT || null,
+    },
+    payoutLeaseMs: GATEWAY_TIMEOUTS_PER_PAYOUT_LEASE * settings.GATEWAY_TIMEOUT_MS,
+    trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+    isRateLimitEnabled: true,
+    userRequestsPerMinute: settings.USER_REQUESTS_PER_MINUTE,
+    isResponseValidationEnabled: false,
+  };
+}

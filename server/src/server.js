@@ -1,0 +1,19 @@
+import { createApp } from './app.js';
+import { startHttpServer, stopHttpServer } from './httpServer.js';
+import { initializeProcess, waitForShutdownSignal } from './lifecycle.js';
+import { measureRequest, startMetricsServer } from './metrics.js';
+
+const { settings, context } = await initializeProcess();
+const shutdownSignal = waitForShutdownSignal(context.logger);
+
+const metricsServer = await startMetricsServer(context, settings);
+const server = await startHttpServer(createApp(context), {
+  port: settings.PORT,
+  host: settings.HOST,
+});
+server.prependListener('request', measureRequest);
+context.logger.info({ port: server.address().port, metricsPort: metricsServer?.port }, 'Started');
+
+await shutdownSignal;
+await Promise.all([stopHttpServer(server), metricsServer?.stop()]);
+await context.pool.end();
