@@ -1,1 +1,10 @@
-export const homeRoutes = [];
+import { getHome } from './service.js';
+
+export const homeRoutes = [
+  {
+    method: 'get',
+    path: '/home',
+    access: 'user',
+    handle: (context, { user }) => getHome(context, user),
+  },
+];

@@ -1,0 +1,20 @@
+import { MAXIMUM_FUNDING_AUD, MINIMUM_FUNDING_AUD } from '../fundings/service.js';
+import { OTC_RULES } from '../otc/rules.js';
+import { MAXIMUM_PRICE_AGE_SECONDS, SPREAD_BPS } from '../prices/rules.js';
+import { TRANSFER_RULES } from '../quotes/rules.js';
+import { MINIMUM_TRADE_AUD, OTC_THRESHOLD_AUD, TRADE_QUOTE_TTL_SECONDS } from '../trades/rules.js';
+
+export function getPublicConfig(context) {
+  return {
+    transfers: TRANSFER_RULES,
+    fundings: { minimumAud: MINIMUM_FUNDING_AUD, maximumAud: MAXIMUM_FUNDING_AUD },
+    trades: {
+      minimumAud: MINIMUM_TRADE_AUD,
+      spreadBps: SPREAD_BPS,
+      quoteTtlSeconds: TRADE_QUOTE_TTL_SECONDS,
+      maximumPriceAgeSeconds: MAXIMUM_PRICE_AGE_SECONDS,
+    },
+    otc: { ...OTC_RULES, thresholdAud: OTC_THRESHOLD_AUD },
+    legal: context.config.legal,
+  };
+}

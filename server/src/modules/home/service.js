@@ -1,0 +1,47 @@
+import { selectBalances } from '../../ledger/repository.js';
+import { formatAmount, sumAmounts } from '../../utils/amounts.js';
+import { listActivity } from '../activity/service.js';
+import { countUnreadNotifications } from '../notifications/unreadCount.js';
+import { getPricesAud } from '../prices/service.js';
+import { getValueAud } from '../prices/valuation.js';
+import { selectRecentRecipients } from '../recipients/repository.js';
+import { formatRecipient } from '../recipients/responses.js';
+import { formatUser } from '../users/responses.js';
+
+const RECENT_RECIPIENT_COUNT = 4;
+const RECENT_ACTIVITY_COUNT = 5;
+
+export async function getHome(context, user) {
+  const userId = user.id;
+  const [balances, pricesAud, recipients, activityPage, unreadNotificationCount] =
+    await Promise.all([
+      selectBalances(context, userId),
+      getPricesAud(context),
+      selectRecentRecipients(context, { userId, rowLimit: RECENT_RECIPIENT_COUNT }),
+      listActivity(context, { userId, limit: RECENT_ACTIVITY_COUNT }),
+      countUnreadNotifications(context, userId),
+    ]);
+
+  return {
+    user: formatUser(user),
+    audAvailable: formatAudBalance(balances, 'available'),
+    audLocked: formatAudBalance(balances, 'locked'),
+    totalValueAud: formatAmount(getTotalValueAud(balances, pricesAud), 'AUD'),
+    recentRecipients: recipients.map(formatRecipient),
+    recentActivity: activityPage.items,
+    unreadNotificationCount,
+  };
+}
+
+function formatAudBalance(balances, accountName) {
+  const { amount } = balances.find(
+    ({ account, currency }) => account === accountName && currency === 'AUD',
+  );
+  return formatAmount(amount, 'AUD');
+}
+
+// Locked AUD belongs to a transfer or refund in progress, so it is not one of the user's assets.
+function getTotalValueAud(balances, pricesAud) {
+  const ownedBalances = balances.filter(({ account }) => account !== 'locked');
+  return sumAmounts(ownedBalances.map((balance) => getValueAud(pricesAud, balance)));
+}

@@ -1,0 +1,26 @@
+import { expect, it } from 'vitest';
+import { startTestServer } from '../support/testServer.js';
+
+const legal = {
+  austracRegistrationNumber: 'IND100000000-001',
+  custodianName: 'Example Custody',
+  insuranceStatement: null,
+};
+const { anonymousClient } = await startTestServer({ config: { legal } });
+
+it('publishes the fees, limits and spreads', async () => {
+  const { body } = await anonymousClient.get('/config').expect(200);
+
+  expect(body).toMatchObject({
+    transfers: { fixedFeeAud: '3', feePct: '1', rateMarginPct: '1.5', rollingLimitAud: '20000' },
+    fundings: { minimumAud: '10', maximumAud: '10000' },
+    trades: { minimumAud: '1.00', spreadBps: { BTC: 30, EPT: 50 } },
+    otc: { thresholdAud: '50000.00', maximumQuoteTtlSeconds: 300 },
+  });
+});
+
+it("publishes the deployment's legal statements", async () => {
+  const { body } = await anonymousClient.get('/config').expect(200);
+
+  expect(body.legal).toEqual(legal);
+});
