@@ -13,7 +13,7 @@ it('publishes the fees, limits and spreads', async () => {
 
   expect(body).toMatchObject({
     transfers: { fixedFeeAud: '3', feePct: '1', rateMarginPct: '1.5', rollingLimitAud: '20000' },
-    fundings: { minimumAud: '10', maximumAud: '10000' },
+    fundings: { minimumAud: '10.00', maximumAud: '10000.00' },
     trades: { minimumAud: '1.00', spreadBps: { BTC: 30, EPT: 50 } },
     otc: { thresholdAud: '50000.00', maximumQuoteTtlSeconds: 300 },
   });

@@ -1,3 +1,4 @@
+import { Big } from '../../utils/amounts.js';
 import { MAXIMUM_FUNDING_AUD, MINIMUM_FUNDING_AUD } from '../fundings/service.js';
 import { OTC_RULES } from '../otc/rules.js';
 import { MAXIMUM_PRICE_AGE_SECONDS, SPREAD_BPS } from '../prices/rules.js';
@@ -6,7 +7,7 @@ import { MINIMUM_TRADE_AUD, OTC_THRESHOLD_AUD, TRADE_QUOTE_TTL_SECONDS } from '.
 
 export function getPublicConfig(context) {
   return {
-    transfers: TRANSFER_RULES,
+    transfers: formatRules(TRANSFER_RULES),
     fundings: { minimumAud: MINIMUM_FUNDING_AUD, maximumAud: MAXIMUM_FUNDING_AUD },
     trades: {
       minimumAud: MINIMUM_TRADE_AUD,
@@ -17,4 +18,13 @@ export function getPublicConfig(context) {
     otc: { ...OTC_RULES, thresholdAud: OTC_THRESHOLD_AUD },
     legal: context.config.legal,
   };
+}
+
+function formatRules(rules) {
+  return Object.fromEntries(
+    Object.entries(rules).map(([key, value]) => [
+      key,
+      value instanceof Big ? value.toFixed() : value,
+    ]),
+  );
 }

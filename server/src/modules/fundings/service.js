@@ -1,18 +1,18 @@
 import { createCommonError } from '../../errors.js';
-import { Big, formatAmount } from '../../utils/amounts.js';
+import { formatAmount } from '../../utils/amounts.js';
 import { recordActivities } from '../activity/service.js';
 import { createFundingError } from './errors.js';
 import { insertFunding, selectFunding, updateCheckout } from './repository.js';
 import { formatFunding } from './responses.js';
 
-export const MINIMUM_FUNDING_AUD = new Big('10');
-export const MAXIMUM_FUNDING_AUD = new Big('10000');
+export const MINIMUM_FUNDING_AUD = '10.00';
+export const MAXIMUM_FUNDING_AUD = '10000.00';
 
 export async function createFunding(context, { userId, amountAud, returnUrl }) {
   if (amountAud.lt(MINIMUM_FUNDING_AUD) || amountAud.gt(MAXIMUM_FUNDING_AUD)) {
     throw createFundingError('funding_amount_out_of_range', {
-      minimumAud: formatAmount(MINIMUM_FUNDING_AUD, 'AUD'),
-      maximumAud: formatAmount(MAXIMUM_FUNDING_AUD, 'AUD'),
+      minimumAud: MINIMUM_FUNDING_AUD,
+      maximumAud: MAXIMUM_FUNDING_AUD,
     });
   }
 
