@@ -3,6 +3,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { queryRow, sql } from '../../src/db/sql.js';
 import { runAllJobs } from '../../src/jobs/runner.js';
 import { addCalendarDays, getStartOfSydneyDate, getSydneyDate } from '../../src/utils/dates.js';
+import { TEST_LOGINS } from '../testLogins.js';
 import { accountSteps } from './accounts.js';
 import { marketSteps } from './markets.js';
 import { otcSteps } from './otc.js';
@@ -18,7 +19,7 @@ const STEPS = [...accountSteps, ...transferSteps, ...marketSteps, ...vaultSteps,
 
 /** Replays three months of use through the API, unless the database already has users. */
 export async function seedDatabase(context) {
-  if (await queryRow(context, sql`SELECT FROM users LIMIT 1`)) return;
+  if (await queryRow(context, sql`SELECT FROM users LIMIT 1`)) return assertNotInterrupted(context);
 
   const { clock } = context;
   const tools = createSeedTools(context);
@@ -33,6 +34,14 @@ export async function seedDatabase(context) {
   }
   clock.unfreeze();
   await runAllJobs(context);
+}
+
+// The operator is the first test login to be created, and the new customer is the last.
+async function assertNotInterrupted(context) {
+  const findUser = ({ email }) => queryRow(context, sql`SELECT FROM users WHERE email = ${email}`);
+  if ((await findUser(TEST_LOGINS.operator)) && !(await findUser(TEST_LOGINS.newCustomer))) {
+    throw new Error('An earlier seed was interrupted. Drop the dev database and start again.');
+  }
 }
 
 function getStepTime({ daysAgo, hour = 12, minutesAgo }, now) {

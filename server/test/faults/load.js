@@ -1,0 +1,107 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { createApiClient } from '../../dev/apiClient.js';
+import { FAILING_ACCOUNT_NUMBER } from '../../dev/gateways/fakePayoutGateway.js';
+import { createTestUser } from '../standIn/testUsers.js';
+import { KENYAN_RECIPIENT } from '../support/transfers.js';
+import { pickRandom } from './random.js';
+
+const CUSTOMER_COUNT = 24;
+const OPENING_BALANCES = { AUD: '20000', ETH: '5' };
+const BUSINESS_RULE_STATUSES = [409, 422];
+const RETRY_DELAY_MS = 50;
+const MAX_ATTEMPT_COUNT = 2000;
+
+/**
+ * Creates customers, and `runAction`, which makes one random money action as the app would.
+ * `acknowledgedIds` collects, by table, the ID of everything that the API has confirmed.
+ */
+export async function createLoad(context, { cluster, mocks }) {
+  const acknowledgedIds = { transfers: [], fundings: [], trades: [], vault_moves: [] };
+
+  /** Repeats one request and key until the outcome is known. Returns undefined for a refusal. */
+  async function postUntilAnswered({ token }, path, body) {
+    const key = randomUUID();
+    for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
+      const request = createApiClient(cluster.pickApiUrl(), token).post(path, body);
+      const response = await request.set('Idempotency-Key', key).catch(() => undefined);
+      if (response?.ok) return response.body;
+      if (BUSINESS_RULE_STATUSES.includes(response?.status)) return undefined;
+      if (response?.clientError) throw new Error(`POST ${path} failed: ${response.text}`);
+      await sleep(RETRY_DELAY_MS);
+    }
+    throw new Error(`POST ${path} had no answer in ${MAX_ATTEMPT_COUNT} attempts`);
+  }
+
+  async function moveMoney(table, customer, path, body) {
+    const result = await postUntilAnswered(customer, path, body);
+    if (result) acknowledgedIds[table].push(result.id);
+    return result;
+  }
+
+  async function createCustomer() {
+    const attributes = { kycStatus: 'approved', balances: OPENING_BALANCES };
+    const customer = await createTestUser(context, attributes);
+    const recipients = [];
+    for (const accountNumber of ['0712345678', '0722345678', FAILING_ACCOUNT_NUMBER]) {
+      const fields = { ...KENYAN_RECIPIENT, accountNumber };
+      recipients.push(await postUntilAnswered(customer, '/recipients', fields));
+    }
+    return { ...customer, recipients };
+  }
+
+  const operator = await createTestUser(context, { role: 'operator' });
+  const customers = await Promise.all(Array.from({ length: CUSTOMER_COUNT }, createCustomer));
+
+  async function sendTransfer(customer, destination) {
+    const fields = { ...destination, sendAud: String(randomInt(10, 40)) };
+    const quote = await postUntilAnswered(customer, '/quotes', fields);
+    if (!quote) return;
+
+    const transfer = await moveMoney('transfers', customer, '/transfers', { quoteId: quote.id });
+    if (transfer?.status !== 'flagged') return;
+    const decision = pickRandom(['release', 'release', 'release', 'refund']);
+    const path = `/operator/transfers/${transfer.id}/${decision}`;
+    await postUntilAnswered(operator, path, { reason: 'Reviewed' });
+  }
+
+  async function fundWallet(customer) {
+    const funding = await moveMoney('fundings', customer, '/fundings', { amountAud: '50' });
+    if (funding) mocks.hyperswitch.approvePayment(funding.processorRef);
+  }
+
+  async function tradeAsset(customer) {
+    const fields = {
+      base: 'ETH',
+      quote: 'AUD',
+      side: pickRandom(['buy', 'sell']),
+      quoteAmount: '25',
+    };
+    const quote = await postUntilAnswered(customer, '/trades/quotes', fields);
+    if (quote) await moveMoney('trades', customer, '/trades', { quoteId: quote.id });
+  }
+
+  function moveVaultAsset(customer) {
+    const path = pickRandom(['/vault/deposits', '/vault/withdrawals']);
+    return moveMoney('vault_moves', customer, path, { asset: 'ETH', amount: '0.01' });
+  }
+
+  const sendToRecipient = (customer) =>
+    sendTransfer(customer, { recipientId: pickRandom(customer.recipients).id });
+  const sendToCustomer = (customer) =>
+    sendTransfer(customer, { handle: pickRandom(customers).user.handle });
+  const actions = [
+    sendToRecipient,
+    sendToRecipient,
+    sendToCustomer,
+    fundWallet,
+    tradeAsset,
+    moveVaultAsset,
+  ];
+
+  return {
+    acknowledgedIds,
+    countActions: () => Object.values(acknowledgedIds).reduce((sum, ids) => sum + ids.length, 0),
+    runAction: () => pickRandom(actions)(pickRandom(customers)),
+  };
+}

@@ -1,0 +1,87 @@
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { createApiClient } from '../../dev/apiClient.js';
+import { TEST_PASSWORD } from '../../dev/testLogins.js';
+import { createApp } from '../../src/app.js';
+import { startTestServer } from '../support/testServer.js';
+
+const { context, anonymousClient, createUser } = await startTestServer({
+  config: { isRateLimitEnabled: true, trustedProxyCount: 1, userRequestsPerMinute: 3 },
+});
+
+async function repeatRequest(count, sendRequest) {
+  for (let index = 0; index < count; index += 1) await sendRequest(index);
+}
+
+function logIn({ email }, password) {
+  return anonymousClient.post('/auth/login', { email, password });
+}
+
+function signUp(email, forwardedFor) {
+  const request = anonymousClient.post('/auth/signup', { email, password: TEST_PASSWORD });
+  return request.set('X-Forwarded-For', forwardedFor);
+}
+
+describe('the sign-in limit', () => {
+  it('refuses even the right password after 10 wrong ones', async () => {
+    const user = await createUser();
+    await repeatRequest(10, () => logIn(user, 'wrong').expect(401));
+
+    const { body, headers } = await logIn(user, TEST_PASSWORD).expect(429);
+
+    expect(body).toMatchObject({
+      code: 'rate_limited',
+      params: { retryAfterSeconds: Number(headers['retry-after']) },
+    });
+  });
+
+  it('starts again after a successful sign-in', async () => {
+    const user = await createUser();
+    await repeatRequest(9, () => logIn(user, 'wrong'));
+    await logIn(user, TEST_PASSWORD).expect(200);
+
+    expect((await logIn(user, 'wrong')).status).toBe(401);
+  });
+});
+
+describe('the sign-up limit', () => {
+  it('counts by the address that the proxy reports, not one that the client adds', async () => {
+    await repeatRequest(20, (index) =>
+      signUp(`user${index}@example.com`, `198.51.100.${index}, 203.0.113.1`).expect(201),
+    );
+
+    expect((await signUp('last@example.com', '198.51.100.99, 203.0.113.1')).status).toBe(429);
+    expect((await signUp('last@example.com', '203.0.113.2')).status).toBe(201);
+  });
+});
+
+describe('the per-user limit', () => {
+  async function createUserAtLimit() {
+    const user = await createUser();
+    await repeatRequest(3, () => user.get('/me').expect(200));
+    return user;
+  }
+
+  it('is shared between API instances', async () => {
+    const user = await createUserAtLimit();
+    const otherInstanceClient = createApiClient(createApp(context), user.token);
+
+    expect((await otherInstanceClient.get('/me')).status).toBe(429);
+  });
+
+  it('does not affect another user', async () => {
+    await createUserAtLimit();
+    const otherUser = await createUser();
+
+    expect((await otherUser.get('/me')).status).toBe(200);
+  });
+
+  it('starts again after a minute', async () => {
+    const user = await createUserAtLimit();
+
+    // rate-limiter-flexible reads the system time, not the injected clock.
+    vi.setSystemTime(Date.now() + 60_000);
+    onTestFinished(() => vi.useRealTimers());
+
+    expect((await user.get('/me')).status).toBe(200);
+  });
+});

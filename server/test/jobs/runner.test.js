@@ -1,0 +1,48 @@
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { withTransaction } from '../../src/db/transaction.js';
+import { enqueueJob } from '../../src/jobs/queue.js';
+import { startJobs } from '../../src/jobs/runner.js';
+import { createLogger } from '../../src/logger.js';
+import { startTestServer } from '../support/testServer.js';
+
+const { context } = await startTestServer({ logger: createLogger({ level: 'silent' }) });
+
+const WAIT_OPTIONS = { timeout: 30_000 };
+
+async function startRunner(periodicJobs = []) {
+  const payloads = [];
+  const runs = [];
+  const queuedJob = { name: 'record_payload', run: (_context, payload) => payloads.push(payload) };
+  const runner = await startJobs(context, {
+    jobs: [queuedJob, ...periodicJobs],
+    concurrency: 1,
+    onRunEnd: (run) => runs.push(run),
+  });
+  onTestFinished(() => runner.stop());
+  return { payloads, runs };
+}
+
+describe('startJobs', () => {
+  it('runs only the queued jobs whose transaction committed', async () => {
+    const { payloads } = await startRunner();
+    const rollback = withTransaction(context, async (transaction) => {
+      await enqueueJob(transaction, 'record_payload', { id: 'rolled back' });
+      throw new Error('Rule failed');
+    });
+    await expect(rollback).rejects.toThrow();
+
+    await enqueueJob(context, 'record_payload', { id: 'committed' });
+
+    await vi.waitUntil(() => payloads.length > 0, WAIT_OPTIONS);
+    expect(payloads).toEqual([{ id: 'committed' }]);
+  });
+
+  it('repeats a periodic job after it has failed', async () => {
+    const run = vi.fn().mockRejectedValueOnce(new Error('Gateway failed'));
+
+    const { runs } = await startRunner([{ name: 'refresh', intervalMs: 1, run }]);
+
+    await vi.waitUntil(() => runs.length >= 2, WAIT_OPTIONS);
+    expect(runs.slice(0, 2).map(({ outcome }) => outcome)).toEqual(['failed', 'succeeded']);
+  });
+});

@@ -1,0 +1,60 @@
+import { describe, expect, it } from 'vitest';
+import { executeStatement, sql } from '../../src/db/sql.js';
+import { runScript } from '../support/processes.js';
+import { startIsolatedServer } from '../support/testServer.js';
+
+function runCommand(name, { databaseUrl }, scriptArguments) {
+  const environment = { DATABASE_URL: databaseUrl };
+  return runScript(`src/commands/${name}.js`, { environment, scriptArguments });
+}
+
+describe('migrate', () => {
+  it('makes an empty database ready', async () => {
+    const server = await startIsolatedServer();
+    await executeStatement(server.context, sql`DROP SCHEMA public, graphile_worker CASCADE`);
+    await executeStatement(server.context, sql`CREATE SCHEMA public`);
+
+    const { exitCode } = await runCommand('migrate', server);
+
+    expect(exitCode).toBe(0);
+    expect((await server.anonymousClient.get('/ready')).status).toBe(200);
+  });
+});
+
+describe('operator:grant', () => {
+  it('gives an account the operator role', async () => {
+    const server = await startIsolatedServer();
+    const user = await server.createUser({ email: 'staff@example.com' });
+
+    await runCommand('grantOperator', server, ['Staff@Example.com']);
+
+    expect((await user.get('/me')).body.role).toBe('operator');
+  });
+
+  it('fails and names an unknown address', async () => {
+    const result = await runCommand('grantOperator', await startIsolatedServer(), [
+      'x@example.com',
+    ]);
+
+    expect(result).toEqual({ exitCode: 1, output: expect.stringContaining('x@example.com') });
+  });
+});
+
+describe('ledger:verify', () => {
+  it('succeeds on a sound ledger', async () => {
+    const server = await startIsolatedServer();
+    await server.createUser({ balances: { AUD: '200' } });
+
+    expect((await runCommand('verifyLedger', server)).exitCode).toBe(0);
+  });
+
+  it('fails and names the user whose balance differs', async () => {
+    const server = await startIsolatedServer();
+    const user = await server.createUser({ balances: { AUD: '200' } });
+    await executeStatement(server.context, sql`UPDATE balances SET amount = amount * 2`);
+
+    const result = await runCommand('verifyLedger', server);
+
+    expect(result).toEqual({ exitCode: 1, output: expect.stringContaining(user.id) });
+  });
+});
