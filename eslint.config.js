@@ -1,0 +1,53 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+const DEVELOPMENT_CODE = {
+  group: ['**/dev/**', '**/test/**'],
+  message: 'Production code must not import from dev/ or test/.',
+};
+
+const PHONE_ONLY_MODULES = {
+  group: [
+    '@react-native-community/*',
+    '@sentry/*',
+    'expo-contacts',
+    'expo-file-system',
+    'expo-local-authentication',
+    'expo-notifications',
+    'expo-print',
+    'expo-screen-capture',
+    'expo-secure-store',
+    'expo-sharing',
+    '**/device/*',
+  ],
+  message: 'Call phone-only modules through useDeviceServices().',
+};
+
+module.exports = defineConfig([
+  globalIgnores(['server/', '**/dist/', '**/.expo/', 'test-results/', 'src/services/schema.d.ts']),
+  expoConfig,
+  {
+    rules: {
+      eqeqeq: 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      // big.js, axios and i18next document the default imports that these two rules report.
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['src/**'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_CODE, PHONE_ONLY_MODULES] }],
+    },
+  },
+  {
+    files: ['index.js', 'src/device/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_CODE] }] },
+  },
+  { files: ['**/*.config.js', 'test/**'], languageOptions: { globals: globals.node } },
+  { files: ['test/{support,unit,screens}/**'], languageOptions: { globals: globals.jest } },
+]);

@@ -1,0 +1,41 @@
+const { defineConfig } = require('@playwright/test');
+const which = require('which');
+
+const APP_PORT = 8090;
+const APP_URL = `http://localhost:${APP_PORT}`;
+
+function createProject(name, { testDir, language, viewport }) {
+  return { name, testDir, use: { language, locale: `${language}-AU`, viewport } };
+}
+
+const STANDARD_PHONE = { language: 'en', viewport: { width: 390, height: 844 } };
+const SMALL_PHONE = { language: 'fr', viewport: { width: 320, height: 640 } };
+
+module.exports = defineConfig({
+  testMatch: '*.js',
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  workers: 2,
+  forbidOnly: true,
+  reporter: 'list',
+  globalSetup: './test/browser/buildBundle.js',
+  use: {
+    baseURL: APP_URL,
+    actionTimeout: 30_000,
+    timezoneId: 'Australia/Sydney',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  projects: [
+    createProject('journeys', { testDir: 'test/journeys', ...STANDARD_PHONE }),
+    createProject('screenshots-en', { testDir: 'test/scenes', ...STANDARD_PHONE }),
+    createProject('screenshots-fr', { testDir: 'test/scenes', ...SMALL_PHONE }),
+  ],
+  webServer: {
+    command: `expo start dev --port ${APP_PORT}`,
+    url: `${APP_URL}/status`,
+    env: { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    reuseExistingServer: !process.env.CI,
+    timeout: 300_000,
+  },
+});

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getErrorMessage } from '../utils/getErrorMessage';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { ListSkeleton } from './Skeleton';
+
+/**
+ * Renders `children(data)` once `query` has data, and keeps that data through later errors. Until
+ * then it shows `skeleton`, or the error with Retry.
+ */
+export function QueryState({ query, skeleton = <ListSkeleton />, children }) {
+  const { t } = useTranslation();
+  const { currentData, error, isFetching, refetch } = query;
+
+  if (currentData !== undefined) return children(currentData);
+  if (!error) {
+    return (
+      <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">
+        {skeleton}
+      </View>
+    );
+  }
+
+  const isOffline = error.code === 'offline';
+  return (
+    <EmptyState
+      tone={isOffline ? 'warning' : 'negative'}
+      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      title={t(isOffline ? 'common.noConnection' : 'common.loadFailed')}
+      message={isOffline ? t('common.loadsWhenOnline') : getErrorMessage(t, error)}
+    >
+      <Button
+        isCompact
+        variant="contrast"
+        icon="refresh"
+        label={t('common.retry')}
+        isLoading={isFetching}
+        onPress={refetch}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,14 @@
+export const AUD_DECIMALS = 2;
+export const ASSET_DECIMALS = 8;
+
+/** Display data of the tradable assets, in display order. */
+export const ASSETS = {
+  BTC: { name: 'Bitcoin', color: '#F7931A' },
+  ETH: { name: 'Ethereum', color: '#627EEA' },
+  XRP: { name: 'XRP', color: '#A0A9B4' },
+  BCH: { name: 'Bitcoin Cash', color: '#8DC351' },
+  USDT: { name: 'Tether', color: '#26A17B' },
+  EPT: { name: 'EPT', color: '#C8F5C8' },
+};
+
+export const ASSET_CODES = Object.keys(ASSETS);

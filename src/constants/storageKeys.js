@@ -1,0 +1,2 @@
+export const SESSION_STORAGE_KEY = 'boab.session';
+export const MONEY_ACTION_STORAGE_KEY = 'boab.moneyAction';

@@ -1,0 +1,16 @@
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+
+const CANCELLATION_ERRORS = ['user_cancel', 'system_cancel', 'app_cancel'];
+
+/**
+ * Prompts for a biometric, with the device passcode as the fallback.
+ *
+ * @returns {Promise<'succeeded' | 'cancelled' | 'failed' | 'noPasscode'>}
+ */
+export async function authenticate({ promptMessage }) {
+  if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'noPasscode';
+
+  const result = await authenticateAsync({ promptMessage, disableDeviceFallback: false });
+  if (result.success) return 'succeeded';
+  return CANCELLATION_ERRORS.includes(result.error) ? 'cancelled' : 'failed';
+}

@@ -1,0 +1,6 @@
+import { createContext, use } from 'react';
+
+export const AppConfigContext = createContext(null);
+
+/** @returns {{ apiUrl: string, supportPhone: string, supportEmail: string, version: string }} */
+export const useAppConfig = () => use(AppConfigContext);

@@ -1,0 +1,42 @@
+import { accountRoutes } from '../screens/Account/routes';
+import { activityRoutes } from '../screens/Activity/routes';
+import { fundingRoutes } from '../screens/Funding/routes';
+import { marketsRoutes } from '../screens/Markets/routes';
+import { notificationsRoutes } from '../screens/Notifications/routes';
+import { operatorRoutes } from '../screens/Operator/routes';
+import { otcRoutes } from '../screens/Otc/routes';
+import { receiveRoutes } from '../screens/Receive/routes';
+import { recipientsRoutes } from '../screens/Recipients/routes';
+import { sendRoutes } from '../screens/Send/routes';
+import { settingsRoutes } from '../screens/Settings/routes';
+import { supportRoutes } from '../screens/Support/routes';
+import { tradeRoutes } from '../screens/Trade/routes';
+import { vaultRoutes } from '../screens/Vault/routes';
+import { verificationRoutes } from '../screens/Verification/routes';
+
+/**
+ * @typedef {object} Route
+ * @property {string} name
+ * @property {import('react').ComponentType} component
+ * @property {string} [path] The deep link that opens the screen.
+ * @property {boolean} [isVerificationRequired] Shows Verification until the user is approved.
+ */
+
+/** @type {Route[]} The screens that open above the tabs. */
+export const signedInRoutes = [
+  ...accountRoutes,
+  ...activityRoutes,
+  ...fundingRoutes,
+  ...marketsRoutes,
+  ...notificationsRoutes,
+  ...operatorRoutes,
+  ...otcRoutes,
+  ...receiveRoutes,
+  ...recipientsRoutes,
+  ...sendRoutes,
+  ...settingsRoutes,
+  ...supportRoutes,
+  ...tradeRoutes,
+  ...vaultRoutes,
+  ...verificationRoutes,
+];

@@ -1,0 +1,65 @@
+import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmailField } from '../../components/EmailField';
+import { Notice } from '../../components/Notice';
+import { PasswordField } from '../../components/PasswordField';
+import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
+import { useFormErrors } from '../../hooks/useFormErrors';
+import { AuthScreen } from './AuthScreen';
+
+export const EMPTY_CREDENTIALS = { email: '', password: '' };
+
+/** The form of Sign in and Sign up. `alternative` links to the other of the two. */
+export function CredentialsForm({
+  form,
+  title,
+  message,
+  submitLabel,
+  isNewPassword,
+  alternative,
+  isSubmitting,
+  onSubmit,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { showApiError, formErrorMessage } = useFormErrors(form);
+
+  const submitForm = form.handleSubmit(async (credentials) => {
+    const { error } = await onSubmit(credentials);
+    if (error) showApiError(error);
+  });
+
+  return (
+    <AuthScreen
+      title={title}
+      message={message}
+      footer={
+        <>
+          <Notice tone="negative" message={formErrorMessage} />
+          <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
+        </>
+      }
+    >
+      <EmailField
+        control={form.control}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('common.password.label')}
+        isNew={isNewPassword}
+        returnKeyType="go"
+        onSubmitEditing={submitForm}
+      />
+      {children}
+      <View className="mt-auto flex-row flex-wrap items-center justify-center gap-x-1.5">
+        <Text color="textSecondary">{alternative.question}</Text>
+        <TextButton label={alternative.label} onPress={alternative.onPress} />
+      </View>
+    </AuthScreen>
+  );
+}

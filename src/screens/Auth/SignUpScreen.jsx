@@ -1,0 +1,27 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSignUpMutation } from '../../services/authApi';
+import { CredentialsForm, EMPTY_CREDENTIALS } from './CredentialsForm';
+
+export function SignUpScreen({ navigation }) {
+  const { t, i18n } = useTranslation();
+  const form = useForm({ defaultValues: EMPTY_CREDENTIALS });
+  const [signUp, { isLoading }] = useSignUpMutation();
+
+  return (
+    <CredentialsForm
+      isNewPassword
+      form={form}
+      title={t('auth.signUpForm.title')}
+      message={t('auth.signUpForm.message')}
+      submitLabel={t('auth.createAccount')}
+      alternative={{
+        question: t('auth.signUpForm.alternative'),
+        label: t('auth.signIn'),
+        onPress: () => navigation.replace('SignIn'),
+      }}
+      isSubmitting={isLoading}
+      onSubmit={(credentials) => signUp({ ...credentials, language: i18n.language })}
+    />
+  );
+}

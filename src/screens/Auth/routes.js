@@ -1,0 +1,11 @@
+import { passwordResetRoutes } from '../PasswordReset/routes';
+import { SignInScreen } from './SignInScreen';
+import { SignUpScreen } from './SignUpScreen';
+import { WelcomeScreen } from './WelcomeScreen';
+
+export const authRoutes = [
+  { name: 'Welcome', component: WelcomeScreen, path: 'welcome' },
+  { name: 'SignIn', component: SignInScreen },
+  { name: 'SignUp', component: SignUpScreen },
+  ...passwordResetRoutes,
+];

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+
+const VERIFICATION_NOTICES = {
+  none: { tone: 'positive', icon: 'shield-checkmark-outline' },
+  pending: { tone: 'warning', icon: 'time-outline' },
+  rejected: { tone: 'negative', icon: 'alert-circle-outline' },
+};
+
+/** Links to whatever the account's role or status calls for. */
+export function AccountNotices() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role, kycStatus, isFrozen } = useCurrentUser();
+
+  return (
+    <>
+      {role === 'operator' ? (
+        <Card padding="listRows">
+          <ListRow
+            hasChevron
+            leading={<IconCircle tone="positive" icon="briefcase-outline" />}
+            title={t('home.operator.title')}
+            subtitle={t('home.operator.message')}
+            onPress={() => navigation.navigate('OperatorConsole')}
+          />
+        </Card>
+      ) : null}
+      {isFrozen ? (
+        <Notice
+          tone="negative"
+          icon="snow-outline"
+          title={t('home.frozen.title')}
+          message={t('home.frozen.message')}
+          onPress={() => navigation.navigate('Support')}
+        />
+      ) : null}
+      {role === 'customer' && kycStatus !== 'approved' ? (
+        <Notice
+          {...VERIFICATION_NOTICES[kycStatus]}
+          title={t(`home.verification.${kycStatus}.title`)}
+          message={t(`home.verification.${kycStatus}.message`)}
+          onPress={() => navigation.navigate('Verification')}
+        />
+      ) : null}
+    </>
+  );
+}

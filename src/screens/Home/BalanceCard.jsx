@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { AmountText } from '../../components/AmountText';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { Flag } from '../../components/Flag';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { preferencesChanged, selectIsBalanceHidden } from '../../features/preferencesSlice';
+import { useFormatters } from '../../hooks/useFormatters';
+
+const HIDDEN_AMOUNT = '••••••';
+
+function SecondaryAmount({ label, amount }) {
+  return (
+    <View className="flex-row flex-wrap gap-x-1">
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant="caption" weight="semibold" isNumeric>
+        {amount}
+      </Text>
+    </View>
+  );
+}
+
+export function BalanceCard({ home: { audAvailable, audLocked, totalValueAud } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const { formatAud } = useFormatters();
+  const isHidden = useSelector(selectIsBalanceHidden);
+  const formatBalance = (amount) => (isHidden ? HIDDEN_AMOUNT : formatAud(amount));
+
+  return (
+    <Card className="gap-1">
+      <View className="flex-row items-center gap-2">
+        <Flag countryCode="AU" size={18} />
+        <Text variant="caption" color="textSecondary" className="flex-1">
+          {t('home.balance.title')}
+        </Text>
+        <IconButton
+          variant="plain"
+          icon={isHidden ? 'eye-off-outline' : 'eye-outline'}
+          label={t(isHidden ? 'home.balance.show' : 'home.balance.hide')}
+          onPress={() => dispatch(preferencesChanged({ isBalanceHidden: !isHidden }))}
+          className="-m-3"
+        />
+      </View>
+      <AmountText isFractionMuted text={formatBalance(audAvailable)} />
+      <View className="mb-3 flex-row flex-wrap gap-x-4">
+        <SecondaryAmount
+          label={t('home.balance.totalAssets')}
+          amount={formatBalance(totalValueAud)}
+        />
+        {new Big(audLocked).gt(0) ? (
+          <SecondaryAmount label={t('home.balance.inTransit')} amount={formatBalance(audLocked)} />
+        ) : null}
+      </View>
+      <ButtonRow>
+        <Button
+          isCompact
+          variant="contrast"
+          icon="add"
+          label={t('common.fundWallet')}
+          onPress={() => navigation.navigate('FundWallet')}
+        />
+        <Button
+          isCompact
+          variant="muted"
+          icon="arrow-down"
+          label={t('home.balance.receive')}
+          onPress={() => navigation.navigate('Receive')}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}

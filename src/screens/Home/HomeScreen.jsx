@@ -1,0 +1,74 @@
+import { ScrollView, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { FocusedStatusBar } from '../../components/FocusedStatusBar';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryState } from '../../components/QueryState';
+import { useContentBottomPadding } from '../../components/ScreenFrame';
+import { ListSkeleton, Skeleton } from '../../components/Skeleton';
+import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useGetHomeQuery } from '../../services/homeApi';
+import { AccountNotices } from './AccountNotices';
+import { BalanceCard } from './BalanceCard';
+import { HomeHeader } from './HomeHeader';
+import { RecentActivity } from './RecentActivity';
+import { RecentRecipients } from './RecentRecipients';
+import { Shortcuts } from './Shortcuts';
+
+const POLLING_INTERVAL_MS = 10_000;
+
+/** Extends the green header behind the top of the balance card. */
+function HeaderBackdrop() {
+  return <View className="absolute -inset-x-5 -top-2 h-24 rounded-b-sheet bg-primary" />;
+}
+
+function HomeSkeleton() {
+  return (
+    <>
+      <HeaderBackdrop />
+      <Card className="gap-3.5">
+        <Skeleton className="h-3.5 w-24 rounded-full" />
+        <Skeleton className="h-8 w-44 rounded-full" />
+        <Skeleton className="h-3.5 w-36 rounded-full" />
+        <Skeleton className="h-11 rounded-full" />
+      </Card>
+      <Skeleton className="h-[68px] rounded-2xl" />
+      <ListSkeleton rowCount={3} />
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const homeQuery = useGetHomeQuery(undefined, usePollingOptions(POLLING_INTERVAL_MS));
+  const refreshControl = useRefreshControl(homeQuery);
+  const paddingBottom = useContentBottomPadding({ variant: 'tab' });
+  useRefetchOnFocus(homeQuery);
+
+  return (
+    <View className="flex-1 bg-background">
+      <FocusedStatusBar style="dark" />
+      <HomeHeader unreadCount={homeQuery.currentData?.unreadNotificationCount} />
+      <ScrollView
+        refreshControl={refreshControl}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom }}
+      >
+        <View className="mx-5 mt-2 grow gap-3">
+          <QueryState query={homeQuery} skeleton={<HomeSkeleton />}>
+            {(home) => (
+              <>
+                <HeaderBackdrop />
+                <OfflineBanner />
+                <BalanceCard home={home} />
+                <Shortcuts />
+                <AccountNotices />
+                <RecentRecipients recipients={home.recentRecipients} />
+                <RecentActivity activities={home.recentActivity} />
+              </>
+            )}
+          </QueryState>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

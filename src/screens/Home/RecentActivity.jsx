@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActivityRow } from '../../components/ActivityRow';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { IconCircle } from '../../components/IconCircle';
+import { SectionHeader } from '../../components/SectionHeader';
+import { TextButton } from '../../components/TextButton';
+
+export function RecentActivity({ activities }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isEmpty = activities.length === 0;
+
+  return (
+    <>
+      <SectionHeader title={t('home.activity.title')}>
+        {isEmpty ? null : (
+          <TextButton label={t('common.seeAll')} onPress={() => navigation.navigate('Activity')} />
+        )}
+      </SectionHeader>
+      {isEmpty ? (
+        <Card padding="detailRows">
+          <EmptyState
+            illustration={<IconCircle tone="positive" icon="wallet-outline" size={64} />}
+            title={t('home.activity.emptyTitle')}
+            message={t('home.activity.emptyMessage')}
+          >
+            <Button
+              isCompact
+              label={t('common.fundWallet')}
+              onPress={() => navigation.navigate('FundWallet')}
+            />
+          </EmptyState>
+        </Card>
+      ) : (
+        <Card padding="listRows">
+          {activities.map((activity) => (
+            <ActivityRow key={activity.id} activity={activity} />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}

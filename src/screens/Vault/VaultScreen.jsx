@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+
+export function VaultScreen() {
+  const { t } = useTranslation();
+  return <Screen variant="tab" title={t('common.tabs.Vault')} />;
+}

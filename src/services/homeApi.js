@@ -1,0 +1,16 @@
+import { userReceived } from '../features/sessionSlice';
+import { api, dispatchOnSuccess } from './api';
+
+/** @typedef {import('./api').Schemas['Home']} Home */
+
+const homeApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getHome: build.query({
+      query: () => ({ url: '/home' }),
+      providesTags: ['Ledger', 'User', 'Recipients', 'Notifications'],
+      onQueryStarted: dispatchOnSuccess((home) => userReceived(home.user)),
+    }),
+  }),
+});
+
+export const { useGetHomeQuery } = homeApi;

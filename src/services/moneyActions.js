@@ -1,0 +1,128 @@
+import { addListener } from '@reduxjs/toolkit';
+import { MONEY_ACTION_STORAGE_KEY } from '../constants/storageKeys';
+import {
+  isMoneyActionEnd,
+  moneyActionSettled,
+  moneyActionStarted,
+  moneyActionStatusChanged,
+  selectMoneyAction,
+} from '../features/moneyActionSlice';
+import { api } from './api';
+import { baseQuery } from './baseQuery';
+
+/**
+ * @typedef {object} MoneyRequest A POST that needs an idempotency key.
+ * @property {'transfer' | 'funding' | 'trade' | 'request'} kind Selects the text that the user
+ *   sees while the outcome is unknown.
+ * @property {string} url
+ * @property {object} [data]
+ *
+ * @typedef {{ data?: object, error?: object }} MoneyOutcome Empty if the user cancelled.
+ */
+
+// A proxy answers 408 and 5xx without knowing whether the server committed.
+const isOutcomeUnknown = ({ status }) => status === null || status === 408 || status >= 500;
+
+function settleMoneyAction(outcome) {
+  return async (dispatch, _getState, { deviceServices }) => {
+    await deviceServices.secureStorage.removeItem(MONEY_ACTION_STORAGE_KEY);
+    dispatch(moneyActionSettled(outcome));
+    dispatch(api.util.invalidateTags(['Ledger']));
+  };
+}
+
+/** Sends `createRequest(pendingRequest)`. Resolves to null if the action ended in the meantime. */
+function sendForPendingAction(createRequest) {
+  return async (dispatch, getState, extra) => {
+    const { request } = selectMoneyAction(getState());
+    const result = await baseQuery(createRequest(request), { dispatch, getState, extra });
+    return selectMoneyAction(getState()).request === request ? result : null;
+  };
+}
+
+function postMoneyAction() {
+  return async (dispatch) => {
+    const result = await dispatch(
+      sendForPendingAction(({ url, data = {}, idempotencyKey }) => ({
+        method: 'POST',
+        url,
+        data,
+        headers: { 'Idempotency-Key': idempotencyKey },
+      })),
+    );
+    if (!result) return null;
+    if (result.error && isOutcomeUnknown(result.error)) {
+      dispatch(moneyActionStatusChanged('checking'));
+      return null;
+    }
+    await dispatch(settleMoneyAction(result));
+    return result;
+  };
+}
+
+function fetchStoredResult() {
+  return sendForPendingAction(({ idempotencyKey }) => ({
+    url: `/idempotency-keys/${idempotencyKey}`,
+  }));
+}
+
+/**
+ * Stores `request` with a new idempotency key, then sends it once. The thunk resolves to a
+ * MoneyOutcome when the outcome is known, however long that takes.
+ *
+ * @param {MoneyRequest} request
+ */
+export function submitMoneyAction(request) {
+  return async (dispatch, _getState, { deviceServices }) => {
+    const keyedRequest = { ...request, idempotencyKey: deviceServices.createUuid() };
+    await deviceServices.secureStorage.setItem(
+      MONEY_ACTION_STORAGE_KEY,
+      JSON.stringify(keyedRequest),
+    );
+
+    const outcome = new Promise((resolve) => {
+      const effect = (action, listener) => {
+        listener.unsubscribe();
+        resolve(action.payload ?? {});
+      };
+      dispatch(addListener({ matcher: isMoneyActionEnd, effect }));
+    });
+    dispatch(moneyActionStarted(keyedRequest));
+    await dispatch(postMoneyAction());
+    return outcome;
+  };
+}
+
+/** Reads the stored result. The thunk resolves to the outcome, or to null while it is unknown. */
+export function checkMoneyAction() {
+  return async (dispatch) => {
+    const result = await dispatch(fetchStoredResult());
+    if (!result) return null;
+    if (result.error) {
+      dispatch(moneyActionStatusChanged(result.error.status === 404 ? 'notReceived' : 'checking'));
+      return null;
+    }
+    const outcome = { data: result.data.body };
+    await dispatch(settleMoneyAction(outcome));
+    return outcome;
+  };
+}
+
+/** Sends the same key and body again. The thunk resolves like that of checkMoneyAction. */
+export function retryMoneyAction() {
+  return (dispatch) => {
+    dispatch(moneyActionStatusChanged('resolving'));
+    return dispatch(postMoneyAction());
+  };
+}
+
+/** Discards the action, unless a last lookup finds that it has committed since the previous one. */
+export function cancelMoneyAction() {
+  return async (dispatch, getState) => {
+    dispatch(moneyActionStatusChanged('resolving'));
+    const outcome = await dispatch(checkMoneyAction());
+    if (selectMoneyAction(getState()).status === 'notReceived')
+      await dispatch(settleMoneyAction({}));
+    return outcome;
+  };
+}

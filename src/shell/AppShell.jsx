@@ -1,0 +1,50 @@
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { ThemeProvider } from '../components/ThemeProvider';
+import { AppConfigContext } from '../hooks/useAppConfig';
+import { DeviceServicesContext } from '../hooks/useDeviceServices';
+import { AppLock } from './AppLock';
+import { ErrorBoundary } from './ErrorBoundary';
+import { MoneyActionSheet } from './MoneyActionSheet';
+import { ToastHost } from './ToastHost';
+import { useAccountLanguageSync } from './useAccountLanguageSync';
+import { useConnectivityMonitor } from './useConnectivityMonitor';
+import { useQueryListeners } from './useQueryListeners';
+
+function BackgroundEffects() {
+  useQueryListeners();
+  useConnectivityMonitor();
+  useAccountLanguageSync();
+  return null;
+}
+
+/** Provides the contexts and overlays that surround every screen. */
+export function AppShell({ store, i18n, config, deviceServices, children }) {
+  return (
+    <StoreProvider store={store}>
+      <I18nextProvider i18n={i18n}>
+        <AppConfigContext value={config}>
+          <DeviceServicesContext value={deviceServices}>
+            <GestureHandlerRootView>
+              <SafeAreaProvider>
+                <KeyboardProvider>
+                  <ThemeProvider className="flex-1">
+                    <ErrorBoundary onError={deviceServices.reportCrash}>
+                      <BackgroundEffects />
+                      <AppLock>{children}</AppLock>
+                      <MoneyActionSheet />
+                      <ToastHost />
+                    </ErrorBoundary>
+                  </ThemeProvider>
+                </KeyboardProvider>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </DeviceServicesContext>
+        </AppConfigContext>
+      </I18nextProvider>
+    </StoreProvider>
+  );
+}

@@ -1,0 +1,36 @@
+import { Component } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
+import { FullScreenMessage } from './FullScreenMessage';
+
+function CrashScreen({ onRestart }) {
+  const { t } = useTranslation();
+  return (
+    <FullScreenMessage footer={<Button label={t('shell.crash.restart')} onPress={onRestart} />}>
+      <EmptyState
+        tone="warning"
+        icon="construct-outline"
+        title={t('shell.crash.title')}
+        message={t('shell.crash.message')}
+      />
+    </FullScreenMessage>
+  );
+}
+
+export class ErrorBoundary extends Component {
+  state = { hasCrashed: false };
+
+  static getDerivedStateFromError() {
+    return { hasCrashed: true };
+  }
+
+  componentDidCatch(error) {
+    this.props.onError(error);
+  }
+
+  render() {
+    if (!this.state.hasCrashed) return this.props.children;
+    return <CrashScreen onRestart={() => this.setState({ hasCrashed: false })} />;
+  }
+}

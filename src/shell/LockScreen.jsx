@@ -1,0 +1,71 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
+import { Logo } from '../components/Logo';
+import { Notice } from '../components/Notice';
+import { ThemeProvider } from '../components/ThemeProvider';
+import { appUnlocked } from '../features/appLockSlice';
+import { useDeviceServices } from '../hooks/useDeviceServices';
+import { signOut } from '../services/authApi';
+import { FullScreenMessage } from './FullScreenMessage';
+
+function exitApp() {
+  BackHandler.exitApp();
+  return true;
+}
+
+export function LockScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { authenticate } = useDeviceServices();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  function handleAuthentication(result) {
+    setHasFailed(result === 'failed');
+    // A phone without a passcode has nothing to check; useMoneyAction refuses its money actions.
+    if (result === 'succeeded' || result === 'noPasscode') dispatch(appUnlocked());
+  }
+
+  const requestUnlock = () =>
+    authenticate({ promptMessage: t('shell.lock.prompt') }).then(handleAuthentication);
+  const requestUnlockOnMount = useEffectEvent(requestUnlock);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    requestUnlockOnMount();
+    // Android's Back button would otherwise pop the screens behind the lock.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', exitApp);
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ThemeProvider scheme="dark" className="absolute inset-0">
+      <StatusBar style="light" />
+      <FullScreenMessage
+        footer={
+          <>
+            {hasFailed ? (
+              <Notice tone="negative" message={t('errors.device_authentication_failed')} />
+            ) : null}
+            <Button icon="finger-print" label={t('shell.lock.unlock')} onPress={requestUnlock} />
+            <Button
+              variant="link"
+              label={t('common.signOut')}
+              onPress={() => dispatch(signOut())}
+            />
+          </>
+        }
+      >
+        <EmptyState
+          illustration={<Logo size={120} />}
+          title={t('shell.lock.title')}
+          message={t('shell.lock.message')}
+        />
+      </FullScreenMessage>
+    </ThemeProvider>
+  );
+}

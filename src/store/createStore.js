@@ -1,0 +1,47 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { PERSIST, persistReducer, REHYDRATE } from 'redux-persist';
+import { appLockSlice } from '../features/appLockSlice';
+import { moneyActionSlice } from '../features/moneyActionSlice';
+import { networkSlice } from '../features/networkSlice';
+import { preferencesSlice } from '../features/preferencesSlice';
+import { priceCacheSlice } from '../features/priceCacheSlice';
+import { sessionSlice } from '../features/sessionSlice';
+import { api } from '../services/api';
+import { createSessionMiddleware } from './createSessionMiddleware';
+
+const rootReducer = combineSlices(
+  api,
+  appLockSlice,
+  moneyActionSlice,
+  networkSlice,
+  preferencesSlice,
+  priceCacheSlice,
+  sessionSlice,
+);
+
+// AsyncStorage is not encrypted, so it holds no account data.
+const persistConfig = {
+  key: 'boab',
+  version: 1,
+  storage: AsyncStorage,
+  whitelist: [preferencesSlice.name, priceCacheSlice.name],
+  // After its default timeout, redux-persist would overwrite the stored state with the defaults.
+  timeout: 0,
+};
+
+/** @param {{ httpClient: import('axios').AxiosInstance, deviceServices: object }} dependencies */
+export function createStore(dependencies) {
+  return configureStore({
+    reducer: persistReducer(persistConfig, rootReducer),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Immer already freezes the state, and walking a long list's cache on each action is slow.
+        immutableCheck: false,
+        serializableCheck: { ignoredActions: [PERSIST, REHYDRATE], ignoreState: true },
+      })
+        .prepend(createSessionMiddleware(dependencies))
+        .concat(api.middleware),
+  });
+}

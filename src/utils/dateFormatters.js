@@ -1,0 +1,48 @@
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
+import { enAU } from 'date-fns/locale/en-AU';
+import { fr } from 'date-fns/locale/fr';
+import { parseISO } from 'date-fns/parseISO';
+
+const LOCALES = { en: enAU, fr };
+
+const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Creates formatters that take ISO 8601 strings and display them in the phone's time zone. */
+export function createDateFormatters(language, t) {
+  const locale = LOCALES[language];
+
+  function formatPattern(isoString, pattern) {
+    const text = format(parseISO(isoString), pattern, { locale });
+    // French writes an ordinal for the first day of a month only.
+    return language === 'fr' ? text.replace(/^1 /, '1er ') : text;
+  }
+
+  const formatTime = (isoString) => formatPattern(isoString, 'HH:mm');
+
+  /** Returns "Today", "Yesterday", "8 Jan" or "8 Jan 2025". */
+  function formatRelativeDate(isoString) {
+    const date = parseISO(isoString);
+    if (isToday(date)) return t('common.today');
+    if (isYesterday(date)) return t('common.yesterday');
+    return formatPattern(isoString, isThisYear(date) ? 'd MMM' : 'd MMM yyyy');
+  }
+
+  return {
+    formatTime,
+    formatRelativeDate,
+    formatRelativeDateTime: (isoString) =>
+      `${formatRelativeDate(isoString)}, ${formatTime(isoString)}`,
+    /** Returns the time for today, and the relative date for any other day. */
+    formatShortTimestamp: (isoString) =>
+      isToday(parseISO(isoString)) ? formatTime(isoString) : formatRelativeDate(isoString),
+    formatDate: (isoString) => formatPattern(isoString, 'd MMMM yyyy'),
+    formatDayAndMonth: (isoString) => formatPattern(isoString, 'd MMMM'),
+    formatDateTime: (isoString) => formatPattern(isoString, 'd MMM yyyy, HH:mm'),
+    formatMonth: (isoString) => capitalizeText(formatPattern(isoString, 'LLLL yyyy')),
+    formatDuration: (seconds) => formatDistanceStrict(0, seconds * 1000, { locale }),
+  };
+}

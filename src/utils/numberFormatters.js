@@ -1,0 +1,95 @@
+import Big from 'big.js';
+import { ASSET_DECIMALS, ASSETS, AUD_DECIMALS } from '../constants/currencies';
+
+const NO_BREAK_SPACE = '\u00A0';
+const MINUS_SIGN = '−';
+const SMALL_PRICE_LIMIT = 10;
+const SMALL_PRICE_DECIMALS = 4;
+
+// Intl.NumberFormat on Hermes converts its input to a float, so decimal strings are formatted here.
+const CONVENTIONS = {
+  en: {
+    groupSeparator: ',',
+    decimalSeparator: '.',
+    addDollarSign: (number) => `$${number}`,
+    addCurrencyCode: (number, code) => `${code}${NO_BREAK_SPACE}${number}`,
+    addPercentSign: (number) => `${number}%`,
+  },
+  fr: {
+    groupSeparator: NO_BREAK_SPACE,
+    decimalSeparator: ',',
+    addDollarSign: (number) => `${number}${NO_BREAK_SPACE}$`,
+    addCurrencyCode: (number, code) => `${number}${NO_BREAK_SPACE}${code}`,
+    addPercentSign: (number) => `${number}${NO_BREAK_SPACE}%`,
+  },
+};
+
+function getSign(value, { isSigned = false } = {}) {
+  if (value.lt(0)) return MINUS_SIGN;
+  return isSigned && value.gt(0) ? '+' : '';
+}
+
+/**
+ * Creates formatters that take decimal strings or Big values. Amounts are truncated, so a balance
+ * is never displayed rounded up. The option `isSigned` adds "+" to a positive value.
+ */
+export function createNumberFormatters(language) {
+  const conventions = CONVENTIONS[language];
+  const { groupSeparator, decimalSeparator } = conventions;
+
+  /** Formats the magnitude of `value`; without `decimals`, trailing zeros are dropped. */
+  function formatNumber(value, decimals) {
+    const [integer, fraction] = new Big(value).abs().toFixed(decimals).split('.');
+    const groupedInteger = integer.replace(/\B(?=(\d{3})+$)/g, groupSeparator);
+    return fraction ? `${groupedInteger}${decimalSeparator}${fraction}` : groupedInteger;
+  }
+
+  function formatAud(value, options) {
+    const amount = new Big(value).round(AUD_DECIMALS, Big.roundDown);
+    return getSign(amount, options) + conventions.addDollarSign(formatNumber(amount, AUD_DECIMALS));
+  }
+
+  function formatAssetAmount(value, asset, options) {
+    const amount = new Big(value).round(ASSET_DECIMALS, Big.roundDown);
+    return `${getSign(amount, options)}${formatNumber(amount)}${NO_BREAK_SPACE}${asset}`;
+  }
+
+  /** A payout amount keeps the decimals of `value`, which the server sets by currency. */
+  function formatAmount(value, currency, options) {
+    if (currency === 'AUD') return formatAud(value, options);
+    if (currency in ASSETS) return formatAssetAmount(value, currency, options);
+
+    const decimals = String(value).split('.')[1]?.length ?? 0;
+    const number = formatNumber(value, decimals);
+    return getSign(new Big(value), options) + conventions.addCurrencyCode(number, currency);
+  }
+
+  /** Formats the price of one unit of an asset, in AUD or USDT. */
+  function formatPrice(value, currency = 'AUD') {
+    const decimals = new Big(value).lt(SMALL_PRICE_LIMIT) ? SMALL_PRICE_DECIMALS : AUD_DECIMALS;
+    const number = formatNumber(value, decimals);
+    if (currency === 'AUD') return conventions.addDollarSign(number);
+    return `${number}${NO_BREAK_SPACE}${currency}`;
+  }
+
+  function formatPercent(value, { decimals = 2, isSigned } = {}) {
+    const percentage = new Big(value).round(decimals);
+    const sign = getSign(percentage, { isSigned });
+    return sign + conventions.addPercentSign(formatNumber(percentage, decimals));
+  }
+
+  /** Returns text that parseAmount reads back as exactly the decimal string `value`. */
+  function formatAmountInput(value) {
+    return value.replace('.', decimalSeparator);
+  }
+
+  return {
+    decimalSeparator,
+    formatNumber,
+    formatAud,
+    formatAmount,
+    formatPrice,
+    formatPercent,
+    formatAmountInput,
+  };
+}

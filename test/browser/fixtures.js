@@ -1,0 +1,47 @@
+import { expect, test as baseTest } from '@playwright/test';
+import { createTranslator } from '../../src/locales/createTranslator';
+import { findAccessibilityViolations } from './accessibility';
+import { createAppDriver } from './appDriver';
+import { captureScreen } from './captureScreen';
+import { createServerClient } from './serverClient';
+import { startStandInProcess } from './standInProcess';
+
+// Chromium logs this for every 4xx, 5xx or offline request, which the tests cause on purpose.
+const NETWORK_LOG_PREFIX = 'Failed to load resource';
+
+function collectConsoleErrors(page) {
+  const errors = [];
+  page.on('pageerror', (error) => errors.push(error.stack));
+  page.on('console', (message) => {
+    if (message.type() === 'error' && !message.text().startsWith(NETWORK_LOG_PREFIX))
+      errors.push(message.text());
+  });
+  return errors;
+}
+
+/** Each test gets its own stand-in server, and fails on a console error or an axe violation. */
+export const test = baseTest.extend({
+  language: ['en', { option: true }],
+
+  t: ({ language }, provide) => provide(createTranslator(language).t),
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  async server({}, provide) {
+    const standIn = await startStandInProcess();
+    await provide(createServerClient(standIn.url));
+    await standIn.stop();
+  },
+
+  async app({ page, server }, provide) {
+    const consoleErrors = collectConsoleErrors(page);
+    await provide(await createAppDriver({ page, apiUrl: server.url }));
+    expect(consoleErrors).toEqual([]);
+    // Polling lets a fading toast or sheet reach its final contrast.
+    await expect.poll(() => findAccessibilityViolations(page)).toEqual([]);
+  },
+
+  captureScreen: ({ page, language }, provide) =>
+    provide((name) => captureScreen({ page, language, name })),
+});
+
+export { expect };

@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+
+const createAsyncMock = (result) => jest.fn(async () => result);
+
+function createSecureStorage() {
+  const values = new Map();
+  return {
+    values,
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+/** Creates Jest mocks with the interface of src/device/deviceServices.js. */
+export function createFakeDeviceServices() {
+  return {
+    authenticate: createAsyncMock('succeeded'),
+    copyText: createAsyncMock(),
+    createUuid: randomUUID,
+    DatePicker: jest.fn(() => null),
+    deleteSharedFiles: jest.fn(),
+    getDeviceLanguage: jest.fn(() => 'en'),
+    notifications: {
+      getPermission: createAsyncMock('undetermined'),
+      requestPermission: createAsyncMock('granted'),
+      getPushToken: createAsyncMock('ExponentPushToken[test]'),
+      subscribe: jest.fn(() => () => {}),
+    },
+    openCheckout: createAsyncMock(),
+    openSystemSettings: createAsyncMock(),
+    openUrl: createAsyncMock(),
+    pickContact: createAsyncMock({ status: 'cancelled' }),
+    playHaptic: createAsyncMock(),
+    protectAppSwitcher: createAsyncMock(),
+    reportCrash: jest.fn(),
+    secureStorage: createSecureStorage(),
+    shareCsv: createAsyncMock(),
+    sharePdf: createAsyncMock(),
+    shareText: createAsyncMock(),
+    subscribeToNetwork: jest.fn(() => () => {}),
+  };
+}

@@ -1,0 +1,112 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import MockAdapter from 'axios-mock-adapter';
+import { AppState } from 'react-native';
+import { createApp } from '../../src/App';
+import { SESSION_STORAGE_KEY } from '../../src/constants/storageKeys';
+import { createHttpClient } from '../../src/services/baseQuery';
+import { createStore } from '../../src/store/createStore';
+import { createFakeDeviceServices } from './fakeDeviceServices';
+import { APP_CONFIG, buildHome, buildUser, buildWallets, SERVER_CONFIG } from './fixtures';
+
+const TAB_NAMES = ['Home', 'Markets', 'Vault', 'Activity'];
+const FRAME_MS = 20;
+const SETTLE_FRAME_COUNT = 4;
+
+export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+/** Lets pending requests resolve, and the renders and requests that follow from them. */
+export async function flushUpdates() {
+  for (let frame = 0; frame < SETTLE_FRAME_COUNT; frame += 1) await advanceTime(FRAME_MS);
+}
+
+export async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await flushUpdates();
+}
+
+export const pressButton = (name) => pressControl('button', name);
+
+export async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushUpdates();
+}
+
+function createNavigationState({ name, params, isSignedIn }) {
+  if (!name) return undefined;
+  if (TAB_NAMES.includes(name))
+    return { routes: [{ name: 'Tabs', state: { routes: [{ name, params }] } }] };
+  return { routes: [{ name: isSignedIn ? 'Tabs' : 'Welcome' }, { name, params }] };
+}
+
+function mockAppState() {
+  const listeners = new Set();
+  AppState.addEventListener.mockImplementation((_eventName, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return listeners;
+}
+
+/**
+ * Prepares the whole app with a mocked API and fake device services. Add responses to `api`, then
+ * call `open`. `user` overrides fields of the signed-in user; null starts signed out.
+ */
+export function createTestApp({ user: userOverrides = {}, balances } = {}) {
+  const user = userOverrides && buildUser(userOverrides);
+  const device = createFakeDeviceServices();
+  const httpClient = createHttpClient(APP_CONFIG.apiUrl);
+  const api = new MockAdapter(httpClient);
+  const appStateListeners = mockAppState();
+  let isOnline = true;
+
+  httpClient.interceptors.request.use((request) =>
+    isOnline ? request : Promise.reject(new Error('Network Error')),
+  );
+  api.onGet('/health').reply(200, { status: 'ok' });
+  api.onGet('/config').reply(200, SERVER_CONFIG);
+  api.onGet('/home').reply(200, buildHome({ user: user ?? buildUser() }));
+  api.onGet('/me').reply(200, user);
+  api.onGet('/wallets').reply(200, buildWallets(balances));
+  if (user) {
+    device.getDeviceLanguage.mockReturnValue(user.language);
+    device.secureStorage.values.set(
+      SESSION_STORAGE_KEY,
+      JSON.stringify({ token: 'token-1', user }),
+    );
+  }
+
+  /** Performs a cold start on the screen `name`. Calling it after `screen.unmount()` is a restart. */
+  async function open(name, params) {
+    const store = createStore({ httpClient, deviceServices: device });
+    const App = createApp({ deviceServices: device, config: APP_CONFIG, store });
+    render(
+      <App
+        initialNavigationState={createNavigationState({ name, params, isSignedIn: Boolean(user) })}
+      />,
+    );
+    await flushUpdates();
+    // Discards the app lock's call, so that a test counts only the prompts that it causes.
+    device.authenticate.mockClear();
+  }
+
+  async function setOnline(value) {
+    isOnline = value;
+    const [{ onChange }] = device.subscribeToNetwork.mock.lastCall;
+    act(() => void onChange(value));
+    await flushUpdates();
+  }
+
+  async function setAppState(state) {
+    act(() => appStateListeners.forEach((listener) => listener(state)));
+    await flushUpdates();
+  }
+
+  /** Lists the requests sent to `url`, each as `{ body, params, headers }`. */
+  function listRequests(method, url) {
+    return api.history[method]
+      .filter((request) => request.url === url)
+      .map(({ data, params, headers }) => ({ body: data && JSON.parse(data), params, headers }));
+  }
+
+  return { api, device, user, open, setOnline, setAppState, listRequests };
+}
