@@ -1,0 +1,17 @@
+const getTransferRoute = (transferId) => ['TransferDetail', { transferId }];
+const getVerificationRoute = () => ['Verification'];
+
+const ROUTES_BY_TYPE = {
+  transfer_paid_out: getTransferRoute,
+  transfer_refunded: getTransferRoute,
+  transfer_received: getTransferRoute,
+  kyc_approved: getVerificationRoute,
+  kyc_rejected: getVerificationRoute,
+  otc_quoted: (otcRequestId) => ['OtcDetail', { otcRequestId }],
+  interest_paid: (paymentId) => ['InterestPaymentDetail', { paymentId }],
+};
+
+/** Returns the `[name, params]` that a notification opens. A type from a newer server opens the list. */
+export function getNotificationRoute({ type, resourceId }) {
+  return ROUTES_BY_TYPE[type]?.(resourceId) ?? ['Notifications'];
+}
