@@ -107,11 +107,7 @@ schemas:
     additionalProperties: false
     required: [id, userId, asset, balance, accruedThisMonth, aprPct, valueAud]
     properties:
-      id:
-        type: string
-        format: uuid
-        nullable: true
-        description: Null before the first deposit.
+      id: { $ref: './common.yaml#/schemas/Id' }
       userId: { $ref: './common.yaml#/schemas/Id' }
       asset: { $ref: './common.yaml#/schemas/Asset' }
       balance: { $ref: './common.yaml#/schemas/Decimal' }

@@ -1,1 +1,24 @@
-export const vaultSteps = [];
+import { publishStartingInterestRates } from '../interestRates.js';
+import { TEST_LOGINS } from '../testLogins.js';
+
+export const vaultSteps = [
+  { daysAgo: 95, run: ({ context }) => publishStartingInterestRates(context) },
+  { daysAgo: 92, hour: 20, run: (tools) => buyAndDeposit(tools, 'ETH', '4400') },
+  { daysAgo: 52, hour: 8, run: (tools) => buyAndDeposit(tools, 'USDT', '800') },
+  { daysAgo: 16, hour: 18, run: (tools) => withdrawAsset(tools, 'USDT', '75') },
+];
+
+async function buyAndDeposit({ signIn, fundWallet }, asset, amountAud) {
+  const customer = await signIn(TEST_LOGINS.customer);
+  await fundWallet(customer, amountAud);
+
+  const order = { side: 'buy', base: asset, quote: 'AUD', quoteAmount: amountAud };
+  const { id: quoteId, baseAmount } = await customer.post('/trades/quotes', order);
+  await customer.post('/trades', { quoteId });
+  await customer.post('/vault/deposits', { asset, amount: baseAmount });
+}
+
+async function withdrawAsset({ signIn }, asset, amount) {
+  const customer = await signIn(TEST_LOGINS.customer);
+  await customer.post('/vault/withdrawals', { asset, amount });
+}

@@ -1,1 +1,6 @@
-export const otcJobs = [];
+import { millisecondsInMinute } from 'date-fns/constants';
+import { expireOtcRequests } from './repository.js';
+
+export const otcJobs = [
+  { name: 'expire_otc_requests', intervalMs: millisecondsInMinute, run: expireOtcRequests },
+];

@@ -1,0 +1,123 @@
+import { withTransaction } from '../../db/transaction.js';
+import { getVaultAccount, PLATFORM_ACCOUNTS } from '../../ledger/accounts.js';
+import { postToLedger } from '../../ledger/postings.js';
+import { ZERO } from '../../utils/amounts.js';
+import { getSydneyDate } from '../../utils/dates.js';
+import { recordActivities } from '../activity/service.js';
+import { recordNotifications } from '../notifications/service.js';
+import { getPricesAud } from '../prices/service.js';
+import { getValueAud } from '../prices/valuation.js';
+import { lockUsers } from '../users/repository.js';
+import { accruePosition, getMonth, getPayableInterest, listClosedDays } from './accrual.js';
+import {
+  deleteAccruals,
+  selectDuePositions,
+  selectDueUserIds,
+  selectPositions,
+  updateAccruals,
+} from './positionRepository.js';
+import { selectRatesFrom } from './rateRepository.js';
+import { insertPayments } from './repository.js';
+
+const POSITIONS_PER_BATCH = 200;
+
+/** Accrues and pays everything that is due, in one transaction per `positionLimit` positions. */
+export async function settleAllDueInterest(context, { positionLimit = POSITIONS_PER_BATCH } = {}) {
+  const today = getSydneyDate(context.clock.now());
+
+  for (;;) {
+    const userIds = await selectDueUserIds(context, { today, positionLimit });
+    if (userIds.length === 0) return;
+
+    await withTransaction(context, async (transaction) => {
+      await lockUsers(transaction, userIds);
+      await settleDueInterest(transaction, { userIds, today });
+    });
+  }
+}
+
+/**
+ * Accrues the dates before `today` for `userIds`, whose locks the caller holds, and pays the months
+ * that have ended. It runs before every vault move, so the current balance is the closing balance
+ * of each date that has yet to accrue.
+ */
+export async function settleDueInterest(context, { userIds, today }) {
+  const duePositions = await selectDuePositions(context, { userIds, today });
+  if (duePositions.length === 0) return;
+
+  const firstDate = duePositions[0].nextAccrualDate;
+  const days = listClosedDays(firstDate, today);
+  const rates = await selectRatesFrom(context, firstDate);
+  const positions = duePositions.map((position) => accruePosition(position, { days, rates }));
+
+  const accruals = positions.map((position) => toAccrual(position, today));
+  const payments = positions.flatMap((position) => position.payments);
+  await updateAccruals(context, accruals);
+  await payInterest(context, payments);
+}
+
+/** Returns `{ asset, amount }` for each asset in which the user has interest to be paid. */
+export async function listUnpaidInterest(context, userId) {
+  const positions = await selectPositions(context, userId);
+  return positions
+    .map((position) => ({ asset: position.asset, amount: getPayableInterest(position) }))
+    .filter(({ amount }) => amount.gt(ZERO));
+}
+
+/** Pays the interest accrued before `today` and ends accrual. The caller holds the user's lock. */
+export async function settleFinalInterest(context, { userId, today }) {
+  await settleDueInterest(context, { userIds: [userId], today });
+  const unpaidInterest = await listUnpaidInterest(context, userId);
+  await payInterest(
+    context,
+    unpaidInterest.map((interest) => ({ ...interest, userId, periodMonth: getMonth(today) })),
+  );
+  await deleteAccruals(context, userId);
+}
+
+function toAccrual(position, today) {
+  const { userId, asset, balance, accruedInterest } = position;
+  const isActive = balance.gt(ZERO) || getPayableInterest(position).gt(ZERO);
+  return { userId, asset, accruedInterest, nextAccrualDate: isActive ? today : null };
+}
+
+async function payInterest(context, duePayments) {
+  if (duePayments.length === 0) return;
+
+  const pricesAud = await getPricesAud(context);
+  const payments = await insertPayments(
+    context,
+    duePayments.map((payment) => ({
+      ...payment,
+      valueAud: getValueAud(pricesAud, { currency: payment.asset, amount: payment.amount }),
+    })),
+  );
+  await postToLedger(context, payments.map(toPosting));
+  await recordActivities(context, payments.map(toActivity));
+  await recordNotifications(context, payments.map(toNotification));
+}
+
+function toPosting({ id, userId, asset, amount }) {
+  const accounts = { from: PLATFORM_ACCOUNTS.interest, to: getVaultAccount(userId) };
+  return {
+    type: 'interest',
+    referenceId: id,
+    movements: [{ ...accounts, currency: asset, amount }],
+  };
+}
+
+function toActivity({ id, userId, asset, amount, valueAud }) {
+  return {
+    userId,
+    type: 'interest',
+    direction: 'in',
+    resourceId: id,
+    amount,
+    currency: asset,
+    valueAud,
+  };
+}
+
+function toNotification({ id, userId }) {
+  return { userId, type: 'interest_paid', resourceId: id };
+}
