@@ -1,1 +1,9 @@
-export const fundingRoutes = [];
+import { FundingDetailScreen } from './FundingDetailScreen';
+import { FundingResultScreen } from './FundingResultScreen';
+import { FundWalletScreen } from './FundWalletScreen';
+
+export const fundingRoutes = [
+  { name: 'FundWallet', component: FundWalletScreen, path: 'fund' },
+  { name: 'FundingResult', component: FundingResultScreen },
+  { name: 'FundingDetail', component: FundingDetailScreen, path: 'fundings/:fundingId' },
+];

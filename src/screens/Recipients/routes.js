@@ -1,1 +1,17 @@
-export const recipientsRoutes = [];
+import { RecipientFormScreen } from './RecipientFormScreen';
+import { RecipientsScreen } from './RecipientsScreen';
+
+export const recipientsRoutes = [
+  {
+    name: 'Recipients',
+    component: RecipientsScreen,
+    path: 'recipients',
+    isVerificationRequired: true,
+  },
+  {
+    name: 'RecipientForm',
+    component: RecipientFormScreen,
+    path: 'recipients/form',
+    isVerificationRequired: true,
+  },
+];

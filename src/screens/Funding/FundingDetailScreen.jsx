@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { DetailHeader } from '../../components/DetailHeader';
+import { IconButton } from '../../components/IconButton';
+import { IconCircle } from '../../components/IconCircle';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { DetailSkeleton } from '../../components/Skeleton';
+import { StatusBadge } from '../../components/StatusBadge';
+import { useFormatters } from '../../hooks/useFormatters';
+import { FundingActions } from './FundingActions';
+import { STATUS_TONES } from './fundingStatus';
+import { FundingSummary } from './FundingSummary';
+import { FundingTimeline } from './FundingTimeline';
+import { useLiveFunding } from './useLiveFunding';
+
+export function FundingDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { formatAud } = useFormatters();
+  const query = useLiveFunding(route.params.fundingId);
+  const funding = query.currentData;
+
+  return (
+    <Screen
+      title={t('common.activity.funding.in')}
+      refreshQuery={query}
+      headerAction={
+        <IconButton
+          icon="headset-outline"
+          label={t('common.support')}
+          onPress={() => navigation.navigate('Support')}
+        />
+      }
+      footer={funding ? <FundingActions funding={funding} /> : null}
+    >
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {({ status, amountAud }) => (
+          <>
+            <DetailHeader
+              icon={<IconCircle icon="card-outline" tone={STATUS_TONES[status]} size={64} />}
+              amount={formatAud(amountAud)}
+              caption={t('funding.detail.caption')}
+              badge={
+                <StatusBadge tone={STATUS_TONES[status]} label={t(`funding.${status}.label`)} />
+              }
+            />
+            <FundingTimeline funding={funding} />
+            <FundingSummary funding={funding} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

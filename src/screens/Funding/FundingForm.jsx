@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import Big from 'big.js';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AmountInput } from '../../components/AmountInput';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { DetailRow } from '../../components/DetailRow';
+import { FooterHint } from '../../components/FooterHint';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { useAmountField } from '../../hooks/useAmountField';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useMoneyAction } from '../../hooks/useMoneyAction';
+import { createFundingRequest } from '../../services/fundingsApi';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+import { useOpenCheckout } from './useOpenCheckout';
+
+const PRESET_AMOUNTS_AUD = ['50', '100', '200', '500'];
+
+function isWithinLimits(amountAud, { minimumAud, maximumAud }) {
+  return (
+    amountAud !== null && new Big(amountAud).gte(minimumAud) && new Big(amountAud).lte(maximumAud)
+  );
+}
+
+export function FundingForm({ limits, balanceAud, initialAmountAud, returnTo }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAud, formatAmountInput } = useFormatters();
+  const openCheckout = useOpenCheckout();
+  const { submit, isSubmitting, disabledReason } = useMoneyAction();
+  const [submitError, setSubmitError] = useState();
+  const { control } = useForm({
+    defaultValues: { amountAud: formatAmountInput(initialAmountAud) },
+  });
+  const amount = useAmountField({ control, name: 'amountAud', currency: 'AUD' });
+
+  const isAmountValid = isWithinLimits(amount.value, limits);
+  const blockingReason =
+    disabledReason ?? (isAmountValid ? null : t('errors.funding_amount_out_of_range', limits));
+
+  async function startPayment() {
+    const { data: funding, error } = await submit(createFundingRequest(amount.value));
+    setSubmitError(error);
+    if (!funding) return;
+
+    navigation.replace('FundingResult', { fundingId: funding.id, returnTo });
+    // A result recovered by its idempotency key has no checkoutUrl; the next screen fetches it.
+    if (funding.checkoutUrl) openCheckout(funding.checkoutUrl);
+  }
+
+  const footer = (
+    <>
+      {submitError ? <Notice tone="negative" message={getErrorMessage(t, submitError)} /> : null}
+      <FooterHint message={blockingReason} />
+      <Button
+        icon="card-outline"
+        label={t('funding.form.pay')}
+        isDisabled={blockingReason !== null}
+        isLoading={isSubmitting}
+        onPress={startPayment}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('funding.form.title')} footer={footer}>
+      <Card>
+        <AmountInput
+          autoFocus
+          amount={amount}
+          label={t('funding.form.amount')}
+          hint={t('funding.form.balance', { balanceAud })}
+        />
+      </Card>
+      <View className="flex-row flex-wrap gap-2">
+        {PRESET_AMOUNTS_AUD.map((presetAud) => (
+          <Chip
+            key={presetAud}
+            label={t('funding.form.preset', { presetAud })}
+            className="grow"
+            onPress={() => amount.field.onChange(presetAud)}
+          />
+        ))}
+      </View>
+      <Card padding="detailRows">
+        <DetailRow label={t('funding.method')} value={t('funding.card')} />
+        <DetailRow label={t('funding.fee')} value={t('funding.noFee')} />
+        <DetailRow
+          label={t('funding.form.newBalance')}
+          value={formatAud(new Big(balanceAud).plus(isAmountValid ? amount.value : 0))}
+        />
+      </Card>
+      <Notice tone="positive" icon="lock-closed-outline" message={t('funding.form.security')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { useFormatters } from '../../hooks/useFormatters';
+
+export function FundingSummary({ funding }) {
+  const { t } = useTranslation();
+  const { formatAud } = useFormatters();
+
+  return (
+    <Card padding="detailRows">
+      <DetailRow label={t('funding.amount')} value={formatAud(funding.amountAud)} />
+      <DetailRow label={t('funding.method')} value={t('funding.card')} />
+      <DetailRow label={t('funding.fee')} value={t('funding.noFee')} />
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { OptionSheet } from '../../components/OptionSheet';
+import { useDeviceServices } from '../../hooks/useDeviceServices';
+
+/** Picks one of the phone's contacts. Without `onNumberPicked`, only the name is used. */
+export function ContactPicker({ onNamePicked, onNumberPicked }) {
+  const { t } = useTranslation();
+  const { pickContact, openSystemSettings } = useDeviceServices();
+  const [isDenied, setIsDenied] = useState(false);
+  const [numberOptions, setNumberOptions] = useState(null);
+
+  async function chooseContact() {
+    const { status, name, phoneNumbers } = await pickContact();
+    setIsDenied(status === 'denied');
+    if (status !== 'picked') return;
+
+    if (name) onNamePicked(name);
+    if (!onNumberPicked) return;
+    const uniqueNumbers = [...new Set(phoneNumbers)];
+    if (uniqueNumbers.length <= 1) onNumberPicked(uniqueNumbers[0] ?? '');
+    else setNumberOptions(uniqueNumbers.map((number) => ({ value: number, label: number })));
+  }
+
+  return (
+    <>
+      <Card padding="listRows">
+        <ListRow
+          hasChevron
+          leading={<IconCircle tone="positive" icon="people-outline" />}
+          title={t('recipients.contacts.choose')}
+          subtitle={t('recipients.contacts.hint')}
+          onPress={chooseContact}
+        />
+      </Card>
+      {isDenied ? (
+        <Notice message={t('recipients.contacts.denied')} onPress={openSystemSettings} />
+      ) : null}
+      {numberOptions ? (
+        <OptionSheet
+          isVisible
+          title={t('recipients.contacts.chooseNumber')}
+          options={numberOptions}
+          onChange={onNumberPicked}
+          onClose={() => setNumberOptions(null)}
+        />
+      ) : null}
+    </>
+  );
+}

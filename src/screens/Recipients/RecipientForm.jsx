@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { FooterHint } from '../../components/FooterHint';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { selectIsOnline } from '../../features/networkSlice';
+import { AccountNumberField } from './AccountNumberField';
+import { ContactPicker } from './ContactPicker';
+import { CountryField } from './CountryField';
+import { DeleteRecipientButton } from './DeleteRecipientButton';
+import { MethodSelector } from './MethodSelector';
+import { NameCheckSheet } from './NameCheckSheet';
+import { ProviderField } from './ProviderField';
+import { useRecipientForm } from './useRecipientForm';
+import { useRecipientSubmission } from './useRecipientSubmission';
+
+export function RecipientForm({ title, corridors, recipient, initialCountryCode }) {
+  const { t } = useTranslation();
+  const isOnline = useSelector(selectIsOnline);
+  const { form, corridor, method, setField, selectCountry, selectMethod, applyPhoneNumber } =
+    useRecipientForm({ corridors, recipient, initialCountryCode });
+  const { submitForm, formErrorMessage, nameCheck, confirmName, dismissNameCheck } =
+    useRecipientSubmission({ form, recipientId: recipient?.id });
+  const { control, formState, setFocus } = form;
+
+  const footer = (
+    <>
+      <Notice tone="negative" message={formErrorMessage} />
+      {isOnline ? null : <FooterHint message={t('common.offline')} />}
+      <Button
+        label={t('recipients.form.save')}
+        isDisabled={!isOnline}
+        isLoading={formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={title}
+      headerAction={recipient ? <DeleteRecipientButton recipient={recipient} /> : null}
+      footer={footer}
+    >
+      {recipient ? null : (
+        <ContactPicker
+          onNamePicked={(name) => setField('name', name)}
+          onNumberPicked={method === 'bank' ? undefined : applyPhoneNumber}
+        />
+      )}
+      <CountryField control={control} corridors={corridors} onChange={selectCountry} />
+      {corridor?.methods.length > 1 ? (
+        <MethodSelector methods={corridor.methods} value={method} onChange={selectMethod} />
+      ) : null}
+      {corridor && method !== 'cash' ? (
+        <ProviderField
+          control={control}
+          corridor={corridor}
+          method={method}
+          onSubmit={() => setFocus('accountNumber')}
+        />
+      ) : null}
+      <AccountNumberField
+        control={control}
+        corridor={corridor}
+        method={method}
+        onSubmit={() => setFocus('name')}
+      />
+      <TextField
+        control={control}
+        name="name"
+        rules={{ required: t('recipients.name.required') }}
+        label={t('recipients.name.label')}
+        hint={t(method === 'cash' ? 'recipients.name.cashHint' : 'recipients.name.accountHint')}
+        autoComplete="off"
+        autoCapitalize="words"
+        autoCorrect={false}
+        maxLength={120}
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      {nameCheck ? (
+        <NameCheckSheet nameCheck={nameCheck} onConfirm={confirmName} onClose={dismissNameCheck} />
+      ) : null}
+      <DiscardGuard isDirty={formState.isDirty} />
+    </Screen>
+  );
+}

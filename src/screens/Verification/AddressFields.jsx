@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SelectField } from '../../components/SelectField';
+import { TextField } from '../../components/TextField';
+
+const STATE_CODES = ['ACT', 'NSW', 'NT', 'QLD', 'SA', 'TAS', 'VIC', 'WA'];
+
+export function AddressFields({ control, setFocus }) {
+  const { t } = useTranslation();
+  const postcodeMessage = t('verification.postcode.invalid');
+  const stateOptions = STATE_CODES.map((code) => ({
+    value: code,
+    label: code,
+    description: t(`verification.state.names.${code}`),
+  }));
+
+  return (
+    <>
+      <SectionHeader title={t('verification.form.homeAddress')} />
+      <TextField
+        control={control}
+        name="address.line1"
+        rules={{ required: t('verification.line1.required') }}
+        label={t('verification.line1.label')}
+        hint={t('verification.line1.hint')}
+        autoComplete="street-address"
+        textContentType="streetAddressLine1"
+        autoCapitalize="words"
+        maxLength={120}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('address.suburb')}
+      />
+      <TextField
+        control={control}
+        name="address.suburb"
+        rules={{ required: t('verification.suburb.required') }}
+        label={t('verification.suburb.label')}
+        autoComplete="postal-address-locality"
+        textContentType="addressCity"
+        autoCapitalize="words"
+        autoCorrect={false}
+        maxLength={60}
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus('address.postcode')}
+      />
+      <View className="flex-row gap-3">
+        <TextField
+          control={control}
+          name="address.postcode"
+          rules={{
+            required: postcodeMessage,
+            pattern: { value: /^\d{4}$/, message: postcodeMessage },
+          }}
+          label={t('verification.postcode.label')}
+          autoComplete="postal-code"
+          inputMode="numeric"
+          maxLength={4}
+          returnKeyType="done"
+          className="flex-1"
+        />
+        <SelectField
+          control={control}
+          name="address.state"
+          rules={{ required: t('verification.state.required') }}
+          label={t('verification.state.label')}
+          options={stateOptions}
+          className="flex-1"
+        />
+      </View>
+    </>
+  );
+}

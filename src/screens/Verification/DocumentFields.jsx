@@ -1,0 +1,43 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { TextField } from '../../components/TextField';
+
+const DOC_TYPES = ['passport', 'licence'];
+
+export function DocumentFields({ control, onSubmit }) {
+  const { t } = useTranslation();
+  const { value: docType, onChange } = useController({ control, name: 'docType' }).field;
+
+  return (
+    <>
+      <SectionHeader title={t('verification.document.label')} />
+      <View className="mt-1">
+        <SegmentedControl
+          label={t('verification.document.label')}
+          options={DOC_TYPES.map((value) => ({
+            value,
+            label: t(`verification.document.${value}.name`),
+          }))}
+          value={docType}
+          onChange={onChange}
+        />
+      </View>
+      <TextField
+        control={control}
+        name="docNumber"
+        rules={{ required: t('verification.document.required') }}
+        label={t(`verification.document.${docType}.number`)}
+        hint={t(`verification.document.${docType}.hint`)}
+        autoComplete="off"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={40}
+        returnKeyType="send"
+        onSubmitEditing={() => onSubmit()}
+      />
+    </>
+  );
+}

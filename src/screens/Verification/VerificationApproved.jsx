@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ResultHeader } from '../../components/ResultHeader';
+import { Screen } from '../../components/Screen';
+
+export function VerificationApproved() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Screen
+      title={t('verification.title')}
+      footer={
+        <Button
+          label={t('verification.approved.sendMoney')}
+          onPress={() => navigation.replace('Recipients')}
+        />
+      }
+    >
+      <ResultHeader
+        icon="shield-checkmark"
+        badges={['KE', 'BTC', 'GH']}
+        title={t('verification.approved.title')}
+        message={t('verification.approved.message')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { FooterHint } from '../../components/FooterHint';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { TextField } from '../../components/TextField';
+import { selectIsOnline } from '../../features/networkSlice';
+import { useFormErrors } from '../../hooks/useFormErrors';
+import { useSubmitKycMutation } from '../../services/kycApi';
+import { AddressFields } from './AddressFields';
+import { DateOfBirthField } from './DateOfBirthField';
+import { DocumentFields } from './DocumentFields';
+
+const EMPTY_SUBMISSION = {
+  legalName: '',
+  dob: '',
+  address: { line1: '', suburb: '', state: '', postcode: '' },
+  docType: 'passport',
+};
+
+export function VerificationForm({ previousSubmission = EMPTY_SUBMISSION }) {
+  const { t } = useTranslation();
+  const isOnline = useSelector(selectIsOnline);
+  const [submitKyc] = useSubmitKycMutation();
+  const { legalName, dob, address, docType } = previousSubmission;
+  const form = useForm({ defaultValues: { legalName, dob, address, docType, docNumber: '' } });
+  const { control, formState, setFocus } = form;
+  const { showApiError, formErrorMessage } = useFormErrors(form);
+  const hasFieldErrors = Object.keys(formState.errors).some((name) => name !== 'root');
+
+  const submitForm = form.handleSubmit(async (values) => {
+    const { error } = await submitKyc(values);
+    if (error) showApiError(error);
+  });
+
+  const footer = (
+    <>
+      <Notice tone="negative" message={formErrorMessage} />
+      {hasFieldErrors ? (
+        <FooterHint
+          color="negative"
+          icon="alert-circle-outline"
+          message={t('verification.form.hasErrors')}
+        />
+      ) : null}
+      {isOnline ? null : <FooterHint message={t('common.offline')} />}
+      <Button
+        label={t('verification.form.submit')}
+        isDisabled={!isOnline}
+        isLoading={formState.isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('verification.title')} footer={footer}>
+      <Notice
+        tone="positive"
+        icon="shield-checkmark-outline"
+        title={t('verification.form.title')}
+        message={t('verification.form.introduction')}
+      />
+      <SectionHeader title={t('verification.form.personalDetails')} />
+      <TextField
+        control={control}
+        name="legalName"
+        rules={{ required: t('verification.legalName.required') }}
+        label={t('verification.legalName.label')}
+        hint={t('verification.legalName.hint')}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        maxLength={120}
+        returnKeyType="done"
+      />
+      <DateOfBirthField control={control} />
+      <AddressFields control={control} setFocus={setFocus} />
+      <DocumentFields control={control} onSubmit={submitForm} />
+      <DiscardGuard isDirty={formState.isDirty} />
+    </Screen>
+  );
+}

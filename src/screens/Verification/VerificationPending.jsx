@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { useGetKycQuery } from '../../services/kycApi';
+import { SubmissionSummary } from './SubmissionSummary';
+
+export function VerificationPending() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const kycQuery = useGetKycQuery();
+
+  const footer = (
+    <ButtonRow>
+      <Button variant="secondary" label={t('common.done')} onPress={navigation.goBack} />
+      <Button label={t('common.fundWallet')} onPress={() => navigation.replace('FundWallet')} />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen title={t('verification.title')} footer={footer}>
+      <EmptyState
+        tone="warning"
+        icon="hourglass-outline"
+        title={t('verification.pending.title')}
+        message={t('verification.pending.message')}
+      />
+      <SubmissionSummary kycQuery={kycQuery} />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useGetKycQuery } from '../../services/kycApi';
+import { SubmissionSummary } from './SubmissionSummary';
+import { VerificationForm } from './VerificationForm';
+
+export function VerificationRejected() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { kycRejectReason } = useCurrentUser();
+  const kycQuery = useGetKycQuery();
+  const [isEditing, setIsEditing] = useState(false);
+
+  if (isEditing) return <VerificationForm previousSubmission={kycQuery.data?.submission} />;
+
+  return (
+    <Screen
+      title={t('verification.title')}
+      headerAction={
+        <IconButton
+          icon="headset-outline"
+          label={t('common.support')}
+          onPress={() => navigation.navigate('Support')}
+        />
+      }
+      footer={
+        <Button
+          label={t('verification.rejected.resubmit')}
+          isLoading={kycQuery.isLoading}
+          onPress={() => setIsEditing(true)}
+        />
+      }
+    >
+      <EmptyState
+        tone="negative"
+        icon="id-card-outline"
+        title={t('verification.rejected.title')}
+        message={t('verification.rejected.message')}
+      />
+      <Notice tone="negative" title={t('verification.rejected.reason')} message={kycRejectReason} />
+      <SubmissionSummary kycQuery={kycQuery} />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { expect, test } from '../browser/fixtures';
+import { addKenyanRecipient } from '../browser/onboardingSteps';
+
+test('acceptance check 11: deleting the only recipient empties the list and keeps past transfers', async ({
+  app,
+  server,
+  t,
+}) => {
+  const user = await server.createUser({ balances: { AUD: '200' } });
+  await app.openAs(user, '/recipients');
+  await expect(app.getText('Add your first recipient')).toBeVisible();
+
+  await addKenyanRecipient({ app, t });
+  const {
+    items: [recipient],
+  } = await user.get('/recipients');
+  const quote = await user.post('/quotes', { recipientId: recipient.id, sendAud: '100' });
+  await user.post('/transfers', { quoteId: quote.id });
+
+  await app.pressButton('Edit Grace Wanjiru');
+  await app.pressButton('Delete recipient');
+  await app.pressButton('Delete');
+  await expect(app.getText('Add your first recipient')).toBeVisible();
+
+  await app.pressButton('Back');
+  await expect(app.getText('Grace Wanjiru')).toBeVisible();
+});

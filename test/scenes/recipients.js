@@ -1,0 +1,95 @@
+import { test } from '../browser/fixtures';
+import { fillKenyanRecipient, waitForSheetToClose } from '../browser/onboardingSteps';
+
+const RECIPIENTS = [
+  ['Grace Wanjiru', 'KE', 'mobile_money', 'safaricom', '0712345678'],
+  ['Kwame Mensah', 'GH', 'mobile_money', 'mtn', '0241234567'],
+  ['Esther Nakato', 'UG', 'cash', null, '0772123456'],
+  ['Liam Walker', 'AU', 'bank', '062000', '00123456'],
+  [
+    'Marie-Christine Adjoua N’Guessan Kouamé-Traoré Diop de Souza',
+    'SN',
+    'bank',
+    'SGSNSNDA',
+    'SN0100152000048500003035',
+  ],
+];
+
+test('recipients of a new customer', async ({ app, server, t, captureScreen }) => {
+  await app.openAs(await server.createUser(), '/recipients');
+  await app.getText(t('recipients.list.emptyTitle')).waitFor();
+  await captureScreen('recipients-list-empty');
+
+  await app.pressButton(t('recipients.list.add'));
+  await captureScreen('recipients-form-empty');
+
+  await app.pressButton(t('recipients.country.label'));
+  await captureScreen('recipients-form-countries');
+
+  await app.pressButton(t('common.close'));
+  await app.pressButton(t('common.back'));
+  await fillKenyanRecipient({ app, t });
+  await captureScreen('recipients-form-filled');
+
+  await app.typeText(t('recipients.number.mobile.label'), '+256 712 345678');
+  await app.pressButton(t('recipients.form.save'));
+  await captureScreen('recipients-form-invalid');
+
+  await app.typeText(t('recipients.number.mobile.label'), '0700 000 002');
+  await app.pressButton(t('recipients.form.save'));
+  await captureScreen('recipients-form-mismatch');
+
+  await app.pressButton(t('recipients.nameCheck.edit'));
+  await waitForSheetToClose(app);
+  await app.typeText(t('recipients.name.label'), 'Amina Wanjiru');
+  await app.pressButton(t('recipients.form.save'));
+  await captureScreen('recipients-form-match');
+});
+
+test('saved recipients', async ({ app, server, t, captureScreen }) => {
+  const user = await server.createUser();
+  for (const [name, countryCode, method, providerCode, accountNumber] of RECIPIENTS) {
+    await user.post('/recipients', { name, countryCode, method, providerCode, accountNumber });
+  }
+  const editRecipient = ([name]) => app.pressButton(t('recipients.list.edit', { name }));
+
+  await app.openAs(user, '/recipients');
+  await app.getText('Grace Wanjiru').waitFor();
+  await captureScreen('recipients-list-filled');
+
+  await app.typeText(t('recipients.list.search'), 'Zola');
+  await captureScreen('recipients-list-no-match');
+
+  await app.pressButton(t('common.clearSearch'));
+  await editRecipient(RECIPIENTS.at(-2));
+  await captureScreen('recipients-form-australia');
+
+  await app.pressButton(t('common.back'));
+  await editRecipient(RECIPIENTS.at(-1));
+  await app.pressButton(t('recipients.deletion.label'));
+  await captureScreen('recipients-form-delete');
+
+  await app.pressButton(t('common.cancel'));
+  await app.setOnline(false);
+  await captureScreen('recipients-form-offline');
+
+  await app.pressButton(t('common.back'));
+  await captureScreen('recipients-list-offline');
+});
+
+test('recipients without data', async ({ app, server, captureScreen }) => {
+  const user = await server.createUser();
+
+  for (const [name, appPath, apiPath] of [
+    ['list', '/recipients', '/recipients'],
+    ['form', '/recipients/form', '/corridors'],
+  ]) {
+    await app.suspendRequests(apiPath);
+    await app.openAs(user, appPath);
+    await captureScreen(`recipients-${name}-loading`);
+
+    await app.failRequests(apiPath);
+    await app.openAs(user, appPath);
+    await captureScreen(`recipients-${name}-error`);
+  }
+});
