@@ -1,13 +1,23 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
+import { api } from '../services/api';
 import { FullScreenMessage } from './FullScreenMessage';
 
 function CrashScreen({ onRestart }) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
+
+  function restartApp() {
+    // A cached response may be what caused the error.
+    dispatch(api.util.resetApiState());
+    onRestart();
+  }
+
   return (
-    <FullScreenMessage footer={<Button label={t('shell.crash.restart')} onPress={onRestart} />}>
+    <FullScreenMessage footer={<Button label={t('shell.crash.restart')} onPress={restartApp} />}>
       <EmptyState
         tone="warning"
         icon="construct-outline"

@@ -1,7 +1,7 @@
+import { addListener } from '@reduxjs/toolkit';
 import { setupListeners } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { addListener } from '@reduxjs/toolkit';
 import { useDispatch } from 'react-redux';
 import { selectIsOnline } from '../features/networkSlice';
 

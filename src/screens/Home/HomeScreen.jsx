@@ -49,6 +49,7 @@ export function HomeScreen() {
     <View className="flex-1 bg-background">
       <FocusedStatusBar style="dark" />
       <HomeHeader unreadCount={homeQuery.currentData?.unreadNotificationCount} />
+      <OfflineBanner className="bg-primary px-5 pb-1" />
       <ScrollView
         refreshControl={refreshControl}
         contentContainerStyle={{ flexGrow: 1, paddingBottom }}
@@ -58,7 +59,6 @@ export function HomeScreen() {
             {(home) => (
               <>
                 <HeaderBackdrop />
-                <OfflineBanner />
                 <BalanceCard home={home} />
                 <Shortcuts />
                 <AccountNotices />

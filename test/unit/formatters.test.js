@@ -1,0 +1,81 @@
+import { createTranslator } from '../../src/locales/createTranslator';
+import { createDateFormatters } from '../../src/utils/dateFormatters';
+import { getInitials } from '../../src/utils/names';
+import { createNumberFormatters } from '../../src/utils/numberFormatters';
+import { parseAmount } from '../../src/utils/parseAmount';
+
+function createFormatters(language) {
+  return {
+    ...createNumberFormatters(language),
+    ...createDateFormatters(language, createTranslator(language).t),
+  };
+}
+
+const replaceNoBreakSpaces = (text) => text.replaceAll('\u00A0', ' ');
+
+describe('formatAmount', () => {
+  it.each([
+    ['en', '1234567.89', 'AUD', '$1,234,567.89'],
+    ['fr', '1234567.89', 'AUD', '1 234 567,89 $'],
+    ['en', '-4', 'AUD', '−$4.00'],
+    ['en', '8038', 'KES', 'KES 8,038'],
+    ['fr', '1733.90', 'GHS', '1 733,90 GHS'],
+    ['en', '0.88000000', 'ETH', '0.88 ETH'],
+    ['en', '0.00000009', 'BTC', '0.00000009 BTC'],
+    ['en', '123456789012.12345678', 'EPT', '123,456,789,012.12345678 EPT'],
+  ])('formats in %s %s %s as %s', (language, amount, currency, expectedText) => {
+    expect(replaceNoBreakSpaces(createFormatters(language).formatAmount(amount, currency))).toBe(
+      expectedText,
+    );
+  });
+
+  it('never rounds a balance up', () => {
+    expect(createFormatters('en').formatAmount('9.999', 'AUD')).toBe('$9.99');
+  });
+});
+
+describe.each(['en', 'fr'])('a balance in %s', (language) => {
+  const BALANCES = [
+    ['2480.51', 'AUD', 2],
+    ['1250', 'USDT', 8],
+    ['1.255', 'ETH', 8],
+    ['0.00997008', 'BTC', 8],
+  ];
+
+  it.each(BALANCES)('of %s %s parses back exactly as displayed', (balance, currency, decimals) => {
+    const text = createFormatters(language).formatAmount(balance, currency);
+
+    expect(parseAmount(text, { language, currency, decimals }).value).toBe(balance);
+  });
+
+  it.each(BALANCES)(
+    'of %s %s parses back exactly as Max enters it',
+    (balance, currency, decimals) => {
+      const text = createFormatters(language).formatAmountInput(balance);
+
+      expect(parseAmount(text, { language, currency, decimals }).value).toBe(balance);
+    },
+  );
+});
+
+describe('formatRelativeDate', () => {
+  it.each([
+    ['en', '2027-01-09T13:30:00Z', 'Today'],
+    ['en', '2027-01-09T12:30:00Z', 'Yesterday'],
+    ['en', '2027-01-08T01:00:00Z', '8 Jan'],
+    ['en', '2026-12-21T01:00:00Z', '21 Dec 2026'],
+    ['fr', '2027-01-01T01:00:00Z', '1er janv.'],
+  ])('formats in %s %s as %s', (language, isoString, expectedText) => {
+    expect(createFormatters(language).formatRelativeDate(isoString)).toBe(expectedText);
+  });
+});
+
+describe('getInitials', () => {
+  it.each([
+    ['Grace Njeri Wanjiru', 'GW'],
+    ['N’Guessan Kouamé-Traoré', 'NK'],
+    ["Ng'ang'a", 'N'],
+  ])('abbreviates %s to %s', (name, expectedInitials) => {
+    expect(getInitials(name)).toBe(expectedInitials);
+  });
+});
