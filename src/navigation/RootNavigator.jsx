@@ -3,12 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
 import palettes from '../constants/colors.json';
 import { selectIsSignedIn } from '../features/sessionSlice';
-import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useTheme } from '../hooks/useTheme';
 import { authRoutes } from '../screens/Auth/routes';
-import { VerificationScreen } from '../screens/Verification/VerificationScreen';
 import { PushNotifications } from '../shell/PushNotifications';
-import { ThemeProvider } from '../components/ThemeProvider';
+import { getRouteLayout, renderDarkLayout } from './layouts';
 import { linking } from './linking';
 import { signedInRoutes } from './signedInRoutes';
 import { TabNavigator } from './TabNavigator';
@@ -25,21 +23,11 @@ const THEMES = {
   dark: createTheme(DarkTheme, palettes.dark),
 };
 
-function VerificationGate({ children }) {
-  return useCurrentUser().kycStatus === 'approved' ? children : <VerificationScreen />;
-}
-
-const renderVerifiedLayout = ({ children }) => <VerificationGate>{children}</VerificationGate>;
-
-const renderDarkLayout = ({ children }) => (
-  <ThemeProvider scheme="dark" className="flex-1">
-    {children}
-  </ThemeProvider>
-);
-
-function renderScreen({ name, component, isVerificationRequired }) {
-  const layout = isVerificationRequired ? renderVerifiedLayout : undefined;
-  return <Stack.Screen key={name} name={name} component={component} layout={layout} />;
+function renderScreen(route) {
+  const { name, component } = route;
+  return (
+    <Stack.Screen key={name} name={name} component={component} layout={getRouteLayout(route)} />
+  );
 }
 
 export function RootNavigator({ initialState }) {

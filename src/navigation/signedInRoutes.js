@@ -20,6 +20,7 @@ import { verificationRoutes } from '../screens/Verification/routes';
  * @property {import('react').ComponentType} component
  * @property {string} [path] The deep link that opens the screen.
  * @property {boolean} [isVerificationRequired] Shows Verification until the user is approved.
+ * @property {boolean} [isOperatorRequired] Shows a refusal to a customer.
  */
 
 /** @type {Route[]} The screens that open above the tabs. */

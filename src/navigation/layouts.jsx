@@ -1,0 +1,24 @@
+import { ThemeProvider } from '../components/ThemeProvider';
+import { useCurrentUser } from '../hooks/useCurrentUser';
+import { OperatorGate } from '../screens/Operator/OperatorGate';
+import { VerificationScreen } from '../screens/Verification/VerificationScreen';
+
+function VerificationGate({ children }) {
+  return useCurrentUser().kycStatus === 'approved' ? children : <VerificationScreen />;
+}
+
+const renderVerifiedLayout = ({ children }) => <VerificationGate>{children}</VerificationGate>;
+
+const renderOperatorLayout = ({ children }) => <OperatorGate>{children}</OperatorGate>;
+
+/** Returns the React Navigation `layout` that enforces the requirement of a signed-in route. */
+export function getRouteLayout({ isVerificationRequired, isOperatorRequired }) {
+  if (isOperatorRequired) return renderOperatorLayout;
+  return isVerificationRequired ? renderVerifiedLayout : undefined;
+}
+
+export const renderDarkLayout = ({ children }) => (
+  <ThemeProvider scheme="dark" className="flex-1">
+    {children}
+  </ThemeProvider>
+);
