@@ -16,7 +16,10 @@ const ICONS = {
 
 const DETAIL_ROUTES = {
   transfer: ({ resourceId }) => ['TransferDetail', { transferId: resourceId }],
-  funding: ({ resourceId }) => ['FundingDetail', { fundingId: resourceId }],
+  funding: (activity) =>
+    activity.direction === 'in'
+      ? ['FundingDetail', { fundingId: activity.resourceId }]
+      : ['CardRefundDetail', { activity }],
   trade: ({ resourceId }) => ['TradeDetail', { tradeId: resourceId }],
   vault: ({ resourceId }) => ['VaultMoveDetail', { moveId: resourceId }],
   interest: ({ resourceId }) => ['InterestPaymentDetail', { paymentId: resourceId }],
