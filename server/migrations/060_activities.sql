@@ -13,9 +13,13 @@ CREATE TABLE activities (
   counterparty_name text,
   counterparty_country_code text,
   value_aud numeric(28, 8) NOT NULL,
-  created_at timestamptz NOT NULL,
+  -- Both are statement cursors, so they have the millisecond precision of a JavaScript Date.
+  created_at timestamptz(3) NOT NULL,
+  refunded_at timestamptz(3),
   PRIMARY KEY (user_id, sequence)
 );
 
 CREATE INDEX ON activities (user_id, type, sequence);
-CREATE INDEX ON activities (resource_id);
+CREATE INDEX ON activities (resource_id, user_id);
+CREATE INDEX ON activities (user_id, created_at, sequence);
+CREATE INDEX ON activities (user_id, refunded_at, sequence) WHERE refunded_at IS NOT NULL;

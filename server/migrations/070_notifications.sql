@@ -8,3 +8,9 @@ CREATE TABLE notifications (
 );
 
 CREATE INDEX ON notifications (user_id, sequence);
+
+-- The user has read every notification up to last_read_sequence.
+CREATE TABLE notification_reads (
+  user_id uuid PRIMARY KEY REFERENCES users,
+  last_read_sequence bigint NOT NULL
+);

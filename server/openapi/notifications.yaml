@@ -16,9 +16,11 @@ paths:
   read:
     post:
       operationId: markNotificationsRead
-      summary: Mark every notification as read
+      summary: Mark a notification and all earlier ones as read
       tags: [notifications]
-      requestBody: { $ref: './common.yaml#/requestBodies/Empty' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/schemas/NotificationReadRequest' } } }
       responses:
         '204': { description: No content }
         default: { $ref: './common.yaml#/responses/Error' }
@@ -57,13 +59,19 @@ schemas:
   Notification:
     type: object
     additionalProperties: false
-    required: [id, type, resourceId, title, body, isRead, createdAt]
+    required:
+      [id, type, resourceId, title, body, counterpartyName, amount, currency, isRead, createdAt]
     properties:
       id: { $ref: './common.yaml#/schemas/Id' }
       type: { $ref: '#/schemas/NotificationType' }
       resourceId: { $ref: './common.yaml#/schemas/Id' }
       title: { type: string, description: In the user’s language. }
       body: { type: string, description: In the user’s language. }
+      counterpartyName: { type: string, nullable: true }
+      amount:
+        allOf: [{ $ref: './common.yaml#/schemas/NullableDecimal' }]
+        description: Of the transfer or interest payment. A push carries no amount or name.
+      currency: { type: string, nullable: true }
       isRead: { type: boolean }
       createdAt: { type: string, format: date-time }
 
@@ -73,7 +81,13 @@ schemas:
     properties:
       items: { type: array, items: { $ref: '#/schemas/Notification' } }
       nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }
-      unreadCount: { type: integer }
+      unreadCount: { type: integer, description: Counting stops at 100. }
+
+  NotificationReadRequest:
+    type: object
+    required: [lastNotificationId]
+    properties:
+      lastNotificationId: { $ref: './common.yaml#/schemas/Id' }
 
   PushTokenRequest:
     type: object

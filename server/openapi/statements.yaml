@@ -14,6 +14,10 @@ paths:
     get:
       operationId: getStatement
       summary: Download the CSV statement of a financial year
+      description: >-
+        One row for each event, oldest first, with Sydney dates and labels in the user’s language.
+        The refund of a transfer is a row of its own, dated when the money came back. A failed or
+        pending top-up has no amount in, and a vault move has the same amount in and out.
       tags: [statements]
       parameters:
         - name: financialYear
@@ -29,11 +33,12 @@ schemas:
   Statement:
     type: object
     additionalProperties: false
-    required: [financialYear, startDate, endDate]
+    required: [financialYear, startDate, endDate, isCurrent]
     properties:
       financialYear: { type: integer }
       startDate: { type: string, format: date }
       endDate: { type: string, format: date }
+      isCurrent: { type: boolean, description: The year has not ended. }
 
   StatementList:
     type: object

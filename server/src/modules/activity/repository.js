@@ -17,9 +17,10 @@ export function insertActivities(context, activities) {
 }
 
 export function updateActivityStatus(context, { resourceId, direction, status }) {
+  const refundedAt = status === 'refunded' ? context.clock.now() : null;
   return executeStatement(
     context,
-    sql`UPDATE activities SET status = ${status}
+    sql`UPDATE activities SET status = ${status}, refunded_at = ${refundedAt}
         WHERE resource_id = ${resourceId} AND direction = ${direction}`,
   );
 }

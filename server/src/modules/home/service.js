@@ -1,7 +1,7 @@
 import { selectBalances } from '../../ledger/repository.js';
 import { formatAmount, sumAmounts } from '../../utils/amounts.js';
 import { listActivity } from '../activity/service.js';
-import { countUnreadNotifications } from '../notifications/unreadCount.js';
+import { countUnreadNotifications } from '../notifications/repository.js';
 import { getPricesAud } from '../prices/service.js';
 import { getValueAud } from '../prices/valuation.js';
 import { selectRecentRecipients } from '../recipients/repository.js';

@@ -1,0 +1,42 @@
+// A push shows on the lock screen, so no message contains an amount or a name.
+const MESSAGES = {
+  transfer_paid_out: {
+    en: { title: 'Transfer paid out', body: 'Your money has arrived.' },
+    fr: { title: 'Transfert versé', body: 'Votre argent est bien arrivé.' },
+  },
+  transfer_refunded: {
+    en: { title: 'Transfer refunded', body: 'The full amount is back in your wallet.' },
+    fr: { title: 'Transfert remboursé', body: 'La totalité est revenue dans votre portefeuille.' },
+  },
+  transfer_received: {
+    en: { title: 'Money received', body: "It's in your wallet, ready to use." },
+    fr: { title: 'Argent reçu', body: 'Il est disponible dans votre portefeuille.' },
+  },
+  kyc_approved: {
+    en: { title: "You're verified", body: 'You can now send, trade and earn interest.' },
+    fr: {
+      title: 'Identité vérifiée',
+      body: 'Les transferts, les ordres et le coffre sont débloqués.',
+    },
+  },
+  kyc_rejected: {
+    en: { title: "We couldn't verify you", body: 'See what to fix, then resubmit your details.' },
+    fr: {
+      title: 'Vérification refusée',
+      body: 'Consultez le motif, puis renvoyez vos informations.',
+    },
+  },
+  otc_quoted: {
+    en: { title: 'Your OTC quote is ready', body: 'Review it before it expires.' },
+    fr: { title: 'Votre offre OTC est prête', body: 'Consultez-la avant son expiration.' },
+  },
+  interest_paid: {
+    en: { title: 'Interest paid', body: "It's been added to your vault." },
+    fr: { title: 'Intérêts versés', body: 'Ils ont été ajoutés à votre coffre.' },
+  },
+};
+
+/** Returns the `{ title, body }` of a notification type. */
+export function getMessage(type, language) {
+  return MESSAGES[type][language];
+}

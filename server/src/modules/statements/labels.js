@@ -1,0 +1,48 @@
+/** The statement's columns, in order. */
+export const COLUMN_LABELS = {
+  date: { en: 'Date', fr: 'Date' },
+  time: { en: 'Time (Sydney)', fr: 'Heure (Sydney)' },
+  type: { en: 'Type', fr: 'Type' },
+  status: { en: 'Status', fr: 'Statut' },
+  amountIn: { en: 'Amount in', fr: 'Montant crédité' },
+  currencyIn: { en: 'Currency in', fr: 'Devise créditée' },
+  amountOut: { en: 'Amount out', fr: 'Montant débité' },
+  currencyOut: { en: 'Currency out', fr: 'Devise débitée' },
+  valueAud: { en: 'Value (AUD)', fr: 'Valeur (AUD)' },
+  feeAud: { en: 'Transfer fee included (AUD)', fr: 'Frais de transfert inclus (AUD)' },
+  reference: { en: 'Reference', fr: 'Référence' },
+  counterpartyName: { en: 'To or from', fr: 'Bénéficiaire ou expéditeur' },
+  paidOutAmount: { en: 'Amount paid out', fr: 'Montant versé' },
+  paidOutCurrency: { en: 'Currency paid out', fr: 'Devise versée' },
+};
+
+/** By event type and direction. */
+export const TYPE_LABELS = {
+  transfer: {
+    in: { en: 'Transfer received', fr: 'Transfert reçu' },
+    out: { en: 'Transfer sent', fr: 'Transfert envoyé' },
+  },
+  refund: { in: { en: 'Transfer refund', fr: 'Remboursement de transfert' } },
+  funding: {
+    in: { en: 'Card top-up', fr: 'Recharge par carte' },
+    out: { en: 'Card refund', fr: 'Remboursement sur carte' },
+  },
+  trade: { in: { en: 'Buy', fr: 'Achat' }, out: { en: 'Sell', fr: 'Vente' } },
+  vault: {
+    in: { en: 'Vault deposit', fr: 'Dépôt au coffre' },
+    out: { en: 'Vault withdrawal', fr: 'Retrait du coffre' },
+  },
+  interest: { in: { en: 'Interest', fr: 'Intérêts' } },
+  forfeiture: { out: { en: 'Small balance given up', fr: 'Reliquat abandonné' } },
+};
+
+export const STATUS_LABELS = {
+  processing: { en: 'On its way', fr: 'En route' },
+  flagged: { en: 'Under review', fr: 'En vérification' },
+  paid_out: { en: 'Paid out', fr: 'Versé' },
+  refunded: { en: 'Refunded', fr: 'Remboursé' },
+  pending: { en: 'Pending', fr: 'En attente' },
+  failed: { en: 'Failed', fr: 'Échec' },
+  succeeded: { en: 'Completed', fr: 'Effectué' },
+  completed: { en: 'Completed', fr: 'Effectué' },
+};
