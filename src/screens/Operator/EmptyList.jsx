@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+
+/** Shows the `title` and `message` under `textKey`, with a button that refetches `query`. */
+export function EmptyList({ icon, textKey, query }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon={icon} title={t(`${textKey}.title`)} message={t(`${textKey}.message`)}>
+      <Button
+        isCompact
+        variant="secondary"
+        icon="refresh"
+        label={t('operator.refresh')}
+        isLoading={query.isFetching}
+        onPress={query.refetch}
+      />
+    </EmptyState>
+  );
+}

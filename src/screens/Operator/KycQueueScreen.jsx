@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { ListScreen } from '../../components/ListScreen';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useListKycSubmissionsInfiniteQuery } from '../../services/operatorApi';
+import { EmptyList } from './EmptyList';
+
+function SubmissionRow({ submission: { id, legalName, docType, ageSeconds, duplicateCustomers } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDuration } = useFormatters();
+  const isDuplicate = duplicateCustomers.length > 0;
+  const documentLabel = t(
+    isDuplicate ? 'operator.kyc.duplicate.title' : `operator.kyc.docTypes.${docType}`,
+  );
+
+  return (
+    <ListRow
+      hasChevron
+      leading={
+        isDuplicate ? (
+          <IconCircle tone="warning" icon="warning-outline" />
+        ) : (
+          <Avatar name={legalName} />
+        )
+      }
+      title={legalName}
+      subtitle={`${documentLabel}\n${t('operator.waiting', { duration: formatDuration(ageSeconds) })}`}
+      subtitleColor={isDuplicate ? 'warning' : 'textSecondary'}
+      onPress={() => navigation.navigate('OperatorKycReview', { submissionId: id })}
+    />
+  );
+}
+
+const renderSubmission = (submission) => <SubmissionRow submission={submission} />;
+
+export function KycQueueScreen() {
+  const { t } = useTranslation();
+  const submissionsQuery = useListKycSubmissionsInfiniteQuery();
+
+  return (
+    <ListScreen
+      title={t('operator.queues.kyc')}
+      query={submissionsQuery}
+      renderItem={renderSubmission}
+      emptyState={
+        <EmptyList icon="shield-checkmark" textKey="operator.kyc.empty" query={submissionsQuery} />
+      }
+    />
+  );
+}

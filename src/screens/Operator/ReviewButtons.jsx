@@ -1,0 +1,20 @@
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { FooterHint } from '../../components/FooterHint';
+import { useDisabledReason } from './useDisabledReason';
+
+/** The two outcomes of a review. `refusal` and `approval` are each `{ label, onPress }`. */
+export function ReviewButtons({ partyIds, refusal, approval }) {
+  const disabledReason = useDisabledReason(partyIds);
+  const isDisabled = disabledReason !== null;
+
+  return (
+    <>
+      <FooterHint message={disabledReason} />
+      <ButtonRow>
+        <Button variant="secondary" isDisabled={isDisabled} {...refusal} />
+        <Button isDisabled={isDisabled} {...approval} />
+      </ButtonRow>
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryState } from '../../components/QueryState';
+import { SectionHeader } from '../../components/SectionHeader';
+import { ListSkeleton } from '../../components/Skeleton';
+import { TONES } from '../../components/tones';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSearchCustomersQuery } from '../../services/operatorApi';
+import { ACCOUNT_STATUS_BADGES, listAccountStatuses } from './accountStatuses';
+import { CustomerRow } from './CustomerRow';
+import { SentTransferRow } from './TransferRows';
+
+const SEARCH_DELAY_MS = 250;
+
+function MatchRow({ customer }) {
+  const { t } = useTranslation();
+  const [status] = listAccountStatuses(customer);
+
+  return (
+    <CustomerRow
+      customer={customer}
+      subtitle={`${customer.email}\n@${customer.handle}`}
+      value={status === 'approved' ? null : t(`operator.accountStatuses.${status}`)}
+      valueColor={TONES[ACCOUNT_STATUS_BADGES[status].tone].color}
+    />
+  );
+}
+
+function Matches({ customers, transfer }) {
+  const { t } = useTranslation();
+
+  if (customers.length === 0) {
+    return (
+      <EmptyState
+        icon="search"
+        title={t('operator.search.emptyTitle')}
+        message={t('operator.search.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      {transfer ? (
+        <>
+          <SectionHeader title={t('operator.search.transfer', { reference: transfer.reference })} />
+          <Card padding="listRows">
+            <SentTransferRow transfer={transfer} />
+          </Card>
+        </>
+      ) : null}
+      <SectionHeader title={t('operator.search.customers', { count: customers.length })} />
+      <Card padding="listRows">
+        {customers.map((customer) => (
+          <MatchRow key={customer.id} customer={customer} />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+export function SearchResults({ searchText }) {
+  const searchQuery = useSearchCustomersQuery(useDebouncedValue(searchText, SEARCH_DELAY_MS));
+
+  return (
+    <QueryState query={searchQuery} skeleton={<ListSkeleton rowCount={3} />}>
+      {({ items, transfer }) => <Matches customers={items} transfer={transfer} />}
+    </QueryState>
+  );
+}

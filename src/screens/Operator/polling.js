@@ -1,0 +1,1 @@
+export const POLLING_INTERVAL_MS = 10_000;

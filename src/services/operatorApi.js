@@ -1,0 +1,78 @@
+import { api, definePagedQuery, dispatchOnSuccess } from './api';
+
+/**
+ * @typedef {import('./api').Schemas['AuditEntry']} AuditEntry
+ * @typedef {import('./api').Schemas['Customer']} Customer
+ * @typedef {import('./api').Schemas['OperatorKycSubmission']} OperatorKycSubmission
+ * @typedef {import('./api').Schemas['OperatorTransfer']} OperatorTransfer
+ * @typedef {import('./api').Schemas['Position']} Position
+ * @typedef {import('./api').Schemas['Queue']} Queue
+ */
+
+const TAGS = ['Operator'];
+
+const SUBMISSIONS = { url: '/operator/kyc', itemQueryName: 'getKycSubmission' };
+const TRANSFERS = { url: '/operator/transfers', itemQueryName: 'getOperatorTransfer' };
+const CUSTOMERS = { url: '/operator/customers', itemQueryName: 'getCustomer' };
+
+const getItemUrl = (resource, id) => `${resource.url}/${encodeURIComponent(id)}`;
+
+const defineQuery = (build, query) => build.query({ query, providesTags: TAGS });
+
+/** Defines a mutation of `{ id, ...body }` whose response replaces the cached item of `resource`. */
+function defineAction(build, resource, actionName) {
+  return build.mutation({
+    query: ({ id, ...data }) => ({
+      method: 'POST',
+      url: `${getItemUrl(resource, id)}/${actionName}`,
+      data,
+    }),
+    onQueryStarted: dispatchOnSuccess((item) =>
+      api.util.updateQueryData(resource.itemQueryName, item.id, () => item),
+    ),
+    invalidatesTags: TAGS,
+  });
+}
+
+const operatorApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listQueues: defineQuery(build, () => ({ url: '/operator/queues' })),
+    listPositions: defineQuery(build, () => ({ url: '/operator/positions' })),
+    listAuditEntries: definePagedQuery(build, { url: '/operator/audit-log', providesTags: TAGS }),
+
+    listKycSubmissions: definePagedQuery(build, { url: SUBMISSIONS.url, providesTags: TAGS }),
+    getKycSubmission: defineQuery(build, (id) => ({ url: getItemUrl(SUBMISSIONS, id) })),
+    approveKycSubmission: defineAction(build, SUBMISSIONS, 'approve'),
+    rejectKycSubmission: defineAction(build, SUBMISSIONS, 'reject'),
+
+    listOperatorTransfers: definePagedQuery(build, { url: TRANSFERS.url, providesTags: TAGS }),
+    getOperatorTransfer: defineQuery(build, (id) => ({ url: getItemUrl(TRANSFERS, id) })),
+    releaseTransfer: defineAction(build, TRANSFERS, 'release'),
+    refundTransfer: defineAction(build, TRANSFERS, 'refund'),
+    recheckTransfer: defineAction(build, TRANSFERS, 'recheck'),
+
+    searchCustomers: defineQuery(build, (query) => ({ url: CUSTOMERS.url, params: { query } })),
+    getCustomer: defineQuery(build, (id) => ({ url: getItemUrl(CUSTOMERS, id) })),
+    freezeCustomer: defineAction(build, CUSTOMERS, 'freeze'),
+    unfreezeCustomer: defineAction(build, CUSTOMERS, 'unfreeze'),
+  }),
+});
+
+export const {
+  useListQueuesQuery,
+  useListPositionsQuery,
+  useListAuditEntriesInfiniteQuery,
+  useListKycSubmissionsInfiniteQuery,
+  useGetKycSubmissionQuery,
+  useApproveKycSubmissionMutation,
+  useRejectKycSubmissionMutation,
+  useListOperatorTransfersInfiniteQuery,
+  useGetOperatorTransferQuery,
+  useReleaseTransferMutation,
+  useRefundTransferMutation,
+  useRecheckTransferMutation,
+  useSearchCustomersQuery,
+  useGetCustomerQuery,
+  useFreezeCustomerMutation,
+  useUnfreezeCustomerMutation,
+} = operatorApi;
