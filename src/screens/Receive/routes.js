@@ -1,1 +1,5 @@
-export const receiveRoutes = [];
+import { ReceiveScreen } from './ReceiveScreen';
+
+export const receiveRoutes = [
+  { name: 'Receive', component: ReceiveScreen, path: 'receive', isVerificationRequired: true },
+];

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { CopyableDetailRow } from '../../components/DetailRow';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { ListScreen } from '../../components/ListScreen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { ListSkeleton } from '../../components/Skeleton';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { useListTransfersInfiniteQuery, useListTransfersState } from '../../services/transfersApi';
+import { createPaymentLink } from '../../utils/paymentLinks';
+import { PaymentCodeCard } from './PaymentCodeCard';
+import { ReceivedTransferRow } from './ReceivedTransferRow';
+
+const POLLING_INTERVAL_MS = 5000;
+const RECEIVED_FILTER = { direction: 'in' };
+
+const renderTransfer = (transfer) => <ReceivedTransferRow transfer={transfer} />;
+
+function useReceivedTransfersQuery() {
+  const pageCount = useListTransfersState(RECEIVED_FILTER).currentData?.pages.length;
+  // A poll keeps only the first page, which would discard the scroll position.
+  const pollingOptions = usePollingOptions(POLLING_INTERVAL_MS, { isEnabled: pageCount === 1 });
+  return useListTransfersInfiniteQuery(RECEIVED_FILTER, pollingOptions);
+}
+
+export function ReceiveScreen() {
+  const { t } = useTranslation();
+  const { shareText } = useDeviceServices();
+  const { legalName, handle, walletId } = useCurrentUser();
+  const query = useReceivedTransfersQuery();
+  const link = createPaymentLink(walletId);
+
+  return (
+    <ListScreen
+      title={t('receive.title')}
+      query={query}
+      renderItem={renderTransfer}
+      skeleton={<ListSkeleton rowCount={2} />}
+      header={
+        <>
+          <PaymentCodeCard name={legalName} link={link} />
+          <Card padding="detailRows">
+            <CopyableDetailRow label={t('receive.handle')} value={`@${handle}`} />
+            <CopyableDetailRow label={t('receive.walletId')} value={walletId} />
+          </Card>
+          <SectionHeader title={t('receive.received')} />
+        </>
+      }
+      emptyState={
+        <Card padding="listRows">
+          <ListRow
+            leading={<IconCircle tone="positive" icon="arrow-down" />}
+            title={t('receive.emptyTitle')}
+            subtitle={t('receive.emptyMessage')}
+          />
+        </Card>
+      }
+      footer={
+        <Button
+          icon="share-outline"
+          label={t('receive.share')}
+          onPress={() => shareText(t('receive.shareMessage', { handle, walletId, link }))}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AmountText } from '../../components/AmountText';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Text } from '../../components/Text';
+import { ThemeProvider } from '../../components/ThemeProvider';
+import { useCopyText } from '../../hooks/useCopyText';
+import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { getFirstName } from '../../utils/names';
+import { useTransferFormatters } from './useTransferFormatters';
+
+/** Renders only for a cash pickup whose code the provider has issued. */
+export function CollectionCodeCard({ transfer }) {
+  const { t } = useTranslation();
+  const { shareText } = useDeviceServices();
+  const { formatPayout } = useTransferFormatters();
+  const copyText = useCopyText();
+  const { collectionCode: code, recipient } = transfer;
+  if (!code) return null;
+
+  const shareCode = () =>
+    shareText(t('send.collection.shareMessage', { amount: formatPayout(transfer), code }));
+
+  return (
+    <View className="rounded-card bg-surfaceDark">
+      <ThemeProvider scheme="dark" className="gap-1 p-5">
+        <Text variant="caption" color="textSecondary" className="text-center">
+          {t('send.collection.title')}
+        </Text>
+        <AmountText isCentered isNumeric color="primary" text={code} />
+        <Text variant="caption" color="textSecondary" className="mb-3 text-center">
+          {t('send.collection.message', { name: getFirstName(recipient.name) })}
+        </Text>
+        <ButtonRow>
+          <Button
+            isCompact
+            variant="outline"
+            icon="copy-outline"
+            label={t('send.collection.copy')}
+            onPress={() => copyText(code)}
+          />
+          <Button
+            isCompact
+            variant="outline"
+            icon="share-outline"
+            label={t('send.collection.share')}
+            onPress={shareCode}
+          />
+        </ButtonRow>
+      </ThemeProvider>
+    </View>
+  );
+}

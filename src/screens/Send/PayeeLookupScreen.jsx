@@ -1,0 +1,96 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { FooterHint } from '../../components/FooterHint';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { Logo } from '../../components/Logo';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { useFormErrors } from '../../hooks/useFormErrors';
+import { useMoneyDisabledReason } from '../../hooks/useMoneyAction';
+import { useLazyGetPayeeQuery } from '../../services/payeesApi';
+import { extractPayeeIdentifier } from '../../utils/paymentLinks';
+
+function LocalTransferBanner() {
+  const { t } = useTranslation();
+  return (
+    <View className="mb-1 flex-row items-center gap-4 rounded-card bg-primary p-5">
+      <View className="flex-1 gap-1">
+        <Text variant="heading" color="onPrimary">
+          {t('send.payee.heading')}
+        </Text>
+        <Text variant="caption" color="onPrimary">
+          {t('send.payee.message')}
+        </Text>
+      </View>
+      <Logo size={64} color="onPrimary" />
+    </View>
+  );
+}
+
+export function PayeeLookupScreen({ navigation }) {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: { handle: '' } });
+  const { showApiError, formErrorMessage } = useFormErrors(form);
+  const [getPayee, { isFetching }] = useLazyGetPayeeQuery();
+  const disabledReason = useMoneyDisabledReason();
+
+  const submitForm = form.handleSubmit(async ({ handle }) => {
+    const { data: payee, error } = await getPayee(extractPayeeIdentifier(handle));
+    if (error) showApiError(error);
+    else navigation.navigate('SendQuote', { handle: payee.handle });
+  });
+
+  return (
+    <Screen
+      title={t('send.payee.title')}
+      footer={
+        <>
+          {disabledReason ? (
+            <FooterHint message={disabledReason} />
+          ) : (
+            <Notice tone="negative" message={formErrorMessage} />
+          )}
+          <Button
+            label={t('common.continue')}
+            isDisabled={disabledReason !== null}
+            isLoading={isFetching}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <LocalTransferBanner />
+      <TextField
+        control={form.control}
+        name="handle"
+        rules={{ validate: (text) => text.trim() !== '' || t('send.payee.required') }}
+        label={t('send.payee.label')}
+        hint={t('send.payee.hint')}
+        placeholder={t('send.payee.placeholder')}
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={submitForm}
+      />
+      <SectionHeader title={t('send.payee.alternative')} />
+      <Card padding="listRows">
+        <ListRow
+          hasChevron
+          leading={<IconCircle icon="business-outline" />}
+          title={t('send.payee.bankTitle')}
+          subtitle={t('send.payee.bankMessage')}
+          onPress={() => navigation.navigate('RecipientForm', { countryCode: 'AU' })}
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { Countdown } from '../../components/Countdown';
+import { isLocalPayout } from './isLocalPayout';
+
+export function QuoteCountdown({ quote }) {
+  const { t } = useTranslation();
+  return (
+    <Countdown
+      label={t(isLocalPayout(quote) ? 'send.quote.quoteHeld' : 'send.quote.rateHeld')}
+      deadlineMs={quote.deadlineMs}
+      totalSeconds={quote.expiresInSeconds}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { Divider } from '../../components/Divider';
+import { Notice } from '../../components/Notice';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { DetailSkeleton } from '../../components/Skeleton';
+import { useGetConfigQuery } from '../../services/configApi';
+import { useQuoteQuery } from '../../services/quotesApi';
+import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
+import { combineQueries } from '../../utils/combineQueries';
+import { getFirstName } from '../../utils/names';
+import { ConfirmFooter } from './ConfirmFooter';
+import { PriceRows } from './PriceRows';
+import { TransferHeader } from './TransferHeader';
+import { useTransferFormatters } from './useTransferFormatters';
+import { WalletMaximumNotice } from './WalletMaximumNotice';
+
+function QuoteSummary({ quote }) {
+  const { t } = useTranslation();
+  const { formatAud, formatPayout, getAccountRow } = useTransferFormatters();
+  const { recipient, sendAud, deliveryEstimate } = quote;
+
+  return (
+    <>
+      <TransferHeader transfer={quote} />
+      <Card padding="detailRows">
+        <DetailRow label={t('send.labels.youSend')} value={formatAud(sendAud)} />
+        <PriceRows quote={quote} />
+        <Divider className="my-1.5" />
+        <DetailRow
+          label={t('send.labels.recipientGets', { name: getFirstName(recipient.name) })}
+          value={formatPayout(quote)}
+          valueColor="positive"
+        />
+      </Card>
+      <WalletMaximumNotice quote={quote} />
+      <Card padding="detailRows">
+        <DetailRow {...getAccountRow(recipient)} />
+        <DetailRow
+          label={t('send.labels.country')}
+          value={t(`common.countries.${recipient.countryCode}`)}
+        />
+        <DetailRow
+          label={t('send.labels.arrives')}
+          value={t(`send.estimates.${deliveryEstimate}`)}
+        />
+      </Card>
+      <Notice tone="positive" icon="shield-checkmark-outline" message={t('send.confirm.caution')} />
+    </>
+  );
+}
+
+/** Params: `quoteRequest`, whose cached quote the user has seen on SendQuote. */
+export function SendConfirmScreen({ route }) {
+  const { t } = useTranslation();
+  const quoteQuery = useQuoteQuery(route.params.quoteRequest);
+  const query = combineQueries({
+    quote: quoteQuery,
+    balances: useGetAvailableBalancesQuery(),
+    config: useGetConfigQuery(),
+  });
+  const { balances, config } = query.currentData ?? {};
+
+  return (
+    <Screen
+      title={t('send.confirm.title')}
+      footer={
+        query.currentData ? (
+          <ConfirmFooter quoteQuery={quoteQuery} balances={balances} config={config} />
+        ) : null
+      }
+    >
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {({ quote }) => <QuoteSummary quote={quote} />}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { DetailSkeleton } from '../../components/Skeleton';
+import { Timeline } from '../../components/Timeline';
+import { useFormatters } from '../../hooks/useFormatters';
+import { buildTimelineSteps } from './buildTimelineSteps';
+import { CollectionCodeCard } from './CollectionCodeCard';
+import { TransferActions } from './TransferActions';
+import { TransferHeader } from './TransferHeader';
+import { TransferSummary } from './TransferSummary';
+import { useLiveTransferQuery } from './useLiveTransferQuery';
+
+export function TransferDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { formatRelativeDateTime: formatTimestamp } = useFormatters();
+  const query = useLiveTransferQuery(route.params.transferId);
+  const transfer = query.currentData;
+
+  return (
+    <Screen
+      title={t('send.detail.title')}
+      refreshQuery={query}
+      headerAction={
+        <IconButton
+          icon="headset-outline"
+          label={t('send.detail.getHelp')}
+          onPress={() => navigation.navigate('Support', { reference: transfer?.reference })}
+        />
+      }
+      footer={transfer ? <TransferActions transfer={transfer} /> : null}
+    >
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {({ status, sendAud }) => (
+          <>
+            <TransferHeader transfer={transfer} />
+            {status === 'refunded' ? (
+              <Notice
+                tone="positive"
+                icon="wallet-outline"
+                message={t('send.detail.refunded', { sendAud })}
+              />
+            ) : null}
+            <CollectionCodeCard transfer={transfer} />
+            <Timeline steps={buildTimelineSteps(transfer, { t, formatTimestamp })} />
+            <TransferSummary transfer={transfer} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { DetailHeader } from '../../components/DetailHeader';
+import { StatusBadge } from '../../components/StatusBadge';
+import { describeStatus, getPhase } from './transferStatus';
+import { useTransferFormatters } from './useTransferFormatters';
+
+function getAmountColor(transfer) {
+  if (transfer.sender) return 'positive';
+  return getPhase(transfer) === 'unpaid' ? 'textSecondary' : 'text';
+}
+
+/** `transfer` can also be a quote, which has no status. */
+export function TransferHeader({ transfer }) {
+  const { t } = useTranslation();
+  const { formatPayout, formatCounterparty } = useTransferFormatters();
+  const { sender, recipient, status } = transfer;
+  const { name, countryCode } = sender ?? recipient;
+
+  return (
+    <DetailHeader
+      icon={<Avatar variant="surface" size={64} name={name} countryCode={countryCode} />}
+      amount={formatPayout(transfer, { isSigned: Boolean(sender) })}
+      amountColor={getAmountColor(transfer)}
+      caption={formatCounterparty(transfer)}
+      badge={status ? <StatusBadge {...describeStatus(transfer, t)} /> : null}
+    />
+  );
+}

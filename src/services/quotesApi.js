@@ -1,0 +1,37 @@
+import { addDeadline } from '../utils/deadlines';
+import { api } from './api';
+
+/**
+ * @typedef {import('./api').Schemas['QuoteRequest']} QuoteRequest
+ * @typedef {import('./api').Schemas['Quote'] & { deadlineMs: number }} Quote
+ */
+
+const quotesApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    // As a query, each quote is cached under the request that it answers.
+    getQuote: build.query({
+      query: (data) => ({ method: 'POST', url: '/quotes', data }),
+      transformResponse: addDeadline,
+      providesTags: ['Recipients'],
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});
+
+const { useQueryState, useQuerySubscription } = quotesApi.endpoints.getQuote;
+
+/**
+ * Screens that pass the same `request` share one quote. Mounting, returning to the foreground and
+ * reconnecting do not replace it, so a held rate never changes without the user knowing.
+ *
+ * @param {QuoteRequest} request
+ */
+export function useQuoteQuery(request) {
+  const state = useQueryState(request);
+  const { refetch } = useQuerySubscription(request, {
+    refetchOnMountOrArgChange: false,
+    refetchOnFocus: false,
+    refetchOnReconnect: state.isError,
+  });
+  return { ...state, refetch };
+}

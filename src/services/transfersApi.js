@@ -1,0 +1,23 @@
+import { api, definePagedQuery } from './api';
+
+/** @typedef {import('./api').Schemas['Transfer']} Transfer */
+
+const transfersApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getTransfer: build.query({
+      query: (transferId) => ({ url: `/transfers/${encodeURIComponent(transferId)}` }),
+      providesTags: ['Ledger'],
+    }),
+    listTransfers: definePagedQuery(build, { url: '/transfers', providesTags: ['Ledger'] }),
+  }),
+});
+
+export const { useGetTransferQuery, useListTransfersInfiniteQuery } = transfersApi;
+export const { useQueryState: useGetTransferState } = transfersApi.endpoints.getTransfer;
+export const { useInfiniteQueryState: useListTransfersState } =
+  transfersApi.endpoints.listTransfers;
+
+/** @returns {import('./moneyActions').MoneyRequest} */
+export function createTransferRequest(quoteId) {
+  return { kind: 'transfer', url: '/transfers', data: { quoteId } };
+}
