@@ -1,7 +1,69 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ListScreen } from '../../components/ListScreen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { ListSkeleton, Skeleton } from '../../components/Skeleton';
+import { ASSET_CODES } from '../../constants/currencies';
+import { useGetVaultQuery, useListInterestPaymentsInfiniteQuery } from '../../services/vaultApi';
+import { combineQueries } from '../../utils/combineQueries';
+import { InterestPaymentRow } from './InterestPaymentRow';
+import { PositionList } from './PositionList';
+import { VaultSummaryCard } from './VaultSummaryCard';
+
+const renderPayment = (payment) => <InterestPaymentRow payment={payment} />;
+
+function VaultOverview({ vault }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <VaultSummaryCard vault={vault} />
+      <PositionList positions={vault.items} />
+      <SectionHeader title={t('vault.payments.title')} />
+    </>
+  );
+}
+
+function NoPaymentsCard() {
+  const { t } = useTranslation();
+  return (
+    <Card padding="detailRows">
+      <EmptyState
+        icon="sparkles"
+        badges={['ETH', 'USDT', 'BTC']}
+        title={t('vault.payments.emptyTitle')}
+        message={t('vault.payments.emptyMessage')}
+      />
+    </Card>
+  );
+}
+
+function VaultSkeleton() {
+  return (
+    <>
+      <Skeleton className="h-52 rounded-card" />
+      <Skeleton className="my-2 h-4 w-20 rounded-full" />
+      <ListSkeleton rowCount={ASSET_CODES.length} />
+    </>
+  );
+}
 
 export function VaultScreen() {
   const { t } = useTranslation();
-  return <Screen variant="tab" title={t('common.tabs.Vault')} />;
+  const paymentsQuery = useListInterestPaymentsInfiniteQuery();
+  const combinedQuery = combineQueries({ vault: useGetVaultQuery(), payments: paymentsQuery });
+  const { vault, payments } = combinedQuery.currentData ?? {};
+
+  return (
+    <ListScreen
+      variant="tab"
+      title={t('common.tabs.Vault')}
+      // Pages through the payments, but loads, fails and refreshes together with the vault.
+      query={{ ...paymentsQuery, ...combinedQuery, currentData: payments }}
+      renderItem={renderPayment}
+      header={vault ? <VaultOverview vault={vault} /> : null}
+      emptyState={<NoPaymentsCard />}
+      skeleton={<VaultSkeleton />}
+    />
+  );
 }

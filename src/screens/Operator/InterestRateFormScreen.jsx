@@ -1,0 +1,124 @@
+import Big from 'big.js';
+import { useState } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AssetIcon } from '../../components/AssetIcon';
+import { Button } from '../../components/Button';
+import { DecisionSheet } from '../../components/DecisionSheet';
+import { DetailHeader } from '../../components/DetailHeader';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { FooterHint } from '../../components/FooterHint';
+import { PickerField } from '../../components/PickerField';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { ASSETS } from '../../constants/currencies';
+import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSetInterestRateMutation } from '../../services/vaultApi';
+import { parseAmount } from '../../utils/parseAmount';
+import { useDisabledReason } from './useDisabledReason';
+
+// These mirror InterestRateRequest in the API contract.
+const APR_DECIMALS = 2;
+const MAXIMUM_APR_PCT = '99.99';
+
+/** Returns the typed percentage as a plain decimal string, or null if it is not a valid APR. */
+function parseAprPct(text, language) {
+  const { value } = parseAmount(text, { language, currency: '%', decimals: APR_DECIMALS });
+  return value !== null && new Big(value).lte(MAXIMUM_APR_PCT) ? value : null;
+}
+
+function StartDateField({ control, minimumDate }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { DatePicker } = useDeviceServices();
+  const { field } = useController({ control, name: 'startDate' });
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const label = t('vault.rates.startLabel');
+
+  function selectDate(date) {
+    setIsPickerVisible(false);
+    field.onChange(date);
+  }
+
+  return (
+    <>
+      <PickerField
+        icon="calendar-outline"
+        label={label}
+        text={formatDate(field.value)}
+        onPress={() => setIsPickerVisible(true)}
+      />
+      {isPickerVisible ? (
+        <DatePicker
+          title={label}
+          value={field.value}
+          minimumDate={minimumDate}
+          onSelect={selectDate}
+          onCancel={() => setIsPickerVisible(false)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+export function InterestRateFormScreen({ navigation, route }) {
+  const { asset, currentAprPct, businessDate } = route.params;
+  const { t, i18n } = useTranslation();
+  const { formatDate, formatPercent } = useFormatters();
+  const disabledReason = useDisabledReason();
+  const [setInterestRate] = useSetInterestRateMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: { aprText: '', startDate: route.params.startDate },
+  });
+  const { aprText, startDate } = useWatch({ control });
+
+  const assetName = ASSETS[asset].name;
+  const aprPct = parseAprPct(aprText, i18n.language);
+  const validateApr = (text) =>
+    parseAprPct(text, i18n.language) !== null || t('vault.rates.aprInvalid');
+
+  const footer = (
+    <>
+      <FooterHint message={disabledReason} />
+      <Button
+        label={t('vault.rates.review')}
+        isDisabled={disabledReason !== null}
+        onPress={handleSubmit(() => setIsConfirming(true))}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('vault.rates.formTitle', { assetName })} footer={footer}>
+      <DetailHeader
+        icon={<AssetIcon asset={asset} size={64} />}
+        amount={formatPercent(currentAprPct)}
+        caption={t('vault.rates.current')}
+      />
+      <TextField
+        control={control}
+        name="aprText"
+        label={t('vault.rates.aprLabel')}
+        rules={{ validate: validateApr }}
+        inputMode="decimal"
+        autoComplete="off"
+      />
+      <StartDateField control={control} minimumDate={businessDate} />
+      <Text variant="caption" color="textSecondary" className="px-1">
+        {t('vault.rates.explanation')}
+      </Text>
+      <DecisionSheet
+        isVisible={isConfirming}
+        textKey="vault.rates.decision"
+        textParams={{ assetName, rate: formatPercent(aprPct ?? 0), date: formatDate(startDate) }}
+        onSubmit={() => setInterestRate({ asset, aprPct, effectiveFrom: startDate })}
+        onSuccess={() => navigation.popTo('OperatorInterestRates')}
+        onClose={() => setIsConfirming(false)}
+      />
+      <DiscardGuard isDirty={formState.isDirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AssetIcon } from '../../components/AssetIcon';
+import { ListRow } from '../../components/ListRow';
+import { ListScreen } from '../../components/ListScreen';
+import { ASSETS } from '../../constants/currencies';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useListOtcQueueInfiniteQuery } from '../../services/otcApi';
+import { EmptyList } from './EmptyList';
+import { getCustomerName } from './getCustomerName';
+
+function QueueRow({ request }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAud, formatDuration, formatPrice } = useFormatters();
+  const { base, side, amount, customer, quotedPrice, ageSeconds } = request;
+  const status = quotedPrice
+    ? t('otc.desk.quotedAt', { price: formatPrice(quotedPrice) })
+    : t('operator.waiting', { duration: formatDuration(ageSeconds) });
+
+  return (
+    <ListRow
+      leading={<AssetIcon asset={base} />}
+      title={t(`otc.order.${side}`, { assetName: ASSETS[base].name })}
+      subtitle={getCustomerName(customer)}
+      value={formatAud(amount)}
+      valueCaption={status}
+      valueCaptionColor={quotedPrice ? 'positive' : 'warning'}
+      onPress={quotedPrice ? undefined : () => navigation.navigate('OperatorOtcQuote', { request })}
+    />
+  );
+}
+
+const renderRequest = (request) => <QueueRow request={request} />;
+
+export function OtcQueueScreen() {
+  const { t } = useTranslation();
+  const queueQuery = useListOtcQueueInfiniteQuery();
+
+  return (
+    <ListScreen
+      title={t('otc.desk.title')}
+      query={queueQuery}
+      renderItem={renderRequest}
+      emptyState={<EmptyList icon="briefcase" textKey="otc.desk.empty" query={queueQuery} />}
+    />
+  );
+}

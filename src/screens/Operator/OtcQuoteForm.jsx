@@ -1,0 +1,143 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AmountInput } from '../../components/AmountInput';
+import { AssetIcon } from '../../components/AssetIcon';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { DecisionSheet } from '../../components/DecisionSheet';
+import { DetailHeader } from '../../components/DetailHeader';
+import { DetailRow } from '../../components/DetailRow';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { Divider } from '../../components/Divider';
+import { FooterHint } from '../../components/FooterHint';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { ASSETS } from '../../constants/currencies';
+import { useFormatters } from '../../hooks/useFormatters';
+import {
+  useDeclineUnpricedRequestMutation,
+  useQuoteOtcRequestMutation,
+} from '../../services/otcApi';
+import { CustomerRow } from './CustomerRow';
+import { getCustomerName } from './getCustomerName';
+import { useDisabledReason } from './useDisabledReason';
+import { useOtcQuoteForm } from './useOtcQuoteForm';
+
+const SHORT_EXPIRY_SECONDS = [60, 120];
+
+function ExpirySelector({ maximumSeconds, ...controlProps }) {
+  const { t } = useTranslation();
+  const options = [...SHORT_EXPIRY_SECONDS, maximumSeconds].map((seconds) => ({
+    value: seconds,
+    label: t('otc.desk.minutes', { minutes: seconds / 60 }),
+  }));
+
+  return (
+    <>
+      <SectionHeader title={t('otc.desk.expiry')} />
+      <SegmentedControl label={t('otc.desk.expiry')} options={options} {...controlProps} />
+    </>
+  );
+}
+
+function DecisionButtons({ request: { id, base, customer }, form }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDuration, formatPrice } = useFormatters();
+  const [quoteRequest] = useQuoteOtcRequestMutation();
+  const [declineRequest] = useDeclineUnpricedRequestMutation();
+  const [decision, setDecision] = useState(null);
+  const declineDisabledReason = useDisabledReason([customer.id]);
+  const quoteDisabledReason = declineDisabledReason ?? form.incompleteReason;
+  const { price, expiresInSeconds } = form;
+
+  const getSheetProps = (name) => ({
+    isVisible: decision === name,
+    textKey: `otc.desk.${name}`,
+    textParams: {
+      name: getCustomerName(customer),
+      asset: base,
+      price: formatPrice(price.value ?? 0),
+      duration: formatDuration(expiresInSeconds),
+    },
+    onClose: () => setDecision(null),
+    onSuccess: () => navigation.popTo('OperatorOtcQueue'),
+  });
+
+  return (
+    <>
+      <FooterHint message={quoteDisabledReason} />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('otc.desk.decline.action')}
+          isDisabled={declineDisabledReason !== null}
+          onPress={() => setDecision('decline')}
+        />
+        <Button
+          label={t('otc.desk.send.action')}
+          isDisabled={quoteDisabledReason !== null}
+          onPress={() => setDecision('send')}
+        />
+      </ButtonRow>
+      <DecisionSheet
+        {...getSheetProps('send')}
+        onSubmit={() => quoteRequest({ id, quotedPrice: price.value, expiresInSeconds })}
+      />
+      <DecisionSheet
+        {...getSheetProps('decline')}
+        isDestructive
+        onSubmit={() => declineRequest(id)}
+      />
+    </>
+  );
+}
+
+export function OtcQuoteForm({ request, rules }) {
+  const { t } = useTranslation();
+  const { formatAud, formatPrice } = useFormatters();
+  const form = useOtcQuoteForm({ request, rules });
+  const { base, side, amount, customer } = request;
+
+  return (
+    <Screen
+      title={t('otc.desk.quoteTitle')}
+      footer={<DecisionButtons request={request} form={form} />}
+    >
+      <DetailHeader
+        icon={<AssetIcon asset={base} size={64} />}
+        amount={formatAud(amount)}
+        caption={t(`otc.desk.${side}`, { asset: base, assetName: ASSETS[base].name })}
+      />
+      <Card padding="listRows">
+        <CustomerRow customer={customer} />
+      </Card>
+      <Card>
+        <AmountInput
+          amount={form.price}
+          label={t('otc.desk.priceLabel', { asset: base })}
+          hint={form.deviationMessage}
+          errorMessage={form.rangeError}
+        />
+        {form.referencePrice ? (
+          <View className="-mb-2 mt-3 gap-1.5">
+            <Divider />
+            <DetailRow label={t('otc.referencePrice')} value={formatPrice(form.referencePrice)} />
+          </View>
+        ) : null}
+      </Card>
+      <Notice message={form.lossWarning} />
+      <ExpirySelector
+        maximumSeconds={rules.maximumQuoteTtlSeconds}
+        value={form.expiresInSeconds}
+        onChange={form.setExpiresInSeconds}
+      />
+      <DiscardGuard isDirty={form.price.field.value !== ''} />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AssetIcon } from '../../components/AssetIcon';
+import { Button } from '../../components/Button';
+import { DetailHeader } from '../../components/DetailHeader';
+import { FooterHint } from '../../components/FooterHint';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { DetailSkeleton } from '../../components/Skeleton';
+import { StatusBadge } from '../../components/StatusBadge';
+import { ASSETS } from '../../constants/currencies';
+import { useFormatters } from '../../hooks/useFormatters';
+import { DeclineButton } from './DeclineButton';
+import { describeStatus } from './otcStatus';
+import { OtcTerms } from './OtcTerms';
+import { OtcTimeline } from './OtcTimeline';
+import { QuoteActions } from './QuoteActions';
+import { useLiveOtcRequest } from './useLiveOtcRequest';
+
+function OtcActions({ request }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { status, tradeId, base, side, amount } = request;
+
+  if (status === 'requested') return <DeclineButton request={request} />;
+  if (status === 'quoted') return <QuoteActions request={request} />;
+  if (status === 'accepted') {
+    return (
+      <Button
+        label={t('otc.detail.viewTrade')}
+        onPress={() => navigation.navigate('TradeDetail', { tradeId })}
+      />
+    );
+  }
+  return (
+    <>
+      <FooterHint message={t('otc.detail.noTrade')} />
+      <Button
+        label={t('otc.detail.requestAgain')}
+        onPress={() => navigation.replace('OtcForm', { base, side, amount })}
+      />
+    </>
+  );
+}
+
+export function OtcDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const { formatAud } = useFormatters();
+  const query = useLiveOtcRequest(route.params.otcRequestId);
+  const request = query.currentData;
+
+  return (
+    <Screen
+      title={t('otc.form.title')}
+      refreshQuery={query}
+      footer={request ? <OtcActions request={request} /> : null}
+    >
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {({ base, side, amount, status }) => (
+          <>
+            <DetailHeader
+              icon={<AssetIcon asset={base} size={64} />}
+              amount={formatAud(amount)}
+              caption={t(`otc.order.${side}`, { assetName: ASSETS[base].name })}
+              badge={<StatusBadge {...describeStatus(t, request)} />}
+            />
+            {status === 'quoted' || status === 'accepted' ? <OtcTerms request={request} /> : null}
+            <OtcTimeline request={request} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { DetailRowsSkeleton, Skeleton } from '../../components/Skeleton';
+import { useGetConfigQuery } from '../../services/configApi';
+import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
+import { combineQueries } from '../../utils/combineQueries';
+import { OtcForm } from './OtcForm';
+
+function FormSkeleton() {
+  return (
+    <>
+      <Skeleton className="h-12 rounded-full" />
+      <Skeleton className="mt-6 h-14 rounded-2xl" />
+      <Skeleton className="h-32 rounded-card" />
+      <DetailRowsSkeleton rowCount={2} />
+    </>
+  );
+}
+
+export function OtcFormScreen({ route }) {
+  const { t } = useTranslation();
+  const query = combineQueries({
+    config: useGetConfigQuery(),
+    balances: useGetAvailableBalancesQuery(),
+  });
+
+  if (query.currentData) return <OtcForm {...query.currentData} params={route.params} />;
+  return (
+    <Screen title={t('otc.form.title')}>
+      <QueryState query={query} skeleton={<FormSkeleton />} />
+    </Screen>
+  );
+}

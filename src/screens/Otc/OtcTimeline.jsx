@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { Timeline } from '../../components/Timeline';
+import { useFormatters } from '../../hooks/useFormatters';
+import { describeStatus, isRequestOpen } from './otcStatus';
+
+export function OtcTimeline({ request }) {
+  const { t } = useTranslation();
+  const { formatRelativeDateTime } = useFormatters();
+  const { status, quotedPrice, createdAt, updatedAt } = request;
+
+  function getPricingSteps() {
+    if (quotedPrice) return [{ title: t('otc.timeline.priced'), state: 'completed' }];
+    if (status !== 'requested') return [];
+    return [
+      {
+        title: t('otc.timeline.pricing'),
+        caption: t('otc.timeline.pricingCaption'),
+        state: 'current',
+      },
+    ];
+  }
+
+  function getLastStep() {
+    if (isRequestOpen(request)) {
+      return { title: t('otc.timeline.decision'), state: quotedPrice ? 'current' : 'upcoming' };
+    }
+    return {
+      title: describeStatus(t, request).label,
+      caption: formatRelativeDateTime(updatedAt),
+      state: status === 'accepted' ? 'completed' : 'failed',
+    };
+  }
+
+  const firstStep = {
+    title: t('otc.timeline.requested'),
+    caption: formatRelativeDateTime(createdAt),
+    state: 'completed',
+  };
+  return <Timeline steps={[firstStep, ...getPricingSteps(), getLastStep()]} />;
+}

@@ -1,0 +1,20 @@
+const STATUS_TONES = {
+  requested: 'warning',
+  quoted: 'positive',
+  accepted: 'positive',
+  declined: 'negative',
+  expired: 'negative',
+};
+
+export const isRequestOpen = ({ status }) => status === 'requested' || status === 'quoted';
+
+/** Tells apart the ways in which a request is declined or expires. */
+function getStatusKey({ status, quotedPrice, declinedBy }) {
+  if (status === 'expired') return quotedPrice ? 'quoteExpired' : 'requestExpired';
+  if (declinedBy === 'operator') return 'declinedByDesk';
+  return status === 'declined' && !quotedPrice ? 'withdrawn' : status;
+}
+
+export function describeStatus(t, request) {
+  return { label: t(`otc.statuses.${getStatusKey(request)}`), tone: STATUS_TONES[request.status] };
+}

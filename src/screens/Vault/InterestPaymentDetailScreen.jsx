@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { AssetIcon } from '../../components/AssetIcon';
+import { Card } from '../../components/Card';
+import { DetailHeader } from '../../components/DetailHeader';
+import { DetailRow } from '../../components/DetailRow';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { DetailSkeleton } from '../../components/Skeleton';
+import { StatusBadge } from '../../components/StatusBadge';
+import { Text } from '../../components/Text';
+import { ASSETS } from '../../constants/currencies';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useGetInterestPaymentQuery } from '../../services/vaultApi';
+
+export function InterestPaymentDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const { formatAmount, formatAud, formatDateTime, formatMonth } = useFormatters();
+  const paymentQuery = useGetInterestPaymentQuery(route.params.paymentId);
+
+  return (
+    <Screen title={t('vault.payments.detailTitle')}>
+      <QueryState query={paymentQuery} skeleton={<DetailSkeleton />}>
+        {({ asset, amount, valueAud, periodMonth, paidAt }) => (
+          <>
+            <DetailHeader
+              icon={<AssetIcon asset={asset} size={64} />}
+              amount={formatAmount(amount, asset, { isSigned: true })}
+              amountColor="positive"
+              caption={t('vault.payments.caption', { assetName: ASSETS[asset].name })}
+              badge={<StatusBadge tone="positive" label={t('vault.details.paid')} />}
+            />
+            <Card padding="detailRows">
+              <DetailRow label={t('vault.payments.period')} value={formatMonth(periodMonth)} />
+              <DetailRow label={t('vault.details.to')} value={t('vault.accounts.vault')} />
+              <DetailRow label={t('vault.details.date')} value={formatDateTime(paidAt)} />
+              <DetailRow label={t('vault.details.value')} value={formatAud(valueAud)} />
+            </Card>
+            <Text variant="caption" color="textSecondary" className="px-1">
+              {t('vault.payments.explanation')}
+            </Text>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

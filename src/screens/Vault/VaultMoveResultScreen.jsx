@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ResultHeader } from '../../components/ResultHeader';
+import { Screen } from '../../components/Screen';
+import { useFormatters } from '../../hooks/useFormatters';
+import { VaultMoveSummary } from './VaultMoveSummary';
+
+export function VaultMoveResultScreen({ navigation, route }) {
+  const { move } = route.params;
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+
+  return (
+    <Screen
+      variant="result"
+      footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+    >
+      <ResultHeader
+        badges={[move.asset]}
+        title={t(`vault.${move.type}.resultTitle`)}
+        message={t(`vault.${move.type}.resultMessage`, {
+          amount: formatAmount(move.amount, move.asset),
+        })}
+      />
+      <VaultMoveSummary move={move} />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AmountText } from '../../components/AmountText';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Text } from '../../components/Text';
+import { selectIsOnline } from '../../features/networkSlice';
+import { useFormatters } from '../../hooks/useFormatters';
+
+function Statistic({ label, value }) {
+  return (
+    <View accessible>
+      <Text variant="caption" color="onPrimary">
+        {label}
+      </Text>
+      <Text variant="row" color="onPrimary">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** @param {{ vault: import('../../services/vaultApi').Vault }} props */
+export function VaultSummaryCard({ vault }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAud, formatDayAndMonth } = useFormatters();
+  const isOnline = useSelector(selectIsOnline);
+
+  const getButtonProps = (direction) => ({
+    isCompact: true,
+    isDisabled: !isOnline,
+    label: t(`vault.${direction}.action`),
+    onPress: () => navigation.navigate('VaultMove', { direction }),
+  });
+
+  return (
+    <View className="rounded-card bg-primary p-5">
+      <Text variant="caption" color="onPrimary">
+        {t('vault.summary.title')}
+      </Text>
+      <AmountText color="onPrimary" text={formatAud(vault.totalValueAud)} />
+      <View className="mb-4 mt-2.5 flex-row flex-wrap gap-x-7 gap-y-2">
+        <Statistic
+          label={t('vault.summary.accrued')}
+          value={formatAud(vault.accruedThisMonthAud)}
+        />
+        <Statistic
+          label={t('vault.nextPayment')}
+          value={formatDayAndMonth(vault.nextPaymentDate)}
+        />
+      </View>
+      <ButtonRow>
+        <Button variant="onPrimary" {...getButtonProps('deposit')} />
+        <Button variant="onPrimaryMuted" {...getButtonProps('withdrawal')} />
+      </ButtonRow>
+    </View>
+  );
+}

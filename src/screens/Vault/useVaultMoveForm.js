@@ -1,0 +1,47 @@
+import Big from 'big.js';
+import { useForm, useWatch } from 'react-hook-form';
+import { ASSET_CODES } from '../../constants/currencies';
+import { useAmountField } from '../../hooks/useAmountField';
+
+export const DIRECTIONS = ['deposit', 'withdrawal'];
+
+/** Replaces missing or invalid route `params`. The default asset is the first with a balance. */
+function getDefaultValues(params, balancesByDirection) {
+  const direction = DIRECTIONS.includes(params?.direction) ? params.direction : 'deposit';
+  const fundedAsset = ASSET_CODES.find((code) =>
+    new Big(balancesByDirection[direction][code]).gt(0),
+  );
+  const asset = ASSET_CODES.includes(params?.asset) ? params.asset : fundedAsset;
+  return { direction, asset: asset ?? ASSET_CODES[0], amount: '' };
+}
+
+/** Holds a draft move. `sourceBalances` are those of the account that it draws on, by asset. */
+export function useVaultMoveForm({ vault, walletBalances, params }) {
+  const balancesByDirection = {
+    deposit: walletBalances,
+    withdrawal: Object.fromEntries(vault.items.map((item) => [item.asset, item.balance])),
+  };
+  const { control, reset } = useForm({
+    defaultValues: getDefaultValues(params, balancesByDirection),
+  });
+  const { direction, asset } = useWatch({ control });
+  const amount = useAmountField({ control, name: 'amount', currency: asset });
+
+  const sourceBalances = balancesByDirection[direction];
+  const position = vault.items.find((item) => item.asset === asset);
+  const moveAmount = new Big(amount.value ?? 0);
+  const isInsufficient = moveAmount.gt(sourceBalances[asset]);
+  const balanceChange = direction === 'deposit' ? moveAmount : moveAmount.neg();
+
+  return {
+    direction,
+    asset,
+    amount,
+    sourceBalances,
+    isInsufficient,
+    isEmpty: moveAmount.eq(0),
+    aprPct: position.aprPct,
+    newVaultBalance: new Big(position.balance).plus(isInsufficient ? 0 : balanceChange),
+    changeSelection: (changes) => reset({ direction, asset, ...changes, amount: '' }),
+  };
+}

@@ -1,0 +1,43 @@
+import { addDeadline } from '../utils/deadlines';
+import { api, definePagedQuery } from './api';
+
+/** @typedef {import('./api').Schemas['OtcRequest']} OtcRequest */
+
+const otcApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listOtcRequests: definePagedQuery(build, { url: '/otc', providesTags: ['Ledger'] }),
+    getOtcRequest: build.query({
+      query: (id) => ({ url: `/otc/${encodeURIComponent(id)}` }),
+      transformResponse: addDeadline,
+      providesTags: ['Ledger'],
+    }),
+    createOtcRequest: build.mutation({ query: (data) => ({ method: 'POST', url: '/otc', data }) }),
+    declineOtcRequest: build.mutation({
+      query: (id) => ({ method: 'POST', url: `/otc/${id}/decline`, data: {} }),
+      invalidatesTags: ['Ledger'],
+    }),
+    listOtcQueue: definePagedQuery(build, { url: '/operator/otc', providesTags: ['Operator'] }),
+    quoteOtcRequest: build.mutation({
+      query: ({ id, ...data }) => ({ method: 'POST', url: `/operator/otc/${id}/quote`, data }),
+      invalidatesTags: ['Operator'],
+    }),
+    declineUnpricedRequest: build.mutation({
+      query: (id) => ({ method: 'POST', url: `/operator/otc/${id}/decline`, data: {} }),
+      invalidatesTags: ['Operator'],
+    }),
+  }),
+});
+
+export const {
+  useCreateOtcRequestMutation,
+  useDeclineOtcRequestMutation,
+  useDeclineUnpricedRequestMutation,
+  useGetOtcRequestQuery,
+  useListOtcQueueInfiniteQuery,
+  useListOtcRequestsInfiniteQuery,
+  useQuoteOtcRequestMutation,
+} = otcApi;
+export const { useQueryState: useOtcRequestState } = otcApi.endpoints.getOtcRequest;
+
+/** @returns {import('./moneyActions').MoneyRequest} */
+export const buildOtcAcceptance = (id) => ({ kind: 'trade', url: `/otc/${id}/accept` });
