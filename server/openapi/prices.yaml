@@ -52,7 +52,8 @@ schemas:
   Price:
     type: object
     additionalProperties: false
-    required: [asset, aud, change24hPct, change24hAud, spreadBps, sparkline, fetchedAt, ageSeconds]
+    required:
+      [asset, aud, change24hPct, change24hAud, spreadBps, sparkline, fetchedAt, expiresInSeconds]
     properties:
       asset: { $ref: './common.yaml#/schemas/Asset' }
       aud: { $ref: './common.yaml#/schemas/Decimal' }
@@ -64,7 +65,9 @@ schemas:
         items: { $ref: './common.yaml#/schemas/Decimal' }
         description: The last 24 hours, oldest first.
       fetchedAt: { type: string, format: date-time }
-      ageSeconds: { type: integer }
+      expiresInSeconds:
+        type: integer
+        description: Until the price is too old to trade on; 0 once it is.
 
   PriceList:
     type: object

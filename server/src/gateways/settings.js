@@ -1,16 +1,7 @@
-import { bool, makeValidator, str, url } from 'envalid';
+import { bool, str, url } from 'envalid';
+import { createPatternValidator, nonEmptyString, positiveInteger } from '../settingValidators.js';
 import { EXCHANGE_IDS } from './exchange.js';
 
-function createPatternValidator(pattern, expectation, parse = String) {
-  return makeValidator((value) => {
-    // The message omits the value, which can be a secret.
-    if (!pattern.test(value)) throw new Error(`Expected ${expectation}`);
-    return parse(value);
-  });
-}
-
-const nonEmptyString = createPatternValidator(/\S/, 'a non-empty value');
-const positiveInteger = createPatternValidator(/^[1-9]\d*$/, 'a positive integer', Number);
 const smtpUrl = createPatternValidator(/^smtps?:\/\/\S+$/, 'an smtp:// or smtps:// URL');
 const mailbox = createPatternValidator(/\S@\S/, 'an email address');
 const stringList = createPatternValidator(/\w/, 'a comma-separated list', (value) =>

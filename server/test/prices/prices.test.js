@@ -52,8 +52,8 @@ describe('GET /prices', () => {
   it('lets the price of an asset that the exchange omits grow old', async () => {
     await refreshBitcoinPrice(null, { seconds: 70 });
 
-    expect(await getPrice('BTC')).toMatchObject({ aud: '100000', ageSeconds: 70 });
-    expect(await getPrice('ETH')).toMatchObject({ ageSeconds: 0 });
+    expect(await getPrice('BTC')).toMatchObject({ aud: '100000', expiresInSeconds: 0 });
+    expect(await getPrice('ETH')).toMatchObject({ expiresInSeconds: 60 });
   });
 
   it('shows the newly fetched price after the clock moved backwards', async () => {
@@ -149,7 +149,7 @@ describe('PUT /operator/prices/EPT', () => {
 
     await runJobs();
 
-    expect(await getPrice('EPT')).toMatchObject({ aud: '0.45', ageSeconds: 0 });
+    expect(await getPrice('EPT')).toMatchObject({ aud: '0.45', expiresInSeconds: 60 });
   });
 
   it('writes the previous and the new price to the audit log', async () => {

@@ -1,7 +1,57 @@
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { ListSkeleton, Skeleton } from '../../components/Skeleton';
+import { ASSET_CODES } from '../../constants/currencies';
+import { AssetRow } from './AssetRow';
+import { HoldingsCard } from './HoldingsCard';
+import { PriceBanner } from './PriceBanner';
+import { useMarketPolling } from './useMarketPolling';
 
-export function MarketsScreen() {
+function MarketsSkeleton() {
+  return (
+    <>
+      <Skeleton className="h-44 rounded-card" />
+      <ListSkeleton rowCount={ASSET_CODES.length} />
+    </>
+  );
+}
+
+export function MarketsScreen({ navigation }) {
   const { t } = useTranslation();
-  return <Screen variant="tab" title={t('common.tabs.Markets')} />;
+  const marketQuery = useMarketPolling();
+
+  return (
+    <Screen
+      variant="tab"
+      title={t('common.tabs.Markets')}
+      banner={<PriceBanner assets={ASSET_CODES} />}
+      refreshQuery={marketQuery}
+    >
+      <QueryState query={marketQuery} skeleton={<MarketsSkeleton />}>
+        {() => (
+          <>
+            <HoldingsCard />
+            <Card padding="listRows">
+              {ASSET_CODES.map((asset) => (
+                <AssetRow key={asset} asset={asset} />
+              ))}
+            </Card>
+            <Card padding="listRows">
+              <ListRow
+                hasChevron
+                leading={<IconCircle icon="briefcase-outline" size={40} />}
+                title={t('markets.otc.title')}
+                subtitle={t('markets.otc.subtitle')}
+                onPress={() => navigation.navigate('OtcRequests')}
+              />
+            </Card>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
 }

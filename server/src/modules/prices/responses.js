@@ -1,5 +1,6 @@
-import { differenceInSeconds } from 'date-fns/differenceInSeconds';
-import { SPREAD_BPS } from './rules.js';
+import { addSeconds } from 'date-fns/addSeconds';
+import { getSecondsUntil } from '../../utils/dates.js';
+import { MAXIMUM_PRICE_AGE_SECONDS, SPREAD_BPS } from './rules.js';
 import { formatPercentage } from './valuation.js';
 
 export function formatPrice({ asset, aud, fetchedAt, history }, now) {
@@ -13,7 +14,7 @@ export function formatPrice({ asset, aud, fetchedAt, history }, now) {
     spreadBps: SPREAD_BPS[asset],
     sparkline: history.map((point) => point.aud.toFixed()),
     fetchedAt,
-    ageSeconds: Math.max(0, differenceInSeconds(now, fetchedAt)),
+    expiresInSeconds: getSecondsUntil(addSeconds(fetchedAt, MAXIMUM_PRICE_AGE_SECONDS), now),
   };
 }
 

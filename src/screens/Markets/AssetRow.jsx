@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { LineChart } from 'react-native-svg-charts';
+import { AssetIcon } from '../../components/AssetIcon';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { ASSETS } from '../../constants/currencies';
+import { useFormatters } from '../../hooks/useFormatters';
+import { usePrice } from '../../hooks/usePrices';
+import { useTheme } from '../../hooks/useTheme';
+import { getValueExtent } from './chartGeometry';
+import { getChangeColor } from './priceChange';
+
+// Below this width, in points at normal font scale, the sparkline has no column of its own.
+const THREE_COLUMN_MINIMUM_WIDTH = 380;
+const SPARKLINE_INSET = { top: 2, bottom: 2, left: 1, right: 1 };
+
+function Sparkline({ prices, color, height }) {
+  const { colors } = useTheme();
+  const values = prices.map(Number);
+  return (
+    <LineChart
+      {...getValueExtent(values)}
+      data={values}
+      style={{ width: 52, height }}
+      contentInset={SPARKLINE_INSET}
+      svg={{ stroke: colors[color], strokeWidth: 1.6, strokeLinejoin: 'round' }}
+    />
+  );
+}
+
+export function AssetRow({ asset }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const { formatPrice, formatPercent } = useFormatters();
+  const price = usePrice(asset);
+
+  const { name } = ASSETS[asset];
+  const icon = <AssetIcon asset={asset} size={40} />;
+  if (!price) return <ListRow leading={icon} title={name} subtitle={t('markets.noPrice.title')} />;
+
+  const priceText = formatPrice(price.aud);
+  const changeText = formatPercent(price.change24hPct, { isSigned: true });
+  const color = getChangeColor(price.change24hPct);
+  const nameCell = <Text variant="row">{name}</Text>;
+  const codeCell = (
+    <Text variant="caption" color="textSecondary" className="min-w-10">
+      {asset}
+    </Text>
+  );
+  const priceCell = (
+    <Text variant="row" isNumeric>
+      {priceText}
+    </Text>
+  );
+  const changeCell = (
+    <Text variant="caption" weight="medium" isNumeric color={color} className="min-w-16 text-right">
+      {changeText}
+    </Text>
+  );
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('markets.rowLabel', { name, price: priceText, change: changeText })}
+      onPress={() => navigation.navigate('AssetDetail', { asset })}
+      className="min-h-16 flex-row items-center gap-3 px-4 py-2.5 active:opacity-60"
+    >
+      {icon}
+      {width / fontScale >= THREE_COLUMN_MINIMUM_WIDTH ? (
+        <View className="flex-1 flex-row items-center gap-1.5">
+          <View className="flex-1 gap-0.5">
+            {nameCell}
+            {codeCell}
+          </View>
+          <Sparkline prices={price.sparkline} color={color} height={28} />
+          <View className="min-w-[102px] items-end gap-0.5">
+            {priceCell}
+            {changeCell}
+          </View>
+        </View>
+      ) : (
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap justify-between gap-x-2">
+            {nameCell}
+            {priceCell}
+          </View>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            {codeCell}
+            <Sparkline prices={price.sparkline} color={color} height={18} />
+            {changeCell}
+          </View>
+        </View>
+      )}
+    </Pressable>
+  );
+}

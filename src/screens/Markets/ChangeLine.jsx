@@ -1,0 +1,16 @@
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getChangeColor } from './priceChange';
+
+/** Shows a change such as "+$112.40 (1.67%) today". `amountText` carries the sign. */
+export function ChangeLine({ amountText, changePct, period }) {
+  const { formatPercent } = useFormatters();
+  return (
+    <Text color="textSecondary">
+      <Text variant="row" isNumeric color={getChangeColor(changePct)}>
+        {`${amountText} (${formatPercent(changePct)})`}
+      </Text>
+      {` ${period}`}
+    </Text>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AssetIcon } from '../../components/AssetIcon';
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { Divider } from '../../components/Divider';
+import { ListRow } from '../../components/ListRow';
+import { ASSETS } from '../../constants/currencies';
+import { useFormatters } from '../../hooks/useFormatters';
+import { usePrice } from '../../hooks/usePrices';
+import { useHoldingsState } from '../../services/holdingsApi';
+import { convertBpsToPercent } from '../../utils/basisPoints';
+import { getChangeColor } from './priceChange';
+
+function getMissingHoldingKey({ currentData, error }) {
+  if (currentData) return 'markets.position.empty';
+  return error ? 'markets.position.unavailable' : 'common.loading';
+}
+
+export function PositionCard({ asset }) {
+  const { t } = useTranslation();
+  const { formatAmount, formatAud, formatPercent, formatPrice } = useFormatters();
+  const { spreadBps } = usePrice(asset);
+  const holdingsState = useHoldingsState();
+  const holding = holdingsState.currentData?.items.find((item) => item.asset === asset);
+  const { amount, valueAud, averageBuyPriceAud, gainAud, gainPct } = holding ?? {};
+
+  return (
+    <Card padding="listRows">
+      <ListRow
+        leading={<AssetIcon asset={asset} size={40} />}
+        title={t('markets.position.title', { name: ASSETS[asset].name })}
+        subtitle={holding ? formatAmount(amount, asset) : t(getMissingHoldingKey(holdingsState))}
+        value={valueAud && formatAud(valueAud)}
+      />
+      <View className="px-4 pb-2">
+        <Divider className="mb-2" />
+        {averageBuyPriceAud ? (
+          <>
+            <DetailRow
+              label={t('markets.position.gain')}
+              value={`${formatAud(gainAud, { isSigned: true })} (${formatPercent(gainPct)})`}
+              valueColor={getChangeColor(gainAud)}
+            />
+            <DetailRow
+              label={t('markets.position.averageBuyPrice')}
+              value={formatPrice(averageBuyPriceAud)}
+            />
+          </>
+        ) : null}
+        <DetailRow
+          label={t('trade.spread')}
+          value={formatPercent(convertBpsToPercent(spreadBps))}
+        />
+      </View>
+    </Card>
+  );
+}

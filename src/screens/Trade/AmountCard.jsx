@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AmountInput } from '../../components/AmountInput';
+import { Card } from '../../components/Card';
+import { CurrencyPill } from '../../components/CurrencyPill';
+import { DetailRow } from '../../components/DetailRow';
+import { Divider } from '../../components/Divider';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getLegAmount, getOtherLeg, getPaidLeg } from './order';
+
+export function AmountCard({ form: { selection, amount, setAmount }, tradeQuote, balances }) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+
+  const paidLeg = getPaidLeg(selection.side);
+  const paidCurrency = selection[paidLeg];
+  const otherLeg = getOtherLeg(selection.inputLeg);
+  const otherAmount = getLegAmount(tradeQuote, otherLeg);
+  const getLegLabel = (leg) => t(leg === paidLeg ? 'trade.youPay' : 'trade.youGet');
+
+  return (
+    <Card padding="detailRows">
+      <View className="pb-3.5 pt-1.5">
+        <AmountInput
+          amount={amount}
+          label={getLegLabel(selection.inputLeg)}
+          hint={t('trade.available', {
+            amount: formatAmount(balances[paidCurrency], paidCurrency),
+          })}
+          trailing={
+            <CurrencyPill
+              currency={amount.currency}
+              icon="swap-vertical"
+              label={t('trade.enterAmountIn', { currency: selection[otherLeg] })}
+              onPress={() => setAmount(otherLeg, otherAmount)}
+            />
+          }
+        />
+      </View>
+      <Divider className="mb-2" />
+      <DetailRow
+        label={getLegLabel(otherLeg)}
+        value={
+          otherAmount ? formatAmount(otherAmount, selection[otherLeg]) : `– ${selection[otherLeg]}`
+        }
+        valueColor={otherAmount ? 'text' : 'textSecondary'}
+      />
+    </Card>
+  );
+}

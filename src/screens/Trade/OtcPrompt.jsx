@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+
+/** Replaces Confirm for an `otc_required` error, and carries the AUD value to the OTC form. */
+export function OtcPrompt({ selection: { base, side }, error }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <Notice
+        tone="positive"
+        icon="briefcase-outline"
+        title={t('trade.otc.title')}
+        message={getErrorMessage(t, error)}
+      />
+      <Button
+        label={t('trade.otc.action')}
+        onPress={() =>
+          navigation.navigate('OtcForm', { base, side, amount: error.params.valueAud })
+        }
+      />
+    </>
+  );
+}

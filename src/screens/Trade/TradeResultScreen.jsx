@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { ResultHeader } from '../../components/ResultHeader';
+import { Screen } from '../../components/Screen';
+import { ASSETS } from '../../constants/currencies';
+import { useFormatters } from '../../hooks/useFormatters';
+import { TradeAmountRows } from './TradeAmountRows';
+
+export function TradeResultScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  const { trade } = route.params;
+
+  const footer = (
+    <>
+      <Button label={t('common.done')} onPress={navigation.goBack} />
+      <Button
+        variant="secondary"
+        label={t('trade.result.viewDetails')}
+        onPress={() => navigation.replace('TradeDetail', { tradeId: trade.id })}
+      />
+    </>
+  );
+
+  return (
+    <Screen variant="result" footer={footer}>
+      <ResultHeader
+        badges={[trade.base, trade.quote === 'AUD' ? 'AU' : trade.quote]}
+        title={t(`trade.result.titles.${trade.side}`, { name: ASSETS[trade.base].name })}
+        message={t('trade.result.message')}
+      />
+      <Card padding="detailRows">
+        <TradeAmountRows trade={trade} />
+        <DetailRow label={t('trade.executedPrice')} value={formatPrice(trade.price, trade.quote)} />
+      </Card>
+    </Screen>
+  );
+}

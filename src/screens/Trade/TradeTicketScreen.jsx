@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { DetailRowsSkeleton, Skeleton } from '../../components/Skeleton';
+import { useResultNavigation } from '../../hooks/useResultNavigation';
+import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
+import { createSelection } from './order';
+import { getTicketTitle, TradeTicket } from './TradeTicket';
+
+function TicketSkeleton() {
+  return (
+    <>
+      <Skeleton className="h-12 rounded-full" />
+      <Skeleton className="h-[60px] rounded-card" />
+      <Skeleton className="h-44 rounded-card" />
+      <Skeleton className="h-11 rounded-full" />
+      <DetailRowsSkeleton rowCount={2} />
+    </>
+  );
+}
+
+export function TradeTicketScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const showResult = useResultNavigation();
+  const balancesQuery = useGetAvailableBalancesQuery();
+  const balances = balancesQuery.currentData;
+
+  const selection = createSelection({ base: route.params.asset, side: route.params.side });
+  const isSellAll = route.params.isSellAll === true;
+
+  function showTradeResult(trade) {
+    // "Sell all" is a step of closing the account, so its result returns to that screen.
+    if (isSellAll) navigation.replace('TradeResult', { trade });
+    else showResult('TradeResult', { trade });
+  }
+
+  if (!balances) {
+    return (
+      <Screen title={getTicketTitle(t, selection)}>
+        <QueryState query={balancesQuery} skeleton={<TicketSkeleton />} />
+      </Screen>
+    );
+  }
+  return (
+    <TradeTicket
+      initialSelection={selection}
+      initialAmount={isSellAll ? balances[selection.base] : null}
+      balances={balances}
+      onTraded={showTradeResult}
+    />
+  );
+}

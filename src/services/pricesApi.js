@@ -1,0 +1,27 @@
+import { pricesReceived } from '../features/priceCacheSlice';
+import { addDeadline } from '../utils/deadlines';
+import { api, dispatchOnSuccess } from './api';
+
+/** @typedef {import('./api').Schemas['Price']} Price */
+
+export const PRICE_POLLING_INTERVAL_MS = 10_000;
+
+const pricesApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getPrices: build.query({
+      query: () => ({ url: '/prices' }),
+      onQueryStarted: dispatchOnSuccess(({ items }) => pricesReceived(items.map(addDeadline))),
+    }),
+    getPriceHistory: build.query({
+      query: ({ asset, range }) => ({ url: `/prices/${asset}/history`, params: { range } }),
+    }),
+    setPlatformPrice: build.mutation({
+      query: (data) => ({ method: 'PUT', url: '/operator/prices/EPT', data }),
+      invalidatesTags: ['Operator'],
+    }),
+  }),
+});
+
+export const { useGetPriceHistoryQuery, useGetPricesQuery, useSetPlatformPriceMutation } =
+  pricesApi;
+export const { useQueryState: usePricesState } = pricesApi.endpoints.getPrices;

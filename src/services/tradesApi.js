@@ -1,0 +1,31 @@
+import { addDeadline } from '../utils/deadlines';
+import { api } from './api';
+
+/** @typedef {import('./api').Schemas['Trade']} Trade */
+
+const tradesApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getTradeQuote: build.query({
+      query: (order) => ({ method: 'POST', url: '/trades/quotes', data: order }),
+      transformResponse: addDeadline,
+      // The server invalidates a quote when it issues the next one.
+      keepUnusedDataFor: 0,
+    }),
+    getTrades: build.query({
+      query: (params) => ({ url: '/trades', params }),
+      providesTags: ['Ledger'],
+    }),
+    getTrade: build.query({
+      query: (tradeId) => ({ url: `/trades/${encodeURIComponent(tradeId)}` }),
+    }),
+  }),
+});
+
+export const { useGetTradeQuery, useGetTradeQuoteQuery, useGetTradesQuery } = tradesApi;
+
+/** @returns {import('./moneyActions').MoneyRequest} */
+export const buildTradeRequest = (quoteId) => ({
+  kind: 'trade',
+  url: '/trades',
+  data: { quoteId },
+});

@@ -1,0 +1,3 @@
+import Big from 'big.js';
+
+export const convertBpsToPercent = (basisPoints) => new Big(basisPoints).div(100);

@@ -1,0 +1,68 @@
+import { simulateValue } from '../../server/dev/gateways/simulatedRateGateway';
+
+const HOUR_MS = 3_600_000;
+// A fixed time gives the same charts in every run.
+const END_TIME_MS = Date.parse('2026-06-01T02:00:00Z');
+
+/** Returns the price of `asset` at `ageMs` before now, relative to its current price. */
+function getPriceRatio(asset, ageMs) {
+  const series = { seed: asset, baseline: '1', dailyVolatility: asset === 'USDT' ? 0.001 : 0.016 };
+  return simulateValue(series, END_TIME_MS - ageMs) / simulateValue(series, END_TIME_MS);
+}
+
+const getPastValue = (asset, value, ageMs) => (value * getPriceRatio(asset, ageMs)).toFixed(6);
+
+const describeChange = (openingAud, closingAud) => ({
+  change24hAud: (closingAud - openingAud).toFixed(2),
+  change24hPct: ((closingAud / openingAud - 1) * 100).toFixed(2),
+});
+
+function simulatePrices({ items }) {
+  return {
+    items: items.map((price) => {
+      const sparkline = Array.from({ length: 25 }, (_, index) =>
+        getPastValue(price.asset, price.aud, (24 - index) * HOUR_MS),
+      );
+      return { ...price, sparkline, ...describeChange(sparkline[0], price.aud) };
+    }),
+  };
+}
+
+function simulateBitcoinHistory({ items }) {
+  const { aud, fetchedAt } = items.at(-1);
+  const endTimeMs = Date.parse(fetchedAt);
+  const rangeMs = Math.ceil((endTimeMs - Date.parse(items[0].fetchedAt)) / HOUR_MS) * HOUR_MS;
+  return {
+    items: Array.from({ length: 97 }, (_, index) => {
+      const ageMs = rangeMs * (1 - index / 96);
+      return { aud: getPastValue('BTC', aud, ageMs), fetchedAt: new Date(endTimeMs - ageMs) };
+    }),
+  };
+}
+
+function simulateHoldings({ items, totalValueAud }) {
+  const openingAud = items.reduce(
+    (sum, { asset, valueAud }) => sum + valueAud * getPriceRatio(asset, 24 * HOUR_MS),
+    0,
+  );
+  return describeChange(openingAud, totalValueAud);
+}
+
+/** Gives the stand-in server's fixed prices a moving past, so that charts are not flat lines. */
+export async function simulateMarket(page) {
+  const simulations = {
+    '/prices': simulatePrices,
+    '/prices/BTC/history': simulateBitcoinHistory,
+    '/holdings': simulateHoldings,
+  };
+  for (const [path, simulateFields] of Object.entries(simulations)) {
+    await page.route(
+      (url) => url.pathname === path,
+      async (route) => {
+        const response = await route.fetch();
+        const body = await response.json();
+        await route.fulfill({ response, json: { ...body, ...simulateFields(body) } });
+      },
+    );
+  }
+}

@@ -1,0 +1,90 @@
+import { test } from '../browser/fixtures';
+
+test.beforeEach(async ({ server }) => {
+  await server.setClock(Date.now());
+  await server.runJobs();
+});
+
+test('trade ticket', async ({ app, server, t, captureScreen }) => {
+  const typeAmount = (text) => app.typeText(t('trade.youPay'), text);
+  const waitForQuote = () => app.getText(t('trade.executedPrice')).waitFor();
+  const user = await server.createUser({ balances: { AUD: '2480.50' } });
+
+  await app.openAs(user, '/markets/BTC/buy');
+  await app.getText(t('trade.custody')).waitFor();
+  await captureScreen('trade-ticket-empty');
+
+  await typeAmount('1234567.89');
+  await app.getButton(t('trade.otc.action')).waitFor();
+  await captureScreen('trade-ticket-otc');
+
+  await typeAmount('3000');
+  await waitForQuote();
+  await captureScreen('trade-ticket-insufficient');
+
+  await typeAmount('1000');
+  await app.pressButton(t('common.confirm'));
+  await server.setClock(Date.now() + 20_000);
+  await server.runJobs();
+  await app.authenticate();
+  await app.getText(t('errors.quote_expired')).waitFor();
+  await captureScreen('trade-ticket-expired');
+
+  await app.pressButton(t('common.confirm'));
+  await app.authenticate();
+  await app.getButton(t('common.done')).waitFor();
+  await captureScreen('trade-result-bought');
+
+  await app.openAs(user, '/markets/BTC/buy');
+  await typeAmount('1000');
+  await waitForQuote();
+  await captureScreen('trade-ticket-filled');
+
+  await app.selectOption(t('trade.sides.sell'));
+  await app.pressButton(`${t('trade.quoteCurrency.sell')}, AUD`);
+  await captureScreen('trade-ticket-pair');
+
+  await app.selectOption(/Tether/);
+  await app.pressButton(t('common.max'));
+  await waitForQuote();
+  await captureScreen('trade-ticket-swap');
+
+  await app.failRequests('/trades/quotes');
+  await typeAmount('0.0025');
+  await app.getText(t('trade.retryQuote')).waitFor();
+  await captureScreen('trade-ticket-quote-error');
+
+  await app.restoreRequests();
+  await app.setOnline(false);
+  await captureScreen('trade-ticket-offline');
+});
+
+test('trade detail, loading and errors', async ({ app, server, t, captureScreen }) => {
+  const user = await server.createUser({ balances: { USDT: '500' } });
+  const order = { base: 'ETH', quote: 'USDT', side: 'buy', quoteAmount: '500' };
+  const { id } = await user.post('/trades', {
+    quoteId: (await user.post('/trades/quotes', order)).id,
+  });
+  const screens = [
+    { name: 'ticket', link: '/markets/BTC/buy', apiPath: '/wallets' },
+    { name: 'detail', link: `/trades/${id}`, apiPath: `/trades/${id}` },
+  ];
+
+  for (const { name, link, apiPath } of screens) {
+    await app.suspendRequests(apiPath);
+    await app.openAs(user, link);
+    await captureScreen(`trade-${name}-loading`);
+
+    await app.failRequests(apiPath);
+    await app.openAs(user, link);
+    await captureScreen(`trade-${name}-error`);
+  }
+
+  await app.restoreRequests();
+  await app.pressButton(t('common.retry'));
+  await app.getText(t('trade.detail.completed')).waitFor();
+  await captureScreen('trade-detail-filled');
+
+  await app.setOnline(false);
+  await captureScreen('trade-detail-offline');
+});

@@ -1,0 +1,74 @@
+import { buildPage, NOW } from './fixtures';
+
+const PRICES_AUD = { BTC: '100000', ETH: '5000', XRP: '3.2', BCH: '750', USDT: '1.5', EPT: '0.42' };
+
+const TRADE_TERMS = {
+  base: 'BTC',
+  quote: 'AUD',
+  side: 'buy',
+  baseAmount: '0.00997008',
+  quoteAmount: '1000.00',
+  price: '100300',
+  referencePrice: '100000',
+  spreadBps: 30,
+  feeQuote: '2.99',
+  valueAud: '1000.00',
+};
+
+/** Builds the response of GET /prices. An override of null omits that asset. */
+export function buildPrices(overridesByAsset = {}) {
+  return buildPage(
+    Object.entries(PRICES_AUD)
+      .filter(([asset]) => overridesByAsset[asset] !== null)
+      .map(([asset, aud]) => ({
+        asset,
+        aud,
+        change24hAud: '0',
+        change24hPct: '0.00',
+        spreadBps: asset === 'EPT' ? 50 : 30,
+        sparkline: [aud, aud],
+        fetchedAt: NOW,
+        expiresInSeconds: 60,
+        ...overridesByAsset[asset],
+      })),
+  );
+}
+
+export function buildHolding(overrides) {
+  return {
+    asset: 'BTC',
+    amount: '0.01912000',
+    valueAud: '1912.00',
+    allocationPct: '100.00',
+    averageBuyPriceAud: '95601.46',
+    gainAud: '84.10',
+    gainPct: '4.60',
+    ...overrides,
+  };
+}
+
+export function buildHoldings(items = [], overrides) {
+  const totals = { totalValueAud: '0.00', change24hAud: '0.00', change24hPct: '0.00' };
+  return buildPage(items, { ...totals, hasTraded: items.length > 0, ...overrides });
+}
+
+export function buildTradeQuote(overrides) {
+  return {
+    id: 'trade-quote-1',
+    ...TRADE_TERMS,
+    expiresAt: NOW,
+    expiresInSeconds: 15,
+    ...overrides,
+  };
+}
+
+export function buildTrade(overrides) {
+  return { id: 'trade-1', userId: 'user-1', ...TRADE_TERMS, createdAt: NOW, ...overrides };
+}
+
+/** Answers the market reads for a customer without holdings. */
+export function mockMarket(api) {
+  api.onGet('/prices').reply(200, buildPrices());
+  api.onGet('/holdings').reply(200, buildHoldings());
+  api.onGet('/trades').reply(200, buildPage([]));
+}
