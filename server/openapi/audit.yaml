@@ -32,7 +32,20 @@ schemas:
       id: { $ref: './common.yaml#/schemas/Id' }
       operatorId: { $ref: './common.yaml#/schemas/Id' }
       operatorEmail: { type: string }
-      action: { type: string }
+      action:
+        type: string
+        enum:
+          - kyc_approved
+          - kyc_rejected
+          - transfer_released
+          - transfer_refunded
+          - transfer_rechecked
+          - account_frozen
+          - account_unfrozen
+          - otc_quoted
+          - otc_declined
+          - price_set
+          - interest_rate_set
       customerId: { type: string, format: uuid, nullable: true }
       customerEmail: { type: string, nullable: true }
       resourceId: { type: string, nullable: true }

@@ -8,13 +8,15 @@ paths:
         - name: query
           in: query
           required: true
-          description: An email address, handle, wallet ID or transfer reference.
+          description: >-
+            The start of an email address, handle or legal name, or a whole wallet ID or transfer
+            reference. Letter case and spacing are ignored, and symbols may be spelt out (at, dot).
           schema: { type: string, minLength: 1, maxLength: 254 }
           allowReserved: true
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { $ref: '#/schemas/UserList' } } }
+          content: { application/json: { schema: { $ref: '#/schemas/CustomerSearchResult' } } }
         default: { $ref: './common.yaml#/responses/Error' }
 
   customer:
@@ -62,18 +64,35 @@ paths:
         default: { $ref: './common.yaml#/responses/Error' }
 
 schemas:
-  UserList:
+  CustomerSearchResult:
     type: object
     required: [items, nextCursor]
     properties:
-      items: { type: array, items: { $ref: './users.yaml#/schemas/User' } }
+      items: { type: array, maxItems: 20, items: { $ref: '#/schemas/CustomerMatch' } }
       nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }
+      transfer:
+        allOf: [{ $ref: './transfers.yaml#/schemas/OperatorTransfer' }]
+        description: Present if the query is its reference. The items are then its parties.
+
+  CustomerMatch:
+    type: object
+    additionalProperties: false
+    required: [id, email, handle, legalName, kycStatus, isFrozen, closedAt]
+    properties:
+      id: { $ref: './common.yaml#/schemas/Id' }
+      email: { type: string }
+      handle: { type: string }
+      legalName: { type: string, nullable: true }
+      kycStatus: { $ref: './common.yaml#/schemas/KycStatus' }
+      isFrozen: { type: boolean }
+      closedAt: { type: string, format: date-time, nullable: true }
 
   Customer:
     type: object
     additionalProperties: false
-    required: [user, closedAt, kycSubmissionId, wallets, vaultBalances, remainingLimitAud]
+    required: [id, user, closedAt, kycSubmissionId, wallets, vaultBalances, remainingLimitAud]
     properties:
+      id: { $ref: './common.yaml#/schemas/Id' }
       user: { $ref: './users.yaml#/schemas/User' }
       closedAt: { type: string, format: date-time, nullable: true }
       kycSubmissionId: { type: string, format: uuid, nullable: true }

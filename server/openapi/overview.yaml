@@ -39,6 +39,11 @@ schemas:
       nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }
 
   Position:
+    description: >-
+      customerLiabilities is the sum of all wallet and vault balances. netPosition is the platform's
+      own result from trades, fees, interest and forfeitures. The ledger does not record custody, so
+      a negative net position in an asset is the amount that the custodian must hold. An AUD value
+      is null while the asset has no price.
     type: object
     additionalProperties: false
     required: [currency, customerLiabilities, netPosition, customerLiabilitiesAud, netPositionAud]

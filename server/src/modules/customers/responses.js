@@ -1,0 +1,23 @@
+import { formatAmount } from '../../utils/amounts.js';
+import { ASSETS } from '../../utils/currencies.js';
+
+export function formatCustomerMatch({
+  id,
+  email,
+  handle,
+  legalName,
+  kycStatus,
+  isFrozen,
+  closedAt,
+}) {
+  return { id, email, handle, legalName, kycStatus, isFrozen, closedAt };
+}
+
+export function formatVaultBalances(balances) {
+  return ASSETS.map((asset) => {
+    const { amount } = balances.find(
+      ({ account, currency }) => account === 'vault' && currency === asset,
+    );
+    return { asset, balance: formatAmount(amount, asset) };
+  });
+}

@@ -1,0 +1,10 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { mergePlatformSubtotals } from './repository.js';
+
+export const overviewJobs = [
+  {
+    name: 'merge_platform_subtotals',
+    intervalMs: millisecondsInMinute,
+    run: mergePlatformSubtotals,
+  },
+];

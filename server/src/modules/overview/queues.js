@@ -1,0 +1,23 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { toSinglePage } from '../../db/paging.js';
+import { selectOtcQueueSummary } from '../otc/repository.js';
+import { selectQueueSummary } from '../transfers/reviewRepository.js';
+import { selectKycQueueSummary } from './repository.js';
+
+export async function listQueues(context) {
+  const summariesByName = {
+    kyc: await selectKycQueueSummary(context),
+    flagged_transfers: await selectQueueSummary(context, 'flagged'),
+    stuck_transfers: await selectQueueSummary(context, 'stuck'),
+    otc: await selectOtcQueueSummary(context),
+  };
+
+  const now = context.clock.now();
+  return toSinglePage(
+    Object.entries(summariesByName).map(([name, { count, oldestAt }]) => ({
+      name,
+      count,
+      oldestAgeSeconds: oldestAt && Math.max(0, differenceInSeconds(now, oldestAt)),
+    })),
+  );
+}
