@@ -6,14 +6,20 @@ import { captureScreen } from './captureScreen';
 import { createServerClient } from './serverClient';
 import { startStandInProcess } from './standInProcess';
 
-// Chromium logs this for every 4xx, 5xx or offline request, which the tests cause on purpose.
-const NETWORK_LOG_PREFIX = 'Failed to load resource';
+const THIRD_PARTY_ERRORS = [
+  // Chromium logs this for every 4xx, 5xx or offline request, which the tests cause on purpose.
+  /^Failed to load resource/,
+  // react-native-svg-charts passes its own default props to a DOM element in a browser.
+  /(animate animate|animationDuration animationduration|renderPlaceholder renderplaceholder)$/,
+];
+
+const isThirdPartyError = (text) => THIRD_PARTY_ERRORS.some((pattern) => pattern.test(text));
 
 function collectConsoleErrors(page) {
   const errors = [];
   page.on('pageerror', (error) => errors.push(error.stack));
   page.on('console', (message) => {
-    if (message.type() === 'error' && !message.text().startsWith(NETWORK_LOG_PREFIX))
+    if (message.type() === 'error' && !isThirdPartyError(message.text()))
       errors.push(message.text());
   });
   return errors;
