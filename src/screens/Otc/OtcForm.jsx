@@ -21,6 +21,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useFormErrors } from '../../hooks/useFormErrors';
 import { useMoneyDisabledReason } from '../../hooks/useMoneyAction';
 import { useCreateOtcRequestMutation } from '../../services/otcApi';
+import { CustodyNotice } from '../Trade/CustodyNotice';
 import { ReferencePriceRow } from './ReferencePriceRow';
 
 const SIDES = ['buy', 'sell'];
@@ -116,6 +117,7 @@ export function OtcForm({ config, balances, params }) {
       <Text variant="caption" color="textSecondary" className="px-1">
         {t('otc.form.terms')}
       </Text>
+      {side === 'buy' ? <CustodyNotice /> : null}
       <DiscardGuard isDirty={Boolean(formState.dirtyFields.amount)} />
     </Screen>
   );

@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+import { buildApiError, buildPage } from '../../support/fixtures';
+import { mockMarket } from '../../support/marketFixtures';
+import { buildOtcRequest, buildQuotedRequest } from '../../support/otcFixtures';
+import { createTestApp, pressButton, pressControl, typeText } from '../../support/testApp';
+
+let app;
+
+beforeEach(() => {
+  app = createTestApp();
+  mockMarket(app.api);
+  app.api.onPost('/otc').reply(201, buildOtcRequest());
+  app.api.onGet('/otc/otc-1').reply(200, buildOtcRequest());
+});
+
+const listBodies = () => app.listRequests('post', '/otc').map((request) => request.body);
+const getSubmitButton = () => screen.getByRole('button', { name: 'Request a price' });
+
+describe('the OTC form', () => {
+  it('sends the chosen asset, side and amount, and opens the request', async () => {
+    await app.open('OtcForm');
+    await pressControl('radio', 'Sell');
+    await pressButton('Asset, Bitcoin');
+    await pressControl('radio', /Ethereum/);
+    await typeText('Trade size', '$50,000');
+
+    await pressButton('Request a price');
+
+    expect(listBodies()).toEqual([{ base: 'ETH', side: 'sell', amount: '50000' }]);
+    expect(screen.getByText('Awaiting a price')).toBeOnTheScreen();
+  });
+
+  it('carries over the order from the trade ticket', async () => {
+    const order = { base: 'XRP', side: 'sell', amount: '60000.25' };
+    await app.open('OtcForm', order);
+
+    await pressButton('Request a price');
+
+    expect(listBodies()).toEqual([order]);
+  });
+
+  it('is disabled below the threshold', async () => {
+    await app.open('OtcForm', { amount: '49999.99' });
+
+    expect(getSubmitButton()).toBeDisabled();
+    expect(screen.getByText('Enter $50,000.00 or more')).toBeOnTheScreen();
+  });
+
+  it('is disabled while offline', async () => {
+    await app.open('OtcForm', { amount: '60000' });
+
+    await app.setOnline(false);
+
+    expect(getSubmitButton()).toBeDisabled();
+  });
+
+  it('shows a failure and keeps the amount', async () => {
+    app.api.onPost('/otc').reply(500, buildApiError('internal_error'));
+    await app.open('OtcForm', { amount: '60000' });
+
+    await pressButton('Request a price');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Something went wrong/);
+    expect(screen.getByLabelText('Trade size')).toHaveDisplayValue('60000');
+  });
+
+  it('says before a first purchase that assets stay in custody', async () => {
+    await app.open('OtcForm');
+
+    expect(screen.getByText(/stay in custody/)).toBeOnTheScreen();
+  });
+});
+
+describe('the OTC list', () => {
+  it('introduces the desk while it is empty', async () => {
+    app.api.onGet('/otc').reply(200, buildPage([]));
+
+    await app.open('OtcRequests');
+
+    expect(screen.getByText('A personal price for large trades')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Price ready', buildQuotedRequest()],
+    ['Quote expired', buildQuotedRequest({ status: 'expired' })],
+    ['Declined', buildQuotedRequest({ status: 'declined', declinedBy: 'customer' })],
+    ['Expired', buildOtcRequest({ status: 'expired' })],
+    ['Withdrawn', buildOtcRequest({ status: 'declined', declinedBy: 'customer' })],
+    ['Declined by the desk', buildOtcRequest({ status: 'declined', declinedBy: 'operator' })],
+  ])('labels a request "%s"', async (label, request) => {
+    app.api.onGet('/otc').reply(200, buildPage([request]));
+
+    await app.open('OtcRequests');
+
+    expect(screen.getByText(label)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,141 @@
+import { screen } from '@testing-library/react-native';
+import { buildApiError } from '../../support/fixtures';
+import { createTestApp, pressButton, pressControl, typeText } from '../../support/testApp';
+import { buildVaultMove, mockVault } from '../../support/vaultFixtures';
+
+async function openForm(params = { direction: 'deposit', asset: 'ETH' }, user) {
+  const app = createTestApp({ user, balances: { ETH: '1.20000000', USDT: '0.00997008' } });
+  mockVault(app.api);
+  app.api.onPost('/vault/deposits').reply(201, buildVaultMove());
+  app.api.onPost('/vault/withdrawals').reply(201, buildVaultMove({ type: 'withdrawal' }));
+  await app.open('VaultMove', params);
+  return app;
+}
+
+const listBodies = (app, url) => app.listRequests('post', url).map((request) => request.body);
+const getDepositButton = () => screen.getByRole('button', { name: 'Deposit ETH' });
+
+describe('Deposit', () => {
+  it('projects the monthly interest of the new vault balance', async () => {
+    await openForm();
+
+    await typeText('You deposit', '0.12');
+
+    expect(screen.getByText('+0.00328767 ETH')).toBeOnTheScreen();
+    expect(screen.getByText("About $16.43 at today's price")).toBeOnTheScreen();
+  });
+
+  it('sends the typed amount and shows the result', async () => {
+    const app = await openForm();
+    await typeText('You deposit', '0,12');
+
+    await pressButton('Deposit ETH');
+
+    expect(listBodies(app, '/vault/deposits')).toEqual([{ asset: 'ETH', amount: '0.12' }]);
+    expect(screen.getByText("It's in your vault")).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['en', 'Deposit USDT'],
+    ['fr', 'Déposer des USDT'],
+  ])('sends the exact wallet balance for Max in %s', async (language, submitLabel) => {
+    const app = await openForm({ direction: 'deposit', asset: 'USDT' }, { language });
+    await pressButton('Max');
+
+    await pressButton(submitLabel);
+
+    expect(listBodies(app, '/vault/deposits')).toEqual([{ asset: 'USDT', amount: '0.00997008' }]);
+  });
+
+  it('clears the amount when the asset changes', async () => {
+    await openForm();
+    await pressButton('Max');
+
+    await pressButton('Change asset, Ethereum');
+    await pressControl('radio', /Tether/);
+
+    expect(screen.getByLabelText('You deposit')).toHaveDisplayValue('');
+  });
+
+  it('clears the amount when the direction changes', async () => {
+    await openForm();
+    await pressButton('Max');
+
+    await pressControl('radio', 'Withdraw');
+
+    expect(screen.getByLabelText('You withdraw')).toHaveDisplayValue('');
+  });
+
+  it.each([
+    ['0', 'Enter an amount'],
+    ['1.20000001', 'Insufficient balance'],
+    ['0.123456789', 'ETH allows up to 8 decimal places'],
+  ])('is disabled for %s with "%s"', async (text, reason) => {
+    await openForm();
+
+    await typeText('You deposit', text);
+
+    expect(getDepositButton()).toBeDisabled();
+    expect(screen.getByText(reason)).toBeOnTheScreen();
+  });
+
+  it('is disabled while offline', async () => {
+    const app = await openForm();
+    await typeText('You deposit', '1');
+
+    await app.setOnline(false);
+
+    expect(getDepositButton()).toBeDisabled();
+  });
+
+  it('is disabled for an operator', async () => {
+    await openForm(undefined, { role: 'operator' });
+
+    await typeText('You deposit', '1');
+
+    expect(getDepositButton()).toBeDisabled();
+  });
+
+  it('shows a refusal and keeps the amount', async () => {
+    const app = await openForm();
+    app.api.onPost('/vault/deposits').reply(422, buildApiError('insufficient_balance'));
+    await typeText('You deposit', '1');
+
+    await pressButton('Deposit ETH');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Insufficient balance/);
+    expect(screen.getByLabelText('You deposit')).toHaveDisplayValue('1');
+  });
+
+  it('offers to buy an asset that the wallet lacks', async () => {
+    await openForm({ direction: 'deposit', asset: 'BTC' });
+
+    expect(screen.getByRole('button', { name: /Buy Bitcoin/ })).toBeOnTheScreen();
+  });
+
+  it('falls back to a deposit of a held asset for an invalid link', async () => {
+    await openForm({ direction: 'sideways', asset: 'DOGE' });
+
+    expect(getDepositButton()).toBeOnTheScreen();
+  });
+});
+
+describe('Withdraw', () => {
+  it('sends the whole vault balance for Max', async () => {
+    const app = await openForm({ direction: 'withdrawal' });
+    await pressButton('Max');
+
+    await pressButton('Withdraw ETH');
+
+    expect(listBodies(app, '/vault/withdrawals')).toEqual([{ asset: 'ETH', amount: '0.88' }]);
+    expect(screen.getByText("It's back in your wallet")).toBeOnTheScreen();
+  });
+
+  it('is limited by the vault balance', async () => {
+    await openForm({ direction: 'withdrawal' });
+
+    await typeText('You withdraw', '1');
+
+    expect(screen.getByRole('button', { name: 'Withdraw ETH' })).toBeDisabled();
+  });
+});
