@@ -46,7 +46,8 @@ schemas:
           or a forfeiture.
       resourceId:
         allOf: [{ $ref: './common.yaml#/schemas/Id' }]
-        description: The transfer, funding, trade, vault move, interest payment or forfeiture.
+        description: >-
+          The transfer, funding, card refund, trade, vault move, interest payment or forfeiture.
       status:
         type: string
         enum:

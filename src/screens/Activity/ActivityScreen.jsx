@@ -1,7 +1,59 @@
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/Screen';
+import { ActivityRow } from '../../components/ActivityRow';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListScreen } from '../../components/ListScreen';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useGetActivityInfiniteQuery } from '../../services/activityApi';
+import { ACTIVITY_FILTERS } from './activityFilters';
+import { FilterChips } from './FilterChips';
 
-export function ActivityScreen() {
+const renderActivity = (activity) => <ActivityRow isDateHidden activity={activity} />;
+
+export function ActivityScreen({ navigation }) {
   const { t } = useTranslation();
-  return <Screen variant="tab" title={t('common.tabs.Activity')} />;
+  const { formatRelativeDate } = useFormatters();
+  const [filter, setFilter] = useState('all');
+  const activityQuery = useGetActivityInfiniteQuery(filter === 'all' ? {} : { type: filter });
+  const { icon, badges, action } = ACTIVITY_FILTERS[filter];
+
+  const getGroupTitle = useCallback(
+    (activity) => formatRelativeDate(activity.createdAt),
+    [formatRelativeDate],
+  );
+
+  return (
+    <ListScreen
+      variant="tab"
+      title={t('common.tabs.Activity')}
+      headerAction={
+        <Button
+          isCompact
+          variant="secondary"
+          icon="document-text-outline"
+          label={t('activity.statements.title')}
+          onPress={() => navigation.navigate('Statements')}
+        />
+      }
+      query={activityQuery}
+      renderItem={renderActivity}
+      getGroupTitle={getGroupTitle}
+      header={<FilterChips value={filter} onChange={setFilter} />}
+      emptyState={
+        <EmptyState
+          icon={icon}
+          badges={badges}
+          title={t(`activity.filters.${filter}.emptyTitle`)}
+          message={t(`activity.filters.${filter}.emptyMessage`)}
+        >
+          <Button
+            isCompact
+            label={t(action.labelKey)}
+            onPress={() => navigation.navigate(action.routeName)}
+          />
+        </EmptyState>
+      }
+    />
+  );
 }

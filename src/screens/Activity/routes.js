@@ -1,1 +1,7 @@
-export const activityRoutes = [];
+import { ForfeitureDetailScreen } from './ForfeitureDetailScreen';
+import { StatementsScreen } from './StatementsScreen';
+
+export const activityRoutes = [
+  { name: 'Statements', component: StatementsScreen, path: 'statements' },
+  { name: 'ForfeitureDetail', component: ForfeitureDetailScreen },
+];

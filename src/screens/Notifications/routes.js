@@ -1,1 +1,5 @@
-export const notificationsRoutes = [];
+import { NotificationsScreen } from './NotificationsScreen';
+
+export const notificationsRoutes = [
+  { name: 'Notifications', component: NotificationsScreen, path: 'notifications' },
+];

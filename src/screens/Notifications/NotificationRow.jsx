@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, View } from 'react-native';
+import { IconCircle } from '../../components/IconCircle';
+import { Text } from '../../components/Text';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getNotificationRoute } from '../../utils/getNotificationRoute';
+
+const ICONS = {
+  transfer_paid_out: { icon: 'checkmark', tone: 'positive' },
+  transfer_refunded: { icon: 'arrow-undo-outline', tone: 'warning' },
+  transfer_received: { icon: 'arrow-down', tone: 'positive' },
+  kyc_approved: { icon: 'shield-checkmark-outline', tone: 'positive' },
+  kyc_rejected: { icon: 'alert-circle-outline', tone: 'negative' },
+  otc_quoted: { icon: 'pricetag-outline', tone: 'warning' },
+  interest_paid: { icon: 'sparkles-outline', tone: 'positive' },
+};
+
+/** @param {{ notification: import('../../services/notificationsApi').Notification }} props */
+export function NotificationRow({ notification }) {
+  const navigation = useNavigation();
+  const { formatAmount, formatShortTimestamp } = useFormatters();
+  const { type, title, body, counterpartyName, amount, currency, createdAt } = notification;
+  const summary = [amount && formatAmount(amount, currency), counterpartyName]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate(...getNotificationRoute(notification))}
+      className="flex-row gap-3 px-4 py-3 active:opacity-60"
+    >
+      <IconCircle {...ICONS[type]} />
+      <View className="flex-1 justify-center gap-0.5">
+        <View className="flex-row items-baseline gap-2">
+          <Text variant="row" className="flex-1">
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+            {formatShortTimestamp(createdAt)}
+          </Text>
+        </View>
+        {summary ? (
+          <Text variant="caption" weight="medium">
+            {summary}
+          </Text>
+        ) : null}
+        <Text variant="caption" color="textSecondary">
+          {body}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}

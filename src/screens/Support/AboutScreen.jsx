@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { Logo } from '../../components/Logo';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { ListSkeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { ThemeProvider } from '../../components/ThemeProvider';
+import { useAppConfig } from '../../hooks/useAppConfig';
+import { useGetConfigQuery } from '../../services/configApi';
+
+const LEGAL_ICONS = {
+  austracRegistrationNumber: 'ribbon-outline',
+  custodianName: 'business-outline',
+  insuranceStatement: 'shield-checkmark-outline',
+};
+
+const DISCLOSURE_ICONS = { residency: 'home-outline', risk: 'pulse-outline' };
+
+function BrandCard() {
+  const { t } = useTranslation();
+  const { version } = useAppConfig();
+  return (
+    <View className="rounded-card bg-surfaceDark px-5 py-6">
+      <ThemeProvider scheme="dark" className="items-center gap-1">
+        <Logo size={72} />
+        <Text variant="title">boab</Text>
+        <Text
+          weight="medium"
+          className="text-center"
+        >{`${t('auth.welcome.headline')} ${t('auth.welcome.headlineAccent')}`}</Text>
+        <Text variant="caption" color="textSecondary" className="mt-2">
+          {t('support.about.version', { version })}
+        </Text>
+      </ThemeProvider>
+    </View>
+  );
+}
+
+/** Shows only the statements that the deployment has set. */
+function LegalStatements({ legal }) {
+  const { t } = useTranslation();
+  const keys = Object.keys(LEGAL_ICONS).filter((key) => legal[key]);
+  if (keys.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader title={t('support.about.legalTitle')} />
+      <Card padding="listRows">
+        {keys.map((key) => (
+          <ListRow
+            key={key}
+            leading={<IconCircle tone="positive" icon={LEGAL_ICONS[key]} />}
+            title={t(`support.about.legal.${key}.title`)}
+            subtitle={t(`support.about.legal.${key}.message`, legal)}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+export function AboutScreen() {
+  const { t } = useTranslation();
+  const configQuery = useGetConfigQuery();
+
+  return (
+    <Screen title={t('support.about.title')} refreshQuery={configQuery}>
+      <BrandCard />
+      <QueryState query={configQuery} skeleton={<ListSkeleton rowCount={3} />}>
+        {({ legal }) => <LegalStatements legal={legal} />}
+      </QueryState>
+      <SectionHeader title={t('support.about.disclosuresTitle')} />
+      <Card padding="listRows">
+        {Object.entries(DISCLOSURE_ICONS).map(([key, icon]) => (
+          <ListRow
+            key={key}
+            leading={<IconCircle icon={icon} />}
+            title={t(`support.about.disclosures.${key}.title`)}
+            subtitle={t(`support.about.disclosures.${key}.message`)}
+          />
+        ))}
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { CopyableDetailRow } from '../../components/DetailRow';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { ThemeProvider } from '../../components/ThemeProvider';
+import { useAppConfig } from '../../hooks/useAppConfig';
+import { useCopyText } from '../../hooks/useCopyText';
+import { useDeviceServices } from '../../hooks/useDeviceServices';
+
+function useContactChannels(reference) {
+  const { t } = useTranslation();
+  const { supportPhone, supportEmail } = useAppConfig();
+  const subject = reference
+    ? t('support.contact.transferSubject', { reference })
+    : t('support.contact.subject');
+
+  return {
+    phone: {
+      address: supportPhone,
+      url: `tel:${supportPhone.replace(/\(0\)|[^\d+]/g, '')}`,
+      failureMessage: t('support.contact.callFailed', { supportPhone }),
+    },
+    email: {
+      address: supportEmail,
+      url: `mailto:${supportEmail}?subject=${encodeURIComponent(subject)}`,
+      failureMessage: t('support.contact.emailFailed', { supportEmail }),
+    },
+  };
+}
+
+/** Needs no server, so it also works offline. `reference` names the transfer in question. */
+export function ContactCard({ reference }) {
+  const { t } = useTranslation();
+  const { openUrl } = useDeviceServices();
+  const copyText = useCopyText();
+  const { phone, email } = useContactChannels(reference);
+  const [failedChannel, setFailedChannel] = useState(null);
+
+  function openChannel(channel) {
+    setFailedChannel(null);
+    openUrl(channel.url).catch(() => setFailedChannel(channel));
+  }
+
+  return (
+    <>
+      <View className="rounded-card bg-surfaceDark p-5">
+        <ThemeProvider scheme="dark" className="gap-3">
+          <View className="gap-1">
+            <Text role="heading" variant="heading">
+              {t('support.contact.title')}
+            </Text>
+            <Text color="textSecondary">
+              {reference ? t('support.contact.transferMessage') : t('support.contact.message')}
+            </Text>
+            {reference ? (
+              <CopyableDetailRow label={t('support.contact.reference')} value={reference} />
+            ) : null}
+          </View>
+          <ButtonRow>
+            <Button
+              isCompact
+              icon="call"
+              label={t('support.contact.call')}
+              onPress={() => openChannel(phone)}
+            />
+            <Button
+              isCompact
+              variant="outline"
+              icon="mail-outline"
+              label={t('support.contact.email')}
+              onPress={() => openChannel(email)}
+            />
+          </ButtonRow>
+          <Text selectable variant="caption" color="textSecondary" className="text-center">
+            {`${phone.address} · ${email.address}`}
+          </Text>
+        </ThemeProvider>
+      </View>
+      <Notice
+        message={failedChannel?.failureMessage}
+        onPress={() => copyText(failedChannel.address)}
+      />
+    </>
+  );
+}

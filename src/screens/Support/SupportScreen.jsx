@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { DetailRowsSkeleton } from '../../components/Skeleton';
+import { useGetConfigQuery } from '../../services/configApi';
+import { ContactCard } from './ContactCard';
+import { Faq } from './Faq';
+
+const MAXIMUM_SEARCH_LENGTH = 200;
+
+// A deep link could otherwise put any text, such as a false phone number, in the contact card.
+const parseReference = (text) => (/^BB[A-Z\d]{10}$/.test(text) ? text : null);
+
+export function SupportScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const configQuery = useGetConfigQuery();
+  const [inputText, setInputText] = useState('');
+  const searchText = inputText.trim();
+  const contactCard = <ContactCard reference={parseReference(route.params?.reference)} />;
+
+  return (
+    <Screen
+      title={t('common.support')}
+      refreshQuery={configQuery}
+      headerAction={
+        <IconButton
+          icon="information-circle-outline"
+          label={t('support.about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
+      }
+    >
+      <SearchField
+        label={t('support.search.label')}
+        value={inputText}
+        onChangeText={setInputText}
+        maxLength={MAXIMUM_SEARCH_LENGTH}
+      />
+      {/* Search results come first, where the keyboard does not cover them. */}
+      {searchText ? null : contactCard}
+      <QueryState query={configQuery} skeleton={<DetailRowsSkeleton rowCount={8} />}>
+        {(config) => <Faq config={config} searchText={searchText} />}
+      </QueryState>
+      {searchText ? contactCard : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { api, definePagedQuery } from './api';
+
+/** @typedef {import('./api').Schemas['Notification']} Notification */
+
+const notificationsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getNotifications: definePagedQuery(build, {
+      url: '/notifications',
+      providesTags: ['Notifications'],
+    }),
+    markNotificationsRead: build.mutation({
+      query: (data) => ({ method: 'POST', url: '/notifications/read', data }),
+      invalidatesTags: ['Notifications'],
+    }),
+  }),
+});
+
+export const { useGetNotificationsInfiniteQuery, useMarkNotificationsReadMutation } =
+  notificationsApi;
