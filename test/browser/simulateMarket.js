@@ -2,7 +2,7 @@ import { simulateValue } from '../../server/dev/gateways/simulatedRateGateway';
 
 const HOUR_MS = 3_600_000;
 // A fixed time gives the same charts in every run.
-const END_TIME_MS = Date.parse('2026-06-01T02:00:00Z');
+const END_TIME_MS = Date.parse('2020-10-18T02:00:00Z');
 
 /** Returns the price of `asset` at `ageMs` before now, relative to its current price. */
 function getPriceRatio(asset, ageMs) {

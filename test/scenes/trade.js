@@ -6,7 +6,7 @@ test.beforeEach(async ({ server }) => {
 });
 
 test('trade ticket', async ({ app, server, t, captureScreen }) => {
-  const typeAmount = (text) => app.typeText(t('trade.youPay'), text);
+  const typeAmount = (text) => app.typeText(t('trade.youPay.buy'), text);
   const waitForQuote = () => app.getText(t('trade.executedPrice')).waitFor();
   const user = await server.createUser({ balances: { AUD: '2480.50' } });
 
@@ -50,8 +50,8 @@ test('trade ticket', async ({ app, server, t, captureScreen }) => {
   await captureScreen('trade-ticket-swap');
 
   await app.failRequests('/trades/quotes');
-  await typeAmount('0.0025');
-  await app.getText(t('trade.retryQuote')).waitFor();
+  await app.typeText(t('trade.youPay.sell'), '0.0025');
+  await app.getButton(t('common.retry')).waitFor();
   await captureScreen('trade-ticket-quote-error');
 
   await app.restoreRequests();

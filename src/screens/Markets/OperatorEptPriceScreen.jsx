@@ -7,7 +7,7 @@ import { AmountInput } from '../../components/AmountInput';
 import { AssetIcon } from '../../components/AssetIcon';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DecisionSheet } from '../../components/DecisionSheet';
 import { DetailHeader } from '../../components/DetailHeader';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { FooterHint } from '../../components/FooterHint';
@@ -21,8 +21,6 @@ import { useAmountField } from '../../hooks/useAmountField';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePrice, usePricePolling } from '../../hooks/usePrices';
 import { useSetPlatformPriceMutation } from '../../services/pricesApi';
-import { getErrorMessage } from '../../utils/getErrorMessage';
-import { showSuccessToast } from '../../utils/toasts';
 import { calculateChange } from './priceChange';
 
 const PRICE_DECIMALS = 4;
@@ -34,7 +32,7 @@ export function OperatorEptPriceScreen() {
   const isOnline = useSelector(selectIsOnline);
   const pricesQuery = usePricePolling();
   const price = usePrice('EPT');
-  const [setPlatformPrice, mutation] = useSetPlatformPriceMutation();
+  const [setPlatformPrice] = useSetPlatformPriceMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { control, reset } = useForm({ defaultValues: { aud: '' } });
   const amount = useAmountField({
@@ -52,18 +50,9 @@ export function OperatorEptPriceScreen() {
   const missingPriceReason = newPrice.gt(0) ? null : t('markets.eptPrice.required');
   const disabledReason = isOnline ? missingPriceReason : t('common.offline');
 
-  function closeSheet() {
-    setIsConfirming(false);
-    mutation.reset();
-  }
-
-  async function publishPrice() {
-    const { error } = await setPlatformPrice({ aud: amount.value });
-    if (error) return;
-    closeSheet();
+  function showPublishedPrice() {
     reset();
     pricesQuery.refetch();
-    showSuccessToast(t('markets.eptPrice.published'));
   }
 
   const footer = (
@@ -100,20 +89,18 @@ export function OperatorEptPriceScreen() {
           </>
         )}
       </QueryState>
-      <ConfirmSheet
+      <DecisionSheet
         isVisible={isConfirming}
-        title={t('markets.eptPrice.confirmTitle', { price: formatPrice(newPrice) })}
-        message={t('markets.eptPrice.confirmMessage')}
-        confirmLabel={t('markets.eptPrice.publish')}
-        errorMessage={mutation.error && getErrorMessage(t, mutation.error)}
-        isLoading={mutation.isLoading}
-        onConfirm={publishPrice}
-        onClose={closeSheet}
+        textKey="markets.eptPrice.decision"
+        textParams={{ price: formatPrice(newPrice) }}
+        onSubmit={() => setPlatformPrice({ aud: amount.value })}
+        onSuccess={showPublishedPrice}
+        onClose={() => setIsConfirming(false)}
       >
         {changePct?.abs().gte(LARGE_CHANGE_PCT) ? (
           <Notice title={t('markets.eptPrice.largeChange')} message={changeMessage} />
         ) : null}
-      </ConfirmSheet>
+      </DecisionSheet>
       <DiscardGuard isDirty={amount.field.value !== ''} />
     </Screen>
   );

@@ -16,7 +16,8 @@ export function AmountCard({ form: { selection, amount, setAmount }, tradeQuote,
   const paidCurrency = selection[paidLeg];
   const otherLeg = getOtherLeg(selection.inputLeg);
   const otherAmount = getLegAmount(tradeQuote, otherLeg);
-  const getLegLabel = (leg) => t(leg === paidLeg ? 'trade.youPay' : 'trade.youGet');
+  const getLegLabel = (leg) =>
+    t(leg === paidLeg ? `trade.youPay.${selection.side}` : 'trade.youGet');
 
   return (
     <Card padding="detailRows">

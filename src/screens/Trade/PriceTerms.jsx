@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
@@ -5,11 +6,14 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { usePrice } from '../../hooks/usePrices';
 import { convertBpsToPercent } from '../../utils/basisPoints';
 
+const SPREAD_COST_DECIMALS = 2;
+
 /** The pricing of a trade or a trade quote. */
 export function PriceTerms({ terms: { quote, referencePrice, price, spreadBps, feeQuote } }) {
   const { t } = useTranslation();
   const { formatAmount, formatPercent, formatPrice } = useFormatters();
   const spread = formatPercent(convertBpsToPercent(spreadBps));
+  const spreadCost = feeQuote && formatAmount(new Big(feeQuote).round(SPREAD_COST_DECIMALS), quote);
 
   return (
     <Card padding="detailRows">
@@ -18,8 +22,8 @@ export function PriceTerms({ terms: { quote, referencePrice, price, spreadBps, f
         <DetailRow label={t('trade.executedPrice')} value={formatPrice(price, quote)} />
       ) : null}
       <DetailRow
-        label={t(feeQuote ? 'trade.spreadIncluded' : 'trade.spread')}
-        value={feeQuote ? `${spread} · ${formatAmount(feeQuote, quote)}` : spread}
+        label={t(spreadCost ? 'trade.spreadIncluded' : 'trade.spread')}
+        value={spreadCost ? `${spread} · ${spreadCost}` : spread}
       />
     </Card>
   );

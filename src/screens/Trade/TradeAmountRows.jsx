@@ -11,7 +11,7 @@ export function TradeAmountRows({ trade }) {
 
   return (
     <>
-      <DetailRow label={t('trade.youPaid')} value={formatLeg(paidLeg)} />
+      <DetailRow label={t(`trade.youPaid.${trade.side}`)} value={formatLeg(paidLeg)} />
       <DetailRow label={t('trade.youGot')} value={formatLeg(getOtherLeg(paidLeg))} />
     </>
   );

@@ -12,7 +12,7 @@ import { AmountCard } from './AmountCard';
 import { AmountPresets } from './AmountPresets';
 import { ConfirmFooter } from './ConfirmFooter';
 import { CustodyNotice } from './CustodyNotice';
-import { calculateShortfall, getPaidLeg } from './order';
+import { calculateShortfall } from './order';
 import { OtcPrompt } from './OtcPrompt';
 import { PairPicker } from './PairPicker';
 import { MarketTerms, PriceTerms } from './PriceTerms';
@@ -24,13 +24,6 @@ const SIDES = ['buy', 'sell'];
 export const getTicketTitle = (t, { side, base }) =>
   t(`trade.titles.${side}`, { name: ASSETS[base].name });
 
-function getOrderDisabledReason(t, { order, shortfall, tradeQuote, error }) {
-  if (!order) return t('trade.enterAmount');
-  if (shortfall) return t('common.insufficientBalance');
-  if (error) return getErrorMessage(t, error);
-  return tradeQuote ? null : t('trade.gettingPrice');
-}
-
 export function TradeTicket({ initialSelection, initialAmount, balances, onTraded }) {
   const { t } = useTranslation();
   const form = useTradeForm({ initialSelection, initialAmount });
@@ -40,9 +33,10 @@ export function TradeTicket({ initialSelection, initialAmount, balances, onTrade
 
   usePricePolling();
   const tradingDisabledReason = useTradingDisabledReason([selection.base, selection.quote]);
-  const { tradeQuote, isRefreshing, error, refetch } = useTradeQuote(order, {
+  const quoteQuery = useTradeQuote(order, {
     isPaused: isSubmitting || Boolean(tradingDisabledReason),
   });
+  const { tradeQuote, error } = quoteQuery;
   const shortfall = calculateShortfall({ order, tradeQuote, balances });
   const title = getTicketTitle(t, selection);
 
@@ -53,23 +47,17 @@ export function TradeTicket({ initialSelection, initialAmount, balances, onTrade
     if (outcome.error) setFailure({ order, message: getErrorMessage(t, outcome.error) });
   }
 
-  const isRetryable = Boolean(error) && (error.status === null || error.status >= 500);
   const footer = (
     <>
       {failure && failure.order === order ? (
         <Notice tone="negative" title={failure.message} message={t('trade.notTraded')} />
       ) : null}
-      {isRetryable ? (
-        <Notice tone="negative" message={t('trade.retryQuote')} onPress={refetch} />
-      ) : null}
       <ConfirmFooter
-        tradeQuote={tradeQuote}
-        disabledReason={
-          tradingDisabledReason ??
-          getOrderDisabledReason(t, { order, shortfall, tradeQuote, error })
-        }
-        shortfallAud={selection[getPaidLeg(selection.side)] === 'AUD' ? shortfall : null}
-        isLoading={isSubmitting || isRefreshing}
+        order={order}
+        quoteQuery={quoteQuery}
+        shortfall={shortfall}
+        tradingDisabledReason={tradingDisabledReason}
+        isSubmitting={isSubmitting}
         onConfirm={confirmTrade}
       />
     </>

@@ -48,12 +48,13 @@ export function isQuoteForOrder(tradeQuote, order) {
   );
 }
 
-/** Returns how much more of the paid currency the order needs, or null if the balance covers it. */
+/** Returns the `{ currency, amount }` that the order lacks, or null if the balance covers it. */
 export function calculateShortfall({ order, tradeQuote, balances }) {
   const paidLeg = getPaidLeg(order?.side);
   const paidAmount = getLegAmount(tradeQuote ?? order, paidLeg);
   if (!paidAmount) return null;
 
-  const shortfall = new Big(paidAmount).minus(balances[order[paidLeg]]);
-  return shortfall.gt(0) ? shortfall.toFixed() : null;
+  const currency = order[paidLeg];
+  const amount = new Big(paidAmount).minus(balances[currency]);
+  return amount.gt(0) ? { currency, amount: amount.toFixed() } : null;
 }

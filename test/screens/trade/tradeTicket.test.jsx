@@ -18,6 +18,7 @@ import {
 } from '../../support/testApp';
 
 const QUOTES_URL = '/trades/quotes';
+const AMOUNT_LABEL = /^You (pay|sell)$/;
 
 let app;
 
@@ -43,7 +44,7 @@ async function waitForQuote(durationMs = 300) {
 
 async function openTicketWithAmount(text, params) {
   await openTicket(params);
-  await typeText('You pay', text);
+  await typeText(AMOUNT_LABEL, text);
   await waitForQuote();
 }
 
@@ -92,7 +93,7 @@ describe('Trade ticket amount', () => {
   it('starts with the whole balance for isSellAll', async () => {
     await openTicket({ side: 'sell', isSellAll: true });
 
-    expect(screen.getByLabelText('You pay')).toHaveDisplayValue('0.00997008');
+    expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('0.00997008');
   });
 
   it.each([
@@ -105,7 +106,7 @@ describe('Trade ticket amount', () => {
 
     await change();
 
-    expect(screen.getByLabelText('You pay')).toHaveDisplayValue('');
+    expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('');
     expect(screen.queryByText('Executed price')).not.toBeOnTheScreen();
   });
 });
@@ -172,7 +173,7 @@ describe('Trade ticket limits', () => {
     await openTicketWithAmount('1000');
     mockQuotes();
 
-    await pressButton(/Tap to retry/);
+    await pressButton('Retry');
 
     expect(getConfirmButton()).toBeEnabled();
   });
