@@ -1,1 +1,12 @@
-export const passwordJobs = [];
+import { millisecondsInHour } from 'date-fns/constants';
+import { deleteExpiredPasswordResets } from './repository.js';
+import { SEND_RESET_CODE_JOB, sendResetCode } from './service.js';
+
+export const passwordJobs = [
+  { name: SEND_RESET_CODE_JOB, run: sendResetCode },
+  {
+    name: 'prune_password_resets',
+    intervalMs: millisecondsInHour,
+    run: deleteExpiredPasswordResets,
+  },
+];
