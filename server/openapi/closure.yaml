@@ -14,6 +14,7 @@ paths:
     post:
       operationId: createClosingWithdrawal
       summary: Withdraw the whole AUD balance to the customer’s own bank account
+      description: Refused with closure_blocked, which lists them, while other blockers remain.
       tags: [closure]
       parameters: [{ $ref: './common.yaml#/parameters/IdempotencyKey' }]
       requestBody:
@@ -71,7 +72,10 @@ schemas:
     required: [canClose, blockers]
     properties:
       canClose: { type: boolean }
-      blockers: { type: array, items: { $ref: '#/schemas/ClosureBlocker' } }
+      blockers:
+        type: array
+        items: { $ref: '#/schemas/ClosureBlocker' }
+        description: In the order to clear them.
 
   ClosureBlocker:
     type: object
@@ -89,10 +93,23 @@ schemas:
           - pending_funding
           - pending_refund
           - open_otc_request
+          - frozen_account
       action:
         type: string
-        enum: [withdraw, refund, sell, forfeit, close_vault, decline_otc, wait, contact_support]
-        description: What clears the blocker.
+        enum:
+          - withdraw
+          - withdraw_last
+          - refund
+          - retry_refund
+          - sell
+          - forfeit
+          - close_vault
+          - decline_otc
+          - wait
+          - contact_support
+        description: >-
+          What clears the blocker. withdraw_last becomes withdraw once no other blocker remains, and
+          retry_refund follows a refund that the card processor declined.
       currency: { type: string, nullable: true }
       amount: { $ref: './common.yaml#/schemas/NullableDecimal' }
       valueAud: { $ref: './common.yaml#/schemas/NullableDecimal' }

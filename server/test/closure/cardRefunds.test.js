@@ -1,0 +1,153 @@
+import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { runQueuedJobs } from '../../src/jobs/runner.js';
+import { findLedgerDifferences } from '../../src/ledger/verification.js';
+import { pollPendingRefunds } from '../../src/modules/closure/refundService.js';
+import { freezeAccount } from '../support/accounts.js';
+import { createCardFundedUser, listBlockers } from '../support/closure.js';
+import { createFunding } from '../support/fundings.js';
+import { startTestServer } from '../support/testServer.js';
+import { getWallet } from '../support/wallets.js';
+
+const testServer = await startTestServer();
+const { context, gateways, createUser, runJobs } = testServer;
+
+const requestRefund = (user) => user.post('/fundings/refunds');
+
+function listProcessorRefunds({ processorRefs }) {
+  return gateways.funding
+    .listRefunds()
+    .filter((refund) => processorRefs.includes(refund.processorRef));
+}
+
+/** Requests the refund of one funding of AUD 50, to which the processor answers `outcome`. */
+async function refundWithOutcome(outcome) {
+  const user = await createCardFundedUser(testServer, ['50']);
+  gateways.funding.setRefundOutcome(outcome);
+  await requestRefund(user).expect(200);
+  await runQueuedJobs(context);
+  return user;
+}
+
+beforeEach(() => gateways.funding.setRefundOutcome('succeeded'));
+
+afterEach(async () => {
+  expect(await findLedgerDifferences(context)).toEqual([]);
+});
+
+describe('POST /fundings/refunds', () => {
+  it('locks the AUD before the processor is called', async () => {
+    const user = await createCardFundedUser(testServer, ['50']);
+
+    await requestRefund(user).expect(200);
+
+    expect(await getWallet(user, 'AUD')).toMatchObject({ available: '0.00', locked: '50.00' });
+    expect(listProcessorRefunds(user)).toEqual([]);
+  });
+
+  it('returns each funding to its own card', async () => {
+    const user = await createCardFundedUser(testServer, ['50', '120.50']);
+
+    await requestRefund(user);
+    await runJobs();
+
+    expect(listProcessorRefunds(user)).toMatchObject([
+      { processorRef: user.processorRefs[1], amountAud: '120.50', status: 'succeeded' },
+      { processorRef: user.processorRefs[0], amountAud: '50.00', status: 'succeeded' },
+    ]);
+  });
+
+  it('refunds a funding once under concurrent requests and workers', async () => {
+    const user = await createCardFundedUser(testServer, ['50']);
+
+    await Promise.all(Array.from({ length: 10 }, () => requestRefund(user)));
+    await Promise.all([pollPendingRefunds(context), pollPendingRefunds(context), runJobs()]);
+
+    expect(listProcessorRefunds(user)).toMatchObject([{ amountAud: '50.00', status: 'succeeded' }]);
+  });
+
+  it('does not refund a funding again after a later top-up', async () => {
+    const user = await refundWithOutcome('succeeded');
+    gateways.funding.approvePayment((await createFunding(user, '80')).processorRef);
+    await runJobs();
+
+    await requestRefund(user).expect(200);
+    await runJobs();
+
+    expect(listProcessorRefunds(user)).toHaveLength(1);
+    expect(await listBlockers(user)).toEqual([]);
+  });
+
+  it.each([
+    ['an empty wallet', {}, 'no_aud_balance'],
+    ['AUD that no card funded', { balances: { AUD: '5' } }, 'no_refundable_funding'],
+    [
+      'an approved customer',
+      { kycStatus: 'approved', balances: { AUD: '5' } },
+      'closing_withdrawal_required',
+    ],
+  ])('refuses %s', async (_description, attributes, expectedCode) => {
+    const user = await createUser(attributes);
+
+    expect((await requestRefund(user).expect(422)).body.code).toBe(expectedCode);
+  });
+
+  it('refuses a frozen account', async () => {
+    const user = await createCardFundedUser(testServer, ['50']);
+    await freezeAccount(context, user);
+
+    expect((await requestRefund(user)).body.code).toBe('account_frozen');
+  });
+});
+
+describe.each(['pending', 'timeout'])('a refund with the outcome %s', (outcome) => {
+  it('keeps the AUD locked', async () => {
+    const user = await refundWithOutcome(outcome);
+
+    expect(await getWallet(user, 'AUD')).toMatchObject({ available: '0.00', locked: '50.00' });
+  });
+
+  it('blocks closing', async () => {
+    const user = await refundWithOutcome(outcome);
+
+    expect(await listBlockers(user)).toMatchObject([{ type: 'pending_refund', action: 'wait' }]);
+  });
+
+  it('is completed by the periodic job under the same refund ID', async () => {
+    const user = await refundWithOutcome(outcome);
+
+    gateways.funding.setRefundOutcome('succeeded');
+    await runJobs();
+
+    expect(listProcessorRefunds(user)).toMatchObject([{ status: 'succeeded' }]);
+    expect(await getWallet(user, 'AUD')).toMatchObject({ available: '0.00', locked: '0.00' });
+  });
+});
+
+describe('a refund that the processor declines', () => {
+  it('unlocks the AUD and offers a retry', async () => {
+    const user = await refundWithOutcome('failed');
+
+    expect(await listBlockers(user)).toMatchObject([{ action: 'retry_refund', amount: '50.00' }]);
+  });
+
+  it('can be requested again', async () => {
+    const user = await refundWithOutcome('failed');
+
+    gateways.funding.setRefundOutcome('succeeded');
+    await requestRefund(user).expect(200);
+    await runJobs();
+
+    expect(listProcessorRefunds(user).map(({ status }) => status)).toEqual(['failed', 'succeeded']);
+  });
+});
+
+describe('the activity feed', () => {
+  it.each(['pending', 'succeeded', 'failed'])('shows a %s refund', async (status) => {
+    const user = await refundWithOutcome(status);
+
+    expect((await user.get('/activity')).body.items).toMatchObject([
+      { type: 'funding', direction: 'out', status, amount: '50.00' },
+      { type: 'funding', direction: 'in', status: 'succeeded' },
+    ]);
+  });
+});
