@@ -1,1 +1,9 @@
-export const settingsRoutes = [];
+import { ChangeHandleScreen } from './ChangeHandleScreen';
+import { ChangePasswordScreen } from './ChangePasswordScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+export const settingsRoutes = [
+  { name: 'Settings', component: SettingsScreen, path: 'settings' },
+  { name: 'ChangeHandle', component: ChangeHandleScreen, path: 'settings/handle' },
+  { name: 'ChangePassword', component: ChangePasswordScreen, path: 'settings/password' },
+];

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AssetIcon } from '../../components/AssetIcon';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { TextButton } from '../../components/TextButton';
+import { ASSETS } from '../../constants/currencies';
+import { useFormatters } from '../../hooks/useFormatters';
+
+const ICONS = {
+  frozen_account: 'snow-outline',
+  open_otc_request: 'briefcase-outline',
+  unpaid_interest: 'sparkles-outline',
+  open_transfer: 'paper-plane-outline',
+  pending_funding: 'card-outline',
+  pending_refund: 'card-outline',
+};
+
+/** Returns the route name and params of the screen that clears or tracks one blocker, if any. */
+function findRoute({ type, action, currency, resourceId }) {
+  if (action === 'sell') return ['TradeTicket', { asset: currency, side: 'sell', isSellAll: true }];
+  if (type === 'open_otc_request') return ['OtcDetail', { otcRequestId: resourceId }];
+  if (type === 'open_transfer') return ['TransferDetail', { transferId: resourceId }];
+  if (type === 'pending_funding') return ['FundingDetail', { fundingId: resourceId }];
+  return null;
+}
+
+function BlockerRow({ blocker, hasLink }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAmount, formatAud } = useFormatters();
+  const { type, action, currency, amount, valueAud } = blocker;
+
+  const title = t(`account.blockers.${type}`, { asset: ASSETS[currency]?.name });
+  const amounts = [
+    amount && formatAmount(amount, currency),
+    currency in ASSETS && valueAud && formatAud(valueAud),
+  ];
+  const route = hasLink ? findRoute(blocker) : null;
+  const linkLabel = action === 'sell' ? t('account.close.sell') : t('account.close.view');
+
+  return (
+    <ListRow
+      leading={
+        type in ICONS ? (
+          <IconCircle icon={ICONS[type]} size={40} />
+        ) : (
+          <AssetIcon asset={currency} size={40} />
+        )
+      }
+      title={title}
+      subtitle={amounts.filter(Boolean).join(' · ')}
+      trailing={
+        route ? (
+          <TextButton
+            label={linkLabel}
+            aria-label={`${linkLabel}, ${title}`}
+            onPress={() => navigation.navigate(...route)}
+          />
+        ) : null
+      }
+    />
+  );
+}
+
+/** Lists `blockers` inside a Card or Sheet. With `hasLinks`, a row links to its own screen. */
+export function BlockerList({ blockers, hasLinks }) {
+  return (
+    <View className="-mx-4 -my-1.5">
+      {blockers.map((blocker) => (
+        <BlockerRow
+          key={blocker.resourceId ?? `${blocker.type}-${blocker.currency}`}
+          blocker={blocker}
+          hasLink={hasLinks}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { DetailHeader } from '../../components/DetailHeader';
+import { DetailRow } from '../../components/DetailRow';
+import { IconButton } from '../../components/IconButton';
+import { IconCircle } from '../../components/IconCircle';
+import { Screen } from '../../components/Screen';
+import { StatusBadge } from '../../components/StatusBadge';
+import { Timeline } from '../../components/Timeline';
+import { useFormatters } from '../../hooks/useFormatters';
+
+const STATUS_APPEARANCES = {
+  pending: { tone: 'warning', state: 'current' },
+  succeeded: { tone: 'positive', state: 'completed' },
+  failed: { tone: 'negative', state: 'failed' },
+};
+
+export function CardRefundDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { formatAud, formatRelativeDateTime } = useFormatters();
+  const { amount, status, createdAt } = route.params.activity;
+  const { tone, state } = STATUS_APPEARANCES[status];
+
+  const steps = [
+    {
+      title: t('account.refund.requested'),
+      caption: formatRelativeDateTime(createdAt),
+      state: 'completed',
+    },
+    {
+      title: t(`account.refund.${status}.title`),
+      caption: t(`account.refund.${status}.message`),
+      state,
+    },
+  ];
+
+  return (
+    <Screen
+      title={t('account.refund.title')}
+      headerAction={
+        <IconButton
+          icon="headset-outline"
+          label={t('common.support')}
+          onPress={() => navigation.navigate('Support')}
+        />
+      }
+    >
+      <DetailHeader
+        icon={<IconCircle icon="card-outline" tone={tone} size={64} />}
+        amount={formatAud(amount)}
+        caption={t('account.refund.caption')}
+        badge={<StatusBadge tone={tone} label={t(`account.refund.${status}.badge`)} />}
+      />
+      <Timeline steps={steps} />
+      <Card padding="detailRows">
+        <DetailRow label={t('account.refund.source')} value={t('account.blockers.aud_balance')} />
+        <DetailRow label={t('account.withdrawal.fee')} value={t('account.withdrawal.free')} />
+      </Card>
+    </Screen>
+  );
+}

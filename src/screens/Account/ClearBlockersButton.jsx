@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { FooterHint } from '../../components/FooterHint';
+import { Notice } from '../../components/Notice';
+import { useMoneyAction } from '../../hooks/useMoneyAction';
+import { CLOSURE_REQUESTS } from '../../services/closureApi';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+import { BlockerList } from './BlockerList';
+
+/** Asks for consent, then submits the request that `action` names in CLOSURE_REQUESTS. */
+export function ClearBlockersButton({ action, blockers, variant }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { submit, isSubmitting, disabledReason } = useMoneyAction();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [error, setError] = useState(null);
+  const label = t(`account.actions.${action}.label`);
+
+  async function submitRequest() {
+    setIsSheetVisible(false);
+    setError(null);
+    const outcome = await submit(CLOSURE_REQUESTS[action], { promptMessage: label });
+    if (outcome.error) setError(outcome.error);
+    if (outcome.data) navigation.navigate('ClosureStepResult', { action });
+  }
+
+  return (
+    <>
+      <Notice tone="negative" message={error ? getErrorMessage(t, error) : null} />
+      <FooterHint message={disabledReason} />
+      <Button
+        isCompact
+        variant={variant}
+        label={label}
+        isDisabled={Boolean(disabledReason)}
+        isLoading={isSubmitting}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <ConfirmSheet
+        isVisible={isSheetVisible && !disabledReason}
+        isDestructive={action === 'forfeit'}
+        title={t(`account.actions.${action}.question`)}
+        message={t(`account.actions.${action}.consequence`)}
+        confirmLabel={t(`account.actions.${action}.confirm`)}
+        onConfirm={submitRequest}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        <BlockerList blockers={blockers} />
+      </ConfirmSheet>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { FooterHint } from '../../components/FooterHint';
+import { selectIsOnline } from '../../features/networkSlice';
+import { sessionEnded } from '../../features/sessionSlice';
+import { useCloseAccountMutation } from '../../services/closureApi';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+import { showSuccessToast } from '../../utils/toasts';
+
+export function CloseAccountFooter({ canClose }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const isOnline = useSelector(selectIsOnline);
+  const [closeAccount, { isLoading, error, reset }] = useCloseAccountMutation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isDisabled = !isOnline || !canClose;
+
+  function openSheet() {
+    reset();
+    setIsSheetVisible(true);
+  }
+
+  async function confirmClosure() {
+    const result = await closeAccount();
+    if (result.error) return;
+    dispatch(sessionEnded());
+    showSuccessToast(t('account.close.closed'));
+  }
+
+  return (
+    <>
+      {isDisabled ? (
+        <FooterHint message={isOnline ? t('account.close.blockedHint') : t('common.offline')} />
+      ) : null}
+      <Button
+        variant="destructive"
+        label={t('account.close.submit')}
+        isDisabled={isDisabled}
+        onPress={openSheet}
+      />
+      <ConfirmSheet
+        isDestructive
+        isVisible={isSheetVisible}
+        title={t('account.close.question')}
+        message={t('account.close.consequence')}
+        confirmLabel={t('account.close.confirm')}
+        cancelLabel={t('account.close.cancel')}
+        errorMessage={error ? getErrorMessage(t, error) : null}
+        isLoading={isLoading}
+        onConfirm={confirmClosure}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}

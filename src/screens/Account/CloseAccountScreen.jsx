@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { ListSkeleton, Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useGetClosureQuery } from '../../services/closureApi';
+import { CloseAccountFooter } from './CloseAccountFooter';
+import { ClosureTerms } from './ClosureTerms';
+import { groupBlockers } from './groupBlockers';
+import { StepCard } from './StepCard';
+
+const POLLING_INTERVAL_MS = 5000;
+
+function ClosureSkeleton() {
+  return (
+    <>
+      <Skeleton className="mt-1 h-6 w-40 rounded-full" />
+      <Skeleton className="mb-1 h-4 w-3/4 rounded-full" />
+      <ListSkeleton rowCount={3} />
+      <ListSkeleton rowCount={2} />
+    </>
+  );
+}
+
+function ClosureSteps({ blockers }) {
+  const { t } = useTranslation();
+  const steps = groupBlockers(blockers);
+
+  if (steps.length === 0) {
+    return (
+      <EmptyState
+        icon="checkmark-done"
+        title={t('account.close.readyTitle')}
+        message={t('account.close.readyMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <View className="gap-1 py-1">
+        <Text role="heading" variant="heading">
+          {t('account.close.stepCount', { count: steps.length })}
+        </Text>
+        <Text color="textSecondary">{t('account.close.message')}</Text>
+      </View>
+      {steps.map((step, index) => (
+        <StepCard key={step.action} step={step} index={index} />
+      ))}
+    </>
+  );
+}
+
+export function CloseAccountScreen() {
+  const { t } = useTranslation();
+  const closureQuery = useGetClosureQuery(undefined, usePollingOptions(POLLING_INTERVAL_MS));
+  const closure = closureQuery.currentData;
+  useRefetchOnFocus(closureQuery);
+
+  return (
+    <Screen
+      title={t('account.close.title')}
+      refreshQuery={closureQuery}
+      footer={closure ? <CloseAccountFooter canClose={closure.canClose} /> : null}
+    >
+      <QueryState query={closureQuery} skeleton={<ClosureSkeleton />}>
+        {({ blockers }) => (
+          <>
+            <ClosureSteps blockers={blockers} />
+            <ClosureTerms />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AmountText } from '../../components/AmountText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { Divider } from '../../components/Divider';
+import { FooterHint } from '../../components/FooterHint';
+import { Notice } from '../../components/Notice';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { DetailRowsSkeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useFormErrors } from '../../hooks/useFormErrors';
+import { useMoneyAction } from '../../hooks/useMoneyAction';
+import { createClosingWithdrawalRequest } from '../../services/closureApi';
+import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
+
+function WithdrawalSummary({ amountAud }) {
+  const { t } = useTranslation();
+  const { formatAud } = useFormatters();
+  const { legalName } = useCurrentUser();
+
+  return (
+    <Card padding="detailRows">
+      <View className="gap-0.5 pb-3 pt-2">
+        <Text variant="caption" color="textSecondary">
+          {t('account.withdrawal.amount')}
+        </Text>
+        <AmountText isFractionMuted text={formatAud(amountAud)} />
+      </View>
+      <Divider className="mb-2" />
+      <DetailRow
+        label={t('account.withdrawal.fee')}
+        value={t('account.withdrawal.free')}
+        valueColor="positive"
+      />
+      <DetailRow label={t('account.withdrawal.holder')} value={legalName} />
+    </Card>
+  );
+}
+
+export function ClosingWithdrawalScreen({ navigation }) {
+  const { t } = useTranslation();
+  const balancesQuery = useGetAvailableBalancesQuery();
+  const form = useForm({ defaultValues: { bsb: '', accountNumber: '' } });
+  const { showApiError, formErrorMessage } = useFormErrors(form);
+  const { submit, isSubmitting, disabledReason } = useMoneyAction();
+
+  const submitForm = form.handleSubmit(async (bankAccount) => {
+    const { data: transfer, error } = await submit(createClosingWithdrawalRequest(bankAccount), {
+      promptMessage: t('account.withdrawal.submit'),
+    });
+    if (error) showApiError(error);
+    if (transfer) navigation.replace('ClosureStepResult', { action: 'withdraw', transfer });
+  });
+
+  const footer = (
+    <>
+      <Notice tone="negative" message={formErrorMessage} />
+      <FooterHint message={disabledReason} />
+      <Button
+        icon="finger-print"
+        label={t('account.withdrawal.submit')}
+        isDisabled={Boolean(disabledReason)}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('account.withdrawal.title')}
+      footer={balancesQuery.currentData ? footer : null}
+    >
+      <QueryState query={balancesQuery} skeleton={<DetailRowsSkeleton />}>
+        {(balances) => (
+          <>
+            <WithdrawalSummary amountAud={balances.AUD} />
+            <TextField
+              control={form.control}
+              name="bsb"
+              label={t('account.withdrawal.bsb')}
+              rules={{ required: t('account.withdrawal.bsbRequired') }}
+              inputMode="numeric"
+              autoComplete="off"
+              returnKeyType="next"
+              onSubmitEditing={() => form.setFocus('accountNumber')}
+            />
+            <TextField
+              control={form.control}
+              name="accountNumber"
+              label={t('account.withdrawal.accountNumber')}
+              rules={{ required: t('account.withdrawal.accountNumberRequired') }}
+              inputMode="numeric"
+              autoComplete="off"
+              returnKeyType="done"
+            />
+            <Notice
+              tone="positive"
+              icon="shield-checkmark-outline"
+              message={t('account.withdrawal.notice')}
+            />
+          </>
+        )}
+      </QueryState>
+      <DiscardGuard isDirty={form.formState.isDirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { FooterHint } from '../../components/FooterHint';
+import { Text } from '../../components/Text';
+import { useMoneyDisabledReason } from '../../hooks/useMoneyAction';
+import { BlockerList } from './BlockerList';
+import { ClearBlockersButton } from './ClearBlockersButton';
+
+function WithdrawButton({ variant }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const disabledReason = useMoneyDisabledReason();
+
+  return (
+    <>
+      <FooterHint message={disabledReason} />
+      <Button
+        isCompact
+        variant={variant}
+        label={t('account.actions.withdraw.label')}
+        isDisabled={Boolean(disabledReason)}
+        onPress={() => navigation.navigate('ClosingWithdrawal')}
+      />
+    </>
+  );
+}
+
+function SupportButton({ variant }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      isCompact
+      variant={variant}
+      icon="headset-outline"
+      label={t('account.close.contactSupport')}
+      onPress={() => navigation.navigate('Support')}
+    />
+  );
+}
+
+function RetryRefundButtons(props) {
+  return (
+    <>
+      <ClearBlockersButton {...props} action="refund" />
+      <SupportButton variant="muted" />
+    </>
+  );
+}
+
+// The other actions are taken row by row, or need nothing from the user.
+const BUTTONS_BY_ACTION = {
+  close_vault: ClearBlockersButton,
+  forfeit: ClearBlockersButton,
+  refund: ClearBlockersButton,
+  retry_refund: RetryRefundButtons,
+  withdraw: WithdrawButton,
+  contact_support: SupportButton,
+};
+
+/** Shows the blockers that one action clears. The step at `index` 0 is emphasised. */
+export function StepCard({ step: { action, blockers }, index }) {
+  const { t } = useTranslation();
+  const StepButtons = BUTTONS_BY_ACTION[action];
+  const isFirst = index === 0;
+
+  return (
+    <Card className="gap-3">
+      <View className="gap-2">
+        <View className="flex-row items-center gap-2.5">
+          <View
+            className={clsx(
+              'h-7 w-7 items-center justify-center rounded-full',
+              isFirst ? 'bg-primary' : 'bg-surfaceMuted',
+            )}
+          >
+            <Text
+              variant="caption"
+              weight="bold"
+              color={isFirst ? 'onPrimary' : 'text'}
+              maxFontSizeMultiplier={1.3}
+            >
+              {index + 1}
+            </Text>
+          </View>
+          <Text role="heading" variant="section" className="flex-1">
+            {t(`account.steps.${action}.title`)}
+          </Text>
+        </View>
+        <Text variant="caption" color="textSecondary">
+          {t(`account.steps.${action}.message`)}
+        </Text>
+      </View>
+      <Divider />
+      <BlockerList hasLinks blockers={blockers} />
+      {StepButtons ? (
+        <StepButtons action={action} blockers={blockers} variant={isFirst ? 'primary' : 'muted'} />
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useFormErrors } from '../../hooks/useFormErrors';
+import { useUpdateMeMutation } from '../../services/usersApi';
+import { showSuccessToast } from '../../utils/toasts';
+
+export function ChangeHandleScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { handle } = useCurrentUser();
+  const form = useForm({ defaultValues: { handle } });
+  const { showApiError, formErrorMessage } = useFormErrors(form);
+  const [updateMe, { isLoading }] = useUpdateMeMutation();
+
+  const submitForm = form.handleSubmit(async (values) => {
+    const { data: user, error } = await updateMe(values);
+    if (error) {
+      showApiError(error);
+      return;
+    }
+    showSuccessToast(t('settings.handle.changed', { handle: user.handle }));
+    navigation.popTo('Settings');
+  });
+
+  return (
+    <Screen
+      title={t('settings.handle.title')}
+      footer={
+        <>
+          <Notice tone="negative" message={formErrorMessage} />
+          <Button label={t('common.save')} isLoading={isLoading} onPress={submitForm} />
+        </>
+      }
+    >
+      <Text color="textSecondary" className="pb-1">
+        {t('settings.handle.message')}
+      </Text>
+      <TextField
+        control={form.control}
+        name="handle"
+        label={t('settings.handle.label')}
+        prefix="@"
+        hint={t('errors.invalid_handle')}
+        rules={{ required: t('settings.handle.required') }}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      <Notice icon="qr-code-outline" message={t('settings.handle.notice')} />
+      <DiscardGuard isDirty={form.formState.isDirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { Notice } from '../../components/Notice';
+import { PasswordField } from '../../components/PasswordField';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useFormErrors } from '../../hooks/useFormErrors';
+import { useChangePasswordMutation } from '../../services/passwordsApi';
+import { showSuccessToast } from '../../utils/toasts';
+
+export function ChangePasswordScreen({ navigation }) {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
+  const { showApiError, formErrorMessage } = useFormErrors(form);
+  const [changePassword, { isLoading }] = useChangePasswordMutation();
+
+  const submitForm = form.handleSubmit(async (passwords) => {
+    const { error } = await changePassword(passwords);
+    if (error) {
+      showApiError(error);
+      return;
+    }
+    showSuccessToast(t('settings.password.changed'));
+    navigation.popTo('Settings');
+  });
+
+  return (
+    <Screen
+      title={t('settings.password.title')}
+      footer={
+        <>
+          <Notice tone="negative" message={formErrorMessage} />
+          <Button label={t('common.save')} isLoading={isLoading} onPress={submitForm} />
+        </>
+      }
+    >
+      <Text color="textSecondary" className="pb-1">
+        {t('settings.password.message')}
+      </Text>
+      <PasswordField
+        control={form.control}
+        name="currentPassword"
+        label={t('settings.password.current')}
+        hint={t('settings.password.forgotHint')}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <PasswordField
+        isNew
+        control={form.control}
+        name="newPassword"
+        label={t('settings.password.new')}
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      <DiscardGuard isDirty={form.formState.isDirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LanguageSheet } from '../../components/LanguageSheet';
+import { LANGUAGE_NAMES } from '../../constants/languages';
+import { SettingsRow } from './SettingsRow';
+
+export function LanguageRow() {
+  const { t, i18n } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  return (
+    <>
+      <SettingsRow
+        icon="globe-outline"
+        title={t('common.language')}
+        subtitle={LANGUAGE_NAMES[i18n.language]}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <LanguageSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
+import { useAppConfig } from '../../hooks/useAppConfig';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useGetMeQuery } from '../../services/usersApi';
+import { BiometricLockRow } from './BiometricLockRow';
+import { LanguageRow } from './LanguageRow';
+import { NotificationsRow } from './NotificationsRow';
+import { ProfileCard } from './ProfileCard';
+import { SettingsRow } from './SettingsRow';
+import { SignOutRow } from './SignOutRow';
+
+const KYC_STATUS_COLORS = {
+  none: 'textSecondary',
+  pending: 'warning',
+  approved: 'positive',
+  rejected: 'negative',
+};
+
+function Section({ title, children }) {
+  return (
+    <>
+      <SectionHeader title={title} />
+      <Card padding="listRows">{children}</Card>
+    </>
+  );
+}
+
+/** Renders the session's stored user, so it has no loading state and works offline. */
+export function SettingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { version } = useAppConfig();
+  const { handle, kycStatus } = useCurrentUser();
+  const userQuery = useGetMeQuery();
+
+  return (
+    <Screen title={t('settings.title')} refreshQuery={userQuery}>
+      <ProfileCard />
+      <Section title={t('settings.sections.account')}>
+        <SettingsRow
+          icon="at-outline"
+          title={t('settings.handle.label')}
+          subtitle={`@${handle}`}
+          onPress={() => navigation.navigate('ChangeHandle')}
+        />
+        <SettingsRow
+          icon="shield-checkmark-outline"
+          title={t('settings.verification.title')}
+          subtitle={t(`settings.verification.${kycStatus}`)}
+          subtitleColor={KYC_STATUS_COLORS[kycStatus]}
+          onPress={() => navigation.navigate('Verification')}
+        />
+        <SettingsRow
+          icon="document-text-outline"
+          title={t('settings.statements')}
+          onPress={() => navigation.navigate('Statements')}
+        />
+      </Section>
+      <Section title={t('settings.sections.preferences')}>
+        <LanguageRow />
+        <NotificationsRow />
+      </Section>
+      <Section title={t('settings.sections.security')}>
+        <BiometricLockRow />
+        <SettingsRow
+          icon="key-outline"
+          title={t('settings.password.title')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+      </Section>
+      <Section title={t('settings.sections.help')}>
+        <SettingsRow
+          icon="headset-outline"
+          title={t('common.support')}
+          onPress={() => navigation.navigate('Support')}
+        />
+        <SettingsRow
+          icon="information-circle-outline"
+          title={t('settings.about')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </Section>
+      <Card padding="listRows" className="mt-3">
+        <SignOutRow />
+        <SettingsRow
+          icon="close-circle-outline"
+          tone="negative"
+          title={t('account.close.title')}
+          titleColor="negative"
+          onPress={() => navigation.navigate('CloseAccount')}
+        />
+      </Card>
+      <Text variant="caption" color="textSecondary" className="pt-1 text-center">
+        {t('settings.version', { version })}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { api } from './api';
+
+/** @typedef {import('./api').Schemas['ClosureBlocker']} ClosureBlocker */
+
+const closureApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getClosure: build.query({ query: () => ({ url: '/me/closure' }), providesTags: ['Ledger'] }),
+    closeAccount: build.mutation({
+      query: () => ({ method: 'DELETE', url: '/me' }),
+      // A refusal means that a blocker has appeared since the list was read.
+      invalidatesTags: (_result, error) => (error ? ['Ledger'] : []),
+    }),
+  }),
+});
+
+export const { useGetClosureQuery, useCloseAccountMutation } = closureApi;
+
+/** The money request of each blocker action that takes no input. */
+export const CLOSURE_REQUESTS = {
+  close_vault: { kind: 'request', url: '/me/vault-closure' },
+  forfeit: { kind: 'request', url: '/me/forfeitures' },
+  refund: { kind: 'request', url: '/fundings/refunds' },
+};
+
+/** @param {import('./api').Schemas['ClosingWithdrawalRequest']} data */
+export function createClosingWithdrawalRequest(data) {
+  return { kind: 'transfer', url: '/me/closing-withdrawal', data };
+}

@@ -1,0 +1,73 @@
+import { test } from '../browser/fixtures';
+
+const LONG_NAME = 'Marie-Antoinette N’Guessan Kouamé-Traoré Diallo-Ouédraogo Sy';
+
+test('settings and its forms', async ({ app, server, t, captureScreen }) => {
+  await server.createUser({ handle: 'kwame' });
+  await app.openAs(
+    await server.createUser({ email: 'amina@example.com', handle: 'amina' }),
+    '/settings',
+  );
+  await captureScreen('settings-main-filled');
+
+  await app.pressButton(/@amina/);
+  await captureScreen('settings-handle-filled');
+  await app.typeText(t('settings.handle.label'), 'kwame');
+  await app.pressButton(t('common.save'));
+  await app.getText(t('errors.handle_taken')).waitFor();
+  await captureScreen('settings-handle-error');
+  await app.pressButton(t('common.back'));
+  await app.pressButton(t('common.discard.confirm'));
+
+  await app.pressButton(t('common.signOut'));
+  await captureScreen('settings-main-sign-out');
+  await app.pressButton(t('common.cancel'));
+
+  await app.pressButton(t('settings.password.title'));
+  await captureScreen('settings-password-empty');
+  await app.typeText(t('settings.password.current'), 'incorrect password');
+  await app.typeText(t('settings.password.new'), 'a brand new passphrase');
+  await app.pressButton(t('common.save'));
+  await app.getText(t('errors.incorrect_password')).waitFor();
+  await app.setOnline(false);
+  await captureScreen('settings-password-error-offline');
+});
+
+test('settings of a rejected customer with notifications blocked', async ({
+  app,
+  page,
+  server,
+  t,
+  captureScreen,
+}) => {
+  await page.addInitScript(() => localStorage.setItem('notificationPermission', 'denied'));
+  await app.openAs(
+    await server.createUser({ kycStatus: 'rejected', legalName: LONG_NAME }),
+    '/settings',
+  );
+  await app.setOnline(false);
+  await captureScreen('settings-main-long-name-offline');
+
+  await app.setOnline(true);
+  await app.getControl('switch', t('settings.notifications.title')).click();
+  await app.getText(t('settings.notifications.allowMessage')).waitFor();
+  await captureScreen('settings-main-notifications-blocked');
+});
+
+test('password reset', async ({ app, page, t, captureScreen }) => {
+  await page.goto('/');
+  await app.pressButton(t('auth.signIn'));
+  await app.typeText(t('common.email.label'), 'amina@example.com');
+  await app.pressButton(t('auth.signInForm.forgotPassword'));
+  await captureScreen('auth-forgot-password-filled');
+
+  await app.pressButton(t('account.forgotPassword.submit'));
+  await app.getText(t('account.resetPassword.title')).waitFor();
+  await captureScreen('auth-reset-password-empty');
+
+  await app.typeText(t('account.resetPassword.code'), '40172658');
+  await app.typeText(t('settings.password.new'), 'a brand new passphrase');
+  await app.pressButton(t('account.resetPassword.submit'));
+  await app.getText(t('errors.invalid_reset_code')).waitFor();
+  await captureScreen('auth-reset-password-error');
+});
