@@ -194,7 +194,7 @@ schemas:
             type: string
             nullable: true
             description: The provider’s reason, or the operator’s reason for a refund.
-          ageSeconds: { type: integer }
+          ageSeconds: { type: integer, description: Time in the current status. }
 
   OperatorTransferList:
     type: object

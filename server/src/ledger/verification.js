@@ -16,8 +16,20 @@ const BALANCES_THAT_DIFFER_FROM_ENTRIES = sql`
   ) AS entries USING (user_id, account, currency)
   WHERE coalesce(entries.amount, 0) <> coalesce(balances.amount, 0)`;
 
+const PLATFORM_TOTALS_THAT_DIFFER_FROM_ENTRIES = sql`
+  SELECT account, currency, sum(expected) AS expected, sum(actual) AS actual
+  FROM (
+    SELECT account, currency, amount AS expected, 0 AS actual
+    FROM ledger_entries WHERE user_id IS NULL
+    UNION ALL
+    SELECT account, currency, 0, amount FROM platform_subtotals
+  ) AS amounts
+  GROUP BY account, currency HAVING sum(expected) <> sum(actual)`;
+
 const OPEN_RESERVATIONS = sql`
-  SELECT user_id, send_aud AS amount FROM transfers WHERE status IN ('processing', 'flagged')`;
+  SELECT user_id, send_aud AS amount FROM transfers WHERE status IN ('processing', 'flagged')
+  UNION ALL
+  SELECT user_id, amount_aud FROM card_refunds WHERE status = 'pending'`;
 
 const LOCKED_BALANCES_THAT_DIFFER_FROM_RESERVATIONS = sql`
   SELECT user_id, currency, coalesce(reserved.amount, 0) AS expected, balances.amount AS actual
@@ -31,6 +43,7 @@ const LOCKED_BALANCES_THAT_DIFFER_FROM_RESERVATIONS = sql`
 const CHECKS = {
   posting_sum: UNBALANCED_POSTINGS,
   balance: BALANCES_THAT_DIFFER_FROM_ENTRIES,
+  platform_total: PLATFORM_TOTALS_THAT_DIFFER_FROM_ENTRIES,
   locked_funds: LOCKED_BALANCES_THAT_DIFFER_FROM_RESERVATIONS,
 };
 

@@ -12,7 +12,8 @@ export function createRequestLogger(logger) {
     quietReqLogger: true,
     quietResLogger: true,
     wrapSerializers: false,
-    serializers: { err: serializeError },
+    // pino-http serialises `req` even though the quiet loggers never write it.
+    serializers: { err: serializeError, req: () => undefined },
     customAttributeKeys: { reqId: 'requestId' },
     customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
     customSuccessObject: describeRequest,

@@ -5,6 +5,7 @@ import { fundingJobs } from './fundings/jobs.js';
 import { idempotencyJobs } from './idempotency/jobs.js';
 import { notificationJobs } from './notifications/jobs.js';
 import { otcJobs } from './otc/jobs.js';
+import { overviewJobs } from './overview/jobs.js';
 import { passwordJobs } from './passwords/jobs.js';
 import { payoutJobs } from './payouts/jobs.js';
 import { priceJobs } from './prices/jobs.js';
@@ -27,4 +28,5 @@ export const jobs = [
   ...idempotencyJobs,
   ...quoteJobs,
   ...tradeJobs,
+  ...overviewJobs,
 ];

@@ -23,6 +23,7 @@ describe('findLedgerDifferences', () => {
           VALUES (gen_random_uuid(), 'test', gen_random_uuid(), 'fees', 'AUD', 1, now())`,
     ],
     ['balance', sql`UPDATE balances SET amount = 1 WHERE account = 'vault' AND currency = 'BTC'`],
+    ['platform_total', sql`DELETE FROM platform_subtotals`],
     ['locked_funds', sql`UPDATE transfers SET status = 'paid_out'`],
   ])('reports a %s difference', async (check, corruption) => {
     const context = await createLedgerWithOpenTransfer();

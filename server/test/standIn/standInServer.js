@@ -2,6 +2,7 @@ import { devConfig } from '../../dev/config.js';
 import { prepareDatabase } from '../../dev/database.js';
 import { createDevApp } from '../../dev/devApp.js';
 import { createStandInGateways } from '../../dev/gateways/index.js';
+import { publishStartingInterestRates } from '../../dev/interestRates.js';
 import { publishStartingPlatformPrice } from '../../dev/platformPrice.js';
 import { createContext } from '../../src/context.js';
 import { createPool } from '../../src/db/pool.js';
@@ -23,6 +24,7 @@ export async function startStandInServer({ databaseUrl, port, poolSize, clock, c
   });
 
   await publishStartingPlatformPrice(context);
+  await publishStartingInterestRates(context);
   // The first run stores the fixed prices and rates.
   await runAllJobs(context);
   const app = createDevApp(context, [createControlRouter(context)]);

@@ -38,6 +38,6 @@ export function formatOperatorTransfer(transfer, now) {
     customer: transfer.customer,
     flagReason: transfer.flagReason,
     failureReason: transfer.failureReason,
-    ageSeconds: Math.max(0, differenceInSeconds(now, transfer.createdAt)),
+    ageSeconds: Math.max(0, differenceInSeconds(now, transfer.updatedAt)),
   };
 }
