@@ -25,18 +25,24 @@ const isOutcomeUnknown = ({ status }) => status === null || status === 408 || st
 
 function settleMoneyAction(outcome) {
   return async (dispatch, _getState, { deviceServices }) => {
-    await deviceServices.secureStorage.removeItem(MONEY_ACTION_STORAGE_KEY);
+    // A key that remains stored is harmless: the next start looks up its result again.
+    await deviceServices.secureStorage.removeItem(MONEY_ACTION_STORAGE_KEY).catch(() => {});
     dispatch(moneyActionSettled(outcome));
     dispatch(api.util.invalidateTags(['Ledger']));
   };
 }
 
-/** Sends `createRequest(pendingRequest)`. Resolves to null if the action ended in the meantime. */
+/** Sends `createRequest(pendingRequest)`. Resolves to null if the status changed meanwhile. */
 function sendForPendingAction(createRequest) {
   return async (dispatch, getState, extra) => {
-    const { request } = selectMoneyAction(getState());
-    const result = await baseQuery(createRequest(request), { dispatch, getState, extra });
-    return selectMoneyAction(getState()).request === request ? result : null;
+    const moneyAction = selectMoneyAction(getState());
+    if (!moneyAction.request) return null;
+    const result = await baseQuery(createRequest(moneyAction.request), {
+      dispatch,
+      getState,
+      extra,
+    });
+    return selectMoneyAction(getState()) === moneyAction ? result : null;
   };
 }
 
@@ -66,6 +72,16 @@ function fetchStoredResult() {
   }));
 }
 
+function waitForOutcome(dispatch) {
+  return new Promise((resolve) => {
+    const effect = (action, listener) => {
+      listener.unsubscribe();
+      resolve(action.payload ?? {});
+    };
+    dispatch(addListener({ matcher: isMoneyActionEnd, effect }));
+  });
+}
+
 /**
  * Stores `request` with a new idempotency key, then sends it once. The thunk resolves to a
  * MoneyOutcome when the outcome is known, however long that takes.
@@ -73,22 +89,17 @@ function fetchStoredResult() {
  * @param {MoneyRequest} request
  */
 export function submitMoneyAction(request) {
-  return async (dispatch, _getState, { deviceServices }) => {
-    const keyedRequest = { ...request, idempotencyKey: deviceServices.createUuid() };
-    await deviceServices.secureStorage.setItem(
-      MONEY_ACTION_STORAGE_KEY,
-      JSON.stringify(keyedRequest),
-    );
+  return async (dispatch, getState, { deviceServices: { createUuid, secureStorage } }) => {
+    const isPending = selectMoneyAction(getState()).status !== 'idle';
+    if (isPending) return { error: { code: 'money_action_pending' } };
 
-    const outcome = new Promise((resolve) => {
-      const effect = (action, listener) => {
-        listener.unsubscribe();
-        resolve(action.payload ?? {});
-      };
-      dispatch(addListener({ matcher: isMoneyActionEnd, effect }));
-    });
+    const keyedRequest = { ...request, idempotencyKey: createUuid() };
+    const outcome = waitForOutcome(dispatch);
     dispatch(moneyActionStarted(keyedRequest));
-    await dispatch(postMoneyAction());
+    await secureStorage.setItem(MONEY_ACTION_STORAGE_KEY, JSON.stringify(keyedRequest)).then(
+      () => dispatch(postMoneyAction()),
+      () => dispatch(moneyActionSettled({ error: { code: 'unknown' } })),
+    );
     return outcome;
   };
 }
