@@ -18,6 +18,7 @@ import { CustomerBalances } from './CustomerBalances';
 import { CustomerProfile } from './CustomerProfile';
 import { CustomerRecords } from './CustomerRecords';
 import { getCustomerName } from './getCustomerName';
+import { LatestTransfers } from './LatestTransfers';
 import { POLLING_INTERVAL_MS } from './polling';
 import { useDisabledReason } from './useDisabledReason';
 
@@ -93,8 +94,9 @@ export function CustomerScreen({ route }) {
         {({ transfers }) => (
           <>
             <CustomerProfile customer={customer} />
+            <LatestTransfers customerId={customerId} page={transfers.pages[0]} />
             <CustomerBalances customer={customer} />
-            <CustomerRecords customer={customer} transferPage={transfers.pages[0]} />
+            <CustomerRecords customer={customer} />
             <FreezeSheets
               key={customerId}
               user={customer.user}

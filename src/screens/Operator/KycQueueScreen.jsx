@@ -19,17 +19,18 @@ function SubmissionRow({ submission: { id, legalName, docType, ageSeconds, dupli
 
   return (
     <ListRow
-      hasChevron
       leading={
         isDuplicate ? (
-          <IconCircle tone="warning" icon="warning-outline" />
+          <IconCircle tone="negative" icon="warning-outline" />
         ) : (
           <Avatar name={legalName} />
         )
       }
       title={legalName}
-      subtitle={`${documentLabel}\n${t('operator.waiting', { duration: formatDuration(ageSeconds) })}`}
-      subtitleColor={isDuplicate ? 'warning' : 'textSecondary'}
+      subtitle={documentLabel}
+      subtitleColor={isDuplicate ? 'negative' : 'textSecondary'}
+      valueCaption={formatDuration(ageSeconds)}
+      valueCaptionColor="warning"
       onPress={() => navigation.navigate('OperatorKycReview', { submissionId: id })}
     />
   );

@@ -47,7 +47,7 @@ function TotalCard({ positions, measure }) {
         </Text>
         <AmountText
           isNumeric
-          isFractionMuted
+          isFractionMuted={!isSigned}
           text={formatAud(totalAud, { isSigned })}
           color={getAmountColor(totalAud, { isSigned })}
         />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -12,6 +13,17 @@ const QUEUES = {
   flagged_transfers: { icon: 'flag-outline', routeName: 'OperatorFlaggedTransfers' },
   stuck_transfers: { icon: 'hourglass-outline', routeName: 'OperatorStuckTransfers' },
   otc: { icon: 'swap-horizontal-outline', routeName: 'OperatorOtcQueue' },
+};
+
+const APPEARANCES = {
+  empty: { className: 'bg-surface', tone: 'neutral', color: 'text', captionColor: 'textSecondary' },
+  waiting: { className: 'bg-surface', tone: 'warning', color: 'text', captionColor: 'warning' },
+  oldest: {
+    className: 'bg-primary',
+    tone: 'positive',
+    color: 'onPrimary',
+    captionColor: 'onPrimary',
+  },
 };
 
 const MAXIMUM_TWO_COLUMN_FONT_SCALE = 1.3;
@@ -32,43 +44,59 @@ function QueueGrid({ renderTile }) {
   );
 }
 
-function QueueTile({ queue: { name, count, oldestAgeSeconds } }) {
+function QueueTile({ queue: { name, count, oldestAgeSeconds }, appearance }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDuration, formatNumber } = useFormatters();
   const { icon, routeName } = QUEUES[name];
+  const { className, tone, color, captionColor } = appearance;
 
-  const isEmpty = count === 0;
   const title = t(`operator.queues.${name}`);
-  const caption = isEmpty
-    ? t('operator.queues.empty')
-    : t('operator.queues.oldest', { duration: formatDuration(oldestAgeSeconds) });
+  const caption =
+    count === 0
+      ? t('operator.queues.empty')
+      : t('operator.queues.oldest', {
+          duration: formatDuration(oldestAgeSeconds).replace(' ', '\u00A0'),
+        });
 
   return (
     <Pressable
       role="button"
       aria-label={`${title}, ${count}, ${caption}`}
       onPress={() => navigation.navigate(routeName)}
-      className="grow gap-0.5 rounded-card bg-surface p-4 active:opacity-70"
+      className={clsx('grow gap-0.5 rounded-card p-4 active:opacity-70', className)}
     >
       <View className="mb-2 flex-row flex-wrap items-center justify-between">
-        <IconCircle icon={icon} tone={isEmpty ? 'positive' : 'warning'} size={40} />
-        <Text variant="title" color={isEmpty ? 'textSecondary' : 'text'} isNumeric>
+        <IconCircle icon={icon} tone={tone} size={40} />
+        <Text variant="title" color={color} isNumeric>
           {formatNumber(count)}
         </Text>
       </View>
-      <Text variant="row">{title}</Text>
-      <Text variant="caption" color={isEmpty ? 'textSecondary' : 'warning'}>
+      <Text variant="row" color={color}>
+        {title}
+      </Text>
+      <Text variant="caption" color={captionColor}>
         {caption}
       </Text>
     </Pressable>
   );
 }
 
+/** Highlights the queue with the oldest item, which is where an operator starts. */
+function getAppearance({ count, oldestAgeSeconds }, queues) {
+  if (count === 0) return APPEARANCES.empty;
+  const hasOlderQueue = queues.some((queue) => queue.oldestAgeSeconds > oldestAgeSeconds);
+  return hasOlderQueue ? APPEARANCES.waiting : APPEARANCES.oldest;
+}
+
 /** @param {{ queues: import('../../services/operatorApi').Queue[] }} props */
 export function QueueTiles({ queues }) {
-  const findQueue = (name) => queues.find((queue) => queue.name === name);
-  return <QueueGrid renderTile={(name) => <QueueTile queue={findQueue(name)} />} />;
+  function renderTile(queueName) {
+    const queue = queues.find(({ name }) => name === queueName);
+    return <QueueTile queue={queue} appearance={getAppearance(queue, queues)} />;
+  }
+
+  return <QueueGrid renderTile={renderTile} />;
 }
 
 export function QueueTilesSkeleton() {

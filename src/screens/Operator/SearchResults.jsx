@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryState } from '../../components/QueryState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { ListSkeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
 import { TONES } from '../../components/tones';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSearchCustomersQuery } from '../../services/operatorApi';
@@ -20,9 +21,13 @@ function MatchRow({ customer }) {
   return (
     <CustomerRow
       customer={customer}
+      hasChevron={false}
       subtitle={`${customer.email}\n@${customer.handle}`}
-      value={status === 'approved' ? null : t(`operator.accountStatuses.${status}`)}
-      valueColor={TONES[ACCOUNT_STATUS_BADGES[status].tone].color}
+      trailing={
+        <Text variant="micro" color={TONES[ACCOUNT_STATUS_BADGES[status].tone].color}>
+          {t(`operator.accountStatuses.${status}`)}
+        </Text>
+      }
     />
   );
 }

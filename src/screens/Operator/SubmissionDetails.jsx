@@ -62,7 +62,7 @@ export function SubmissionDetails({ submission }) {
       >
         <StatusBadge {...ACCOUNT_STATUS_BADGES[status]} label={statusLabel} />
       </ProfileHeader>
-      {duplicateCustomers.length > 0 ? (
+      {status === 'pending' && duplicateCustomers.length > 0 ? (
         <Notice
           tone="negative"
           icon="warning-outline"

@@ -27,7 +27,7 @@ function TransferTimeline({ transfer }) {
 
   const steps = timeline.map(({ status, createdAt }) => ({
     title: t(`operator.transferEvents.${status}`),
-    caption: [formatRelativeDateTime(createdAt), notesByStatus[status]].filter(Boolean).join(' · '),
+    caption: [formatRelativeDateTime(createdAt), notesByStatus[status]].filter(Boolean).join('\n'),
     state: getStepState(status, transfer),
   }));
   return <Timeline steps={steps} />;

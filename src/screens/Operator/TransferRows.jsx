@@ -45,16 +45,16 @@ export function QueuedTransferRow({ transfer }) {
 /** A transfer of a known sender: its recipient, status and time. */
 export function SentTransferRow({ transfer }) {
   const { t } = useTranslation();
-  const { formatAmount, formatShortTimestamp } = useFormatters();
-  const { status, recipient, receiveAmount, payoutCurrency, createdAt } = transfer;
+  const { formatShortTimestamp } = useFormatters();
+  const { status, recipient, createdAt } = transfer;
 
   return (
     <TransferRow
       transfer={transfer}
       name={recipient.name}
-      subtitle={`${t(`operator.transferStatuses.${status}`)} · ${formatShortTimestamp(createdAt)}`}
+      subtitle={t(`operator.transferStatuses.${status}`)}
       subtitleColor={isOpenStatus(status) ? 'warning' : 'textSecondary'}
-      valueCaption={formatAmount(receiveAmount, payoutCurrency)}
+      valueCaption={formatShortTimestamp(createdAt)}
     />
   );
 }

@@ -2,8 +2,12 @@ import { AuditLogScreen } from './AuditLogScreen';
 import { ConsoleScreen } from './ConsoleScreen';
 import { CustomerScreen } from './CustomerScreen';
 import { CustomerTransfersScreen } from './CustomerTransfersScreen';
+import { InterestRateFormScreen } from './InterestRateFormScreen';
+import { InterestRatesScreen } from './InterestRatesScreen';
 import { KycQueueScreen } from './KycQueueScreen';
 import { KycReviewScreen } from './KycReviewScreen';
+import { OtcQueueScreen } from './OtcQueueScreen';
+import { OtcQuoteScreen } from './OtcQuoteScreen';
 import { PositionsScreen } from './PositionsScreen';
 import { FlaggedTransfersScreen, StuckTransfersScreen } from './TransferQueueScreen';
 import { TransferScreen } from './TransferScreen';
@@ -21,6 +25,10 @@ export const operatorRoutes = [
     component: CustomerTransfersScreen,
     path: 'operator/customers/:customerId/transfers',
   },
+  { name: 'OperatorOtcQueue', component: OtcQueueScreen, path: 'operator/otc' },
+  { name: 'OperatorOtcQuote', component: OtcQuoteScreen },
+  { name: 'OperatorInterestRates', component: InterestRatesScreen, path: 'operator/rates' },
+  { name: 'OperatorInterestRateForm', component: InterestRateFormScreen },
   { name: 'OperatorAuditLog', component: AuditLogScreen, path: 'operator/audit-log' },
   { name: 'OperatorPositions', component: PositionsScreen, path: 'operator/positions' },
 ].map((route) => ({ ...route, isOperatorRequired: true }));

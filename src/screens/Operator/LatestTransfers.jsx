@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/IconCircle';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { TextButton } from '../../components/TextButton';
+import { SentTransferRow } from './TransferRows';
+
+export function LatestTransfers({ customerId, page: { items, nextCursor } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <SectionHeader title={t('operator.customer.transfers')}>
+        {nextCursor ? (
+          <TextButton
+            label={t('common.seeAll')}
+            onPress={() => navigation.navigate('OperatorCustomerTransfers', { customerId })}
+          />
+        ) : null}
+      </SectionHeader>
+      <Card padding="listRows">
+        {items.map((transfer) => (
+          <SentTransferRow key={transfer.id} transfer={transfer} />
+        ))}
+        {items.length === 0 ? (
+          <ListRow
+            leading={<IconCircle icon="paper-plane-outline" />}
+            title={t('operator.transfers.empty.sent.title')}
+            subtitle={t('operator.transfers.empty.sent.message')}
+          />
+        ) : null}
+      </Card>
+    </>
+  );
+}

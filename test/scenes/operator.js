@@ -1,0 +1,203 @@
+import { randomUUID } from 'node:crypto';
+import { test } from '../browser/fixtures';
+import { createOperatorCases } from '../browser/operatorCases';
+
+test('operator console and identity checks', async ({ app, server, t, captureScreen }) => {
+  const { operator, customer, stuckTransfer, submissions } = await createOperatorCases(server);
+
+  await app.openAs(operator, '/operator');
+  await app.getText(t('operator.queues.kyc')).waitFor();
+  await captureScreen('operator-console-filled');
+
+  const searches = { matches: 'ma', reference: stuckTransfer.reference, empty: 'nobody' };
+  for (const [state, query] of Object.entries(searches)) {
+    await app.typeText(t('operator.search.label'), query);
+    await app.getControl('progressbar', t('common.loading')).waitFor({ state: 'hidden' });
+    await captureScreen(`operator-search-${state}`);
+    await app.pressButton(t('common.clearSearch'));
+  }
+
+  await app.getText(t('operator.queues.kyc')).click();
+  await app.getText('Mariam Sow').waitFor();
+  await captureScreen('operator-kyc-queue-filled');
+
+  await app.getText('Mariam Sow').click();
+  await app.getButton(t('operator.kyc.reject.action')).waitFor();
+  await captureScreen('operator-kyc-review-duplicate');
+
+  await app.pressButton(t('operator.kyc.approve.action'));
+  await captureScreen('operator-kyc-review-approve');
+
+  await app.pressButton(t('common.cancel'));
+  await app.pressButton(t('operator.kyc.reject.action'));
+  await app.pressButton(t('operator.kyc.suggestions.document.label'));
+  await captureScreen('operator-kyc-review-reject');
+
+  await app.pressButton(t('operator.kyc.reject.confirm'));
+  await app.getText('Mandla Phiri').click();
+  await app.getText('PA4471902').waitFor();
+  await app.setOnline(false);
+  await app.getText(t('operator.kyc.reject.success')).waitFor({ state: 'hidden' });
+  await captureScreen('operator-kyc-review-offline');
+
+  await app.setOnline(true);
+  await app.openAs(operator, `/operator/kyc/${submissions[1].id}`);
+  await app.getText(t('operator.kyc.rejectReason')).waitFor();
+  await captureScreen('operator-kyc-review-rejected');
+
+  await app.openAs(customer, '/operator/kyc');
+  await app.getText(t('operator.refusal.title')).waitFor();
+  await captureScreen('operator-refusal');
+});
+
+test('operator transfers and customers', async ({ app, server, t, captureScreen }) => {
+  const { operator, largeCustomer } = await createOperatorCases(server);
+
+  await app.openAs(operator, '/operator/flagged');
+  await app.getText('Amina Okello').waitFor();
+  await captureScreen('operator-flagged-filled');
+
+  await app.getText('Amina Okello').click();
+  await app.getButton(t('operator.transfers.release.action')).waitFor();
+  await captureScreen('operator-transfer-flagged');
+
+  for (const decision of ['release', 'refund']) {
+    await app.pressButton(t(`operator.transfers.${decision}.action`));
+    await captureScreen(`operator-transfer-${decision}`);
+    await app.pressButton(t('common.cancel'));
+  }
+
+  await app.openAs(operator, '/operator/stuck');
+  await app.getText('Amina Okello').waitFor();
+  await captureScreen('operator-stuck-filled');
+
+  await server.setPayoutOutcome('timeout');
+  await app.getText('Amina Okello').click();
+  await app.pressButton(t('operator.transfers.recheck.action'));
+  await app.getText(t('errors.payout_provider_unavailable')).waitFor();
+  await captureScreen('operator-transfer-recheck-failed');
+
+  await app.getText('amina@example.com').click();
+  await app.getText(t('operator.customer.balances')).waitFor();
+  await captureScreen('operator-customer-filled');
+
+  await app.pressButton(t('operator.customer.freeze.action'));
+  await app.pressButton(t('operator.customer.freeze.confirm'));
+  await captureScreen('operator-customer-freeze-invalid');
+
+  await app.pressButton(t('common.cancel'));
+  await app.getText('Moussa Diop').click();
+  await app.getText(t('operator.transferEvents.refunded')).waitFor();
+  await captureScreen('operator-transfer-refunded');
+
+  await operator.post(`/operator/customers/${largeCustomer.id}/freeze`);
+  await app.openAs(operator, `/operator/customers/${largeCustomer.id}`);
+  await app.getText(t('operator.customer.balances')).waitFor();
+  await captureScreen('operator-customer-frozen');
+
+  const closedCustomer = await server.createUser({ kycStatus: 'none', email: 'tom@example.com' });
+  await closedCustomer.delete('/me');
+  await app.openAs(operator, `/operator/customers/${closedCustomer.id}`);
+  await app.getText(t('operator.customer.balances')).waitFor();
+  await captureScreen('operator-customer-closed');
+});
+
+test('operator audit log and positions', async ({ app, server, t, captureScreen }) => {
+  const { operator, customer, largeCustomer, submissions, flaggedTransfers, stuckTransfer } =
+    await createOperatorCases(server);
+  const otcRequest = await largeCustomer.post('/otc', {
+    base: 'BTC',
+    side: 'buy',
+    amount: '250000',
+  });
+  await operator.post(`/operator/otc/${otcRequest.id}/quote`, { quotedPrice: '100150' });
+  await largeCustomer.post(`/otc/${otcRequest.id}/accept`);
+  await operator.put('/operator/prices/EPT', { aud: '0.45' });
+  await operator.post(`/operator/kyc/${submissions[0].id}/approve`);
+  await operator.post(`/operator/transfers/${stuckTransfer.id}/recheck`);
+  await operator.post(`/operator/transfers/${flaggedTransfers[1].id}/refund`, {
+    reason: 'The sender called to cancel.',
+  });
+  await operator.post('/operator/interest-rates', {
+    asset: 'ETH',
+    aprPct: '4.5',
+    effectiveFrom: `${new Date().getFullYear() + 1}-01-01`,
+  });
+  await operator.post(`/operator/transfers/${flaggedTransfers[0].id}/release`);
+  await operator.post(`/operator/customers/${customer.id}/freeze`, {
+    reason: 'Reported her phone stolen.',
+  });
+
+  await app.openAs(operator, '/operator');
+  await app.getText(t('operator.links.auditLog.title')).click();
+  await app.getText(t('operator.audit.actions.account_frozen')).waitFor();
+  await captureScreen('operator-audit-log-filled');
+
+  await app.pressButton(t('common.back'));
+  await app.getText(t('operator.links.positions.title')).click();
+  await app.getText(t('operator.positions.liabilities.total')).waitFor();
+  await captureScreen('operator-positions-liabilities');
+
+  await app.selectOption(t('operator.positions.net.label'));
+  await captureScreen('operator-positions-net');
+
+  await app.setOnline(false);
+  await captureScreen('operator-positions-offline');
+
+  await app.pressButton(t('common.back'));
+  await captureScreen('operator-console-offline');
+
+  await app.setOnline(true);
+  await app.openAs(operator, `/operator/customers/${customer.id}/transfers`);
+  await app.getText('Moussa Diop').waitFor();
+  await captureScreen('operator-customer-transfers-filled');
+});
+
+test('operator empty states', async ({ app, server, t, captureScreen }) => {
+  await app.openAs(await server.createOperator(), '/operator');
+  await app.getText(t('operator.queues.kyc')).waitFor();
+  await captureScreen('operator-console-empty');
+
+  const lists = [
+    ['kyc-queue', 'queues.kyc', 'kyc.empty'],
+    ['flagged', 'queues.flagged_transfers', 'transfers.empty.flagged'],
+    ['stuck', 'queues.stuck_transfers', 'transfers.empty.stuck'],
+    ['audit-log', 'links.auditLog.title', 'audit.empty'],
+  ];
+  for (const [name, linkKey, emptyKey] of lists) {
+    await app.getText(t(`operator.${linkKey}`)).click();
+    await app.getText(t(`operator.${emptyKey}.title`)).waitFor();
+    await captureScreen(`operator-${name}-empty`);
+    await app.pressButton(t('common.back'));
+  }
+});
+
+const SCREENS = [
+  { name: 'console', path: '/operator', apiPath: '/operator/queues' },
+  { name: 'kyc-queue', path: '/operator/kyc' },
+  { name: 'kyc-review', path: '/operator/kyc/1' },
+  { name: 'flagged', path: '/operator/flagged', apiPath: '/operator/transfers' },
+  { name: 'transfer', path: '/operator/transfers/1' },
+  { name: 'customer', path: `/operator/customers/${randomUUID()}` },
+  { name: 'audit-log', path: '/operator/audit-log' },
+  { name: 'positions', path: '/operator/positions' },
+];
+
+test('operator loading states', async ({ app, server, captureScreen }) => {
+  const operator = await server.createOperator();
+  for (const { name, path, apiPath = path } of SCREENS) {
+    await app.suspendRequests(apiPath);
+    await app.openAs(operator, path);
+    await captureScreen(`operator-${name}-loading`);
+  }
+});
+
+test('operator error states', async ({ app, server, t, captureScreen }) => {
+  const operator = await server.createOperator();
+  for (const { name, path, apiPath = path } of SCREENS) {
+    await app.failRequests(apiPath);
+    await app.openAs(operator, path);
+    await app.getButton(t('common.retry')).waitFor();
+    await captureScreen(`operator-${name}-error`);
+  }
+});

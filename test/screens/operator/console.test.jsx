@@ -1,0 +1,117 @@
+import { screen } from '@testing-library/react-native';
+import { signedInRoutes } from '../../../src/navigation/signedInRoutes';
+import { operatorRoutes } from '../../../src/screens/Operator/routes';
+import { buildApiError, buildPage } from '../../support/fixtures';
+import {
+  buildFlaggedTransfer,
+  createOperatorApp,
+  CUSTOMER_SUMMARY,
+} from '../../support/operatorFixtures';
+import {
+  advanceTime,
+  createTestApp,
+  flushUpdates,
+  pressButton,
+  typeText,
+} from '../../support/testApp';
+
+const SEARCH_LABEL = 'Search customers and transfers';
+const MATCH = { ...CUSTOMER_SUMMARY, kycStatus: 'approved', isFrozen: false, closedAt: null };
+const ROUTE_PARAMS = { submissionId: 'id-1', transferId: 'id-1', customerId: 'id-1' };
+
+async function openSearch(result) {
+  const app = createOperatorApp();
+  app.api.onGet('/operator/customers').reply(200, result);
+  await app.open('OperatorConsole');
+  await typeText(SEARCH_LABEL, 'a');
+  return app;
+}
+
+describe('Operator console', () => {
+  it('shows the count and waiting time of each queue', async () => {
+    await createOperatorApp().open('OperatorConsole');
+
+    expect(screen.getByLabelText('Identity checks, 3, Oldest 2 hours')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Stuck transfers, 0, Nothing waiting')).toBeOnTheScreen();
+  });
+
+  it('opens a customer from the search results', async () => {
+    await openSearch(buildPage([MATCH]));
+
+    await pressButton(/Amina Okello/);
+
+    expect(screen.getByText('$2,480.50')).toBeOnTheScreen();
+  });
+
+  it('opens a transfer found by its reference', async () => {
+    await openSearch(buildPage([MATCH], { transfer: buildFlaggedTransfer() }));
+
+    await pressButton(/Grace Wanjiru/);
+
+    expect(screen.getByText('Flagged for review')).toBeOnTheScreen();
+  });
+
+  it('marks a frozen account in the search results', async () => {
+    await openSearch(buildPage([{ ...MATCH, isFrozen: true }]));
+
+    expect(screen.getByText('Frozen')).toBeOnTheScreen();
+  });
+
+  it('says when nothing matches', async () => {
+    await openSearch(buildPage([]));
+
+    expect(screen.getByText('No match')).toBeOnTheScreen();
+  });
+
+  it('debounces the search while the operator types', async () => {
+    const app = await openSearch(buildPage([MATCH]));
+
+    for (const text of ['am', 'ami', 'amina ']) await typeText(SEARCH_LABEL, text);
+    await advanceTime(300);
+    await flushUpdates();
+
+    const requests = app.listRequests('get', '/operator/customers');
+    expect(requests.map((request) => request.params.query)).toEqual(['a', 'amina']);
+  });
+
+  it('shows the queues again when the search is cleared', async () => {
+    await openSearch(buildPage([MATCH]));
+
+    await pressButton('Clear search');
+
+    expect(screen.getByText('Queues')).toBeOnTheScreen();
+  });
+
+  it.each(operatorRoutes.filter((route) => route.path))(
+    'offers Retry when $name fails to load',
+    async ({ name }) => {
+      const app = createTestApp({ user: { role: 'operator' } });
+      app.api.onGet(/^\/operator/).reply(500, buildApiError('internal_error'));
+
+      await app.open(name, ROUTE_PARAMS);
+
+      expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
+    },
+  );
+});
+
+describe('Operator screens opened by a customer', () => {
+  const staffRoutes = signedInRoutes.filter((route) => route.name.startsWith('Operator'));
+
+  it.each(staffRoutes)('refuses $name without requesting its data', async ({ name }) => {
+    const app = createTestApp();
+
+    await app.open(name, ROUTE_PARAMS);
+
+    expect(screen.getByText('Staff only')).toBeOnTheScreen();
+    expect(app.api.history.filter((request) => request.url.startsWith('/operator'))).toEqual([]);
+  });
+
+  it('leads from the refusal to Home', async () => {
+    await createTestApp().open('OperatorConsole');
+
+    await pressButton('Go to Home');
+
+    expect(screen.getByText('No activity yet')).toBeOnTheScreen();
+  });
+});
