@@ -1,5 +1,6 @@
 import { eachMinuteOfInterval } from 'date-fns/eachMinuteOfInterval';
 import { subHours } from 'date-fns/subHours';
+import { executeStatement, sql } from '../../src/db/sql.js';
 import { insertHistory } from '../../src/modules/prices/repository.js';
 import { PLATFORM_ASSET } from '../../src/modules/prices/rules.js';
 import { ASSETS } from '../../src/utils/currencies.js';
@@ -47,6 +48,8 @@ async function seedCharts({ context, signIn }) {
   const now = context.clock.now();
   const hours = listWholeHours(subHours(now, 30 * 24), now);
   const quarterHours = eachMinuteOfInterval({ start: subHours(now, 24), end: now }, { step: 15 });
+  // Earlier steps recorded the constant starting price, which would show as spikes.
+  await executeStatement(context, sql`DELETE FROM price_history WHERE asset = ${PLATFORM_ASSET}`);
   await insertHistory(context, [
     ...hours.map((time) => simulatePoint(PLATFORM_ASSET, time)),
     ...ASSETS.flatMap((asset) => quarterHours.map((time) => simulatePoint(asset, time))),

@@ -47,9 +47,11 @@ export function createExchangeGateway({ exchangeId, apiUrl, assets, timeoutMs })
   return {
     async getAssetPrices() {
       const tickers = await fetchTickers((await listTradedAssets()).map(toSymbol));
-      return assets
+      const prices = assets
         .map((asset) => ({ asset, aud: getMidPrice(tickers[toSymbol(asset)]) }))
         .filter(({ aud }) => aud !== null);
+      if (prices.length === 0) throw new Error(`Exchange ${exchangeId} returned no bid and ask`);
+      return prices;
     },
 
     async getAssetHistory({ asset, since }) {

@@ -133,15 +133,12 @@ describe('exchange adapter', () => {
     },
   );
 
-  it.each(['invalid_json', 'missing_fields'])(
-    'returns no price for a ticker with %s',
-    async (fault) => {
-      const { gateways, mocks } = await startAdapters();
-      mocks.exchange.injectFault(fault, /Ticker/);
+  it.each(REPLY_FAULTS)('throws on %s while reading tickers', async (fault) => {
+    const { gateways, mocks } = await startAdapters();
+    mocks.exchange.injectFault(fault, /Ticker/);
 
-      expect(await gateways.rate.getAssetPrices()).toEqual([]);
-    },
-  );
+    await expect(gateways.rate.getAssetPrices()).rejects.toThrow('kraken');
+  });
 
   it('times out without a response', async () => {
     const { gateways, mocks } = await startAdapters(SHORT_TIMEOUT);

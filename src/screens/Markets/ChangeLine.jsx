@@ -2,7 +2,7 @@ import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getChangeColor } from './priceChange';
 
-/** Shows a change such as "+$112.40 (1.67%) today". `amountText` carries the sign. */
+/** Shows a change such as "+$112.40 (1.67%) past week". `amountText` carries the sign. */
 export function ChangeLine({ amountText, changePct, period }) {
   const { formatPercent } = useFormatters();
   return (

@@ -11,7 +11,6 @@ import { DecisionSheet } from '../../components/DecisionSheet';
 import { DetailHeader } from '../../components/DetailHeader';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { FooterHint } from '../../components/FooterHint';
-import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { DetailSkeleton } from '../../components/Skeleton';
@@ -47,6 +46,7 @@ export function OperatorEptPriceScreen() {
   const changeMessage =
     changePct &&
     t('markets.eptPrice.change', { change: formatPercent(changePct, { isSigned: true }) });
+  const isLargeChange = changePct?.abs().gte(LARGE_CHANGE_PCT);
   const missingPriceReason = newPrice.gt(0) ? null : t('markets.eptPrice.required');
   const disabledReason = isOnline ? missingPriceReason : t('common.offline');
 
@@ -92,15 +92,16 @@ export function OperatorEptPriceScreen() {
       <DecisionSheet
         isVisible={isConfirming}
         textKey="markets.eptPrice.decision"
-        textParams={{ price: formatPrice(newPrice) }}
+        textParams={{
+          price: formatPrice(newPrice),
+          changeMessage,
+          context: isLargeChange ? 'large' : undefined,
+        }}
+        isDestructive={isLargeChange}
         onSubmit={() => setPlatformPrice({ aud: amount.value })}
         onSuccess={showPublishedPrice}
         onClose={() => setIsConfirming(false)}
-      >
-        {changePct?.abs().gte(LARGE_CHANGE_PCT) ? (
-          <Notice title={t('markets.eptPrice.largeChange')} message={changeMessage} />
-        ) : null}
-      </DecisionSheet>
+      />
       <DiscardGuard isDirty={amount.field.value !== ''} />
     </Screen>
   );

@@ -22,9 +22,12 @@ const HISTORY_POLLING_INTERVAL_MS = 60_000;
 const SIGNS = { '-1': '−', 0: '', 1: '+' };
 
 function PriceHeadline({ asset, aud, openingAud, timestamp, period }) {
-  const { formatPrice } = useFormatters();
+  const { formatAud, formatPrice } = useFormatters();
   const { changeAud, changePct } = calculateChange(openingAud, aud);
-  const amountText = SIGNS[changeAud.cmp(0)] + formatPrice(changeAud.abs());
+  const magnitude = changeAud.abs();
+  const isUnderOneDollar = magnitude.gt(0) && magnitude.lt(1);
+  const formatMagnitude = isUnderOneDollar ? formatPrice : formatAud;
+  const amountText = SIGNS[changeAud.cmp(0)] + formatMagnitude(magnitude);
 
   return (
     <View>

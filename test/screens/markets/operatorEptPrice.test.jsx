@@ -34,7 +34,7 @@ describe('EPT price', () => {
   it('warns about a large move', async () => {
     await reviewPrice('4.2');
 
-    expect(screen.getByText("That's a large move")).toBeOnTheScreen();
+    expect(screen.getByText(/That's a large move: \+900.00%/)).toBeOnTheScreen();
   });
 
   it('does not accept a price of zero', async () => {
