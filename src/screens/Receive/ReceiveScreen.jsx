@@ -11,6 +11,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useListTransfersInfiniteQuery, useListTransfersState } from '../../services/transfersApi';
+import { groupDigits } from '../../utils/groupDigits';
 import { createPaymentLink } from '../../utils/paymentLinks';
 import { PaymentCodeCard } from './PaymentCodeCard';
 import { ReceivedTransferRow } from './ReceivedTransferRow';
@@ -30,9 +31,11 @@ function useReceivedTransfersQuery() {
 export function ReceiveScreen() {
   const { t } = useTranslation();
   const { shareText } = useDeviceServices();
-  const { legalName, handle, walletId } = useCurrentUser();
+  const user = useCurrentUser();
+  const { legalName, handle } = user;
   const query = useReceivedTransfersQuery();
-  const link = createPaymentLink(walletId);
+  const walletId = groupDigits(user.walletId);
+  const link = createPaymentLink(user.walletId);
 
   return (
     <ListScreen

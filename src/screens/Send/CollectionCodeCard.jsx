@@ -7,8 +7,9 @@ import { Text } from '../../components/Text';
 import { ThemeProvider } from '../../components/ThemeProvider';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { useTransferFormatters } from '../../hooks/useTransferFormatters';
+import { groupDigits } from '../../utils/groupDigits';
 import { getFirstName } from '../../utils/names';
-import { useTransferFormatters } from './useTransferFormatters';
 
 /** Renders only for a cash pickup whose code the provider has issued. */
 export function CollectionCodeCard({ transfer }) {
@@ -28,7 +29,7 @@ export function CollectionCodeCard({ transfer }) {
         <Text variant="caption" color="textSecondary" className="text-center">
           {t('send.collection.title')}
         </Text>
-        <AmountText isCentered isNumeric color="primary" text={code} />
+        <AmountText isCentered isNumeric color="primary" text={groupDigits(code)} />
         <Text variant="caption" color="textSecondary" className="mb-3 text-center">
           {t('send.collection.message', { name: getFirstName(recipient.name) })}
         </Text>

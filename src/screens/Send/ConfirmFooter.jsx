@@ -9,13 +9,13 @@ import { RequoteNotice } from './RequoteNotice';
 import { RestrictionHint } from './RestrictionHint';
 import { useQuoteConfirmation } from './useQuoteConfirmation';
 
-export function ConfirmFooter({ quoteQuery, balances, config }) {
+export function ConfirmFooter({ quoteQuery, availableAud }) {
   const { t } = useTranslation();
   const { currentData: quote, isError, isFetching, error, refetch } = quoteQuery;
   const { confirmQuote, isExpired, isSubmitting, disabledReason, requote, submitError } =
     useQuoteConfirmation(quoteQuery);
   // During a submission, the balance can already include the debit of this transfer.
-  const restriction = isSubmitting ? null : findQuoteRestriction(quote, balances.AUD);
+  const restriction = isSubmitting ? null : findQuoteRestriction(quote, availableAud);
 
   if (disabledReason || restriction) {
     return (
@@ -23,7 +23,7 @@ export function ConfirmFooter({ quoteQuery, balances, config }) {
         {disabledReason ? (
           <FooterHint message={disabledReason} />
         ) : (
-          <RestrictionHint restriction={restriction} config={config} />
+          <RestrictionHint restriction={restriction} />
         )}
         <Button isDisabled icon="finger-print" label={t('common.confirm')} />
       </>

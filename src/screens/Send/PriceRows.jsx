@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useTransferFormatters } from '../../hooks/useTransferFormatters';
 import { isLocalPayout } from './isLocalPayout';
 import { QuoteRow } from './QuoteRow';
-import { useTransferFormatters } from './useTransferFormatters';
 
 /** The calculation from the amount sent to the amount received. `terms` provides the rate. */
 export function PriceRows({ quote, terms = quote, recipient = quote.recipient }) {

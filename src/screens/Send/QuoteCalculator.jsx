@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { CurrencyPill } from '../../components/CurrencyPill';
 import { Divider } from '../../components/Divider';
+import { useTransferFormatters } from '../../hooks/useTransferFormatters';
 import { getFirstName } from '../../utils/names';
 import { PriceRows } from './PriceRows';
 import { QuoteAmountInput } from './QuoteAmountInput';
-import { useTransferFormatters } from './useTransferFormatters';
 
 export function QuoteCalculator({ draft, recipient, availableAud, autoFocus }) {
   const { t } = useTranslation();

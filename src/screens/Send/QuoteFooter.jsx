@@ -21,7 +21,7 @@ function DisabledContinue({ reason, children = <FooterHint message={reason} /> }
   );
 }
 
-export function QuoteFooter({ draft, availableAud, config }) {
+export function QuoteFooter({ draft, availableAud, limits }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const disabledReason = useMoneyDisabledReason();
@@ -46,7 +46,7 @@ export function QuoteFooter({ draft, availableAud, config }) {
     );
   }
   if (!amount.value) {
-    return <DisabledContinue reason={t('send.quote.enterAmount', config.transfers)} />;
+    return <DisabledContinue reason={t('send.quote.enterAmount', limits)} />;
   }
   if (!quote) return <DisabledContinue reason={t('send.quote.loading')} />;
 
@@ -54,7 +54,7 @@ export function QuoteFooter({ draft, availableAud, config }) {
   if (restriction) {
     return (
       <DisabledContinue>
-        <RestrictionHint restriction={restriction} config={config} />
+        <RestrictionHint restriction={restriction} />
       </DisabledContinue>
     );
   }

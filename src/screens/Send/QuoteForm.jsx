@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { KeyboardAmountRow } from './KeyboardAmountRow';
 import { QuoteCalculator } from './QuoteCalculator';
 import { QuoteFooter } from './QuoteFooter';
 import { QuoteTerms } from './QuoteTerms';
@@ -28,7 +29,12 @@ export function QuoteForm({ recipient, corridors, balances, config, initialSendA
   return (
     <Screen
       title={t('send.quote.title')}
-      footer={<QuoteFooter draft={draft} availableAud={balances.AUD} config={config} />}
+      footer={
+        <>
+          <KeyboardAmountRow draft={draft} recipient={recipient} />
+          <QuoteFooter draft={draft} availableAud={balances.AUD} limits={config.transfers} />
+        </>
+      }
     >
       <RecipientCard recipient={recipient} onChange={changeRecipient} />
       <Notice message={warning} />

@@ -4,10 +4,19 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { TextButton } from '../../components/TextButton';
 import { describeAccount } from '../../utils/describeAccount';
+import { useIsLargeText } from './useIsLargeText';
 
 export function RecipientCard({ recipient, onChange }) {
   const { t } = useTranslation();
   const { name, countryCode, handle } = recipient;
+  const isLargeText = useIsLargeText();
+  const changeButton = (
+    <TextButton
+      label={t('send.quote.change')}
+      aria-label={t('send.quote.changeRecipient')}
+      onPress={onChange}
+    />
+  );
 
   return (
     <Card padding="listRows">
@@ -15,14 +24,9 @@ export function RecipientCard({ recipient, onChange }) {
         leading={<Avatar name={name} countryCode={countryCode} />}
         title={name}
         subtitle={handle ? `@${handle}` : describeAccount(t, recipient)}
-        trailing={
-          <TextButton
-            label={t('send.quote.change')}
-            aria-label={t('send.quote.changeRecipient')}
-            onPress={onChange}
-          />
-        }
+        trailing={isLargeText ? null : changeButton}
       />
+      {isLargeText ? changeButton : null}
     </Card>
   );
 }

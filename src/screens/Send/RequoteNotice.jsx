@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
+import { useTransferFormatters } from '../../hooks/useTransferFormatters';
 import { getFirstName } from '../../utils/names';
-import { useTransferFormatters } from './useTransferFormatters';
 
 /** Says why the previous quote was replaced, and how `quote` differs from it. */
 export function RequoteNotice({ requote: { code, previousQuote }, quote }) {

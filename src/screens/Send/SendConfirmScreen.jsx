@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { DetailSkeleton } from '../../components/Skeleton';
-import { useGetConfigQuery } from '../../services/configApi';
+import { useTransferFormatters } from '../../hooks/useTransferFormatters';
 import { useQuoteQuery } from '../../services/quotesApi';
 import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
 import { combineQueries } from '../../utils/combineQueries';
@@ -14,7 +14,6 @@ import { getFirstName } from '../../utils/names';
 import { ConfirmFooter } from './ConfirmFooter';
 import { PriceRows } from './PriceRows';
 import { TransferHeader } from './TransferHeader';
-import { useTransferFormatters } from './useTransferFormatters';
 import { WalletMaximumNotice } from './WalletMaximumNotice';
 
 function QuoteSummary({ quote }) {
@@ -59,17 +58,14 @@ export function SendConfirmScreen({ route }) {
   const query = combineQueries({
     quote: quoteQuery,
     balances: useGetAvailableBalancesQuery(),
-    config: useGetConfigQuery(),
   });
-  const { balances, config } = query.currentData ?? {};
+  const balances = query.currentData?.balances;
 
   return (
     <Screen
       title={t('send.confirm.title')}
       footer={
-        query.currentData ? (
-          <ConfirmFooter quoteQuery={quoteQuery} balances={balances} config={config} />
-        ) : null
+        balances ? <ConfirmFooter quoteQuery={quoteQuery} availableAud={balances.AUD} /> : null
       }
     >
       <QueryState query={query} skeleton={<DetailSkeleton />}>

@@ -13,7 +13,6 @@ import { QuoteForm } from './QuoteForm';
 import { QuoteSkeleton } from './QuoteSkeleton';
 import { useDestinationQuery } from './useDestinationQuery';
 
-const AUD_PATTERN = /^\d+(\.\d{1,2})?$/;
 const UNKNOWN_DESTINATION_CODES = ['not_found', 'invalid_request'];
 
 /**
@@ -22,7 +21,7 @@ const UNKNOWN_DESTINATION_CODES = ['not_found', 'invalid_request'];
  */
 export function SendQuoteScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { recipientId, handle, sendAud, expectedName } = route.params ?? {};
+  const { recipientId, handle, sendAud = '', expectedName } = route.params ?? {};
   const destinationQuery = useDestinationQuery({ recipientId, handle });
   const balancesQuery = useGetAvailableBalancesQuery();
   const query = combineQueries({
@@ -37,17 +36,21 @@ export function SendQuoteScreen({ navigation, route }) {
   const isUnknown = (!recipientId && !handle) || UNKNOWN_DESTINATION_CODES.includes(error?.code);
   if (isUnknown || error?.params.field === 'handle') {
     return (
-      <Screen title={t('send.quote.title')}>
-        <EmptyState
-          icon="people-outline"
-          title={t('send.quote.unavailable.title')}
-          message={isUnknown ? t('send.quote.unavailable.message') : getErrorMessage(t, error)}
-        >
+      <Screen
+        title={t('send.quote.title')}
+        footer={
           <Button
             label={t('send.quote.unavailable.action')}
             onPress={() => navigation.navigate('Recipients', { isPicking: true })}
           />
-        </EmptyState>
+        }
+      >
+        <EmptyState
+          tone="warning"
+          icon="people-outline"
+          title={t('send.quote.unavailable.title')}
+          message={isUnknown ? t('send.quote.unavailable.message') : getErrorMessage(t, error)}
+        />
       </Screen>
     );
   }
@@ -67,7 +70,7 @@ export function SendQuoteScreen({ navigation, route }) {
       // Another destination or currency starts a new draft.
       key={`${recipient.id ?? recipient.handle}:${recipient.payoutCurrency}`}
       {...query.currentData}
-      initialSendAud={AUD_PATTERN.test(sendAud) ? sendAud : ''}
+      initialSendAud={String(sendAud)}
       warning={isHandleReassigned ? t('send.quote.handleReassigned') : null}
     />
   );

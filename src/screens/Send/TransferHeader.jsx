@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { DetailHeader } from '../../components/DetailHeader';
 import { StatusBadge } from '../../components/StatusBadge';
+import { useTransferFormatters } from '../../hooks/useTransferFormatters';
 import { describeStatus, getPhase } from './transferStatus';
-import { useTransferFormatters } from './useTransferFormatters';
 
 function getAmountColor(transfer) {
   if (transfer.sender) return 'positive';

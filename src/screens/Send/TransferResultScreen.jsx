@@ -6,11 +6,11 @@ import { CopyableDetailRow, DetailRow } from '../../components/DetailRow';
 import { PushPermissionCard } from '../../components/PushPermissionCard';
 import { ResultHeader } from '../../components/ResultHeader';
 import { Screen } from '../../components/Screen';
+import { useTransferFormatters } from '../../hooks/useTransferFormatters';
 import { getFirstName } from '../../utils/names';
 import { CollectionCodeCard } from './CollectionCodeCard';
 import { getPhase, isSettled } from './transferStatus';
 import { useLiveTransferQuery } from './useLiveTransferQuery';
-import { useTransferFormatters } from './useTransferFormatters';
 
 const APPEARANCES = {
   inProgress: { tone: 'positive', icon: 'paper-plane' },

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { CopyableDetailRow, DetailRow } from '../../components/DetailRow';
+import { useTransferFormatters } from '../../hooks/useTransferFormatters';
 import { isLocalPayout } from './isLocalPayout';
-import { useTransferFormatters } from './useTransferFormatters';
 
 export function TransferSummary({ transfer }) {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { AUD_DECIMALS } from '../../constants/currencies';
 
 /** Returns the error with which the server would refuse to confirm `quote`, or null. */
 export function findQuoteRestriction({ sendAud, remainingLimitAud }, availableAud) {
@@ -7,7 +8,8 @@ export function findQuoteRestriction({ sendAud, remainingLimitAud }, availableAu
     return { code: 'rolling_limit_exceeded', params: { remainingLimitAud } };
   }
   if (amountAud.gt(availableAud)) {
-    return { code: 'insufficient_balance', shortfallAud: amountAud.minus(availableAud) };
+    const shortfallAud = amountAud.minus(availableAud).toFixed(AUD_DECIMALS);
+    return { code: 'insufficient_balance', shortfallAud };
   }
   return null;
 }

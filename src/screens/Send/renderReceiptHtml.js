@@ -26,9 +26,9 @@ const STYLES = `
   h2 { margin-bottom: 2px; color: ${colors.positive}; font-size: 15px; }
   table { width: 100%; border-collapse: collapse; }
   tr { border-bottom: 1px solid ${colors.border}; }
-  th { padding: 6px 24px 6px 0; color: ${colors.textSecondary}; font-weight: 400; text-align: left;
+  th { padding: 7px 24px 7px 0; color: ${colors.textSecondary}; font-weight: 400; text-align: left;
     width: 45%; }
-  td { padding: 6px 0; font-weight: 600; text-align: right; }
+  td { padding: 7px 0; font-weight: 600; text-align: right; }
   footer { color: ${colors.textSecondary}; font-size: 12px; line-height: 18px; white-space: pre-line; }
 `;
 

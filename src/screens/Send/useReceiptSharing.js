@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { useTransferFormatters } from '../../hooks/useTransferFormatters';
 import { showErrorToast } from '../../utils/toasts';
 import { buildReceipt } from './buildReceipt';
 import { renderReceiptHtml } from './renderReceiptHtml';
-import { useTransferFormatters } from './useTransferFormatters';
 
 export function useReceiptSharing(transfer) {
   const { t, i18n } = useTranslation();

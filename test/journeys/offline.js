@@ -1,0 +1,50 @@
+import { expect, test } from '../browser/fixtures';
+import { confirmTransfer, KENYAN_ACCOUNT } from '../browser/sendSteps';
+
+async function openFilledQuote({ app, server }) {
+  const user = await server.createUser({ balances: { AUD: '100' } });
+  const recipient = await user.post('/recipients', KENYAN_ACCOUNT);
+  await app.openAs(user, `/send?recipientId=${recipient.id}&sendAud=100`);
+  await expect(app.getButton('Continue')).toBeEnabled();
+  return user;
+}
+
+test('sending is disabled offline, and recovers by itself', async ({ app, page, server, t }) => {
+  await openFilledQuote({ app, server });
+
+  await app.setOnline(false);
+  await expect(app.getText("You're offline").first()).toBeVisible();
+  await expect(app.getButton('Continue')).toBeDisabled();
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.url().endsWith('/quotes')),
+    app.typeText('You send', '50'),
+  ]);
+
+  await app.setOnline(true);
+  await confirmTransfer({ app, t });
+  await expect(app.getText('Grace will get KES 3,893.')).toBeVisible();
+  await expect(app.getText("You're offline")).toHaveCount(0);
+});
+
+test('a transfer whose response is lost ends on the original transfer', async ({
+  app,
+  page,
+  server,
+  t,
+}) => {
+  const user = await openFilledQuote({ app, server });
+  await page.route('**/transfers', async (route) => {
+    await route.fetch();
+    await app.setOnline(false);
+    await route.abort();
+  });
+
+  await confirmTransfer({ app, t });
+  await expect(app.getText('Checking your transfer')).toBeVisible();
+  await app.setOnline(true);
+
+  await expect(app.getText('Your money is on its way')).toBeVisible();
+  const { items: transfers } = await user.get('/transfers');
+  expect(transfers).toHaveLength(1);
+  await expect(app.getText(transfers[0].reference)).toBeVisible();
+});

@@ -1,0 +1,49 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
+import { createSendApp, typeAmount } from '../../support/sendApp';
+
+const CONTENT_WIDTH = 280;
+
+function createSmallPhoneApp({ fontScale = 1, isKeyboardVisible = false }) {
+  Dimensions.set({ window: { width: 320, height: 640, scale: 2, fontScale } });
+  useKeyboardState.mockImplementation((selector) => selector({ isVisible: isKeyboardVisible }));
+  return createSendApp();
+}
+
+describe('Send quote with the keyboard open', () => {
+  it.each([
+    ['You send', '100', 'KES 8,038'],
+    ['Grace gets', '8038', '$100.00'],
+  ])('repeats the other amount in the footer for "%s"', async (label, text, expectedAmount) => {
+    await createSmallPhoneApp({ isKeyboardVisible: true }).openQuote();
+
+    await typeAmount(label, text);
+
+    expect(screen.getByText(expectedAmount)).toBeOnTheScreen();
+  });
+});
+
+describe('Send confirmation with 200% font size at 320 points', () => {
+  it('shrinks a long amount to one line that is still larger than body text', async () => {
+    const app = createSmallPhoneApp({ fontScale: 2 });
+    app.mockQuote({ receiveAmount: '828626' });
+    await app.openConfirmation();
+    const [amount] = screen.getAllByText('KES 828,626');
+
+    fireEvent(amount, 'layout', { nativeEvent: { layout: { width: CONTENT_WIDTH } } });
+
+    expect(amount).toHaveStyle({ fontSize: 38 });
+    expect(amount).toHaveProp('allowFontScaling', false);
+  });
+
+  it('pins Confirm outside the scrolling content', async () => {
+    await createSmallPhoneApp({ fontScale: 2 }).openConfirmation();
+
+    const content = within(screen.UNSAFE_getAllByType(KeyboardAwareScrollView).at(-1));
+
+    expect(content.getByText('to Grace Wanjiru')).toBeOnTheScreen();
+    expect(content.queryByRole('button', { name: 'Confirm' })).not.toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
+  });
+});

@@ -1,0 +1,208 @@
+import { screen } from '@testing-library/react-native';
+import { MONEY_ACTION_STORAGE_KEY } from '../../../src/constants/storageKeys';
+import { buildApiError } from '../../support/fixtures';
+import { createSendApp, delayResponse } from '../../support/sendApp';
+import { buildTransfer } from '../../support/sendFixtures';
+import { advanceTime, flushUpdates, pressButton } from '../../support/testApp';
+
+const LOOKUP_URL = /^\/idempotency-keys\//;
+const LOOKUP_INTERVAL_MS = 3000;
+const LOOKUP_RESPONSES = {
+  unavailable: [503, buildApiError('service_unavailable')],
+  notFound: [404, buildApiError('not_found')],
+  committed: [200, { statusCode: 201, body: buildTransfer() }],
+};
+
+const mockLookup = (app, result) => app.api.onGet(LOOKUP_URL).reply(...LOOKUP_RESPONSES[result]);
+const getStoredAction = (app) => app.device.secureStorage.values.get(MONEY_ACTION_STORAGE_KEY);
+const listSubmissions = (app) =>
+  app
+    .listRequests('post', '/transfers')
+    .map(({ body, headers }) => ({ body, key: headers['Idempotency-Key'] }));
+
+async function confirmWithTimeout(lookupResult) {
+  const app = createSendApp();
+  await app.openConfirmation();
+  app.api.onPost('/transfers').timeout();
+  mockLookup(app, lookupResult);
+  await pressButton('Confirm');
+  return app;
+}
+
+async function waitForNextLookup() {
+  await advanceTime(LOOKUP_INTERVAL_MS);
+  await flushUpdates();
+}
+
+async function restartApp(app) {
+  screen.unmount();
+  await app.open();
+  await flushUpdates();
+}
+
+describe('A transfer with an unknown outcome', () => {
+  it.each([
+    ['a timeout', (handler) => handler.timeout()],
+    ['a network error', (handler) => handler.networkError()],
+    ['a 502 response', (handler) => handler.reply(502, '<h1>Bad Gateway</h1>')],
+  ])('shows "Checking your transfer" after %s', async (_cause, mockFailure) => {
+    const app = createSendApp();
+    await app.openConfirmation();
+    mockFailure(app.api.onPost('/transfers'));
+    mockLookup(app, 'unavailable');
+
+    await pressButton('Confirm');
+
+    expect(screen.getByText('Checking your transfer')).toBeOnTheScreen();
+  });
+
+  it('is never repeated silently', async () => {
+    const app = await confirmWithTimeout('unavailable');
+    await advanceTime(30_000);
+    mockLookup(app, 'notFound');
+
+    await advanceTime(30_000);
+
+    expect(listSubmissions(app)).toHaveLength(1);
+  });
+
+  it('ends on the result when the lookup finds it', async () => {
+    const app = await confirmWithTimeout('unavailable');
+    mockLookup(app, 'committed');
+
+    await waitForNextLookup();
+
+    expect(screen.getByText('Your money is on its way')).toBeOnTheScreen();
+    expect(screen.queryByText('Checking your transfer')).not.toBeOnTheScreen();
+  });
+
+  it('sends the same key and body on Retry after a 404', async () => {
+    const app = await confirmWithTimeout('notFound');
+    const [submission] = listSubmissions(app);
+
+    await pressButton('Retry');
+
+    expect(submission).toEqual({ body: { quoteId: 'quote-1' }, key: expect.any(String) });
+    expect(listSubmissions(app)).toEqual([submission, submission]);
+  });
+
+  it('shows the original transfer on Retry after the quote has expired', async () => {
+    const app = await confirmWithTimeout('notFound');
+    await advanceTime(61_000);
+    app.mockTransfer();
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('BB7K2M9QXD4T')).toBeOnTheScreen();
+    expect(app.listRequests('post', '/quotes')).toHaveLength(1);
+  });
+
+  it('requotes when Retry finds that the quote expired unused', async () => {
+    const app = await confirmWithTimeout('notFound');
+    app.api.onPost('/transfers').reply(409, buildApiError('quote_expired'));
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Quote expired')).toBeOnTheScreen();
+  });
+
+  it('returns to Confirm and discards the key on Cancel', async () => {
+    const app = await confirmWithTimeout('notFound');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
+    expect(getStoredAction(app)).toBeUndefined();
+  });
+
+  it('ends on the result when Cancel finds that it has committed', async () => {
+    const app = await confirmWithTimeout('notFound');
+    mockLookup(app, 'committed');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Your money is on its way')).toBeOnTheScreen();
+  });
+});
+
+describe('A transfer interrupted by a restart', () => {
+  it('has its key stored before the request is sent', async () => {
+    const app = createSendApp();
+    await app.openConfirmation();
+    let storedAction;
+    app.api.onPost('/transfers').reply(() => {
+      storedAction = JSON.parse(getStoredAction(app));
+      return [201, buildTransfer()];
+    });
+
+    await pressButton('Confirm');
+
+    expect(storedAction.idempotencyKey).toBe(listSubmissions(app)[0].key);
+  });
+
+  it('shows "Checking your transfer" again', async () => {
+    const app = await confirmWithTimeout('unavailable');
+
+    await restartApp(app);
+
+    expect(screen.getByText('Checking your transfer')).toBeOnTheScreen();
+  });
+
+  it('is confirmed and discarded when the lookup finds it', async () => {
+    const app = await confirmWithTimeout('unavailable');
+    mockLookup(app, 'committed');
+
+    await restartApp(app);
+
+    expect(screen.getByText(/We received your transfer/)).toBeOnTheScreen();
+    expect(getStoredAction(app)).toBeUndefined();
+  });
+
+  it('sends the stored key and body on Retry', async () => {
+    const app = await confirmWithTimeout('notFound');
+    const [submission] = listSubmissions(app);
+    await restartApp(app);
+
+    await pressButton('Retry');
+
+    expect(listSubmissions(app)).toEqual([submission, submission]);
+  });
+});
+
+describe('Money action edge cases', () => {
+  it('sends no second request while the first is in flight', async () => {
+    const app = createSendApp();
+    await app.openConfirmation();
+    app.api.onPost('/transfers').reply(delayResponse(10_000, [201, buildTransfer()]));
+    await pressButton('Confirm');
+
+    await pressButton('Back');
+    await pressButton('Continue');
+    await pressButton('Confirm');
+
+    expect(listSubmissions(app)).toHaveLength(1);
+  });
+
+  it('ignores a late 404 from an earlier lookup during a retry', async () => {
+    const app = await confirmWithTimeout('unavailable');
+    app.api.onGet(LOOKUP_URL).reply(delayResponse(5000, LOOKUP_RESPONSES.notFound));
+    app.api.onPost('/transfers').reply(delayResponse(10_000, [201, buildTransfer()]));
+    await advanceTime(LOOKUP_INTERVAL_MS + 5000);
+    await pressButton('Retry');
+
+    await advanceTime(5000);
+
+    expect(screen.getByText('Checking your transfer')).toBeOnTheScreen();
+  });
+
+  it('sends nothing and shows an error when the key cannot be stored', async () => {
+    const app = createSendApp();
+    await app.openConfirmation();
+    jest.spyOn(app.device.secureStorage, 'setItem').mockRejectedValue(new Error('Keystore error'));
+
+    await pressButton('Confirm');
+
+    expect(listSubmissions(app)).toEqual([]);
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
+  });
+});
