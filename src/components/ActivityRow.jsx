@@ -83,7 +83,9 @@ export function ActivityRow({ activity, isDateHidden }) {
       subtitleColor={OPEN_STATUSES.includes(status) ? 'warning' : 'textSecondary'}
       value={amount.text}
       valueColor={amount.color}
-      valueCaption={formatCounterAmount(activity, formatters)}
+      valueCaption={
+        REVERSED_STATUSES.includes(status) ? null : formatCounterAmount(activity, formatters)
+      }
       onPress={() => navigation.navigate(...DETAIL_ROUTES[type](activity))}
     />
   );

@@ -22,7 +22,7 @@ function RowLine({ variant, label, labelColor, labelLineLimit, value, valueColor
         {label}
       </Text>
       {value ? (
-        <Text variant={variant} color={valueColor} className="max-w-full">
+        <Text variant={variant} color={valueColor} className="ml-auto max-w-full text-right">
           {value}
         </Text>
       ) : null}
