@@ -1,13 +1,16 @@
 import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const MINIMUM_LABEL_WIDTH = 80;
-const ROW_CLASSES = 'min-h-16 flex-row items-center gap-3 px-4 py-2.5';
+const MINIMUM_LABEL_WIDTH = 74;
+// On a narrow screen, a longer value takes the caption size so that it stays beside the title.
+const LONG_VALUE_LENGTH = 12;
 
 /** Puts `value` at the right of `label`, or under it when it would leave the label too little room. */
 function RowLine({ variant, label, labelColor, labelLineLimit, value, valueColor }) {
   const { fontScale } = useWindowDimensions();
+  const isValueSmall = useIsNarrowScreen() && value?.length > LONG_VALUE_LENGTH;
   if (!label && !value) return null;
 
   return (
@@ -22,7 +25,12 @@ function RowLine({ variant, label, labelColor, labelLineLimit, value, valueColor
         {label}
       </Text>
       {value ? (
-        <Text variant={variant} color={valueColor} className="ml-auto max-w-full text-right">
+        <Text
+          variant={isValueSmall ? 'caption' : variant}
+          weight={variant === 'row' ? 'semibold' : 'normal'}
+          color={valueColor}
+          className="ml-auto max-w-full text-right"
+        >
           {value}
         </Text>
       ) : null}
@@ -46,6 +54,9 @@ export function ListRow({
   onPress,
   ...props
 }) {
+  const spacingClasses = useIsNarrowScreen() ? 'gap-2.5 px-3' : 'gap-3 px-4';
+  const rowClasses = `min-h-16 flex-row items-center py-2.5 ${spacingClasses}`;
+
   const content = (
     <>
       {leading}
@@ -73,7 +84,7 @@ export function ListRow({
 
   if (!onPress) {
     return (
-      <View className={ROW_CLASSES} {...props}>
+      <View className={rowClasses} {...props}>
         {content}
       </View>
     );
@@ -82,7 +93,7 @@ export function ListRow({
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className={`${ROW_CLASSES} active:opacity-60`}
+      className={`${rowClasses} active:opacity-60`}
       {...props}
     >
       {content}

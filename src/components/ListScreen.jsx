@@ -117,7 +117,8 @@ export function ListScreen({
           </QueryState>
         }
         ListFooterComponent={rows.length > 0 ? <NextPageStatus query={query} /> : null}
-        onEndReached={loadNextPage}
+        // RTK Query ignores fetchNextPage during a fetch, and FlatList reports each end only once.
+        onEndReached={query.isFetching ? undefined : loadNextPage}
         onEndReachedThreshold={1}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"

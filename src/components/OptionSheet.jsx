@@ -1,10 +1,13 @@
 import { View } from 'react-native';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
 /** Offers one of `options`: `{ value, label, description?, leading? }`. */
 export function OptionSheet({ isVisible, title, options, value, onChange, onClose }) {
+  const isNarrowScreen = useIsNarrowScreen();
+
   function selectOption(option) {
     onClose();
     if (option.value !== value) onChange(option.value);
@@ -12,7 +15,7 @@ export function OptionSheet({ isVisible, title, options, value, onChange, onClos
 
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose}>
-      <View role="radiogroup" aria-label={title} className="-mx-4">
+      <View role="radiogroup" aria-label={title} className={isNarrowScreen ? '-mx-3' : '-mx-4'}>
         {options.map((option) => (
           <ListRow
             key={option.value}

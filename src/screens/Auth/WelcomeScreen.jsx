@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { LanguagePill } from './LanguagePill';
 import { WelcomeArtwork } from './WelcomeArtwork';
 
 const BENEFIT_ICONS = { instant: 'flash', lowCost: 'pricetag', safe: 'shield-checkmark' };
-const NARROW_SCREEN_WIDTH = 360;
 
 function Benefits() {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ function Benefits() {
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const headlineVariant = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'title' : 'amount';
+  const headlineVariant = useIsNarrowScreen() ? 'title' : 'amount';
 
   return (
     <View className="flex-1 bg-tabBar" style={{ paddingBottom: insets.bottom }}>
