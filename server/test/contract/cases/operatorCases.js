@@ -1,0 +1,42 @@
+import { submitKyc } from '../../support/kyc.js';
+import { createOtcRequest } from '../../support/otc.js';
+import { sendTransfer } from '../../support/transfers.js';
+import { withResource } from './resourceCases.js';
+
+const REASON = { reason: 'Requested by phone' };
+
+const withCustomer = (body) => withResource((user) => user, body);
+const withOtcRequest = (body) => withResource((user) => createOtcRequest(user), body);
+const withTransfer = (sendAud, body) =>
+  withResource((user) => sendTransfer(user, { sendAud }), body);
+const withSubmission = (body) =>
+  withResource(async (_user, server) => submitKyc(await server.createUser()), body);
+
+/** Requests that an operator sends. The user of each case is the customer concerned. */
+export const operatorCases = [
+  { name: 'GET /operator/queues' },
+  { name: 'GET /operator/positions' },
+  { name: 'GET /operator/audit-log' },
+  { name: 'GET /operator/customers', buildInput: ({ email }) => ({ query: { query: email } }) },
+  { name: 'GET /operator/customers/{id}', buildInput: withCustomer() },
+  { name: 'POST /operator/customers/{id}/freeze', buildInput: withCustomer(REASON) },
+  { name: 'POST /operator/customers/{id}/unfreeze', buildInput: withCustomer(REASON) },
+  { name: 'GET /operator/kyc' },
+  { name: 'GET /operator/kyc/{id}', buildInput: withSubmission() },
+  { name: 'POST /operator/kyc/{id}/approve', buildInput: withSubmission() },
+  { name: 'POST /operator/kyc/{id}/reject', buildInput: withSubmission(REASON) },
+  { name: 'GET /operator/transfers' },
+  { name: 'GET /operator/transfers/{id}', buildInput: withTransfer('100') },
+  { name: 'POST /operator/transfers/{id}/recheck', buildInput: withTransfer('100') },
+  { name: 'POST /operator/transfers/{id}/release', buildInput: withTransfer('10000') },
+  { name: 'POST /operator/transfers/{id}/refund', buildInput: withTransfer('10000', REASON) },
+  { name: 'GET /operator/otc' },
+  { name: 'POST /operator/otc/{id}/quote', buildInput: withOtcRequest({ quotedPrice: '100100' }) },
+  { name: 'POST /operator/otc/{id}/decline', buildInput: withOtcRequest(REASON) },
+  { name: 'PUT /operator/prices/EPT', buildInput: () => ({ body: { aud: '0.45' } }) },
+  { name: 'GET /operator/interest-rates' },
+  {
+    name: 'POST /operator/interest-rates',
+    buildInput: () => ({ body: { asset: 'XRP', aprPct: '3' } }),
+  },
+];

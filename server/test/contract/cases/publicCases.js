@@ -1,0 +1,27 @@
+import { TEST_PASSWORD } from '../../../dev/testLogins.js';
+import { createPasswordClient, NEW_PASSWORD } from '../../support/passwords.js';
+
+/** The only operations that need no session. */
+export const publicCases = [
+  { name: 'GET /health' },
+  { name: 'GET /ready' },
+  { name: 'GET /config' },
+  { name: 'GET /corridors' },
+  { name: 'GET /checkout-return' },
+  {
+    name: 'POST /auth/signup',
+    buildInput: (user) => ({ body: { email: `new-${user.email}`, password: NEW_PASSWORD } }),
+  },
+  {
+    name: 'POST /auth/login',
+    buildInput: ({ email }) => ({ body: { email, password: TEST_PASSWORD } }),
+  },
+  { name: 'POST /auth/password-resets', buildInput: ({ email }) => ({ body: { email } }) },
+  {
+    name: 'POST /auth/password-resets/confirm',
+    async buildInput({ email }, server) {
+      const code = await createPasswordClient(server).requestCode(email);
+      return { body: { email, code, newPassword: NEW_PASSWORD } };
+    },
+  },
+];

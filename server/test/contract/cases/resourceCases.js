@@ -1,0 +1,93 @@
+import { createFunding } from '../../support/fundings.js';
+import { createOtcRequest, quoteOtcRequest } from '../../support/otc.js';
+import { START_TIME } from '../../support/testServer.js';
+import { createTradeQuote, placeTrade } from '../../support/trades.js';
+import {
+  createQuote,
+  createRecipient,
+  KENYAN_RECIPIENT,
+  sendTransfer,
+} from '../../support/transfers.js';
+import { depositToVault } from '../../support/vault.js';
+
+/** Returns a `buildInput` that puts the ID of a new resource in the path. */
+export function withResource(createResource, body) {
+  return async (user, server) => ({ path: { id: (await createResource(user, server)).id }, body });
+}
+
+/** Deposits before the month ends. START_TIME is on the 1st, when the interest is paid. */
+async function createInterestPayment(user, { clock, runJobs }) {
+  clock.advanceBy({ days: -2 });
+  await depositToVault(user, '1', 'BTC');
+  clock.freezeAt(START_TIME);
+  await runJobs();
+  return (await user.get('/vault/interest-payments')).body.items[0];
+}
+
+async function createQuotedOtcRequest(user, server) {
+  return quoteOtcRequest(await server.createOperator(), await createOtcRequest(user));
+}
+
+const withRecipient = (body) => withResource((user) => createRecipient(user), body);
+
+/** Requests that name a resource of the caller, which no other user may read or change. */
+export const resourceCases = [
+  { name: 'GET /recipients/{id}', buildInput: withRecipient() },
+  { name: 'PUT /recipients/{id}', buildInput: withRecipient({ ...KENYAN_RECIPIENT, name: 'Joy' }) },
+  { name: 'PATCH /recipients/{id}', buildInput: withRecipient({ name: 'Joy' }) },
+  { name: 'DELETE /recipients/{id}', buildInput: withRecipient() },
+  { name: 'GET /fundings/{id}', buildInput: withResource((user) => createFunding(user)) },
+  {
+    name: 'GET /transfers/{id}',
+    buildInput: withResource((user) => sendTransfer(user, { sendAud: '100' })),
+  },
+  {
+    name: 'GET /trades/{id}',
+    buildInput: withResource((user) => placeTrade(user, { quoteAmount: '100' })),
+  },
+  { name: 'GET /otc/{id}', buildInput: withResource(createQuotedOtcRequest) },
+  { name: 'POST /otc/{id}/accept', buildInput: withResource(createQuotedOtcRequest) },
+  { name: 'POST /otc/{id}/decline', buildInput: withResource(createQuotedOtcRequest) },
+  { name: 'GET /vault/moves/{id}', buildInput: withResource((user) => depositToVault(user, '1')) },
+  { name: 'GET /vault/interest-payments/{id}', buildInput: withResource(createInterestPayment) },
+  {
+    name: 'POST /quotes',
+    async buildInput(user) {
+      const recipient = await createRecipient(user);
+      return { body: { recipientId: recipient.id, receiveAmount: '8038' } };
+    },
+  },
+  {
+    name: 'POST /transfers',
+    async buildInput(user) {
+      const quote = await createQuote(user, { sendAud: '100' });
+      return { body: { quoteId: quote.id } };
+    },
+  },
+  {
+    name: 'POST /trades',
+    async buildInput(user) {
+      const quote = await createTradeQuote(user, { quoteAmount: '100' });
+      return { body: { quoteId: quote.id } };
+    },
+  },
+  {
+    name: 'POST /notifications/read',
+    async buildInput(user, server) {
+      const sender = await server.createApprovedUser({ balances: { AUD: '100' } });
+      await sendTransfer(sender, { handle: user.handle, sendAud: '100' });
+      const [notification] = (await user.get('/notifications')).body.items;
+      return { body: { lastNotificationId: notification.id } };
+    },
+  },
+  {
+    name: 'GET /idempotency-keys/{key}',
+    async buildInput(user) {
+      await user
+        .post('/fundings', { amountAud: '200' })
+        .set('Idempotency-Key', 'key-1')
+        .expect(201);
+      return { path: { key: 'key-1' } };
+    },
+  },
+];
