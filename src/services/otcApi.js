@@ -37,7 +37,8 @@ export const {
   useListOtcRequestsInfiniteQuery,
   useQuoteOtcRequestMutation,
 } = otcApi;
-export const { useQueryState: useOtcRequestState } = otcApi.endpoints.getOtcRequest;
+export const useOtcRequestState = otcApi.endpoints.getOtcRequest.useQueryState;
+export const useOtcRequestsState = otcApi.endpoints.listOtcRequests.useInfiniteQueryState;
 
 /** @returns {import('./moneyActions').MoneyRequest} */
 export const buildOtcAcceptance = (id) => ({ kind: 'trade', url: `/otc/${id}/accept` });

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AssetIcon } from '../../components/AssetIcon';
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
-import { ASSETS } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useListOtcQueueInfiniteQuery } from '../../services/otcApi';
+import { describeOtcOrder } from '../../utils/describeOtcOrder';
 import { EmptyList } from './EmptyList';
 import { getCustomerName } from './getCustomerName';
 
@@ -13,7 +13,7 @@ function QueueRow({ request }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAud, formatDuration, formatPrice } = useFormatters();
-  const { base, side, amount, customer, quotedPrice, ageSeconds } = request;
+  const { base, amount, customer, quotedPrice, ageSeconds } = request;
   const status = quotedPrice
     ? t('otc.desk.quotedAt', { price: formatPrice(quotedPrice) })
     : t('operator.waiting', { duration: formatDuration(ageSeconds) });
@@ -21,7 +21,7 @@ function QueueRow({ request }) {
   return (
     <ListRow
       leading={<AssetIcon asset={base} />}
-      title={t(`otc.order.${side}`, { assetName: ASSETS[base].name })}
+      title={describeOtcOrder(t, request)}
       subtitle={getCustomerName(customer)}
       value={formatAud(amount)}
       valueCaption={status}

@@ -8,13 +8,15 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { DetailSkeleton } from '../../components/Skeleton';
 import { StatusBadge } from '../../components/StatusBadge';
-import { ASSETS } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
+import { describeOtcOrder } from '../../utils/describeOtcOrder';
 import { DeclineButton } from './DeclineButton';
 import { describeStatus } from './otcStatus';
 import { OtcTerms } from './OtcTerms';
 import { OtcTimeline } from './OtcTimeline';
 import { QuoteActions } from './QuoteActions';
+import { ShortfallNotice } from './ShortfallNotice';
+import { UnpricedDetails } from './UnpricedDetails';
 import { useLiveOtcRequest } from './useLiveOtcRequest';
 
 function OtcActions({ request }) {
@@ -56,16 +58,18 @@ export function OtcDetailScreen({ route }) {
       footer={request ? <OtcActions request={request} /> : null}
     >
       <QueryState query={query} skeleton={<DetailSkeleton />}>
-        {({ base, side, amount, status }) => (
+        {({ base, amount, status }) => (
           <>
             <DetailHeader
               icon={<AssetIcon asset={base} size={64} />}
               amount={formatAud(amount)}
-              caption={t(`otc.order.${side}`, { assetName: ASSETS[base].name })}
+              caption={describeOtcOrder(t, request)}
               badge={<StatusBadge {...describeStatus(t, request)} />}
             />
+            {status === 'quoted' ? <ShortfallNotice request={request} /> : null}
             {status === 'quoted' || status === 'accepted' ? <OtcTerms request={request} /> : null}
             <OtcTimeline request={request} />
+            {status === 'requested' ? <UnpricedDetails request={request} /> : null}
           </>
         )}
       </QueryState>

@@ -5,22 +5,35 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
-import { ASSETS } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useListOtcRequestsInfiniteQuery } from '../../services/otcApi';
+import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { useListOtcRequestsInfiniteQuery, useOtcRequestsState } from '../../services/otcApi';
+import { describeOtcOrder } from '../../utils/describeOtcOrder';
 import { describeStatus, isRequestOpen } from './otcStatus';
+
+const POLLING_INTERVAL_MS = 5000;
+
+/** Polls while a request is open, unless that would discard a second page that is loaded. */
+function useLiveRequests() {
+  const pages = useOtcRequestsState().data?.pages;
+  const isEnabled = pages?.length === 1 && pages[0].items.some(isRequestOpen);
+  return useListOtcRequestsInfiniteQuery(
+    undefined,
+    usePollingOptions(POLLING_INTERVAL_MS, { isEnabled }),
+  );
+}
 
 function RequestRow({ request }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAud, formatShortTimestamp } = useFormatters();
-  const { id, base, side, amount, createdAt } = request;
+  const { id, base, amount, createdAt } = request;
   const status = describeStatus(t, request);
 
   return (
     <ListRow
       leading={<AssetIcon asset={base} />}
-      title={t(`otc.order.${side}`, { assetName: ASSETS[base].name })}
+      title={describeOtcOrder(t, request)}
       subtitle={status.label}
       subtitleColor={isRequestOpen(request) ? status.tone : 'textSecondary'}
       value={formatAud(amount)}
@@ -34,10 +47,12 @@ const renderRequest = (request) => <RequestRow request={request} />;
 
 export function OtcRequestsScreen({ navigation }) {
   const { t } = useTranslation();
+  const requestsQuery = useLiveRequests();
+
   return (
     <ListScreen
       title={t('otc.title')}
-      query={useListOtcRequestsInfiniteQuery()}
+      query={requestsQuery}
       renderItem={renderRequest}
       emptyState={
         <EmptyState

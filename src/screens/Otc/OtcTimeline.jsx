@@ -5,11 +5,17 @@ import { describeStatus, isRequestOpen } from './otcStatus';
 
 export function OtcTimeline({ request }) {
   const { t } = useTranslation();
-  const { formatRelativeDateTime } = useFormatters();
-  const { status, quotedPrice, createdAt, updatedAt } = request;
+  const { formatPrice, formatRelativeDateTime } = useFormatters();
+  const { base, status, quotedPrice, createdAt, updatedAt } = request;
 
   function getPricingSteps() {
-    if (quotedPrice) return [{ title: t('otc.timeline.priced'), state: 'completed' }];
+    if (quotedPrice) {
+      const caption = t('otc.timeline.pricedCaption', {
+        price: formatPrice(quotedPrice),
+        asset: base,
+      });
+      return [{ title: t('otc.timeline.priced'), caption, state: 'completed' }];
+    }
     if (status !== 'requested') return [];
     return [
       {

@@ -1,0 +1,22 @@
+import { addHours } from 'date-fns/addHours';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { DetailRow } from '../../components/DetailRow';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useGetConfigQuery } from '../../services/configApi';
+import { ReferencePriceRow } from './ReferencePriceRow';
+
+export function UnpricedDetails({ request: { base, createdAt } }) {
+  const { t } = useTranslation();
+  const { formatRelativeDateTime } = useFormatters();
+  const { data: config } = useGetConfigQuery();
+  if (!config) return null;
+
+  const expiresAt = addHours(createdAt, config.otc.requestTtlHours).toISOString();
+  return (
+    <Card padding="detailRows">
+      <ReferencePriceRow asset={base} />
+      <DetailRow label={t('otc.detail.openUntil')} value={formatRelativeDateTime(expiresAt)} />
+    </Card>
+  );
+}
