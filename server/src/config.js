@@ -14,6 +14,8 @@ const httpsUrl = createPatternValidator(
 const encryptionKey = createPatternValidator(/^[\da-f]{64}$/i, '64 hexadecimal digits', (value) =>
   Buffer.from(value, 'hex'),
 );
+// A worker keeps one connection for LISTEN, and needs another for its statements.
+const poolSize = createPatternValidator(/^([2-9]|[1-9]\d+)$/, 'an integer of at least 2', Number);
 // envalid's own validator refuses 0, which asks the system for a free port.
 const portNumber = createPatternValidator(/^\d+$/, 'a port number', (value) => {
   if (Number(value) > 65_535) throw new Error('Expected a port number up to 65535');
@@ -37,7 +39,7 @@ export const SERVER_SETTINGS = {
   PORT: portNumber({ default: 4000 }),
   METRICS_HOST: host({ default: '127.0.0.1' }),
   METRICS_PORT: portNumber({ default: undefined }),
-  DATABASE_POOL_SIZE: positiveInteger({ default: 16 }),
+  DATABASE_POOL_SIZE: poolSize({ default: 16 }),
   WORKER_CONCURRENCY: positiveInteger({ default: 8 }),
   USER_REQUESTS_PER_MINUTE: positiveInteger({ default: 600 }),
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import pinoHttp from 'pino-http';
 import { serializeError } from '../logger.js';
 
+const LEVELS_BY_STATUS = { 500: 'error', 503: 'warn' };
 const REQUEST_ID_PATTERN = /^[\w-]{8,64}$/;
 
 /** Logs one line per request. It has the route's pattern, never its URL, headers or body. */
@@ -15,7 +16,7 @@ export function createRequestLogger(logger) {
     // pino-http serialises `req` even though the quiet loggers never write it.
     serializers: { err: serializeError, req: () => undefined },
     customAttributeKeys: { reqId: 'requestId' },
-    customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
+    customLogLevel: (_request, response) => LEVELS_BY_STATUS[response.statusCode] ?? 'info',
     customSuccessObject: describeRequest,
     customErrorObject: (request, response, error, timing) => ({
       ...describeRequest(request, response, timing),

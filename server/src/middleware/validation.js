@@ -27,6 +27,7 @@ export function createValidators(config) {
       validateSecurity: false,
       validateResponses: config.isResponseValidationEnabled,
     }),
+    rejectInfiniteNumbers,
   ];
 }
 
@@ -43,4 +44,14 @@ function assertStorable(value, path) {
   }
   if (typeof value !== 'object' || value === null) return;
   for (const [key, child] of Object.entries(value)) assertStorable(child, [...path, key]);
+}
+
+// The validator converts `Infinity` and `1e999` to a number, and then skips its range checks.
+function rejectInfiniteNumbers(request, _response, next) {
+  for (const [field, value] of Object.entries({ ...request.params, ...request.query })) {
+    if (typeof value === 'number' && !Number.isFinite(value)) {
+      throw createCommonError('invalid_request', { field });
+    }
+  }
+  next();
 }

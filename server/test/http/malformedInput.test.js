@@ -29,6 +29,8 @@ describe('malformed input', () => {
     ['/activity?cursor=99999999999999999999', 'cursor'],
     ['/activity?cursor=1&cursor=2', 'cursor'],
     ['/activity?limit=0', 'limit'],
+    ['/activity?limit=1e999', 'limit'],
+    ['/statements/Infinity', 'financialYear'],
     ['/activity?type=%00', 'type'],
     ['/activity?type=%E0%A4%A', 'type'],
     ['/activity?userId=1', 'userId'],

@@ -65,7 +65,7 @@ function creditBalances(context, userId, { balances = {} }) {
     from: currency === 'AUD' ? PLATFORM_ACCOUNTS.funding : PLATFORM_ACCOUNTS.exchange,
     to: getAvailableAccount(userId),
     currency,
-    amount: new Big(amount),
+    amount: new Big(String(amount)),
   }));
   return postToLedger(context, [{ type: 'opening_balance', referenceId: userId, movements }]);
 }

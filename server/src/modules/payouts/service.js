@@ -1,11 +1,10 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { processInBatches } from '../../jobs/batches.js';
 import { formatAmount } from '../../utils/amounts.js';
 import { findApprovedIdentity } from '../kyc/repository.js';
 import { completeTransfer, refundTransfer } from '../transfers/settlement.js';
 import { withUserLock } from '../users/service.js';
 import { claimPayout, finishAttempt, selectProcessingTransfers } from './repository.js';
-
-const BATCH_SIZE = 8;
 
 /**
  * Submits or polls the payout of a processing transfer, and settles it on a final answer. Returns
@@ -27,13 +26,12 @@ export async function advancePayout(context, transferId) {
 }
 
 /** Advances every transfer that became processing at or after the Date `since`. */
-export async function advancePayoutsSince(context, since) {
-  let batch = [];
-  do {
-    const range = { since, afterSequence: batch.at(-1)?.sequence ?? 0, rowLimit: BATCH_SIZE };
-    batch = await selectProcessingTransfers(context, range);
-    await Promise.all(batch.map((transfer) => advancePayout(context, transfer.id)));
-  } while (batch.length === BATCH_SIZE);
+export function advancePayoutsSince(context, since) {
+  return processInBatches(
+    context,
+    (range) => selectProcessingTransfers(context, { since, ...range }),
+    (transfer) => advancePayout(context, transfer.id),
+  );
 }
 
 async function requestPayoutResult(context, claim) {

@@ -43,9 +43,11 @@ export function lockUsers(context, userIds) {
   );
 }
 
-export async function lockUser(context, userId) {
-  const [user] = await lockUsers(context, [userId]);
-  return user;
+export function lockUser(context, userId) {
+  return queryRow(
+    context,
+    sql`SELECT ${USER_COLUMNS} FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
+  );
 }
 
 export function updatePreferences(context, { userId, handle, language, isPushEnabled }) {

@@ -1,0 +1,20 @@
+import { describe, expect, it, vi } from 'vitest';
+import { processInBatches } from '../../src/jobs/batches.js';
+import { createLogger } from '../../src/logger.js';
+
+const context = { logger: createLogger({ level: 'silent' }) };
+const ROWS = Array.from({ length: 20 }, (_value, index) => ({ sequence: index + 1 }));
+
+async function selectRows({ afterSequence, rowLimit }) {
+  return ROWS.filter(({ sequence }) => sequence > afterSequence).slice(0, rowLimit);
+}
+
+describe('processInBatches', () => {
+  it('processes every row once, even after one has failed', async () => {
+    const processRow = vi.fn(async () => {}).mockRejectedValueOnce(new Error('Row is invalid'));
+
+    await processInBatches(context, selectRows, processRow);
+
+    expect(processRow.mock.calls.flat()).toEqual(ROWS);
+  });
+});
