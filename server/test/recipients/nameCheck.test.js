@@ -2,13 +2,13 @@ import { afterEach, expect, it, vi } from 'vitest';
 import { startTestServer } from '../support/testServer.js';
 import { KENYAN_RECIPIENT } from '../support/transfers.js';
 
-const { createUser, gateways } = await startTestServer();
-const user = await createUser();
+const { createApprovedUser, createUser, gateways } = await startTestServer();
+const user = await createApprovedUser();
 
 afterEach(() => vi.restoreAllMocks());
 
-function checkName(fields) {
-  return user.post('/recipients/name-checks', {
+function checkName(fields, client = user) {
+  return client.post('/recipients/name-checks', {
     ...KENYAN_RECIPIENT,
     name: 'amina wanjiru',
     ...fields,
@@ -37,6 +37,14 @@ it('looks up no name for cash pickup, which pays no account', async () => {
   const { body } = await checkName({ method: 'cash', accountNumber: '0700 000 003' }).expect(200);
 
   expect(body.result).toBe('unavailable');
+});
+
+it('reveals no name to an unverified user', async () => {
+  const { body } = await checkName({ accountNumber: '0700 000 002' }, await createUser()).expect(
+    200,
+  );
+
+  expect(body.accountName).toBeNull();
 });
 
 it('names the field of an invalid number', async () => {

@@ -60,7 +60,11 @@ export function FundingResultScreen({ route }) {
               message={t(`funding.${status}.message`, { amountAud })}
             />
             {status === 'failed' ? (
-              <Notice tone="negative" message={getFailureReason(t, funding)} />
+              <Notice
+                tone="negative"
+                title={t('funding.failed.reason')}
+                message={getFailureReason(t, funding)}
+              />
             ) : null}
             <FundingSummary funding={funding} />
           </>

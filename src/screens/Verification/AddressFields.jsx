@@ -36,7 +36,8 @@ export function AddressFields({ control, setFocus }) {
         name="address.suburb"
         rules={{ required: t('verification.suburb.required') }}
         label={t('verification.suburb.label')}
-        autoComplete="postal-address-locality"
+        // React Native maps this value to the locality hint on Android.
+        autoComplete="address-line2"
         textContentType="addressCity"
         autoCapitalize="words"
         autoCorrect={false}

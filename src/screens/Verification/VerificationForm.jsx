@@ -22,7 +22,8 @@ const EMPTY_SUBMISSION = {
   docType: 'passport',
 };
 
-export function VerificationForm({ previousSubmission = EMPTY_SUBMISSION }) {
+/** `notice` replaces the introduction above the fields. */
+export function VerificationForm({ previousSubmission = EMPTY_SUBMISSION, notice }) {
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
   const [submitKyc] = useSubmitKycMutation();
@@ -59,12 +60,14 @@ export function VerificationForm({ previousSubmission = EMPTY_SUBMISSION }) {
 
   return (
     <Screen title={t('verification.title')} footer={footer}>
-      <Notice
-        tone="positive"
-        icon="shield-checkmark-outline"
-        title={t('verification.form.title')}
-        message={t('verification.form.introduction')}
-      />
+      {notice ?? (
+        <Notice
+          tone="positive"
+          icon="shield-checkmark-outline"
+          title={t('verification.form.title')}
+          message={t('verification.form.introduction')}
+        />
+      )}
       <SectionHeader title={t('verification.form.personalDetails')} />
       <TextField
         control={control}

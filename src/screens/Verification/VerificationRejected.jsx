@@ -18,7 +18,14 @@ export function VerificationRejected() {
   const kycQuery = useGetKycQuery();
   const [isEditing, setIsEditing] = useState(false);
 
-  if (isEditing) return <VerificationForm previousSubmission={kycQuery.data?.submission} />;
+  const reasonNotice = (
+    <Notice tone="negative" title={t('verification.rejected.reason')} message={kycRejectReason} />
+  );
+  if (isEditing) {
+    return (
+      <VerificationForm previousSubmission={kycQuery.data?.submission} notice={reasonNotice} />
+    );
+  }
 
   return (
     <Screen
@@ -44,7 +51,7 @@ export function VerificationRejected() {
         title={t('verification.rejected.title')}
         message={t('verification.rejected.message')}
       />
-      <Notice tone="negative" title={t('verification.rejected.reason')} message={kycRejectReason} />
+      {reasonNotice}
       <SubmissionSummary kycQuery={kycQuery} />
     </Screen>
   );

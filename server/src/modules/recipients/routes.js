@@ -27,8 +27,7 @@ export const recipientRoutes = [
     method: 'post',
     path: '/recipients/name-checks',
     access: 'user',
-    handle: (context, { user, body }) =>
-      checkRecipientName(context, { userId: user.id, fields: body }),
+    handle: (context, { user, body }) => checkRecipientName(context, { user, fields: body }),
   },
   {
     method: 'get',

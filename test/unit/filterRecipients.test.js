@@ -1,0 +1,20 @@
+import { createTranslator } from '../../src/locales/createTranslator';
+import { filterRecipients } from '../../src/screens/Recipients/filterRecipients';
+import { buildRecipient, SENEGALESE_RECIPIENT } from '../support/recipientFixtures';
+
+const { t } = createTranslator('en');
+
+it.each([
+  ['', ['Grace Wanjiru', 'Aïssatou N’Diaye']],
+  [' wanjiru  GRA ', ['Grace Wanjiru']],
+  ["aissatou n'diaye", ['Aïssatou N’Diaye']],
+  ['senegal', ['Aïssatou N’Diaye']],
+  ['m-pesa', ['Grace Wanjiru']],
+  ['0712 345', ['Grace Wanjiru']],
+  ['+221 77', ['Aïssatou N’Diaye']],
+  ['grace senegal', []],
+])('searching for %j finds %j', (searchText, expectedNames) => {
+  const matches = filterRecipients(t, [buildRecipient(), SENEGALESE_RECIPIENT], searchText);
+
+  expect(matches.map((recipient) => recipient.name)).toEqual(expectedNames);
+});
