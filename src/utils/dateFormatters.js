@@ -43,6 +43,7 @@ export function createDateFormatters(language, t) {
     formatDayAndMonth: (isoString) => formatPattern(isoString, 'd MMMM'),
     formatDateTime: (isoString) => formatPattern(isoString, 'd MMM yyyy, HH:mm'),
     formatMonth: (isoString) => capitalizeText(formatPattern(isoString, 'LLLL yyyy')),
+    formatMonthName: (isoString) => capitalizeText(formatPattern(isoString, 'LLLL')),
     formatDuration: (seconds) => formatDistanceStrict(0, seconds * 1000, { locale }),
   };
 }
