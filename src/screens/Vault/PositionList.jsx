@@ -8,6 +8,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { ASSETS } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
+import { abbreviateAmount } from './abbreviateAmount';
 
 const hasBalance = (position) => new Big(position.balance).gt(0);
 
@@ -25,16 +26,18 @@ function PositionRow({ position }) {
   const navigation = useNavigation();
   const { formatAmount, formatPercent } = useFormatters();
   const { asset, balance, aprPct, accruedThisMonth } = position;
+  const formatShortAmount = (value, options) =>
+    formatAmount(abbreviateAmount(value), asset, options);
   const hasInterest = new Big(accruedThisMonth).gt(0);
 
   return (
     <ListRow
       leading={<AssetIcon asset={asset} size={40} />}
       title={ASSETS[asset].name}
-      subtitle={hasBalance(position) ? formatAmount(balance, asset) : t('vault.positions.empty')}
+      subtitle={hasBalance(position) ? formatShortAmount(balance) : t('vault.positions.empty')}
       value={t('vault.apr', { rate: formatPercent(aprPct) })}
       valueColor={new Big(aprPct).gt(0) ? 'positive' : 'textSecondary'}
-      valueCaption={hasInterest ? formatAmount(accruedThisMonth, asset, { isSigned: true }) : null}
+      valueCaption={hasInterest ? formatShortAmount(accruedThisMonth, { isSigned: true }) : null}
       onPress={() => navigation.navigate('VaultMove', { direction: 'deposit', asset })}
     />
   );

@@ -3,6 +3,7 @@ import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountInput } from '../../components/AmountInput';
+import { BalancePresets } from '../../components/BalancePresets';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DiscardGuard } from '../../components/DiscardGuard';
@@ -21,7 +22,6 @@ import { useResultNavigation } from '../../hooks/useResultNavigation';
 import { buildVaultMoveRequest } from '../../services/vaultApi';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { AssetSelector } from './AssetSelector';
-import { BalancePresets } from './BalancePresets';
 import { ProjectionCard } from './ProjectionCard';
 import { DIRECTIONS, useVaultMoveForm } from './useVaultMoveForm';
 
@@ -80,7 +80,7 @@ function SubmitButton({ form: { direction, asset, amount, isEmpty, isInsufficien
 
 export function VaultMoveForm({ vault, walletBalances, params }) {
   const { t } = useTranslation();
-  const { formatAmount } = useFormatters();
+  const { formatAmount, formatAmountInput } = useFormatters();
   const form = useVaultMoveForm({ vault, walletBalances, params });
   const { direction, asset, amount, sourceBalances, changeSelection } = form;
 
@@ -113,7 +113,12 @@ export function VaultMoveForm({ vault, walletBalances, params }) {
           }
         />
       </Card>
-      {hasBalance ? <BalancePresets balance={balance} onSelect={amount.field.onChange} /> : null}
+      {hasBalance ? (
+        <BalancePresets
+          balance={balance}
+          onSelect={(value) => amount.field.onChange(formatAmountInput(value))}
+        />
+      ) : null}
       {!hasBalance && direction === 'deposit' ? <BuyAssetCard asset={asset} /> : null}
       <ProjectionCard
         asset={asset}

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { buildApiError, buildPage } from '../../support/fixtures';
 import { mockMarket } from '../../support/marketFixtures';
 import { buildOtcRequest, buildQuotedRequest } from '../../support/otcFixtures';
-import { createTestApp, pressButton, pressControl, typeText } from '../../support/testApp';
+import {
+  advanceTime,
+  createTestApp,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../../support/testApp';
 
 let app;
 
@@ -78,6 +84,16 @@ describe('the OTC list', () => {
     await app.open('OtcRequests');
 
     expect(screen.getByText('A personal price for large trades')).toBeOnTheScreen();
+  });
+
+  it('updates an open request by itself', async () => {
+    app.api.onGet('/otc').reply(200, buildPage([buildOtcRequest()]));
+    await app.open('OtcRequests');
+    app.api.onGet('/otc').reply(200, buildPage([buildQuotedRequest()]));
+
+    await advanceTime(5500);
+
+    expect(screen.getByText('Price ready')).toBeOnTheScreen();
   });
 
   it.each([

@@ -1,0 +1,62 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { queryRows, sql } from '../../src/db/sql.js';
+import { selectBalances } from '../../src/ledger/repository.js';
+import { findLedgerDifferences } from '../../src/ledger/verification.js';
+import { sumAmounts } from '../../src/utils/amounts.js';
+import { setPrices } from '../support/prices.js';
+import { startTestServer } from '../support/testServer.js';
+import { OPERATION_TYPES, operationArbitrary, PRICES_AUD, runOperation } from './operations.js';
+
+const { context, gateways, createApprovedUser, createOperator, runJobs } = await startTestServer();
+
+const OPENING_BALANCES = { AUD: '90000', BTC: '0.7', ETH: '9', XRP: '20000', USDT: '40000' };
+const TEST_TIMEOUT_MS = 300_000;
+
+const UNBALANCED_CURRENCIES = sql`
+  SELECT currency FROM ledger_entries GROUP BY currency HAVING sum(amount) <> 0`;
+const NEGATIVE_BALANCES = sql`
+  SELECT user_id, account, currency FROM ledger_entries WHERE user_id IS NOT NULL
+  GROUP BY user_id, account, currency HAVING sum(amount) < 0`;
+
+/** Returns the unrounded value of everything that `users` hold, at the fixed prices. */
+async function getCombinedValueAud(users) {
+  const balances = await Promise.all(users.map((user) => selectBalances(context, user.id)));
+  return sumAmounts(
+    balances.flat().map(({ currency, amount }) => amount.times(PRICES_AUD[currency] ?? '1')),
+  );
+}
+
+it(
+  'conserves money through random sequences of operations',
+  { timeout: TEST_TIMEOUT_MS },
+  async () => {
+    await setPrices(context, PRICES_AUD);
+    const environment = { gateways, operator: await createOperator(), runJobs };
+    const executedTypes = new Set();
+    const sequences = fc.array(operationArbitrary, { minLength: 10, maxLength: 20 });
+
+    const property = fc.asyncProperty(sequences, async (operations) => {
+      const createTrader = () => createApprovedUser({ balances: OPENING_BALANCES });
+      const users = [await createTrader(), await createTrader()];
+
+      for (const operation of operations) {
+        const previousValueAud = await getCombinedValueAud(users);
+        if (await runOperation({ ...environment, users }, operation))
+          executedTypes.add(operation.type);
+
+        // No single operation gains value, so no round trip can.
+        const gainAud = (await getCombinedValueAud(users)).minus(previousValueAud);
+        const fundedAud = operation.type === 'funding' ? operation.fields.amountAud : '0';
+        expect(gainAud.lte(fundedAud), `${operation.type} gained AUD ${gainAud}`).toBe(true);
+      }
+
+      expect(await queryRows(context, UNBALANCED_CURRENCIES)).toEqual([]);
+      expect(await queryRows(context, NEGATIVE_BALANCES)).toEqual([]);
+      expect(await findLedgerDifferences(context)).toEqual([]);
+    });
+
+    await fc.assert(property, { seed: 3, numRuns: 12 });
+    expect(executedTypes).toEqual(new Set(OPERATION_TYPES));
+  },
+);
