@@ -1,5 +1,6 @@
 import { createRejectedCardholder, createSaver } from '../browser/closureUsers';
 import { test } from '../browser/fixtures';
+import { buildAudBlocker, buildClosure } from '../support/accountFixtures';
 
 test('closing with holdings', async ({ app, page, server, t, captureScreen }) => {
   const user = await createSaver(server, { AUD: '4.20', BTC: '0.000001', XRP: '0.002' });
@@ -40,8 +41,10 @@ test('closing withdrawal', async ({ app, server, t, captureScreen }) => {
   await app.getText(t('account.close.message')).waitFor();
   await captureScreen('account-close-withdraw');
 
-  await app.failRequests('/wallets');
+  await app.suspendRequests('/wallets');
   await app.pressButton(t('account.actions.withdraw.label'));
+  await captureScreen('account-withdrawal-loading');
+  await app.getText(t('errors.timeout')).waitFor();
   await captureScreen('account-withdrawal-error');
   await app.restoreRequests();
   await app.pressButton(t('common.retry'));
@@ -68,7 +71,9 @@ test('closing withdrawal', async ({ app, server, t, captureScreen }) => {
 });
 
 test('closing with a card refund', async ({ app, server, t, captureScreen }) => {
-  await app.openAs(await createRejectedCardholder(server), '/close-account');
+  const user = await createRejectedCardholder(server);
+  const refundRowName = new RegExp(t('common.activity.funding.out'));
+  await app.openAs(user, '/close-account');
   await app.getText(t('account.close.message')).waitFor();
   await captureScreen('account-close-refund');
 
@@ -78,8 +83,13 @@ test('closing with a card refund', async ({ app, server, t, captureScreen }) => 
   await app.getText(t('account.actions.refund.resultTitle')).waitFor();
   await captureScreen('account-result-refund');
 
-  await server.runJobs();
   await app.pressButton(t('common.continue'));
+  await app.pressButton(t('common.back'));
+  await app.pressButton(refundRowName);
+  await captureScreen('account-refund-pending');
+
+  await server.runJobs();
+  await app.openAs(user, '/close-account');
   await app.getText(t('account.close.readyTitle')).waitFor();
   await captureScreen('account-close-ready');
 
@@ -88,8 +98,17 @@ test('closing with a card refund', async ({ app, server, t, captureScreen }) => 
   await app.pressButton(t('account.close.cancel'));
 
   await app.pressButton(t('common.back'));
-  await app.pressButton(new RegExp(t('common.activity.funding.out')));
+  await app.pressButton(refundRowName);
   await captureScreen('account-refund-filled');
+});
+
+test('closing after a declined card refund', async ({ app, page, server, t, captureScreen }) => {
+  // The stand-in server has no route that makes the card processor decline a refund.
+  const json = buildClosure([buildAudBlocker('retry_refund')]);
+  await page.route('**/me/closure', (route) => route.fulfill({ json }));
+  await app.openAs(await server.createUser({ kycStatus: 'rejected' }), '/close-account');
+  await app.getText(t('account.steps.retry_refund.title')).waitFor();
+  await captureScreen('account-close-refund-declined');
 });
 
 test('closing a frozen account', async ({ app, server, t, captureScreen }) => {

@@ -2,7 +2,11 @@ import { test } from '../browser/fixtures';
 
 const LONG_NAME = 'Marie-Antoinette N’Guessan Kouamé-Traoré Diallo-Ouédraogo Sy';
 
-test('settings and its forms', async ({ app, server, t, captureScreen }) => {
+const setNotificationPermission = (page, permission) =>
+  page.addInitScript((value) => localStorage.setItem('notificationPermission', value), permission);
+
+test('settings and its forms', async ({ app, page, server, t, captureScreen }) => {
+  await setNotificationPermission(page, 'granted');
   await server.createUser({ handle: 'kwame' });
   await app.openAs(
     await server.createUser({ email: 'amina@example.com', handle: 'amina' }),
@@ -40,7 +44,7 @@ test('settings of a rejected customer with notifications blocked', async ({
   t,
   captureScreen,
 }) => {
-  await page.addInitScript(() => localStorage.setItem('notificationPermission', 'denied'));
+  await setNotificationPermission(page, 'denied');
   await app.openAs(
     await server.createUser({ kycStatus: 'rejected', legalName: LONG_NAME }),
     '/settings',

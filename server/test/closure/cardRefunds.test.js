@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { executeStatement, sql } from '../../src/db/sql.js';
 import { runQueuedJobs } from '../../src/jobs/runner.js';
 import { findLedgerDifferences } from '../../src/ledger/verification.js';
 import { pollPendingRefunds } from '../../src/modules/closure/refundService.js';
@@ -6,6 +7,7 @@ import { freezeAccount } from '../support/accounts.js';
 import { createCardFundedUser, listBlockers } from '../support/closure.js';
 import { createFunding } from '../support/fundings.js';
 import { startTestServer } from '../support/testServer.js';
+import { sendTransfer } from '../support/transfers.js';
 import { getWallet } from '../support/wallets.js';
 
 const testServer = await startTestServer();
@@ -13,10 +15,18 @@ const { context, gateways, createUser, runJobs } = testServer;
 
 const requestRefund = (user) => user.post('/fundings/refunds');
 
+/** Returns the refunds that the processor has received, in the order of their fundings. */
 function listProcessorRefunds({ processorRefs }) {
-  return gateways.funding
-    .listRefunds()
-    .filter((refund) => processorRefs.includes(refund.processorRef));
+  return processorRefs.flatMap((processorRef) =>
+    gateways.funding.listRefunds().filter((refund) => refund.processorRef === processorRef),
+  );
+}
+
+function setKycStatus(user, kycStatus) {
+  return executeStatement(
+    context,
+    sql`UPDATE users SET kyc_status = ${kycStatus} WHERE id = ${user.id}`,
+  );
 }
 
 /** Requests the refund of one funding of AUD 50, to which the processor answers `outcome`. */
@@ -51,8 +61,23 @@ describe('POST /fundings/refunds', () => {
     await runJobs();
 
     expect(listProcessorRefunds(user)).toMatchObject([
-      { processorRef: user.processorRefs[1], amountAud: '120.50', status: 'succeeded' },
       { processorRef: user.processorRefs[0], amountAud: '50.00', status: 'succeeded' },
+      { processorRef: user.processorRefs[1], amountAud: '120.50', status: 'succeeded' },
+    ]);
+  });
+
+  it('refunds only the balance, starting with the newest funding', async () => {
+    const user = await createCardFundedUser(testServer, ['20', '50', '30']);
+    await setKycStatus(user, 'approved');
+    await sendTransfer(user, { sendAud: '60' });
+    await setKycStatus(user, 'rejected');
+
+    await requestRefund(user);
+    await runJobs();
+
+    expect(listProcessorRefunds(user)).toMatchObject([
+      { processorRef: user.processorRefs[1], amountAud: '10.00' },
+      { processorRef: user.processorRefs[2], amountAud: '30.00' },
     ]);
   });
 

@@ -8,6 +8,9 @@ import { TextButton } from '../../components/TextButton';
 import { ASSETS } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
 
+// The no-break space keeps the sign with the AUD value when the line wraps.
+const VALUE_SEPARATOR = ' ≈\u00A0';
+
 const ICONS = {
   frozen_account: 'snow-outline',
   open_otc_request: 'briefcase-outline',
@@ -50,7 +53,7 @@ function BlockerRow({ blocker, hasLink }) {
         )
       }
       title={title}
-      subtitle={amounts.filter(Boolean).join(' · ')}
+      subtitle={amounts.filter(Boolean).join(VALUE_SEPARATOR)}
       trailing={
         route ? (
           <TextButton

@@ -87,6 +87,7 @@ export function ClosingWithdrawalScreen({ navigation }) {
               control={form.control}
               name="bsb"
               label={t('account.withdrawal.bsb')}
+              placeholder="000-000"
               rules={{ required: t('account.withdrawal.bsbRequired') }}
               inputMode="numeric"
               autoComplete="off"

@@ -4,12 +4,12 @@ import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormErrors } from '../../hooks/useFormErrors';
 import { useUpdateMeMutation } from '../../services/usersApi';
 import { showSuccessToast } from '../../utils/toasts';
+import { FormIntro } from './FormIntro';
 
 export function ChangeHandleScreen({ navigation }) {
   const { t } = useTranslation();
@@ -38,9 +38,7 @@ export function ChangeHandleScreen({ navigation }) {
         </>
       }
     >
-      <Text color="textSecondary" className="pb-1">
-        {t('settings.handle.message')}
-      </Text>
+      <FormIntro icon="at-outline" message={t('settings.handle.message')} />
       <TextField
         control={form.control}
         name="handle"
@@ -54,7 +52,7 @@ export function ChangeHandleScreen({ navigation }) {
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      <Notice icon="qr-code-outline" message={t('settings.handle.notice')} />
+      <Notice message={t('settings.handle.notice')} />
       <DiscardGuard isDirty={form.formState.isDirty} />
     </Screen>
   );

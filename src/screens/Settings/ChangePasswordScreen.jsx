@@ -5,10 +5,10 @@ import { DiscardGuard } from '../../components/DiscardGuard';
 import { Notice } from '../../components/Notice';
 import { PasswordField } from '../../components/PasswordField';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { useFormErrors } from '../../hooks/useFormErrors';
 import { useChangePasswordMutation } from '../../services/passwordsApi';
 import { showSuccessToast } from '../../utils/toasts';
+import { FormIntro } from './FormIntro';
 
 export function ChangePasswordScreen({ navigation }) {
   const { t } = useTranslation();
@@ -36,9 +36,7 @@ export function ChangePasswordScreen({ navigation }) {
         </>
       }
     >
-      <Text color="textSecondary" className="pb-1">
-        {t('settings.password.message')}
-      </Text>
+      <FormIntro icon="key-outline" message={t('settings.password.message')} />
       <PasswordField
         control={form.control}
         name="currentPassword"

@@ -11,16 +11,16 @@ export function ProfileCard() {
   const { legalName, email, handle, createdAt } = useCurrentUser();
 
   return (
-    <View className="flex-row items-center gap-4 rounded-card bg-primary p-5">
-      <Avatar variant="onPrimary" size={60} name={legalName ?? email} />
-      <View className="flex-1 gap-0.5">
-        <Text variant="heading" color="onPrimary">
-          {legalName ?? `@${handle}`}
-        </Text>
-        <Text variant="caption" weight="medium" color="onPrimary">
-          {email}
-        </Text>
-        <Text variant="caption" color="onPrimary">
+    <View className="items-center gap-0.5 rounded-card bg-primary p-5">
+      <Avatar variant="onPrimary" size={64} name={legalName ?? email} />
+      <Text variant="heading" color="onPrimary" className="mt-2 max-w-full text-center">
+        {legalName ?? `@${handle}`}
+      </Text>
+      <Text variant="caption" weight="medium" color="onPrimary" className="max-w-full text-center">
+        {email}
+      </Text>
+      <View className="mt-2 rounded-full bg-primaryMuted px-3 py-1">
+        <Text variant="caption" weight="medium" color="onPrimary" className="text-center">
           {t('settings.joined', { date: formatDate(createdAt) })}
         </Text>
       </View>

@@ -1,0 +1,14 @@
+import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/IconCircle';
+import { Text } from '../../components/Text';
+
+export function FormIntro({ icon, message }) {
+  return (
+    <Card className="mb-1 flex-row items-center gap-3.5">
+      <IconCircle tone="positive" icon={icon} />
+      <Text variant="caption" weight="medium" className="flex-1">
+        {message}
+      </Text>
+    </Card>
+  );
+}
