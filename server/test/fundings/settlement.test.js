@@ -1,10 +1,13 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
+import { createLogger } from '../../src/logger.js';
 import { pollPendingFundings } from '../../src/modules/fundings/settlement.js';
 import { createFunding, getFunding } from '../support/fundings.js';
 import { startTestServer } from '../support/testServer.js';
 import { getAvailableBalance } from '../support/wallets.js';
 
-const { clock, context, createUser, gateways, runJobs } = await startTestServer();
+const { clock, context, createUser, gateways, runJobs } = await startTestServer({
+  logger: createLogger({ level: 'silent' }),
+});
 
 afterEach(() => vi.restoreAllMocks());
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildApiError, buildHome, buildPage, buildWallets, NOW } from '../../support/fixtures';
 import { buildRecipient, CORRIDORS } from '../../support/recipientFixtures';
+import { buildQuote } from '../../support/sendFixtures';
 import {
   advanceTime,
   createTestApp,
@@ -167,6 +168,7 @@ describe('the payment', () => {
     const app = createFundingApp();
     app.api.onGet('/corridors').reply(200, buildPage(CORRIDORS));
     app.api.onGet('/recipients/recipient-1').reply(200, buildRecipient());
+    app.api.onPost('/quotes').reply(201, buildQuote({ sendAud: '250.00' }));
     await app.open('SendQuote', { recipientId: 'recipient-1' });
     await typeText('You send', '250');
     await pressButton(/^Top up/);

@@ -70,13 +70,13 @@ describe('Recipients', () => {
 
   it("changes a draft's recipient and keeps its amount", async () => {
     const app = createAppWithRecipients([buildRecipient(), SENEGALESE_RECIPIENT]);
-    await app.open('SendQuote', { recipientId: 'recipient-1', sendAud: '75.50' });
+    await app.open('SendQuote', { recipientId: 'recipient-1', sendAud: '75.25' });
     await pressButton('Change recipient');
 
     await pressButton(/Cash pickup/);
 
     expect(screen.getByLabelText('Aïssatou gets')).toBeOnTheScreen();
-    expect(screen.getByLabelText('You send')).toHaveDisplayValue('75.50');
+    expect(screen.getByLabelText('You send')).toHaveDisplayValue('75.25');
   });
 });
 

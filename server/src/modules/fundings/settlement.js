@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { processInBatches } from '../../jobs/batches.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../ledger/accounts.js';
 import { postToLedger } from '../../ledger/postings.js';
 import { formatAmount } from '../../utils/amounts.js';
@@ -9,27 +10,20 @@ import { selectPendingFundings, updatePendingFunding } from './repository.js';
 import { ensureCheckout } from './service.js';
 
 const CHECKOUT_TTL_MINUTES = 15;
-const BATCH_SIZE = 10;
 
 /** Reads the processor's status of every pending funding, and settles those that have ended. */
-export async function pollPendingFundings(context) {
-  let afterSequence = 0;
-  while (true) {
-    const fundings = await selectPendingFundings(context, { afterSequence, rowLimit: BATCH_SIZE });
-    await Promise.all(fundings.map((funding) => pollFunding(context, funding)));
-    if (fundings.length < BATCH_SIZE) return;
-    afterSequence = fundings.at(-1).sequence;
-  }
+export function pollPendingFundings(context) {
+  return processInBatches(
+    context,
+    (range) => selectPendingFundings(context, range),
+    (funding) => pollFunding(context, funding),
+  );
 }
 
 async function pollFunding(context, pendingFunding) {
-  try {
-    const funding = await ensureCheckout(context, pendingFunding);
-    const outcome = await readOutcome(context, funding);
-    if (outcome.status !== 'pending') await settleFunding(context, funding, outcome);
-  } catch (error) {
-    context.logger.warn({ err: error, fundingId: pendingFunding.id }, 'Failed to poll the funding');
-  }
+  const funding = await ensureCheckout(context, pendingFunding);
+  const outcome = await readOutcome(context, funding);
+  if (outcome.status !== 'pending') await settleFunding(context, funding, outcome);
 }
 
 // The status is read after the cancellation, because the customer may have paid just before it.
