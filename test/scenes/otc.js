@@ -84,7 +84,7 @@ test('otc desk', async ({ app, server, t, captureScreen }) => {
   await setServerTime(server, addMinutes(Date.now(), 12));
   await quoteRequest(operator, await client.post('/otc', { ...ORDER, base: 'ETH' }), '5006');
   await app.pressButton(t('operator.refresh'));
-  const requestRow = app.getText(t('otc.order.buy', { assetName: 'Bitcoin' }));
+  const requestRow = app.getText(t('otc.order.buy', { asset: 'BTC', assetName: 'Bitcoin' }));
   await requestRow.waitFor();
   await captureScreen('otc-queue-filled');
 

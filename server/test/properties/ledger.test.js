@@ -8,7 +8,7 @@ import { setPrices } from '../support/prices.js';
 import { startTestServer } from '../support/testServer.js';
 import { OPERATION_TYPES, operationArbitrary, PRICES_AUD, runOperation } from './operations.js';
 
-const { context, gateways, createApprovedUser, createOperator, runJobs } = await startTestServer();
+const { context, createApprovedUser, createOperator } = await startTestServer();
 
 const OPENING_BALANCES = { AUD: '90000', BTC: '0.7', ETH: '9', XRP: '20000', USDT: '40000' };
 const TEST_TIMEOUT_MS = 300_000;
@@ -32,7 +32,7 @@ it(
   { timeout: TEST_TIMEOUT_MS },
   async () => {
     await setPrices(context, PRICES_AUD);
-    const environment = { gateways, operator: await createOperator(), runJobs };
+    const environment = { context, operator: await createOperator() };
     const executedTypes = new Set();
     const sequences = fc.array(operationArbitrary, { minLength: 10, maxLength: 20 });
 

@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import { runQueuedJobs } from '../../src/jobs/runner.js';
+import { pollPendingFundings } from '../../src/modules/fundings/settlement.js';
 import { Big, formatAmount } from '../../src/utils/amounts.js';
 import { ASSETS } from '../../src/utils/currencies.js';
 import { createFunding, getFunding } from '../support/fundings.js';
@@ -29,14 +31,17 @@ const convertFromAud = (amountAud, currency) =>
 const assets = fc.constantFrom(...ASSETS);
 const sides = fc.constantFrom('buy', 'sell');
 
-/** Each `run` resolves to whether the server executed the operation, which a rule may refuse. */
+/**
+ * Each `run` resolves to whether the server executed the operation, which a rule may refuse. None
+ * runs the price job, which would replace PRICES_AUD.
+ */
 const OPERATIONS = {
   funding: {
     fields: { amountAud: generateAud(10, 10_000) },
-    async run({ gateways, runJobs, user }, { amountAud }) {
+    async run({ context, user }, { amountAud }) {
       const funding = await createFunding(user, amountAud);
-      gateways.funding.approvePayment(funding.processorRef);
-      await runJobs();
+      context.gateways.funding.approvePayment(funding.processorRef);
+      await pollPendingFundings(context);
       return (await getFunding(user, funding.id)).status === 'succeeded';
     },
   },
@@ -46,11 +51,11 @@ const OPERATIONS = {
       sendAud: generateAud(10, 5000),
       outcome: fc.constantFrom('local', 'paid_out', 'failed'),
     },
-    async run({ gateways, runJobs, user, otherUser }, { sendAud, outcome }) {
+    async run({ context, user, otherUser }, { sendAud, outcome }) {
       const handle = outcome === 'local' ? otherUser.handle : undefined;
       const response = await confirmQuote(user, await createQuote(user, { sendAud, handle }));
-      if (!handle) gateways.payout.setOutcome(outcome);
-      await runJobs();
+      if (!handle) context.gateways.payout.setOutcome(outcome);
+      await runQueuedJobs(context);
       return isExecuted(response);
     },
   },

@@ -16,7 +16,7 @@ function QueueRow({ request }) {
   const { base, amount, customer, quotedPrice, ageSeconds } = request;
   const status = quotedPrice
     ? t('otc.desk.quotedAt', { price: formatPrice(quotedPrice) })
-    : t('operator.waiting', { duration: formatDuration(ageSeconds) });
+    : t('otc.desk.waiting', { duration: formatDuration(ageSeconds) });
 
   return (
     <ListRow
