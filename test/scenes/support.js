@@ -29,7 +29,7 @@ test('support and about', async ({ app, page, server, t, captureScreen }) => {
       json: { ...(await response.json()), legal: SAMPLE_LEGAL_CONFIG },
     });
   });
-  await app.openAs(user, '/support?reference=BB7K2MQ9XW4T');
+  await app.openAs(user, '/support?reference=BOAB-7K2M-Q9XW');
   await app.getText(t('support.topics.sending')).waitFor();
   await captureScreen('support-help-transfer');
 

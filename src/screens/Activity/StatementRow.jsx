@@ -12,7 +12,7 @@ import { showErrorToast } from '../../utils/toasts';
 /** @param {{ statement: import('../../services/statementsApi').Statement }} props */
 export function StatementRow({ statement: { financialYear, startDate, endDate, isCurrent } }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDayAndMonth } = useFormatters();
   const { shareCsv } = useDeviceServices();
   const [downloadStatement, { isLoading }] = useDownloadStatementMutation();
   const years = { startYear: financialYear - 1, endYear: financialYear };
@@ -35,8 +35,8 @@ export function StatementRow({ statement: { financialYear, startDate, endDate, i
       leading={<IconCircle icon="document-text-outline" />}
       title={t('activity.statements.year', years)}
       subtitle={t(isCurrent ? 'activity.statements.periodToDate' : 'activity.statements.period', {
-        startDate: formatDate(startDate),
-        endDate: formatDate(endDate),
+        startDate: formatDayAndMonth(startDate),
+        endDate: formatDayAndMonth(endDate),
       })}
       trailing={isLoading ? <Spinner /> : <Icon name="share-outline" color="positive" />}
       onPress={shareStatement}

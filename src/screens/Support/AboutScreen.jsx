@@ -29,10 +29,12 @@ function BrandCard() {
       <ThemeProvider scheme="dark" className="items-center gap-1">
         <Logo size={72} />
         <Text variant="title">boab</Text>
-        <Text
-          weight="medium"
-          className="text-center"
-        >{`${t('auth.welcome.headline')} ${t('auth.welcome.headlineAccent')}`}</Text>
+        <Text weight="medium" className="text-center">
+          {`${t('auth.welcome.headline')}\n`}
+          <Text weight="medium" color="primary">
+            {t('auth.welcome.headlineAccent')}
+          </Text>
+        </Text>
         <Text variant="caption" color="textSecondary" className="mt-2">
           {t('support.about.version', { version })}
         </Text>

@@ -48,7 +48,7 @@ export function ContactCard({ reference }) {
   return (
     <>
       <View className="rounded-card bg-surfaceDark p-5">
-        <ThemeProvider scheme="dark" className="gap-3">
+        <ThemeProvider scheme="dark" className="gap-3.5">
           <View className="gap-1">
             <Text role="heading" variant="heading">
               {t('support.contact.title')}

@@ -4,15 +4,15 @@ import { IconButton } from '../../components/IconButton';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { DetailRowsSkeleton } from '../../components/Skeleton';
 import { useGetConfigQuery } from '../../services/configApi';
 import { ContactCard } from './ContactCard';
 import { Faq } from './Faq';
+import { FaqSkeleton } from './FaqCard';
 
 const MAXIMUM_SEARCH_LENGTH = 200;
 
 // A deep link could otherwise put any text, such as a false phone number, in the contact card.
-const parseReference = (text) => (/^BB[A-Z\d]{10}$/.test(text) ? text : null);
+const parseReference = (text) => (/^BOAB(-[A-Z\d]{4}){2}$/.test(text) ? text : null);
 
 export function SupportScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ export function SupportScreen({ navigation, route }) {
       />
       {/* Search results come first, where the keyboard does not cover them. */}
       {searchText ? null : contactCard}
-      <QueryState query={configQuery} skeleton={<DetailRowsSkeleton rowCount={8} />}>
+      <QueryState query={configQuery} skeleton={<FaqSkeleton />}>
         {(config) => <Faq config={config} searchText={searchText} />}
       </QueryState>
       {searchText ? contactCard : null}

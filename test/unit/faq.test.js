@@ -1,0 +1,54 @@
+import { createTranslator } from '../../src/locales/createTranslator';
+import { createFaqEntries } from '../../src/screens/Support/faqEntries';
+import { searchFaq } from '../../src/screens/Support/searchFaq';
+import { SERVER_CONFIG } from '../support/fixtures';
+
+function findEntries(language, searchText) {
+  const { t } = createTranslator(language);
+  const stopWords = t('support.search.stopWords');
+  return searchFaq(createFaqEntries(t, SERVER_CONFIG), { searchText, stopWords });
+}
+
+describe.each(['en', 'fr'])('the FAQ in %s', (language) => {
+  const entries = createFaqEntries(createTranslator(language).t, SERVER_CONFIG);
+
+  it('resolves every text and value', () => {
+    const texts = entries.flatMap(({ question, answer, keywords }) => [question, answer, keywords]);
+
+    expect(texts.filter((text) => /\{\{|support\.faq|NaN/.test(text))).toEqual([]);
+  });
+
+  it('gives no amount or frequency that causes a review', () => {
+    const { answer } = entries.find(({ id }) => id === 'review');
+
+    expect(answer).not.toMatch(/\d|amount|hour|montant|heure/);
+  });
+});
+
+describe('searchFaq', () => {
+  it.each([
+    ['en', '  FEES ', 'cost'],
+    ['en', 'passw', 'lostPhone'],
+    ['en', 'Why hasn’t my money arrived?', 'speed'],
+    ['en', 'I sent it to the wrong number!', 'mistake'],
+    ['en', 'card declined', 'fundingProblem'],
+    ['en', 'delete account', 'closing'],
+    ['en', 'tax (', 'statement'],
+    ['fr', 'interets', 'interest'],
+    ['fr', 'Quels sont les frais ?', 'cost'],
+    ['fr', "l'argent n'est pas arrivé", 'speed'],
+    ['fr', 'cote d’ivoire', 'countries'],
+  ])('in %s, answers %j with %s first', (language, searchText, expectedId) => {
+    expect(findEntries(language, searchText)[0].id).toBe(expectedId);
+  });
+
+  it('finds nothing when only stop words match', () => {
+    expect(findEntries('en', 'where is the zebra')).toEqual([]);
+  });
+
+  it('keeps every entry until a significant word is typed', () => {
+    expect(findEntries('en', 'how do I')).toEqual(
+      createFaqEntries(createTranslator('en').t, SERVER_CONFIG),
+    );
+  });
+});
