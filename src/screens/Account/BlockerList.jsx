@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AssetIcon } from '../../components/AssetIcon';
@@ -7,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { TextButton } from '../../components/TextButton';
 import { ASSETS } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
 // The no-break space keeps the sign with the AUD value when the line wraps.
 const VALUE_SEPARATOR = ' ≈\u00A0';
@@ -69,8 +71,9 @@ function BlockerRow({ blocker, hasLink }) {
 
 /** Lists `blockers` inside a Card or Sheet. With `hasLinks`, a row links to its own screen. */
 export function BlockerList({ blockers, hasLinks }) {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
-    <View className="-mx-4 -my-1.5">
+    <View className={clsx('-my-1.5', isNarrowScreen ? '-mx-3' : '-mx-4')}>
       {blockers.map((blocker) => (
         <BlockerRow
           key={blocker.resourceId ?? `${blocker.type}-${blocker.currency}`}
