@@ -46,7 +46,7 @@ export function buildFlaggedTransfer({ laterStatuses = [], ...overrides } = {}) 
     userId: 'user-1',
     toUserId: null,
     status: statuses.at(-1),
-    reference: 'BB7K2MQ9XW4T',
+    reference: 'BOAB-7K2M-Q9XW',
     payoutRef: null,
     recipient: {
       name: 'Grace Wanjiru',

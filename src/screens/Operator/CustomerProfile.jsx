@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice';
 import { StatusBadge } from '../../components/StatusBadge';
 import { LANGUAGE_NAMES } from '../../constants/languages';
 import { useFormatters } from '../../hooks/useFormatters';
+import { groupDigits } from '../../utils/groupDigits';
 import { ACCOUNT_STATUS_BADGES, listAccountStatuses } from './accountStatuses';
 import { getCustomerName } from './getCustomerName';
 import { ProfileHeader } from './ProfileHeader';
@@ -35,7 +36,7 @@ export function CustomerProfile({ customer: { user, closedAt, remainingLimitAud 
       />
       <Card padding="detailRows">
         <DetailRow label={t('operator.customer.handle')} value={`@${user.handle}`} />
-        <DetailRow label={t('operator.customer.walletId')} value={user.walletId} />
+        <DetailRow label={t('operator.customer.walletId')} value={groupDigits(user.walletId)} />
         <DetailRow label={t('common.language')} value={LANGUAGE_NAMES[user.language]} />
         <DetailRow label={t('operator.customer.createdAt')} value={formatDate(user.createdAt)} />
         {closedAt ? (

@@ -8,6 +8,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Timeline } from '../../components/Timeline';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useTransferFormatters } from '../../hooks/useTransferFormatters';
 import { CustomerRow } from './CustomerRow';
 import { isOpenStatus, TRANSFER_STATUS_BADGES } from './transferStatuses';
 
@@ -68,14 +69,14 @@ function listRecipientFields({ recipient }, t) {
   ];
 }
 
-function listPaymentFields(transfer, { formatAmount, formatAud, formatNumber }) {
-  const { reference, payoutRef, feeAud, rate, receiveAmount, payoutCurrency } = transfer;
+function listPaymentFields(transfer, { formatAud, formatPayout, formatRate }) {
+  const { reference, payoutRef, feeAud, payoutCurrency } = transfer;
   const isConverted = payoutCurrency !== 'AUD';
   return [
     { name: 'reference', value: reference, isCopyable: true },
     { name: 'fee', value: formatAud(feeAud) },
-    { name: 'rate', value: isConverted && `1 AUD = ${formatNumber(rate)} ${payoutCurrency}` },
-    { name: 'receiveAmount', value: formatAmount(receiveAmount, payoutCurrency) },
+    { name: 'rate', value: isConverted && formatRate(transfer) },
+    { name: 'receiveAmount', value: formatPayout(transfer) },
     { name: 'payoutRef', value: payoutRef, isCopyable: true },
   ];
 }
@@ -94,7 +95,7 @@ function FlagNotice({ flagReason }) {
 /** @param {{ transfer: import('../../services/operatorApi').OperatorTransfer }} props */
 export function TransferDetails({ transfer }) {
   const { t } = useTranslation();
-  const formatters = useFormatters();
+  const formatters = useTransferFormatters();
   const { status, recipient, customer, sendAud, flagReason, collectionCode } = transfer;
 
   return (
@@ -109,7 +110,7 @@ export function TransferDetails({ transfer }) {
           />
         }
         amount={formatters.formatAud(sendAud)}
-        caption={t('operator.transfers.toRecipient', { name: recipient.name })}
+        caption={formatters.formatCounterparty(transfer)}
         badge={
           <StatusBadge
             {...TRANSFER_STATUS_BADGES[status]}
