@@ -10,7 +10,8 @@ paths:
           required: true
           description: >-
             The start of an email address, handle or legal name, or a whole wallet ID or transfer
-            reference. Letter case and spacing are ignored, and symbols may be spelt out (at, dot).
+            reference, with or without its BOAB prefix and hyphens. Letter case and spacing are
+            ignored, and symbols may be spelt out (at, dot).
           schema: { type: string, minLength: 1, maxLength: 254 }
           allowReserved: true
       responses:

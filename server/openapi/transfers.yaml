@@ -147,7 +147,7 @@ schemas:
       toUserId: { type: string, format: uuid, nullable: true }
       direction: { type: string, enum: [out, in] }
       status: { $ref: '#/schemas/TransferStatus' }
-      reference: { type: string }
+      reference: { type: string, pattern: '^BOAB-[A-Z\d]{4}-[A-Z\d]{4}$' }
       payoutRef: { type: string, nullable: true }
       recipient: { $ref: './quotes.yaml#/schemas/RecipientSnapshot' }
       sender:

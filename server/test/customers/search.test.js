@@ -37,16 +37,26 @@ describe('customer search', () => {
     expect(await findCustomerIds(query)).toEqual([customer.id]);
   });
 
+  it('finds a handle that is also the word for a symbol', async () => {
+    const { id } = await createUser({ handle: 'dash' });
+
+    expect(await findCustomerIds('dash')).toEqual([id]);
+  });
+
   it.each(['', ' ', '-'])('finds a wallet ID in groups separated by %j', async (separator) => {
     const query = groupCharacters(customer.walletId, separator);
 
     expect(await findCustomerIds(query)).toEqual([customer.id]);
   });
 
-  it('finds a transfer and its sender by a spaced, lower-case reference', async () => {
-    const transfer = await sendTransfer(customer, { sendAud: '100' });
+  it.each([
+    ['as shown', (reference) => reference],
+    ['in lower case with spaces', (reference) => reference.toLowerCase().replaceAll('-', ' ')],
+    ['without its prefix or separators', (reference) => reference.replace(/BOAB|-/g, '')],
+  ])('finds a transfer and its sender by a reference %s', async (_description, toQuery) => {
+    const transfer = await sendTransfer(customer, { sendAud: '20' });
 
-    const result = await searchCustomers(groupCharacters(transfer.reference.toLowerCase(), ' '));
+    const result = await searchCustomers(toQuery(transfer.reference));
 
     expect(result).toMatchObject({ items: [{ id: customer.id }], transfer: { id: transfer.id } });
   });

@@ -15,7 +15,8 @@ function buildPrefixQuery(column, prefix) {
 }
 
 /** Returns the users that match any of the terms from `parseSearchTerms`, exact matches first. */
-export function selectMatchingUsers(context, { emailPrefix, handlePrefix, namePrefix, code }) {
+export function selectMatchingUsers(context, terms) {
+  const { emailPrefix, handlePrefix, namePrefix, walletId, reference } = terms;
   return queryRows(
     context,
     sql`SELECT ${USER_COLUMNS} FROM users
@@ -23,9 +24,9 @@ export function selectMatchingUsers(context, { emailPrefix, handlePrefix, namePr
           (${buildPrefixQuery(sql`email`, emailPrefix)})
           UNION ALL (${buildPrefixQuery(sql`handle`, handlePrefix)})
           UNION ALL (${buildPrefixQuery(sql`lower(legal_name)`, sql`lower(${namePrefix})`)})
-          UNION ALL SELECT id FROM users WHERE wallet_id = ${code}
+          UNION ALL SELECT id FROM users WHERE wallet_id = ${walletId}
           UNION ALL SELECT unnest(ARRAY[user_id, to_user_id]) FROM transfers
-                    WHERE reference = ${code}
+                    WHERE reference = ${reference}
         ))
         ORDER BY (email = ${emailPrefix} OR handle = ${handlePrefix}) IS TRUE DESC,
                  closed_at DESC NULLS FIRST, email

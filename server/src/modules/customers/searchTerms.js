@@ -1,4 +1,5 @@
 import { normalizeIdentifier, normalizeText } from '../../utils/text.js';
+import { parseReference } from '../transfers/references.js';
 import { normalizeHandle } from '../users/identifiers.js';
 
 // The English and French words that a caller says for the symbols of an email address or handle.
@@ -20,17 +21,19 @@ const SPOKEN_SYMBOLS = new Map([
  */
 export function parseSearchTerms(query) {
   const text = normalizeText(query);
-  const address = text
-    .toLowerCase()
-    .split(' ')
-    .map((word) => SPOKEN_SYMBOLS.get(word) ?? word)
-    .join('');
+  const address = joinSpokenWords(text.toLowerCase().split(' '));
 
   return {
     namePrefix: text || null,
     emailPrefix: address || null,
     handlePrefix: normalizeHandle(address) || null,
-    /** A wallet ID or a transfer reference. */
-    code: normalizeIdentifier(text) || null,
+    walletId: normalizeIdentifier(text) || null,
+    reference: parseReference(text),
   };
+}
+
+function joinSpokenWords(words) {
+  // A single word such as "dash" is a handle, not a symbol.
+  if (words.length === 1) return words[0];
+  return words.map((word) => SPOKEN_SYMBOLS.get(word) ?? word).join('');
 }

@@ -19,7 +19,7 @@ import { parseSearchTerms } from './searchTerms.js';
 export async function searchCustomers(context, query) {
   const terms = parseSearchTerms(query);
   const users = await selectMatchingUsers(context, terms);
-  const transfer = await selectTransferByReference(context, terms.code);
+  const transfer = await selectTransferByReference(context, terms.reference);
 
   return {
     ...toSinglePage(users.map(formatCustomerMatch)),

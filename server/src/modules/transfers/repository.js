@@ -11,7 +11,10 @@ export const SELECT_TRANSFERS = sql`
   SELECT ${TRANSFER_COLUMNS}, ${CUSTOMER_SUMMARY} AS customer
   FROM transfers JOIN users ON users.id = transfers.user_id`;
 
-/** Inserts a transfer that has passed through `statuses`, on the terms of `quote`. */
+/**
+ * Inserts a transfer that has passed through `statuses`, on the terms of `quote`. Returns undefined
+ * if `reference` is in use.
+ */
 export function insertTransfer(context, { quote, reference, statuses, flagReason }) {
   const now = context.clock.now();
   return queryRow(
@@ -23,6 +26,7 @@ export function insertTransfer(context, { quote, reference, statuses, flagReason
                 ${JSON.stringify(quote.recipient)}, ${quote.sendAud}, ${quote.feeAud},
                 ${quote.rate}, ${quote.receiveAmount}, ${reference}, ${statuses.at(-1)},
                 ${toTimelineJson(statuses, now)}, ${flagReason}, ${now}, ${now})
+        ON CONFLICT (reference) DO NOTHING
         RETURNING ${TRANSFER_COLUMNS}`,
   );
 }
