@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { DIGITS, generateCode } from '../../src/utils/randomCodes.js';
 
 export const FAILING_ACCOUNT_NUMBER = '+254700000001';
 export const ACCOUNT_NAMES = new Map([
@@ -74,8 +74,8 @@ function createPayout({ payoutId, reference, amount, currency, recipient }, subm
     recipient,
     submittedAt,
     status: 'pending',
-    payoutRef: `PO-${generateDigits(10)}`,
-    collectionCode: recipient.method === 'cash' ? generateDigits(8) : null,
+    payoutRef: `PO-${generateCode(10, DIGITS)}`,
+    collectionCode: recipient.method === 'cash' ? generateCode(8, DIGITS) : null,
   };
 }
 
@@ -83,8 +83,4 @@ function toPayoutResult({ status, payoutRef, collectionCode }) {
   return status === 'failed'
     ? { status, payoutRef, failureReason: FAILURE_REASON, collectionCode: null }
     : { status, payoutRef, failureReason: null, collectionCode };
-}
-
-function generateDigits(length) {
-  return String(randomInt(10 ** (length - 1), 10 ** length));
 }

@@ -1,9 +1,12 @@
 import ccxt from 'ccxt';
 import { millisecondsInHour } from 'date-fns/constants';
+import { systemClock } from '../clock.js';
 import { Big } from '../utils/amounts.js';
 import { toPositiveDecimal } from './decimal.js';
 
 const CANDLES_PER_REQUEST = 200;
+// A halted market can keep its last bid and ask, so only the market list shows the halt.
+const MARKET_LIST_TTL_MS = 60_000;
 
 export const EXCHANGE_IDS = ccxt.exchanges;
 
@@ -14,26 +17,31 @@ export function createExchangeGateway({ exchangeId, apiUrl, assets, timeoutMs })
     // ccxt spaces its requests for the exchange's own limits, which do not apply at another address.
     ...(apiUrl && { urls: { api: { public: apiUrl } }, enableRateLimit: false }),
   });
-  let tradedAssets = [];
+  let marketListExpiresAtMs = 0;
 
   async function listTradedAssets() {
-    // ccxt caches the first result, even a failure, so it reloads while any market is missing.
-    const markets = await exchange.loadMarkets(tradedAssets.length < assets.length);
-    tradedAssets = assets.filter((asset) => {
+    const nowMs = systemClock.now().getTime();
+    if (nowMs < marketListExpiresAtMs) return assets;
+
+    // Without `reload`, ccxt returns its first result, even a failure.
+    const markets = await exchange.loadMarkets(true);
+    const tradedAssets = assets.filter((asset) => {
       const market = markets[toSymbol(asset)];
       return market && market.active !== false;
     });
     if (tradedAssets.length === 0) {
       throw new Error(`Exchange ${exchangeId} has no AUD market for ${assets.join(', ')}`);
     }
+    if (tradedAssets.length === assets.length) marketListExpiresAtMs = nowMs + MARKET_LIST_TTL_MS;
     return tradedAssets;
   }
 
   async function fetchTickers(symbols) {
     if (exchange.has.fetchTickers) return exchange.fetchTickers(symbols);
 
-    const tickers = await Promise.all(symbols.map((symbol) => exchange.fetchTicker(symbol)));
-    return Object.fromEntries(tickers.map((ticker) => [ticker.symbol, ticker]));
+    const results = await Promise.allSettled(symbols.map((symbol) => exchange.fetchTicker(symbol)));
+    if (results.every(({ status }) => status === 'rejected')) throw results[0].reason;
+    return Object.fromEntries(symbols.map((symbol, index) => [symbol, results[index].value]));
   }
 
   async function fetchCandles(symbol, sinceMs) {

@@ -1,5 +1,5 @@
 import { subHours } from 'date-fns/subHours';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createFixedRateGateway } from '../../dev/gateways/fixedRateGateway.js';
 import { BASELINE_MID_RATES } from '../../dev/gateways/marketData.js';
 import { createSimulatedRateGateway } from '../../dev/gateways/simulatedRateGateway.js';
@@ -120,6 +120,24 @@ describe('exchange adapter', () => {
     mocks.exchange.resumeMarket('BCH');
 
     expect(await listPricedAssets(gateways.rate)).toEqual(ASSETS);
+  });
+
+  it('omits a market within a minute of its halt', async () => {
+    const { gateways, mocks } = await startAdapters();
+    await gateways.rate.getAssetPrices();
+    mocks.exchange.haltMarket('BCH');
+
+    vi.setSystemTime(Date.now() + 60_000);
+    onTestFinished(() => vi.useRealTimers());
+
+    expect(await listPricedAssets(gateways.rate)).not.toContain('BCH');
+  });
+
+  it('prices the other assets when the request for one ticker fails', async () => {
+    const { gateways, mocks } = await startAdapters({ exchangeId: 'btcmarkets' });
+    mocks.exchange.injectFault('server_error', /BCH-AUD\/ticker/);
+
+    expect(await listPricedAssets(gateways.rate)).toEqual(['BTC', 'ETH', 'XRP', 'USDT']);
   });
 
   it.each([...REPLY_FAULTS, 'lost_response'])(

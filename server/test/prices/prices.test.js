@@ -106,6 +106,18 @@ describe('price history jobs', () => {
     expect(await getHistory('BTC', '1W')).toHaveLength(169);
   });
 
+  it("back-fill the other assets when one asset's candles fail", async () => {
+    await executeStatement(context, sql`TRUNCATE price_history`);
+    const getAssetHistory = vi.fn(gateways.rate.getAssetHistory);
+    getAssetHistory.mockRejectedValueOnce(new Error('Request timed out'));
+
+    await backfillHistory({ ...context, gateways: { rate: { getAssetHistory } } });
+
+    expect(await queryRow(context, sql`SELECT count(DISTINCT asset) FROM price_history`)).toEqual({
+      count: 4,
+    });
+  });
+
   it('request no candles while the history is complete', async () => {
     const rate = { getAssetHistory: vi.fn() };
 
@@ -166,9 +178,12 @@ describe('PUT /operator/prices/EPT', () => {
     });
   });
 
-  it('refuses a price of zero', async () => {
-    const { body } = await operator.put('/operator/prices/EPT', { aud: '0' }).expect(422);
+  it.each([
+    ['0', 'price_too_low'],
+    ['1000000.01', 'price_too_high'],
+  ])('refuses a price of AUD %s with %s', async (aud, code) => {
+    const { body } = await operator.put('/operator/prices/EPT', { aud }).expect(422);
 
-    expect(body).toMatchObject({ code: 'price_too_low', params: { field: 'aud' } });
+    expect(body).toMatchObject({ code, params: { field: 'aud' } });
   });
 });

@@ -36,14 +36,20 @@ export async function backfillHistory(context) {
   const gaps = await selectHistoryGaps(context, { assets: EXCHANGE_ASSETS, since });
 
   for (const { asset, firstMissingHour } of gaps) {
-    const points = await context.gateways.rate.getAssetHistory({ asset, since: firstMissingHour });
-    const prices = points.map(({ aud, at }) => ({ asset, aud, fetchedAt: at }));
-    await insertHistory(context, prices);
+    await backfillAsset(context, { asset, since: firstMissingHour }).catch((error) =>
+      context.logger.warn({ err: error, asset }, 'Failed to back-fill the price history'),
+    );
   }
 }
 
 export function pruneHistory(context) {
   return deleteHistoryBefore(context, getRetentionStart(context));
+}
+
+async function backfillAsset(context, { asset, since }) {
+  const points = await context.gateways.rate.getAssetHistory({ asset, since });
+  const prices = points.map(({ aud, at }) => ({ asset, aud, fetchedAt: at }));
+  await insertHistory(context, prices);
 }
 
 function getRetentionStart({ clock }) {

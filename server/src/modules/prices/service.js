@@ -13,7 +13,12 @@ import {
   upsertPrices,
 } from './repository.js';
 import { formatPrice, formatPricePoint } from './responses.js';
-import { MAXIMUM_PRICE_AGE_SECONDS, MINIMUM_PLATFORM_PRICE_AUD, PLATFORM_ASSET } from './rules.js';
+import {
+  MAXIMUM_PLATFORM_PRICE_AUD,
+  MAXIMUM_PRICE_AGE_SECONDS,
+  MINIMUM_PLATFORM_PRICE_AUD,
+  PLATFORM_ASSET,
+} from './rules.js';
 
 export const AUD_PRICE = new Big('1');
 
@@ -44,7 +49,7 @@ export async function listPrices(context) {
   return toSinglePage(prices.map((price) => formatPrice(price, context.clock.now())));
 }
 
-export async function listPriceHistory(context, { asset, range = '1D' }) {
+export async function listPriceHistory(context, { asset, range }) {
   const price = await selectPrice(context, asset);
   if (!price) return toSinglePage([]);
 
@@ -77,6 +82,9 @@ export function setPlatformPrice(context, { operatorId, aud }) {
   const price = { asset: PLATFORM_ASSET, aud: new Big(aud), fetchedAt: context.clock.now() };
   if (price.aud.lt(MINIMUM_PLATFORM_PRICE_AUD)) {
     throw createPriceError('price_too_low', { minimumAud: MINIMUM_PLATFORM_PRICE_AUD });
+  }
+  if (price.aud.gt(MAXIMUM_PLATFORM_PRICE_AUD)) {
+    throw createPriceError('price_too_high', { maximumAud: MAXIMUM_PLATFORM_PRICE_AUD });
   }
 
   return withTransaction(context, async (transaction) => {
