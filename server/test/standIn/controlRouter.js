@@ -1,43 +1,47 @@
 import express from 'express';
-import { createCommonError } from '../../src/errors.js';
+import { toSinglePage } from '../../src/db/paging.js';
 import { runAllJobs } from '../../src/jobs/runner.js';
 import { handleError } from '../../src/middleware/errorHandler.js';
 import { createRequestLogger } from '../../src/middleware/requestLogger.js';
 import { createTestUser } from './testUsers.js';
+import { assertValidField, assertValidUser } from './validation.js';
 
 const PAYOUT_OUTCOMES = ['paid_out', 'failed', 'pending', 'timeout'];
 
 /** Creates the `/test` routes of the stand-in server. */
 export function createControlRouter(context) {
   const { clock, gateways, logger } = context;
+  let latestJobRun = Promise.resolve();
   const router = express.Router();
   router.use('/test', createRequestLogger(logger), express.json());
 
   router.post('/test/users', async ({ body }, response) => {
+    assertValidUser(body);
     response.status(201).json(await createTestUser(context, body));
   });
 
   router.put('/test/clock', ({ body: { now } = {} }, response) => {
-    if (Number.isNaN(Date.parse(now))) throw createCommonError('invalid_request', { field: 'now' });
+    assertValidField('now', typeof now === 'string' && !Number.isNaN(Date.parse(now)));
     clock.freezeAt(now);
     response.json({ now: clock.now() });
   });
 
   router.put('/test/payouts', ({ body: { outcome } = {} }, response) => {
-    if (!PAYOUT_OUTCOMES.includes(outcome)) {
-      throw createCommonError('invalid_request', { field: 'outcome' });
-    }
+    assertValidField('outcome', PAYOUT_OUTCOMES.includes(outcome));
     gateways.payout.setOutcome(outcome);
     response.json({ outcome });
   });
 
   router.post('/test/jobs', async (_request, response) => {
-    await runAllJobs(context);
+    // A concurrent run would skip the jobs that this one has claimed, and answer before they end.
+    const runJobs = () => runAllJobs(context);
+    latestJobRun = latestJobRun.then(runJobs, runJobs);
+    await latestJobRun;
     response.json({ now: clock.now() });
   });
 
   router.get('/test/emails', (_request, response) => {
-    response.json({ items: gateways.mail.listMessages(), nextCursor: null });
+    response.json(toSinglePage(gateways.mail.listMessages()));
   });
 
   router.use('/test', handleError);

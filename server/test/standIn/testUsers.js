@@ -33,11 +33,15 @@ export async function createTestUser(context, attributes = {}) {
   return withTransaction(context, async (transaction) => {
     const user = await createUser(transaction, account);
     if (!user) throw createAuthError('email_taken');
-
-    await setKycStatus(transaction, user.id, attributes);
-    await creditBalances(transaction, user.id, attributes);
-    return startSession(transaction, await setAccountState(transaction, user, attributes));
+    return initializeTestUser(transaction, user, attributes);
   });
+}
+
+/** Applies `attributes` to an empty, unverified account and signs in. Returns `{ token, user }`. */
+export async function initializeTestUser(context, user, attributes) {
+  await setKycStatus(context, user.id, attributes);
+  await creditBalances(context, user.id, attributes);
+  return startSession(context, await setAccountState(context, user, attributes));
 }
 
 async function setKycStatus(context, userId, { kycStatus = 'none', legalName = 'Jordan Taylor' }) {

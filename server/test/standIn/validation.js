@@ -1,0 +1,24 @@
+import { createCommonError } from '../../src/errors.js';
+import { parseAmount } from '../../src/utils/amounts.js';
+import { WALLET_CURRENCIES } from '../../src/utils/currencies.js';
+
+const KYC_STATUSES = ['none', 'pending', 'approved', 'rejected'];
+const ROLES = ['customer', 'operator'];
+const AMOUNT_PATTERN = /^\d{1,12}(\.\d+)?$/;
+
+/** The `/test` routes are not in openapi.yaml, so they check their own fields. */
+export function assertValidField(field, isValid) {
+  if (!isValid) throw createCommonError('invalid_request', { field });
+}
+
+export function assertValidUser({ kycStatus = 'none', role = 'customer', balances = {} } = {}) {
+  assertValidField('kycStatus', KYC_STATUSES.includes(kycStatus));
+  assertValidField('role', ROLES.includes(role));
+  assertValidField('balances', balances instanceof Object);
+
+  for (const [currency, amount] of Object.entries(balances)) {
+    const field = `balances.${currency}`;
+    assertValidField(field, WALLET_CURRENCIES.includes(currency) && AMOUNT_PATTERN.test(amount));
+    parseAmount(String(amount), { currency, field });
+  }
+}
