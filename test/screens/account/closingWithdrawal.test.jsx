@@ -6,7 +6,7 @@ import { createTestApp, pressButton, typeText } from '../../support/testApp';
 const WITHDRAWAL_URL = '/me/closing-withdrawal';
 const TRANSFER = {
   sendAud: '4.20',
-  reference: 'BB7K2MQ9XW4T',
+  reference: 'BOAB-7K2M-Q9XW',
   recipient: { providerName: 'BSB 062-000', accountNumber: '00123456' },
 };
 
