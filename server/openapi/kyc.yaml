@@ -86,7 +86,7 @@ schemas:
       line1: { type: string, minLength: 1, maxLength: 120 }
       suburb: { type: string, minLength: 1, maxLength: 60 }
       state: { type: string, enum: [ACT, NSW, NT, QLD, SA, TAS, VIC, WA] }
-      postcode: { type: string, pattern: '^\d{4}$' }
+      postcode: { type: string, pattern: '^\s*\d{4}\s*$' }
 
   KycRequest:
     type: object

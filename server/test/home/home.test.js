@@ -1,12 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { getAvailableAccount, getVaultAccount } from '../../src/ledger/accounts.js';
-import { postToLedger } from '../../src/ledger/postings.js';
-import { Big } from '../../src/utils/amounts.js';
 import { createFunding } from '../support/fundings.js';
 import { startTestServer } from '../support/testServer.js';
 import { createRecipient, sendTransfer } from '../support/transfers.js';
+import { depositToVault } from '../support/vault.js';
 
-const { clock, context, createUser, createApprovedUser, runJobs } = await startTestServer();
+const { clock, createUser, createApprovedUser, runJobs } = await startTestServer();
 
 async function getHome(user) {
   const { body } = await user.get('/home').expect(200);
@@ -30,15 +28,7 @@ it('is empty for a new account', async () => {
 describe('total value', () => {
   it('adds holdings and the vault to the AUD wallet', async () => {
     const user = await createApprovedUser({ balances: { AUD: '200', BTC: '0.01', USDT: '100' } });
-    const movement = {
-      from: getAvailableAccount(user.id),
-      to: getVaultAccount(user.id),
-      currency: 'USDT',
-      amount: new Big('100'),
-    };
-    await postToLedger(context, [
-      { type: 'vault_deposit', referenceId: user.id, movements: [movement] },
-    ]);
+    await depositToVault(user, '100', 'USDT');
 
     expect((await getHome(user)).totalValueAud).toBe('1350.00');
   });

@@ -13,12 +13,16 @@ function normalizeAddress(overrides) {
 const matchCode = (code) => expect.objectContaining({ code });
 
 describe('legal name', () => {
-  it.each(['N’Guessan Kouamé-Traoré', "Ng'ang'a", 'Amina', 'Ọlá Adébáyọ̀'])(
-    'accepts %j unchanged',
-    (legalName) => {
-      expect(normalizeFields({ legalName }).legalName).toBe(legalName);
-    },
-  );
+  it.each([
+    'N’Guessan Kouamé-Traoré',
+    "Ng'ang'a",
+    'Amina',
+    'Ọlá Adébáyọ̀',
+    'N´Guessan',
+    'Ali s/o Omar',
+  ])('accepts %j unchanged', (legalName) => {
+    expect(normalizeFields({ legalName }).legalName).toBe(legalName);
+  });
 
   it.each(['<b>x</b>', '=1+1', ' '])('refuses %j', (legalName) => {
     expect(() => normalizeFields({ legalName })).toThrow(matchCode('invalid_legal_name'));
@@ -56,11 +60,28 @@ describe('address', () => {
     'Locked Bag 5',
     'c/o Ali, P O Box 3',
     'Parcel Locker 10012',
+    'Parcel Collect 10001 23456',
+    'P.O.B. 12',
+    'PMB 5',
+    'P0 Box 3',
+    'PO Bx 3',
+    'LPO Box 4',
+    'PO Bag 4',
+    'Post-Office Box 3',
+    'Postbox 8',
+    'Locked-Bag 4',
+    'C/- Post Office',
   ])('refuses %j', (line1) => {
     expect(() => normalizeAddress({ line1 })).toThrow(matchCode('street_address_required'));
   });
 
-  it.each(['4 Box Road', '2/18 Post Office Lane', '7 Box Hill Crescent'])('accepts %j', (line1) => {
+  it.each([
+    '4 Box Road',
+    '2/18 Post Office Lane',
+    '7 Box Hill Crescent',
+    '5 Postbox Lane',
+    '9 Pobke Street',
+  ])('accepts %j', (line1) => {
     expect(normalizeAddress({ line1 }).line1).toBe(line1);
   });
 

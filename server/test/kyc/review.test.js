@@ -116,9 +116,17 @@ describe.each([
     const applicant = await createOperator();
     const { id } = await submitKyc(applicant);
 
-    const { body } = await sendDecision(applicant, id).expect(403);
+    const { body } = await sendDecision(applicant, id).expect(422);
 
     expect(body.code).toBe('own_kyc_submission');
+  });
+
+  it('refuses the submission of a closed account', async () => {
+    const user = await createUser();
+    const { id } = await submitKyc(user);
+    await user.delete('/me').expect(204);
+
+    expect((await sendDecision(operator, id)).body.code).toBe('account_closed');
   });
 
   it('answers 404 for an unknown submission', async () => {

@@ -49,6 +49,14 @@ describe('POST /kyc', () => {
     expect(submission.status).toBe('pending');
   });
 
+  it('accepts a postcode with outer spaces', async () => {
+    const address = { ...buildKycRequest().address, postcode: ' 2148 ' };
+
+    const submission = await submitKyc(await createUser(), { address });
+
+    expect(submission.address.postcode).toBe('2148');
+  });
+
   it('stores the document number only in encrypted form', async () => {
     const { id } = await submitKyc(await createUser(), { docNumber: 'PA1234567' });
 

@@ -32,6 +32,8 @@ describe('mobile numbers', () => {
     '+254 (0)712-345-678',
     '0011 254 712 345678',
     '00254712345678',
+    '0011 +254 712 345678',
+    '+00254712345678',
     '\u202a+254 712\u202f345\u200e678\u202c',
     '0712\u2011345\u2011678',
   ])('normalises the Kenyan number %j', (text) => {
@@ -53,6 +55,18 @@ describe('mobile numbers', () => {
       );
     },
   );
+
+  it.each([
+    ['SN', '+221 (0) 77 123 45 67', '+221771234567'],
+    ['CM', '0671234567', '+237671234567'],
+    ['GN', '0601 12 34 56', '+224601123456'],
+  ])('drops a trunk prefix, which %s does not use, from %j', (countryCode, text, expected) => {
+    expect(normalizeMobile(countryCode, text)).toBe(expected);
+  });
+
+  it('keeps the leading zero of an Ivorian number', () => {
+    expect(normalizeMobile('CI', '+225 (0)7 07 12 34 56')).toBe('+2250707123456');
+  });
 
   it('names the country of a foreign number', () => {
     expect(() => normalizeMobile('KE', '+256712345678')).toThrow(

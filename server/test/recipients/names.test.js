@@ -2,12 +2,15 @@ import { describe, expect, it } from 'vitest';
 import { isSameName, normalizeRecipientName } from '../../src/modules/recipients/names.js';
 
 describe('normalizeRecipientName', () => {
-  it.each(['N’Guessan Kouamé-Traoré', "Ng'ang'a", 'Amina', 'St. Mary’s School & College'])(
-    'accepts %j unchanged',
-    (name) => {
-      expect(normalizeRecipientName(name)).toBe(name);
-    },
-  );
+  it.each([
+    'N’Guessan Kouamé-Traoré',
+    "Ng'ang'a",
+    'N´Guessan',
+    'Amina',
+    'St. Mary’s School & College',
+  ])('accepts %j unchanged', (name) => {
+    expect(normalizeRecipientName(name)).toBe(name);
+  });
 
   it('removes extra spaces and invisible characters', () => {
     expect(normalizeRecipientName(' \u200eGrace \u00a0Wanjiru\n')).toBe('Grace Wanjiru');
@@ -25,6 +28,7 @@ describe('isSameName', () => {
     ['Grace Wanjiru', 'WANJIRU GRACE'],
     ['Grace Wanjiru', 'Grace Njeri Wanjiru'],
     ['N’Guessan Kouamé-Traoré', 'NGUESSAN KOUAME TRAORE'],
+    ['N´Guessan Kouamé', 'NGUESSAN KOUAME'],
     ['Amina', 'AMINA'],
   ])('matches %j with %j', (typedName, accountName) => {
     expect(isSameName(typedName, accountName)).toBe(true);

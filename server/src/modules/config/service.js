@@ -1,5 +1,5 @@
 import { Big } from '../../utils/amounts.js';
-import { MAXIMUM_FUNDING_AUD, MINIMUM_FUNDING_AUD } from '../fundings/service.js';
+import { MAXIMUM_FUNDING_AUD, MINIMUM_FUNDING_AUD } from '../fundings/rules.js';
 import { OTC_RULES } from '../otc/rules.js';
 import { MAXIMUM_PRICE_AGE_SECONDS, SPREAD_BPS } from '../prices/rules.js';
 import { TRANSFER_RULES } from '../quotes/rules.js';

@@ -4,9 +4,7 @@ import { recordActivities } from '../activity/service.js';
 import { createFundingError } from './errors.js';
 import { insertFunding, selectFunding, updateCheckout } from './repository.js';
 import { formatFunding } from './responses.js';
-
-export const MINIMUM_FUNDING_AUD = '10.00';
-export const MAXIMUM_FUNDING_AUD = '10000.00';
+import { MAXIMUM_FUNDING_AUD, MINIMUM_FUNDING_AUD } from './rules.js';
 
 export async function createFunding(context, { userId, amountAud, returnUrl }) {
   if (amountAud.lt(MINIMUM_FUNDING_AUD) || amountAud.gt(MAXIMUM_FUNDING_AUD)) {

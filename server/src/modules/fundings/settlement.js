@@ -7,9 +7,8 @@ import { isExpired } from '../../utils/dates.js';
 import { updateActivityStatus } from '../activity/repository.js';
 import { withUserLock } from '../users/service.js';
 import { selectPendingFundings, updatePendingFunding } from './repository.js';
+import { CHECKOUT_TTL_MINUTES } from './rules.js';
 import { ensureCheckout } from './service.js';
-
-const CHECKOUT_TTL_MINUTES = 15;
 
 /** Reads the processor's status of every pending funding, and settles those that have ended. */
 export function pollPendingFundings(context) {

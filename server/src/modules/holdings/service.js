@@ -1,3 +1,4 @@
+import { findBalance } from '../../ledger/balances.js';
 import { selectBalances } from '../../ledger/repository.js';
 import { roundDown, ZERO } from '../../utils/amounts.js';
 import { getPricesWithDailyHistory } from '../prices/service.js';
@@ -32,9 +33,7 @@ export async function increaseCostBasis(context, { userId, asset, amount, priceA
 }
 
 function buildHolding({ asset, aud, history }, { balances, costBases }) {
-  const { amount } = balances.find(
-    ({ account, currency }) => account === 'available' && currency === asset,
-  );
+  const { amount } = findBalance(balances, 'available', asset);
   return {
     asset,
     amount,

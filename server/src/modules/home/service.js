@@ -1,3 +1,4 @@
+import { findBalance } from '../../ledger/balances.js';
 import { selectBalances } from '../../ledger/repository.js';
 import { formatAmount, sumAmounts } from '../../utils/amounts.js';
 import { listActivity } from '../activity/service.js';
@@ -24,20 +25,13 @@ export async function getHome(context, user) {
 
   return {
     user: formatUser(user),
-    audAvailable: formatAudBalance(balances, 'available'),
-    audLocked: formatAudBalance(balances, 'locked'),
+    audAvailable: formatAmount(findBalance(balances, 'available', 'AUD').amount, 'AUD'),
+    audLocked: formatAmount(findBalance(balances, 'locked', 'AUD').amount, 'AUD'),
     totalValueAud: formatAmount(getTotalValueAud(balances, pricesAud), 'AUD'),
     recentRecipients: recipients.map(formatRecipient),
     recentActivity: activityPage.items,
     unreadNotificationCount,
   };
-}
-
-function formatAudBalance(balances, accountName) {
-  const { amount } = balances.find(
-    ({ account, currency }) => account === accountName && currency === 'AUD',
-  );
-  return formatAmount(amount, 'AUD');
 }
 
 // Locked AUD belongs to a transfer or refund in progress, so it is not one of the user's assets.

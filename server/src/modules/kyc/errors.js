@@ -21,7 +21,7 @@ export const createKycError = defineErrors({
   kyc_already_submitted: { status: 409, message: "You've already sent us your details." },
   kyc_already_decided: { status: 409, message: 'This verification has already been decided.' },
   own_kyc_submission: {
-    status: 403,
+    status: 422,
     message: 'Another staff member must review your own verification.',
   },
 });

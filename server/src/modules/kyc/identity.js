@@ -4,10 +4,17 @@ import { createKycError } from './errors.js';
 
 const MINIMUM_AGE = 18;
 const MAXIMUM_AGE = 120;
-const LEGAL_NAME_PATTERN = /^['’‘]?\p{L}[\p{L}\p{M}\p{Pd} '’‘`.,]*$/u;
+const LEGAL_NAME_PATTERN = /^['’‘]?\p{L}[\p{L}\p{M}\p{Pd} '’‘`´.,/]*$/u;
 const DOC_NUMBER_PATTERN = /^[\dA-Z]{4,20}$/;
-const PO_BOX_PATTERN =
-  /\b(g?p[\s./]*o[\s.-]*box|post(al| office)? ?box|(locked|private)( mail)? bag|parcel locker)(?![a-z])|^box ?\d/i;
+const POSTAL_ADDRESS_PATTERNS = [
+  /\b[gl]?p\W*[o0]\W*(bo?x|bag)(?![a-z])/i,
+  /\bpost(al|\W*office)?\W*box\W*(no\W*)?\d/i,
+  /\b(locked|private)\W*(mail\W*)?(bag|box)(?![a-z])/i,
+  /\bparcel\W*(locker|collect)/i,
+  /\bp\W*[om]\W*b\W*\d/i,
+  /^box\W*\d/i,
+  /\bpost office$/i,
+];
 
 /** Validates the typed fields of a KYC request on the date `today`, and returns their stored form. */
 export function normalizeIdentity({ legalName, dob, address, docType, docNumber }, today) {
@@ -41,13 +48,20 @@ function getAge(dob, today) {
 }
 
 function normalizeAddress({ line1, suburb, state, postcode }) {
-  const address = { line1: normalizeText(line1), suburb: normalizeText(suburb), state, postcode };
+  const address = {
+    line1: normalizeText(line1),
+    suburb: normalizeText(suburb),
+    state,
+    postcode: postcode.trim(),
+  };
   for (const key of ['line1', 'suburb']) {
     if (!/\p{L}/u.test(address[key])) {
       throw createCommonError('invalid_request', { field: `address.${key}` });
     }
   }
-  if (PO_BOX_PATTERN.test(address.line1)) throw createKycError('street_address_required');
+  if (POSTAL_ADDRESS_PATTERNS.some((pattern) => pattern.test(address.line1))) {
+    throw createKycError('street_address_required');
+  }
   return address;
 }
 

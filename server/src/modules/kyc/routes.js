@@ -3,7 +3,7 @@ import {
   getSubmission,
   listPendingSubmissions,
   rejectSubmission,
-} from './review.js';
+} from './reviewService.js';
 import { getKyc, submitKyc } from './service.js';
 
 export const kycRoutes = [

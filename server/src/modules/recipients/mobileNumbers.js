@@ -3,7 +3,7 @@ import { normalizeIdentifier } from '../../utils/text.js';
 import { createRecipientError } from './errors.js';
 
 // 0011 is Australia's international call prefix, and 00 that of most other countries.
-const INTERNATIONAL_PREFIX = /^(0011|00)/;
+const INTERNATIONAL_PREFIX = /^\+?(0011|00)\+?/;
 const MOBILE_TYPES = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
 
 // Benin and Ivory Coast moved from 8 to 10 digits. Benin put 01 before every number; in Ivory
@@ -11,6 +11,9 @@ const MOBILE_TYPES = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
 const OLD_DIGIT_COUNT = 8;
 const NEW_DIGIT_COUNT = 10;
 const BENIN_PREFIX = '01';
+
+// These countries have no trunk prefix, and none of their numbers starts with 0.
+const COUNTRIES_WITHOUT_LEADING_ZERO = ['SN', 'CM', 'GN'];
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
@@ -33,7 +36,7 @@ export function normalizeMobileNumber(text, corridor) {
       digitCount: NEW_DIGIT_COUNT,
     });
   }
-  if (!MOBILE_TYPES.includes(phoneNumber?.getType()) || !phoneNumber.country) {
+  if (!phoneNumber?.country || !MOBILE_TYPES.includes(phoneNumber.getType())) {
     throw createRecipientError('invalid_mobile_number', { ...params, exampleMobile });
   }
   return phoneNumber.number;
@@ -48,8 +51,15 @@ function parseTypedNumber(text, defaultCountry) {
   if (!/^\+?\d+$/.test(digits)) return undefined;
 
   const phoneNumber = parsePhoneNumberFromString(digits, defaultCountry);
-  if (!isOldNumber(phoneNumber, 'BJ')) return phoneNumber;
-  return parsePhoneNumberFromString(BENIN_PREFIX + phoneNumber.nationalNumber, 'BJ');
+  if (!phoneNumber?.country) return undefined;
+  return parsePhoneNumberFromString(correctNationalNumber(phoneNumber), phoneNumber.country);
+}
+
+function correctNationalNumber(phoneNumber) {
+  const { country, nationalNumber } = phoneNumber;
+  if (isOldNumber(phoneNumber, 'BJ')) return BENIN_PREFIX + nationalNumber;
+  if (COUNTRIES_WITHOUT_LEADING_ZERO.includes(country)) return nationalNumber.replace(/^0/, '');
+  return nationalNumber;
 }
 
 function isOldNumber(phoneNumber, countryCode) {

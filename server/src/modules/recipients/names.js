@@ -2,7 +2,7 @@ import { normalizeText } from '../../utils/text.js';
 import { createRecipientError } from './errors.js';
 
 // Digits and & are allowed because a recipient can be a school or a business.
-const RECIPIENT_NAME_PATTERN = /^(?=.*\p{L})[\p{L}\d'’‘][\p{L}\p{M}\p{Pd}\d '’‘`.,&()/]*$/u;
+const RECIPIENT_NAME_PATTERN = /^(?=.*\p{L})[\p{L}\d'’‘][\p{L}\p{M}\p{Pd}\d '’‘`´.,&()/]*$/u;
 
 export function normalizeRecipientName(text) {
   const name = normalizeText(text);
@@ -24,6 +24,6 @@ export function isSameName(firstName, secondName) {
 }
 
 function getComparableWords(name) {
-  const plainName = name.normalize('NFD').replace(/[\p{M}'’‘ʼ`]/gu, '');
+  const plainName = name.normalize('NFD').replace(/[\p{M}'’‘ʼ`´]/gu, '');
   return plainName.toLowerCase().match(/[\p{L}\d]+/gu) ?? [];
 }

@@ -2,6 +2,7 @@ import { readPage } from '../../db/paging.js';
 import { createCommonError } from '../../errors.js';
 import { insertAuditEntry } from '../audit/repository.js';
 import { recordNotifications } from '../notifications/service.js';
+import { createUserError } from '../users/errors.js';
 import { withUserLock } from '../users/service.js';
 import { createKycError } from './errors.js';
 import {
@@ -50,7 +51,9 @@ async function decideSubmission(context, decision) {
   const { userId } = await getSubmission(context, submissionId);
   if (userId === operatorId) throw createKycError('own_kyc_submission');
 
-  return withUserLock(context, userId, async (transaction) => {
+  return withUserLock(context, userId, async (transaction, user) => {
+    if (user.closedAt) throw createUserError('account_closed');
+
     const wasPending = await updatePendingSubmission(transaction, decision);
     if (!wasPending) throw createKycError('kyc_already_decided');
 
