@@ -93,7 +93,7 @@ export function buildTransfer({ statuses = ['created', 'processing'], ...overrid
     toUserId: null,
     direction: 'out',
     status: statuses.at(-1),
-    reference: 'BB7K2M9QXD4T',
+    reference: 'BOAB-7K2M-9QXD',
     payoutRef: null,
     collectionCode: null,
     timeline: statuses.map((status) => ({ status, createdAt: NOW })),

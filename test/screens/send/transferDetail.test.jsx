@@ -97,7 +97,7 @@ describe('Transfer detail', () => {
 
     await pressButton(/^Copy Reference/);
 
-    expect(app.device.copyText).toHaveBeenCalledWith('BB7K2M9QXD4T');
+    expect(app.device.copyText).toHaveBeenCalledWith('BOAB-7K2M-9QXD');
   });
 
   it('opens Support with the reference', async () => {
@@ -106,7 +106,7 @@ describe('Transfer detail', () => {
     await pressButton('Get help with this transfer');
 
     expect(screen.getByRole('heading', { name: 'Support' })).toBeOnTheScreen();
-    expect(screen.getByText(/BB7K2M9QXD4T/)).toBeOnTheScreen();
+    expect(screen.getByText(/BOAB-7K2M-9QXD/)).toBeOnTheScreen();
   });
 
   it('shares the collection code of a cash pickup', async () => {
@@ -173,7 +173,7 @@ describe('Transfer receipt', () => {
   }
 
   it('is named after the reference', async () => {
-    expect((await shareReceipt()).fileName).toBe('Boab-receipt-BB7K2M9QXD4T.pdf');
+    expect((await shareReceipt()).fileName).toBe('Boab-receipt-BOAB-7K2M-9QXD.pdf');
   });
 
   it('lists the parties, the date and the amounts', async () => {

@@ -93,7 +93,7 @@ describe('A transfer with an unknown outcome', () => {
 
     await pressButton('Retry');
 
-    expect(screen.getByText('BB7K2M9QXD4T')).toBeOnTheScreen();
+    expect(screen.getByText('BOAB-7K2M-9QXD')).toBeOnTheScreen();
     expect(app.listRequests('post', '/quotes')).toHaveLength(1);
   });
 
