@@ -9,3 +9,4 @@ const activityApi = api.injectEndpoints({
 });
 
 export const { useGetActivityInfiniteQuery } = activityApi;
+export const { useInfiniteQueryState: useGetActivityState } = activityApi.endpoints.getActivity;

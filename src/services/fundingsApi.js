@@ -2,7 +2,7 @@ import { api } from './api';
 
 /** @typedef {import('./api').Schemas['Funding']} Funding */
 
-export const fundingsApi = api.injectEndpoints({
+const fundingsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getFunding: build.query({
       query: (fundingId) => ({ url: `/fundings/${encodeURIComponent(fundingId)}` }),
@@ -18,3 +18,4 @@ export const createFundingRequest = (amountAud) => ({
 });
 
 export const { useGetFundingQuery } = fundingsApi;
+export const { useQueryState: useGetFundingState } = fundingsApi.endpoints.getFunding;

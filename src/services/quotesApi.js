@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
+import { selectIsOnline } from '../features/networkSlice';
 import { addDeadline } from '../utils/deadlines';
 import { api } from './api';
 
@@ -31,7 +34,13 @@ export function useQuoteQuery(request) {
   const { refetch } = useQuerySubscription(request, {
     refetchOnMountOrArgChange: false,
     refetchOnFocus: false,
-    refetchOnReconnect: state.isError,
+    refetchOnReconnect: false,
   });
+
+  const isRetryDue = useSelector(selectIsOnline) && state.isError && state.error.code === 'offline';
+  useEffect(() => {
+    if (isRetryDue) refetch();
+  }, [isRetryDue, refetch]);
+
   return { ...state, refetch };
 }

@@ -59,14 +59,30 @@ describe('Sign in', () => {
     expect(app.device.secureStorage.values.get(SESSION_STORAGE_KEY)).toContain('token-2');
   });
 
-  it('reports incorrect credentials and keeps the input', async () => {
+  async function submitIncorrectCredentials() {
     const app = await openSignedOut('SignIn');
     app.api.onPost('/auth/login').reply(401, buildApiError('invalid_credentials'));
-
     await submitCredentials('Sign in');
+  }
+
+  it('reports incorrect credentials', async () => {
+    await submitIncorrectCredentials();
 
     expect(screen.getByText('That email or password is incorrect.')).toBeOnTheScreen();
+  });
+
+  it('keeps the input after incorrect credentials', async () => {
+    await submitIncorrectCredentials();
+
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('amina@boab.test');
+  });
+
+  it('is disabled offline', async () => {
+    const app = await openSignedOut('SignIn');
+
+    await app.setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled();
   });
 });
 

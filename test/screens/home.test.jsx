@@ -65,6 +65,16 @@ describe('Home', () => {
     expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
   });
 
+  it('still leads to Support when loading fails', async () => {
+    const app = createTestApp();
+    app.api.onGet('/home').timeout();
+    await app.open('Home');
+
+    await pressButton('Support');
+
+    expect(screen.getByRole('button', { name: 'Call' })).toBeEnabled();
+  });
+
   it('loads the data on Retry', async () => {
     const app = createTestApp();
     app.api.onGet('/home').reply(500, buildApiError('internal_error'));

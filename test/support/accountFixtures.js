@@ -1,3 +1,5 @@
+import { buildActivity } from './fixtures';
+
 const buildBlocker = (type, action, fields) => ({
   type,
   action,
@@ -40,5 +42,8 @@ export const BLOCKERS = {
   transfer: buildBlocker('open_transfer', 'wait', { resourceId: 'transfer-1' }),
   funding: buildBlocker('pending_funding', 'wait', { resourceId: 'funding-1' }),
 };
+
+export const buildCardRefund = (status) =>
+  buildActivity({ type: 'funding', status, counterAmount: null });
 
 export const buildClosure = (blockers) => ({ canClose: blockers.length === 0, blockers });

@@ -1,12 +1,6 @@
 import { buildPage } from './fixtures';
-import {
-  buildQuote,
-  buildTransfer,
-  CORRIDOR_DECIMALS,
-  KENYAN_RECIPIENT,
-  PAYEE,
-  SENEGALESE_RECIPIENT,
-} from './sendFixtures';
+import { CORRIDORS, KENYAN_RECIPIENT, SENEGALESE_RECIPIENT } from './recipientFixtures';
+import { buildQuote, buildTransfer, PAYEE } from './sendFixtures';
 import { advanceTime, createTestApp, flushUpdates, pressButton, typeText } from './testApp';
 
 const DEBOUNCE_DELAY_MS = 350;
@@ -28,7 +22,7 @@ export function createSendApp({ availableAud = '200.00', user } = {}) {
   const { api } = app;
   const recipients = [KENYAN_RECIPIENT, SENEGALESE_RECIPIENT];
 
-  api.onGet('/corridors').reply(200, CORRIDOR_DECIMALS);
+  api.onGet('/corridors').reply(200, buildPage(CORRIDORS));
   api.onGet('/recipients').reply(200, buildPage(recipients));
   recipients.forEach((recipient) => api.onGet(`/recipients/${recipient.id}`).reply(200, recipient));
   api.onGet(`/payees/${PAYEE.handle}`).reply(200, PAYEE);

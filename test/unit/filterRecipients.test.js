@@ -1,6 +1,6 @@
 import { createTranslator } from '../../src/locales/createTranslator';
 import { filterRecipients } from '../../src/screens/Recipients/filterRecipients';
-import { buildRecipient, SENEGALESE_RECIPIENT } from '../support/recipientFixtures';
+import { KENYAN_RECIPIENT, SENEGALESE_RECIPIENT } from '../support/recipientFixtures';
 
 const { t } = createTranslator('en');
 
@@ -14,7 +14,7 @@ it.each([
   ['+221 77', ['Aïssatou N’Diaye']],
   ['grace senegal', []],
 ])('searching for %j finds %j', (searchText, expectedNames) => {
-  const matches = filterRecipients(t, [buildRecipient(), SENEGALESE_RECIPIENT], searchText);
+  const matches = filterRecipients(t, [KENYAN_RECIPIENT, SENEGALESE_RECIPIENT], searchText);
 
   expect(matches.map((recipient) => recipient.name)).toEqual(expectedNames);
 });

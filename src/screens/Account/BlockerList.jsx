@@ -40,7 +40,7 @@ function BlockerRow({ blocker, hasLink }) {
   const title = t(`account.blockers.${type}`, { asset: ASSETS[currency]?.name });
   const amounts = [
     amount && formatAmount(amount, currency),
-    currency in ASSETS && valueAud && formatAud(valueAud),
+    currency in ASSETS && action !== 'forfeit' && valueAud && formatAud(valueAud),
   ];
   const route = hasLink ? findRoute(blocker) : null;
   const linkLabel = action === 'sell' ? t('account.close.sell') : t('account.close.view');

@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { DetailHeader } from '../../components/DetailHeader';
 import { DetailRow } from '../../components/DetailRow';
-import { IconButton } from '../../components/IconButton';
 import { IconCircle } from '../../components/IconCircle';
 import { Screen } from '../../components/Screen';
 import { StatusBadge } from '../../components/StatusBadge';
+import { SupportButton } from '../../components/SupportButton';
 import { Timeline } from '../../components/Timeline';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLiveCardRefund } from './useLiveCardRefund';
 
 const STATUS_APPEARANCES = {
   pending: { tone: 'warning', state: 'current' },
@@ -15,10 +16,10 @@ const STATUS_APPEARANCES = {
   failed: { tone: 'negative', state: 'failed' },
 };
 
-export function CardRefundDetailScreen({ navigation, route }) {
+export function CardRefundDetailScreen({ route }) {
   const { t } = useTranslation();
   const { formatAud, formatRelativeDateTime } = useFormatters();
-  const { amount, status, createdAt } = route.params.activity;
+  const { amount, status, createdAt } = useLiveCardRefund(route.params.activity);
   const { tone, state } = STATUS_APPEARANCES[status];
 
   const steps = [
@@ -35,16 +36,7 @@ export function CardRefundDetailScreen({ navigation, route }) {
   ];
 
   return (
-    <Screen
-      title={t('account.refund.title')}
-      headerAction={
-        <IconButton
-          icon="headset-outline"
-          label={t('common.support')}
-          onPress={() => navigation.navigate('Support')}
-        />
-      }
-    >
+    <Screen title={t('account.refund.title')} headerAction={<SupportButton />}>
       <DetailHeader
         icon={<IconCircle icon="card-outline" tone={tone} size={64} />}
         amount={formatAud(amount)}

@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton, Skeleton } from '../../components/Skeleton';
+import { SupportButton } from '../../components/SupportButton';
 import { Text } from '../../components/Text';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -64,6 +65,7 @@ export function CloseAccountScreen() {
     <Screen
       title={t('account.close.title')}
       refreshQuery={closureQuery}
+      headerAction={<SupportButton />}
       footer={closure ? <CloseAccountFooter canClose={closure.canClose} /> : null}
     >
       <QueryState query={closureQuery} skeleton={<ClosureSkeleton />}>

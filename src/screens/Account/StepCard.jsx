@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { useMoneyDisabledReason } from '../../hooks/useMoneyAction';
 import { BlockerList } from './BlockerList';
 import { ClearBlockersButton } from './ClearBlockersButton';
+import { LargeSaleNotice } from './LargeSaleNotice';
 
 function WithdrawButton({ variant }) {
   const { t } = useTranslation();
@@ -30,7 +31,7 @@ function WithdrawButton({ variant }) {
   );
 }
 
-function SupportButton({ variant }) {
+function ContactSupportButton({ variant }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -45,10 +46,18 @@ function SupportButton({ variant }) {
 }
 
 function RetryRefundButtons(props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <>
       <ClearBlockersButton {...props} action="refund" />
-      <SupportButton variant="muted" />
+      <Button
+        isCompact
+        variant="muted"
+        icon="shield-checkmark-outline"
+        label={t('account.close.verifyIdentity')}
+        onPress={() => navigation.navigate('Verification')}
+      />
     </>
   );
 }
@@ -60,7 +69,7 @@ const BUTTONS_BY_ACTION = {
   refund: ClearBlockersButton,
   retry_refund: RetryRefundButtons,
   withdraw: WithdrawButton,
-  contact_support: SupportButton,
+  contact_support: ContactSupportButton,
 };
 
 /** Shows the blockers that one action clears. The step at `index` 0 is emphasised. */
@@ -98,6 +107,7 @@ export function StepCard({ step: { action, blockers }, index }) {
       </View>
       <Divider />
       <BlockerList hasLinks blockers={blockers} />
+      {action === 'sell' ? <LargeSaleNotice blockers={blockers} /> : null}
       {StepButtons ? (
         <StepButtons action={action} blockers={blockers} variant={isFirst ? 'primary' : 'muted'} />
       ) : null}

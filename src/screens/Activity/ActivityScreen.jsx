@@ -4,18 +4,27 @@ import { ActivityRow } from '../../components/ActivityRow';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListScreen } from '../../components/ListScreen';
+import { useFirstPagePollingOptions } from '../../hooks/useFirstPagePollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useGetActivityInfiniteQuery } from '../../services/activityApi';
+import { useGetActivityInfiniteQuery, useGetActivityState } from '../../services/activityApi';
 import { ACTIVITY_FILTERS } from './activityFilters';
 import { FilterChips } from './FilterChips';
 
+const POLLING_INTERVAL_MS = 10_000;
+
 const renderActivity = (activity) => <ActivityRow isDateHidden activity={activity} />;
+
+function useActivityQuery(filter) {
+  const params = filter === 'all' ? {} : { type: filter };
+  const options = useFirstPagePollingOptions(POLLING_INTERVAL_MS, useGetActivityState(params));
+  return useGetActivityInfiniteQuery(params, options);
+}
 
 export function ActivityScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
   const [filter, setFilter] = useState('all');
-  const activityQuery = useGetActivityInfiniteQuery(filter === 'all' ? {} : { type: filter });
+  const activityQuery = useActivityQuery(filter);
   const { icon, badges, action } = ACTIVITY_FILTERS[filter];
 
   const getGroupTitle = useCallback(

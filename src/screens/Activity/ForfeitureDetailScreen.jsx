@@ -3,8 +3,8 @@ import { AssetIcon } from '../../components/AssetIcon';
 import { Card } from '../../components/Card';
 import { DetailHeader } from '../../components/DetailHeader';
 import { DetailRow } from '../../components/DetailRow';
+import { Footnote } from '../../components/Footnote';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { ASSETS } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
 
@@ -28,9 +28,7 @@ export function ForfeitureDetailScreen({ route }) {
         />
         <DetailRow label={t('activity.forfeiture.date')} value={formatDateTime(createdAt)} />
       </Card>
-      <Text variant="caption" color="textSecondary" className="px-5 text-center">
-        {t('activity.forfeiture.explanation')}
-      </Text>
+      <Footnote>{t('activity.forfeiture.explanation')}</Footnote>
     </Screen>
   );
 }

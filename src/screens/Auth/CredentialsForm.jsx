@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { EmailField } from '../../components/EmailField';
-import { Notice } from '../../components/Notice';
+import { FormFooter } from '../../components/FormFooter';
 import { PasswordField } from '../../components/PasswordField';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
@@ -19,12 +18,11 @@ export function CredentialsForm({
   submitLabel,
   isNewPassword,
   alternative,
-  isSubmitting,
   onSubmit,
   children,
 }) {
   const { t } = useTranslation();
-  const { showApiError, formErrorMessage } = useFormErrors(form);
+  const { showApiError } = useFormErrors(form);
 
   const submitForm = form.handleSubmit(async (credentials) => {
     const { error } = await onSubmit(credentials);
@@ -35,12 +33,7 @@ export function CredentialsForm({
     <AuthScreen
       title={title}
       message={message}
-      footer={
-        <>
-          <Notice tone="negative" message={formErrorMessage} />
-          <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
-        </>
-      }
+      footer={<FormFooter control={form.control} label={submitLabel} onSubmit={submitForm} />}
     >
       <EmailField
         control={form.control}

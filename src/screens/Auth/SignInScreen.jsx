@@ -7,7 +7,7 @@ import { CredentialsForm, EMPTY_CREDENTIALS } from './CredentialsForm';
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: EMPTY_CREDENTIALS });
-  const [signIn, { isLoading }] = useSignInMutation();
+  const [signIn] = useSignInMutation();
 
   return (
     <CredentialsForm
@@ -20,7 +20,6 @@ export function SignInScreen({ navigation }) {
         label: t('auth.createAccount'),
         onPress: () => navigation.replace('SignUp'),
       }}
-      isSubmitting={isLoading}
       onSubmit={signIn}
     >
       <TextButton

@@ -6,7 +6,7 @@ import { CredentialsForm, EMPTY_CREDENTIALS } from './CredentialsForm';
 export function SignUpScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const form = useForm({ defaultValues: EMPTY_CREDENTIALS });
-  const [signUp, { isLoading }] = useSignUpMutation();
+  const [signUp] = useSignUpMutation();
 
   return (
     <CredentialsForm
@@ -20,7 +20,6 @@ export function SignUpScreen({ navigation }) {
         label: t('auth.signIn'),
         onPress: () => navigation.replace('SignIn'),
       }}
-      isSubmitting={isLoading}
       onSubmit={(credentials) => signUp({ ...credentials, language: i18n.language })}
     />
   );

@@ -1,35 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { DetailHeader } from '../../components/DetailHeader';
-import { IconButton } from '../../components/IconButton';
 import { IconCircle } from '../../components/IconCircle';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { DetailSkeleton } from '../../components/Skeleton';
 import { StatusBadge } from '../../components/StatusBadge';
+import { SupportButton } from '../../components/SupportButton';
 import { useFormatters } from '../../hooks/useFormatters';
 import { FundingActions } from './FundingActions';
 import { STATUS_TONES } from './fundingStatus';
 import { FundingSummary } from './FundingSummary';
 import { FundingTimeline } from './FundingTimeline';
-import { useLiveFunding } from './useLiveFunding';
+import { useLiveFundingQuery } from './useLiveFundingQuery';
 
-export function FundingDetailScreen({ navigation, route }) {
+export function FundingDetailScreen({ route }) {
   const { t } = useTranslation();
   const { formatAud } = useFormatters();
-  const query = useLiveFunding(route.params.fundingId);
+  const query = useLiveFundingQuery(route.params.fundingId);
   const funding = query.currentData;
 
   return (
     <Screen
       title={t('common.activity.funding.in')}
       refreshQuery={query}
-      headerAction={
-        <IconButton
-          icon="headset-outline"
-          label={t('common.support')}
-          onPress={() => navigation.navigate('Support')}
-        />
-      }
+      headerAction={<SupportButton />}
       footer={funding ? <FundingActions funding={funding} /> : null}
     >
       <QueryState query={query} skeleton={<DetailSkeleton />}>

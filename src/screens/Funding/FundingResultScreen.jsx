@@ -9,10 +9,11 @@ import { ResultHeader } from '../../components/ResultHeader';
 import { Screen } from '../../components/Screen';
 import { DetailSkeleton } from '../../components/Skeleton';
 import { api } from '../../services/api';
+import { describeFailure } from './describeFailure';
 import { FundingActions } from './FundingActions';
-import { getFailureReason, STATUS_TONES } from './fundingStatus';
+import { STATUS_TONES } from './fundingStatus';
 import { FundingSummary } from './FundingSummary';
-import { useLiveFunding } from './useLiveFunding';
+import { useLiveFundingQuery } from './useLiveFundingQuery';
 
 function FinishButton({ returnTo }) {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ export function FundingResultScreen({ route }) {
   const { fundingId, returnTo } = route.params;
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const query = useLiveFunding(fundingId);
+  const query = useLiveFundingQuery(fundingId);
   const funding = query.currentData;
   const isCredited = funding?.status === 'succeeded';
 
@@ -63,7 +64,7 @@ export function FundingResultScreen({ route }) {
               <Notice
                 tone="negative"
                 title={t('funding.failed.reason')}
-                message={getFailureReason(t, funding)}
+                message={describeFailure(t, funding)}
               />
             ) : null}
             <FundingSummary funding={funding} />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Timeline } from '../../components/Timeline';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getFailureReason } from './fundingStatus';
+import { describeFailure } from './describeFailure';
 
 const STEP_STATES = { pending: 'current', succeeded: 'completed', failed: 'failed' };
 
@@ -12,7 +12,7 @@ export function FundingTimeline({ funding }) {
   const captions = {
     pending: t('funding.detail.pendingCaption'),
     succeeded: formatRelativeDateTime(updatedAt),
-    failed: getFailureReason(t, funding),
+    failed: describeFailure(t, funding),
   };
 
   const steps = [

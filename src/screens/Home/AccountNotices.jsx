@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { IconCircle } from '../../components/IconCircle';
-import { ListRow } from '../../components/ListRow';
+import { LinkCard } from '../../components/LinkCard';
 import { Notice } from '../../components/Notice';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 
@@ -21,15 +19,12 @@ export function AccountNotices() {
   return (
     <>
       {role === 'operator' ? (
-        <Card padding="listRows">
-          <ListRow
-            hasChevron
-            leading={<IconCircle tone="positive" icon="briefcase-outline" />}
-            title={t('home.operator.title')}
-            subtitle={t('home.operator.message')}
-            onPress={() => navigation.navigate('OperatorConsole')}
-          />
-        </Card>
+        <LinkCard
+          icon="briefcase-outline"
+          title={t('home.operator.title')}
+          subtitle={t('home.operator.message')}
+          onPress={() => navigation.navigate('OperatorConsole')}
+        />
       ) : null}
       {isFrozen ? (
         <Notice

@@ -11,9 +11,9 @@ import { Flag } from '../../components/Flag';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { preferencesChanged, selectIsBalanceHidden } from '../../features/preferencesSlice';
+import { useBalanceMask } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
-
-const HIDDEN_AMOUNT = '••••••';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
 function SecondaryAmount({ label, amount }) {
   return (
@@ -34,7 +34,10 @@ export function BalanceCard({ home: { audAvailable, audLocked, totalValueAud } }
   const dispatch = useDispatch();
   const { formatAud } = useFormatters();
   const isHidden = useSelector(selectIsBalanceHidden);
-  const formatBalance = (amount) => (isHidden ? HIDDEN_AMOUNT : formatAud(amount));
+  // With icons, the two buttons do not fit side by side on a narrow screen.
+  const hasButtonIcons = !useIsNarrowScreen();
+  const maskBalance = useBalanceMask();
+  const formatBalance = (amount) => maskBalance(formatAud(amount));
 
   return (
     <Card className="gap-1">
@@ -65,14 +68,14 @@ export function BalanceCard({ home: { audAvailable, audLocked, totalValueAud } }
         <Button
           isCompact
           variant="contrast"
-          icon="add"
+          icon={hasButtonIcons ? 'add' : null}
           label={t('common.fundWallet')}
           onPress={() => navigation.navigate('FundWallet')}
         />
         <Button
           isCompact
           variant="muted"
-          icon="arrow-down"
+          icon={hasButtonIcons ? 'arrow-down' : null}
           label={t('home.balance.receive')}
           onPress={() => navigation.navigate('Receive')}
         />

@@ -8,6 +8,7 @@ import { ListSkeleton, Skeleton } from '../../components/Skeleton';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useTheme } from '../../hooks/useTheme';
 import { useGetHomeQuery } from '../../services/homeApi';
 import { AccountNotices } from './AccountNotices';
 import { BalanceCard } from './BalanceCard';
@@ -26,7 +27,6 @@ function HeaderBackdrop() {
 function HomeSkeleton() {
   return (
     <>
-      <HeaderBackdrop />
       <Card className="gap-3.5">
         <Skeleton className="h-3.5 w-24 rounded-full" />
         <Skeleton className="h-8 w-44 rounded-full" />
@@ -39,7 +39,36 @@ function HomeSkeleton() {
   );
 }
 
+function HomeContent({ query }) {
+  // The shortcuts need no data, and Support matters most when the server is unreachable.
+  if (query.error && !query.currentData) {
+    return (
+      <>
+        <Card padding="detailRows">
+          <QueryState query={query} />
+        </Card>
+        <Shortcuts />
+      </>
+    );
+  }
+
+  return (
+    <QueryState query={query} skeleton={<HomeSkeleton />}>
+      {(home) => (
+        <>
+          <BalanceCard home={home} />
+          <Shortcuts />
+          <AccountNotices />
+          <RecentRecipients recipients={home.recentRecipients} />
+          <RecentActivity activities={home.recentActivity} />
+        </>
+      )}
+    </QueryState>
+  );
+}
+
 export function HomeScreen() {
+  const { colors } = useTheme();
   const homeQuery = useGetHomeQuery(undefined, usePollingOptions(POLLING_INTERVAL_MS));
   const refreshControl = useRefreshControl(homeQuery);
   const paddingBottom = useContentBottomPadding({ variant: 'tab' });
@@ -50,25 +79,19 @@ export function HomeScreen() {
       <FocusedStatusBar style="dark" />
       <HomeHeader unreadCount={homeQuery.currentData?.unreadNotificationCount} />
       <OfflineBanner className="bg-primary px-5 pb-1" />
-      <ScrollView
-        refreshControl={refreshControl}
-        contentContainerStyle={{ flexGrow: 1, paddingBottom }}
-      >
-        <View className="mx-5 mt-2 grow gap-3">
-          <QueryState query={homeQuery} skeleton={<HomeSkeleton />}>
-            {(home) => (
-              <>
-                <HeaderBackdrop />
-                <BalanceCard home={home} />
-                <Shortcuts />
-                <AccountNotices />
-                <RecentRecipients recipients={home.recentRecipients} />
-                <RecentActivity activities={home.recentActivity} />
-              </>
-            )}
-          </QueryState>
-        </View>
-      </ScrollView>
+      <View className="flex-1">
+        {/* Pulling to refresh on iOS uncovers this above the opaque content. */}
+        <View className="absolute inset-x-0 top-0 h-1/2 bg-primary" />
+        <ScrollView
+          refreshControl={refreshControl}
+          contentContainerStyle={{ flexGrow: 1, paddingBottom, backgroundColor: colors.background }}
+        >
+          <View className="mx-5 mt-2 grow gap-3">
+            <HeaderBackdrop />
+            <HomeContent query={homeQuery} />
+          </View>
+        </ScrollView>
+      </View>
     </View>
   );
 }

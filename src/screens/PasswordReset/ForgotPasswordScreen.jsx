@@ -1,8 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { EmailField } from '../../components/EmailField';
-import { Notice } from '../../components/Notice';
+import { FormFooter } from '../../components/FormFooter';
 import { useFormErrors } from '../../hooks/useFormErrors';
 import { useRequestPasswordResetMutation } from '../../services/passwordsApi';
 import { AuthScreen } from '../Auth/AuthScreen';
@@ -10,8 +9,8 @@ import { AuthScreen } from '../Auth/AuthScreen';
 export function ForgotPasswordScreen({ navigation, route }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { email: route.params.email } });
-  const { showApiError, formErrorMessage } = useFormErrors(form);
-  const [requestReset, { isLoading }] = useRequestPasswordResetMutation();
+  const { showApiError } = useFormErrors(form);
+  const [requestReset] = useRequestPasswordResetMutation();
 
   const submitForm = form.handleSubmit(async (values) => {
     const email = values.email.trim();
@@ -22,17 +21,14 @@ export function ForgotPasswordScreen({ navigation, route }) {
 
   return (
     <AuthScreen
-      title={t('account.forgotPassword.title')}
-      message={t('account.forgotPassword.message')}
+      title={t('auth.forgotPassword.title')}
+      message={t('auth.forgotPassword.message')}
       footer={
-        <>
-          <Notice tone="negative" message={formErrorMessage} />
-          <Button
-            label={t('account.forgotPassword.submit')}
-            isLoading={isLoading}
-            onPress={submitForm}
-          />
-        </>
+        <FormFooter
+          control={form.control}
+          label={t('auth.forgotPassword.submit')}
+          onSubmit={submitForm}
+        />
       }
     >
       <EmailField control={form.control} returnKeyType="send" onSubmitEditing={submitForm} />

@@ -26,23 +26,23 @@ export function ResendCode({ email }) {
       setDeadlineMs(0);
       showErrorToast(getErrorMessage(t, error));
     } else {
-      showSuccessToast(t('account.resetPassword.resent'));
+      showSuccessToast(t('auth.resetPassword.resent'));
     }
   }
 
   return (
     <View className="mt-auto items-center pt-2">
       <Text variant="caption" color="textSecondary" className="text-center">
-        {t('account.resetPassword.noEmail')}
+        {t('auth.resetPassword.noEmail')}
       </Text>
       {seconds > 0 ? (
         <View className="min-h-11 justify-center">
           <Text isNumeric weight="medium" color="textSecondary">
-            {t('account.resetPassword.resendIn', { seconds })}
+            {t('auth.resetPassword.resendIn', { seconds })}
           </Text>
         </View>
       ) : (
-        <TextButton label={t('account.resetPassword.resend')} onPress={resendCode} />
+        <TextButton label={t('auth.resetPassword.resend')} onPress={resendCode} />
       )}
     </View>
   );

@@ -1,7 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { FormFooter } from '../../components/FormFooter';
 import { PasswordField } from '../../components/PasswordField';
 import { TextField } from '../../components/TextField';
 import { useFormErrors } from '../../hooks/useFormErrors';
@@ -15,7 +14,7 @@ export function ResetPasswordScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { email } = route.params;
   const form = useForm({ defaultValues: { code: '', newPassword: '' } });
-  const { showApiError, formErrorMessage } = useFormErrors(form);
+  const { showApiError } = useFormErrors(form);
   const [confirmReset] = useConfirmPasswordResetMutation();
   const [signIn] = useSignInMutation();
 
@@ -34,24 +33,21 @@ export function ResetPasswordScreen({ navigation, route }) {
 
   return (
     <AuthScreen
-      title={t('account.resetPassword.title')}
-      message={t('account.resetPassword.message', { email })}
+      title={t('auth.resetPassword.title')}
+      message={t('auth.resetPassword.message', { email })}
       footer={
-        <>
-          <Notice tone="negative" message={formErrorMessage} />
-          <Button
-            label={t('account.resetPassword.submit')}
-            isLoading={form.formState.isSubmitting}
-            onPress={submitForm}
-          />
-        </>
+        <FormFooter
+          control={form.control}
+          label={t('auth.resetPassword.submit')}
+          onSubmit={submitForm}
+        />
       }
     >
       <TextField
         control={form.control}
         name="code"
-        label={t('account.resetPassword.code')}
-        rules={{ required: t('account.resetPassword.codeRequired') }}
+        label={t('auth.resetPassword.code')}
+        rules={{ required: t('auth.resetPassword.codeRequired') }}
         inputMode="numeric"
         autoComplete="one-time-code"
         returnKeyType="next"

@@ -9,7 +9,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { ListSkeleton } from '../../components/Skeleton';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
-import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { useFirstPagePollingOptions } from '../../hooks/useFirstPagePollingOptions';
 import { useListTransfersInfiniteQuery, useListTransfersState } from '../../services/transfersApi';
 import { groupDigits } from '../../utils/groupDigits';
 import { createPaymentLink } from '../../utils/paymentLinks';
@@ -22,9 +22,8 @@ const RECEIVED_FILTER = { direction: 'in' };
 const renderTransfer = (transfer) => <ReceivedTransferRow transfer={transfer} />;
 
 function useReceivedTransfersQuery() {
-  const pageCount = useListTransfersState(RECEIVED_FILTER).currentData?.pages.length;
-  // A poll keeps only the first page, which would discard the scroll position.
-  const pollingOptions = usePollingOptions(POLLING_INTERVAL_MS, { isEnabled: pageCount === 1 });
+  const queryState = useListTransfersState(RECEIVED_FILTER);
+  const pollingOptions = useFirstPagePollingOptions(POLLING_INTERVAL_MS, queryState);
   return useListTransfersInfiniteQuery(RECEIVED_FILTER, pollingOptions);
 }
 

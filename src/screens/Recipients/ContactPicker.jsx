@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { IconCircle } from '../../components/IconCircle';
-import { ListRow } from '../../components/ListRow';
+import { LinkCard } from '../../components/LinkCard';
 import { Notice } from '../../components/Notice';
 import { OptionSheet } from '../../components/OptionSheet';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
@@ -28,15 +26,12 @@ export function ContactPicker({ onNamePicked, onNumberPicked }) {
 
   return (
     <>
-      <Card padding="listRows">
-        <ListRow
-          hasChevron
-          leading={<IconCircle tone="positive" icon="people-outline" />}
-          title={t('recipients.contacts.choose')}
-          subtitle={t('recipients.contacts.hint')}
-          onPress={chooseContact}
-        />
-      </Card>
+      <LinkCard
+        icon="people-outline"
+        title={t('recipients.contacts.choose')}
+        subtitle={t('recipients.contacts.hint')}
+        onPress={chooseContact}
+      />
       {isDenied ? (
         <Notice message={t('recipients.contacts.denied')} onPress={openSystemSettings} />
       ) : null}

@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
-import { FooterHint } from '../../components/FooterHint';
-import { Notice } from '../../components/Notice';
+import { FormFooter } from '../../components/FormFooter';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
-import { selectIsOnline } from '../../features/networkSlice';
 import { AccountNumberField } from './AccountNumberField';
 import { ContactPicker } from './ContactPicker';
 import { CountryField } from './CountryField';
@@ -19,31 +15,21 @@ import { useRecipientSubmission } from './useRecipientSubmission';
 
 export function RecipientForm({ title, corridors, recipient, initialCountryCode }) {
   const { t } = useTranslation();
-  const isOnline = useSelector(selectIsOnline);
   const { form, corridor, method, setField, selectCountry, selectMethod, applyPhoneNumber } =
     useRecipientForm({ corridors, recipient, initialCountryCode });
-  const { submitForm, formErrorMessage, nameCheck, confirmName, dismissNameCheck } =
-    useRecipientSubmission({ form, recipientId: recipient?.id });
+  const { submitForm, nameCheck, confirmName, dismissNameCheck } = useRecipientSubmission({
+    form,
+    recipientId: recipient?.id,
+  });
   const { control, formState, setFocus } = form;
-
-  const footer = (
-    <>
-      <Notice tone="negative" message={formErrorMessage} />
-      {isOnline ? null : <FooterHint message={t('common.offline')} />}
-      <Button
-        label={t('recipients.form.save')}
-        isDisabled={!isOnline}
-        isLoading={formState.isSubmitting}
-        onPress={submitForm}
-      />
-    </>
-  );
 
   return (
     <Screen
       title={title}
       headerAction={recipient ? <DeleteRecipientButton recipient={recipient} /> : null}
-      footer={footer}
+      footer={
+        <FormFooter control={control} label={t('recipients.form.save')} onSubmit={submitForm} />
+      }
     >
       {recipient ? null : (
         <ContactPicker

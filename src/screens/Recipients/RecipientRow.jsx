@@ -4,18 +4,15 @@ import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { describeAccount } from '../../utils/describeAccount';
+import { useAccountDescription } from '../../hooks/useAccountDescription';
+import { useOpenQuote } from '../../hooks/useOpenQuote';
 
-export function RecipientRow({ recipient, isPicking }) {
+export function RecipientRow({ recipient }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const accountDescription = useAccountDescription(recipient);
+  const openQuote = useOpenQuote();
   const { id: recipientId, name, countryCode } = recipient;
-
-  function selectRecipient() {
-    if (isPicking)
-      navigation.popTo('SendQuote', { recipientId, handle: undefined }, { merge: true });
-    else navigation.navigate('SendQuote', { recipientId });
-  }
 
   return (
     <View className="flex-row items-center pr-1.5">
@@ -23,8 +20,8 @@ export function RecipientRow({ recipient, isPicking }) {
         <ListRow
           leading={<Avatar name={name} countryCode={countryCode} />}
           title={name}
-          subtitle={describeAccount(t, recipient)}
-          onPress={selectRecipient}
+          subtitle={accountDescription}
+          onPress={() => openQuote({ recipientId })}
         />
       </View>
       <IconButton

@@ -1,17 +1,18 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { IconCircle } from '../../components/IconCircle';
-import { ListRow } from '../../components/ListRow';
+import { LinkCard } from '../../components/LinkCard';
 import { ListScreen } from '../../components/ListScreen';
 import { SearchField } from '../../components/SearchField';
 import { useGetRecipientsQuery } from '../../services/recipientsApi';
 import { filterRecipients } from './filterRecipients';
 import { RecipientRow } from './RecipientRow';
 
+const renderRecipient = (recipient) => <RecipientRow recipient={recipient} />;
+
+/** With the param `isPicking`, a choice replaces the destination of the open draft. */
 export function RecipientsScreen({ navigation, route }) {
   const isPicking = route.params?.isPicking;
   const { t } = useTranslation();
@@ -23,12 +24,8 @@ export function RecipientsScreen({ navigation, route }) {
     () => filterRecipients(t, recipients ?? [], searchText),
     [t, recipients, searchText],
   );
-  const renderRecipient = useCallback(
-    (recipient) => <RecipientRow recipient={recipient} isPicking={isPicking} />,
-    [isPicking],
-  );
 
-  const openPayeeLookup = () => navigation.navigate('PayeeLookup');
+  const openPayeeLookup = () => navigation.navigate('PayeeLookup', { isPicking });
 
   function addRecipient() {
     setSearchText('');
@@ -42,15 +39,15 @@ export function RecipientsScreen({ navigation, route }) {
         value={searchText}
         onChangeText={setSearchText}
       />
-      <Card padding="listRows">
-        <ListRow
-          hasChevron
-          leading={<IconCircle tone="positive" icon="at" />}
+      {/* Search results take its position, where the keyboard does not cover them. */}
+      {searchText ? null : (
+        <LinkCard
+          icon="at"
           title={t('recipients.list.payee')}
           subtitle={t('recipients.list.payeeHint')}
           onPress={openPayeeLookup}
         />
-      </Card>
+      )}
     </>
   );
 

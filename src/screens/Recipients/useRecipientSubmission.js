@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useFormErrors } from '../../hooks/useFormErrors';
 import {
   useCheckRecipientNameMutation,
@@ -18,7 +17,7 @@ export function useRecipientSubmission({ form, recipientId }) {
   const navigation = useNavigation();
   const [checkRecipientName] = useCheckRecipientNameMutation();
   const [saveRecipient] = useSaveRecipientMutation();
-  const { showApiError, formErrorMessage } = useFormErrors(form);
+  const { showApiError } = useFormErrors(form);
   const [nameCheck, setNameCheck] = useState(null);
 
   async function saveValues(values) {
@@ -35,7 +34,6 @@ export function useRecipientSubmission({ form, recipientId }) {
   }
 
   async function checkValues(values) {
-    Keyboard.dismiss();
     const { data, error } = await checkRecipientName(values);
     if (error) showApiError(error);
     else if (data.result === 'unavailable') await saveValues(values);
@@ -44,7 +42,6 @@ export function useRecipientSubmission({ form, recipientId }) {
 
   return {
     submitForm: form.handleSubmit(checkValues),
-    formErrorMessage,
     nameCheck,
     confirmName: form.handleSubmit(() => saveValues(nameCheck.values)),
     dismissNameCheck: () => setNameCheck(null),

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { DarkCard } from '../../components/DarkCard';
 import { Text } from '../../components/Text';
-import { ThemeProvider } from '../../components/ThemeProvider';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { useTransferFormatters } from '../../hooks/useTransferFormatters';
@@ -24,32 +23,30 @@ export function CollectionCodeCard({ transfer }) {
     shareText(t('send.collection.shareMessage', { amount: formatPayout(transfer), code }));
 
   return (
-    <View className="rounded-card bg-surfaceDark">
-      <ThemeProvider scheme="dark" className="gap-1 p-5">
-        <Text variant="caption" color="textSecondary" className="text-center">
-          {t('send.collection.title')}
-        </Text>
-        <AmountText isCentered isNumeric color="primary" text={groupDigits(code)} />
-        <Text variant="caption" color="textSecondary" className="mb-3 text-center">
-          {t('send.collection.message', { name: getFirstName(recipient.name) })}
-        </Text>
-        <ButtonRow>
-          <Button
-            isCompact
-            variant="outline"
-            icon="copy-outline"
-            label={t('send.collection.copy')}
-            onPress={() => copyText(code)}
-          />
-          <Button
-            isCompact
-            variant="outline"
-            icon="share-outline"
-            label={t('send.collection.share')}
-            onPress={shareCode}
-          />
-        </ButtonRow>
-      </ThemeProvider>
-    </View>
+    <DarkCard className="gap-1">
+      <Text variant="caption" color="textSecondary" className="text-center">
+        {t('send.collection.title')}
+      </Text>
+      <AmountText isCentered isNumeric color="primary" text={groupDigits(code)} />
+      <Text variant="caption" color="textSecondary" className="mb-3 text-center">
+        {t('send.collection.message', { name: getFirstName(recipient.name) })}
+      </Text>
+      <ButtonRow>
+        <Button
+          isCompact
+          variant="outline"
+          icon="copy-outline"
+          label={t('send.collection.copy')}
+          onPress={() => copyText(code)}
+        />
+        <Button
+          isCompact
+          variant="outline"
+          icon="share-outline"
+          label={t('send.collection.share')}
+          onPress={shareCode}
+        />
+      </ButtonRow>
+    </DarkCard>
   );
 }

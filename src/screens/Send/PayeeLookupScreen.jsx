@@ -2,10 +2,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { FooterHint } from '../../components/FooterHint';
-import { IconCircle } from '../../components/IconCircle';
-import { ListRow } from '../../components/ListRow';
+import { LinkCard } from '../../components/LinkCard';
 import { Logo } from '../../components/Logo';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -14,6 +12,7 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useFormErrors } from '../../hooks/useFormErrors';
 import { useMoneyDisabledReason } from '../../hooks/useMoneyAction';
+import { useOpenQuote } from '../../hooks/useOpenQuote';
 import { useLazyGetPayeeQuery } from '../../services/payeesApi';
 import { extractPayeeIdentifier } from '../../utils/paymentLinks';
 
@@ -39,12 +38,13 @@ export function PayeeLookupScreen({ navigation }) {
   const form = useForm({ defaultValues: { handle: '' } });
   const { showApiError, formErrorMessage } = useFormErrors(form);
   const [getPayee, { isFetching }] = useLazyGetPayeeQuery();
+  const openQuote = useOpenQuote();
   const disabledReason = useMoneyDisabledReason();
 
   const submitForm = form.handleSubmit(async ({ handle }) => {
     const { data: payee, error } = await getPayee(extractPayeeIdentifier(handle));
     if (error) showApiError(error);
-    else navigation.navigate('SendQuote', { handle: payee.handle });
+    else openQuote({ handle: payee.handle });
   });
 
   return (
@@ -82,15 +82,12 @@ export function PayeeLookupScreen({ navigation }) {
         onSubmitEditing={submitForm}
       />
       <SectionHeader title={t('send.payee.alternative')} />
-      <Card padding="listRows">
-        <ListRow
-          hasChevron
-          leading={<IconCircle icon="business-outline" />}
-          title={t('send.payee.bankTitle')}
-          subtitle={t('send.payee.bankMessage')}
-          onPress={() => navigation.navigate('RecipientForm', { countryCode: 'AU' })}
-        />
-      </Card>
+      <LinkCard
+        icon="business-outline"
+        title={t('send.payee.bankTitle')}
+        subtitle={t('send.payee.bankMessage')}
+        onPress={() => navigation.navigate('RecipientForm', { countryCode: 'AU' })}
+      />
     </Screen>
   );
 }

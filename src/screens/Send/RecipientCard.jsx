@@ -3,12 +3,13 @@ import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { TextButton } from '../../components/TextButton';
-import { describeAccount } from '../../utils/describeAccount';
-import { useIsLargeText } from './useIsLargeText';
+import { useAccountDescription } from '../../hooks/useAccountDescription';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 export function RecipientCard({ recipient, onChange }) {
   const { t } = useTranslation();
-  const { name, countryCode, handle } = recipient;
+  const { name, countryCode } = recipient;
+  const accountDescription = useAccountDescription(recipient);
   const isLargeText = useIsLargeText();
   const changeButton = (
     <TextButton
@@ -23,7 +24,7 @@ export function RecipientCard({ recipient, onChange }) {
       <ListRow
         leading={<Avatar name={name} countryCode={countryCode} />}
         title={name}
-        subtitle={handle ? `@${handle}` : describeAccount(t, recipient)}
+        subtitle={accountDescription}
         trailing={isLargeText ? null : changeButton}
       />
       {isLargeText ? changeButton : null}

@@ -17,7 +17,8 @@ export function TransferActions({ transfer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { shareReceipt, isSharing } = useReceiptSharing(transfer);
-  const quoteParams = getQuoteParams(transfer);
+  // A transfer under review can look unsent, and repeating it would pay twice.
+  const quoteParams = transfer.status === 'flagged' ? null : getQuoteParams(transfer);
 
   return (
     <ButtonRow>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { DetailSkeleton } from '../../components/Skeleton';
+import { SupportButton } from '../../components/SupportButton';
 import { Timeline } from '../../components/Timeline';
 import { useFormatters } from '../../hooks/useFormatters';
 import { buildTimelineSteps } from './buildTimelineSteps';
@@ -13,7 +13,7 @@ import { TransferHeader } from './TransferHeader';
 import { TransferSummary } from './TransferSummary';
 import { useLiveTransferQuery } from './useLiveTransferQuery';
 
-export function TransferDetailScreen({ navigation, route }) {
+export function TransferDetailScreen({ route }) {
   const { t } = useTranslation();
   const { formatRelativeDateTime: formatTimestamp } = useFormatters();
   const query = useLiveTransferQuery(route.params.transferId);
@@ -24,11 +24,7 @@ export function TransferDetailScreen({ navigation, route }) {
       title={t('send.detail.title')}
       refreshQuery={query}
       headerAction={
-        <IconButton
-          icon="headset-outline"
-          label={t('send.detail.getHelp')}
-          onPress={() => navigation.navigate('Support', { reference: transfer?.reference })}
-        />
+        <SupportButton label={t('send.detail.getHelp')} reference={transfer?.reference} />
       }
       footer={transfer ? <TransferActions transfer={transfer} /> : null}
     >

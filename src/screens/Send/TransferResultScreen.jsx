@@ -65,7 +65,7 @@ export function TransferResultScreen({ navigation, route }) {
           />
         ) : null}
       </Card>
-      <PushPermissionCard />
+      {phase === 'unpaid' ? null : <PushPermissionCard />}
     </Screen>
   );
 }

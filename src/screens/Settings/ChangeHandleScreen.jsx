@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
+import { FormFooter } from '../../components/FormFooter';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
@@ -15,8 +15,8 @@ export function ChangeHandleScreen({ navigation }) {
   const { t } = useTranslation();
   const { handle } = useCurrentUser();
   const form = useForm({ defaultValues: { handle } });
-  const { showApiError, formErrorMessage } = useFormErrors(form);
-  const [updateMe, { isLoading }] = useUpdateMeMutation();
+  const { showApiError } = useFormErrors(form);
+  const [updateMe] = useUpdateMeMutation();
 
   const submitForm = form.handleSubmit(async (values) => {
     const { data: user, error } = await updateMe(values);
@@ -31,12 +31,7 @@ export function ChangeHandleScreen({ navigation }) {
   return (
     <Screen
       title={t('settings.handle.title')}
-      footer={
-        <>
-          <Notice tone="negative" message={formErrorMessage} />
-          <Button label={t('common.save')} isLoading={isLoading} onPress={submitForm} />
-        </>
-      }
+      footer={<FormFooter control={form.control} label={t('common.save')} onSubmit={submitForm} />}
     >
       <FormIntro icon="at-outline" message={t('settings.handle.message')} />
       <TextField

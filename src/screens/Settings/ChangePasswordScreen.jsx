@@ -1,8 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
-import { Notice } from '../../components/Notice';
+import { FormFooter } from '../../components/FormFooter';
 import { PasswordField } from '../../components/PasswordField';
 import { Screen } from '../../components/Screen';
 import { useFormErrors } from '../../hooks/useFormErrors';
@@ -13,8 +12,8 @@ import { FormIntro } from './FormIntro';
 export function ChangePasswordScreen({ navigation }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
-  const { showApiError, formErrorMessage } = useFormErrors(form);
-  const [changePassword, { isLoading }] = useChangePasswordMutation();
+  const { showApiError } = useFormErrors(form);
+  const [changePassword] = useChangePasswordMutation();
 
   const submitForm = form.handleSubmit(async (passwords) => {
     const { error } = await changePassword(passwords);
@@ -29,12 +28,7 @@ export function ChangePasswordScreen({ navigation }) {
   return (
     <Screen
       title={t('settings.password.title')}
-      footer={
-        <>
-          <Notice tone="negative" message={formErrorMessage} />
-          <Button label={t('common.save')} isLoading={isLoading} onPress={submitForm} />
-        </>
-      }
+      footer={<FormFooter control={form.control} label={t('common.save')} onSubmit={submitForm} />}
     >
       <FormIntro icon="key-outline" message={t('settings.password.message')} />
       <PasswordField

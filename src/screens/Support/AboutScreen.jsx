@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { DarkCard } from '../../components/DarkCard';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { Logo } from '../../components/Logo';
@@ -9,7 +9,6 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { ListSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { ThemeProvider } from '../../components/ThemeProvider';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { useGetConfigQuery } from '../../services/configApi';
 
@@ -25,21 +24,19 @@ function BrandCard() {
   const { t } = useTranslation();
   const { version } = useAppConfig();
   return (
-    <View className="rounded-card bg-surfaceDark px-5 py-6">
-      <ThemeProvider scheme="dark" className="items-center gap-1">
-        <Logo size={72} />
-        <Text variant="title">boab</Text>
-        <Text weight="medium" className="text-center">
-          {`${t('auth.welcome.headline')}\n`}
-          <Text weight="medium" color="primary">
-            {t('auth.welcome.headlineAccent')}
-          </Text>
+    <DarkCard className="items-center gap-1">
+      <Logo size={72} />
+      <Text variant="title">boab</Text>
+      <Text weight="medium" className="text-center">
+        {`${t('auth.welcome.headline')}\n`}
+        <Text weight="medium" color="primary">
+          {t('auth.welcome.headlineAccent')}
         </Text>
-        <Text variant="caption" color="textSecondary" className="mt-2">
-          {t('support.about.version', { version })}
-        </Text>
-      </ThemeProvider>
-    </View>
+      </Text>
+      <Text variant="caption" color="textSecondary" className="mt-2">
+        {t('support.about.version', { version })}
+      </Text>
+    </DarkCard>
   );
 }
 

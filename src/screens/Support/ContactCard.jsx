@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { DarkCard } from '../../components/DarkCard';
 import { CopyableDetailRow } from '../../components/DetailRow';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { ThemeProvider } from '../../components/ThemeProvider';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
@@ -47,39 +47,37 @@ export function ContactCard({ reference }) {
 
   return (
     <>
-      <View className="rounded-card bg-surfaceDark p-5">
-        <ThemeProvider scheme="dark" className="gap-3.5">
-          <View className="gap-1">
-            <Text role="heading" variant="heading">
-              {t('support.contact.title')}
-            </Text>
-            <Text color="textSecondary">
-              {reference ? t('support.contact.transferMessage') : t('support.contact.message')}
-            </Text>
-            {reference ? (
-              <CopyableDetailRow label={t('support.contact.reference')} value={reference} />
-            ) : null}
-          </View>
-          <ButtonRow>
-            <Button
-              isCompact
-              icon="call"
-              label={t('support.contact.call')}
-              onPress={() => openChannel(phone)}
-            />
-            <Button
-              isCompact
-              variant="outline"
-              icon="mail-outline"
-              label={t('support.contact.email')}
-              onPress={() => openChannel(email)}
-            />
-          </ButtonRow>
-          <Text selectable variant="caption" color="textSecondary" className="text-center">
-            {`${phone.address} · ${email.address}`}
+      <DarkCard className="gap-3.5">
+        <View className="gap-1">
+          <Text role="heading" variant="heading">
+            {t('support.contact.title')}
           </Text>
-        </ThemeProvider>
-      </View>
+          <Text color="textSecondary">
+            {reference ? t('support.contact.transferMessage') : t('support.contact.message')}
+          </Text>
+          {reference ? (
+            <CopyableDetailRow label={t('support.contact.reference')} value={reference} />
+          ) : null}
+        </View>
+        <ButtonRow>
+          <Button
+            isCompact
+            icon="call"
+            label={t('support.contact.call')}
+            onPress={() => openChannel(phone)}
+          />
+          <Button
+            isCompact
+            variant="outline"
+            icon="mail-outline"
+            label={t('support.contact.email')}
+            onPress={() => openChannel(email)}
+          />
+        </ButtonRow>
+        <Text selectable variant="caption" color="textSecondary" className="text-center">
+          {`${phone.address} · ${email.address}`}
+        </Text>
+      </DarkCard>
       <Notice
         message={failedChannel?.failureMessage}
         onPress={() => copyText(failedChannel.address)}

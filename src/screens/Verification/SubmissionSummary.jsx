@@ -15,7 +15,7 @@ export function SubmissionSummary({ kycQuery }) {
       {({ submission }) => (
         <Card padding="detailRows">
           <DetailRow label={t('verification.summary.name')} value={submission.legalName} />
-          <DetailRow label={t('verification.dob.label')} value={formatDate(submission.dob)} />
+          <DetailRow label={t('verification.summary.dob')} value={formatDate(submission.dob)} />
           <DetailRow
             label={t('verification.document.label')}
             value={t(`verification.document.${submission.docType}.name`)}

@@ -1,14 +1,12 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { FooterHint } from '../../components/FooterHint';
+import { FormFooter } from '../../components/FormFooter';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TextField } from '../../components/TextField';
-import { selectIsOnline } from '../../features/networkSlice';
 import { useFormErrors } from '../../hooks/useFormErrors';
 import { useSubmitKycMutation } from '../../services/kycApi';
 import { AddressFields } from './AddressFields';
@@ -25,12 +23,11 @@ const EMPTY_SUBMISSION = {
 /** `notice` replaces the introduction above the fields. */
 export function VerificationForm({ previousSubmission = EMPTY_SUBMISSION, notice }) {
   const { t } = useTranslation();
-  const isOnline = useSelector(selectIsOnline);
   const [submitKyc] = useSubmitKycMutation();
   const { legalName, dob, address, docType } = previousSubmission;
   const form = useForm({ defaultValues: { legalName, dob, address, docType, docNumber: '' } });
   const { control, formState, setFocus } = form;
-  const { showApiError, formErrorMessage } = useFormErrors(form);
+  const { showApiError } = useFormErrors(form);
   const hasFieldErrors = Object.keys(formState.errors).some((name) => name !== 'root');
 
   const submitForm = form.handleSubmit(async (values) => {
@@ -40,7 +37,6 @@ export function VerificationForm({ previousSubmission = EMPTY_SUBMISSION, notice
 
   const footer = (
     <>
-      <Notice tone="negative" message={formErrorMessage} />
       {hasFieldErrors ? (
         <FooterHint
           color="negative"
@@ -48,13 +44,7 @@ export function VerificationForm({ previousSubmission = EMPTY_SUBMISSION, notice
           message={t('verification.form.hasErrors')}
         />
       ) : null}
-      {isOnline ? null : <FooterHint message={t('common.offline')} />}
-      <Button
-        label={t('verification.form.submit')}
-        isDisabled={!isOnline}
-        isLoading={formState.isSubmitting}
-        onPress={submitForm}
-      />
+      <FormFooter control={control} label={t('verification.form.submit')} onSubmit={submitForm} />
     </>
   );
 

@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { SupportButton } from '../../components/SupportButton';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useGetKycQuery } from '../../services/kycApi';
 import { SubmissionSummary } from './SubmissionSummary';
@@ -13,7 +12,6 @@ import { VerificationForm } from './VerificationForm';
 
 export function VerificationRejected() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { kycRejectReason } = useCurrentUser();
   const kycQuery = useGetKycQuery();
   const [isEditing, setIsEditing] = useState(false);
@@ -30,13 +28,7 @@ export function VerificationRejected() {
   return (
     <Screen
       title={t('verification.title')}
-      headerAction={
-        <IconButton
-          icon="headset-outline"
-          label={t('common.support')}
-          onPress={() => navigation.navigate('Support')}
-        />
-      }
+      headerAction={<SupportButton />}
       footer={
         <Button
           label={t('verification.rejected.resubmit')}

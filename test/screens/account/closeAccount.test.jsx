@@ -69,6 +69,23 @@ describe('the list of blockers', () => {
     expect(app.api.history.get.map(({ url }) => url)).toContain(expectedUrl);
   });
 
+  it.each([
+    ['49999.99', 0],
+    ['50000.00', 1],
+  ])('gives a holding of AUD %s %i notices about the OTC desk', async (valueAud, expectedCount) => {
+    await openCloseAccount([{ ...BLOCKERS.bitcoin, valueAud }]);
+
+    expect(screen.queryAllByText(/goes through our OTC desk/)).toHaveLength(expectedCount);
+  });
+
+  it('leads to Verification after a declined card refund', async () => {
+    await openCloseAccount([buildAudBlocker('retry_refund')], { user: { kycStatus: 'none' } });
+
+    await pressButton('Verify my identity');
+
+    expect(screen.getByLabelText('Full legal name')).toBeOnTheScreen();
+  });
+
   it('offers no withdrawal until AUD is all that remains', async () => {
     await openCloseAccount([BLOCKERS.bitcoin, buildAudBlocker('withdraw_last')]);
 
@@ -128,14 +145,23 @@ describe.each([
     expect(app.listRequests('post', url)).toEqual([]);
   });
 
-  it('ends on a result that returns to the updated list', async () => {
+  async function completeStep() {
     const app = await openCloseAccount([blocker]);
     app.api.onPost(url).reply(200, buildClosure([]));
     setBlockers(app, []);
-
     await pressButton(label);
     await pressButton(consent);
+  }
+
+  it('ends on a result', async () => {
+    await completeStep();
+
     expect(screen.getByText(result)).toBeOnTheScreen();
+  });
+
+  it('returns from the result to the updated list', async () => {
+    await completeStep();
+
     await pressButton('Continue');
 
     expect(screen.getByText('Ready to close')).toBeOnTheScreen();

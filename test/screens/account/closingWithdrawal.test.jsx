@@ -52,12 +52,20 @@ describe('Closing withdrawal', () => {
     expect(app.listRequests('post', WITHDRAWAL_URL)).toEqual([]);
   });
 
-  it('ends on a result that returns to the list of blockers', async () => {
+  it('ends on a result', async () => {
+    await openWithdrawal();
+
+    await submitBankAccount();
+
+    expect(screen.getByText('Withdrawal under review')).toBeOnTheScreen();
+  });
+
+  it('returns from the result to the list of blockers', async () => {
     const app = await openWithdrawal();
     app.api.onGet('/me/closure').reply(200, buildClosure([BLOCKERS.transfer]));
 
     await submitBankAccount();
-    expect(screen.getByText('Withdrawal under review')).toBeOnTheScreen();
+
     await pressButton('Continue');
 
     expect(screen.getByText('Wait for payments to finish')).toBeOnTheScreen();

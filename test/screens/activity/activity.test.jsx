@@ -52,6 +52,15 @@ describe('Activity', () => {
     expect(screen.getByText(emptyTitle)).toBeOnTheScreen();
   });
 
+  it('shows a payout that happens while it is open', async () => {
+    const app = await openActivity([buildActivity({ status: 'processing' })]);
+    app.api.onGet('/activity').reply(200, buildPage([buildActivity()]));
+
+    await advanceTime(10_500);
+
+    expect(screen.getByText('Paid out · 09:41')).toBeOnTheScreen();
+  });
+
   it('offers Fund Wallet to a new account', async () => {
     await openActivity([]);
 
@@ -120,6 +129,17 @@ describe('Activity paging', () => {
 
     expect(app.listRequests('get', '/activity').at(-1).params).toEqual({ cursor: '41' });
     expect(screen.getAllByText(/Grace Wanjiru|Moussa Diop/)).toHaveLength(2);
+  });
+
+  it('stops polling after the first page', async () => {
+    const app = await openActivity([buildActivity()], { nextCursor: '41' });
+    app.api.onGet('/activity').reply(200, secondPage);
+    await scrollToEnd();
+    app.api.resetHistory();
+
+    await advanceTime(30_000);
+
+    expect(app.listRequests('get', '/activity')).toEqual([]);
   });
 
   it('retries a page that failed', async () => {

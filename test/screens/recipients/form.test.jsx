@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { buildApiError, buildPage } from '../../support/fixtures';
-import { buildRecipient, CORRIDORS } from '../../support/recipientFixtures';
+import { CORRIDORS, KENYAN_RECIPIENT } from '../../support/recipientFixtures';
 import { createTestApp, pressButton, pressControl, typeText } from '../../support/testApp';
 
 async function openForm(params) {
   const app = createTestApp();
   app.api.onGet('/corridors').reply(200, buildPage(CORRIDORS));
-  app.api.onGet('/recipients/recipient-1').reply(200, buildRecipient());
-  app.api.onPut('/recipients/recipient-1').reply(200, buildRecipient());
-  app.api.onPost('/recipients').reply(201, buildRecipient());
+  app.api.onGet('/recipients/recipient-1').reply(200, KENYAN_RECIPIENT);
+  app.api.onPut('/recipients/recipient-1').reply(200, KENYAN_RECIPIENT);
+  app.api.onPost('/recipients').reply(201, KENYAN_RECIPIENT);
   setNameCheck(app, { result: 'unavailable', accountName: null });
   await app.open('RecipientForm', params);
   return app;

@@ -7,7 +7,7 @@ import { pressButton, typeText } from '../../support/testApp';
 function createLocalApp() {
   const app = createSendApp();
   app.mockQuote(LOCAL_TERMS);
-  app.api.onGet('/payees/1111-2222-3333').reply(200, PAYEE);
+  app.api.onGet('/payees/111122223333').reply(200, PAYEE);
   return app;
 }
 
@@ -20,12 +20,24 @@ async function lookUpPayee(app, text) {
 describe('Payee lookup', () => {
   it.each([
     ' kofi ',
-    '1111-2222-3333',
-    'Pay me on Boab: @kofi, wallet ID 1111-2222-3333 boab://send?handle=1111-2222-3333',
+    '111122223333',
+    'Pay me on Boab: @kofi, wallet ID 1111 2222 3333 boab://send?handle=111122223333',
   ])('shows the first name and last initial of %j', async (text) => {
     await lookUpPayee(createLocalApp(), text);
 
     expect(await screen.findByText('Kofi B.')).toBeOnTheScreen();
+  });
+
+  it('keeps the amount of the draft whose recipient it changes', async () => {
+    await createLocalApp().openQuote({ sendAud: '75.25' });
+    await pressButton('Change recipient');
+    await pressButton(/^Send to a Boab user/);
+    await typeText('Handle or wallet ID', 'kofi');
+
+    await pressButton('Continue');
+
+    expect(screen.getByText('Kofi B.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('You send')).toHaveDisplayValue('75.25');
   });
 
   it('asks for an identifier when the field is blank', async () => {
@@ -68,7 +80,7 @@ describe('Payee lookup', () => {
 describe('Local quote', () => {
   it('quotes the handle that a wallet ID resolves to', async () => {
     const app = createLocalApp();
-    await app.open('SendQuote', { handle: '1111-2222-3333' });
+    await app.open('SendQuote', { handle: '111122223333' });
 
     await typeAmount('You send', '100');
 

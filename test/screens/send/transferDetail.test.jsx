@@ -157,8 +157,11 @@ describe('Send again', () => {
     expect(screen.getByText(/The name on this handle has changed/)).toBeOnTheScreen();
   });
 
-  it('is not offered for a closing withdrawal', async () => {
-    await openTransfer({ recipientId: null, quoteId: null });
+  it.each([
+    ['a closing withdrawal', { recipientId: null, quoteId: null }],
+    ['a transfer under review', { statuses: ['created', 'flagged'] }],
+  ])('is not offered for %s', async (_type, transfer) => {
+    await openTransfer(transfer);
 
     expect(screen.queryByRole('button', { name: 'Send again' })).not.toBeOnTheScreen();
   });

@@ -106,12 +106,19 @@ describe('A transfer with an unknown outcome', () => {
     expect(screen.getByText('Quote expired')).toBeOnTheScreen();
   });
 
-  it('returns to Confirm and discards the key on Cancel', async () => {
-    const app = await confirmWithTimeout('notFound');
+  it('returns to Confirm on Cancel', async () => {
+    await confirmWithTimeout('notFound');
 
     await pressButton('Cancel');
 
     expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
+  });
+
+  it('discards the key on Cancel', async () => {
+    const app = await confirmWithTimeout('notFound');
+
+    await pressButton('Cancel');
+
     expect(getStoredAction(app)).toBeUndefined();
   });
 
@@ -148,13 +155,21 @@ describe('A transfer interrupted by a restart', () => {
     expect(screen.getByText('Checking your transfer')).toBeOnTheScreen();
   });
 
-  it('is confirmed and discarded when the lookup finds it', async () => {
+  it('is confirmed when the lookup finds it', async () => {
     const app = await confirmWithTimeout('unavailable');
     mockLookup(app, 'committed');
 
     await restartApp(app);
 
     expect(screen.getByText(/We received your transfer/)).toBeOnTheScreen();
+  });
+
+  it('has its key discarded when the lookup finds it', async () => {
+    const app = await confirmWithTimeout('unavailable');
+    mockLookup(app, 'committed');
+
+    await restartApp(app);
+
     expect(getStoredAction(app)).toBeUndefined();
   });
 

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
+
+const MAXIMUM_NUMBER_LENGTH = 20;
+
+/** A RIB is wider than a row. The confirmation shows it in full. */
+function abbreviateNumber(number) {
+  return number.length > MAXIMUM_NUMBER_LENGTH ? `•••• ${number.slice(-4)}` : number;
+}
+
+/** Returns the subtitle of a recipient's row, such as "M-Pesa · +254 712 345678" or "@kofi". */
+export function useAccountDescription({ handle, method, providerName, formattedAccountNumber }) {
+  const { t } = useTranslation();
+  const separator = useIsNarrowScreen() ? '\n' : ' · ';
+  if (handle) return `@${handle}`;
+
+  const unbrokenNumber = abbreviateNumber(formattedAccountNumber).replaceAll(' ', '\u00A0');
+  return (providerName ?? t(`common.payoutMethods.${method}`)) + separator + unbrokenNumber;
+}

@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+import { createSendApp } from '../../support/sendApp';
+import { advanceTime, pressButton } from '../../support/testApp';
+
+describe('Transfer result', () => {
+  async function sendTransfer(transferOverrides) {
+    const app = createSendApp();
+    await app.openConfirmation();
+    app.mockTransfer(transferOverrides);
+    await pressButton('Confirm');
+    return app;
+  }
+
+  it('announces the transfer with a haptic', async () => {
+    const app = await sendTransfer();
+
+    expect(screen.getByText('Grace will get KES 8,038.')).toBeOnTheScreen();
+    expect(app.device.playHaptic).toHaveBeenCalledWith('success');
+  });
+
+  it('announces the payout when it happens', async () => {
+    const app = await sendTransfer();
+    app.mockTransfer({ statuses: ['created', 'processing', 'paid_out'] });
+
+    await advanceTime(2500);
+
+    expect(screen.getByText('Money delivered')).toBeOnTheScreen();
+  });
+
+  it('shows a flagged transfer as "Under review"', async () => {
+    await sendTransfer({ statuses: ['created', 'flagged'] });
+
+    expect(screen.getByText('Under review')).toBeOnTheScreen();
+  });
+
+  it('offers push notifications', async () => {
+    const app = await sendTransfer();
+
+    await pressButton(/notifications/i);
+
+    expect(app.device.notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('offers no arrival alert for a refunded transfer', async () => {
+    await sendTransfer({ statuses: ['created', 'processing', 'failed', 'refunded'] });
+
+    expect(screen.queryByText('Know the moment it arrives')).not.toBeOnTheScreen();
+  });
+
+  it('returns to Home, not to Confirm, from the transfer that it opens', async () => {
+    await sendTransfer();
+
+    await pressButton('Track transfer');
+    await pressButton('Back');
+
+    expect(screen.getByText('AUD wallet')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,13 @@
+import { createTranslator } from '../../src/locales/createTranslator';
+import { getErrorMessage } from '../../src/utils/getErrorMessage';
+
+const { t } = createTranslator('fr');
+
+it.each([
+  ['UG', 'Ouganda'],
+  ['NG', 'NG'],
+])('names the country of a %s mobile number "%s" in French', (actualCountryCode, expectedName) => {
+  const error = { code: 'foreign_mobile_number', params: { actualCountryCode } };
+
+  expect(getErrorMessage(t, error)).toContain(`: ${expectedName}.`);
+});
