@@ -49,6 +49,7 @@ export async function createAppDriver({ page, apiUrl }) {
     /** Leaves requests to the API `path` unanswered. */
     suspendRequests: (path) => interceptPath(path, () => {}),
     failRequests: (path) => interceptPath(path, (route) => route.fulfill(SERVER_ERROR)),
+    replaceResponse: (path, json) => interceptPath(path, (route) => route.fulfill({ json })),
     restoreRequests: () => page.unrouteAll({ behavior: 'ignoreErrors' }),
   };
 }

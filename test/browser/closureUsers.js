@@ -1,3 +1,5 @@
+import { fundByCard } from './apiSteps';
+
 const DEPOSIT_TIME = '2026-06-01T02:00:00.000Z';
 const CLOSING_TIME = '2026-06-11T02:00:00.000Z';
 
@@ -14,8 +16,7 @@ export async function createSaver(server, balances) {
 /** Creates a rejected customer who has funded the wallet with AUD 250 by card. */
 export async function createRejectedCardholder(server) {
   const user = await server.createUser({ kycStatus: 'rejected' });
-  const { checkoutUrl } = await user.post('/fundings', { amountAud: '250' });
-  await fetch(checkoutUrl, { method: 'POST', redirect: 'manual' });
+  await fundByCard(user, '250');
   await server.runJobs();
   return user;
 }

@@ -1,18 +1,6 @@
+import { ACCOUNTS, LONG_NAME, sendToAccount } from './apiSteps';
+
 const MINUTE_MS = 60_000;
-const LONG_NAME = 'Marie-Antoinette N’Guessan Kouamé-Traoré de la Fontaine-Diop';
-
-const RECIPIENTS = {
-  KE: { name: 'Grace Wanjiru', providerCode: 'safaricom', accountNumber: '0712345678' },
-  GH: { name: 'Kwame Mensah', providerCode: 'mtn', accountNumber: '0241234567' },
-  SN: { name: 'Moussa Diop', providerCode: 'wave', accountNumber: '771234567' },
-};
-
-async function sendTransfer(user, countryCode, sendAud) {
-  const account = { ...RECIPIENTS[countryCode], countryCode, method: 'mobile_money' };
-  const recipient = await user.post('/recipients', account);
-  const quote = await user.post('/quotes', { recipientId: recipient.id, sendAud });
-  return user.post('/transfers', { quoteId: quote.id });
-}
 
 async function submitKyc(server, { email, ...identity }) {
   const user = await server.createUser({ email, kycStatus: 'none' });
@@ -48,10 +36,10 @@ export async function createOperatorCases(server) {
     XRP: '9100',
   });
   await customer.post('/vault/deposits', { asset: 'ETH', amount: '0.88' });
-  await sendTransfer(customer, 'KE', '100');
+  await sendToAccount(customer, ACCOUNTS.KE, '100');
   await server.runJobs();
   await server.setPayoutOutcome('failed');
-  await sendTransfer(customer, 'SN', '180');
+  await sendToAccount(customer, ACCOUNTS.SN, '180');
   await server.runJobs();
   await server.setPayoutOutcome('pending');
 
@@ -63,7 +51,7 @@ export async function createOperatorCases(server) {
     }),
   ];
   await setMinutesAgo(42);
-  const stuckTransfer = await sendTransfer(customer, 'GH', '250');
+  const stuckTransfer = await sendToAccount(customer, ACCOUNTS.GH, '250');
   const licence = { docType: 'licence', docNumber: '048812265' };
   submissions.push(
     await submitKyc(server, { ...licence, email: 'mariam@example.com', legalName: 'Mariam Sow' }),
@@ -71,8 +59,8 @@ export async function createOperatorCases(server) {
   );
   await setMinutesAgo(12);
   const flaggedTransfers = [
-    await sendTransfer(customer, 'KE', '10000'),
-    await sendTransfer(largeCustomer, 'SN', '10000'),
+    await sendToAccount(customer, ACCOUNTS.KE, '10000'),
+    await sendToAccount(largeCustomer, ACCOUNTS.SN, '10000'),
   ];
   await setMinutesAgo(0);
   await server.runJobs();

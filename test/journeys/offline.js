@@ -1,9 +1,10 @@
+import { ACCOUNTS } from '../browser/apiSteps';
 import { expect, test } from '../browser/fixtures';
-import { confirmTransfer, KENYAN_ACCOUNT } from '../browser/sendSteps';
+import { confirmTransfer } from '../browser/sendSteps';
 
 async function openFilledQuote({ app, server }) {
   const user = await server.createUser({ balances: { AUD: '100' } });
-  const recipient = await user.post('/recipients', KENYAN_ACCOUNT);
+  const recipient = await user.post('/recipients', ACCOUNTS.KE);
   await app.openAs(user, `/send?recipientId=${recipient.id}&sendAud=100`);
   await expect(app.getButton('Continue')).toBeEnabled();
   return user;

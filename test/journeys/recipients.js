@@ -1,3 +1,4 @@
+import { createTransfer } from '../browser/apiSteps';
 import { expect, test } from '../browser/fixtures';
 import { addKenyanRecipient } from '../browser/onboardingSteps';
 
@@ -11,11 +12,8 @@ test('acceptance check 11: deleting the only recipient empties the list and keep
   await expect(app.getText('Add your first recipient')).toBeVisible();
 
   await addKenyanRecipient({ app, t });
-  const {
-    items: [recipient],
-  } = await user.get('/recipients');
-  const quote = await user.post('/quotes', { recipientId: recipient.id, sendAud: '100' });
-  await user.post('/transfers', { quoteId: quote.id });
+  const [recipient] = (await user.get('/recipients')).items;
+  await createTransfer(user, { recipientId: recipient.id, sendAud: '100' });
 
   await app.pressButton('Edit Grace Wanjiru');
   await app.pressButton('Delete recipient');

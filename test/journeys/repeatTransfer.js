@@ -1,10 +1,9 @@
+import { ACCOUNTS, sendToAccount } from '../browser/apiSteps';
 import { expect, test } from '../browser/fixtures';
-import { createTransfer, KENYAN_ACCOUNT } from '../browser/sendSteps';
 
 test('a repeat send from Home takes three taps and the biometric', async ({ app, server }) => {
   const user = await server.createUser({ balances: { AUD: '250' } });
-  const recipient = await user.post('/recipients', KENYAN_ACCOUNT);
-  await createTransfer(user, { recipientId: recipient.id, sendAud: '100' });
+  await sendToAccount(user, ACCOUNTS.KE, '100');
   await app.openAs(user);
 
   await app.pressButton('Send again to Grace Wanjiru');

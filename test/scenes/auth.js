@@ -26,3 +26,21 @@ test('welcome and sign-in', async ({ app, page, t, captureScreen }) => {
   await app.setOnline(false);
   await captureScreen('auth-sign-up-invalid-offline');
 });
+
+test('password reset', async ({ app, page, t, captureScreen }) => {
+  await page.goto('/');
+  await app.pressButton(t('auth.signIn'));
+  await app.typeText(t('common.email.label'), 'amina@example.com');
+  await app.pressButton(t('auth.signInForm.forgotPassword'));
+  await captureScreen('auth-forgot-password-filled');
+
+  await app.pressButton(t('auth.forgotPassword.submit'));
+  await app.getText(t('auth.resetPassword.title')).waitFor();
+  await captureScreen('auth-reset-password-empty');
+
+  await app.typeText(t('auth.resetPassword.code'), '40172658');
+  await app.typeText(t('settings.password.new'), 'a brand new passphrase');
+  await app.pressButton(t('auth.resetPassword.submit'));
+  await app.getText(t('errors.invalid_reset_code')).waitFor();
+  await captureScreen('auth-reset-password-error');
+});

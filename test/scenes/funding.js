@@ -1,3 +1,4 @@
+import { captureQueryStates } from '../browser/captureQueryStates';
 import { test } from '../browser/fixtures';
 import { completeCheckout, openCheckout, payByCard } from '../browser/onboardingSteps';
 
@@ -11,7 +12,7 @@ test('funding by card', async ({ app, page, server, t, captureScreen }) => {
   await captureScreen('funding-form-filled');
 
   await app.setOnline(false);
-  await captureScreen('funding-form-offline');
+  await captureScreen('funding-form-filled-offline');
 
   await app.setOnline(true);
   const checkoutPage = await openCheckout({ app, page, t }, '200');
@@ -35,20 +36,14 @@ test('funding by card', async ({ app, page, server, t, captureScreen }) => {
   }
 });
 
-test('funding without data', async ({ app, server, captureScreen }) => {
+test('funding without data', async ({ app, server, t, captureScreen }) => {
   const user = await server.createUser();
   const { id } = await user.post('/fundings', { amountAud: '50' });
 
-  for (const [name, appPath, apiPath] of [
-    ['form', '/fund', '/wallets'],
-    ['detail', `/fundings/${id}`, `/fundings/${id}`],
+  for (const [name, path, apiPath] of [
+    ['funding-form', '/fund', '/wallets'],
+    ['funding-detail', `/fundings/${id}`, `/fundings/${id}`],
   ]) {
-    await app.suspendRequests(apiPath);
-    await app.openAs(user, appPath);
-    await captureScreen(`funding-${name}-loading`);
-
-    await app.failRequests(apiPath);
-    await app.openAs(user, appPath);
-    await captureScreen(`funding-${name}-error`);
+    await captureQueryStates({ app, t, captureScreen }, { user, name, path, apiPath });
   }
 });

@@ -1,5 +1,6 @@
+import { createTransfer } from '../browser/apiSteps';
+import { captureQueryStates } from '../browser/captureQueryStates';
 import { test } from '../browser/fixtures';
-import { createTransfer } from '../browser/sendSteps';
 
 const SENDERS = [
   { handle: 'esther.n', legalName: 'Esther Namukasa', sendAud: '1250' },
@@ -8,16 +9,11 @@ const SENDERS = [
 
 test('receive', async ({ app, server, t, captureScreen }) => {
   const user = await server.createUser({ handle: 'amina' });
-  await app.suspendRequests('/transfers');
-  await app.openAs(user, '/receive');
-  await captureScreen('receive-loading');
+  await captureQueryStates(
+    { app, t, captureScreen },
+    { user, name: 'receive', path: '/receive', apiPath: '/transfers' },
+  );
 
-  await app.failRequests('/transfers');
-  await app.openAs(user, '/receive');
-  await captureScreen('receive-error');
-
-  await app.restoreRequests();
-  await app.openAs(user, '/receive');
   await app.getText(t('receive.emptyTitle')).waitFor();
   await captureScreen('receive-empty');
 
@@ -29,7 +25,7 @@ test('receive', async ({ app, server, t, captureScreen }) => {
   await captureScreen('receive-filled');
 
   await app.setOnline(false);
-  await captureScreen('receive-offline');
+  await captureScreen('receive-filled-offline');
   await app.setOnline(true);
 
   await app.getText('Kofi B.').click();

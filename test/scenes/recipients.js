@@ -1,3 +1,5 @@
+import { LONG_NAME } from '../browser/apiSteps';
+import { captureQueryStates } from '../browser/captureQueryStates';
 import { test } from '../browser/fixtures';
 import { fillKenyanRecipient, waitForSheetToClose } from '../browser/onboardingSteps';
 
@@ -6,13 +8,7 @@ const RECIPIENTS = [
   ['Kwame Mensah', 'GH', 'mobile_money', 'mtn', '0241234567'],
   ['Esther Nakato', 'UG', 'cash', null, '0772123456'],
   ['Liam Walker', 'AU', 'bank', '062000', '00123456'],
-  [
-    'Marie-Christine Adjoua N’Guessan Kouamé-Traoré Diop de Souza',
-    'SN',
-    'bank',
-    'SGSNSNDA',
-    'SN0100152000048500003035',
-  ],
+  [LONG_NAME, 'SN', 'bank', 'SGSNSNDA', 'SN0100152000048500003035'],
 ];
 
 test('recipients of a new customer', async ({ app, server, t, captureScreen }) => {
@@ -33,16 +29,19 @@ test('recipients of a new customer', async ({ app, server, t, captureScreen }) =
 
   await app.typeText(t('recipients.number.mobile.label'), '+256 712 345678');
   await app.pressButton(t('recipients.form.save'));
+  await app.getControl('alert').waitFor();
   await captureScreen('recipients-form-invalid');
 
   await app.typeText(t('recipients.number.mobile.label'), '0700 000 002');
   await app.pressButton(t('recipients.form.save'));
+  await app.getText(t('recipients.nameCheck.mismatch.title')).waitFor();
   await captureScreen('recipients-form-mismatch');
 
   await app.pressButton(t('recipients.nameCheck.edit'));
   await waitForSheetToClose(app);
   await app.typeText(t('recipients.name.label'), 'Amina Wanjiru');
   await app.pressButton(t('recipients.form.save'));
+  await app.getText(t('recipients.nameCheck.match.title')).waitFor();
   await captureScreen('recipients-form-match');
 });
 
@@ -71,25 +70,19 @@ test('saved recipients', async ({ app, server, t, captureScreen }) => {
 
   await app.pressButton(t('common.cancel'));
   await app.setOnline(false);
-  await captureScreen('recipients-form-offline');
+  await captureScreen('recipients-form-filled-offline');
 
   await app.pressButton(t('common.back'));
-  await captureScreen('recipients-list-offline');
+  await captureScreen('recipients-list-filled-offline');
 });
 
-test('recipients without data', async ({ app, server, captureScreen }) => {
+test('recipients without data', async ({ app, server, t, captureScreen }) => {
   const user = await server.createUser();
 
-  for (const [name, appPath, apiPath] of [
-    ['list', '/recipients', '/recipients'],
-    ['form', '/recipients/form', '/corridors'],
+  for (const [name, path, apiPath] of [
+    ['recipients-list', '/recipients', '/recipients'],
+    ['recipients-form', '/recipients/form', '/corridors'],
   ]) {
-    await app.suspendRequests(apiPath);
-    await app.openAs(user, appPath);
-    await captureScreen(`recipients-${name}-loading`);
-
-    await app.failRequests(apiPath);
-    await app.openAs(user, appPath);
-    await captureScreen(`recipients-${name}-error`);
+    await captureQueryStates({ app, t, captureScreen }, { user, name, path, apiPath });
   }
 });

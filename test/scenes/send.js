@@ -1,12 +1,13 @@
+import { ACCOUNTS, LONG_NAME } from '../browser/apiSteps';
+import { captureQueryStates } from '../browser/captureQueryStates';
 import { test } from '../browser/fixtures';
-import { confirmTransfer, KENYAN_ACCOUNT } from '../browser/sendSteps';
+import { confirmTransfer } from '../browser/sendSteps';
 
-const LONG_NAME = 'Marie-Bénédicte Adjoua Nyambura N’Guessan Kouamé-Traoré Diop';
 const QUOTE_TTL_MS = 60_000;
 
 async function createSender(server, { availableAud = '2480.50', ...accountOverrides } = {}) {
   const user = await server.createUser({ balances: { AUD: availableAud } });
-  const recipient = await user.post('/recipients', { ...KENYAN_ACCOUNT, ...accountOverrides });
+  const recipient = await user.post('/recipients', { ...ACCOUNTS.KE, ...accountOverrides });
   return { user, recipient, quotePath: `/send?recipientId=${recipient.id}` };
 }
 
@@ -25,7 +26,7 @@ test('send quote', async ({ app, server, t, language, captureScreen }) => {
   await captureScreen('send-quote-filled');
 
   await app.setOnline(false);
-  await captureScreen('send-quote-offline');
+  await captureScreen('send-quote-filled-offline');
   await app.setOnline(true);
 
   await typeSendAmount('5');
@@ -45,17 +46,13 @@ test('send quote', async ({ app, server, t, language, captureScreen }) => {
 test('send quote without data', async ({ app, server, t, captureScreen }) => {
   const { user, recipient, quotePath } = await createSender(server);
 
-  await app.suspendRequests('/wallets');
-  await app.openAs(user, quotePath);
-  await captureScreen('send-quote-loading');
-
-  await app.failRequests('/wallets');
-  await app.openAs(user, quotePath);
-  await app.getButton(t('common.retry')).waitFor();
-  await captureScreen('send-quote-error');
+  await captureQueryStates(
+    { app, t, captureScreen },
+    { user, name: 'send-quote', path: quotePath, apiPath: '/wallets' },
+  );
 
   await user.delete(`/recipients/${recipient.id}`);
-  await app.pressButton(t('common.retry'));
+  await app.openAs(user, quotePath);
   await app.getText(t('send.quote.unavailable.title')).waitFor();
   await captureScreen('send-quote-deleted-recipient');
 });
@@ -152,4 +149,8 @@ test('send to another user', async ({ app, server, t, captureScreen }) => {
 
   await app.pressButton(t('common.continue'));
   await captureScreen('send-confirm-local');
+
+  await app.openAs(user, '/send?handle=kofi&sendAud=50&expectedName=Kojo');
+  await waitForQuote(app);
+  await captureScreen('send-quote-handle-reassigned');
 });

@@ -1,6 +1,5 @@
+import { LONG_NAME } from '../browser/apiSteps';
 import { test } from '../browser/fixtures';
-
-const LONG_NAME = 'Marie-Antoinette N’Guessan Kouamé-Traoré Diallo-Ouédraogo Sy';
 
 const setNotificationPermission = (page, permission) =>
   page.addInitScript((value) => localStorage.setItem('notificationPermission', value), permission);
@@ -21,6 +20,7 @@ test('settings and its forms', async ({ app, page, server, t, captureScreen }) =
   await app.getText(t('errors.handle_taken')).waitFor();
   await captureScreen('settings-handle-error');
   await app.pressButton(t('common.back'));
+  await captureScreen('settings-handle-discard');
   await app.pressButton(t('common.discard.confirm'));
 
   await app.pressButton(t('common.signOut'));
@@ -56,22 +56,4 @@ test('settings of a rejected customer with notifications blocked', async ({
   await app.getControl('switch', t('settings.notifications.title')).click();
   await app.getText(t('settings.notifications.allowMessage')).waitFor();
   await captureScreen('settings-main-notifications-blocked');
-});
-
-test('password reset', async ({ app, page, t, captureScreen }) => {
-  await page.goto('/');
-  await app.pressButton(t('auth.signIn'));
-  await app.typeText(t('common.email.label'), 'amina@example.com');
-  await app.pressButton(t('auth.signInForm.forgotPassword'));
-  await captureScreen('auth-forgot-password-filled');
-
-  await app.pressButton(t('account.forgotPassword.submit'));
-  await app.getText(t('account.resetPassword.title')).waitFor();
-  await captureScreen('auth-reset-password-empty');
-
-  await app.typeText(t('account.resetPassword.code'), '40172658');
-  await app.typeText(t('settings.password.new'), 'a brand new passphrase');
-  await app.pressButton(t('account.resetPassword.submit'));
-  await app.getText(t('errors.invalid_reset_code')).waitFor();
-  await captureScreen('auth-reset-password-error');
 });

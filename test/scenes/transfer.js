@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
+import { ACCOUNTS, sendToAccount } from '../browser/apiSteps';
+import { captureQueryStates } from '../browser/captureQueryStates';
 import { test } from '../browser/fixtures';
-import { createTransfer, KENYAN_ACCOUNT } from '../browser/sendSteps';
 
 async function createSentTransfer(server, { sendAud = '100', ...accountOverrides } = {}) {
   const user = await server.createUser({ balances: { AUD: sendAud } });
-  const recipient = await user.post('/recipients', { ...KENYAN_ACCOUNT, ...accountOverrides });
-  const transfer = await createTransfer(user, { recipientId: recipient.id, sendAud });
+  const transfer = await sendToAccount(user, { ...ACCOUNTS.KE, ...accountOverrides }, sendAud);
   return { user, path: `/transfers/${transfer.id}` };
 }
 
@@ -16,16 +16,11 @@ async function openTransfer({ app, t }, { user, path }) {
 
 test('transfer that is paid out', async ({ app, server, t, captureScreen }) => {
   const { user, path } = await createSentTransfer(server);
-  await app.suspendRequests(path);
-  await app.openAs(user, path);
-  await captureScreen('transfer-detail-loading');
+  await captureQueryStates(
+    { app, t, captureScreen },
+    { user, name: 'transfer-detail', path, apiPath: path },
+  );
 
-  await app.failRequests(path);
-  await app.openAs(user, path);
-  await captureScreen('transfer-detail-error');
-
-  await app.restoreRequests();
-  await app.pressButton(t('common.retry'));
   await app.getText(t('common.statuses.processing')).waitFor();
   await captureScreen('transfer-detail-processing');
 
@@ -34,7 +29,7 @@ test('transfer that is paid out', async ({ app, server, t, captureScreen }) => {
   await captureScreen('transfer-detail-paid-out');
 
   await app.setOnline(false);
-  await captureScreen('transfer-detail-offline');
+  await captureScreen('transfer-detail-paid-out-offline');
 });
 
 test('transfer that is reviewed and refunded', async ({ app, server, t, captureScreen }) => {

@@ -1,3 +1,4 @@
+import { captureQueryStates } from '../browser/captureQueryStates';
 import { test } from '../browser/fixtures';
 import { fillVerificationForm } from '../browser/onboardingSteps';
 
@@ -38,4 +39,12 @@ test('verification', async ({ app, page, server, t, captureScreen }) => {
   await decideSubmission(operator, 'approve');
   await app.getText(t('verification.approved.title')).waitFor();
   await captureScreen('verification-approved');
+});
+
+test('verification without data', async ({ app, server, t, captureScreen }) => {
+  const user = await server.createUser({ kycStatus: 'pending' });
+  await captureQueryStates(
+    { app, t, captureScreen },
+    { user, name: 'verification-pending', path: '/verification', apiPath: '/kyc' },
+  );
 });
