@@ -76,3 +76,7 @@ export const {
   useFreezeCustomerMutation,
   useUnfreezeCustomerMutation,
 } = operatorApi;
+export const useKycSubmissionsState =
+  operatorApi.endpoints.listKycSubmissions.useInfiniteQueryState;
+export const useOperatorTransfersState =
+  operatorApi.endpoints.listOperatorTransfers.useInfiniteQueryState;

@@ -11,7 +11,10 @@ const otcApi = api.injectEndpoints({
       transformResponse: addDeadline,
       providesTags: ['Ledger'],
     }),
-    createOtcRequest: build.mutation({ query: (data) => ({ method: 'POST', url: '/otc', data }) }),
+    createOtcRequest: build.mutation({
+      query: (data) => ({ method: 'POST', url: '/otc', data }),
+      invalidatesTags: ['Ledger'],
+    }),
     declineOtcRequest: build.mutation({
       query: (id) => ({ method: 'POST', url: `/otc/${id}/decline`, data: {} }),
       invalidatesTags: ['Ledger'],
@@ -37,6 +40,7 @@ export const {
   useListOtcRequestsInfiniteQuery,
   useQuoteOtcRequestMutation,
 } = otcApi;
+export const useOtcQueueState = otcApi.endpoints.listOtcQueue.useInfiniteQueryState;
 export const useOtcRequestState = otcApi.endpoints.getOtcRequest.useQueryState;
 export const useOtcRequestsState = otcApi.endpoints.listOtcRequests.useInfiniteQueryState;
 

@@ -8,6 +8,7 @@ const tradesApi = api.injectEndpoints({
     getTradeQuote: build.query({
       query: (order) => ({ method: 'POST', url: '/trades/quotes', data: order }),
       transformResponse: addDeadline,
+      providesTags: ['Ledger'],
       // The server invalidates a quote when it issues the next one.
       keepUnusedDataFor: 0,
     }),
@@ -22,6 +23,10 @@ const tradesApi = api.injectEndpoints({
 });
 
 export const { useGetTradeQuery, useGetTradeQuoteQuery, useGetTradesQuery } = tradesApi;
+
+/** Creates a thunk that resolves to the cached quote for `order`, after any refresh in flight. */
+export const waitForTradeQuote = (order) =>
+  tradesApi.endpoints.getTradeQuote.initiate(order, { subscribe: false });
 
 /** @returns {import('./moneyActions').MoneyRequest} */
 export const buildTradeRequest = (quoteId) => ({

@@ -1,6 +1,6 @@
 import { expect, test } from '../browser/fixtures';
 
-test('a client requests a price, an operator quotes it and the client accepts', async ({
+test('a client requests a quote, an operator prices it and the client accepts', async ({
   app,
   server,
 }) => {
@@ -11,7 +11,7 @@ test('a client requests a price, an operator quotes it and the client accepts', 
   await app.openAs(client, '/otc');
   await app.pressButton('New request');
   await app.typeText('Trade size', '60,060');
-  await app.pressButton('Request a price');
+  await app.pressButton('Request a quote');
   await expect(app.getText('Our desk is pricing it')).toBeVisible();
 
   await app.openAs(await server.createOperator(), '/operator/otc');
@@ -22,10 +22,11 @@ test('a client requests a price, an operator quotes it and the client accepts', 
   await expect(app.getText(/Quoted at \$100,100.00/)).toBeVisible();
 
   await app.openAs(client, '/otc');
-  await app.getText('Price ready').click();
+  await app.getText('Quote ready').click();
   await app.pressButton('Accept');
   await app.authenticate();
-  await expect(app.getText('You bought 0.6 BTC')).toBeVisible();
+  await expect(app.getText('You bought Bitcoin')).toBeVisible();
+  await expect(app.getText('0.6 BTC')).toBeVisible();
   await app.pressButton('Done');
   await expect(app.getText('$9,940.00')).toBeVisible();
 });

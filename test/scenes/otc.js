@@ -1,8 +1,8 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { LONG_NAME } from '../browser/apiSteps';
 import { captureQueryStates } from '../browser/captureQueryStates';
 import { test } from '../browser/fixtures';
 
-const LONG_NAME = 'Oluwadamilola Chukwuemeka Adebayo-Okonkwo Kouamé-Traoré Diop';
 const ORDER = { base: 'BTC', side: 'buy', amount: '75000' };
 const LARGE_ORDER = { base: 'BCH', side: 'sell', amount: '1234567.89' };
 
@@ -24,7 +24,7 @@ test('otc request to acceptance', async ({ app, server, t, captureScreen }) => {
   await captureScreen('otc-list-empty');
 
   await app.pressButton(t('otc.newRequest'));
-  await app.getText(t('otc.referencePrice')).waitFor();
+  await app.getText(t('trade.referencePrice')).waitFor();
   await captureScreen('otc-form-empty');
   await app.typeText(t('otc.form.amount'), ORDER.amount);
   await captureScreen('otc-form-filled');
@@ -34,7 +34,7 @@ test('otc request to acceptance', async ({ app, server, t, captureScreen }) => {
 
   const [request] = (await client.get('/otc')).items;
   await quoteRequest(await server.createOperator(), request, '100120');
-  await app.getText(t('otc.referencePrice')).waitFor();
+  await app.getButton(t('otc.detail.accept')).waitFor();
   await captureScreen('otc-detail-quoted');
   await app.pressButton(t('otc.decline.action'));
   await captureScreen('otc-detail-declining');
@@ -42,7 +42,7 @@ test('otc request to acceptance', async ({ app, server, t, captureScreen }) => {
 
   await app.pressButton(t('otc.detail.accept'));
   await app.authenticate();
-  await app.getText(t('otc.result.message')).waitFor();
+  await app.getText(t('trade.result.message')).waitFor();
   await captureScreen('otc-result-accepted');
   await app.openAs(client, `/otc/${request.id}`);
   await app.getText(t('otc.timeline.priced')).waitFor();
@@ -83,12 +83,23 @@ test('otc desk', async ({ app, server, t, captureScreen }) => {
   await (await server.createUser({ legalName: LONG_NAME })).post('/otc', LARGE_ORDER);
   await setServerTime(server, addMinutes(Date.now(), 12));
   await quoteRequest(operator, await client.post('/otc', { ...ORDER, base: 'ETH' }), '5006');
-  await app.pressButton(t('operator.refresh'));
+  await app.openAs(operator, '/operator/otc');
   const requestRow = app.getText(t('otc.order.buy', { asset: 'BTC', assetName: 'Bitcoin' }));
   await requestRow.waitFor();
   await captureScreen('otc-queue-filled');
 
+  await app.suspendRequests('/config');
   await requestRow.click();
+  await captureScreen('otc-pricing-loading');
+
+  await app.failRequests('/config');
+  await app.openAs(operator, '/operator/otc');
+  await requestRow.click();
+  await app.getText(t('common.loadFailed')).waitFor();
+  await captureScreen('otc-pricing-error');
+
+  await app.restoreRequests();
+  await app.pressButton(t('common.retry'));
   for (const [state, price] of Object.entries({
     empty: '',
     invalid: '10012',

@@ -70,7 +70,7 @@ test('vault of a new saver', async ({ app, server, t, captureScreen }) => {
   await app.pressButton(t('common.done'));
   await app.getText(/1.234.567.89/).waitFor();
   await app.setOnline(false);
-  await captureScreen('vault-tab-offline-large');
+  await captureScreen('vault-tab-cached');
 });
 
 test('vault query states', async ({ app, server, t, captureScreen }) => {

@@ -8,6 +8,7 @@ export const CUSTOMER_SUMMARY = {
   email: 'amina@boab.test',
   handle: 'amina',
   legalName: 'Amina Okello',
+  language: 'en',
 };
 
 const QUEUES = [

@@ -38,6 +38,7 @@ export function toOperatorRequest(request) {
     email: 'kofi@boab.test',
     handle: 'kofi',
     legalName: 'Kofi Mensah',
+    language: 'en',
   };
   return { ...request, userId: customer.id, customer, referencePrice: '100000', ageSeconds: 720 };
 }

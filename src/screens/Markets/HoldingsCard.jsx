@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
+import { DarkCard } from '../../components/DarkCard';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { ThemeProvider } from '../../components/ThemeProvider';
 import { ASSETS } from '../../constants/currencies';
+import { useBalanceMask } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHoldingsState } from '../../services/holdingsApi';
 import { ChangeLine } from './ChangeLine';
@@ -42,6 +43,7 @@ function Allocation({ holdings }) {
 function HoldingsSummary() {
   const { t } = useTranslation();
   const { formatAud } = useFormatters();
+  const maskBalance = useBalanceMask();
   const { currentData: holdingList, error } = useHoldingsState();
 
   if (!holdingList && error) {
@@ -64,11 +66,11 @@ function HoldingsSummary() {
   const { items, totalValueAud, change24hAud, change24hPct } = holdingList;
   return (
     <>
-      <AmountText isFractionMuted isNumeric text={formatAud(totalValueAud)} />
+      <AmountText isFractionMuted isNumeric text={maskBalance(formatAud(totalValueAud))} />
       {items.length > 0 ? (
         <>
           <ChangeLine
-            amountText={formatAud(change24hAud, { isSigned: true })}
+            amountText={maskBalance(formatAud(change24hAud, { isSigned: true }))}
             changePct={change24hPct}
             period={t('markets.periods.1D')}
           />
@@ -84,13 +86,11 @@ function HoldingsSummary() {
 export function HoldingsCard() {
   const { t } = useTranslation();
   return (
-    <View className="rounded-card bg-surfaceDark p-5">
-      <ThemeProvider scheme="dark" className="gap-0.5">
-        <Text variant="caption" color="textSecondary">
-          {t('markets.holdings.title')}
-        </Text>
-        <HoldingsSummary />
-      </ThemeProvider>
-    </View>
+    <DarkCard className="gap-0.5">
+      <Text variant="caption" color="textSecondary">
+        {t('markets.holdings.title')}
+      </Text>
+      <HoldingsSummary />
+    </DarkCard>
   );
 }

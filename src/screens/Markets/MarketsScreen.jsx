@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
-import { IconCircle } from '../../components/IconCircle';
-import { ListRow } from '../../components/ListRow';
+import { LinkCard } from '../../components/LinkCard';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton, Skeleton } from '../../components/Skeleton';
@@ -40,15 +39,12 @@ export function MarketsScreen({ navigation }) {
                 <AssetRow key={asset} asset={asset} />
               ))}
             </Card>
-            <Card padding="listRows">
-              <ListRow
-                hasChevron
-                leading={<IconCircle icon="briefcase-outline" size={40} />}
-                title={t('markets.otc.title')}
-                subtitle={t('markets.otc.subtitle')}
-                onPress={() => navigation.navigate('OtcRequests')}
-              />
-            </Card>
+            <LinkCard
+              icon="briefcase-outline"
+              title={t('markets.otc.title')}
+              subtitle={t('markets.otc.subtitle')}
+              onPress={() => navigation.navigate('OtcRequests')}
+            />
           </>
         )}
       </QueryState>

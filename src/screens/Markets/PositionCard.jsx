@@ -6,6 +6,7 @@ import { DetailRow } from '../../components/DetailRow';
 import { Divider } from '../../components/Divider';
 import { ListRow } from '../../components/ListRow';
 import { ASSETS } from '../../constants/currencies';
+import { useBalanceMask } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePrice } from '../../hooks/usePrices';
 import { useHoldingsState } from '../../services/holdingsApi';
@@ -20,6 +21,7 @@ function getMissingHoldingKey({ currentData, error }) {
 export function PositionCard({ asset }) {
   const { t } = useTranslation();
   const { formatAmount, formatAud, formatPercent, formatPrice } = useFormatters();
+  const maskBalance = useBalanceMask();
   const { spreadBps } = usePrice(asset);
   const holdingsState = useHoldingsState();
   const holding = holdingsState.currentData?.items.find((item) => item.asset === asset);
@@ -29,9 +31,13 @@ export function PositionCard({ asset }) {
     <Card padding="listRows">
       <ListRow
         leading={<AssetIcon asset={asset} size={40} />}
-        title={t('markets.position.title', { name: ASSETS[asset].name })}
-        subtitle={holding ? formatAmount(amount, asset) : t(getMissingHoldingKey(holdingsState))}
-        value={valueAud && formatAud(valueAud)}
+        title={t('markets.position.title', { asset, assetName: ASSETS[asset].name })}
+        subtitle={
+          holding
+            ? maskBalance(formatAmount(amount, asset))
+            : t(getMissingHoldingKey(holdingsState))
+        }
+        value={valueAud && maskBalance(formatAud(valueAud))}
       />
       <View className="px-4 pb-2">
         <Divider className="mb-2" />
@@ -39,7 +45,7 @@ export function PositionCard({ asset }) {
           <>
             <DetailRow
               label={t('markets.position.gain')}
-              value={`${formatAud(gainAud, { isSigned: true })} (${formatPercent(gainPct)})`}
+              value={`${maskBalance(formatAud(gainAud, { isSigned: true }))} (${formatPercent(gainPct)})`}
               valueColor={getChangeColor(gainAud)}
             />
             <DetailRow

@@ -61,11 +61,10 @@ export function PriceChart({ points, scrubbedPoint, color, label, onScrub }) {
   const baseline = yMin - (yMax - yMin) * BASELINE_MARGIN;
   const scrubTo = ({ x }) => onScrub(findNearestPoint(points, x / width));
   const gesture = Gesture.Pan()
-    .withTestId('price-chart')
     .runOnJS(true)
     .activeOffsetX(GESTURE_THRESHOLD)
     .failOffsetY(GESTURE_THRESHOLD)
-    .onBegin(scrubTo)
+    .onStart(scrubTo)
     .onUpdate(scrubTo)
     .onFinalize(() => onScrub(null));
 

@@ -21,8 +21,8 @@ const ACTIONS = {
   transfer_rechecked: { resource: 'transfer', icon: 'sync-outline' },
   account_frozen: { resource: 'customer', icon: 'snow-outline', tone: 'negative' },
   account_unfrozen: { resource: 'customer', icon: 'lock-open-outline', tone: 'positive' },
-  otc_quoted: { resource: 'customer', icon: 'swap-horizontal-outline' },
-  otc_declined: { resource: 'customer', icon: 'swap-horizontal-outline', tone: 'negative' },
+  otc_quoted: { resource: 'customer', icon: 'briefcase-outline' },
+  otc_declined: { resource: 'customer', icon: 'briefcase-outline', tone: 'negative' },
   price_set: { resource: 'price', icon: 'pricetag-outline' },
   interest_rate_set: { resource: 'interestRate', icon: 'trending-up-outline' },
 };

@@ -20,13 +20,13 @@ import { CustomerRecords } from './CustomerRecords';
 import { getCustomerName } from './getCustomerName';
 import { LatestTransfers } from './LatestTransfers';
 import { POLLING_INTERVAL_MS } from './polling';
-import { useDisabledReason } from './useDisabledReason';
+import { useDecisionDisabledReason } from './useDecisionDisabledReason';
 
 const LATEST_TRANSFER_COUNT = 5;
 
 function FreezeButton({ user, onDecide }) {
   const { t } = useTranslation();
-  const disabledReason = useDisabledReason([user.id]);
+  const disabledReason = useDecisionDisabledReason([user.id]);
   const decision = user.isFrozen ? 'unfreeze' : 'freeze';
 
   return (

@@ -1,14 +1,20 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../components/ListScreen';
 import { useListOperatorTransfersInfiniteQuery } from '../../services/operatorApi';
 import { EmptyList } from './EmptyList';
-import { SentTransferRow } from './TransferRows';
-
-const renderTransfer = (transfer) => <SentTransferRow transfer={transfer} />;
+import { CustomerTransferRow } from './TransferRows';
 
 export function CustomerTransfersScreen({ route }) {
   const { t } = useTranslation();
-  const transfersQuery = useListOperatorTransfersInfiniteQuery({ userId: route.params.customerId });
+  const { customerId } = route.params;
+  const transfersQuery = useListOperatorTransfersInfiniteQuery({ userId: customerId });
+  const renderTransfer = useCallback(
+    (transfer) => (
+      <CustomerTransferRow transfer={transfer} isReceived={transfer.toUserId === customerId} />
+    ),
+    [customerId],
+  );
 
   return (
     <ListScreen
@@ -18,7 +24,7 @@ export function CustomerTransfersScreen({ route }) {
       emptyState={
         <EmptyList
           icon="paper-plane"
-          textKey="operator.transfers.empty.sent"
+          textKey="operator.transfers.empty.customer"
           query={transfersQuery}
         />
       }

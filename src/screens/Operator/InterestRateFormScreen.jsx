@@ -1,23 +1,22 @@
 import Big from 'big.js';
 import { useState } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AssetIcon } from '../../components/AssetIcon';
 import { Button } from '../../components/Button';
+import { DateField } from '../../components/DateField';
 import { DecisionSheet } from '../../components/DecisionSheet';
 import { DetailHeader } from '../../components/DetailHeader';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { FooterHint } from '../../components/FooterHint';
-import { PickerField } from '../../components/PickerField';
+import { Footnote } from '../../components/Footnote';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { ASSETS } from '../../constants/currencies';
-import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSetInterestRateMutation } from '../../services/vaultApi';
 import { parseAmount } from '../../utils/parseAmount';
-import { useDisabledReason } from './useDisabledReason';
+import { useDecisionDisabledReason } from './useDecisionDisabledReason';
 
 // These mirror InterestRateRequest in the API contract.
 const APR_DECIMALS = 2;
@@ -29,45 +28,11 @@ function parseAprPct(text, language) {
   return value !== null && new Big(value).lte(MAXIMUM_APR_PCT) ? value : null;
 }
 
-function StartDateField({ control, minimumDate }) {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const { DatePicker } = useDeviceServices();
-  const { field } = useController({ control, name: 'startDate' });
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const label = t('vault.rates.startLabel');
-
-  function selectDate(date) {
-    setIsPickerVisible(false);
-    field.onChange(date);
-  }
-
-  return (
-    <>
-      <PickerField
-        icon="calendar-outline"
-        label={label}
-        text={formatDate(field.value)}
-        onPress={() => setIsPickerVisible(true)}
-      />
-      {isPickerVisible ? (
-        <DatePicker
-          title={label}
-          value={field.value}
-          minimumDate={minimumDate}
-          onSelect={selectDate}
-          onCancel={() => setIsPickerVisible(false)}
-        />
-      ) : null}
-    </>
-  );
-}
-
 export function InterestRateFormScreen({ navigation, route }) {
   const { asset, currentAprPct, businessDate } = route.params;
   const { t, i18n } = useTranslation();
   const { formatDate, formatPercent } = useFormatters();
-  const disabledReason = useDisabledReason();
+  const disabledReason = useDecisionDisabledReason();
   const [setInterestRate] = useSetInterestRateMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { control, formState, handleSubmit } = useForm({
@@ -106,10 +71,13 @@ export function InterestRateFormScreen({ navigation, route }) {
         inputMode="decimal"
         autoComplete="off"
       />
-      <StartDateField control={control} minimumDate={businessDate} />
-      <Text variant="caption" color="textSecondary" className="px-1">
-        {t('vault.rates.explanation')}
-      </Text>
+      <DateField
+        control={control}
+        name="startDate"
+        label={t('vault.rates.startLabel')}
+        minimumDate={businessDate}
+      />
+      <Footnote>{t('vault.rates.explanation')}</Footnote>
       <DecisionSheet
         isVisible={isConfirming}
         textKey="vault.rates.decision"

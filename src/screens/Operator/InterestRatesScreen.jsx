@@ -65,7 +65,7 @@ export function InterestRatesScreen() {
   const ratesQuery = useListInterestRatesQuery();
 
   return (
-    <Screen title={t('vault.rates.title')} refreshQuery={ratesQuery}>
+    <Screen title={t('operator.links.interestRates.title')} refreshQuery={ratesQuery}>
       <QueryState query={ratesQuery}>{(rateList) => <RateList rateList={rateList} />}</QueryState>
     </Screen>
   );

@@ -4,9 +4,14 @@ import { Avatar } from '../../components/Avatar';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
+import { useFirstPagePollingOptions } from '../../hooks/useFirstPagePollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useListKycSubmissionsInfiniteQuery } from '../../services/operatorApi';
+import {
+  useKycSubmissionsState,
+  useListKycSubmissionsInfiniteQuery,
+} from '../../services/operatorApi';
 import { EmptyList } from './EmptyList';
+import { POLLING_INTERVAL_MS } from './polling';
 
 function SubmissionRow({ submission: { id, legalName, docType, ageSeconds, duplicateCustomers } }) {
   const { t } = useTranslation();
@@ -40,7 +45,8 @@ const renderSubmission = (submission) => <SubmissionRow submission={submission} 
 
 export function KycQueueScreen() {
   const { t } = useTranslation();
-  const submissionsQuery = useListKycSubmissionsInfiniteQuery();
+  const pollingOptions = useFirstPagePollingOptions(POLLING_INTERVAL_MS, useKycSubmissionsState());
+  const submissionsQuery = useListKycSubmissionsInfiniteQuery(undefined, pollingOptions);
 
   return (
     <ListScreen

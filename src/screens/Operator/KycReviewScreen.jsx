@@ -18,9 +18,10 @@ function ReviewSheets({ submission, decision, onClose, onSuccess }) {
   const { t } = useTranslation();
   const [approveSubmission] = useApproveKycSubmissionMutation();
   const [rejectSubmission] = useRejectKycSubmissionMutation();
-  const { id, legalName, duplicateCustomers } = submission;
+  const { id, legalName, customer, duplicateCustomers } = submission;
   const context = duplicateCustomers.length > 0 ? 'duplicate' : undefined;
-  const sheetProps = { textParams: { name: legalName, context }, onClose, onSuccess };
+  const language = t(`operator.languages.${customer.language}`);
+  const sheetProps = { textParams: { name: legalName, language, context }, onClose, onSuccess };
 
   return (
     <>
@@ -38,7 +39,7 @@ function ReviewSheets({ submission, decision, onClose, onSuccess }) {
         textKey="operator.kyc.reject"
         suggestions={SUGGESTION_NAMES.map((name) => ({
           label: t(`operator.kyc.suggestions.${name}.label`),
-          reason: t(`operator.kyc.suggestions.${name}.reason`),
+          reason: t(`operator.kyc.suggestions.${name}.reason`, { lng: customer.language }),
         }))}
         onSubmit={(reason) => rejectSubmission({ id, reason })}
       />

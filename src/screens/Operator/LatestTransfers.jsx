@@ -5,7 +5,7 @@ import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TextButton } from '../../components/TextButton';
-import { SentTransferRow } from './TransferRows';
+import { CustomerTransferRow } from './TransferRows';
 
 export function LatestTransfers({ customerId, page: { items, nextCursor } }) {
   const { t } = useTranslation();
@@ -23,13 +23,17 @@ export function LatestTransfers({ customerId, page: { items, nextCursor } }) {
       </SectionHeader>
       <Card padding="listRows">
         {items.map((transfer) => (
-          <SentTransferRow key={transfer.id} transfer={transfer} />
+          <CustomerTransferRow
+            key={transfer.id}
+            transfer={transfer}
+            isReceived={transfer.toUserId === customerId}
+          />
         ))}
         {items.length === 0 ? (
           <ListRow
             leading={<IconCircle icon="paper-plane-outline" />}
-            title={t('operator.transfers.empty.sent.title')}
-            subtitle={t('operator.transfers.empty.sent.message')}
+            title={t('operator.transfers.empty.customer.title')}
+            subtitle={t('operator.transfers.empty.customer.message')}
           />
         ) : null}
       </Card>

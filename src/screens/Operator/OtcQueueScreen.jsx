@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { AssetIcon } from '../../components/AssetIcon';
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
+import { useFirstPagePollingOptions } from '../../hooks/useFirstPagePollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useListOtcQueueInfiniteQuery } from '../../services/otcApi';
+import { useListOtcQueueInfiniteQuery, useOtcQueueState } from '../../services/otcApi';
 import { describeOtcOrder } from '../../utils/describeOtcOrder';
 import { EmptyList } from './EmptyList';
 import { getCustomerName } from './getCustomerName';
+import { POLLING_INTERVAL_MS } from './polling';
 
 function QueueRow({ request }) {
   const { t } = useTranslation();
@@ -16,13 +18,13 @@ function QueueRow({ request }) {
   const { base, amount, customer, quotedPrice, ageSeconds } = request;
   const status = quotedPrice
     ? t('otc.desk.quotedAt', { price: formatPrice(quotedPrice) })
-    : t('otc.desk.waiting', { duration: formatDuration(ageSeconds) });
+    : formatDuration(ageSeconds);
 
   return (
     <ListRow
       leading={<AssetIcon asset={base} />}
-      title={describeOtcOrder(t, request)}
-      subtitle={getCustomerName(customer)}
+      title={getCustomerName(customer)}
+      subtitle={describeOtcOrder(t, request)}
       value={formatAud(amount)}
       valueCaption={status}
       valueCaptionColor={quotedPrice ? 'positive' : 'warning'}
@@ -35,11 +37,12 @@ const renderRequest = (request) => <QueueRow request={request} />;
 
 export function OtcQueueScreen() {
   const { t } = useTranslation();
-  const queueQuery = useListOtcQueueInfiniteQuery();
+  const pollingOptions = useFirstPagePollingOptions(POLLING_INTERVAL_MS, useOtcQueueState());
+  const queueQuery = useListOtcQueueInfiniteQuery(undefined, pollingOptions);
 
   return (
     <ListScreen
-      title={t('otc.desk.title')}
+      title={t('operator.queues.otc')}
       query={queueQuery}
       renderItem={renderRequest}
       emptyState={<EmptyList icon="briefcase" textKey="otc.desk.empty" query={queueQuery} />}

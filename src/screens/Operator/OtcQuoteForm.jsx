@@ -25,7 +25,7 @@ import {
 } from '../../services/otcApi';
 import { CustomerRow } from './CustomerRow';
 import { getCustomerName } from './getCustomerName';
-import { useDisabledReason } from './useDisabledReason';
+import { useDecisionDisabledReason } from './useDecisionDisabledReason';
 import { useOtcQuoteForm } from './useOtcQuoteForm';
 
 const SHORT_EXPIRY_SECONDS = [60, 120];
@@ -52,7 +52,7 @@ function DecisionButtons({ request: { id, base, customer }, form }) {
   const [quoteRequest] = useQuoteOtcRequestMutation();
   const [declineRequest] = useDeclineUnpricedRequestMutation();
   const [decision, setDecision] = useState(null);
-  const declineDisabledReason = useDisabledReason([customer.id]);
+  const declineDisabledReason = useDecisionDisabledReason([customer.id]);
   const quoteDisabledReason = declineDisabledReason ?? form.incompleteReason;
   const { price, expiresInSeconds } = form;
 
@@ -127,7 +127,7 @@ export function OtcQuoteForm({ request, rules }) {
         {form.referencePrice ? (
           <View className="-mb-2 mt-3 gap-1.5">
             <Divider />
-            <DetailRow label={t('otc.referencePrice')} value={formatPrice(form.referencePrice)} />
+            <DetailRow label={t('trade.referencePrice')} value={formatPrice(form.referencePrice)} />
           </View>
         ) : null}
       </Card>

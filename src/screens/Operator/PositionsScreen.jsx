@@ -1,17 +1,16 @@
 import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AmountText } from '../../components/AmountText';
 import { AssetIcon } from '../../components/AssetIcon';
 import { Card } from '../../components/Card';
+import { DarkCard } from '../../components/DarkCard';
 import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ListSkeleton, Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { ThemeProvider } from '../../components/ThemeProvider';
 import { ASSETS } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
@@ -40,22 +39,20 @@ function TotalCard({ positions, measure }) {
   );
 
   return (
-    <View className="rounded-card bg-surfaceDark">
-      <ThemeProvider scheme="dark" className="gap-1 p-5">
-        <Text variant="caption" color="textSecondary">
-          {t(`operator.positions.${measure}.total`)}
-        </Text>
-        <AmountText
-          isNumeric
-          isFractionMuted={!isSigned}
-          text={formatAud(totalAud, { isSigned })}
-          color={getAmountColor(totalAud, { isSigned })}
-        />
-        <Text variant="caption" color="textSecondary">
-          {t(`operator.positions.${measure}.explanation`)}
-        </Text>
-      </ThemeProvider>
-    </View>
+    <DarkCard className="gap-1">
+      <Text variant="caption" color="textSecondary">
+        {t(`operator.positions.${measure}.total`)}
+      </Text>
+      <AmountText
+        isNumeric
+        isFractionMuted={!isSigned}
+        text={formatAud(totalAud, { isSigned })}
+        color={getAmountColor(totalAud, { isSigned })}
+      />
+      <Text variant="caption" color="textSecondary">
+        {t(`operator.positions.${measure}.explanation`)}
+      </Text>
+    </DarkCard>
   );
 }
 
@@ -71,7 +68,7 @@ function PositionRow({ position, measure }) {
       leading={<AssetIcon asset={currency} />}
       title={isCash ? currency : ASSETS[currency].name}
       subtitle={
-        isCash ? t('operator.positions.cash') : formatAmount(amount, currency, { isSigned })
+        isCash ? t('trade.australianDollars') : formatAmount(amount, currency, { isSigned })
       }
       value={
         valueAud === null ? t('operator.positions.noPrice') : formatAud(valueAud, { isSigned })

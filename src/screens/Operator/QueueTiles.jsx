@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 const QUEUES = {
   kyc: { icon: 'id-card-outline', routeName: 'OperatorKycQueue' },
   flagged_transfers: { icon: 'flag-outline', routeName: 'OperatorFlaggedTransfers' },
   stuck_transfers: { icon: 'hourglass-outline', routeName: 'OperatorStuckTransfers' },
-  otc: { icon: 'swap-horizontal-outline', routeName: 'OperatorOtcQueue' },
+  otc: { icon: 'briefcase-outline', routeName: 'OperatorOtcQueue' },
 };
 
 const APPEARANCES = {
@@ -26,12 +27,9 @@ const APPEARANCES = {
   },
 };
 
-const MAXIMUM_TWO_COLUMN_FONT_SCALE = 1.3;
-
 /** Lays out `renderTile(queueName)` for each queue: in two columns, or in one with large text. */
 function QueueGrid({ renderTile }) {
-  const { fontScale } = useWindowDimensions();
-  const width = fontScale > MAXIMUM_TWO_COLUMN_FONT_SCALE ? '100%' : '50%';
+  const width = useIsLargeText() ? '100%' : '50%';
 
   return (
     <View className="-m-1.5 flex-row flex-wrap">

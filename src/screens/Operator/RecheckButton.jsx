@@ -5,12 +5,12 @@ import { Notice } from '../../components/Notice';
 import { useRecheckTransferMutation } from '../../services/operatorApi';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { showSuccessToast } from '../../utils/toasts';
-import { useDisabledReason } from './useDisabledReason';
+import { useDecisionDisabledReason } from './useDecisionDisabledReason';
 
 /** Reads the payout status of a processing transfer from the provider, and reports the answer. */
 export function RecheckButton({ transferId }) {
   const { t } = useTranslation();
-  const disabledReason = useDisabledReason();
+  const disabledReason = useDecisionDisabledReason();
   const [recheckTransfer, { error, isLoading }] = useRecheckTransferMutation();
 
   async function recheckPayout() {

@@ -1,11 +1,11 @@
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { FooterHint } from '../../components/FooterHint';
-import { useDisabledReason } from './useDisabledReason';
+import { useDecisionDisabledReason } from './useDecisionDisabledReason';
 
 /** The two outcomes of a review. `refusal` and `approval` are each `{ label, onPress }`. */
 export function ReviewButtons({ partyIds, refusal, approval }) {
-  const disabledReason = useDisabledReason(partyIds);
+  const disabledReason = useDecisionDisabledReason(partyIds);
   const isDisabled = disabledReason !== null;
 
   return (

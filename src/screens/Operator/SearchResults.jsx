@@ -10,7 +10,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSearchCustomersQuery } from '../../services/operatorApi';
 import { ACCOUNT_STATUS_BADGES, listAccountStatuses } from './accountStatuses';
 import { CustomerRow } from './CustomerRow';
-import { SentTransferRow } from './TransferRows';
+import { CustomerTransferRow } from './TransferRows';
 
 const SEARCH_DELAY_MS = 250;
 
@@ -21,12 +21,18 @@ function MatchRow({ customer }) {
   return (
     <CustomerRow
       customer={customer}
-      hasChevron={false}
-      subtitle={`${customer.email}\n@${customer.handle}`}
-      trailing={
-        <Text variant="micro" color={TONES[ACCOUNT_STATUS_BADGES[status].tone].color}>
-          {t(`operator.accountStatuses.${status}`)}
-        </Text>
+      subtitle={
+        <>
+          {`${customer.email}\n`}
+          <Text
+            variant="caption"
+            weight="semibold"
+            color={TONES[ACCOUNT_STATUS_BADGES[status].tone].color}
+          >
+            {t(`operator.accountStatuses.${status}`)}
+          </Text>
+          {` · @${customer.handle}`}
+        </>
       }
     />
   );
@@ -50,7 +56,7 @@ function Matches({ customers, transfer }) {
         <>
           <SectionHeader title={t('operator.search.transfer', { reference: transfer.reference })} />
           <Card padding="listRows">
-            <SentTransferRow transfer={transfer} />
+            <CustomerTransferRow transfer={transfer} />
           </Card>
         </>
       ) : null}

@@ -1,14 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../components/ListScreen';
-import { useListOperatorTransfersInfiniteQuery } from '../../services/operatorApi';
+import { useFirstPagePollingOptions } from '../../hooks/useFirstPagePollingOptions';
+import {
+  useListOperatorTransfersInfiniteQuery,
+  useOperatorTransfersState,
+} from '../../services/operatorApi';
 import { EmptyList } from './EmptyList';
+import { POLLING_INTERVAL_MS } from './polling';
 import { QueuedTransferRow } from './TransferRows';
 
 const renderTransfer = (transfer) => <QueuedTransferRow transfer={transfer} />;
 
 function TransferQueueScreen({ status, emptyIcon }) {
   const { t } = useTranslation();
-  const transfersQuery = useListOperatorTransfersInfiniteQuery({ status });
+  const pollingOptions = useFirstPagePollingOptions(
+    POLLING_INTERVAL_MS,
+    useOperatorTransfersState({ status }),
+  );
+  const transfersQuery = useListOperatorTransfersInfiniteQuery({ status }, pollingOptions);
 
   return (
     <ListScreen

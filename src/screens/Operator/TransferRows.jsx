@@ -42,19 +42,27 @@ export function QueuedTransferRow({ transfer }) {
   );
 }
 
-/** A transfer of a known sender: its recipient, status and time. */
-export function SentTransferRow({ transfer }) {
+/** A transfer as its sender sees it or, with `isReceived`, as its payee does. */
+export function CustomerTransferRow({ transfer, isReceived }) {
   const { t } = useTranslation();
-  const { formatShortTimestamp } = useFormatters();
-  const { status, recipient, createdAt } = transfer;
+  const { formatAud, formatShortTimestamp } = useFormatters();
+  const { status, customer: sender, recipient, receiveAmount, createdAt } = transfer;
+  const rowProps = {
+    transfer,
+    subtitle: t(`operator.transferStatuses.${status}`, {
+      context: isReceived ? 'received' : undefined,
+    }),
+    subtitleColor: isOpenStatus(status) ? 'warning' : 'textSecondary',
+    valueCaption: formatShortTimestamp(createdAt),
+  };
 
+  if (!isReceived) return <TransferRow {...rowProps} name={recipient.name} />;
   return (
     <TransferRow
-      transfer={transfer}
-      name={recipient.name}
-      subtitle={t(`operator.transferStatuses.${status}`)}
-      subtitleColor={isOpenStatus(status) ? 'warning' : 'textSecondary'}
-      valueCaption={formatShortTimestamp(createdAt)}
+      {...rowProps}
+      name={getCustomerName(sender)}
+      value={formatAud(receiveAmount, { isSigned: true })}
+      valueColor={status === 'paid_out' ? 'positive' : 'textSecondary'}
     />
   );
 }

@@ -2,6 +2,7 @@ import { AuditLogScreen } from './AuditLogScreen';
 import { ConsoleScreen } from './ConsoleScreen';
 import { CustomerScreen } from './CustomerScreen';
 import { CustomerTransfersScreen } from './CustomerTransfersScreen';
+import { EptPriceScreen } from './EptPriceScreen';
 import { InterestRateFormScreen } from './InterestRateFormScreen';
 import { InterestRatesScreen } from './InterestRatesScreen';
 import { KycQueueScreen } from './KycQueueScreen';
@@ -27,6 +28,7 @@ export const operatorRoutes = [
   },
   { name: 'OperatorOtcQueue', component: OtcQueueScreen, path: 'operator/otc' },
   { name: 'OperatorOtcQuote', component: OtcQuoteScreen },
+  { name: 'OperatorEptPrice', component: EptPriceScreen, path: 'operator/ept-price' },
   { name: 'OperatorInterestRates', component: InterestRatesScreen, path: 'operator/rates' },
   { name: 'OperatorInterestRateForm', component: InterestRateFormScreen },
   { name: 'OperatorAuditLog', component: AuditLogScreen, path: 'operator/audit-log' },

@@ -1,32 +1,17 @@
-import Big from 'big.js';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAmountField } from '../../hooks/useAmountField';
 import { useFormatters } from '../../hooks/useFormatters';
-import { usePrice, usePriceFreshness } from '../../hooks/usePrices';
-
-const PRICE_DECIMALS = 4;
+import { usePriceFreshness } from '../../hooks/usePrices';
+import { usePriceField } from './usePriceField';
 
 /** Holds the price and expiry for an OTC `request`, and compares the price with the reference. */
 export function useOtcQuoteForm({ request: { base, side }, rules }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
-  const referencePrice = usePrice(base)?.aud;
+  const { price, hasPrice, referencePrice, deviationPct } = usePriceField(base);
   const { isStale } = usePriceFreshness([base]);
   const [expiresInSeconds, setExpiresInSeconds] = useState(rules.maximumQuoteTtlSeconds);
-  const { control } = useForm({ defaultValues: { price: '' } });
-  const price = useAmountField({
-    control,
-    name: 'price',
-    currency: 'AUD',
-    decimals: PRICE_DECIMALS,
-  });
 
-  const deviationPct =
-    price.value && referencePrice
-      ? new Big(price.value).div(referencePrice).minus(1).times(100)
-      : null;
   const rangeError = deviationPct?.abs().gt(rules.maximumPriceDeviationPct)
     ? t('errors.otc_price_out_of_range', { maximumDeviationPct: rules.maximumPriceDeviationPct })
     : null;
@@ -34,7 +19,7 @@ export function useOtcQuoteForm({ request: { base, side }, rules }) {
 
   function getIncompleteReason() {
     if (!referencePrice || isStale) return t('otc.desk.staleReference');
-    return price.value && !rangeError ? null : t('otc.desk.priceRequired', rules);
+    return hasPrice && !rangeError ? null : t('otc.desk.priceRequired', rules);
   }
 
   return {

@@ -8,6 +8,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { DetailSkeleton } from '../../components/Skeleton';
 import { StatusBadge } from '../../components/StatusBadge';
+import { SupportButton } from '../../components/SupportButton';
 import { useFormatters } from '../../hooks/useFormatters';
 import { describeOtcOrder } from '../../utils/describeOtcOrder';
 import { DeclineButton } from './DeclineButton';
@@ -29,7 +30,7 @@ function OtcActions({ request }) {
   if (status === 'accepted') {
     return (
       <Button
-        label={t('otc.detail.viewTrade')}
+        label={t('trade.result.view')}
         onPress={() => navigation.navigate('TradeDetail', { tradeId })}
       />
     );
@@ -54,6 +55,7 @@ export function OtcDetailScreen({ route }) {
   return (
     <Screen
       title={t('otc.form.title')}
+      headerAction={<SupportButton />}
       refreshQuery={query}
       footer={request ? <OtcActions request={request} /> : null}
     >

@@ -9,22 +9,20 @@ import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { FooterHint } from '../../components/FooterHint';
+import { Footnote } from '../../components/Footnote';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { SelectField } from '../../components/SelectField';
-import { Text } from '../../components/Text';
 import { ASSET_CODES, ASSETS } from '../../constants/currencies';
 import { useAmountField } from '../../hooks/useAmountField';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useCustomerDisabledReason } from '../../hooks/useCustomerDisabledReason';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useFormErrors } from '../../hooks/useFormErrors';
-import { useMoneyDisabledReason } from '../../hooks/useMoneyAction';
 import { useCreateOtcRequestMutation } from '../../services/otcApi';
 import { CustodyNotice } from '../Trade/CustodyNotice';
+import { createSelection } from '../Trade/order';
+import { SideSelector } from '../Trade/SideSelector';
 import { ReferencePriceRow } from './ReferencePriceRow';
-
-const SIDES = ['buy', 'sell'];
 
 const ASSET_OPTIONS = ASSET_CODES.map((asset) => ({
   value: asset,
@@ -33,13 +31,10 @@ const ASSET_OPTIONS = ASSET_CODES.map((asset) => ({
 }));
 
 /** Replaces missing or invalid route `params`. */
-function useDefaultValues({ base, side, amount } = {}) {
+function useDefaultValues({ amount, ...selection } = {}) {
   const { formatAmountInput } = useFormatters();
-  return {
-    base: ASSET_CODES.includes(base) ? base : ASSET_CODES[0],
-    side: SIDES.includes(side) ? side : 'buy',
-    amount: typeof amount === 'string' ? formatAmountInput(amount) : '',
-  };
+  const { base, side } = createSelection(selection);
+  return { base, side, amount: typeof amount === 'string' ? formatAmountInput(amount) : '' };
 }
 
 export function OtcForm({ config, balances, params }) {
@@ -47,8 +42,7 @@ export function OtcForm({ config, balances, params }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmount } = useFormatters();
-  const { role } = useCurrentUser();
-  const moneyDisabledReason = useMoneyDisabledReason();
+  const customerDisabledReason = useCustomerDisabledReason();
   const [createRequest] = useCreateOtcRequestMutation();
 
   const form = useForm({ defaultValues: useDefaultValues(params) });
@@ -57,20 +51,16 @@ export function OtcForm({ config, balances, params }) {
   const { base, side } = useWatch({ control });
   const amount = useAmountField({ control, name: 'amount', currency: 'AUD' });
 
-  function getDisabledReason() {
-    if (moneyDisabledReason) return moneyDisabledReason;
-    if (role === 'operator') return t('errors.customers_only');
-    const isTooSmall = new Big(amount.value ?? 0).lt(thresholdAud);
-    return isTooSmall ? t('otc.form.amountRequired', { thresholdAud }) : null;
-  }
-
   const submitRequest = form.handleSubmit(async () => {
     const { data, error } = await createRequest({ base, side, amount: amount.value });
     if (error) showApiError(error);
     else navigation.replace('OtcDetail', { otcRequestId: data.id });
   });
 
-  const disabledReason = getDisabledReason();
+  const isBelowThreshold = new Big(amount.value ?? 0).lt(thresholdAud);
+  const disabledReason =
+    customerDisabledReason ??
+    (isBelowThreshold ? t('otc.form.amountRequired', { thresholdAud }) : null);
   const paymentCurrency = side === 'buy' ? 'AUD' : base;
   const footer = (
     <>
@@ -87,18 +77,8 @@ export function OtcForm({ config, balances, params }) {
 
   return (
     <Screen title={t('otc.form.title')} footer={footer}>
-      <SegmentedControl
-        label={t('otc.form.side')}
-        options={SIDES.map((value) => ({ value, label: t(`otc.form.${value}`) }))}
-        value={side}
-        onChange={(value) => form.setValue('side', value)}
-      />
-      <SelectField
-        control={control}
-        name="base"
-        label={t('otc.form.asset')}
-        options={ASSET_OPTIONS}
-      />
+      <SideSelector side={side} onChange={(value) => form.setValue('side', value)} />
+      <SelectField control={control} name="base" label={t('trade.asset')} options={ASSET_OPTIONS} />
       <Card>
         <AmountInput
           amount={amount}
@@ -114,9 +94,7 @@ export function OtcForm({ config, balances, params }) {
           value={formatAmount(balances[paymentCurrency], paymentCurrency)}
         />
       </Card>
-      <Text variant="caption" color="textSecondary" className="px-1">
-        {t('otc.form.terms')}
-      </Text>
+      <Footnote>{t('otc.form.terms')}</Footnote>
       {side === 'buy' ? <CustodyNotice /> : null}
       <DiscardGuard isDirty={Boolean(formState.dirtyFields.amount)} />
     </Screen>

@@ -5,21 +5,23 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { ListScreen } from '../../components/ListScreen';
+import { SupportButton } from '../../components/SupportButton';
+import { useFirstPagePollingOptions } from '../../hooks/useFirstPagePollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
-import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useListOtcRequestsInfiniteQuery, useOtcRequestsState } from '../../services/otcApi';
 import { describeOtcOrder } from '../../utils/describeOtcOrder';
 import { describeStatus, isRequestOpen } from './otcStatus';
 
 const POLLING_INTERVAL_MS = 5000;
 
-/** Polls while a request is open, unless that would discard a second page that is loaded. */
+/** Polls while a request is open. */
 function useLiveRequests() {
-  const pages = useOtcRequestsState().data?.pages;
-  const isEnabled = pages?.length === 1 && pages[0].items.some(isRequestOpen);
+  const queryState = useOtcRequestsState();
+  const hasOpenRequest = queryState.currentData?.pages[0].items.some(isRequestOpen);
+  const intervalMs = hasOpenRequest ? POLLING_INTERVAL_MS : 0;
   return useListOtcRequestsInfiniteQuery(
     undefined,
-    usePollingOptions(POLLING_INTERVAL_MS, { isEnabled }),
+    useFirstPagePollingOptions(intervalMs, queryState),
   );
 }
 
@@ -52,6 +54,7 @@ export function OtcRequestsScreen({ navigation }) {
   return (
     <ListScreen
       title={t('otc.title')}
+      headerAction={<SupportButton />}
       query={requestsQuery}
       renderItem={renderRequest}
       emptyState={

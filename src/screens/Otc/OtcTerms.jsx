@@ -3,28 +3,23 @@ import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { Divider } from '../../components/Divider';
 import { useFormatters } from '../../hooks/useFormatters';
+import { TradeAmountRows } from '../Trade/TradeAmountRows';
 import { ReferencePriceRow } from './ReferencePriceRow';
+import { toTrade } from './toTrade';
 
 /** @param {{ request: import('../../services/otcApi').OtcRequest }} props A priced request. */
-export function OtcTerms({ request: { base, side, amount, baseAmount, quotedPrice, status } }) {
+export function OtcTerms({ request }) {
   const { t } = useTranslation();
-  const { formatAmount, formatAud, formatPrice } = useFormatters();
-  const [audText, assetText] = [formatAud(amount), formatAmount(baseAmount, base)];
-  const isBuy = side === 'buy';
+  const { formatPrice } = useFormatters();
+  const { base, quotedPrice, status } = request;
+  const isQuote = status === 'quoted';
 
   return (
     <Card padding="detailRows">
-      <DetailRow label={t('otc.terms.price', { asset: base })} value={formatPrice(quotedPrice)} />
-      {status === 'quoted' ? <ReferencePriceRow asset={base} /> : null}
+      <DetailRow label={t('otc.detail.price', { asset: base })} value={formatPrice(quotedPrice)} />
+      {isQuote ? <ReferencePriceRow asset={base} /> : null}
       <Divider className="my-1.5" />
-      <DetailRow
-        label={t('otc.terms.pay', { context: status })}
-        value={isBuy ? audText : assetText}
-      />
-      <DetailRow
-        label={t('otc.terms.receive', { context: status })}
-        value={isBuy ? assetText : audText}
-      />
+      <TradeAmountRows trade={toTrade(request)} isQuote={isQuote} />
     </Card>
   );
 }

@@ -11,6 +11,7 @@ import { useResultNavigation } from '../../hooks/useResultNavigation';
 import { buildOtcAcceptance } from '../../services/otcApi';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { DeclineButton } from './DeclineButton';
+import { toTrade } from './toTrade';
 import { useShortfall } from './useShortfall';
 
 export function QuoteActions({ request }) {
@@ -27,14 +28,14 @@ export function QuoteActions({ request }) {
       promptMessage: t('otc.detail.acceptPrompt'),
     });
     setError(outcome.error);
-    if (outcome.data) showResult('OtcResult', { request: outcome.data });
+    if (outcome.data) showResult('TradeResult', { trade: toTrade(outcome.data) });
   }
 
   return (
     <>
       <Notice tone="negative" message={error && getErrorMessage(t, error)} />
       <Countdown
-        label={t('otc.detail.countdown')}
+        label={t('trade.priceHeld')}
         deadlineMs={deadlineMs}
         totalSeconds={differenceInSeconds(quoteExpiresAt, quotedAt)}
       />

@@ -12,5 +12,5 @@ export function ReferencePriceRow({ asset }) {
   const { isStale } = usePriceFreshness([asset]);
 
   if (!price || isStale) return null;
-  return <DetailRow label={t('otc.referencePrice')} value={formatPrice(price.aud)} />;
+  return <DetailRow label={t('trade.referencePrice')} value={formatPrice(price.aud)} />;
 }

@@ -14,10 +14,12 @@ export function ShortfallNotice({ request }) {
 
   const { currency, amount } = shortfall;
   const openFunding = () =>
-    navigation.navigate('FundWallet', { amountAud: amount.toFixed(), returnTo: 'OtcDetail' });
+    navigation.navigate('FundWallet', { amountAud: amount, returnTo: 'OtcDetail' });
   return (
     <Notice
-      message={t('otc.detail.shortfall', { amount: formatAmount(amount, currency) })}
+      message={t(`otc.detail.shortfall.${request.side}`, {
+        amount: formatAmount(amount, currency),
+      })}
       onPress={currency === 'AUD' ? openFunding : undefined}
     />
   );

@@ -1,64 +1,77 @@
 import { useNavigation } from '@react-navigation/native';
+import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { Countdown } from '../../components/Countdown';
 import { FooterHint } from '../../components/FooterHint';
+import { Notice } from '../../components/Notice';
+import { useTradingDisabledReason } from '../../hooks/usePrices';
 import { getErrorMessage } from '../../utils/getErrorMessage';
+import { calculateShortfall, getPaidCurrency } from './order';
+import { PriceCountdown } from './PriceCountdown';
 
 const ERROR_APPEARANCE = { color: 'negative', icon: 'alert-circle' };
 
-/** Returns the FooterHint props that say why Confirm is disabled, or null if it is enabled. */
-function getHint(
-  t,
-  { tradingDisabledReason, order, shortfall, quoteQuery: { tradeQuote, error } },
-) {
-  if (tradingDisabledReason) return { message: tradingDisabledReason };
-  if (!order) return { message: t('trade.enterAmount') };
-  if (shortfall) return { message: t('common.insufficientBalance'), ...ERROR_APPEARANCE };
-  if (error) return { message: getErrorMessage(t, error), ...ERROR_APPEARANCE };
-  return tradeQuote ? null : { message: t('trade.gettingPrice') };
-}
+const isTransient = (error) => error.status === null || error.status >= 500;
 
-export function ConfirmFooter({ isSubmitting, onConfirm, ...ticket }) {
+/**
+ * Returns why Confirm is disabled, or null. `hint` holds FooterHint props, and `action` the props of
+ * a Button that resolves the restriction, if there is one.
+ */
+function useRestriction({ form: { selection, order }, quoteQuery, balances }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { shortfall, quoteQuery } = ticket;
-  const { tradeQuote, isRefreshing, error, refetch } = quoteQuery;
+  const disabledReason = useTradingDisabledReason([selection.base, selection.quote]);
+  const { tradeQuote, error, isFetching, refetch } = quoteQuery;
+  const currency = getPaidCurrency(selection);
+  const shortfall = calculateShortfall(tradeQuote ?? order, balances);
 
-  const hint = getHint(t, ticket);
-  const isRetryable = !shortfall && (error?.status === null || error?.status >= 500);
   const openFunding = () =>
-    navigation.navigate('FundWallet', { amountAud: shortfall.amount, returnTo: 'TradeTicket' });
+    navigation.navigate('FundWallet', { amountAud: shortfall?.amount, returnTo: 'TradeTicket' });
+  const fundingAction =
+    currency === 'AUD' ? { label: t('common.fundWallet'), onPress: openFunding } : null;
+  const retryAction = { label: t('common.retry'), isLoading: isFetching, onPress: refetch };
+
+  if (disabledReason) return { hint: { message: disabledReason } };
+  if (shortfall) {
+    const hint = { message: t('common.insufficientBalance'), ...ERROR_APPEARANCE };
+    return { hint, action: fundingAction };
+  }
+  if (new Big(balances[currency]).eq(0)) {
+    return { hint: { message: t('trade.emptyBalance', { currency }) }, action: fundingAction };
+  }
+  if (!order) return { hint: { message: t('trade.enterAmount') } };
+  if (error) {
+    const hint = { message: getErrorMessage(t, error), ...ERROR_APPEARANCE };
+    return { hint, action: isTransient(error) ? retryAction : null };
+  }
+  return tradeQuote ? null : { hint: { message: t('trade.gettingPrice') } };
+}
+
+export function ConfirmFooter({ form, quoteQuery, balances, confirmation }) {
+  const { t } = useTranslation();
+  const restriction = useRestriction({ form, quoteQuery, balances });
+  const { confirmTrade, failureMessage, isAwaitingQuote, isSubmitting } = confirmation;
+  const { tradeQuote } = quoteQuery;
 
   return (
     <>
-      {hint ? (
-        <FooterHint {...hint} />
+      {failureMessage ? (
+        <Notice tone="negative" title={failureMessage} message={t('trade.notTraded')} />
+      ) : null}
+      {restriction ? (
+        <FooterHint {...restriction.hint} />
       ) : (
-        <Countdown
-          label={t('trade.priceHeld')}
-          deadlineMs={tradeQuote.deadlineMs}
-          totalSeconds={tradeQuote.expiresInSeconds}
-        />
+        <PriceCountdown tradeQuote={tradeQuote} isSubmitting={isSubmitting} />
       )}
       <ButtonRow>
-        {shortfall?.currency === 'AUD' ? (
-          <Button variant="contrast" label={t('common.fundWallet')} onPress={openFunding} />
-        ) : null}
-        {isRetryable ? (
-          <Button
-            variant="contrast"
-            label={t('common.retry')}
-            isLoading={isRefreshing}
-            onPress={refetch}
-          />
-        ) : null}
+        {restriction?.action ? <Button variant="contrast" {...restriction.action} /> : null}
         <Button
+          icon={restriction?.action ? undefined : 'finger-print'}
           label={t('common.confirm')}
-          isDisabled={Boolean(hint)}
-          isLoading={isSubmitting || (isRefreshing && !hint)}
-          onPress={onConfirm}
+          isDisabled={restriction !== null}
+          isLoading={isAwaitingQuote || isSubmitting}
+          onPress={() => confirmTrade(tradeQuote.price)}
         />
       </ButtonRow>
     </>

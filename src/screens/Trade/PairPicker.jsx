@@ -3,35 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { AssetIcon } from '../../components/AssetIcon';
 import { ButtonRow } from '../../components/ButtonRow';
+import { CurrencySheet } from '../../components/CurrencySheet';
 import { Icon } from '../../components/Icon';
-import { OptionSheet } from '../../components/OptionSheet';
 import { Text } from '../../components/Text';
-import { ASSET_CODES, ASSETS } from '../../constants/currencies';
-import { useFormatters } from '../../hooks/useFormatters';
+import { ASSET_CODES } from '../../constants/currencies';
 import { listQuoteCurrencies } from './order';
 
 function CurrencyPicker({ label, currencies, value, balances, onChange }) {
-  const { t } = useTranslation();
-  const { formatAmount } = useFormatters();
-  const [isOpen, setIsOpen] = useState(false);
-
-  const options = currencies.map((currency) => ({
-    value: currency,
-    label: currency === 'AUD' ? t('trade.australianDollars') : ASSETS[currency].name,
-    description: t('trade.available', { amount: formatAmount(balances[currency], currency) }),
-    leading: <AssetIcon asset={currency} size={40} />,
-  }));
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
     <>
       <Pressable
         role="button"
         aria-label={`${label}, ${value}`}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsSheetVisible(true)}
         className="grow flex-row items-center gap-2 rounded-card bg-surface px-3 py-2.5 active:opacity-60"
       >
         <AssetIcon asset={value} size={28} />
-        <View className="shrink grow">
+        <View className="shrink">
           <Text variant="caption" color="textSecondary">
             {label}
           </Text>
@@ -41,13 +31,14 @@ function CurrencyPicker({ label, currencies, value, balances, onChange }) {
           </View>
         </View>
       </Pressable>
-      <OptionSheet
-        isVisible={isOpen}
+      <CurrencySheet
+        isVisible={isSheetVisible}
         title={label}
-        options={options}
+        currencies={currencies}
+        balances={balances}
         value={value}
         onChange={onChange}
-        onClose={() => setIsOpen(false)}
+        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

@@ -17,7 +17,6 @@ export function PriceTerms({ terms: { quote, referencePrice, price, spreadBps, f
 
   return (
     <Card padding="detailRows">
-      <DetailRow label={t('trade.referencePrice')} value={formatPrice(referencePrice, quote)} />
       {price ? (
         <DetailRow label={t('trade.executedPrice')} value={formatPrice(price, quote)} />
       ) : null}
@@ -25,15 +24,18 @@ export function PriceTerms({ terms: { quote, referencePrice, price, spreadBps, f
         label={t(spreadCost ? 'trade.spreadIncluded' : 'trade.spread')}
         value={spreadCost ? `${spread} · ${spreadCost}` : spread}
       />
+      <DetailRow label={t('trade.referencePrice')} value={formatPrice(referencePrice, quote)} />
     </Card>
   );
 }
 
-/** The AUD market price and the spread of `asset`, for a ticket that has no quote yet. */
-export function MarketTerms({ asset }) {
-  const price = usePrice(asset);
-  if (!price) return null;
-  return (
-    <PriceTerms terms={{ quote: 'AUD', referencePrice: price.aud, spreadBps: price.spreadBps }} />
-  );
+/** The spread and reference price of the selected pair, for a ticket that has no quote yet. */
+export function MarketTerms({ selection: { base, quote } }) {
+  const basePrice = usePrice(base);
+  const quotePrice = usePrice(quote);
+  const quotePriceAud = quote === 'AUD' ? '1' : quotePrice?.aud;
+  if (!basePrice || !quotePriceAud) return null;
+
+  const referencePrice = new Big(basePrice.aud).div(quotePriceAud);
+  return <PriceTerms terms={{ quote, referencePrice, spreadBps: basePrice.spreadBps }} />;
 }

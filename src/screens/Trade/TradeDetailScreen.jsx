@@ -8,6 +8,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { DetailSkeleton } from '../../components/Skeleton';
 import { StatusBadge } from '../../components/StatusBadge';
+import { SupportButton } from '../../components/SupportButton';
 import { ASSETS } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetTradeQuery } from '../../services/tradesApi';
@@ -47,13 +48,13 @@ export function TradeDetailScreen({ navigation, route }) {
   const footer = asset ? (
     <Button
       variant="secondary"
-      label={t('trade.detail.viewAsset', { name: ASSETS[asset].name })}
+      label={t('trade.detail.viewAsset', { asset, assetName: ASSETS[asset].name })}
       onPress={() => navigation.navigate('AssetDetail', { asset }, { pop: true })}
     />
   ) : null;
 
   return (
-    <Screen title={t('trade.detail.title')} footer={footer}>
+    <Screen title={t('trade.detail.title')} headerAction={<SupportButton />} footer={footer}>
       <QueryState query={tradeQuery} skeleton={<DetailSkeleton />}>
         {(trade) => <TradeDetail trade={trade} />}
       </QueryState>

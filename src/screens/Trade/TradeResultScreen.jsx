@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { ResultHeader } from '../../components/ResultHeader';
@@ -14,21 +15,24 @@ export function TradeResultScreen({ navigation, route }) {
   const { trade } = route.params;
 
   const footer = (
-    <>
-      <Button label={t('common.done')} onPress={navigation.goBack} />
+    <ButtonRow>
       <Button
         variant="secondary"
-        label={t('trade.result.viewDetails')}
+        label={t('trade.result.view')}
         onPress={() => navigation.replace('TradeDetail', { tradeId: trade.id })}
       />
-    </>
+      <Button label={t('common.done')} onPress={navigation.goBack} />
+    </ButtonRow>
   );
 
   return (
     <Screen variant="result" footer={footer}>
       <ResultHeader
         badges={[trade.base, trade.quote === 'AUD' ? 'AU' : trade.quote]}
-        title={t(`trade.result.titles.${trade.side}`, { name: ASSETS[trade.base].name })}
+        title={t(`trade.result.titles.${trade.side}`, {
+          asset: trade.base,
+          assetName: ASSETS[trade.base].name,
+        })}
         message={t('trade.result.message')}
       />
       <Card padding="detailRows">

@@ -4,8 +4,9 @@ import { Screen } from '../../components/Screen';
 import { DetailRowsSkeleton, Skeleton } from '../../components/Skeleton';
 import { useResultNavigation } from '../../hooks/useResultNavigation';
 import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
+import { getTicketTitle } from './getTicketTitle';
 import { createSelection } from './order';
-import { getTicketTitle, TradeTicket } from './TradeTicket';
+import { TradeTicket } from './TradeTicket';
 
 function TicketSkeleton() {
   return (

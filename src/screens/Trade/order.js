@@ -11,6 +11,8 @@ import { ASSET_CODES } from '../../constants/currencies';
 
 export const getPaidLeg = (side) => (side === 'buy' ? 'quote' : 'base');
 
+export const getPaidCurrency = (selection) => selection[getPaidLeg(selection.side)];
+
 export const getOtherLeg = (leg) => (leg === 'base' ? 'quote' : 'base');
 
 /** Reads `baseAmount` or `quoteAmount` from an order, a trade quote or a trade. */
@@ -48,13 +50,16 @@ export function isQuoteForOrder(tradeQuote, order) {
   );
 }
 
-/** Returns the `{ currency, amount }` that the order lacks, or null if the balance covers it. */
-export function calculateShortfall({ order, tradeQuote, balances }) {
-  const paidLeg = getPaidLeg(order?.side);
-  const paidAmount = getLegAmount(tradeQuote ?? order, paidLeg);
+/**
+ * Returns the `{ currency, amount }` that `balances` lack to pay for an order or a quote, or null if
+ * that is nothing or not yet known.
+ */
+export function calculateShortfall(terms, balances) {
+  const paidLeg = getPaidLeg(terms?.side);
+  const paidAmount = getLegAmount(terms, paidLeg);
   if (!paidAmount) return null;
 
-  const currency = order[paidLeg];
+  const currency = terms[paidLeg];
   const amount = new Big(paidAmount).minus(balances[currency]);
   return amount.gt(0) ? { currency, amount: amount.toFixed() } : null;
 }

@@ -7,27 +7,22 @@ import { isQuoteForOrder } from './order';
 
 const TYPING_DELAY_MS = 300;
 // A quote is firm for 15 seconds, so the one on screen outlasts the biometric prompt.
-const REFRESH_INTERVAL_MS = 8000;
+export const QUOTE_REFRESH_SECONDS = 8;
 
 /**
- * Keeps a firm quote for the memoised `order`. A new quote invalidates the previous one, so set
- * `isPaused` while one is being confirmed. Resuming fetches a new quote.
+ * Keeps a firm quote for the memoised `order`. A new quote invalidates the previous one, so none is
+ * requested while `isSubmitting`, and the submitted one stays on screen.
  */
-export function useTradeQuote(order, { isPaused }) {
+export function useTradeQuote(order, { isDisabled, isSubmitting }) {
   const isFocused = useIsFocused();
-  const debouncedOrder = useDebouncedValue(order, TYPING_DELAY_MS);
-  const isTyping = order !== debouncedOrder;
+  const isTyping = order !== useDebouncedValue(order, TYPING_DELAY_MS);
+  const isActive = order !== null && !isTyping && !isDisabled;
   const { data, error, isFetching, refetch } = useGetTradeQuoteQuery(order, {
-    ...usePollingOptions(REFRESH_INTERVAL_MS),
-    skip: !order || isTyping || isPaused || !isFocused,
+    ...usePollingOptions(QUOTE_REFRESH_SECONDS * 1000),
+    skip: !isActive || isSubmitting || !isFocused,
   });
 
-  const tradeQuote = order && data && !error && isQuoteForOrder(data, order) ? data : null;
+  const tradeQuote = isActive && data && !error && isQuoteForOrder(data, order) ? data : null;
   const isExpired = useIsExpired(tradeQuote?.deadlineMs);
-  return {
-    tradeQuote: isExpired ? null : tradeQuote,
-    isRefreshing: isTyping || isFetching,
-    error,
-    refetch,
-  };
+  return { tradeQuote: isExpired && !isSubmitting ? null : tradeQuote, error, isFetching, refetch };
 }

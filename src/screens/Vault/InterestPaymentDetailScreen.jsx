@@ -3,11 +3,11 @@ import { AssetIcon } from '../../components/AssetIcon';
 import { Card } from '../../components/Card';
 import { DetailHeader } from '../../components/DetailHeader';
 import { DetailRow } from '../../components/DetailRow';
+import { Footnote } from '../../components/Footnote';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { DetailSkeleton } from '../../components/Skeleton';
 import { StatusBadge } from '../../components/StatusBadge';
-import { Text } from '../../components/Text';
 import { ASSETS } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetInterestPaymentQuery } from '../../services/vaultApi';
@@ -35,9 +35,7 @@ export function InterestPaymentDetailScreen({ route }) {
               <DetailRow label={t('vault.details.date')} value={formatDateTime(paidAt)} />
               <DetailRow label={t('vault.details.value')} value={formatAud(valueAud)} />
             </Card>
-            <Text variant="caption" color="textSecondary" className="px-1">
-              {t('vault.payments.explanation')}
-            </Text>
+            <Footnote>{t('vault.payments.explanation')}</Footnote>
           </>
         )}
       </QueryState>

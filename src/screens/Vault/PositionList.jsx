@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { ASSETS } from '../../constants/currencies';
+import { useBalanceMask } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { abbreviateAmount } from './abbreviateAmount';
 
@@ -25,9 +26,10 @@ function PositionRow({ position }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmount, formatPercent } = useFormatters();
+  const maskBalance = useBalanceMask();
   const { asset, balance, aprPct, accruedThisMonth } = position;
   const formatShortAmount = (value, options) =>
-    formatAmount(abbreviateAmount(value), asset, options);
+    maskBalance(formatAmount(abbreviateAmount(value), asset, options));
   const hasInterest = new Big(accruedThisMonth).gt(0);
 
   return (

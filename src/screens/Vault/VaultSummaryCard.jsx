@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Text } from '../../components/Text';
 import { selectIsOnline } from '../../features/networkSlice';
+import { useBalanceMask } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 
 function Statistic({ label, value }) {
@@ -27,6 +28,7 @@ export function VaultSummaryCard({ vault }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAud, formatDayAndMonth } = useFormatters();
+  const maskBalance = useBalanceMask();
   const isOnline = useSelector(selectIsOnline);
 
   const getButtonProps = (direction) => ({
@@ -41,11 +43,11 @@ export function VaultSummaryCard({ vault }) {
       <Text variant="caption" color="onPrimary">
         {t('vault.summary.title')}
       </Text>
-      <AmountText color="onPrimary" text={formatAud(vault.totalValueAud)} />
-      <View className="mb-4 mt-2.5 flex-row flex-wrap gap-x-7 gap-y-2">
+      <AmountText color="onPrimary" text={maskBalance(formatAud(vault.totalValueAud))} />
+      <View className="mb-4 mt-2.5 flex-row flex-wrap gap-x-6 gap-y-2">
         <Statistic
           label={t('vault.summary.accrued')}
-          value={formatAud(vault.accruedThisMonthAud)}
+          value={maskBalance(formatAud(vault.accruedThisMonthAud))}
         />
         <Statistic
           label={t('vault.nextPayment')}

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ASSET_CODES } from '../../constants/currencies';
 import { useAmountField } from '../../hooks/useAmountField';
@@ -26,6 +27,10 @@ export function useVaultMoveForm({ vault, walletBalances, params }) {
   });
   const { direction, asset } = useWatch({ control });
   const amount = useAmountField({ control, name: 'amount', currency: asset });
+  const move = useMemo(
+    () => ({ direction, asset, amount: amount.value }),
+    [direction, asset, amount.value],
+  );
 
   const sourceBalances = balancesByDirection[direction];
   const position = vault.items.find((item) => item.asset === asset);
@@ -37,7 +42,9 @@ export function useVaultMoveForm({ vault, walletBalances, params }) {
     direction,
     asset,
     amount,
+    move,
     sourceBalances,
+    hasBalance: new Big(sourceBalances[asset]).gt(0),
     isInsufficient,
     isEmpty: moveAmount.eq(0),
     aprPct: position.aprPct,

@@ -44,6 +44,21 @@ describe('Markets', () => {
     expect(screen.getByText('ETH 72%')).toBeOnTheScreen();
   });
 
+  it('masks the holdings, also on Asset detail, while balances are hidden', async () => {
+    app.api
+      .onGet('/holdings')
+      .reply(200, buildHoldings([buildHolding()], { totalValueAud: '1912.00' }));
+    await app.open('Home');
+    await pressButton(/^Hide balance/);
+
+    await pressControl('tab', 'Markets');
+    expect(screen.queryByText('$1,912.00')).not.toBeOnTheScreen();
+
+    await pressButton(/^Bitcoin,/);
+    expect(screen.getByText('•••••• (4.60%)')).toBeOnTheScreen();
+    expect(screen.queryByText(/1,912|0\.01912/)).not.toBeOnTheScreen();
+  });
+
   it('marks an asset that has no price', async () => {
     app.api.onGet('/prices').reply(200, buildPrices({ EPT: null }));
 

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { signedInRoutes } from '../../../src/navigation/signedInRoutes';
 import { operatorRoutes } from '../../../src/screens/Operator/routes';
 import { buildApiError, buildPage } from '../../support/fixtures';
 import {
@@ -82,6 +81,20 @@ describe('Operator console', () => {
     expect(screen.getByText('Queues')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['OperatorKycQueue', '/operator/kyc'],
+    ['OperatorFlaggedTransfers', '/operator/transfers'],
+    ['OperatorOtcQueue', '/operator/otc'],
+  ])('polls %s for new cases', async (routeName, url) => {
+    const app = createOperatorApp();
+    app.api.onGet(url).reply(200, buildPage([]));
+    await app.open(routeName);
+
+    await advanceTime(10_500);
+
+    expect(app.listRequests('get', url)).toHaveLength(2);
+  });
+
   it.each(operatorRoutes.filter((route) => route.path))(
     'offers Retry when $name fails to load',
     async ({ name }) => {
@@ -96,9 +109,7 @@ describe('Operator console', () => {
 });
 
 describe('Operator screens opened by a customer', () => {
-  const staffRoutes = signedInRoutes.filter((route) => route.name.startsWith('Operator'));
-
-  it.each(staffRoutes)('refuses $name without requesting its data', async ({ name }) => {
+  it.each(operatorRoutes)('refuses $name without requesting its data', async ({ name }) => {
     const app = createTestApp();
 
     await app.open(name, ROUTE_PARAMS);

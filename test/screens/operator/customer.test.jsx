@@ -48,6 +48,23 @@ describe('Operator customer detail', () => {
     expect(screen.getByText('Transfer created')).toBeOnTheScreen();
   });
 
+  it('shows a received transfer by its sender and the amount credited', async () => {
+    const transfer = buildFlaggedTransfer({
+      laterStatuses: ['processing', 'paid_out'],
+      toUserId: 'user-1',
+      customer: { id: 'user-2', legalName: 'Joe Bello' },
+      receiveAmount: '9897.00',
+    });
+    const app = createOperatorApp();
+    app.api.onGet('/operator/transfers').reply(200, buildPage([transfer]));
+
+    await app.open('OperatorCustomer', { customerId: 'user-1' });
+
+    expect(screen.getByRole('button', { name: /Joe Bello/ })).toHaveTextContent(
+      /\+\$9,897.00.*Received/,
+    );
+  });
+
   it("lists all of the customer's transfers on request", async () => {
     const app = await openCustomer();
 

@@ -112,6 +112,16 @@ describe('KYC review', () => {
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue(/verify your address/);
   });
 
+  it("suggests a reason in the customer's language", async () => {
+    await openReview({ customer: { ...OTHER_CUSTOMER, language: 'fr' } });
+
+    await pressButton('Reject');
+    await pressButton('Address');
+
+    expect(screen.getByText(/Write it in French/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue(/vérifier votre adresse/);
+  });
+
   it('keeps the reason after a server error', async () => {
     const app = await openReview();
     app.api.onPost(`${SUBMISSION_URL}/reject`).reply(500, buildApiError('internal_error'));

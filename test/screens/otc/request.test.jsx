@@ -20,7 +20,7 @@ beforeEach(() => {
 });
 
 const listBodies = () => app.listRequests('post', '/otc').map((request) => request.body);
-const getSubmitButton = () => screen.getByRole('button', { name: 'Request a price' });
+const getSubmitButton = () => screen.getByRole('button', { name: 'Request a quote' });
 
 describe('the OTC form', () => {
   it('sends the chosen asset, side and amount, and opens the request', async () => {
@@ -30,17 +30,17 @@ describe('the OTC form', () => {
     await pressControl('radio', /Ethereum/);
     await typeText('Trade size', '$50,000');
 
-    await pressButton('Request a price');
+    await pressButton('Request a quote');
 
     expect(listBodies()).toEqual([{ base: 'ETH', side: 'sell', amount: '50000' }]);
-    expect(screen.getByText('Awaiting a price')).toBeOnTheScreen();
+    expect(screen.getByText('Awaiting a quote')).toBeOnTheScreen();
   });
 
   it('carries over the order from the trade ticket', async () => {
     const order = { base: 'XRP', side: 'sell', amount: '60000.25' };
     await app.open('OtcForm', order);
 
-    await pressButton('Request a price');
+    await pressButton('Request a quote');
 
     expect(listBodies()).toEqual([order]);
   });
@@ -64,7 +64,7 @@ describe('the OTC form', () => {
     app.api.onPost('/otc').reply(500, buildApiError('internal_error'));
     await app.open('OtcForm', { amount: '60000' });
 
-    await pressButton('Request a price');
+    await pressButton('Request a quote');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Something went wrong/);
     expect(screen.getByLabelText('Trade size')).toHaveDisplayValue('60000');
@@ -83,7 +83,7 @@ describe('the OTC list', () => {
 
     await app.open('OtcRequests');
 
-    expect(screen.getByText('A personal price for large trades')).toBeOnTheScreen();
+    expect(screen.getByText('A personal quote for large trades')).toBeOnTheScreen();
   });
 
   it('updates an open request by itself', async () => {
@@ -93,11 +93,11 @@ describe('the OTC list', () => {
 
     await advanceTime(5500);
 
-    expect(screen.getByText('Price ready')).toBeOnTheScreen();
+    expect(screen.getByText('Quote ready')).toBeOnTheScreen();
   });
 
   it.each([
-    ['Price ready', buildQuotedRequest()],
+    ['Quote ready', buildQuotedRequest()],
     ['Quote expired', buildQuotedRequest({ status: 'expired' })],
     ['Declined', buildQuotedRequest({ status: 'declined', declinedBy: 'customer' })],
     ['Expired', buildOtcRequest({ status: 'expired' })],

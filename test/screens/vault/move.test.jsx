@@ -107,6 +107,17 @@ describe('Deposit', () => {
     expect(screen.getByLabelText('You deposit')).toHaveDisplayValue('1');
   });
 
+  it('clears a refusal when the amount changes', async () => {
+    const app = await openForm();
+    app.api.onPost('/vault/deposits').reply(422, buildApiError('insufficient_balance'));
+    await typeText('You deposit', '1');
+    await pressButton('Deposit ETH');
+
+    await typeText('You deposit', '0.5');
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
   it('offers to buy an asset that the wallet lacks', async () => {
     await openForm({ direction: 'deposit', asset: 'BTC' });
 
@@ -129,6 +140,20 @@ describe('Withdraw', () => {
 
     expect(listBodies(app, '/vault/withdrawals')).toEqual([{ asset: 'ETH', amount: '0.88' }]);
     expect(screen.getByText("It's back in your wallet")).toBeOnTheScreen();
+  });
+
+  it('is enabled for an operator', async () => {
+    await openForm({ direction: 'withdrawal' }, { role: 'operator' });
+
+    await pressButton('Max');
+
+    expect(screen.getByRole('button', { name: 'Withdraw ETH' })).toBeEnabled();
+  });
+
+  it('says that the vault has none of the asset', async () => {
+    await openForm({ direction: 'withdrawal', asset: 'BTC' });
+
+    expect(screen.getByText('You have no BTC to withdraw')).toBeOnTheScreen();
   });
 
   it('is limited by the vault balance', async () => {

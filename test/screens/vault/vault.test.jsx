@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildApiError, buildPage } from '../../support/fixtures';
-import { createTestApp, flushUpdates, pressButton } from '../../support/testApp';
+import { createTestApp, flushUpdates, pressButton, pressControl } from '../../support/testApp';
 import {
   buildInterestPayment,
   buildVault,
@@ -36,6 +36,15 @@ describe('Vault', () => {
     await app.open('Vault');
 
     expect(screen.getByText('+0.00000009 ETH')).toBeOnTheScreen();
+  });
+
+  it('masks the balances and accruals while balances are hidden', async () => {
+    await app.open('Home');
+    await pressButton(/^Hide balance/);
+
+    await pressControl('tab', 'Vault');
+
+    expect(screen.getAllByText('••••••')).toHaveLength(4);
   });
 
   it('opens a deposit of the tapped asset', async () => {

@@ -4,7 +4,7 @@ import { selectIsOnline } from '../../features/networkSlice';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 
 /** Returns why the operator cannot decide a case that concerns the users `partyIds`, or null. */
-export function useDisabledReason(partyIds = []) {
+export function useDecisionDisabledReason(partyIds = []) {
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
   const operator = useCurrentUser();

@@ -1,0 +1,27 @@
+import Big from 'big.js';
+import { useForm } from 'react-hook-form';
+import { useAmountField } from '../../hooks/useAmountField';
+import { usePrice } from '../../hooks/usePrices';
+import { calculateChange } from '../Markets/priceChange';
+
+const PRICE_DECIMALS = 4;
+
+/**
+ * Holds a typed AUD `price` of `asset`, for AmountInput. `deviationPct` compares it with the
+ * reference price, and is null while either is missing.
+ */
+export function usePriceField(asset) {
+  const referencePrice = usePrice(asset)?.aud;
+  const { control } = useForm({ defaultValues: { price: '' } });
+  const price = useAmountField({
+    control,
+    name: 'price',
+    currency: 'AUD',
+    decimals: PRICE_DECIMALS,
+  });
+
+  const hasPrice = new Big(price.value ?? 0).gt(0);
+  const deviationPct =
+    hasPrice && referencePrice ? calculateChange(referencePrice, price.value).changePct : null;
+  return { price, hasPrice, referencePrice, deviationPct };
+}

@@ -1,0 +1,12 @@
+/** Converts a priced OtcRequest to the fields of the Trade that accepting it executes. */
+export function toTrade({ tradeId, side, base, baseAmount, amount, quotedPrice }) {
+  return {
+    id: tradeId,
+    side,
+    base,
+    quote: 'AUD',
+    baseAmount,
+    quoteAmount: amount,
+    price: quotedPrice,
+  };
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { useMoneyAction } from '../../hooks/useMoneyAction';
+import { buildTradeRequest, waitForTradeQuote } from '../../services/tradesApi';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+import { getTicketTitle } from './getTicketTitle';
+
+/** Executes the memoised `order` at the displayed price, and passes the trade to `onTraded`. */
+export function useTradeConfirmation(order, onTraded) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { submit, isSubmitting } = useMoneyAction();
+  const [isAwaitingQuote, setIsAwaitingQuote] = useState(false);
+  const [failure, setFailure] = useState(null);
+
+  async function submitQuote({ id }) {
+    const promptMessage = getTicketTitle(t, order);
+    const { data, error } = await submit(buildTradeRequest(id), { promptMessage });
+    if (data) onTraded(data);
+    if (error) setFailure({ order, message: getErrorMessage(t, error) });
+  }
+
+  async function confirmTrade(displayedPrice) {
+    setFailure(null);
+    // A refresh in flight has already invalidated the displayed quote.
+    setIsAwaitingQuote(true);
+    const { data: latestQuote, isSuccess } = await dispatch(waitForTradeQuote(order));
+    setIsAwaitingQuote(false);
+
+    // The footer reports a failed refresh.
+    if (!isSuccess) return;
+    if (latestQuote.price === displayedPrice) await submitQuote(latestQuote);
+    else setFailure({ order, message: t('trade.priceChanged') });
+  }
+
+  return {
+    confirmTrade,
+    isAwaitingQuote,
+    isSubmitting,
+    failureMessage: failure?.order === order ? failure.message : null,
+  };
+}

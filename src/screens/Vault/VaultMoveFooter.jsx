@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { FooterHint } from '../../components/FooterHint';
+import { Notice } from '../../components/Notice';
+import { useCustomerDisabledReason } from '../../hooks/useCustomerDisabledReason';
+import { useMoneyAction } from '../../hooks/useMoneyAction';
+import { useResultNavigation } from '../../hooks/useResultNavigation';
+import { buildVaultMoveRequest } from '../../services/vaultApi';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+
+function getAmountRestriction(t, { direction, asset, hasBalance, isEmpty, isInsufficient }) {
+  if (isInsufficient) return t('common.insufficientBalance');
+  if (!hasBalance) return t(`vault.${direction}.emptyBalance`, { asset });
+  return isEmpty ? t('vault.form.amountRequired') : null;
+}
+
+export function VaultMoveFooter({ form }) {
+  const { t } = useTranslation();
+  const showResult = useResultNavigation();
+  const { submit, isSubmitting, disabledReason: moneyDisabledReason } = useMoneyAction();
+  const customerDisabledReason = useCustomerDisabledReason();
+  const [failure, setFailure] = useState(null);
+  const { direction, asset, move } = form;
+
+  // A customer who joins the staff can still withdraw.
+  const accountRestriction = direction === 'deposit' ? customerDisabledReason : moneyDisabledReason;
+  const disabledReason = accountRestriction ?? getAmountRestriction(t, form);
+
+  async function submitMove() {
+    setFailure(null);
+    const { data, error } = await submit(buildVaultMoveRequest(move));
+    if (data) showResult('VaultMoveResult', { move: data });
+    if (error) setFailure({ move, message: getErrorMessage(t, error) });
+  }
+
+  return (
+    <>
+      <Notice tone="negative" message={failure?.move === move ? failure.message : null} />
+      <FooterHint message={disabledReason} />
+      <Button
+        label={t(`vault.${direction}.submit`, { asset })}
+        isDisabled={disabledReason !== null}
+        isLoading={isSubmitting}
+        onPress={submitMove}
+      />
+    </>
+  );
+}

@@ -1,0 +1,213 @@
+import { screen } from '@testing-library/react-native';
+import { buildApiError } from '../../support/fixtures';
+import { buildHolding, buildHoldings, buildPrices } from '../../support/marketFixtures';
+import { pressButton, pressControl } from '../../support/testApp';
+import {
+  AMOUNT_LABEL,
+  createTradeApp,
+  getConfirmButton,
+  QUOTES_URL,
+  waitForQuote,
+} from '../../support/tradeApp';
+
+const OTC_REQUIRED = buildApiError('otc_required', {
+  thresholdAud: '50000.00',
+  valueAud: '60000.00',
+});
+
+let app;
+
+beforeEach(() => {
+  app = createTradeApp();
+});
+
+describe('Trade ticket amount', () => {
+  it.each([
+    ['buy', '$1,250.50', { quoteAmount: '1250.5' }],
+    ['sell', '0,005', { baseAmount: '0.005' }],
+  ])('quotes a %s typed as %s', async (side, text, amount) => {
+    await app.openTicketWithAmount(text, { side });
+
+    expect(app.listOrders()).toEqual([{ side, base: 'BTC', quote: 'AUD', ...amount }]);
+  });
+
+  it('names the allowed decimals for AUD 10.005 and requests no quote', async () => {
+    await app.openTicketWithAmount('10.005');
+
+    expect(screen.getByText('AUD allows up to 2 decimal places')).toBeOnTheScreen();
+    expect(app.listOrders()).toEqual([]);
+  });
+
+  it('carries the quoted amount over when the input currency changes', async () => {
+    await app.openTicketWithAmount('1000');
+
+    await pressButton('Enter the amount in BTC');
+
+    expect(screen.getByLabelText('You get')).toHaveDisplayValue('0.00997008');
+  });
+
+  it('sells exactly the balance with Max', async () => {
+    await app.openTicket({ side: 'sell' });
+
+    await pressButton('Max');
+    await waitForQuote();
+
+    expect(app.listOrders()).toMatchObject([{ baseAmount: '0.00997008' }]);
+    expect(getConfirmButton()).toBeEnabled();
+  });
+
+  it('starts with the whole balance for isSellAll', async () => {
+    await app.openTicket({ side: 'sell', isSellAll: true });
+
+    expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('0.00997008');
+  });
+
+  it.each([
+    ['side', () => pressControl('radio', 'Sell')],
+    ['asset', () => pressButton('Asset, BTC').then(() => pressControl('radio', /Ethereum/))],
+  ])('resets the amount and the quote after Max when the %s changes', async (_name, change) => {
+    await app.openTicket();
+    await pressButton('Max');
+    await waitForQuote();
+
+    await change();
+
+    expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('');
+    expect(screen.queryByText('Executed price')).not.toBeOnTheScreen();
+  });
+});
+
+describe('Trade ticket limits', () => {
+  async function openOtcPrompt() {
+    app.api.onPost(QUOTES_URL).reply(422, OTC_REQUIRED);
+    await app.openTicketWithAmount('60000');
+  }
+
+  it('acceptance check 8: replaces Confirm with an OTC prompt at AUD 60,000', async () => {
+    await openOtcPrompt();
+
+    expect(screen.getByRole('button', { name: 'Request an OTC quote' })).toBeEnabled();
+    expect(screen.queryByRole('button', { name: 'Confirm' })).not.toBeOnTheScreen();
+  });
+
+  it('carries the amount over to the OTC request', async () => {
+    await openOtcPrompt();
+
+    await pressButton('Request an OTC quote');
+
+    expect(screen.getByDisplayValue('60000.00')).toBeOnTheScreen();
+  });
+
+  it('routes Sell all of a holding worth AUD 50,000 or more to an OTC sale', async () => {
+    app = createTradeApp({ balances: { BTC: '0.60180542' } });
+    app.api.onPost(QUOTES_URL).reply(422, OTC_REQUIRED);
+    await app.openTicket({ side: 'sell', isSellAll: true });
+
+    await pressButton('Request an OTC quote');
+
+    expect(screen.getByRole('radio', { name: 'Sell' })).toBeChecked();
+    expect(screen.getByRole('button', { name: 'Request a quote' })).toBeEnabled();
+  });
+
+  it('offers a top-up before an amount is typed when the wallet has no AUD', async () => {
+    await createTradeApp({ balances: {} }).openTicket();
+
+    expect(screen.getByRole('button', { name: 'Fund Wallet' })).toBeEnabled();
+  });
+
+  it('says that the wallet has none of the asset to sell', async () => {
+    await app.openTicket({ asset: 'ETH', side: 'sell' });
+
+    expect(screen.getByText('You have no ETH in your wallet')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ role: 'operator' }, /Staff accounts can't trade/],
+    [{ isFrozen: true }, /account is frozen/],
+  ])('requests no quote for a user with %j, and says why', async (user, expectedReason) => {
+    app = createTradeApp({ user });
+
+    await app.openTicketWithAmount('1000');
+
+    expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+    expect(app.listOrders()).toEqual([]);
+  });
+
+  it('disables Confirm with "Insufficient balance" and offers a top-up', async () => {
+    await app.openTicketWithAmount('2000.01');
+
+    expect(getConfirmButton()).toBeDisabled();
+    expect(screen.getByText('Insufficient balance')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Fund Wallet' })).toBeEnabled();
+  });
+
+  it('names the minimum trade', async () => {
+    app.api
+      .onPost(QUOTES_URL)
+      .reply(422, buildApiError('trade_below_minimum', { minimumAud: '1.00' }));
+
+    await app.openTicketWithAmount('0.5');
+
+    expect(screen.getByText('The minimum trade is $1.00.')).toBeOnTheScreen();
+  });
+
+  it('blocks a stale price', async () => {
+    app.api.onGet('/prices').reply(200, buildPrices({ BTC: { expiresInSeconds: 0 } }));
+
+    await app.openTicketWithAmount('1000');
+
+    expect(screen.getByText('Trading is paused until the price refreshes')).toBeOnTheScreen();
+    expect(getConfirmButton()).toBeDisabled();
+  });
+
+  it('disables Confirm offline', async () => {
+    await app.openTicketWithAmount('1000');
+
+    await app.setOnline(false);
+
+    expect(getConfirmButton()).toBeDisabled();
+  });
+
+  it('retries a quote that failed', async () => {
+    app.api.onPost(QUOTES_URL).reply(500, buildApiError('internal_error'));
+    await app.openTicketWithAmount('1000');
+    app.mockQuotes();
+
+    await pressButton('Retry');
+
+    expect(getConfirmButton()).toBeEnabled();
+  });
+});
+
+describe('Trade ticket terms', () => {
+  it('shows the reference price of a USDT pair in USDT before an amount is typed', async () => {
+    await app.openTicket();
+
+    await pressButton('Pay with, AUD');
+    await pressControl('radio', /Tether/);
+
+    expect(screen.getByText('66,666.67 USDT')).toBeOnTheScreen();
+  });
+
+  it('does not re-render the form on a price tick', async () => {
+    await app.openTicket();
+    const amountProps = screen.getByLabelText(AMOUNT_LABEL).props;
+    app.api.onGet('/prices').reply(200, buildPrices({ BTC: { aud: '100250' } }));
+
+    await waitForQuote(10_000);
+
+    expect(screen.getByText('$100,250.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText(AMOUNT_LABEL).props).toBe(amountProps);
+  });
+
+  it.each([
+    ['shows the custody notice before a first purchase', [], 1],
+    ['omits the custody notice after a trade', [buildHolding()], 0],
+  ])('%s', async (_name, items, count) => {
+    app.api.onGet('/holdings').reply(200, buildHoldings(items));
+
+    await app.openTicket();
+
+    expect(screen.queryAllByText(/can't be sent on-chain/)).toHaveLength(count);
+  });
+});
