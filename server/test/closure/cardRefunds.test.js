@@ -1,4 +1,5 @@
-import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { setImmediate } from 'node:timers/promises';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { executeStatement, sql } from '../../src/db/sql.js';
 import { runQueuedJobs } from '../../src/jobs/runner.js';
 import { findLedgerDifferences } from '../../src/ledger/verification.js';
@@ -145,6 +146,26 @@ describe.each(['pending', 'timeout'])('a refund with the outcome %s', (outcome) 
 
     expect(listProcessorRefunds(user)).toMatchObject([{ status: 'succeeded' }]);
     expect(await getWallet(user, 'AUD')).toMatchObject({ available: '0.00', locked: '0.00' });
+  });
+});
+
+describe('a refund that the processor is slow to answer', () => {
+  it("does not delay another customer's refund", async () => {
+    // Settles the refunds of earlier tests, so that the slow one is polled first.
+    await runJobs();
+    await refundWithOutcome('pending');
+    const otherUser = await refundWithOutcome('pending');
+    gateways.funding.setRefundOutcome('succeeded');
+    let otherRefunds;
+    vi.spyOn(gateways.funding, 'refund').mockImplementationOnce(async () => {
+      await setImmediate();
+      otherRefunds = structuredClone(listProcessorRefunds(otherUser));
+      return { status: 'pending' };
+    });
+
+    await pollPendingRefunds(context);
+
+    expect(otherRefunds).toMatchObject([{ status: 'succeeded' }]);
   });
 });
 

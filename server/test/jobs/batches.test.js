@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { describe, expect, it, vi } from 'vitest';
 import { processInBatches } from '../../src/jobs/batches.js';
 import { createLogger } from '../../src/logger.js';
@@ -16,5 +17,18 @@ describe('processInBatches', () => {
     await processInBatches(context, selectRows, processRow);
 
     expect(processRow.mock.calls.flat()).toEqual(ROWS);
+  });
+
+  it('processes every later row while the first is still in progress', async () => {
+    const finishedSequences = [];
+    async function processRow({ sequence }) {
+      // The other rows need only microtasks, which all run before the next event loop turn.
+      if (sequence === 1) await setImmediate();
+      finishedSequences.push(sequence);
+    }
+
+    await processInBatches(context, selectRows, processRow);
+
+    expect(finishedSequences.at(-1)).toBe(1);
   });
 });

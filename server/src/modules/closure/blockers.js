@@ -1,3 +1,4 @@
+import { findBalance } from '../../ledger/balances.js';
 import { selectBalances } from '../../ledger/repository.js';
 import { ZERO } from '../../utils/amounts.js';
 import { ASSETS } from '../../utils/currencies.js';
@@ -68,7 +69,7 @@ async function listPaymentBlockers(context, userId) {
 /** Returns `{ currency, amount }` of each positive balance of `account`, ordered as `currencies`. */
 function listFunds(balances, account, currencies) {
   return currencies
-    .map((currency) => balances.find((row) => row.account === account && row.currency === currency))
+    .map((currency) => findBalance(balances, account, currency))
     .filter(({ amount }) => amount.gt(ZERO))
     .map(({ currency, amount }) => ({ currency, amount }));
 }

@@ -1,7 +1,7 @@
 import { executeStatement, queryRow, queryRows, sql } from '../../db/sql.js';
 
 const SELECT_PENDING_REFUNDS = sql`
-  SELECT refund.id, refund.user_id, refund.amount_aud, fundings.processor_ref
+  SELECT refund.id, refund.sequence, refund.user_id, refund.amount_aud, fundings.processor_ref
   FROM card_refunds AS refund JOIN fundings ON fundings.id = refund.funding_id
   WHERE refund.status = 'pending'`;
 
@@ -38,8 +38,13 @@ export function selectPendingRefund(context, refundId) {
   return queryRow(context, sql`${SELECT_PENDING_REFUNDS} AND refund.id = ${refundId}`);
 }
 
-export function selectPendingRefunds(context) {
-  return queryRows(context, sql`${SELECT_PENDING_REFUNDS} ORDER BY refund.sequence`);
+export function selectPendingRefunds(context, { afterSequence, rowLimit }) {
+  return queryRows(
+    context,
+    sql`${SELECT_PENDING_REFUNDS} AND refund.sequence > ${afterSequence}
+        ORDER BY refund.sequence
+        LIMIT ${rowLimit}`,
+  );
 }
 
 /** Returns false if the refund is no longer pending. */

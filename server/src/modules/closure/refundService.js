@@ -1,3 +1,4 @@
+import { processInBatches } from '../../jobs/batches.js';
 import { enqueueJob } from '../../jobs/queue.js';
 import { getAvailableAccount, getLockedAccount, PLATFORM_ACCOUNTS } from '../../ledger/accounts.js';
 import { postToLedger } from '../../ledger/postings.js';
@@ -39,8 +40,12 @@ export async function submitRefund(context, { refundId }) {
   if (refund) await sendRefund(context, refund);
 }
 
-export async function pollPendingRefunds(context) {
-  for (const refund of await selectPendingRefunds(context)) await sendRefund(context, refund);
+export function pollPendingRefunds(context) {
+  return processInBatches(
+    context,
+    (range) => selectPendingRefunds(context, range),
+    (refund) => sendRefund(context, refund),
+  );
 }
 
 async function openRefund(context, { userId, fundingId, amountAud }) {
