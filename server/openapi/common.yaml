@@ -89,7 +89,7 @@ schemas:
     description: Trimmed and compared without regard to case.
     type: string
     maxLength: 254
-    pattern: '^\s*[^\s@\p{C}]+@[^\s@\p{C}]+\.[^\s@\p{C}]+\s*$'
+    pattern: '^[\s\p{Cf}]*[^\s\p{C}@<>(),;:"]+@[\p{L}\p{M}\d-]+(\.[\p{L}\p{M}\d-]+)+[\s\p{Cf}]*$'
 
   NewPassword: { type: string, minLength: 10, maxLength: 128 }
 

@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -17,7 +17,9 @@ export function getStartOfSydneyDate(date) {
 
 /** Returns the calendar date `dayCount` days after `date`; both are YYYY-MM-DD. */
 export function addCalendarDays(date, dayCount) {
-  return getSydneyDate(addDays(parseISO(date, { in: inSydney }), dayCount));
+  // A date without a time parses as UTC, in which every day has 24 hours.
+  const result = new Date(Date.parse(date) + dayCount * millisecondsInDay);
+  return result.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 export function isExpired(expiresAt, now) {
@@ -27,4 +29,9 @@ export function isExpired(expiresAt, now) {
 /** Returns the seconds from `now` to `expiresAt`, rounded up, or 0 once it has passed. */
 export function getSecondsUntil(expiresAt, now) {
   return Math.max(0, Math.ceil((expiresAt - now) / 1000));
+}
+
+/** Returns the whole seconds from `instant` to `now`, or 0 if `instant` is later. */
+export function getSecondsSince(instant, now) {
+  return Math.max(0, Math.floor((now - instant) / 1000));
 }

@@ -1,6 +1,6 @@
 // Text pasted from a chat carries invisible direction marks (category Cf).
 const FORMAT_CHARACTERS = /\p{Cf}/gu;
-const SEPARATORS = /[\s\p{Pd}./()]/gu;
+const SEPARATORS = /[\s\p{Dash}./()]/gu;
 
 /** Removes invisible format characters from `text`, trims it and collapses its white space. */
 export function normalizeText(text) {

@@ -24,6 +24,25 @@ describe('POST /auth/signup', () => {
     expect(body.user.email).toBe('mixed.case@example.com');
   });
 
+  it.each([
+    ['\u202apasted@example.com\u202c', 'pasted@example.com'],
+    ['zoe\u0301@example.com', 'zo\u00e9@example.com'],
+    ["n'guessan+boab@my-mail.com.au", "n'guessan+boab@my-mail.com.au"],
+  ])('stores the email address %j as %j', async (email, expectedEmail) => {
+    expect((await signUp({ email }).expect(201)).body.user.email).toBe(expectedEmail);
+  });
+
+  it.each([
+    'amina@example.com.',
+    'amina@example.com,',
+    'amina@example..com',
+    'amina@example',
+    '<amina@example.com>',
+    'mailto:amina@example.com',
+  ])('refuses the undeliverable email address %j', async (email) => {
+    expect((await signUp({ email }).expect(400)).body.params.field).toBe('email');
+  });
+
   it('ignores a role or verification status in the request', async () => {
     const fields = { email: 'ambitious@example.com', role: 'operator', kycStatus: 'approved' };
 

@@ -2,15 +2,12 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createApiClient } from '../../dev/apiClient.js';
 import { TEST_PASSWORD } from '../../dev/testLogins.js';
 import { createApp } from '../../src/app.js';
+import { repeatRequest } from '../support/requests.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { context, anonymousClient, createUser } = await startTestServer({
   config: { isRateLimitEnabled: true, trustedProxyCount: 1, userRequestsPerMinute: 3 },
 });
-
-async function repeatRequest(count, sendRequest) {
-  for (let index = 0; index < count; index += 1) await sendRequest(index);
-}
 
 function logIn({ email }, password) {
   return anonymousClient.post('/auth/login', { email, password });

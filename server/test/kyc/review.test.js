@@ -39,11 +39,14 @@ describe('the KYC queue', () => {
     expect((await getSubmission(id)).docNumber).toBe('AK0123456');
   });
 
-  it('shows the waiting time', async () => {
+  it.each([
+    [5, 300],
+    [-5, 0],
+  ])('shows the waiting time at %i minutes as %i seconds', async (minutes, expectedSeconds) => {
     const { id } = await submitKyc(await createUser());
-    clock.advanceBy({ minutes: 5 });
+    clock.advanceBy({ minutes });
 
-    expect((await getSubmission(id)).ageSeconds).toBe(300);
+    expect((await getSubmission(id)).ageSeconds).toBe(expectedSeconds);
   });
 
   it('shows another account that typed the same document differently', async () => {

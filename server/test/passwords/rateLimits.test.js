@@ -2,15 +2,12 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { TEST_PASSWORD } from '../../dev/testLogins.js';
 import { executeStatement, sql } from '../../src/db/sql.js';
 import { createPasswordClient, INCORRECT_CODE, NEW_PASSWORD } from '../support/passwords.js';
+import { repeatRequest } from '../support/requests.js';
 import { startTestServer } from '../support/testServer.js';
 
 const testServer = await startTestServer({ config: { isRateLimitEnabled: true } });
 const { context, createUser } = testServer;
 const { requestReset, requestCode, confirmReset, logIn } = createPasswordClient(testServer);
-
-async function repeatRequest(count, sendRequest) {
-  for (let index = 0; index < count; index += 1) await sendRequest(index);
-}
 
 // Every test sends from the same IP address.
 beforeEach(async () => {

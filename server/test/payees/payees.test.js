@@ -11,7 +11,7 @@ function requestPayee(identifier) {
 }
 
 describe('GET /payees/{identifier}', () => {
-  it.each(['kofi', ' @Kofi ', '\u202a@kofi\u202c'])(
+  it.each(['kofi', ' @Kofi ', '@ kofi', '\u202a@kofi\u202c'])(
     'finds the handle typed as %j',
     async (text) => {
       expect((await requestPayee(text)).body).toEqual({ handle: 'kofi', name: 'Kofi M.' });

@@ -1,3 +1,4 @@
+import { findBalance } from '../../ledger/balances.js';
 import { formatAmount } from '../../utils/amounts.js';
 import { ASSETS } from '../../utils/currencies.js';
 
@@ -15,9 +16,7 @@ export function formatCustomerMatch({
 
 export function formatVaultBalances(balances) {
   return ASSETS.map((asset) => {
-    const { amount } = balances.find(
-      ({ account, currency }) => account === 'vault' && currency === asset,
-    );
+    const { amount } = findBalance(balances, 'vault', asset);
     return { asset, balance: formatAmount(amount, asset) };
   });
 }

@@ -1,10 +1,10 @@
-import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { getSecondsSince } from '../../utils/dates.js';
 import { decryptDocNumber } from './documents.js';
 
 export function formatOperatorSubmission(context, { sequence, encryptedDocNumber, ...submission }) {
   return {
     ...submission,
     docNumber: decryptDocNumber(context.config.documentEncryptionKey, encryptedDocNumber),
-    ageSeconds: differenceInSeconds(context.clock.now(), submission.submittedAt),
+    ageSeconds: getSecondsSince(submission.submittedAt, context.clock.now()),
   };
 }

@@ -1,4 +1,4 @@
-import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { getSecondsSince } from '../../utils/dates.js';
 import { formatPayee } from '../payees/responses.js';
 import { formatTerms } from '../quotes/responses.js';
 
@@ -38,6 +38,6 @@ export function formatOperatorTransfer(transfer, now) {
     customer: transfer.customer,
     flagReason: transfer.flagReason,
     failureReason: transfer.failureReason,
-    ageSeconds: Math.max(0, differenceInSeconds(now, transfer.updatedAt)),
+    ageSeconds: getSecondsSince(transfer.updatedAt, now),
   };
 }

@@ -1,4 +1,5 @@
 import { DIGITS, generateCode } from '../../utils/randomCodes.js';
+import { normalizeText } from '../../utils/text.js';
 import { createUserError } from './errors.js';
 
 // A handle starts with a letter and a wallet ID has only digits, so neither can pass as the other.
@@ -7,16 +8,12 @@ const RESERVED_HANDLE_PATTERN = /^(boab|admin|support)/;
 const WALLET_ID_LENGTH = 12;
 
 export function normalizeEmail(email) {
-  return email.trim().toLowerCase();
+  return normalizeText(email).toLowerCase();
 }
 
 /** Removes the letter case, leading @, outer spaces and invisible characters of a typed handle. */
 export function normalizeHandle(text) {
-  return text
-    .replace(/\p{Cf}/gu, '')
-    .trim()
-    .replace(/^@/, '')
-    .toLowerCase();
+  return normalizeText(text).replace(/^@ ?/, '').toLowerCase();
 }
 
 export function parseHandle(text) {
