@@ -10,7 +10,10 @@ const CANCELLATION_ERRORS = ['user_cancel', 'system_cancel', 'app_cancel'];
 export async function authenticate({ promptMessage }) {
   if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'noPasscode';
 
-  const result = await authenticateAsync({ promptMessage, disableDeviceFallback: false });
+  // Android rejects when it has no activity to show the prompt in.
+  const result = await authenticateAsync({ promptMessage, disableDeviceFallback: false }).catch(
+    () => ({ success: false }),
+  );
   if (result.success) return 'succeeded';
   return CANCELLATION_ERRORS.includes(result.error) ? 'cancelled' : 'failed';
 }

@@ -41,7 +41,9 @@ export function startCrashReporting({ dsn }) {
     sendClientReports: false,
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,
+    enableAutoPerformanceTracing: false,
     enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
     enableCaptureFailedRequests: false,
     beforeSend: (event) => (event.exception?.values ? sanitizeEvent(event) : null),
   });

@@ -21,14 +21,18 @@ async function getPermission() {
   return toPermissionStatus(await Notifications.getPermissionsAsync());
 }
 
+/** Creates the channel that the server names in each message. */
+async function createAndroidChannel() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync('default', {
+    name: 'Boab',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
 async function requestPermission() {
   // Android 13 and later shows the permission prompt only after a channel exists.
-  if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync('default', {
-      name: 'Boab',
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-  }
+  await createAndroidChannel();
   return toPermissionStatus(await Notifications.requestPermissionsAsync());
 }
 
@@ -36,6 +40,8 @@ async function requestPermission() {
 async function getPushToken() {
   const projectId = Constants.expoConfig.extra.eas?.projectId;
   if (!projectId) return null;
+  // Before Android 13, the permission is granted without a call to requestPermission.
+  await createAndroidChannel();
   return (await Notifications.getExpoPushTokenAsync({ projectId })).data;
 }
 

@@ -1,5 +1,11 @@
 import { Contact, requestPermissionsAsync } from 'expo-contacts';
 
+async function readContact(contact) {
+  const [name, phones] = await Promise.all([contact.getFullName(), contact.getPhones()]);
+  const phoneNumbers = phones.map((phone) => phone.number).filter(Boolean);
+  return { status: 'picked', name, phoneNumbers };
+}
+
 /**
  * @returns {Promise<{ status: 'picked', name: string, phoneNumbers: string[] }
  *   | { status: 'cancelled' | 'denied' }>}
@@ -12,7 +18,6 @@ export async function pickContact() {
   const contact = await Contact.presentPicker();
   if (!contact) return { status: 'cancelled' };
 
-  const [name, phones] = await Promise.all([contact.getFullName(), contact.getPhones()]);
-  const phoneNumbers = phones.map((phone) => phone.number).filter(Boolean);
-  return { status: 'picked', name, phoneNumbers };
+  // With limited access on iOS, the picker also offers contacts that the app may not read.
+  return readContact(contact).catch(() => ({ status: 'denied' }));
 }

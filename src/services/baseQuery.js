@@ -12,13 +12,15 @@ export function createHttpClient(apiUrl) {
   });
 }
 
-function toApiError({ response, code }) {
+function toApiError({ response, code }, elapsedMs) {
   if (response) {
     const { code: errorCode = 'unknown', params = {} } = response.data ?? {};
     return { status: response.status, code: errorCode, params };
   }
   const errorCodes = { ETIMEDOUT: 'timeout', ERR_CANCELED: 'cancelled' };
-  return { status: null, code: errorCodes[code] ?? 'offline', params: {} };
+  // React Native on Android reports an expired timeout as a network error.
+  const networkErrorCode = elapsedMs >= REQUEST_TIMEOUT_MS ? 'timeout' : 'offline';
+  return { status: null, code: errorCodes[code] ?? networkErrorCode, params: {} };
 }
 
 /**
@@ -28,9 +30,10 @@ function toApiError({ response, code }) {
 export async function baseQuery(request, { dispatch, getState, signal, extra }) {
   const token = selectToken(getState());
   const headers = { ...(token && { Authorization: `Bearer ${token}` }), ...request.headers };
+  const startedAtMs = Date.now();
   const result = await extra.httpClient.request({ ...request, headers, signal }).then(
     (response) => ({ data: response.data ?? null }),
-    (error) => ({ error: toApiError(error) }),
+    (error) => ({ error: toApiError(error, Date.now() - startedAtMs) }),
   );
 
   // The response of an ended session must not reach the state of the next one.

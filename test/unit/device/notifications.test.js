@@ -1,12 +1,17 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { notifications } from '../../../src/device/notifications';
 
+jest.mock('expo-constants', () => ({ expoConfig: { extra: { eas: { projectId: 'project-1' } } } }));
 jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  getExpoPushTokenAsync: async () => ({ data: 'ExponentPushToken[test]' }),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
 
@@ -21,6 +26,18 @@ describe('notifications', () => {
     notifications.subscribe({ onTap });
 
     expect(onTap).toHaveBeenCalledWith(data);
+  });
+
+  it('creates the Android channel when the permission needed no prompt', async () => {
+    const replacedPlatform = jest.replaceProperty(Platform, 'OS', 'android');
+
+    await notifications.getPushToken();
+    replacedPlatform.restore();
+
+    expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
+      'default',
+      expect.anything(),
+    );
   });
 
   it.each([
