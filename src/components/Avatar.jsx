@@ -7,7 +7,6 @@ import { Text } from './Text';
 const VARIANTS = {
   muted: { className: 'bg-surfaceMuted', color: 'text' },
   surface: { className: 'bg-surface', color: 'text' },
-  primary: { className: 'bg-primary', color: 'onPrimary' },
   onPrimary: { className: 'bg-onPrimary', color: 'primary' },
 };
 

@@ -13,7 +13,7 @@ const VARIANTS = {
   outline: { className: 'border border-positive', color: 'positive' },
   link: { className: 'bg-transparent', color: 'positive' },
   destructive: { className: 'bg-negativeBackground', color: 'negative' },
-  onPrimary: { className: 'bg-onPrimary', color: 'primary' },
+  onPrimary: { className: 'bg-onPrimary', color: 'onSurfaceDark' },
   onPrimaryMuted: { className: 'bg-primaryMuted', color: 'onPrimary' },
 };
 

@@ -7,12 +7,12 @@ import { Text } from './Text';
 /** A label and its value. A value that does not fit beside the label moves under it. */
 export function DetailRow({ label, value, valueColor, icon }) {
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-4 py-[7px]">
+    <View className="flex-row flex-wrap items-center gap-x-4 py-[7px]">
       <Text color="textSecondary" className="max-w-full">
         {label}
       </Text>
-      <View className="max-w-full flex-row items-center gap-1.5">
-        <Text variant="row" color={valueColor} className="shrink">
+      <View className="ml-auto max-w-full flex-row items-center gap-1.5">
+        <Text variant="row" color={valueColor} className="shrink text-right">
           {value}
         </Text>
         {icon ? <Icon name={icon} size={17} color="positive" /> : null}

@@ -1,12 +1,15 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** Shows a field's error if it has one, or else its hint. */
 export function FieldMessage({ errorMessage, hint }) {
+  useAnnouncement(errorMessage);
+
   if (errorMessage) {
     return (
-      <View accessible role="alert" aria-live="polite" className="flex-row gap-1.5">
+      <View accessible role="alert" className="flex-row gap-1.5">
         <Icon name="alert-circle" size={17} color="negative" />
         <Text variant="caption" color="negative" className="flex-1">
           {errorMessage}

@@ -4,13 +4,11 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const MINIMUM_LABEL_WIDTH = 74;
-// On a narrow screen, a longer value takes the caption size so that it stays beside the title.
-const LONG_VALUE_LENGTH = 12;
 
 /** Puts `value` at the right of `label`, or under it when it would leave the label too little room. */
 function RowLine({ variant, label, labelColor, labelLineLimit, value, valueColor }) {
   const { fontScale } = useWindowDimensions();
-  const isValueSmall = useIsNarrowScreen() && value?.length > LONG_VALUE_LENGTH;
+  const isNarrowScreen = useIsNarrowScreen();
   if (!label && !value) return null;
 
   return (
@@ -26,7 +24,7 @@ function RowLine({ variant, label, labelColor, labelLineLimit, value, valueColor
       </Text>
       {value ? (
         <Text
-          variant={isValueSmall ? 'caption' : variant}
+          variant={isNarrowScreen ? 'caption' : variant}
           weight={variant === 'row' ? 'semibold' : 'normal'}
           color={valueColor}
           className="ml-auto max-w-full text-right"

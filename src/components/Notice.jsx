@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TONES } from './tones';
@@ -13,6 +14,8 @@ const DEFAULT_ICONS = {
 
 /** A tinted message. Renders nothing without a `message`; with `onPress` it is a button. */
 export function Notice({ tone = 'warning', icon = DEFAULT_ICONS[tone], title, message, onPress }) {
+  const isAlert = tone === 'negative' && !onPress;
+  useAnnouncement(isAlert ? message : null);
   if (!message) return null;
   const { className, color } = TONES[tone];
 
@@ -43,7 +46,7 @@ export function Notice({ tone = 'warning', icon = DEFAULT_ICONS[tone], title, me
     );
   }
   return (
-    <View accessible role={tone === 'negative' ? 'alert' : 'status'} aria-live="polite">
+    <View accessible role={isAlert ? 'alert' : 'status'} aria-live={isAlert ? undefined : 'polite'}>
       {content}
     </View>
   );

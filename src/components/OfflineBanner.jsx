@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsOnline } from '../features/networkSlice';
-import { View } from 'react-native';
 import { Notice } from './Notice';
 
 export function OfflineBanner({ className }) {

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useDeviceServices } from '../hooks/useDeviceServices';
 import { EmptyState } from './EmptyState';
 import { Illustration } from './Illustration';
@@ -21,6 +22,7 @@ export function ResultHeader({
   const { playHaptic } = useDeviceServices();
   const scale = useSharedValue(0.5);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useAnnouncement(title);
 
   useEffect(() => {
     scale.set(withSpring(1, { duration: 400, dampingRatio: 0.55 }));

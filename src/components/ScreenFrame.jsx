@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FocusedStatusBar } from './FocusedStatusBar';
@@ -8,6 +8,8 @@ import { StackHeader, TabHeader } from './ScreenHeader';
 const CONTENT_MARGIN = 16;
 // Clears the Send button, which rises above the tab bar.
 const TAB_CONTENT_MARGIN = 40;
+// With very large text, a footer that is taller than this fraction of the window scrolls.
+const MAXIMUM_FOOTER_FRACTION = 0.6;
 
 /** Returns the padding that keeps the end of scrolling content clear of what lies below it. */
 export function useContentBottomPadding({ variant, footer }) {
@@ -34,6 +36,7 @@ export function ScreenFrame({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
@@ -47,13 +50,20 @@ export function ScreenFrame({
       {children}
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
+          <ScrollView
             onLayout={onFooterLayout}
-            className="gap-2.5 bg-background px-5 pt-3"
-            style={{ paddingBottom: insets.bottom + CONTENT_MARGIN }}
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            className="grow-0 bg-background"
+            style={{ maxHeight: height * MAXIMUM_FOOTER_FRACTION }}
           >
-            {footer}
-          </View>
+            <View
+              className="gap-2.5 px-5 pt-3"
+              style={{ paddingBottom: insets.bottom + CONTENT_MARGIN }}
+            >
+              {footer}
+            </View>
+          </ScrollView>
         </KeyboardStickyView>
       ) : null}
     </View>

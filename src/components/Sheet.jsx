@@ -1,15 +1,24 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { selectIsLocked } from '../features/appLockSlice';
+import { useIsAppActive } from '../hooks/useIsAppActive';
+import { useSheetQueue } from '../hooks/useSheetQueue';
 import { useTheme } from '../hooks/useTheme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { ThemeProvider } from './ThemeProvider';
 
 const EDGE_MARGIN = 20;
+
+/** Hides the sheet's content in the iOS app switcher, whose blur lies under any modal. */
+function PrivacyOverlay() {
+  if (useIsAppActive()) return null;
+  return <View testID="privacy-overlay" className="absolute inset-0 rounded-t-sheet bg-surface" />;
+}
 
 /** A bottom sheet for a short choice or form. Without `onClose`, the user cannot dismiss it. */
 export function Sheet({ isVisible, title, onClose, children }) {
@@ -18,12 +27,17 @@ export function Sheet({ isVisible, title, onClose, children }) {
   const insets = useSafeAreaInsets();
   // A native modal would appear above the lock screen.
   const isLocked = useSelector(selectIsLocked);
+  const isPresented = useSheetQueue(isVisible && !isLocked);
   const requestClose = () => onClose?.();
+
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
 
   return (
     <Modal
       aria-label={title}
-      visible={isVisible && !isLocked}
+      visible={isPresented}
       onRequestClose={requestClose}
       animationType="fade"
       transparent
@@ -41,7 +55,7 @@ export function Sheet({ isVisible, title, onClose, children }) {
           behavior="padding"
           style={{ flexShrink: 1, marginTop: 'auto', paddingTop: insets.top + EDGE_MARGIN }}
         >
-          <View className="shrink rounded-t-sheet bg-surface">
+          <View onAccessibilityEscape={requestClose} className="shrink rounded-t-sheet bg-surface">
             <View className="min-h-[72px] flex-row items-center gap-3 px-5 pb-2 pt-4">
               <Text role="heading" variant="heading" className="flex-1">
                 {title}
@@ -60,6 +74,7 @@ export function Sheet({ isVisible, title, onClose, children }) {
                 {children}
               </View>
             </ScrollView>
+            <PrivacyOverlay />
           </View>
         </KeyboardAvoidingView>
       </ThemeProvider>

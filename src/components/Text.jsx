@@ -20,7 +20,7 @@ const WEIGHT_CLASSES = {
   bold: 'font-bold',
 };
 
-// NativeWind drops the `tabular-nums` class on phones.
+// NativeWind drops Tailwind's class for this on phones.
 export const TABULAR_FIGURES = { fontVariant: ['tabular-nums'] };
 
 /** `color` is a token from colors.json. Set `isNumeric` on a number that changes in place. */

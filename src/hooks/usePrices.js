@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectFreshness, selectHasPrices, selectPrice } from '../features/priceCacheSlice';
 import { PRICE_POLLING_INTERVAL_MS, useGetPricesQuery } from '../services/pricesApi';
-import { useCurrentUser } from './useCurrentUser';
+import { useCustomerDisabledReason } from './useCustomerDisabledReason';
 import { useIsExpired } from './useDeadline';
-import { useMoneyDisabledReason } from './useMoneyAction';
 import { usePollingOptions } from './usePollingOptions';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
@@ -34,11 +33,7 @@ export function usePriceFreshness(assets) {
 /** Returns the reason that the user cannot trade `assets` now, or null. */
 export function useTradingDisabledReason(assets) {
   const { t } = useTranslation();
-  const { role } = useCurrentUser();
-  const moneyDisabledReason = useMoneyDisabledReason();
+  const disabledReason = useCustomerDisabledReason();
   const { isStale } = usePriceFreshness(assets);
-
-  if (moneyDisabledReason) return moneyDisabledReason;
-  if (role === 'operator') return t('errors.customers_only');
-  return isStale ? t('markets.tradingPaused') : null;
+  return disabledReason ?? (isStale ? t('markets.tradingPaused') : null);
 }

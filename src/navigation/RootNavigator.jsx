@@ -7,11 +7,14 @@ import { useTheme } from '../hooks/useTheme';
 import { authRoutes } from '../screens/Auth/routes';
 import { PushNotifications } from '../shell/PushNotifications';
 import { getRouteLayout, renderDarkLayout } from './layouts';
-import { linking } from './linking';
 import { signedInRoutes } from './signedInRoutes';
 import { TabNavigator } from './TabNavigator';
+import { useLinkingOptions } from './useLinkingOptions';
 
 const Stack = createNativeStackNavigator();
+
+// On iOS 26, the default Back swipe starts anywhere and would cancel a drag on the price chart.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 const createTheme = (theme, { background }) => ({
   ...theme,
@@ -33,10 +36,11 @@ function renderScreen(route) {
 export function RootNavigator({ initialState }) {
   const { scheme } = useTheme();
   const isSignedIn = useSelector(selectIsSignedIn);
+  const linking = useLinkingOptions();
 
   return (
     <NavigationContainer theme={THEMES[scheme]} linking={linking} initialState={initialState}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {isSignedIn ? (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -10,6 +10,7 @@ import { Notice } from '../components/Notice';
 import { ThemeProvider } from '../components/ThemeProvider';
 import { appUnlocked } from '../features/appLockSlice';
 import { useDeviceServices } from '../hooks/useDeviceServices';
+import { useIsAppActive } from '../hooks/useIsAppActive';
 import { signOut } from '../services/authApi';
 import { FullScreenMessage } from './FullScreenMessage';
 
@@ -22,7 +23,9 @@ export function LockScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { authenticate } = useDeviceServices();
+  const isAppActive = useIsAppActive();
   const [hasFailed, setHasFailed] = useState(false);
+  const hasPromptedRef = useRef(false);
 
   function handleAuthentication(result) {
     setHasFailed(result === 'failed');
@@ -32,14 +35,24 @@ export function LockScreen() {
 
   const requestUnlock = () =>
     authenticate({ promptMessage: t('shell.lock.prompt') }).then(handleAuthentication);
-  const requestUnlockOnMount = useEffectEvent(requestUnlock);
+  const requestFirstUnlock = useEffectEvent(requestUnlock);
+
+  // The system refuses a biometric prompt from an app that is still launching or in the background.
+  useEffect(() => {
+    if (!isAppActive || hasPromptedRef.current) return;
+    hasPromptedRef.current = true;
+    requestFirstUnlock();
+  }, [isAppActive]);
 
   useEffect(() => {
     Keyboard.dismiss();
-    requestUnlockOnMount();
-    // Android's Back button would otherwise pop the screens behind the lock.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', exitApp);
-    return () => subscription.remove();
+    const subscriptions = [
+      // A linked screen behind the lock can focus its first field.
+      Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss()),
+      // Android's Back button would otherwise pop the screens behind the lock.
+      BackHandler.addEventListener('hardwareBackPress', exitApp),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
 
   return (

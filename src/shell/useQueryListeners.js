@@ -6,8 +6,12 @@ import { useDispatch } from 'react-redux';
 import { selectIsOnline } from '../features/networkSlice';
 
 function subscribeToAppEvents(dispatch, { onFocus, onFocusLost, onOnline }) {
+  // The `inactive` state is ignored, so that an iOS biometric prompt refetches nothing.
+  let isInBackground = AppState.currentState === 'background';
   const appStateSubscription = AppState.addEventListener('change', (state) => {
-    dispatch(state === 'active' ? onFocus() : onFocusLost());
+    if (state === 'background') dispatch(onFocusLost());
+    if (state === 'active' && isInBackground) dispatch(onFocus());
+    if (state !== 'inactive') isInBackground = state === 'background';
   });
   const removeReconnectListener = dispatch(
     addListener({

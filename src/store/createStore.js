@@ -7,6 +7,7 @@ import { networkSlice } from '../features/networkSlice';
 import { preferencesSlice } from '../features/preferencesSlice';
 import { priceCacheSlice } from '../features/priceCacheSlice';
 import { sessionSlice } from '../features/sessionSlice';
+import { sheetQueueSlice } from '../features/sheetQueueSlice';
 import { api } from '../services/api';
 import { createSessionMiddleware } from './createSessionMiddleware';
 
@@ -18,6 +19,7 @@ const rootReducer = combineSlices(
   preferencesSlice,
   priceCacheSlice,
   sessionSlice,
+  sheetQueueSlice,
 );
 
 // AsyncStorage is not encrypted, so it holds no account data.

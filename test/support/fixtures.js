@@ -48,7 +48,7 @@ export function buildUser(overrides) {
     kycStatus: 'approved',
     kycRejectReason: null,
     handle: 'amina',
-    walletId: '4821-7730-1956',
+    walletId: '482177301956',
     legalName: 'Amina Okello',
     language: 'en',
     isPushEnabled: true,

@@ -38,8 +38,9 @@ function createNavigationState({ name, params, isSignedIn }) {
   return { routes: [{ name: isSignedIn ? 'Tabs' : 'Welcome' }, { name, params }] };
 }
 
-function mockAppState() {
+function mockAppState(initialState) {
   const listeners = new Set();
+  AppState.currentState = initialState;
   AppState.addEventListener.mockImplementation((_eventName, listener) => {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
@@ -51,12 +52,12 @@ function mockAppState() {
  * Prepares the whole app with a mocked API and fake device services. Add responses to `api`, then
  * call `open`. `user` overrides fields of the signed-in user; null starts signed out.
  */
-export function createTestApp({ user: userOverrides = {}, balances } = {}) {
+export function createTestApp({ user: userOverrides = {}, balances, appState = 'active' } = {}) {
   const user = userOverrides && buildUser(userOverrides);
   const device = createFakeDeviceServices();
   const httpClient = createHttpClient(APP_CONFIG.apiUrl);
   const api = new MockAdapter(httpClient);
-  const appStateListeners = mockAppState();
+  const appStateListeners = mockAppState(appState);
   let isOnline = true;
 
   httpClient.interceptors.request.use((request) =>
@@ -65,7 +66,7 @@ export function createTestApp({ user: userOverrides = {}, balances } = {}) {
   api.onGet('/health').reply(200, { status: 'ok' });
   api.onGet('/config').reply(200, SERVER_CONFIG);
   api.onGet('/home').reply(200, buildHome({ user: user ?? buildUser() }));
-  api.onGet('/me').reply(200, user);
+  api.onGet('/me').reply(200, user ?? buildUser());
   api.onGet('/wallets').reply(200, buildWallets(balances));
   if (user) {
     device.getDeviceLanguage.mockReturnValue(user.language);
@@ -97,7 +98,8 @@ export function createTestApp({ user: userOverrides = {}, balances } = {}) {
   }
 
   async function setAppState(state) {
-    act(() => appStateListeners.forEach((listener) => listener(state)));
+    AppState.currentState = state;
+    act(() => [...appStateListeners].forEach((listener) => listener(state)));
     await flushUpdates();
   }
 

@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
-import { buildHome } from '../support/fixtures';
-import { advanceTime, createTestApp, pressButton } from '../support/testApp';
+import { act, screen } from '@testing-library/react-native';
+import { StatusBar } from 'expo-status-bar';
+import { DeviceEventEmitter, Keyboard } from 'react-native';
+import { buildHome } from '../../support/fixtures';
+import { advanceTime, createTestApp, pressButton } from '../../support/testApp';
 
 const MINUTE_MS = 60_000;
 const LOCK_TITLE = 'Boab is locked';
@@ -74,10 +76,58 @@ describe('app lock', () => {
     expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
   });
 
+  it('prompts only once a launching app has become active', async () => {
+    const app = createTestApp({ appState: 'inactive' });
+    await app.open('Home');
+    expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
+
+    await app.setAppState('active');
+
+    expect(screen.getByText('AUD wallet')).toBeOnTheScreen();
+  });
+
+  it('does not prompt again when a cancelled prompt makes the app active', async () => {
+    const app = await startWithAuthentication('cancelled');
+
+    await app.setAppState('active');
+
+    expect(app.device.authenticate).not.toHaveBeenCalled();
+  });
+
+  it('dismisses a keyboard that the screen behind it opens', async () => {
+    await startWithAuthentication('cancelled');
+    const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+
+    expect(dismissSpy).toHaveBeenCalled();
+  });
+
+  it('keeps the status bar readable on its dark background', async () => {
+    await startWithAuthentication('cancelled');
+
+    expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe('light');
+  });
+
   it('protects the app switcher preview', async () => {
     const app = await startWithAuthentication('succeeded');
 
     expect(app.device.protectAppSwitcher).toHaveBeenCalled();
+  });
+});
+
+describe('a return to the active state', () => {
+  it.each([
+    ['background', 1],
+    ['inactive', 0],
+  ])('from %s causes %i refetch', async (state, expectedCount) => {
+    const app = await startWithAuthentication('succeeded');
+    app.api.resetHistory();
+
+    await app.setAppState(state);
+    await app.setAppState('active');
+
+    expect(app.listRequests('get', '/home')).toHaveLength(expectedCount);
   });
 });
 

@@ -1,0 +1,55 @@
+import { screen } from '@testing-library/react-native';
+import { signedInRoutes } from '../../../src/navigation/signedInRoutes';
+import { authRoutes } from '../../../src/screens/Auth/routes';
+import { buildCardRefund } from '../../support/accountFixtures';
+import { buildActivity } from '../../support/fixtures';
+import { buildTrade } from '../../support/marketFixtures';
+import { buildOtcRequest, toOperatorRequest } from '../../support/otcFixtures';
+import { buildTransfer } from '../../support/sendFixtures';
+import { createTestApp } from '../../support/testApp';
+import { buildVaultMove } from '../../support/vaultFixtures';
+
+/** The params that the routes without a deep link require. */
+const REQUIRED_PARAMS = {
+  CardRefundDetail: { activity: buildCardRefund('succeeded') },
+  ClosureStepResult: { action: 'refund' },
+  ForfeitureDetail: { activity: buildActivity({ type: 'forfeiture', currency: 'BTC' }) },
+  ForgotPassword: { email: '' },
+  FundingResult: { fundingId: 'funding-1' },
+  OperatorInterestRateForm: {
+    asset: 'ETH',
+    currentAprPct: '4',
+    businessDate: '2027-01-10',
+    startDate: '2027-01-10',
+  },
+  OperatorOtcQuote: { request: toOperatorRequest(buildOtcRequest()) },
+  ResetPassword: { email: 'amina@boab.test' },
+  SendConfirm: { quoteRequest: { recipientId: 'recipient-1', sendAud: '100' } },
+  TradeResult: { trade: buildTrade() },
+  TransferResult: { transfer: buildTransfer() },
+  VaultMoveResult: { move: buildVaultMove() },
+};
+
+/** Returns the params of a link to `path` that names an unknown resource and has no query string. */
+function createLinkParams(path = '') {
+  const names = path.match(/(?<=:)\w+/g);
+  return names ? Object.fromEntries(names.map((name) => [name, 'unknown'])) : undefined;
+}
+
+async function openRoute({ name, path }, user) {
+  await createTestApp({ user }).open(name, REQUIRED_PARAMS[name] ?? createLinkParams(path));
+}
+
+describe('each registered route', () => {
+  it.each(authRoutes)('$name renders while signed out', async (route) => {
+    await openRoute(route, null);
+
+    expect(screen.UNSAFE_queryAllByType(route.component)).not.toHaveLength(0);
+  });
+
+  it.each(signedInRoutes)('$name renders while signed in', async (route) => {
+    await openRoute(route, { role: route.isOperatorRequired ? 'operator' : 'customer' });
+
+    expect(screen.UNSAFE_queryAllByType(route.component)).not.toHaveLength(0);
+  });
+});
