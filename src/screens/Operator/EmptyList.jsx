@@ -1,3 +1,4 @@
+import { useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -5,6 +6,9 @@ import { EmptyState } from '../../components/EmptyState';
 /** Shows the `title` and `message` under `textKey`, with a button that refetches `query`. */
 export function EmptyList({ icon, textKey, query }) {
   const { t } = useTranslation();
+  // `query.isFetching` would also show the spinner on every poll.
+  const [isRefreshing, startRefresh] = useTransition();
+
   return (
     <EmptyState icon={icon} title={t(`${textKey}.title`)} message={t(`${textKey}.message`)}>
       <Button
@@ -12,8 +16,8 @@ export function EmptyList({ icon, textKey, query }) {
         variant="secondary"
         icon="refresh"
         label={t('operator.refresh')}
-        isLoading={query.isFetching}
-        onPress={query.refetch}
+        isLoading={isRefreshing}
+        onPress={() => startRefresh(() => query.refetch())}
       />
     </EmptyState>
   );

@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { IconCircle } from '../../components/IconCircle';
 import { ListRow } from '../../components/ListRow';
-import { ListScreen } from '../../components/ListScreen';
 import { useFirstPagePollingOptions } from '../../hooks/useFirstPagePollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
 import {
   useKycSubmissionsState,
   useListKycSubmissionsInfiniteQuery,
 } from '../../services/operatorApi';
-import { EmptyList } from './EmptyList';
 import { POLLING_INTERVAL_MS } from './polling';
+import { QueueScreen } from './QueueScreen';
 
 function SubmissionRow({ submission: { id, legalName, docType, ageSeconds, duplicateCustomers } }) {
   const { t } = useTranslation();
@@ -49,13 +48,12 @@ export function KycQueueScreen() {
   const submissionsQuery = useListKycSubmissionsInfiniteQuery(undefined, pollingOptions);
 
   return (
-    <ListScreen
-      title={t('operator.queues.kyc')}
+    <QueueScreen
+      name="kyc"
       query={submissionsQuery}
       renderItem={renderSubmission}
-      emptyState={
-        <EmptyList icon="shield-checkmark" textKey="operator.kyc.empty" query={submissionsQuery} />
-      }
+      emptyIcon="shield-checkmark"
+      emptyKey="operator.kyc.empty"
     />
   );
 }

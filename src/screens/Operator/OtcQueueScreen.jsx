@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AssetIcon } from '../../components/AssetIcon';
 import { ListRow } from '../../components/ListRow';
-import { ListScreen } from '../../components/ListScreen';
 import { useFirstPagePollingOptions } from '../../hooks/useFirstPagePollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useListOtcQueueInfiniteQuery, useOtcQueueState } from '../../services/otcApi';
 import { describeOtcOrder } from '../../utils/describeOtcOrder';
-import { EmptyList } from './EmptyList';
 import { getCustomerName } from './getCustomerName';
 import { POLLING_INTERVAL_MS } from './polling';
+import { QueueScreen } from './QueueScreen';
 
 function QueueRow({ request }) {
   const { t } = useTranslation();
@@ -41,11 +40,12 @@ export function OtcQueueScreen() {
   const queueQuery = useListOtcQueueInfiniteQuery(undefined, pollingOptions);
 
   return (
-    <ListScreen
-      title={t('operator.queues.otc')}
+    <QueueScreen
+      name="otc"
       query={queueQuery}
       renderItem={renderRequest}
-      emptyState={<EmptyList icon="briefcase" textKey="otc.desk.empty" query={queueQuery} />}
+      emptyIcon="briefcase"
+      emptyKey="otc.desk.empty"
     />
   );
 }

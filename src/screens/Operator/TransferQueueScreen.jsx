@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ListScreen } from '../../components/ListScreen';
 import { useFirstPagePollingOptions } from '../../hooks/useFirstPagePollingOptions';
 import {
   useListOperatorTransfersInfiniteQuery,
   useOperatorTransfersState,
 } from '../../services/operatorApi';
-import { EmptyList } from './EmptyList';
 import { POLLING_INTERVAL_MS } from './polling';
+import { QueueScreen } from './QueueScreen';
 import { QueuedTransferRow } from './TransferRows';
 
 const renderTransfer = (transfer) => <QueuedTransferRow transfer={transfer} />;
@@ -20,17 +19,12 @@ function TransferQueueScreen({ status, emptyIcon }) {
   const transfersQuery = useListOperatorTransfersInfiniteQuery({ status }, pollingOptions);
 
   return (
-    <ListScreen
-      title={t(`operator.queues.${status}_transfers`)}
+    <QueueScreen
+      name={`${status}_transfers`}
       query={transfersQuery}
       renderItem={renderTransfer}
-      emptyState={
-        <EmptyList
-          icon={emptyIcon}
-          textKey={`operator.transfers.empty.${status}`}
-          query={transfersQuery}
-        />
-      }
+      emptyIcon={emptyIcon}
+      emptyKey={`operator.transfers.empty.${status}`}
     />
   );
 }

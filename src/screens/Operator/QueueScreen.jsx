@@ -1,0 +1,20 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListScreen } from '../../components/ListScreen';
+import { EmptyList } from './EmptyList';
+
+/** Lists the cases of the queue `name`. `emptyIcon` and `emptyKey` go to EmptyList. */
+export function QueueScreen({ name, query, renderItem, emptyIcon, emptyKey }) {
+  const { t } = useTranslation();
+  const getOrderTitle = useCallback(() => t('operator.queues.order'), [t]);
+
+  return (
+    <ListScreen
+      title={t(`operator.queues.${name}`)}
+      query={query}
+      renderItem={renderItem}
+      getGroupTitle={getOrderTitle}
+      emptyState={<EmptyList icon={emptyIcon} textKey={emptyKey} query={query} />}
+    />
+  );
+}
