@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Divider } from '../../components/Divider';
+import { FieldsSkeleton } from '../../components/FieldsSkeleton';
 import { FooterHint } from '../../components/FooterHint';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
@@ -20,6 +21,15 @@ import { useFormErrors } from '../../hooks/useFormErrors';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { createClosingWithdrawalRequest } from '../../services/closureApi';
 import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
+
+function WithdrawalSkeleton() {
+  return (
+    <>
+      <DetailRowsSkeleton />
+      <FieldsSkeleton fieldCount={2} />
+    </>
+  );
+}
 
 function WithdrawalSummary({ amountAud }) {
   const { t } = useTranslation();
@@ -79,7 +89,7 @@ export function ClosingWithdrawalScreen({ navigation }) {
       title={t('account.withdrawal.title')}
       footer={balancesQuery.currentData ? footer : null}
     >
-      <QueryState query={balancesQuery} skeleton={<DetailRowsSkeleton />}>
+      <QueryState query={balancesQuery} skeleton={<WithdrawalSkeleton />}>
         {(balances) => (
           <>
             <WithdrawalSummary amountAud={balances.AUD} />

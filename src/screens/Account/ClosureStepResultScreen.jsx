@@ -15,7 +15,7 @@ function WithdrawalDetails({ transfer: { sendAud, recipient, reference } }) {
       <DetailRow label={t('account.withdrawal.amount')} value={formatAud(sendAud)} />
       <DetailRow label={t('account.withdrawal.bank')} value={recipient.providerName} />
       <DetailRow label={t('account.withdrawal.accountNumber')} value={recipient.accountNumber} />
-      <CopyableDetailRow label={t('account.withdrawal.reference')} value={reference} />
+      <CopyableDetailRow label={t('send.labels.reference')} value={reference} />
     </Card>
   );
 }

@@ -1,13 +1,32 @@
 import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { LanguagePill } from './LanguagePill';
 
-/** The layout of a signed-out form. */
-export function AuthScreen({ title, message, footer, children }) {
+function TitleIcon({ icon }) {
+  return (
+    <View className="mb-2 self-start rounded-full bg-positiveBackground p-3">
+      <View className="h-16 w-16 items-center justify-center rounded-full bg-primary">
+        {icon ? (
+          <Icon name={icon} size={30} color="onPrimary" />
+        ) : (
+          <Logo size={40} color="onPrimary" />
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** The layout of a signed-out form. `icon` replaces the logo; a narrow screen shows neither. */
+export function AuthScreen({ icon, title, message, footer, children }) {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Screen headerAction={<LanguagePill />} footer={footer}>
       <View className="gap-2 pb-3 pt-4">
+        {isNarrowScreen ? null : <TitleIcon icon={icon} />}
         <Text role="heading" variant="title">
           {title}
         </Text>

@@ -21,6 +21,7 @@ export function ForgotPasswordScreen({ navigation, route }) {
 
   return (
     <AuthScreen
+      icon="key"
       title={t('auth.forgotPassword.title')}
       message={t('auth.forgotPassword.message')}
       footer={

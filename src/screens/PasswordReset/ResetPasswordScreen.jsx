@@ -33,6 +33,7 @@ export function ResetPasswordScreen({ navigation, route }) {
 
   return (
     <AuthScreen
+      icon="mail-unread"
       title={t('auth.resetPassword.title')}
       message={t('auth.resetPassword.message', { email })}
       footer={

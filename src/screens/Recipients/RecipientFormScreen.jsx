@@ -1,23 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FieldsSkeleton } from '../../components/FieldsSkeleton';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { useGetCorridorsQuery } from '../../services/corridorsApi';
 import { useGetRecipientQuery } from '../../services/recipientsApi';
 import { combineQueries } from '../../utils/combineQueries';
 import { RecipientForm } from './RecipientForm';
-
-const SKELETON_FIELD_COUNT = 4;
-
-function FieldsSkeleton() {
-  return Array.from({ length: SKELETON_FIELD_COUNT }, (_, index) => (
-    <View key={index} className="gap-2 pt-1">
-      <Skeleton className="h-3 w-24 rounded-full" />
-      <Skeleton className="h-[54px] rounded-2xl" />
-    </View>
-  ));
-}
 
 export function RecipientFormScreen({ route }) {
   const { recipientId, countryCode } = route.params ?? {};
@@ -33,7 +21,7 @@ export function RecipientFormScreen({ route }) {
 
   return (
     <Screen title={title}>
-      <QueryState query={query} skeleton={<FieldsSkeleton />} />
+      <QueryState query={query} skeleton={<FieldsSkeleton fieldCount={4} />} />
     </Screen>
   );
 }

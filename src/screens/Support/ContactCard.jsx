@@ -56,7 +56,7 @@ export function ContactCard({ reference }) {
             {reference ? t('support.contact.transferMessage') : t('support.contact.message')}
           </Text>
           {reference ? (
-            <CopyableDetailRow label={t('support.contact.reference')} value={reference} />
+            <CopyableDetailRow label={t('send.labels.reference')} value={reference} />
           ) : null}
         </View>
         <ButtonRow>
