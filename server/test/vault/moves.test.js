@@ -116,11 +116,16 @@ describe('a vault move', () => {
     ]);
   });
 
-  it('is readable by its owner only', async () => {
+  it('is readable by its owner', async () => {
+    const move = await depositToVault(saver, '1');
+
+    expect((await saver.get(`/vault/moves/${move.id}`)).body).toEqual(move);
+  });
+
+  it('is hidden from another user', async () => {
     const move = await depositToVault(saver, '1');
     const otherUser = await createApprovedUser();
 
-    await saver.get(`/vault/moves/${move.id}`).expect(200, move);
-    await otherUser.get(`/vault/moves/${move.id}`).expect(404);
+    expect((await otherUser.get(`/vault/moves/${move.id}`)).status).toBe(404);
   });
 });

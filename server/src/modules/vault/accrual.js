@@ -2,7 +2,8 @@ import { Big, roundDown, ZERO } from '../../utils/amounts.js';
 import { addCalendarDays } from '../../utils/dates.js';
 
 const ACCRUAL_DECIMALS = 18;
-const DAYS_PER_YEAR = '365';
+// 100 percent times 365 days.
+const DAILY_RATE_DIVISOR = new Big('36500');
 
 /** Returns the APR of `asset` on `date`, or zero if it has none. `rates` is oldest first. */
 export function getAprPct(rates, { asset, date }) {
@@ -64,5 +65,5 @@ export function getMonth(date) {
 }
 
 function calculateDailyInterest(balance, aprPct) {
-  return balance.times(aprPct).div('100').div(DAYS_PER_YEAR).round(ACCRUAL_DECIMALS, Big.roundDown);
+  return balance.times(aprPct).div(DAILY_RATE_DIVISOR).round(ACCRUAL_DECIMALS, Big.roundDown);
 }

@@ -21,18 +21,19 @@ import { insertPayments } from './repository.js';
 
 const POSITIONS_PER_BATCH = 200;
 
-/** Accrues and pays everything that is due, in one transaction per `positionLimit` positions. */
+/**
+ * Accrues and pays everything that is due, in one transaction per `positionLimit` positions. A user
+ * whose settlement fails is logged and skipped until the next run.
+ */
 export async function settleAllDueInterest(context, { positionLimit = POSITIONS_PER_BATCH } = {}) {
   const today = getSydneyDate(context.clock.now());
+  const skippedUserIds = [];
 
-  for (;;) {
-    const userIds = await selectDueUserIds(context, { today, positionLimit });
+  while (true) {
+    const userIds = await selectDueUserIds(context, { today, skippedUserIds, positionLimit });
     if (userIds.length === 0) return;
 
-    await withTransaction(context, async (transaction) => {
-      await lockUsers(transaction, userIds);
-      await settleDueInterest(transaction, { userIds, today });
-    });
+    skippedUserIds.push(...(await settleBatch(context, { userIds, today })));
   }
 }
 
@@ -73,6 +74,28 @@ export async function settleFinalInterest(context, { userId, today }) {
     unpaidInterest.map((interest) => ({ ...interest, userId, periodMonth: getMonth(today) })),
   );
   await deleteAccruals(context, userId);
+}
+
+/** Retries a failed batch one user at a time, and returns the IDs of the users that still fail. */
+async function settleBatch(context, { userIds, today }) {
+  try {
+    await withTransaction(context, async (transaction) => {
+      await lockUsers(transaction, userIds);
+      await settleDueInterest(transaction, { userIds, today });
+    });
+    return [];
+  } catch (error) {
+    if (userIds.length === 1) {
+      context.logger.error({ err: error, userId: userIds[0] }, 'Failed to settle interest');
+      return userIds;
+    }
+
+    const failedUserIds = [];
+    for (const userId of userIds) {
+      failedUserIds.push(...(await settleBatch(context, { userIds: [userId], today })));
+    }
+    return failedUserIds;
+  }
 }
 
 function toAccrual(position, today) {

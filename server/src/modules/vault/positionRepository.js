@@ -15,10 +15,10 @@ export function selectPositions(context, userId) {
 }
 
 /** Returns the owners of up to `positionLimit` positions with a date before `today` to accrue. */
-export async function selectDueUserIds(context, { today, positionLimit }) {
+export async function selectDueUserIds(context, { today, skippedUserIds, positionLimit }) {
   const rows = await queryRows(
     context,
-    sql`SELECT user_id FROM vault_accruals WHERE next_accrual_date < ${today}
+    sql`SELECT user_id FROM vault_accruals WHERE next_accrual_date < ${today} AND user_id <> ALL (${skippedUserIds})
         ORDER BY next_accrual_date LIMIT ${positionLimit}`,
   );
   return rows.map((row) => row.userId);
