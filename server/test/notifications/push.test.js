@@ -47,6 +47,9 @@ describe('push delivery', () => {
         title: 'Transfer paid out',
         body: 'Your money has arrived.',
         data: { type: 'transfer_paid_out', resourceId: transfer.id },
+        channelId: 'default',
+        sound: 'default',
+        priority: 'high',
       },
     ]);
   });

@@ -18,6 +18,9 @@ const NOTIFICATIONS_PER_JOB = 100;
 const RECEIPT_BATCH_SIZE = 300;
 const RECEIPT_TTL_HOURS = 24;
 
+// The app creates this Android channel. At normal priority, Doze can delay a push for hours.
+const DELIVERY_OPTIONS = { channelId: 'default', sound: 'default', priority: 'high' };
+
 export async function setPushToken(context, { sessionId, token }) {
   await upsertPushToken(context, { sessionId, token });
   await deleteSessionPushTokens(context, { sessionId, keptToken: token });
@@ -59,7 +62,12 @@ export async function checkPushReceipts(context) {
 }
 
 function createPushMessage({ token, language, type, resourceId }) {
-  return { to: token, ...getMessage(type, language), data: { type, resourceId } };
+  return {
+    to: token,
+    ...getMessage(type, language),
+    data: { type, resourceId },
+    ...DELIVERY_OPTIONS,
+  };
 }
 
 async function settleTickets(context, tickets) {
