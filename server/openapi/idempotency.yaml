@@ -9,7 +9,7 @@ paths:
         - name: key
           in: path
           required: true
-          schema: { type: string, minLength: 1, maxLength: 255, pattern: '^[^\x00]*$' }
+          schema: { type: string, minLength: 1, maxLength: 255 }
       responses:
         '200':
           description: OK

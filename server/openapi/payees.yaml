@@ -9,7 +9,7 @@ paths:
           in: path
           required: true
           description: A handle or a wallet ID.
-          schema: { type: string, minLength: 1, maxLength: 64, pattern: '^[^\x00]*$' }
+          schema: { type: string, minLength: 1, maxLength: 64 }
       responses:
         '200':
           description: OK

@@ -44,7 +44,7 @@ describe('POST /auth/signup', () => {
   });
 
   it('ignores a role or verification status in the request', async () => {
-    const fields = { email: 'ambitious@example.com', role: 'operator', kycStatus: 'approved' };
+    const fields = { email: 'privileged@example.com', role: 'operator', kycStatus: 'approved' };
 
     const { body } = await signUp(fields).expect(201);
 

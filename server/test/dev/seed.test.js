@@ -39,7 +39,7 @@ describe('the dev seed', () => {
     },
   );
 
-  it('leaves a sound ledger', async () => {
+  it('leaves a consistent ledger', async () => {
     expect(await findLedgerDifferences(context)).toEqual([]);
   });
 

@@ -105,9 +105,15 @@ describe('an OTC request', () => {
 });
 
 describe('POST /otc/{id}/accept', () => {
-  it('buys at the quoted price until the last second, whatever the market does', async () => {
+  it('succeeds in the last second', async () => {
     const request = await createQuotedRequest();
     clock.advanceBy({ seconds: 299 });
+
+    expect((await acceptQuote(request)).body.status).toBe('accepted');
+  });
+
+  it('buys at the quoted price after the market has moved', async () => {
+    const request = await createQuotedRequest();
     await setPrices(context, { BTC: '120000' });
 
     const { body } = await acceptQuote(request).expect(200);

@@ -41,7 +41,7 @@ describe('operator:grant', () => {
 });
 
 describe('ledger:verify', () => {
-  it('succeeds on a sound ledger', async () => {
+  it('succeeds on a consistent ledger', async () => {
     const server = await startIsolatedServer();
     await server.createUser({ balances: { AUD: '200' } });
 

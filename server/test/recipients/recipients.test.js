@@ -112,7 +112,7 @@ it.each([
   expect(body.code).toBe('quote_invalidated');
 });
 
-it.each([['get'], ['put', KENYAN_RECIPIENT], ['patch', { name: 'Mallory' }], ['delete']])(
+it.each([['get'], ['put', KENYAN_RECIPIENT], ['patch', { name: 'Joy' }], ['delete']])(
   "answers 404 to %s on another user's recipient",
   async (method, requestBody) => {
     const { id } = await createRecipient(await createUser());

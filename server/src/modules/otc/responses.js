@@ -1,6 +1,5 @@
-import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { formatAmount } from '../../utils/amounts.js';
-import { getSecondsUntil } from '../../utils/dates.js';
+import { getSecondsSince, getSecondsUntil } from '../../utils/dates.js';
 import { calculateQuotedTerms } from './pricing.js';
 import { applyExpiry } from './status.js';
 
@@ -30,7 +29,7 @@ export function formatOperatorOtcRequest(request, { now, pricesAud }) {
     ...formatOtcRequest(request, now),
     customer: request.customer,
     referencePrice: pricesAud[request.base]?.toFixed() ?? null,
-    ageSeconds: differenceInSeconds(now, request.createdAt),
+    ageSeconds: getSecondsSince(request.createdAt, now),
   };
 }
 

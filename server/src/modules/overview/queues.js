@@ -1,8 +1,8 @@
-import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { toSinglePage } from '../../db/paging.js';
+import { getSecondsSince } from '../../utils/dates.js';
+import { selectKycQueueSummary } from '../kyc/repository.js';
 import { selectOtcQueueSummary } from '../otc/repository.js';
 import { selectQueueSummary } from '../transfers/reviewRepository.js';
-import { selectKycQueueSummary } from './repository.js';
 
 export async function listQueues(context) {
   const summariesByName = {
@@ -17,7 +17,7 @@ export async function listQueues(context) {
     Object.entries(summariesByName).map(([name, { count, oldestAt }]) => ({
       name,
       count,
-      oldestAgeSeconds: oldestAt && Math.max(0, differenceInSeconds(now, oldestAt)),
+      oldestAgeSeconds: oldestAt && getSecondsSince(oldestAt, now),
     })),
   );
 }

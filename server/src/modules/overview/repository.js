@@ -1,14 +1,4 @@
-import { executeStatement, queryRow, queryRows, sql } from '../../db/sql.js';
-
-/** Returns `{ count, oldestAt }` for the pending KYC submissions of open accounts. */
-export function selectKycQueueSummary(context) {
-  return queryRow(
-    context,
-    sql`SELECT count(*), min(submitted_at) AS oldest_at
-        FROM kyc_submissions JOIN users ON users.id = user_id
-        WHERE status = 'pending' AND closed_at IS NULL`,
-  );
-}
+import { executeStatement, queryRows, sql } from '../../db/sql.js';
 
 /** Returns `{ account, currency, amount }` for each platform account and currency with entries. */
 export function selectPlatformBalances(context) {
