@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { useCustomerDisabledReason } from '../../hooks/useCustomerDisabledReason';
 import { usePricePolling } from '../../hooks/usePrices';
+import { PriceBanner } from '../Markets/PriceBanner';
 import { AmountCard } from './AmountCard';
 import { AmountPresets } from './AmountPresets';
 import { ConfirmFooter } from './ConfirmFooter';
@@ -40,7 +41,11 @@ export function TradeTicket({ initialSelection, initialAmount, balances, onTrade
     );
 
   return (
-    <Screen title={getTicketTitle(t, selection)} footer={footer}>
+    <Screen
+      title={getTicketTitle(t, selection)}
+      banner={<PriceBanner assets={[selection.base, selection.quote]} />}
+      footer={footer}
+    >
       <SideSelector side={selection.side} onChange={(side) => changeSelection({ side })} />
       {selection.side === 'buy' ? <CustodyNotice /> : null}
       <PairPicker selection={selection} balances={balances} onChange={changeSelection} />

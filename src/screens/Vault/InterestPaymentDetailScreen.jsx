@@ -4,13 +4,11 @@ import { Card } from '../../components/Card';
 import { DetailHeader } from '../../components/DetailHeader';
 import { DetailRow } from '../../components/DetailRow';
 import { Footnote } from '../../components/Footnote';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { DetailSkeleton } from '../../components/Skeleton';
 import { StatusBadge } from '../../components/StatusBadge';
 import { ASSETS } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetInterestPaymentQuery } from '../../services/vaultApi';
+import { VaultRecordScreen } from './VaultRecordScreen';
 
 export function InterestPaymentDetailScreen({ route }) {
   const { t } = useTranslation();
@@ -18,27 +16,25 @@ export function InterestPaymentDetailScreen({ route }) {
   const paymentQuery = useGetInterestPaymentQuery(route.params.paymentId);
 
   return (
-    <Screen title={t('vault.payments.detailTitle')}>
-      <QueryState query={paymentQuery} skeleton={<DetailSkeleton />}>
-        {({ asset, amount, valueAud, periodMonth, paidAt }) => (
-          <>
-            <DetailHeader
-              icon={<AssetIcon asset={asset} size={64} />}
-              amount={formatAmount(amount, asset, { isSigned: true })}
-              amountColor="positive"
-              caption={t('vault.payments.caption', { assetName: ASSETS[asset].name })}
-              badge={<StatusBadge tone="positive" label={t('vault.details.paid')} />}
-            />
-            <Card padding="detailRows">
-              <DetailRow label={t('vault.payments.period')} value={formatMonth(periodMonth)} />
-              <DetailRow label={t('vault.details.to')} value={t('vault.accounts.vault')} />
-              <DetailRow label={t('vault.details.date')} value={formatDateTime(paidAt)} />
-              <DetailRow label={t('vault.details.value')} value={formatAud(valueAud)} />
-            </Card>
-            <Footnote>{t('vault.payments.explanation')}</Footnote>
-          </>
-        )}
-      </QueryState>
-    </Screen>
+    <VaultRecordScreen title={t('vault.payments.detailTitle')} query={paymentQuery}>
+      {({ asset, amount, valueAud, periodMonth, paidAt }) => (
+        <>
+          <DetailHeader
+            icon={<AssetIcon asset={asset} size={64} />}
+            amount={formatAmount(amount, asset, { isSigned: true })}
+            amountColor="positive"
+            caption={t('vault.payments.caption', { assetName: ASSETS[asset].name })}
+            badge={<StatusBadge tone="positive" label={t('vault.details.paid')} />}
+          />
+          <Card padding="detailRows">
+            <DetailRow label={t('vault.payments.period')} value={formatMonth(periodMonth)} />
+            <DetailRow label={t('vault.details.to')} value={t('vault.accounts.vault')} />
+            <DetailRow label={t('vault.details.date')} value={formatDateTime(paidAt)} />
+            <DetailRow label={t('vault.details.value')} value={formatAud(valueAud)} />
+          </Card>
+          <Footnote>{t('vault.payments.explanation')}</Footnote>
+        </>
+      )}
+    </VaultRecordScreen>
   );
 }

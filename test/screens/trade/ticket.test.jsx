@@ -189,6 +189,14 @@ describe('Trade ticket terms', () => {
     expect(screen.getByText('66,666.67 USDT')).toBeOnTheScreen();
   });
 
+  it('dates the cached reference price while offline', async () => {
+    await app.openTicket();
+
+    await app.setOnline(false);
+
+    expect(screen.getByText("You're offline · Last updated 09:41")).toBeOnTheScreen();
+  });
+
   it('does not re-render the form on a price tick', async () => {
     await app.openTicket();
     const amountProps = screen.getByLabelText(AMOUNT_LABEL).props;

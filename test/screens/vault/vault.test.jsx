@@ -115,11 +115,18 @@ describe('the history of payments', () => {
 });
 
 describe('Vault move detail', () => {
-  it('shows the direction, the amount and its value at the time', async () => {
+  beforeEach(async () => {
     app.api.onGet('/vault/moves/move-1').reply(200, buildVaultMove({ type: 'withdrawal' }));
-
     await app.open('VaultMoveDetail', { moveId: 'move-1' });
+  });
 
+  it('leads to the vault', async () => {
+    await pressButton('View your vault');
+
+    expect(screen.getByText('In your vault')).toBeOnTheScreen();
+  });
+
+  it('shows the direction, the amount and its value at the time', () => {
     expect(screen.getByText('Moved to your wallet')).toBeOnTheScreen();
     expect(screen.getByText('0.12 ETH')).toBeOnTheScreen();
     expect(screen.getByText('$600.00')).toBeOnTheScreen();

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { DetailSkeleton } from '../../components/Skeleton';
+import { SupportButton } from '../../components/SupportButton';
+
+/** The frame of a move's or a payment's detail. It renders `children(record)` once `query` loads. */
+export function VaultRecordScreen({ title, query, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  const footer = query.currentData ? (
+    <Button
+      variant="secondary"
+      label={t('vault.details.viewVault')}
+      onPress={() => navigation.popTo('Tabs', { screen: 'Vault' })}
+    />
+  ) : null;
+
+  return (
+    <Screen title={title} headerAction={<SupportButton />} footer={footer}>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {children}
+      </QueryState>
+    </Screen>
+  );
+}
