@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { formatAmount, isWholeMinorUnits, ZERO } from '../utils/amounts.js';
+import { WALLET_CURRENCIES } from '../utils/currencies.js';
 import { createLedgerError } from './errors.js';
 import { insertEntries } from './repository.js';
 
@@ -35,6 +36,9 @@ function toEntries({ type, referenceId, movements }) {
   });
 
   return movements.flatMap(({ from, to, currency, amount }) => {
+    if (!WALLET_CURRENCIES.includes(currency)) {
+      throw new RangeError(`Posting ${type} has an unknown currency: ${currency}`);
+    }
     if (amount.lt(ZERO) || !isWholeMinorUnits(amount, currency)) {
       throw new RangeError(`Posting ${type} has an invalid amount: ${amount} ${currency}`);
     }

@@ -30,6 +30,10 @@ export async function getBalance(context, account, currency) {
   return amount;
 }
 
+/**
+ * Inserts `entries` and adds them to their customer balances. Those rows exist, so the second insert
+ * always conflicts. It replaces UPDATE with a join, whose cached plan can scan all of `balances`.
+ */
 export function insertEntries(context, entries) {
   const getColumn = (key) => entries.map((entry) => entry[key]);
   return executeStatement(
@@ -43,14 +47,12 @@ export function insertEntries(context, entries) {
             ${getColumn('account')}::text[], ${getColumn('currency')}::text[],
             ${getColumn('amount')}::numeric[])
           RETURNING user_id, account, currency, amount
-        ), changes AS (
-          SELECT user_id, account, currency, sum(amount) AS amount
-          FROM entries WHERE user_id IS NOT NULL
-          GROUP BY user_id, account, currency
         )
-        UPDATE balances SET amount = balances.amount + changes.amount
-        FROM changes
-        WHERE (balances.user_id, balances.account, balances.currency)
-            = (changes.user_id, changes.account, changes.currency)`,
+        INSERT INTO balances (user_id, account, currency)
+        SELECT DISTINCT user_id, account, currency FROM entries WHERE user_id IS NOT NULL
+        ON CONFLICT (user_id, account, currency) DO UPDATE SET amount = balances.amount + (
+          SELECT sum(entries.amount) FROM entries
+          WHERE (entries.user_id, entries.account, entries.currency)
+              = (balances.user_id, balances.account, balances.currency))`,
   );
 }

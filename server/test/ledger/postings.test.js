@@ -71,6 +71,10 @@ describe('postToLedger', () => {
 
     await expect(postToLedger(context, [posting])).rejects.toThrow(RangeError);
   });
+
+  it('refuses a currency that has no balance row', async () => {
+    await expect(createUser({ balances: { DOGE: '5' } })).rejects.toThrow('unknown currency: DOGE');
+  });
 });
 
 describe('ledger entries', () => {
