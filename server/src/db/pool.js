@@ -1,7 +1,10 @@
 import pg from 'pg';
 import { Big } from '../utils/amounts.js';
+import { BatchingSocket } from './pipeline.js';
 
 const CONNECTION_TIMEOUT_MS = 30_000;
+// A new connection prepares every statement again, so a pause in traffic should not close one.
+const IDLE_CONNECTION_TIMEOUT_MS = 60_000;
 // Frees the row locks of a process that has hung or lost its network.
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const { NUMERIC, INT8, DATE } = pg.types.builtins;
@@ -17,7 +20,10 @@ export function createPool({ databaseUrl, poolSize, logger }) {
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    pipeline: true,
+    stream: () => new BatchingSocket(),
     types,
   });
 

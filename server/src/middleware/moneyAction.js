@@ -12,22 +12,25 @@ import { hashText } from '../utils/hashing.js';
  * which locks both and returns the signed-in user.
  */
 export function asMoneyAction(handle, { lockParties = lockSignedInUser, ...requirements } = {}) {
-  return (context, request, response) =>
-    withTransaction(context, async (transaction) => {
-      const { body, params, headers } = request;
-      const user = await lockParties(transaction, request);
-      const attempt = {
-        userId: user.id,
-        key: headers['idempotency-key'],
-        requestHash: hashRequest(request),
-        statusCode: response.statusCode,
-      };
+  return (context, request, response) => {
+    const { body, params, headers } = request;
+    const attempt = {
+      userId: request.user.id,
+      key: headers['idempotency-key'],
+      requestHash: hashRequest(request),
+      statusCode: response.statusCode,
+    };
 
+    function runAction(transaction, user) {
       return runOncePerKey(transaction, attempt, () => {
         assertCanMoveMoney(user, requirements);
         return handle(transaction, { user, body, params });
       });
+    }
+    return withTransaction(context, runAction, {
+      lockRows: (transaction) => lockParties(transaction, request),
     });
+  };
 }
 
 function lockSignedInUser(transaction, request) {

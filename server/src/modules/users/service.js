@@ -26,9 +26,9 @@ export async function createUser(context, { email, passwordHash, language = 'en'
 
 /** Calls `action(transaction, user)` in a transaction that holds the row lock of `userId`. */
 export function withUserLock(context, userId, action) {
-  return withTransaction(context, async (transaction) =>
-    action(transaction, await lockUser(transaction, userId)),
-  );
+  return withTransaction(context, action, {
+    lockRows: (transaction) => lockUser(transaction, userId),
+  });
 }
 
 export async function updateProfile(context, { userId, changes }) {
