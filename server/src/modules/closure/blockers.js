@@ -6,7 +6,7 @@ import { selectOpenOtcRequests } from '../otc/repository.js';
 import { getPricesAud } from '../prices/service.js';
 import { getValueAud } from '../prices/valuation.js';
 import { listUnpaidInterest } from '../vault/interestService.js';
-import { hasFailedRefund, selectRefundableFundings } from './refundRepository.js';
+import { hasFailedRefund, selectRefundableFunding } from './refundRepository.js';
 import { selectOpenPayments } from './repository.js';
 
 /**
@@ -87,7 +87,6 @@ function chooseAssetAction({ role, kycStatus }, valueAud) {
 async function chooseAudAction(context, { id: userId, kycStatus }, otherBlockers) {
   if (kycStatus === 'approved') return otherBlockers.length === 0 ? 'withdraw' : 'withdraw_last';
 
-  const fundings = await selectRefundableFundings(context, userId);
-  if (fundings.length === 0) return 'contact_support';
+  if (!(await selectRefundableFunding(context, userId))) return 'contact_support';
   return (await hasFailedRefund(context, userId)) ? 'retry_refund' : 'refund';
 }

@@ -5,14 +5,14 @@ const SELECT_PENDING_REFUNDS = sql`
   FROM card_refunds AS refund JOIN fundings ON fundings.id = refund.funding_id
   WHERE refund.status = 'pending'`;
 
-/** Returns the user's credited fundings without a pending or completed refund, newest first. */
-export function selectRefundableFundings(context, userId) {
-  return queryRows(
+/** Returns the user's newest credited funding without a pending or completed refund. */
+export function selectRefundableFunding(context, userId) {
+  return queryRow(
     context,
     sql`SELECT id, amount_aud FROM fundings
         WHERE user_id = ${userId} AND status = 'succeeded' AND NOT EXISTS (
           SELECT FROM card_refunds WHERE funding_id = fundings.id AND status <> 'failed')
-        ORDER BY sequence DESC`,
+        ORDER BY sequence DESC LIMIT 1`,
   );
 }
 

@@ -12,7 +12,7 @@ import {
   insertRefund,
   selectPendingRefund,
   selectPendingRefunds,
-  selectRefundableFundings,
+  selectRefundableFunding,
   updatePendingRefund,
 } from './refundRepository.js';
 
@@ -24,14 +24,14 @@ export async function refundFundings(context, { id: userId, kycStatus }) {
 
   let remainingAud = await getBalance(context, getAvailableAccount(userId), 'AUD');
   if (remainingAud.eq(ZERO)) throw createClosureError('no_aud_balance');
-  const fundings = await selectRefundableFundings(context, userId);
-  if (fundings.length === 0) throw createClosureError('no_refundable_funding');
+  let funding = await selectRefundableFunding(context, userId);
+  if (!funding) throw createClosureError('no_refundable_funding');
 
-  for (const funding of fundings) {
+  while (funding && remainingAud.gt(ZERO)) {
     const amountAud = funding.amountAud.lt(remainingAud) ? funding.amountAud : remainingAud;
     await openRefund(context, { userId, fundingId: funding.id, amountAud });
     remainingAud = remainingAud.minus(amountAud);
-    if (remainingAud.eq(ZERO)) return;
+    funding = await selectRefundableFunding(context, userId);
   }
 }
 
