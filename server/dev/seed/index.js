@@ -5,6 +5,7 @@ import { runAllJobs } from '../../src/jobs/runner.js';
 import { addCalendarDays, getStartOfSydneyDate, getSydneyDate } from '../../src/utils/dates.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { accountSteps } from './accounts.js';
+import { runReplayJobs } from './jobs.js';
 import { marketSteps } from './markets.js';
 import { otcSteps } from './otc.js';
 import { createSeedTools } from './tools.js';
@@ -26,10 +27,10 @@ export async function seedDatabase(context) {
   const now = clock.now();
   const timedSteps = STEPS.map((step) => ({ ...step, time: getStepTime(step, now) }));
 
-  console.log('Seeding the database...');
+  console.log('Seeding the new database before the API starts. This takes 5 to 10 seconds.');
   for (const { time, run } of timedSteps.sort((first, second) => first.time - second.time)) {
     clock.freezeAt(time);
-    await runAllJobs(context);
+    await runReplayJobs(context);
     await run(tools);
   }
   clock.unfreeze();

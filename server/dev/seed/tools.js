@@ -1,7 +1,7 @@
 import { createApp } from '../../src/app.js';
-import { runAllJobs } from '../../src/jobs/runner.js';
 import { createApiClient } from '../apiClient.js';
 import { TEST_PASSWORD } from '../testLogins.js';
+import { runReplayJobs } from './jobs.js';
 
 /** Creates what a seed step works with. */
 export function createSeedTools(context) {
@@ -21,7 +21,7 @@ export function createSeedTools(context) {
     async fundWallet(client, amountAud) {
       const { processorRef } = await client.post('/fundings', { amountAud });
       context.gateways.funding.approvePayment(processorRef);
-      await runAllJobs(context);
+      await runReplayJobs(context);
     },
   };
 }

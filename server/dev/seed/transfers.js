@@ -1,6 +1,7 @@
-import { runAllJobs, runQueuedJobs } from '../../src/jobs/runner.js';
+import { runQueuedJobs } from '../../src/jobs/runner.js';
 import { FAILING_ACCOUNT_NUMBER } from '../gateways/fakePayoutGateway.js';
 import { CUSTOMERS } from './customers.js';
+import { runReplayJobs } from './jobs.js';
 
 const { amina, kofi } = CUSTOMERS;
 
@@ -47,7 +48,7 @@ function createTransferStep(customer, payee, sendAud) {
 
     await runQueuedJobs(context);
     context.clock.advanceBy({ seconds: 40 });
-    await runAllJobs(context);
+    await runReplayJobs(context);
   };
 }
 

@@ -28,10 +28,10 @@ export async function startJobs(context, { jobs = allJobs, concurrency, onRunEnd
   };
 }
 
-/** Runs the queued jobs, every periodic job once, and then the jobs that those have queued. */
-export async function runAllJobs(context) {
+/** Runs the queued jobs, each periodic job of `jobs` once, and then the jobs that those queued. */
+export async function runAllJobs(context, jobs = allJobs) {
   await runQueuedJobs(context);
-  for (const job of allJobs.filter(isPeriodic)) await job.run(context);
+  for (const job of jobs.filter(isPeriodic)) await job.run(context);
   await runQueuedJobs(context);
 }
 
