@@ -31,7 +31,8 @@ export async function startIsolatedServer(options) {
   return testServer;
 }
 
-async function startServer({ config, logger = createLogger({ level: 'error' }) } = {}) {
+/** Starts a server on a new database. The caller calls `stop`, which also drops the database. */
+export async function startServer({ config, logger = createLogger({ level: 'error' }) } = {}) {
   const databaseUrl = generateDatabaseUrl('boab_test');
   const clock = createSettableClock();
   clock.freezeAt(START_TIME);
