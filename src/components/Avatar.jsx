@@ -28,7 +28,7 @@ export function Avatar({ name, countryCode, variant = 'muted', size = 44 }) {
         {getInitials(name)}
       </Text>
       {countryCode ? (
-        <View className="absolute -bottom-px -right-0.5">
+        <View className="absolute -bottom-1 -right-1">
           <Flag countryCode={countryCode} size={Math.round(size * 0.38)} />
         </View>
       ) : null}

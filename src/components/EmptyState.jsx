@@ -21,7 +21,7 @@ export function EmptyState({
       <Text color="textSecondary" className="text-center">
         {message}
       </Text>
-      {children ? <View className="mt-3 min-w-40 max-w-full gap-2">{children}</View> : null}
+      {children ? <View className="mt-3 min-w-52 max-w-full gap-2">{children}</View> : null}
     </View>
   );
 }

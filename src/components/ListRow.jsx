@@ -3,7 +3,7 @@ import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const MINIMUM_LABEL_WIDTH = 74;
+const MINIMUM_LABEL_WIDTH = 68;
 
 /** Puts `value` at the right of `label`, or under it when it would leave the label too little room. */
 function RowLine({ variant, label, labelColor, labelLineLimit, value, valueColor }) {

@@ -22,7 +22,7 @@ function TabButton({ name, isSelected, onPress, children }) {
       {children ?? (
         <Icon name={isSelected ? ICONS[name] : `${ICONS[name]}-outline`} size={24} color={color} />
       )}
-      <Text variant="micro" color={color} numberOfLines={1}>
+      <Text variant="micro" color={color} numberOfLines={1} className="shrink-0">
         {label}
       </Text>
     </Pressable>
@@ -48,7 +48,7 @@ export function TabBar({ state, navigation, insets }) {
     <ThemeProvider scheme="dark">
       <View
         role="tablist"
-        className="flex-row bg-tabBar px-2"
+        className="flex-row border-t border-border bg-tabBar px-2"
         style={{ paddingBottom: insets.bottom }}
       >
         {tabButtons.slice(0, 2)}
