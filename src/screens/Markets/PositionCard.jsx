@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { ASSETS } from '../../constants/currencies';
 import { useBalanceMask } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePrice } from '../../hooks/usePrices';
 import { useHoldingsState } from '../../services/holdingsApi';
 import { convertBpsToPercent } from '../../utils/basisPoints';
@@ -22,6 +23,7 @@ export function PositionCard({ asset }) {
   const { t } = useTranslation();
   const { formatAmount, formatAud, formatPercent, formatPrice } = useFormatters();
   const maskBalance = useBalanceMask();
+  const isNarrowScreen = useIsNarrowScreen();
   const { spreadBps } = usePrice(asset);
   const holdingsState = useHoldingsState();
   const holding = holdingsState.currentData?.items.find((item) => item.asset === asset);
@@ -39,7 +41,7 @@ export function PositionCard({ asset }) {
         }
         value={valueAud && maskBalance(formatAud(valueAud))}
       />
-      <View className="px-4 pb-2">
+      <View className={isNarrowScreen ? 'px-3 pb-2' : 'px-4 pb-2'}>
         <Divider className="mb-2" />
         {averageBuyPriceAud ? (
           <>

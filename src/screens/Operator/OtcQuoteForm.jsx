@@ -88,7 +88,9 @@ function DecisionButtons({ request: { id, base, customer }, form }) {
       <DecisionSheet
         {...getSheetProps('send')}
         onSubmit={() => quoteRequest({ id, quotedPrice: price.value, expiresInSeconds })}
-      />
+      >
+        <Notice message={form.lossWarning} />
+      </DecisionSheet>
       <DecisionSheet
         {...getSheetProps('decline')}
         isDestructive

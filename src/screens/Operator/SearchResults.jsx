@@ -21,6 +21,7 @@ function MatchRow({ customer }) {
   return (
     <CustomerRow
       customer={customer}
+      hasChevron={false}
       subtitle={
         <>
           {`${customer.email}\n`}

@@ -94,8 +94,8 @@ export function OtcForm({ config, balances, params }) {
           value={formatAmount(balances[paymentCurrency], paymentCurrency)}
         />
       </Card>
-      <Footnote>{t('otc.form.terms')}</Footnote>
       {side === 'buy' ? <CustodyNotice /> : null}
+      <Footnote>{t('otc.form.terms')}</Footnote>
       <DiscardGuard isDirty={Boolean(formState.dirtyFields.amount)} />
     </Screen>
   );

@@ -74,6 +74,14 @@ describe('pricing a request', () => {
     expect(screen.getByText(/trade at a loss/)).toBeOnTheScreen();
   });
 
+  it('repeats the loss warning in the confirmation', async () => {
+    await enterPrice('99000');
+
+    await pressButton('Review quote');
+
+    expect(screen.getByLabelText('Quote $99,000.00 per BTC?')).toHaveTextContent(/trade at a loss/);
+  });
+
   it('waits for a fresh reference price', async () => {
     await enterPrice('100100', { prices: buildPrices({ BTC: { expiresInSeconds: 0 } }) });
 

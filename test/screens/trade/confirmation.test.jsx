@@ -36,7 +36,7 @@ describe('Trade ticket confirmation', () => {
   });
 
   it('counts down to the next price', () => {
-    expect(screen.getByRole('timer')).toHaveTextContent(/New price in.*0:08/);
+    expect(screen.getByRole('timer')).toHaveTextContent(/Price updates in.*0:08/);
   });
 
   it('trades on a tap during a refresh that keeps the price', async () => {
