@@ -64,6 +64,7 @@ function DecisionButtons({ request: { id, base, customer }, form }) {
       asset: base,
       price: formatPrice(price.value ?? 0),
       duration: formatDuration(expiresInSeconds),
+      context: form.lossWarning ? 'loss' : undefined,
     },
     onClose: () => setDecision(null),
     onSuccess: () => navigation.popTo('OperatorOtcQueue'),
@@ -87,10 +88,9 @@ function DecisionButtons({ request: { id, base, customer }, form }) {
       </ButtonRow>
       <DecisionSheet
         {...getSheetProps('send')}
+        isDestructive={form.lossWarning !== null}
         onSubmit={() => quoteRequest({ id, quotedPrice: price.value, expiresInSeconds })}
-      >
-        <Notice message={form.lossWarning} />
-      </DecisionSheet>
+      />
       <DecisionSheet
         {...getSheetProps('decline')}
         isDestructive
