@@ -83,6 +83,7 @@ export function ListScreen({
   header,
   emptyState,
   skeleton,
+  isInline,
   ...frameProps
 }) {
   const pages = query.currentData?.pages;
@@ -112,7 +113,7 @@ export function ListScreen({
         renderItem={renderRow}
         ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
         ListEmptyComponent={
-          <QueryState query={query} skeleton={skeleton}>
+          <QueryState query={query} skeleton={skeleton} isInline={isInline}>
             {() => emptyState}
           </QueryState>
         }

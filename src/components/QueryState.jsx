@@ -2,14 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import { Button } from './Button';
+import { Card } from './Card';
 import { EmptyState } from './EmptyState';
+import { IconCircle } from './IconCircle';
 import { ListSkeleton } from './Skeleton';
 
 /**
  * Renders `children(data)` once `query` has data, and keeps that data through later errors. Until
- * then it shows `skeleton`, or the error with Retry.
+ * then it shows `skeleton`, or the error with Retry. Set `isInline` when the query fills only part
+ * of a screen, so that its error is a card.
  */
-export function QueryState({ query, skeleton = <ListSkeleton />, children }) {
+export function QueryState({ query, skeleton = <ListSkeleton />, isInline, children }) {
   const { t } = useTranslation();
   const { currentData, error, isFetching, refetch } = query;
 
@@ -23,10 +26,13 @@ export function QueryState({ query, skeleton = <ListSkeleton />, children }) {
   }
 
   const isOffline = error.code === 'offline';
-  return (
+  const appearance = isOffline
+    ? { tone: 'warning', icon: 'cloud-offline-outline' }
+    : { tone: 'negative', icon: 'alert-circle-outline' };
+  const errorState = (
     <EmptyState
-      tone={isOffline ? 'warning' : 'negative'}
-      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      {...appearance}
+      illustration={isInline ? <IconCircle {...appearance} size={64} /> : undefined}
       title={t(isOffline ? 'common.noConnection' : 'common.loadFailed')}
       message={isOffline ? t('common.loadsWhenOnline') : getErrorMessage(t, error)}
     >
@@ -40,4 +46,5 @@ export function QueryState({ query, skeleton = <ListSkeleton />, children }) {
       />
     </EmptyState>
   );
+  return isInline ? <Card padding="listRows">{errorState}</Card> : errorState;
 }

@@ -5,5 +5,6 @@
  * @param {{ code?: string, params?: object }} error
  */
 export function getErrorMessage(t, error) {
-  return t([`errors.${error.code}`, 'errors.unknown'], { replace: error.params ?? {} });
+  // i18next mutates `replace` for a nested translation, and Redux has frozen error.params.
+  return t([`errors.${error.code}`, 'errors.unknown'], { replace: { ...error.params } });
 }
