@@ -46,7 +46,11 @@ test('settings of a rejected customer with notifications blocked', async ({
 }) => {
   await setNotificationPermission(page, 'denied');
   await app.openAs(
-    await server.createUser({ kycStatus: 'rejected', legalName: LONG_NAME }),
+    await server.createUser({
+      kycStatus: 'rejected',
+      legalName: LONG_NAME,
+      email: 'marie-antoinette.nguessan-kouame@example.com',
+    }),
     '/settings',
   );
   await app.setOnline(false);

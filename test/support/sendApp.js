@@ -50,3 +50,10 @@ export function createSendApp({ availableAud = '200.00', user } = {}) {
   mockTransfer();
   return { ...app, mockQuote, mockTransfer, openQuote, openConfirmation };
 }
+
+export async function openTransfer(transferOverrides, options) {
+  const app = createSendApp(options);
+  app.mockTransfer(transferOverrides);
+  await app.open('TransferDetail', { transferId: 'transfer-1' });
+  return app;
+}

@@ -80,3 +80,11 @@ export function buildReceivedTransfer(overrides) {
     ...overrides,
   });
 }
+
+export const PAID_OUT = { statuses: ['created', 'processing', 'paid_out'] };
+export const REFUNDED = { statuses: ['created', 'processing', 'failed', 'refunded'] };
+export const CASH_PICKUP = {
+  recipient: { ...KENYAN_SNAPSHOT, method: 'cash', providerCode: null, providerName: null },
+  deliveryEstimate: 'same_day',
+  collectionCode: '48217730',
+};

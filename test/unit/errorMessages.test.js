@@ -7,7 +7,8 @@ it.each([
   ['UG', 'Ouganda'],
   ['NG', 'NG'],
 ])('names the country of a %s mobile number "%s" in French', (actualCountryCode, expectedName) => {
-  const error = { code: 'foreign_mobile_number', params: { actualCountryCode } };
+  // Redux freezes the errors that it stores.
+  const error = { code: 'foreign_mobile_number', params: Object.freeze({ actualCountryCode }) };
 
   expect(getErrorMessage(t, error)).toContain(`: ${expectedName}.`);
 });

@@ -44,7 +44,7 @@ function HomeContent({ query }) {
   if (query.error && !query.currentData) {
     return (
       <>
-        <Card padding="detailRows">
+        <Card padding="listRows">
           <QueryState query={query} />
         </Card>
         <Shortcuts />

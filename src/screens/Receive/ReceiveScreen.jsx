@@ -38,6 +38,7 @@ export function ReceiveScreen() {
 
   return (
     <ListScreen
+      isInline
       title={t('receive.title')}
       query={query}
       renderItem={renderTransfer}

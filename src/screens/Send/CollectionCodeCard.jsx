@@ -9,15 +9,16 @@ import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { useTransferFormatters } from '../../hooks/useTransferFormatters';
 import { groupDigits } from '../../utils/groupDigits';
 import { getFirstName } from '../../utils/names';
+import { getPhase } from './transferStatus';
 
-/** Renders only for a cash pickup whose code the provider has issued. */
+/** Renders only for a cash pickup whose code the provider has issued, unless it has failed. */
 export function CollectionCodeCard({ transfer }) {
   const { t } = useTranslation();
   const { shareText } = useDeviceServices();
   const { formatPayout } = useTransferFormatters();
   const copyText = useCopyText();
   const { collectionCode: code, recipient } = transfer;
-  if (!code) return null;
+  if (!code || getPhase(transfer) === 'unpaid') return null;
 
   const shareCode = () =>
     shareText(t('send.collection.shareMessage', { amount: formatPayout(transfer), code }));

@@ -13,7 +13,7 @@ const UPCOMING_STATUSES = {
 // A transfer stays in these statuses for a period; the others mark an instant.
 const ONGOING_STATUSES = ['flagged', 'processing'];
 
-function getTitle({ status, state }, { recipient, sender }, t) {
+function getTitle({ status, state }, { recipient, sender, collectionCode }, t) {
   if (sender) return t('send.timeline.received');
   if (status !== 'processing') {
     return t(`send.timeline.${status}`, { name: getFirstName(recipient.name) });
@@ -22,7 +22,7 @@ function getTitle({ status, state }, { recipient, sender }, t) {
   const { providerName: provider, method } = recipient;
   // The `providerName` of an Australian bank account is its BSB.
   const destination = provider && !isLocalPayout(recipient) ? 'provider' : method;
-  const progress = state === 'completed' ? 'processed' : 'processing';
+  const progress = state === 'completed' || collectionCode ? 'processed' : 'processing';
   return t(`send.timeline.${progress}.${destination}`, { provider });
 }
 

@@ -70,7 +70,7 @@ export function AboutScreen() {
   return (
     <Screen title={t('support.about.title')} refreshQuery={configQuery}>
       <BrandCard />
-      <QueryState query={configQuery} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryState isInline query={configQuery} skeleton={<ListSkeleton rowCount={3} />}>
         {({ legal }) => <LegalStatements legal={legal} />}
       </QueryState>
       <SectionHeader title={t('support.about.disclosuresTitle')} />

@@ -41,7 +41,7 @@ export function SupportScreen({ navigation, route }) {
       />
       {/* Search results come first, where the keyboard does not cover them. */}
       {searchText ? null : contactCard}
-      <QueryState query={configQuery} skeleton={<FaqSkeleton />}>
+      <QueryState isInline query={configQuery} skeleton={<FaqSkeleton />}>
         {(config) => <Faq config={config} searchText={searchText} />}
       </QueryState>
       {searchText ? contactCard : null}

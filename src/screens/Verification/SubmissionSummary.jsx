@@ -4,14 +4,15 @@ import { DetailRow } from '../../components/DetailRow';
 import { QueryState } from '../../components/QueryState';
 import { DetailRowsSkeleton } from '../../components/Skeleton';
 import { useFormatters } from '../../hooks/useFormatters';
-import { formatAddress } from '../../utils/formatAddress';
+
+const formatLocality = ({ suburb, state, postcode }) => `${suburb} ${state} ${postcode}`;
 
 export function SubmissionSummary({ kycQuery }) {
   const { t } = useTranslation();
   const { formatDate, formatRelativeDateTime } = useFormatters();
 
   return (
-    <QueryState query={kycQuery} skeleton={<DetailRowsSkeleton rowCount={5} />}>
+    <QueryState isInline query={kycQuery} skeleton={<DetailRowsSkeleton rowCount={6} />}>
       {({ submission }) => (
         <Card padding="detailRows">
           <DetailRow label={t('verification.summary.name')} value={submission.legalName} />
@@ -24,9 +25,10 @@ export function SubmissionSummary({ kycQuery }) {
             label={t('verification.summary.submittedAt')}
             value={formatRelativeDateTime(submission.submittedAt)}
           />
+          <DetailRow label={t('verification.summary.address')} value={submission.address.line1} />
           <DetailRow
-            label={t('verification.summary.address')}
-            value={formatAddress(submission.address)}
+            label={t('verification.summary.suburb')}
+            value={formatLocality(submission.address)}
           />
         </Card>
       )}

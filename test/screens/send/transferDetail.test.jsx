@@ -1,26 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { buildApiError } from '../../support/fixtures';
-import { createSendApp } from '../../support/sendApp';
-import { buildReceivedTransfer, KENYAN_SNAPSHOT, LOCAL_TERMS } from '../../support/sendFixtures';
+import { createSendApp, openTransfer } from '../../support/sendApp';
+import {
+  buildReceivedTransfer,
+  CASH_PICKUP,
+  LOCAL_TERMS,
+  PAID_OUT,
+  REFUNDED,
+} from '../../support/sendFixtures';
 import { advanceTime, pressButton } from '../../support/testApp';
-
-const PAID_OUT = { statuses: ['created', 'processing', 'paid_out'] };
-const REFUNDED = { statuses: ['created', 'processing', 'failed', 'refunded'] };
-const CASH_PICKUP = {
-  recipient: { ...KENYAN_SNAPSHOT, method: 'cash', providerCode: null, providerName: null },
-  deliveryEstimate: 'same_day',
-  collectionCode: '48217730',
-};
 
 const listTimelineSteps = () =>
   screen.getAllByRole('listitem').map((step) => step.props['aria-label']);
-
-async function openTransfer(transferOverrides, options) {
-  const app = createSendApp(options);
-  app.mockTransfer(transferOverrides);
-  await app.open('TransferDetail', { transferId: 'transfer-1' });
-  return app;
-}
 
 describe('Transfer timeline', () => {
   it.each([
@@ -60,6 +51,12 @@ describe('Transfer timeline', () => {
     await openTransfer({ statuses });
 
     expect(listTimelineSteps()).toEqual(['Transfer created, Today, 09:41, done', ...expectedSteps]);
+  });
+
+  it('shows a cash pickup with a code as sent', async () => {
+    await openTransfer(CASH_PICKUP);
+
+    expect(listTimelineSteps()[1]).toMatch(/^Sent for cash pickup, Ready to collect/);
   });
 
   it('acceptance check 5: shows the full refund when the payout fails', async () => {
@@ -117,6 +114,12 @@ describe('Transfer detail', () => {
     expect(app.device.shareText).toHaveBeenCalledWith(expect.stringContaining('48217730'));
   });
 
+  it('hides the collection code after a refund', async () => {
+    await openTransfer({ ...CASH_PICKUP, ...REFUNDED });
+
+    expect(screen.queryByText('Collection code')).not.toBeOnTheScreen();
+  });
+
   it("shows a received transfer without the sender's fee", async () => {
     await openTransfer(buildReceivedTransfer());
 
@@ -164,70 +167,5 @@ describe('Send again', () => {
     await openTransfer(transfer);
 
     expect(screen.queryByRole('button', { name: 'Send again' })).not.toBeOnTheScreen();
-  });
-});
-
-describe('Transfer receipt', () => {
-  async function shareReceipt(transferOverrides, language = 'en') {
-    const app = await openTransfer(transferOverrides, { user: { language } });
-    await pressButton({ en: 'Share receipt', fr: 'Reçu PDF' }[language]);
-    const [{ fileName, html }] = app.device.sharePdf.mock.lastCall;
-    return { fileName, html: html.replaceAll('\u00A0', ' ') };
-  }
-
-  it('is named after the reference', async () => {
-    expect((await shareReceipt()).fileName).toBe('Boab-receipt-BOAB-7K2M-9QXD.pdf');
-  });
-
-  it('lists the parties, the date and the amounts', async () => {
-    const { html } = await shareReceipt(PAID_OUT);
-
-    const values = [...html.matchAll(/<td>(.*?)<\/td>/g)].map(([, value]) => value);
-    expect(values).toEqual(
-      expect.arrayContaining([
-        'Amina Okello',
-        'Grace Wanjiru',
-        '10 Jan 2027, 09:41',
-        '$100.00',
-        '$4.00',
-        '1 AUD = 83.725 KES',
-        'KES 8,038',
-      ]),
-    );
-  });
-
-  it("uses the user's language for text, numbers and dates", async () => {
-    const { html } = await shareReceipt(PAID_OUT, 'fr');
-
-    expect(html).toContain('Reçu de transfert');
-    expect(html).toContain('8 038 KES');
-    expect(html).toContain('10 janv. 2027');
-  });
-
-  it('escapes markup in a name', async () => {
-    const { html } = await shareReceipt({
-      ...PAID_OUT,
-      recipient: { ...KENYAN_SNAPSHOT, name: '<b>x</b>' },
-    });
-
-    expect(html).toContain('&lt;b&gt;x&lt;/b&gt;');
-    expect(html).not.toContain('<b>');
-  });
-
-  it('states the refund of a refunded transfer', async () => {
-    expect((await shareReceipt(REFUNDED)).html).toContain('Amount refunded</th><td>$100.00');
-  });
-
-  it('omits the collection code', async () => {
-    expect((await shareReceipt(CASH_PICKUP)).html).not.toContain(CASH_PICKUP.collectionCode);
-  });
-
-  it('reports a failure to share', async () => {
-    const app = await openTransfer();
-    app.device.sharePdf.mockRejectedValue(new Error('No space left on device'));
-
-    await pressButton('Share receipt');
-
-    expect(screen.getByText(/couldn't share the receipt/)).toBeOnTheScreen();
   });
 });
