@@ -43,7 +43,6 @@ function SubmissionRow({ submission: { id, legalName, docType, ageSeconds, dupli
 const renderSubmission = (submission) => <SubmissionRow submission={submission} />;
 
 export function KycQueueScreen() {
-  const { t } = useTranslation();
   const pollingOptions = useFirstPagePollingOptions(POLLING_INTERVAL_MS, useKycSubmissionsState());
   const submissionsQuery = useListKycSubmissionsInfiniteQuery(undefined, pollingOptions);
 

@@ -35,7 +35,6 @@ function QueueRow({ request }) {
 const renderRequest = (request) => <QueueRow request={request} />;
 
 export function OtcQueueScreen() {
-  const { t } = useTranslation();
   const pollingOptions = useFirstPagePollingOptions(POLLING_INTERVAL_MS, useOtcQueueState());
   const queueQuery = useListOtcQueueInfiniteQuery(undefined, pollingOptions);
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useFirstPagePollingOptions } from '../../hooks/useFirstPagePollingOptions';
 import {
   useListOperatorTransfersInfiniteQuery,
@@ -11,7 +10,6 @@ import { QueuedTransferRow } from './TransferRows';
 const renderTransfer = (transfer) => <QueuedTransferRow transfer={transfer} />;
 
 function TransferQueueScreen({ status, emptyIcon }) {
-  const { t } = useTranslation();
   const pollingOptions = useFirstPagePollingOptions(
     POLLING_INTERVAL_MS,
     useOperatorTransfersState({ status }),
