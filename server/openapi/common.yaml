@@ -108,9 +108,10 @@ schemas:
     description: Identifies a customer in an operator response.
     type: object
     additionalProperties: false
-    required: [id, email, handle, legalName]
+    required: [id, email, handle, legalName, language]
     properties:
       id: { $ref: '#/schemas/Id' }
       email: { type: string }
       handle: { type: string }
       legalName: { type: string, nullable: true }
+      language: { $ref: '#/schemas/Language' }

@@ -46,7 +46,10 @@ paths:
       tags: [transfers]
       parameters:
         - { name: status, in: query, schema: { type: string, enum: [flagged, stuck] } }
-        - { name: userId, in: query, schema: { $ref: './common.yaml#/schemas/Id' } }
+        - name: userId
+          in: query
+          description: Keeps the transfers that this user sent, and those to their wallet.
+          schema: { $ref: './common.yaml#/schemas/Id' }
         - { $ref: './common.yaml#/parameters/Cursor' }
         - { $ref: './common.yaml#/parameters/Limit' }
       responses:

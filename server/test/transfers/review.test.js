@@ -195,3 +195,22 @@ describe('a processing transfer', () => {
     expect(body.code).toBe('payout_provider_unavailable');
   });
 });
+
+describe("a customer's transfers, for an operator", () => {
+  it('include the received ones, newest first across pages', async () => {
+    const customer = await createApprovedUser({ balances: { AUD: '100' } });
+    const friend = await createApprovedUser({ balances: { AUD: '100' } });
+    const first = await sendTransfer(customer, { sendAud: '20' });
+    const second = await sendTransfer(friend, { handle: customer.handle, sendAud: '20' });
+    const third = await sendTransfer(customer, { sendAud: '20' });
+    await sendTransfer(friend, { sendAud: '20' });
+    const requestPage = (cursor) =>
+      operator.get('/operator/transfers').query({ userId: customer.id, limit: 2, cursor });
+
+    const { body: firstPage } = await requestPage();
+    const { body: secondPage } = await requestPage(firstPage.nextCursor);
+
+    expect(firstPage.items).toMatchObject([{ id: third.id }, { id: second.id }]);
+    expect(secondPage.items).toMatchObject([{ id: first.id }]);
+  });
+});

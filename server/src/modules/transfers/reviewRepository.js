@@ -4,11 +4,17 @@ import { SELECT_TRANSFERS, selectNewestTransfers } from './repository.js';
 
 const STUCK_AFTER_MINUTES = 15;
 
-/** Lists the queue `flagged` or `stuck` oldest first, or without `queue`, all transfers newest first. */
+/**
+ * Lists the queue `flagged` or `stuck` oldest first, or without `queue`, all transfers newest first.
+ * `userId` keeps the transfers from or to that user.
+ */
 export function selectOperatorTransfers(context, { queue, userId, ...range }) {
-  const userCondition = userId ? sql`user_id = ${userId}` : sql`true`;
-  if (!queue) return selectNewestTransfers(context, userCondition, range);
+  if (!queue) {
+    const condition = userId ? getPartyPageCondition(userId, range) : sql`true`;
+    return selectNewestTransfers(context, condition, range);
+  }
 
+  const userCondition = userId ? sql`${userId} IN (user_id, to_user_id)` : sql`true`;
   return queryRows(
     context,
     sql`${SELECT_TRANSFERS}
@@ -25,6 +31,16 @@ export function selectQueueSummary(context, queue) {
     sql`SELECT count(*), min(updated_at) AS oldest_at FROM transfers
         WHERE ${getQueueCondition(context, queue)}`,
   );
+}
+
+// Reads one page from each party's index, since an OR would sort the user's whole history.
+function getPartyPageCondition(userId, { beforeSequence, rowLimit }) {
+  const selectPageIds = (partyColumn) => sql`
+    SELECT id FROM transfers WHERE ${partyColumn} = ${userId} AND sequence < ${beforeSequence}
+    ORDER BY sequence DESC LIMIT ${rowLimit}`;
+
+  return sql`transfers.id = ANY (ARRAY(
+    (${selectPageIds(sql`user_id`)}) UNION ALL (${selectPageIds(sql`to_user_id`)})))`;
 }
 
 function getQueueCondition({ clock }, queue) {

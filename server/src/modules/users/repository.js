@@ -7,7 +7,8 @@ export const USER_COLUMNS = sql`
 
 /** The contract's CustomerSummary, for a statement that joins `users`. */
 export const CUSTOMER_SUMMARY = sql`json_build_object(
-  'id', users.id, 'email', users.email, 'handle', users.handle, 'legalName', users.legal_name)`;
+  'id', users.id, 'email', users.email, 'handle', users.handle, 'legalName', users.legal_name,
+  'language', users.language)`;
 
 /** Returns undefined if the email address, handle or wallet ID is in use. */
 export function insertUser(context, { email, passwordHash, handle, walletId, language }) {
