@@ -49,15 +49,19 @@ export function startAccrual(context, { userId, asset, today }) {
   );
 }
 
-/** Each of `accruals` is `{ userId, asset, accruedInterest, nextAccrualDate }`. */
+/**
+ * Each of `accruals` is `{ userId, asset, accruedInterest, nextAccrualDate }`. The upsert finds each
+ * row by its primary key, where UPDATE with a join can scan the table for every batch.
+ */
 export function updateAccruals(context, accruals) {
   return executeStatement(
     context,
-    sql`UPDATE vault_accruals
-        SET accrued_interest = "accruedInterest", next_accrual_date = "nextAccrualDate"
-        FROM json_to_recordset(${JSON.stringify(accruals)}) AS accrual (
+    sql`INSERT INTO vault_accruals (user_id, asset, accrued_interest, next_accrual_date)
+        SELECT * FROM json_to_recordset(${JSON.stringify(accruals)}) AS accrual (
           "userId" uuid, asset text, "accruedInterest" numeric, "nextAccrualDate" date)
-        WHERE (user_id, vault_accruals.asset) = ("userId", accrual.asset)`,
+        ON CONFLICT (user_id, asset) DO UPDATE
+        SET accrued_interest = excluded.accrued_interest,
+            next_accrual_date = excluded.next_accrual_date`,
   );
 }
 
