@@ -3,7 +3,7 @@ import { TEST_PASSWORD } from '../../dev/testLogins.js';
 import { queryRows, sql } from '../../src/db/sql.js';
 import { selectBalances } from '../../src/ledger/repository.js';
 import { findLedgerDifferences } from '../../src/ledger/verification.js';
-import { findApprovedIdentity } from '../../src/modules/kyc/repository.js';
+import { selectApprovedIdentity } from '../../src/modules/kyc/repository.js';
 import { sumAmounts } from '../../src/utils/amounts.js';
 import { createCardFundedUser, requestClosingWithdrawal } from '../support/closure.js';
 import { startTestServer } from '../support/testServer.js';
@@ -143,7 +143,7 @@ describe('DELETE /me', () => {
 
     await user.delete('/me').expect(204);
 
-    expect(await findApprovedIdentity(context, user.id)).toMatchObject({
+    expect(await selectApprovedIdentity(context, user.id)).toMatchObject({
       legalName: 'Amina Okello',
     });
   });

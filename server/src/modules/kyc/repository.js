@@ -38,7 +38,7 @@ export function selectLatestSubmission(context, userId) {
 }
 
 /** Returns `{ legalName, dob, address }` of the user's approved submission. */
-export function findApprovedIdentity(context, userId) {
+export function selectApprovedIdentity(context, userId) {
   return queryRow(
     context,
     sql`SELECT legal_name, dob, address FROM kyc_submissions

@@ -1,7 +1,7 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { processInBatches } from '../../jobs/batches.js';
 import { formatAmount } from '../../utils/amounts.js';
-import { findApprovedIdentity } from '../kyc/repository.js';
+import { selectApprovedIdentity } from '../kyc/repository.js';
 import { completeTransfer, refundTransfer } from '../transfers/settlement.js';
 import { withUserLock } from '../users/service.js';
 import { claimPayout, finishAttempt, selectProcessingTransfers } from './repository.js';
@@ -55,7 +55,7 @@ async function submitPayout(context, transfer, { isResubmission }) {
     amount: formatAmount(transfer.receiveAmount, payoutCurrency),
     currency: payoutCurrency,
     recipient: { name, countryCode, method, accountNumber, providerCode },
-    sender: await findApprovedIdentity(context, transfer.userId),
+    sender: await selectApprovedIdentity(context, transfer.userId),
   });
 }
 

@@ -2,7 +2,7 @@ import { createCommonError } from '../../errors.js';
 import { formatPayee } from '../payees/responses.js';
 import { getPayee } from '../payees/service.js';
 import { describeAccount } from '../recipients/accounts.js';
-import { findRecipient } from '../recipients/repository.js';
+import { selectRecipient } from '../recipients/repository.js';
 
 /** Returns `{ recipientId, toUserId, recipient }` for a saved recipient or another user's handle. */
 export async function resolveDestination(context, { userId, recipientId, handle }) {
@@ -11,7 +11,7 @@ export async function resolveDestination(context, { userId, recipientId, handle 
     return { recipientId: null, toUserId: payee.id, recipient: createPayeeSnapshot(payee) };
   }
 
-  const recipient = await findRecipient(context, { userId, recipientId });
+  const recipient = await selectRecipient(context, { userId, recipientId });
   if (!recipient) throw createCommonError('not_found');
   return {
     recipientId: recipient.id,

@@ -15,7 +15,7 @@ export function insertRecipient(context, recipient) {
   );
 }
 
-export function findRecipient(context, { userId, recipientId }) {
+export function selectRecipient(context, { userId, recipientId }) {
   return queryRow(
     context,
     sql`SELECT ${COLUMNS} FROM recipients

@@ -7,7 +7,7 @@ import { createRecipientError } from './errors.js';
 import { normalizeRecipientName } from './names.js';
 import {
   countRecipients,
-  findRecipient,
+  selectRecipient,
   insertRecipient,
   markRecipientDeleted,
   selectRecipients,
@@ -26,7 +26,7 @@ export async function listRecipients(context, userId) {
 }
 
 export async function getRecipient(context, { userId, recipientId }) {
-  const recipient = await findRecipient(context, { userId, recipientId });
+  const recipient = await selectRecipient(context, { userId, recipientId });
   if (!recipient) throw createCommonError('not_found');
   return formatRecipient(recipient);
 }
