@@ -28,6 +28,7 @@ module.exports = defineConfig({
   },
   projects: [
     createProject('journeys', { testDir: 'test/journeys', ...STANDARD_PHONE }),
+    createProject('bench', { testDir: 'test/bench', ...STANDARD_PHONE }),
     createProject('screenshots-en', { testDir: 'test/scenes', ...STANDARD_PHONE }),
     createProject('screenshots-fr', { testDir: 'test/scenes', ...SMALL_PHONE }),
   ],

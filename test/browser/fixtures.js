@@ -34,7 +34,7 @@ export const test = baseTest.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   async server({}, provide) {
     const standIn = await startStandInProcess();
-    await provide(createServerClient(standIn.url));
+    await provide(createServerClient(standIn));
     await standIn.stop();
   },
 

@@ -27,7 +27,7 @@ function createHttpClient(baseUrl, token) {
 }
 
 /** Controls the stand-in server at `url`. */
-export function createServerClient(url) {
+export function createServerClient({ url, databaseUrl }) {
   const client = createHttpClient(url);
 
   /** Resolves to the user's fields and token, with HTTP functions that act as that user. */
@@ -42,6 +42,7 @@ export function createServerClient(url) {
 
   return {
     url,
+    databaseUrl,
     createUser,
     createOperator: () => createUser({ role: 'operator', legalName: 'Priya Nair' }),
     runJobs: () => client.post('/test/jobs'),

@@ -22,8 +22,9 @@ async function readListeningUrl(child) {
 /** Starts the stand-in server on a free port and a new database, which `stop` drops. */
 export async function startStandInProcess() {
   const databaseName = `boab_browser_${randomUUID().slice(0, 8)}`;
+  const databaseUrl = getDatabaseUrl(databaseName);
   const child = spawn(process.execPath, ['server/test/standIn/start.js'], {
-    env: { ...process.env, PORT: '0', DATABASE_URL: getDatabaseUrl(databaseName) },
+    env: { ...process.env, PORT: '0', DATABASE_URL: databaseUrl },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const url = await readListeningUrl(child);
@@ -40,5 +41,5 @@ export async function startStandInProcess() {
     ]);
   }
 
-  return { url, stop };
+  return { url, databaseUrl, stop };
 }
