@@ -1,7 +1,7 @@
 const { defineConfig } = require('@playwright/test');
 const which = require('which');
 
-const APP_PORT = 8090;
+const APP_PORT = Number(process.env.APP_PORT ?? 8090);
 const APP_URL = `http://localhost:${APP_PORT}`;
 
 function createProject(name, { testDir, language, viewport }) {
@@ -29,8 +29,8 @@ module.exports = defineConfig({
   projects: [
     createProject('journeys', { testDir: 'test/journeys', ...STANDARD_PHONE }),
     createProject('bench', { testDir: 'test/bench', ...STANDARD_PHONE }),
-    createProject('screenshots-en', { testDir: 'test/scenes', ...STANDARD_PHONE }),
-    createProject('screenshots-fr', { testDir: 'test/scenes', ...SMALL_PHONE }),
+    createProject('screenshots-en', { testDir: 'test/screenshots', ...STANDARD_PHONE }),
+    createProject('screenshots-fr', { testDir: 'test/screenshots', ...SMALL_PHONE }),
   ],
   webServer: {
     command: `expo start dev --port ${APP_PORT}`,

@@ -1,4 +1,4 @@
-import { upsertRate } from '../src/modules/vault/rateRepository.js';
+import { upsertRate } from '../src/modules/saving/vault/rateRepository.js';
 
 const STARTING_APR_PCT = { BTC: '2.5', ETH: '4', XRP: '2', BCH: '1.5', USDT: '6.5', EPT: '8' };
 

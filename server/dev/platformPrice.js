@@ -1,5 +1,5 @@
-import { PLATFORM_ASSET } from '../src/modules/prices/rules.js';
-import { publishPrices } from '../src/modules/prices/service.js';
+import { PLATFORM_ASSET } from '../src/modules/trading/prices/rules.js';
+import { publishPrices } from '../src/modules/trading/prices/service.js';
 
 export const STARTING_PLATFORM_PRICE_AUD = '0.42';
 

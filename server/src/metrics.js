@@ -1,7 +1,7 @@
 import express from 'express';
 import { collectDefaultMetrics, Counter, Gauge, Histogram, register } from 'prom-client';
 import { startHttpServer, stopHttpServer } from './httpServer.js';
-import { selectQueueSummary } from './modules/transfers/reviewRepository.js';
+import { selectQueueSummary } from './modules/sending/transfers/reviewRepository.js';
 
 const requestDuration = new Histogram({
   name: 'boab_http_request_duration_seconds',

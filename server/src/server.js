@@ -1,6 +1,6 @@
 import { createApp } from './app.js';
 import { startHttpServer, stopHttpServer } from './httpServer.js';
-import { initializeProcess, waitForShutdownSignal } from './lifecycle.js';
+import { initializeProcess, waitForShutdownSignal } from './process.js';
 import { measureRequest, startMetricsServer } from './metrics.js';
 
 const { settings, context } = await initializeProcess();

@@ -1,5 +1,5 @@
 import { startJobs } from './jobs/runner.js';
-import { initializeProcess, waitForShutdownSignal } from './lifecycle.js';
+import { initializeProcess, waitForShutdownSignal } from './process.js';
 import { countJobRun, registerTransferQueueGauge, startMetricsServer } from './metrics.js';
 
 const { settings, context } = await initializeProcess();

@@ -2,8 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { Button } from '../components/Button';
-import { Sheet } from '../components/Sheet';
+import { Button } from '../components/buttons/Button';
+import { Sheet } from '../components/sheets/Sheet';
 import { parseCalendarDate, toCalendarDate } from '../utils/calendarDate';
 
 function getPickerProps({ minimumDate, maximumDate }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Icon } from '../components/Icon';
-import { Text } from '../components/Text';
-import { ThemeProvider } from '../components/ThemeProvider';
+import { Icon } from '../components/graphics/Icon';
+import { Text } from '../components/text/Text';
+import { ThemeProvider } from '../components/layout/ThemeProvider';
 
 const ICONS = { Home: 'home', Markets: 'stats-chart', Vault: 'lock-closed', Activity: 'time' };
 

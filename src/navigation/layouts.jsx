@@ -1,4 +1,4 @@
-import { ThemeProvider } from '../components/ThemeProvider';
+import { ThemeProvider } from '../components/layout/ThemeProvider';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { OperatorGate } from '../screens/Operator/OperatorGate';
 import { VerificationScreen } from '../screens/Verification/VerificationScreen';

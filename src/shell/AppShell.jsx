@@ -3,7 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
-import { ThemeProvider } from '../components/ThemeProvider';
+import { ThemeProvider } from '../components/layout/ThemeProvider';
 import { AppConfigContext } from '../hooks/useAppConfig';
 import { DeviceServicesContext } from '../hooks/useDeviceServices';
 import { AppLock } from './AppLock';

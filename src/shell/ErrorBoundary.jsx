@@ -1,8 +1,8 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { Button } from '../components/Button';
-import { EmptyState } from '../components/EmptyState';
+import { Button } from '../components/buttons/Button';
+import { EmptyState } from '../components/feedback/EmptyState';
 import { api } from '../services/api';
 import { FullScreenMessage } from './FullScreenMessage';
 

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { Icon } from '../components/Icon';
-import { Text } from '../components/Text';
-import { ThemeProvider } from '../components/ThemeProvider';
+import { Icon } from '../components/graphics/Icon';
+import { Text } from '../components/text/Text';
+import { ThemeProvider } from '../components/layout/ThemeProvider';
 
 function ToastMessage({ icon, color, text1, isVisible }) {
   if (!text1) return null;

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { PASSWORD_LENGTH } from '../../src/components/PasswordField';
+import { PASSWORD_LENGTH } from '../../src/components/forms/PasswordField';
 
 it('checks the same password length as the API contract', () => {
   const { minimum, maximum } = PASSWORD_LENGTH;

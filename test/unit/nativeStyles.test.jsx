@@ -4,9 +4,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { Pressable, View } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { inlineRem } from '../../nativewind.config';
-import { Button } from '../../src/components/Button';
-import { Text } from '../../src/components/Text';
-import { ThemeProvider } from '../../src/components/ThemeProvider';
+import { Button } from '../../src/components/buttons/Button';
+import { Text } from '../../src/components/text/Text';
+import { ThemeProvider } from '../../src/components/layout/ThemeProvider';
 import palettes from '../../src/constants/colors.json';
 
 const stylesheet = execSync('npx tailwindcss --input global.css', {

@@ -1,4 +1,4 @@
-import { grantOperatorRole } from '../../src/modules/users/service.js';
+import { grantOperatorRole } from '../../src/modules/identity/users/service.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { CUSTOMERS } from './customers.js';
 

@@ -1,8 +1,8 @@
 import { eachMinuteOfInterval } from 'date-fns/eachMinuteOfInterval';
 import { subHours } from 'date-fns/subHours';
 import { executeStatement, sql } from '../../src/db/sql.js';
-import { insertHistory } from '../../src/modules/prices/repository.js';
-import { PLATFORM_ASSET } from '../../src/modules/prices/rules.js';
+import { insertHistory } from '../../src/modules/trading/prices/repository.js';
+import { PLATFORM_ASSET } from '../../src/modules/trading/prices/rules.js';
 import { ASSETS } from '../../src/utils/currencies.js';
 import { listWholeHours } from '../gateways/marketData.js';
 import { simulatePrice, simulateValue } from '../gateways/simulatedRateGateway.js';

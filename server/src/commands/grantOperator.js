@@ -1,4 +1,4 @@
-import { grantOperatorRole } from '../modules/users/service.js';
+import { grantOperatorRole } from '../modules/identity/users/service.js';
 import { runCommand } from './runCommand.js';
 
 await runCommand(async (context) => {

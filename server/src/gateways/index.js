@@ -1,5 +1,5 @@
-import { PAYOUT_CURRENCIES } from '../modules/corridors/service.js';
-import { EXCHANGE_ASSETS } from '../modules/prices/rules.js';
+import { PAYOUT_CURRENCIES } from '../modules/sending/corridors/service.js';
+import { EXCHANGE_ASSETS } from '../modules/trading/prices/rules.js';
 import { createExchangeGateway } from './exchange.js';
 import { createExpoPushGateway, DISABLED_PUSH_GATEWAY } from './expoPush.js';
 import { createFrankfurterGateway } from './frankfurter.js';

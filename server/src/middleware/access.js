@@ -1,5 +1,5 @@
 import { createCommonError } from '../errors.js';
-import { findSession } from '../modules/auth/sessions.js';
+import { findSession } from '../modules/identity/auth/sessions.js';
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 

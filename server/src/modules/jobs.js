@@ -1,17 +1,17 @@
-import { authJobs } from './auth/jobs.js';
-import { closureJobs } from './closure/jobs.js';
-import { currencyRateJobs } from './currencyRates/jobs.js';
-import { fundingJobs } from './fundings/jobs.js';
-import { idempotencyJobs } from './idempotency/jobs.js';
-import { notificationJobs } from './notifications/jobs.js';
-import { otcJobs } from './otc/jobs.js';
-import { overviewJobs } from './overview/jobs.js';
-import { passwordJobs } from './passwords/jobs.js';
-import { payoutJobs } from './payouts/jobs.js';
-import { priceJobs } from './prices/jobs.js';
-import { quoteJobs } from './quotes/jobs.js';
-import { tradeJobs } from './trades/jobs.js';
-import { vaultJobs } from './vault/jobs.js';
+import { authJobs } from './identity/auth/jobs.js';
+import { closureJobs } from './funding/refunds/jobs.js';
+import { currencyRateJobs } from './sending/currencyRates/jobs.js';
+import { fundingJobs } from './funding/fundings/jobs.js';
+import { idempotencyJobs } from './core/idempotency/jobs.js';
+import { notificationJobs } from './identity/push/jobs.js';
+import { otcJobs } from './trading/otc/jobs.js';
+import { overviewJobs } from './operations/overview/jobs.js';
+import { passwordJobs } from './identity/passwords/jobs.js';
+import { payoutJobs } from './sending/transfers/jobs.js';
+import { priceJobs } from './trading/prices/jobs.js';
+import { quoteJobs } from './sending/quotes/jobs.js';
+import { tradeJobs } from './trading/trades/jobs.js';
+import { vaultJobs } from './saving/vault/jobs.js';
 
 /** A periodic job is `{ name, intervalMs, run }`, and a queued job is `{ name, run }`. */
 export const jobs = [

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { recordActivities } from '../../src/modules/activity/service.js';
+import { recordActivities } from '../../src/modules/core/activity/service.js';
 import { buildActivity } from '../support/activities.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,9 +1,9 @@
 import { afterEach, describe, expect, it } from 'vitest';
 import { TEST_PASSWORD } from '../../dev/testLogins.js';
 import { queryRows, sql } from '../../src/db/sql.js';
-import { selectBalances } from '../../src/ledger/repository.js';
-import { findLedgerDifferences } from '../../src/ledger/verification.js';
-import { selectApprovedIdentity } from '../../src/modules/kyc/repository.js';
+import { selectBalances } from '../../src/modules/core/ledger/repository.js';
+import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
+import { selectApprovedIdentity } from '../../src/modules/identity/kyc/repository.js';
 import { sumAmounts } from '../../src/utils/amounts.js';
 import { createCardFundedUser, requestClosingWithdrawal } from '../support/closure.js';
 import { startTestServer } from '../support/testServer.js';

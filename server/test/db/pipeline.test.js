@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { awaitPipeline } from '../../src/db/pipeline.js';
 import { queryRow, sql } from '../../src/db/sql.js';
 import { withTransaction } from '../../src/db/transaction.js';
-import { selectUser, updatePreferences } from '../../src/modules/users/repository.js';
+import { selectUser, updatePreferences } from '../../src/modules/identity/users/repository.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { context, createUser } = await startTestServer();

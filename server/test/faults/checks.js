@@ -1,5 +1,5 @@
 import { queryRow, queryRows, sql } from '../../src/db/sql.js';
-import { findLedgerDifferences } from '../../src/ledger/verification.js';
+import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
 
 const TABLES = {
   transfers: sql`transfers`,

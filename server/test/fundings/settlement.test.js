@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createLogger } from '../../src/logger.js';
-import { pollPendingFundings } from '../../src/modules/fundings/settlement.js';
+import { pollPendingFundings } from '../../src/modules/funding/fundings/settlement.js';
 import { createFunding, getFunding } from '../support/fundings.js';
 import { startTestServer } from '../support/testServer.js';
 import { getAvailableBalance } from '../support/wallets.js';

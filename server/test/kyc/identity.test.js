@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { normalizeIdentity } from '../../src/modules/kyc/identity.js';
+import { normalizeIdentity } from '../../src/modules/identity/kyc/identity.js';
 import { buildKycRequest } from '../support/kyc.js';
 
 function normalizeFields(overrides, today = '2026-06-01') {

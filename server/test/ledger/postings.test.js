@@ -5,9 +5,9 @@ import {
   getAvailableAccount,
   getVaultAccount,
   PLATFORM_ACCOUNTS,
-} from '../../src/ledger/accounts.js';
-import { postToLedger } from '../../src/ledger/postings.js';
-import { getBalance } from '../../src/ledger/repository.js';
+} from '../../src/modules/core/ledger/accounts.js';
+import { postToLedger } from '../../src/modules/core/ledger/postings.js';
+import { getBalance } from '../../src/modules/core/ledger/repository.js';
 import { Big } from '../../src/utils/amounts.js';
 import { startTestServer } from '../support/testServer.js';
 import { getAvailableBalance } from '../support/wallets.js';

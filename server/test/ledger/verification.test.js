@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { executeStatement, sql } from '../../src/db/sql.js';
-import { findLedgerDifferences } from '../../src/ledger/verification.js';
+import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
 import { startIsolatedServer } from '../support/testServer.js';
 import { sendTransfer } from '../support/transfers.js';
 

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { parse } from 'yaml';
-import { getMessage } from '../../src/modules/notifications/messages.js';
-import { recordNotifications } from '../../src/modules/notifications/service.js';
+import { getMessage } from '../../src/modules/core/notifications/messages.js';
+import { recordNotifications } from '../../src/modules/core/notifications/service.js';
 import { buildNotification } from '../support/notifications.js';
 import { startTestServer } from '../support/testServer.js';
 import { sendTransfer } from '../support/transfers.js';

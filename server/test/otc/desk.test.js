@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { selectOtcQueueSummary } from '../../src/modules/otc/repository.js';
+import { selectOtcQueueSummary } from '../../src/modules/trading/otc/repository.js';
 import { createOtcRequest, getOtcRequest, quoteOtcRequest, sendOtcQuote } from '../support/otc.js';
 import { resetPrices } from '../support/prices.js';
 import { START_TIME, startIsolatedServer, startTestServer } from '../support/testServer.js';

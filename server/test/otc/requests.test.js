@@ -1,7 +1,10 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { expireOtcRequests, selectOpenOtcRequests } from '../../src/modules/otc/repository.js';
-import { acceptOtcQuote } from '../../src/modules/otc/service.js';
-import { withUserLock } from '../../src/modules/users/service.js';
+import {
+  expireOtcRequests,
+  selectOpenOtcRequests,
+} from '../../src/modules/trading/otc/repository.js';
+import { acceptOtcQuote } from '../../src/modules/trading/otc/service.js';
+import { withUserLock } from '../../src/modules/identity/users/service.js';
 import { createOtcRequest, getOtcRequest, OTC_ORDER, quoteOtcRequest } from '../support/otc.js';
 import { resetPrices, setPrices } from '../support/prices.js';
 import { startTestServer } from '../support/testServer.js';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { TEST_PASSWORD } from '../../dev/testLogins.js';
-import { selectPasswordReset } from '../../src/modules/passwords/repository.js';
+import { selectPasswordReset } from '../../src/modules/identity/passwords/repository.js';
 import { createPasswordClient, INCORRECT_CODE, NEW_PASSWORD } from '../support/passwords.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { formatPayee } from '../../src/modules/payees/responses.js';
+import { formatPayee } from '../../src/modules/sending/payees/responses.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { createUser, createApprovedUser } = await startTestServer();

@@ -1,7 +1,7 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { runQueuedJobs } from '../../src/jobs/runner.js';
-import { claimPayout } from '../../src/modules/payouts/repository.js';
-import { advancePayout } from '../../src/modules/payouts/service.js';
+import { claimPayout } from '../../src/modules/sending/transfers/payoutRepository.js';
+import { advancePayout } from '../../src/modules/sending/transfers/payouts.js';
 import { startTestServer } from '../support/testServer.js';
 import { createRecipient, getTransfer, listStatuses, sendTransfer } from '../support/transfers.js';
 import { getWallet } from '../support/wallets.js';

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { executeStatement, queryRow, sql } from '../../src/db/sql.js';
-import { backfillHistory } from '../../src/modules/prices/history.js';
-import { refreshExchangePrices } from '../../src/modules/prices/service.js';
+import { backfillHistory } from '../../src/modules/trading/prices/history.js';
+import { refreshExchangePrices } from '../../src/modules/trading/prices/service.js';
 import { START_TIME, startTestServer } from '../support/testServer.js';
 import { requestTradeQuote } from '../support/trades.js';
 

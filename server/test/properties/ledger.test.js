@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { queryRows, sql } from '../../src/db/sql.js';
-import { selectBalances } from '../../src/ledger/repository.js';
-import { findLedgerDifferences } from '../../src/ledger/verification.js';
+import { selectBalances } from '../../src/modules/core/ledger/repository.js';
+import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
 import { sumAmounts } from '../../src/utils/amounts.js';
 import { setPrices } from '../support/prices.js';
 import { startTestServer } from '../support/testServer.js';

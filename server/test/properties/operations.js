@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { runQueuedJobs } from '../../src/jobs/runner.js';
-import { pollPendingFundings } from '../../src/modules/fundings/settlement.js';
+import { pollPendingFundings } from '../../src/modules/funding/fundings/settlement.js';
 import { Big, formatAmount } from '../../src/utils/amounts.js';
 import { ASSETS } from '../../src/utils/currencies.js';
 import { createFunding, getFunding } from '../support/fundings.js';

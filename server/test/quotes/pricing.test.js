@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { findSendAud, priceTransfer } from '../../src/modules/quotes/pricing.js';
+import { findSendAud, priceTransfer } from '../../src/modules/sending/quotes/pricing.js';
 import { Big } from '../../src/utils/amounts.js';
 
 const KES_MARKET = { midRate: new Big('85'), payoutCurrency: 'KES' };

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { isSameName, normalizeRecipientName } from '../../src/modules/recipients/names.js';
+import { isSameName, normalizeRecipientName } from '../../src/modules/sending/recipients/names.js';
 
 describe('normalizeRecipientName', () => {
   it.each([

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { insertRecipient } from '../../src/modules/recipients/repository.js';
-import { MAXIMUM_RECIPIENT_COUNT } from '../../src/modules/recipients/service.js';
+import { insertRecipient } from '../../src/modules/sending/recipients/repository.js';
+import { MAXIMUM_RECIPIENT_COUNT } from '../../src/modules/sending/recipients/service.js';
 import { startTestServer } from '../support/testServer.js';
 import {
   confirmQuote,

@@ -2,20 +2,20 @@ import { randomUUID } from 'node:crypto';
 import { TEST_PASSWORD } from '../../dev/testLogins.js';
 import { queryRow, sql } from '../../src/db/sql.js';
 import { withTransaction } from '../../src/db/transaction.js';
-import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../src/ledger/accounts.js';
-import { postToLedger } from '../../src/ledger/postings.js';
-import { createAuthError } from '../../src/modules/auth/errors.js';
-import { hashPassword } from '../../src/modules/auth/passwordHashing.js';
-import { startSession } from '../../src/modules/auth/service.js';
-import { protectDocument } from '../../src/modules/kyc/documents.js';
+import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../src/modules/core/ledger/accounts.js';
+import { postToLedger } from '../../src/modules/core/ledger/postings.js';
+import { createAuthError } from '../../src/modules/identity/auth/errors.js';
+import { hashPassword } from '../../src/modules/identity/auth/passwordHashing.js';
+import { startSession } from '../../src/modules/identity/auth/service.js';
+import { protectDocument } from '../../src/modules/identity/kyc/documents.js';
 import {
   copySubmissionToUser,
   insertSubmission,
   updatePendingSubmission,
-} from '../../src/modules/kyc/repository.js';
-import { normalizeEmail, parseHandle } from '../../src/modules/users/identifiers.js';
-import { USER_COLUMNS } from '../../src/modules/users/repository.js';
-import { createUser } from '../../src/modules/users/service.js';
+} from '../../src/modules/identity/kyc/repository.js';
+import { normalizeEmail, parseHandle } from '../../src/modules/identity/users/identifiers.js';
+import { USER_COLUMNS } from '../../src/modules/identity/users/repository.js';
+import { createUser } from '../../src/modules/identity/users/service.js';
 import { Big } from '../../src/utils/amounts.js';
 import { generateCode } from '../../src/utils/randomCodes.js';
 

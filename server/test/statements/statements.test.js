@@ -1,10 +1,10 @@
 import { describe, expect, it, vi } from 'vitest';
-import { updateActivityStatus } from '../../src/modules/activity/repository.js';
-import { recordActivities } from '../../src/modules/activity/service.js';
+import { updateActivityStatus } from '../../src/modules/core/activity/repository.js';
+import { recordActivities } from '../../src/modules/core/activity/service.js';
 import {
   generateStatementCsv,
   STATEMENT_BATCH_SIZE,
-} from '../../src/modules/statements/service.js';
+} from '../../src/modules/views/statements/service.js';
 import { Big } from '../../src/utils/amounts.js';
 import { buildActivity } from '../support/activities.js';
 import { startTestServer } from '../support/testServer.js';

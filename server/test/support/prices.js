@@ -1,6 +1,6 @@
 import { BASELINE_PRICES } from '../../dev/gateways/marketData.js';
 import { STARTING_PLATFORM_PRICE_AUD } from '../../dev/platformPrice.js';
-import { publishPrices } from '../../src/modules/prices/service.js';
+import { publishPrices } from '../../src/modules/trading/prices/service.js';
 
 /** Publishes `pricesAud`, such as `{ BTC: '110000' }`, as fetched at the clock's time. */
 export function setPrices(context, pricesAud) {

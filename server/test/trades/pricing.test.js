@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import {
   calculateMarketTerms,
   calculateNegotiatedTerms,
-} from '../../src/modules/trades/pricing.js';
+} from '../../src/modules/trading/trades/pricing.js';
 import { Big } from '../../src/utils/amounts.js';
 
 /** Calls `calculate` with decimal strings in place of Big values, in both directions. */

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { pruneTradeQuotes } from '../../src/modules/trades/service.js';
+import { pruneTradeQuotes } from '../../src/modules/trading/trades/service.js';
 import { resetPrices, setPrices } from '../support/prices.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTradeQuote, placeTrade } from '../support/trades.js';

@@ -1,9 +1,12 @@
 import { describe, expect, it, vi } from 'vitest';
-import { generateReference, parseReference } from '../../src/modules/transfers/references.js';
+import {
+  generateReference,
+  parseReference,
+} from '../../src/modules/sending/transfers/references.js';
 import { startTestServer } from '../support/testServer.js';
 import { sendTransfer } from '../support/transfers.js';
 
-vi.mock('../../src/modules/transfers/references.js', { spy: true });
+vi.mock('../../src/modules/sending/transfers/references.js', { spy: true });
 
 const { createApprovedUser } = await startTestServer();
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { generateHandle, parseHandle } from '../../src/modules/users/identifiers.js';
+import { generateHandle, parseHandle } from '../../src/modules/identity/users/identifiers.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { createUser } = await startTestServer();

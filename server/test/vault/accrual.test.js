@@ -4,7 +4,7 @@ import {
   accruePosition,
   getNextPaymentDate,
   listClosedDays,
-} from '../../src/modules/vault/accrual.js';
+} from '../../src/modules/saving/vault/accrual.js';
 import { Big, ZERO } from '../../src/utils/amounts.js';
 
 const RATES = [{ asset: 'ETH', aprPct: new Big('4'), effectiveFrom: '2026-01-01' }];

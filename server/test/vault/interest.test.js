@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createSession } from '../../src/modules/auth/sessions.js';
-import { settleAllDueInterest } from '../../src/modules/vault/interestService.js';
+import { createSession } from '../../src/modules/identity/auth/sessions.js';
+import { settleAllDueInterest } from '../../src/modules/saving/vault/interestService.js';
 import { getStartOfSydneyDate } from '../../src/utils/dates.js';
 import { startTestServer } from '../support/testServer.js';
 import { depositToVault, getVaultPosition, withdrawFromVault } from '../support/vault.js';

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { grantOperatorRole } from '../../src/modules/users/service.js';
+import { grantOperatorRole } from '../../src/modules/identity/users/service.js';
 import { startTestServer } from '../support/testServer.js';
 import { depositToVault, getVaultPosition, withdrawFromVault } from '../support/vault.js';
 import { getAvailableBalance } from '../support/wallets.js';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { DetailHeader } from '../../components/DetailHeader';
-import { DetailRow } from '../../components/DetailRow';
-import { IconCircle } from '../../components/IconCircle';
-import { Screen } from '../../components/Screen';
-import { StatusBadge } from '../../components/StatusBadge';
-import { SupportButton } from '../../components/SupportButton';
-import { Timeline } from '../../components/Timeline';
+import { Card } from '../../components/layout/Card';
+import { DetailHeader } from '../../components/layout/DetailHeader';
+import { DetailRow } from '../../components/rows/DetailRow';
+import { IconCircle } from '../../components/graphics/IconCircle';
+import { Screen } from '../../components/layout/Screen';
+import { StatusBadge } from '../../components/feedback/StatusBadge';
+import { SupportButton } from '../../components/buttons/SupportButton';
+import { Timeline } from '../../components/rows/Timeline';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLiveCardRefund } from './useLiveCardRefund';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { FooterHint } from '../../components/FooterHint';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/buttons/Button';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { FooterHint } from '../../components/forms/FooterHint';
+import { Notice } from '../../components/feedback/Notice';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { CLOSURE_REQUESTS } from '../../services/closureApi';
 import { getErrorMessage } from '../../utils/getErrorMessage';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { FooterHint } from '../../components/FooterHint';
+import { Button } from '../../components/buttons/Button';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { FooterHint } from '../../components/forms/FooterHint';
 import { selectIsOnline } from '../../features/networkSlice';
 import { sessionEnded } from '../../features/sessionSlice';
 import { useCloseAccountMutation } from '../../services/closureApi';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { ListSkeleton, Skeleton } from '../../components/Skeleton';
-import { SupportButton } from '../../components/SupportButton';
-import { Text } from '../../components/Text';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Screen } from '../../components/layout/Screen';
+import { ListSkeleton, Skeleton } from '../../components/feedback/Skeleton';
+import { SupportButton } from '../../components/buttons/SupportButton';
+import { Text } from '../../components/text/Text';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useGetClosureQuery } from '../../services/closureApi';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { CopyableDetailRow, DetailRow } from '../../components/DetailRow';
-import { ResultHeader } from '../../components/ResultHeader';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/buttons/Button';
+import { Card } from '../../components/layout/Card';
+import { CopyableDetailRow, DetailRow } from '../../components/rows/DetailRow';
+import { ResultHeader } from '../../components/layout/ResultHeader';
+import { Screen } from '../../components/layout/Screen';
 import { useFormatters } from '../../hooks/useFormatters';
 
 function WithdrawalDetails({ transfer: { sendAud, recipient, reference } }) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { IconCircle } from '../../components/IconCircle';
-import { ListRow } from '../../components/ListRow';
-import { SectionHeader } from '../../components/SectionHeader';
+import { Card } from '../../components/layout/Card';
+import { IconCircle } from '../../components/graphics/IconCircle';
+import { ListRow } from '../../components/rows/ListRow';
+import { SectionHeader } from '../../components/layout/SectionHeader';
 
 function TermRow({ name, icon, ...rowProps }) {
   const { t } = useTranslation();

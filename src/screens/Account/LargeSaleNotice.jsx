@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/feedback/Notice';
 import { useGetConfigQuery } from '../../services/configApi';
 
 /** Renders only when one of `blockers` is worth too much for a single trade. */

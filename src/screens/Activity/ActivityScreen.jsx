@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityRow } from '../../components/ActivityRow';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ListScreen } from '../../components/ListScreen';
+import { ActivityRow } from '../../components/rows/ActivityRow';
+import { Button } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { useFirstPagePollingOptions } from '../../hooks/useFirstPagePollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetActivityInfiniteQuery, useGetActivityState } from '../../services/activityApi';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Chip } from '../../components/Chip';
+import { Chip } from '../../components/buttons/Chip';
 import { ACTIVITY_FILTERS } from './activityFilters';
 
 export function FilterChips({ value, onChange }) {

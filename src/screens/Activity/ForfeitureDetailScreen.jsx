@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { AssetIcon } from '../../components/AssetIcon';
-import { Card } from '../../components/Card';
-import { DetailHeader } from '../../components/DetailHeader';
-import { DetailRow } from '../../components/DetailRow';
-import { Footnote } from '../../components/Footnote';
-import { Screen } from '../../components/Screen';
+import { AssetIcon } from '../../components/graphics/AssetIcon';
+import { Card } from '../../components/layout/Card';
+import { DetailHeader } from '../../components/layout/DetailHeader';
+import { DetailRow } from '../../components/rows/DetailRow';
+import { Footnote } from '../../components/text/Footnote';
+import { Screen } from '../../components/layout/Screen';
 import { ASSETS } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../components/Icon';
-import { IconCircle } from '../../components/IconCircle';
-import { ListRow } from '../../components/ListRow';
-import { Spinner } from '../../components/Spinner';
+import { Icon } from '../../components/graphics/Icon';
+import { IconCircle } from '../../components/graphics/IconCircle';
+import { ListRow } from '../../components/rows/ListRow';
+import { Spinner } from '../../components/feedback/Spinner';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useDownloadStatementMutation } from '../../services/statementsApi';

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { SectionHeader } from '../../components/SectionHeader';
-import { ListSkeleton, Skeleton } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/buttons/Button';
+import { Card } from '../../components/layout/Card';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Icon } from '../../components/graphics/Icon';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Screen } from '../../components/layout/Screen';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { ListSkeleton, Skeleton } from '../../components/feedback/Skeleton';
+import { Text } from '../../components/text/Text';
 import { useGetStatementsQuery } from '../../services/statementsApi';
 import { StatementRow } from './StatementRow';
 

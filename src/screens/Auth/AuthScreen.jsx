@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Logo } from '../../components/Logo';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { Icon } from '../../components/graphics/Icon';
+import { Logo } from '../../components/graphics/Logo';
+import { Screen } from '../../components/layout/Screen';
+import { Text } from '../../components/text/Text';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { LanguagePill } from './LanguagePill';
 

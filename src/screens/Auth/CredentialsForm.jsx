@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { EmailField } from '../../components/EmailField';
-import { FormFooter } from '../../components/FormFooter';
-import { PasswordField } from '../../components/PasswordField';
-import { Text } from '../../components/Text';
-import { TextButton } from '../../components/TextButton';
+import { EmailField } from '../../components/forms/EmailField';
+import { FormFooter } from '../../components/forms/FormFooter';
+import { PasswordField } from '../../components/forms/PasswordField';
+import { Text } from '../../components/text/Text';
+import { TextButton } from '../../components/buttons/TextButton';
 import { useFormErrors } from '../../hooks/useFormErrors';
 import { AuthScreen } from './AuthScreen';
 

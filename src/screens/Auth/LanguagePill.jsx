@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { LanguageSheet } from '../../components/LanguageSheet';
-import { Text } from '../../components/Text';
+import { Icon } from '../../components/graphics/Icon';
+import { LanguageSheet } from '../../components/sheets/LanguageSheet';
+import { Text } from '../../components/text/Text';
 import { LANGUAGE_NAMES } from '../../constants/languages';
 
 export function LanguagePill() {

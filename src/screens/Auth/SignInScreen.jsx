@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextButton } from '../../components/TextButton';
+import { TextButton } from '../../components/buttons/TextButton';
 import { useSignInMutation } from '../../services/authApi';
 import { CredentialsForm, EMPTY_CREDENTIALS } from './CredentialsForm';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Flag } from '../../components/Flag';
-import { Logo } from '../../components/Logo';
+import { Flag } from '../../components/graphics/Flag';
+import { Logo } from '../../components/graphics/Logo';
 
 // Each flag is centred on the circle's edge, at `degrees` clockwise from the top.
 const FLAGS = [

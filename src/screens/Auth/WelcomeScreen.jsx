@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../components/Button';
-import { FocusedStatusBar } from '../../components/FocusedStatusBar';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/buttons/Button';
+import { FocusedStatusBar } from '../../components/layout/FocusedStatusBar';
+import { Icon } from '../../components/graphics/Icon';
+import { Text } from '../../components/text/Text';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { LanguagePill } from './LanguagePill';
 import { WelcomeArtwork } from './WelcomeArtwork';

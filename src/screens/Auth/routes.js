@@ -1,4 +1,4 @@
-import { passwordResetRoutes } from '../PasswordReset/routes';
+import { passwordResetRoutes } from './PasswordReset/routes';
 import { SignInScreen } from './SignInScreen';
 import { SignUpScreen } from './SignUpScreen';
 import { WelcomeScreen } from './WelcomeScreen';

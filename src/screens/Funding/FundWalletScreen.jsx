@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { DetailRowsSkeleton, Skeleton } from '../../components/Skeleton';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Screen } from '../../components/layout/Screen';
+import { DetailRowsSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { useGetConfigQuery } from '../../services/configApi';
 import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
 import { combineQueries } from '../../utils/combineQueries';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { FooterHint } from '../../components/FooterHint';
+import { Button } from '../../components/buttons/Button';
+import { FooterHint } from '../../components/forms/FooterHint';
 import { useMoneyDisabledReason } from '../../hooks/useMoneyAction';
 import { useOpenCheckout } from './useOpenCheckout';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { LinkCard } from '../../components/LinkCard';
-import { Notice } from '../../components/Notice';
+import { LinkCard } from '../../components/layout/LinkCard';
+import { Notice } from '../../components/feedback/Notice';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 
 const VERIFICATION_NOTICES = {

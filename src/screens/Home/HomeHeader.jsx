@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar } from '../../components/Avatar';
-import { IconButton } from '../../components/IconButton';
-import { Text } from '../../components/Text';
+import { Avatar } from '../../components/graphics/Avatar';
+import { IconButton } from '../../components/buttons/IconButton';
+import { Text } from '../../components/text/Text';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { getFirstName } from '../../utils/names';
 

@@ -1,10 +1,10 @@
 import { ScrollView, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { FocusedStatusBar } from '../../components/FocusedStatusBar';
-import { OfflineBanner } from '../../components/OfflineBanner';
-import { QueryState } from '../../components/QueryState';
-import { useContentBottomPadding } from '../../components/ScreenFrame';
-import { ListSkeleton, Skeleton } from '../../components/Skeleton';
+import { Card } from '../../components/layout/Card';
+import { FocusedStatusBar } from '../../components/layout/FocusedStatusBar';
+import { OfflineBanner } from '../../components/feedback/OfflineBanner';
+import { QueryState } from '../../components/feedback/QueryState';
+import { useContentBottomPadding } from '../../components/layout/ScreenFrame';
+import { ListSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../hooks/useRefreshControl';

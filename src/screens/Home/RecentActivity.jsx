@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActivityRow } from '../../components/ActivityRow';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { IconCircle } from '../../components/IconCircle';
-import { SectionHeader } from '../../components/SectionHeader';
-import { TextButton } from '../../components/TextButton';
+import { ActivityRow } from '../../components/rows/ActivityRow';
+import { Button } from '../../components/buttons/Button';
+import { Card } from '../../components/layout/Card';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { IconCircle } from '../../components/graphics/IconCircle';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { TextButton } from '../../components/buttons/TextButton';
 
 export function RecentActivity({ activities }) {
   const { t } = useTranslation();

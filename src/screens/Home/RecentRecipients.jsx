@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { Icon } from '../../components/Icon';
-import { SectionHeader } from '../../components/SectionHeader';
-import { Text } from '../../components/Text';
+import { Avatar } from '../../components/graphics/Avatar';
+import { Icon } from '../../components/graphics/Icon';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { Text } from '../../components/text/Text';
 import { getFirstName } from '../../utils/names';
 
 function RecipientButton({ label, caption, onPress, children }) {

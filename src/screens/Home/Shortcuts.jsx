@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { Icon } from '../../components/graphics/Icon';
+import { Text } from '../../components/text/Text';
 
 const SHORTCUTS = [
   { routeName: 'Recipients', icon: 'paper-plane-outline', labelKey: 'common.tabs.Send' },

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-svg-charts';
-import { AssetIcon } from '../../components/AssetIcon';
-import { ListRow } from '../../components/ListRow';
-import { Text } from '../../components/Text';
+import { AssetIcon } from '../../components/graphics/AssetIcon';
+import { ListRow } from '../../components/rows/ListRow';
+import { Text } from '../../components/text/Text';
 import { ASSETS } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePrice } from '../../hooks/usePrices';
 import { useTheme } from '../../hooks/useTheme';
 import { getValueExtent } from './chartGeometry';
-import { getChangeColor } from './priceChange';
+import { getChangeColor } from '../../utils/priceChange';
 
 // Below this width, in points at normal font scale, the sparkline has no column of its own.
 const THREE_COLUMN_MINIMUM_WIDTH = 380;

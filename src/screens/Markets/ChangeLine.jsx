@@ -1,6 +1,6 @@
-import { Text } from '../../components/Text';
+import { Text } from '../../components/text/Text';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getChangeColor } from './priceChange';
+import { getChangeColor } from '../../utils/priceChange';
 
 /** Shows a change such as "+$112.40 (1.67%) past week". `amountText` carries the sign. */
 export function ChangeLine({ amountText, changePct, period }) {

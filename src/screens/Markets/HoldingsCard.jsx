@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AmountText } from '../../components/AmountText';
-import { DarkCard } from '../../components/DarkCard';
-import { Skeleton } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
+import { AmountText } from '../../components/text/AmountText';
+import { DarkCard } from '../../components/layout/DarkCard';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { Text } from '../../components/text/Text';
 import { ASSETS } from '../../constants/currencies';
 import { useBalanceMask } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';

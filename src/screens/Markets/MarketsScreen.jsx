@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { LinkCard } from '../../components/LinkCard';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { ListSkeleton, Skeleton } from '../../components/Skeleton';
+import { Card } from '../../components/layout/Card';
+import { LinkCard } from '../../components/layout/LinkCard';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Screen } from '../../components/layout/Screen';
+import { ListSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { ASSET_CODES } from '../../constants/currencies';
 import { AssetRow } from './AssetRow';
 import { HoldingsCard } from './HoldingsCard';
-import { PriceBanner } from './PriceBanner';
+import { PriceBanner } from '../../components/trading/PriceBanner';
 import { useMarketPolling } from './useMarketPolling';
 
 function MarketsSkeleton() {

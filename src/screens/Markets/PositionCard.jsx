@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AssetIcon } from '../../components/AssetIcon';
-import { Card } from '../../components/Card';
-import { DetailRow } from '../../components/DetailRow';
-import { Divider } from '../../components/Divider';
-import { ListRow } from '../../components/ListRow';
+import { AssetIcon } from '../../components/graphics/AssetIcon';
+import { Card } from '../../components/layout/Card';
+import { DetailRow } from '../../components/rows/DetailRow';
+import { Divider } from '../../components/layout/Divider';
+import { ListRow } from '../../components/rows/ListRow';
 import { ASSETS } from '../../constants/currencies';
 import { useBalanceMask } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -12,7 +12,7 @@ import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePrice } from '../../hooks/usePrices';
 import { useHoldingsState } from '../../services/holdingsApi';
 import { convertBpsToPercent } from '../../utils/basisPoints';
-import { getChangeColor } from './priceChange';
+import { getChangeColor } from '../../utils/priceChange';
 
 function getMissingHoldingKey({ currentData, error }) {
   if (currentData) return 'markets.position.empty';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityRow } from '../../components/ActivityRow';
-import { Card } from '../../components/Card';
-import { SectionHeader } from '../../components/SectionHeader';
+import { ActivityRow } from '../../components/rows/ActivityRow';
+import { Card } from '../../components/layout/Card';
+import { SectionHeader } from '../../components/layout/SectionHeader';
 import { useGetTradesQuery } from '../../services/tradesApi';
 
 const TRADE_COUNT = 3;

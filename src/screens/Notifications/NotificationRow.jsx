@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
-import { IconCircle } from '../../components/IconCircle';
-import { Text } from '../../components/Text';
+import { IconCircle } from '../../components/graphics/IconCircle';
+import { Text } from '../../components/text/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getNotificationRoute } from '../../utils/getNotificationRoute';
 

@@ -2,9 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ListScreen } from '../../components/ListScreen';
+import { Button } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { selectIsLocked } from '../../features/appLockSlice';
 import {
   useGetNotificationsInfiniteQuery,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Avatar } from '../../components/Avatar';
-import { ListRow } from '../../components/ListRow';
+import { Avatar } from '../../components/graphics/Avatar';
+import { ListRow } from '../../components/rows/ListRow';
 import { getCustomerName } from './getCustomerName';
 
 /** Opens the account of `customer`, a CustomerSummary. Other props go to ListRow. */

@@ -1,7 +1,7 @@
 import { useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { Button } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
 
 /** Shows the `title` and `message` under `textKey`, with a button that refetches `query`. */
 export function EmptyList({ icon, textKey, query }) {

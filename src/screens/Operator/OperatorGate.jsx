@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Screen } from '../../components/layout/Screen';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 
 /** Renders `children` for an operator. A customer gets a refusal, and `children` never mount. */

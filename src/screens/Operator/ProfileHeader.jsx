@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { Text } from '../../components/Text';
+import { Avatar } from '../../components/graphics/Avatar';
+import { Text } from '../../components/text/Text';
 
 /** The top of a screen about one person. `children` holds StatusBadges. */
 export function ProfileHeader({ name, caption, children }) {

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListScreen } from '../../components/ListScreen';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { EmptyList } from './EmptyList';
 
 /** Lists the cases of the queue `name`. `emptyIcon` and `emptyKey` go to EmptyList. */

@@ -1,6 +1,6 @@
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { FooterHint } from '../../components/FooterHint';
+import { Button } from '../../components/buttons/Button';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { FooterHint } from '../../components/forms/FooterHint';
 import { useDecisionDisabledReason } from './useDecisionDisabledReason';
 
 /** The two outcomes of a review. `refusal` and `approval` are each `{ label, onPress }`. */

@@ -1,17 +1,17 @@
-import { AuditLogScreen } from './AuditLogScreen';
-import { ConsoleScreen } from './ConsoleScreen';
-import { CustomerScreen } from './CustomerScreen';
-import { CustomerTransfersScreen } from './CustomerTransfersScreen';
-import { EptPriceScreen } from './EptPriceScreen';
-import { InterestRateFormScreen } from './InterestRateFormScreen';
-import { InterestRatesScreen } from './InterestRatesScreen';
-import { KycQueueScreen } from './KycQueueScreen';
-import { KycReviewScreen } from './KycReviewScreen';
-import { OtcQueueScreen } from './OtcQueueScreen';
-import { OtcQuoteScreen } from './OtcQuoteScreen';
-import { PositionsScreen } from './PositionsScreen';
-import { FlaggedTransfersScreen, StuckTransfersScreen } from './TransferQueueScreen';
-import { TransferScreen } from './TransferScreen';
+import { AuditLogScreen } from './AuditLog/AuditLogScreen';
+import { ConsoleScreen } from './Console/ConsoleScreen';
+import { CustomerScreen } from './Customers/CustomerScreen';
+import { CustomerTransfersScreen } from './Customers/CustomerTransfersScreen';
+import { EptPriceScreen } from './Rates/EptPriceScreen';
+import { InterestRateFormScreen } from './Rates/InterestRateFormScreen';
+import { InterestRatesScreen } from './Rates/InterestRatesScreen';
+import { KycQueueScreen } from './Verifications/KycQueueScreen';
+import { KycReviewScreen } from './Verifications/KycReviewScreen';
+import { OtcQueueScreen } from './OtcDesk/OtcQueueScreen';
+import { OtcQuoteScreen } from './OtcDesk/OtcQuoteScreen';
+import { PositionsScreen } from './Console/PositionsScreen';
+import { FlaggedTransfersScreen, StuckTransfersScreen } from './Transfers/TransferQueueScreen';
+import { TransferScreen } from './Transfers/TransferScreen';
 
 export const operatorRoutes = [
   { name: 'OperatorConsole', component: ConsoleScreen, path: 'operator' },

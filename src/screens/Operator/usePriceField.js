@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { useForm } from 'react-hook-form';
 import { useAmountField } from '../../hooks/useAmountField';
 import { usePrice } from '../../hooks/usePrices';
-import { calculateChange } from '../Markets/priceChange';
+import { calculateChange } from '../../utils/priceChange';
 
 const PRICE_DECIMALS = 4;
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
-import { DecisionSheet } from '../../components/DecisionSheet';
+import { Button } from '../../components/buttons/Button';
+import { DecisionSheet } from '../../components/sheets/DecisionSheet';
 import { selectIsOnline } from '../../features/networkSlice';
 import { useDeclineOtcRequestMutation } from '../../services/otcApi';
 

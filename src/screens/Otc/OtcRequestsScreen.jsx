@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { AssetIcon } from '../../components/AssetIcon';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
-import { ListScreen } from '../../components/ListScreen';
-import { SupportButton } from '../../components/SupportButton';
+import { AssetIcon } from '../../components/graphics/AssetIcon';
+import { Button } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ListRow } from '../../components/rows/ListRow';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { SupportButton } from '../../components/buttons/SupportButton';
 import { useFirstPagePollingOptions } from '../../hooks/useFirstPagePollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useListOtcRequestsInfiniteQuery, useOtcRequestsState } from '../../services/otcApi';

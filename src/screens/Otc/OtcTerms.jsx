@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { DetailRow } from '../../components/DetailRow';
-import { Divider } from '../../components/Divider';
+import { Card } from '../../components/layout/Card';
+import { DetailRow } from '../../components/rows/DetailRow';
+import { Divider } from '../../components/layout/Divider';
 import { useFormatters } from '../../hooks/useFormatters';
-import { TradeAmountRows } from '../Trade/TradeAmountRows';
+import { TradeAmountRows } from '../../components/trading/TradeAmountRows';
 import { ReferencePriceRow } from './ReferencePriceRow';
 import { toTrade } from './toTrade';
 

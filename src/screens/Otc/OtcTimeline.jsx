@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Timeline } from '../../components/Timeline';
+import { Timeline } from '../../components/rows/Timeline';
 import { useFormatters } from '../../hooks/useFormatters';
 import { describeStatus, isRequestOpen } from './otcStatus';
 

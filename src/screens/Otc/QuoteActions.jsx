@@ -1,11 +1,11 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Countdown } from '../../components/Countdown';
-import { FooterHint } from '../../components/FooterHint';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/buttons/Button';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { Countdown } from '../../components/feedback/Countdown';
+import { FooterHint } from '../../components/forms/FooterHint';
+import { Notice } from '../../components/feedback/Notice';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { useResultNavigation } from '../../hooks/useResultNavigation';
 import { buildOtcAcceptance } from '../../services/otcApi';

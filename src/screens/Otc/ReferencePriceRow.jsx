@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { DetailRow } from '../../components/DetailRow';
+import { DetailRow } from '../../components/rows/DetailRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePrice, usePriceFreshness, usePricePolling } from '../../hooks/usePrices';
 

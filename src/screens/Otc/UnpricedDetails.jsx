@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { DetailRow } from '../../components/DetailRow';
+import { Card } from '../../components/layout/Card';
+import { DetailRow } from '../../components/rows/DetailRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetConfigQuery } from '../../services/configApi';
 import { ReferencePriceRow } from './ReferencePriceRow';

@@ -1,5 +1,5 @@
 import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
-import { calculateShortfall } from '../Trade/order';
+import { calculateShortfall } from '../../utils/tradeOrder';
 import { toTrade } from './toTrade';
 
 /** Returns what the wallet lacks to accept a quote, or null if that is nothing or unknown. */

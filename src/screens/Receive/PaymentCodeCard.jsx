@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { Logo } from '../../components/Logo';
-import { Text } from '../../components/Text';
-import { ThemeProvider } from '../../components/ThemeProvider';
+import { Logo } from '../../components/graphics/Logo';
+import { Text } from '../../components/text/Text';
+import { ThemeProvider } from '../../components/layout/ThemeProvider';
 import palettes from '../../constants/colors.json';
 
 const QR_CODE_SIZE = 168;

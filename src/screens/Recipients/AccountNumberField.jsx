@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../components/TextField';
+import { TextField } from '../../components/forms/TextField';
 
 const INPUT_MODES = { mobile: 'tel', digits: 'numeric', alphanumeric: 'text', rib: 'text' };
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LinkCard } from '../../components/LinkCard';
-import { Notice } from '../../components/Notice';
-import { OptionSheet } from '../../components/OptionSheet';
+import { LinkCard } from '../../components/layout/LinkCard';
+import { Notice } from '../../components/feedback/Notice';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 
 /** Picks one of the phone's contacts. Without `onNumberPicked`, only the name is used. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Flag } from '../../components/Flag';
-import { SelectField } from '../../components/SelectField';
+import { Flag } from '../../components/graphics/Flag';
+import { SelectField } from '../../components/forms/SelectField';
 
 export function CountryField({ control, corridors, onChange }) {
   const { t, i18n } = useTranslation();

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { IconButton } from '../../components/IconButton';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { IconButton } from '../../components/buttons/IconButton';
 import { useDeleteRecipientMutation } from '../../services/recipientsApi';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { showSuccessToast } from '../../utils/toasts';

@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { Icon } from '../../components/graphics/Icon';
+import { Text } from '../../components/text/Text';
 
 const ICONS = {
   mobile_money: 'phone-portrait-outline',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { DetailRow } from '../../components/DetailRow';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { DetailRow } from '../../components/rows/DetailRow';
 
 export function NameCheckSheet({ nameCheck: { result, accountName, values }, onConfirm, onClose }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { SelectField } from '../../components/SelectField';
-import { TextField } from '../../components/TextField';
+import { SelectField } from '../../components/forms/SelectField';
+import { TextField } from '../../components/forms/TextField';
 
 /** Takes the mobile money provider or the bank. In Australia, a BSB identifies the bank. */
 export function ProviderField({ control, corridor, method, onSubmit }) {

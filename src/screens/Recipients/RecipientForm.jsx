@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { DiscardGuard } from '../../components/DiscardGuard';
-import { FormFooter } from '../../components/FormFooter';
-import { Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
+import { DiscardGuard } from '../../components/forms/DiscardGuard';
+import { FormFooter } from '../../components/forms/FormFooter';
+import { Screen } from '../../components/layout/Screen';
+import { TextField } from '../../components/forms/TextField';
 import { AccountNumberField } from './AccountNumberField';
 import { ContactPicker } from './ContactPicker';
 import { CountryField } from './CountryField';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { FieldsSkeleton } from '../../components/FieldsSkeleton';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
+import { FieldsSkeleton } from '../../components/feedback/FieldsSkeleton';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Screen } from '../../components/layout/Screen';
 import { useGetCorridorsQuery } from '../../services/corridorsApi';
 import { useGetRecipientQuery } from '../../services/recipientsApi';
 import { combineQueries } from '../../utils/combineQueries';

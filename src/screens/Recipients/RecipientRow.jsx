@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
+import { Avatar } from '../../components/graphics/Avatar';
+import { IconButton } from '../../components/buttons/IconButton';
+import { ListRow } from '../../components/rows/ListRow';
 import { useAccountDescription } from '../../hooks/useAccountDescription';
 import { useOpenQuote } from '../../hooks/useOpenQuote';
 

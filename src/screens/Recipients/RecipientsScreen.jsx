@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
-import { LinkCard } from '../../components/LinkCard';
-import { ListScreen } from '../../components/ListScreen';
-import { SearchField } from '../../components/SearchField';
+import { Button } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { IconButton } from '../../components/buttons/IconButton';
+import { LinkCard } from '../../components/layout/LinkCard';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { SearchField } from '../../components/forms/SearchField';
 import { useGetRecipientsQuery } from '../../services/recipientsApi';
 import { filterRecipients } from './filterRecipients';
 import { RecipientRow } from './RecipientRow';

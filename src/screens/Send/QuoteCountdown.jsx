@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Countdown } from '../../components/Countdown';
+import { Countdown } from '../../components/feedback/Countdown';
 import { isLocalPayout } from './isLocalPayout';
 
 export function QuoteCountdown({ quote }) {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FooterHint } from '../../components/FooterHint';
-import { TextButton } from '../../components/TextButton';
+import { FooterHint } from '../../components/forms/FooterHint';
+import { TextButton } from '../../components/buttons/TextButton';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 
 /** Explains a result of findQuoteRestriction, and offers a top-up that covers any shortfall. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../components/Avatar';
-import { DetailHeader } from '../../components/DetailHeader';
-import { StatusBadge } from '../../components/StatusBadge';
+import { Avatar } from '../../components/graphics/Avatar';
+import { DetailHeader } from '../../components/layout/DetailHeader';
+import { StatusBadge } from '../../components/feedback/StatusBadge';
 import { useTransferFormatters } from '../../hooks/useTransferFormatters';
 import { describeStatus, getPhase } from './transferStatus';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/feedback/Notice';
 import { useFormatters } from '../../hooks/useFormatters';
 
 /** Renders only when `quote` exceeds the typical maximum of the recipient's mobile wallet. */

@@ -1,8 +1,8 @@
-import { PayeeLookupScreen } from './PayeeLookupScreen';
-import { SendConfirmScreen } from './SendConfirmScreen';
-import { SendQuoteScreen } from './SendQuoteScreen';
-import { TransferDetailScreen } from './TransferDetailScreen';
-import { TransferResultScreen } from './TransferResultScreen';
+import { PayeeLookupScreen } from './Quote/PayeeLookupScreen';
+import { SendConfirmScreen } from './Confirm/SendConfirmScreen';
+import { SendQuoteScreen } from './Quote/SendQuoteScreen';
+import { TransferDetailScreen } from './Transfer/TransferDetailScreen';
+import { TransferResultScreen } from './Transfer/TransferResultScreen';
 
 export const sendRoutes = [
   {

@@ -1,10 +1,10 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DiscardGuard } from '../../components/DiscardGuard';
-import { FormFooter } from '../../components/FormFooter';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
+import { DiscardGuard } from '../../components/forms/DiscardGuard';
+import { FormFooter } from '../../components/forms/FormFooter';
+import { Notice } from '../../components/feedback/Notice';
+import { Screen } from '../../components/layout/Screen';
+import { TextField } from '../../components/forms/TextField';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormErrors } from '../../hooks/useFormErrors';
 import { useUpdateMeMutation } from '../../services/usersApi';

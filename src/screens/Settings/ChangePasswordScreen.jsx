@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DiscardGuard } from '../../components/DiscardGuard';
-import { FormFooter } from '../../components/FormFooter';
-import { PasswordField } from '../../components/PasswordField';
-import { Screen } from '../../components/Screen';
+import { DiscardGuard } from '../../components/forms/DiscardGuard';
+import { FormFooter } from '../../components/forms/FormFooter';
+import { PasswordField } from '../../components/forms/PasswordField';
+import { Screen } from '../../components/layout/Screen';
 import { useFormErrors } from '../../hooks/useFormErrors';
 import { useChangePasswordMutation } from '../../services/passwordsApi';
 import { showSuccessToast } from '../../utils/toasts';

@@ -1,6 +1,6 @@
-import { Card } from '../../components/Card';
-import { IconCircle } from '../../components/IconCircle';
-import { Text } from '../../components/Text';
+import { Card } from '../../components/layout/Card';
+import { IconCircle } from '../../components/graphics/IconCircle';
+import { Text } from '../../components/text/Text';
 
 export function FormIntro({ icon, message }) {
   return (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LanguageSheet } from '../../components/LanguageSheet';
+import { LanguageSheet } from '../../components/sheets/LanguageSheet';
 import { LANGUAGE_NAMES } from '../../constants/languages';
 import { SettingsRow } from './SettingsRow';
 

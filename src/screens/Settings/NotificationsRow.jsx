@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { usePushRegistration } from '../../hooks/usePushRegistration';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { Text } from '../../components/Text';
+import { Avatar } from '../../components/graphics/Avatar';
+import { Text } from '../../components/text/Text';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
 

@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { IconCircle } from '../../components/IconCircle';
-import { ListRow } from '../../components/ListRow';
+import { IconCircle } from '../../components/graphics/IconCircle';
+import { ListRow } from '../../components/rows/ListRow';
 
 const THUMB_TRAVEL = 20;
 const THUMB_TIMING = { duration: 160 };

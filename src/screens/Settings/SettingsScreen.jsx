@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { Screen } from '../../components/Screen';
-import { SectionHeader } from '../../components/SectionHeader';
-import { Text } from '../../components/Text';
+import { Card } from '../../components/layout/Card';
+import { Screen } from '../../components/layout/Screen';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { Text } from '../../components/text/Text';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useGetMeQuery } from '../../services/usersApi';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { signOut } from '../../services/authApi';
 import { SettingsRow } from './SettingsRow';
 

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { DarkCard } from '../../components/DarkCard';
-import { IconCircle } from '../../components/IconCircle';
-import { ListRow } from '../../components/ListRow';
-import { Logo } from '../../components/Logo';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { SectionHeader } from '../../components/SectionHeader';
-import { ListSkeleton } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
+import { Card } from '../../components/layout/Card';
+import { DarkCard } from '../../components/layout/DarkCard';
+import { IconCircle } from '../../components/graphics/IconCircle';
+import { ListRow } from '../../components/rows/ListRow';
+import { Logo } from '../../components/graphics/Logo';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Screen } from '../../components/layout/Screen';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { ListSkeleton } from '../../components/feedback/Skeleton';
+import { Text } from '../../components/text/Text';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { useGetConfigQuery } from '../../services/configApi';
 

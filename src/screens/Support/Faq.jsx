@@ -1,9 +1,9 @@
 import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { IconCircle } from '../../components/IconCircle';
-import { SectionHeader } from '../../components/SectionHeader';
+import { Card } from '../../components/layout/Card';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { IconCircle } from '../../components/graphics/IconCircle';
+import { SectionHeader } from '../../components/layout/SectionHeader';
 import { FaqCard } from './FaqCard';
 import { createFaqEntries, FAQ_TOPICS } from './faqEntries';
 import { searchFaq } from './searchFaq';

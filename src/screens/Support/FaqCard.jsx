@@ -1,10 +1,10 @@
 import { Fragment, useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
-import { Icon } from '../../components/Icon';
-import { Skeleton } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
+import { Card } from '../../components/layout/Card';
+import { Divider } from '../../components/layout/Divider';
+import { Icon } from '../../components/graphics/Icon';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { Text } from '../../components/text/Text';
 
 const SKELETON_WIDTHS = ['w-3/5', 'w-4/5', 'w-1/2', 'w-2/3', 'w-5/6', 'w-3/4'];
 

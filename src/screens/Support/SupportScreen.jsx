@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/IconButton';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
+import { IconButton } from '../../components/buttons/IconButton';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Screen } from '../../components/layout/Screen';
+import { SearchField } from '../../components/forms/SearchField';
 import { useGetConfigQuery } from '../../services/configApi';
 import { ContactCard } from './ContactCard';
 import { Faq } from './Faq';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AmountInput } from '../../components/AmountInput';
-import { Card } from '../../components/Card';
-import { CurrencyPill } from '../../components/CurrencyPill';
-import { DetailRow } from '../../components/DetailRow';
-import { Divider } from '../../components/Divider';
+import { AmountInput } from '../../components/forms/AmountInput';
+import { Card } from '../../components/layout/Card';
+import { CurrencyPill } from '../../components/forms/CurrencyPill';
+import { DetailRow } from '../../components/rows/DetailRow';
+import { Divider } from '../../components/layout/Divider';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getLegAmount, getOtherLeg, getPaidLeg } from './order';
+import { getLegAmount, getOtherLeg, getPaidLeg } from '../../utils/tradeOrder';
 
 export function AmountCard({ form: { selection, amount, setAmount }, tradeQuote, balances }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { BalancePresets } from '../../components/BalancePresets';
-import { getPaidCurrency, getPaidLeg } from './order';
+import { BalancePresets } from '../../components/buttons/BalancePresets';
+import { getPaidCurrency, getPaidLeg } from '../../utils/tradeOrder';
 
 const PRESET_AMOUNTS_AUD = ['50', '100', '500'];
 

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { FooterHint } from '../../components/FooterHint';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/buttons/Button';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { FooterHint } from '../../components/forms/FooterHint';
+import { Notice } from '../../components/feedback/Notice';
 import { useTradingDisabledReason } from '../../hooks/usePrices';
 import { getErrorMessage } from '../../utils/getErrorMessage';
-import { calculateShortfall, getPaidCurrency } from './order';
+import { calculateShortfall, getPaidCurrency } from '../../utils/tradeOrder';
 import { PriceCountdown } from './PriceCountdown';
 
 const ERROR_APPEARANCE = { color: 'negative', icon: 'alert-circle' };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/buttons/Button';
+import { Notice } from '../../components/feedback/Notice';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 
 /** Replaces Confirm for an `otc_required` error, and carries the AUD value to the OTC form. */

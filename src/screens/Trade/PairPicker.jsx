@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { AssetIcon } from '../../components/AssetIcon';
-import { ButtonRow } from '../../components/ButtonRow';
-import { CurrencySheet } from '../../components/CurrencySheet';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
+import { AssetIcon } from '../../components/graphics/AssetIcon';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { CurrencySheet } from '../../components/sheets/CurrencySheet';
+import { Icon } from '../../components/graphics/Icon';
+import { Text } from '../../components/text/Text';
 import { ASSET_CODES } from '../../constants/currencies';
-import { listQuoteCurrencies } from './order';
+import { listQuoteCurrencies } from '../../utils/tradeOrder';
 
 function CurrencyPicker({ label, currencies, value, balances, onChange }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Countdown } from '../../components/Countdown';
+import { Countdown } from '../../components/feedback/Countdown';
 import { QUOTE_REFRESH_SECONDS } from './useTradeQuote';
 
 /** Counts down to the next refresh or, during a submission, to the expiry of `tradeQuote`. */

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { DetailRow } from '../../components/DetailRow';
+import { Card } from '../../components/layout/Card';
+import { DetailRow } from '../../components/rows/DetailRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePrice } from '../../hooks/usePrices';
 import { convertBpsToPercent } from '../../utils/basisPoints';

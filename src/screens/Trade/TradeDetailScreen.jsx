@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { AssetIcon } from '../../components/AssetIcon';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { DetailHeader } from '../../components/DetailHeader';
-import { DetailRow } from '../../components/DetailRow';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { DetailSkeleton } from '../../components/Skeleton';
-import { StatusBadge } from '../../components/StatusBadge';
-import { SupportButton } from '../../components/SupportButton';
+import { AssetIcon } from '../../components/graphics/AssetIcon';
+import { Button } from '../../components/buttons/Button';
+import { Card } from '../../components/layout/Card';
+import { DetailHeader } from '../../components/layout/DetailHeader';
+import { DetailRow } from '../../components/rows/DetailRow';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Screen } from '../../components/layout/Screen';
+import { DetailSkeleton } from '../../components/feedback/Skeleton';
+import { StatusBadge } from '../../components/feedback/StatusBadge';
+import { SupportButton } from '../../components/buttons/SupportButton';
 import { ASSETS } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetTradeQuery } from '../../services/tradesApi';
 import { PriceTerms } from './PriceTerms';
-import { TradeAmountRows } from './TradeAmountRows';
+import { TradeAmountRows } from '../../components/trading/TradeAmountRows';
 
 function TradeDetail({ trade }) {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Card } from '../../components/Card';
-import { DetailRow } from '../../components/DetailRow';
-import { ResultHeader } from '../../components/ResultHeader';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/buttons/Button';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { Card } from '../../components/layout/Card';
+import { DetailRow } from '../../components/rows/DetailRow';
+import { ResultHeader } from '../../components/layout/ResultHeader';
+import { Screen } from '../../components/layout/Screen';
 import { ASSETS } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
-import { TradeAmountRows } from './TradeAmountRows';
+import { TradeAmountRows } from '../../components/trading/TradeAmountRows';
 
 export function TradeResultScreen({ navigation, route }) {
   const { t } = useTranslation();

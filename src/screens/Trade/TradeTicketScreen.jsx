@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { DetailRowsSkeleton, Skeleton } from '../../components/Skeleton';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Screen } from '../../components/layout/Screen';
+import { DetailRowsSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { useResultNavigation } from '../../hooks/useResultNavigation';
 import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
 import { getTicketTitle } from './getTicketTitle';
-import { createSelection } from './order';
+import { createSelection } from '../../utils/tradeOrder';
 import { TradeTicket } from './TradeTicket';
 
 function TicketSkeleton() {

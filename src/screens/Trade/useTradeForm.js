@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAmountField } from '../../hooks/useAmountField';
 import { useFormatters } from '../../hooks/useFormatters';
-import { buildOrder, createSelection } from './order';
+import { buildOrder, createSelection } from '../../utils/tradeOrder';
 
 /** Holds the ticket's selection and amount, and derives the order from them. */
 export function useTradeForm({ initialSelection, initialAmount }) {

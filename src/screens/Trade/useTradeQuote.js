@@ -3,7 +3,7 @@ import { useIsExpired } from '../../hooks/useDeadline';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useGetTradeQuoteQuery } from '../../services/tradesApi';
-import { isQuoteForOrder } from './order';
+import { isQuoteForOrder } from '../../utils/tradeOrder';
 
 const TYPING_DELAY_MS = 300;
 // A quote is firm for 15 seconds, so the one on screen outlasts the biometric prompt.

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CurrencyPill } from '../../components/CurrencyPill';
-import { CurrencySheet } from '../../components/CurrencySheet';
+import { CurrencyPill } from '../../components/forms/CurrencyPill';
+import { CurrencySheet } from '../../components/sheets/CurrencySheet';
 import { ASSET_CODES, ASSETS } from '../../constants/currencies';
 
 /** A currency pill that offers every asset, each with its entry in `balances`. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { IconCircle } from '../../components/IconCircle';
-import { ListRow } from '../../components/ListRow';
+import { IconCircle } from '../../components/graphics/IconCircle';
+import { ListRow } from '../../components/rows/ListRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { abbreviateAmount } from './abbreviateAmount';
 

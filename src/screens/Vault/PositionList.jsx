@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import { AssetIcon } from '../../components/AssetIcon';
-import { Card } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { SectionHeader } from '../../components/SectionHeader';
-import { Text } from '../../components/Text';
+import { AssetIcon } from '../../components/graphics/AssetIcon';
+import { Card } from '../../components/layout/Card';
+import { ListRow } from '../../components/rows/ListRow';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { Text } from '../../components/text/Text';
 import { ASSETS } from '../../constants/currencies';
 import { useBalanceMask } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AmountText } from '../../components/AmountText';
-import { Card } from '../../components/Card';
-import { DetailRow } from '../../components/DetailRow';
-import { Divider } from '../../components/Divider';
-import { Text } from '../../components/Text';
+import { AmountText } from '../../components/text/AmountText';
+import { Card } from '../../components/layout/Card';
+import { DetailRow } from '../../components/rows/DetailRow';
+import { Divider } from '../../components/layout/Divider';
+import { Text } from '../../components/text/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePrice, usePricePolling } from '../../hooks/usePrices';
 

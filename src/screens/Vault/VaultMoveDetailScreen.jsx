@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { AssetIcon } from '../../components/AssetIcon';
-import { DetailHeader } from '../../components/DetailHeader';
-import { StatusBadge } from '../../components/StatusBadge';
+import { AssetIcon } from '../../components/graphics/AssetIcon';
+import { DetailHeader } from '../../components/layout/DetailHeader';
+import { StatusBadge } from '../../components/feedback/StatusBadge';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetVaultMoveQuery } from '../../services/vaultApi';
 import { VaultMoveSummary } from './VaultMoveSummary';

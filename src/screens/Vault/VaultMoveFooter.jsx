@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { FooterHint } from '../../components/FooterHint';
-import { Notice } from '../../components/Notice';
+import { Button } from '../../components/buttons/Button';
+import { FooterHint } from '../../components/forms/FooterHint';
+import { Notice } from '../../components/feedback/Notice';
 import { useCustomerDisabledReason } from '../../hooks/useCustomerDisabledReason';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { useResultNavigation } from '../../hooks/useResultNavigation';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ResultHeader } from '../../components/ResultHeader';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/buttons/Button';
+import { ResultHeader } from '../../components/layout/ResultHeader';
+import { Screen } from '../../components/layout/Screen';
 import { useFormatters } from '../../hooks/useFormatters';
 import { VaultMoveSummary } from './VaultMoveSummary';
 

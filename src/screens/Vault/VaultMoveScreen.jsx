@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { DetailRowsSkeleton, Skeleton } from '../../components/Skeleton';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Screen } from '../../components/layout/Screen';
+import { DetailRowsSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { useGetVaultQuery } from '../../services/vaultApi';
 import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
 import { combineQueries } from '../../utils/combineQueries';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { DetailRow } from '../../components/DetailRow';
+import { Card } from '../../components/layout/Card';
+import { DetailRow } from '../../components/rows/DetailRow';
 import { useFormatters } from '../../hooks/useFormatters';
 
 /** @param {{ move: import('../../services/vaultApi').VaultMove }} props */

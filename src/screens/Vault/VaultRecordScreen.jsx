@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { DetailSkeleton } from '../../components/Skeleton';
-import { SupportButton } from '../../components/SupportButton';
+import { Button } from '../../components/buttons/Button';
+import { QueryState } from '../../components/feedback/QueryState';
+import { Screen } from '../../components/layout/Screen';
+import { DetailSkeleton } from '../../components/feedback/Skeleton';
+import { SupportButton } from '../../components/buttons/SupportButton';
 
 /** The frame of a move's or a payment's detail. It renders `children(record)` once `query` loads. */
 export function VaultRecordScreen({ title, query, children }) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
-import { ListScreen } from '../../components/ListScreen';
-import { SectionHeader } from '../../components/SectionHeader';
-import { ListSkeleton, Skeleton } from '../../components/Skeleton';
+import { Card } from '../../components/layout/Card';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ListScreen } from '../../components/layout/ListScreen';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { ListSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { ASSET_CODES } from '../../constants/currencies';
 import { useGetVaultQuery, useListInterestPaymentsInfiniteQuery } from '../../services/vaultApi';
 import { combineQueries } from '../../utils/combineQueries';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SectionHeader } from '../../components/SectionHeader';
-import { SelectField } from '../../components/SelectField';
-import { TextField } from '../../components/TextField';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { SelectField } from '../../components/forms/SelectField';
+import { TextField } from '../../components/forms/TextField';
 
 const STATE_CODES = ['ACT', 'NSW', 'NT', 'QLD', 'SA', 'TAS', 'VIC', 'WA'];
 

@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SectionHeader } from '../../components/SectionHeader';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { TextField } from '../../components/TextField';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { SegmentedControl } from '../../components/buttons/SegmentedControl';
+import { TextField } from '../../components/forms/TextField';
 
 const DOC_TYPES = ['passport', 'licence'];
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/Card';
-import { DetailRow } from '../../components/DetailRow';
-import { QueryState } from '../../components/QueryState';
-import { DetailRowsSkeleton } from '../../components/Skeleton';
+import { Card } from '../../components/layout/Card';
+import { DetailRow } from '../../components/rows/DetailRow';
+import { QueryState } from '../../components/feedback/QueryState';
+import { DetailRowsSkeleton } from '../../components/feedback/Skeleton';
 import { useFormatters } from '../../hooks/useFormatters';
 
 const formatLocality = ({ suburb, state, postcode }) => `${suburb} ${state} ${postcode}`;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ResultHeader } from '../../components/ResultHeader';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/buttons/Button';
+import { ResultHeader } from '../../components/layout/ResultHeader';
+import { Screen } from '../../components/layout/Screen';
 
 export function VerificationApproved() {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
+import { Button } from '../../components/buttons/Button';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Screen } from '../../components/layout/Screen';
 import { useGetKycQuery } from '../../services/kycApi';
 import { SubmissionSummary } from './SubmissionSummary';
 

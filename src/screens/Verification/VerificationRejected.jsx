@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { SupportButton } from '../../components/SupportButton';
+import { Button } from '../../components/buttons/Button';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Notice } from '../../components/feedback/Notice';
+import { Screen } from '../../components/layout/Screen';
+import { SupportButton } from '../../components/buttons/SupportButton';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useGetKycQuery } from '../../services/kycApi';
 import { SubmissionSummary } from './SubmissionSummary';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { FieldMessage } from '../../../src/components/FieldMessage';
-import { Input } from '../../../src/components/Input';
-import { Notice } from '../../../src/components/Notice';
+import { FieldMessage } from '../../../src/components/forms/FieldMessage';
+import { Input } from '../../../src/components/forms/Input';
+import { Notice } from '../../../src/components/feedback/Notice';
 import { loadFonts } from '../../../src/shell/loadFonts';
 import { renderComponent } from '../../support/renderComponent';
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, Keyboard } from 'react-native';
-import { Sheet } from '../../../src/components/Sheet';
+import { Sheet } from '../../../src/components/sheets/Sheet';
 import { renderComponent } from '../../support/renderComponent';
 
 function Sheets({ visibleTitles }) {

@@ -1,5 +1,0 @@
-import { defineErrors } from '../errors.js';
-
-export const createLedgerError = defineErrors({
-  insufficient_balance: { status: 422, message: 'Insufficient balance' },
-});

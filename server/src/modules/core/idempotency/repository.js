@@ -1,0 +1,25 @@
+import { executeStatement, queryRow, sql } from '../../../db/sql.js';
+
+export function selectResult(context, { userId, key }) {
+  return queryRow(
+    context,
+    sql`SELECT request_hash, status_code, body FROM idempotency_keys
+        WHERE user_id = ${userId} AND key = ${key}`,
+  );
+}
+
+export function insertResult(context, { userId, key, requestHash, statusCode, body }) {
+  return executeStatement(
+    context,
+    sql`INSERT INTO idempotency_keys (user_id, key, request_hash, status_code, body, created_at)
+        VALUES (${userId}, ${key}, ${requestHash}, ${statusCode}, ${JSON.stringify(body)},
+                ${context.clock.now()})`,
+  );
+}
+
+export function deleteResultsBefore(context, cutoffTime) {
+  return executeStatement(
+    context,
+    sql`DELETE FROM idempotency_keys WHERE created_at < ${cutoffTime}`,
+  );
+}

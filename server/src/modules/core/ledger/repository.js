@@ -1,0 +1,58 @@
+import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
+import { WALLET_CURRENCIES } from '../../../utils/currencies.js';
+
+/** Creates every balance row of a new user, so that a posting only ever updates them. */
+export function insertBalances(context, userId) {
+  return executeStatement(
+    context,
+    sql`INSERT INTO balances (user_id, account, currency)
+        SELECT ${userId}, account, currency
+        FROM unnest(ARRAY['available', 'locked', 'vault']) AS account,
+             unnest(${WALLET_CURRENCIES}::text[]) AS currency`,
+  );
+}
+
+/** Returns `{ id, account, currency, amount }` for each account and currency of the user. */
+export function selectBalances(context, userId) {
+  return queryRows(
+    context,
+    sql`SELECT id, account, currency, amount FROM balances WHERE user_id = ${userId}`,
+  );
+}
+
+/** Returns the balance of the customer account `account` in `currency`. */
+export async function getBalance(context, account, currency) {
+  const { amount } = await queryRow(
+    context,
+    sql`SELECT amount FROM balances
+        WHERE user_id = ${account.userId} AND account = ${account.name} AND currency = ${currency}`,
+  );
+  return amount;
+}
+
+/**
+ * Inserts `entries` and adds them to their customer balances. Those rows exist, so the second insert
+ * always conflicts. It replaces UPDATE with a join, whose cached plan can scan all of `balances`.
+ */
+export function insertEntries(context, entries) {
+  const getColumn = (key) => entries.map((entry) => entry[key]);
+  return executeStatement(
+    context,
+    sql`WITH entries AS (
+          INSERT INTO ledger_entries
+            (posting_id, type, reference_id, user_id, account, currency, amount, created_at)
+          SELECT *, ${context.clock.now()}::timestamptz FROM unnest(
+            ${getColumn('postingId')}::uuid[], ${getColumn('type')}::text[],
+            ${getColumn('referenceId')}::uuid[], ${getColumn('userId')}::uuid[],
+            ${getColumn('account')}::text[], ${getColumn('currency')}::text[],
+            ${getColumn('amount')}::numeric[])
+          RETURNING user_id, account, currency, amount
+        )
+        INSERT INTO balances (user_id, account, currency)
+        SELECT DISTINCT user_id, account, currency FROM entries WHERE user_id IS NOT NULL
+        ON CONFLICT (user_id, account, currency) DO UPDATE SET amount = balances.amount + (
+          SELECT sum(entries.amount) FROM entries
+          WHERE (entries.user_id, entries.account, entries.currency)
+              = (balances.user_id, balances.account, balances.currency))`,
+  );
+}

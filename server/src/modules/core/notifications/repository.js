@@ -1,0 +1,59 @@
+import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
+
+const MAXIMUM_UNREAD_COUNT = 100;
+
+const getLastReadSequenceSql = (userId) =>
+  sql`coalesce((SELECT last_read_sequence FROM notification_reads WHERE user_id = ${userId}), 0)`;
+
+/** Returns `{ id, hasPushToken }` for each new notification. */
+export function insertNotifications(context, notifications) {
+  return queryRows(
+    context,
+    sql`INSERT INTO notifications (user_id, type, resource_id, created_at)
+        SELECT *, ${context.clock.now()}::timestamptz
+        FROM json_to_recordset(${JSON.stringify(notifications)})
+          AS notification ("userId" uuid, type text, "resourceId" uuid)
+        RETURNING id, EXISTS (
+          SELECT FROM sessions JOIN push_tokens ON push_tokens.session_id = sessions.id
+          WHERE sessions.user_id = notifications.user_id) AS has_push_token`,
+  );
+}
+
+export function selectNotifications(context, { userId, beforeSequence, rowLimit }) {
+  return queryRows(
+    context,
+    sql`SELECT id, sequence, type, resource_id, created_at, counterparty_name, amount, currency,
+               sequence <= ${getLastReadSequenceSql(userId)} AS is_read
+        FROM notifications
+        LEFT JOIN LATERAL (
+          SELECT counterparty_name, amount, currency FROM activities
+          WHERE resource_id = notifications.resource_id AND user_id = notifications.user_id
+          LIMIT 1) AS activity ON true
+        WHERE user_id = ${userId} AND sequence < ${beforeSequence}
+        ORDER BY sequence DESC LIMIT ${rowLimit}`,
+  );
+}
+
+/** Counts up to MAXIMUM_UNREAD_COUNT, so that the cost does not grow with the user's history. */
+export async function countUnreadNotifications(context, userId) {
+  const { count } = await queryRow(
+    context,
+    sql`SELECT count(*) FROM (
+          SELECT FROM notifications
+          WHERE user_id = ${userId} AND sequence > ${getLastReadSequenceSql(userId)}
+          ORDER BY sequence DESC LIMIT ${MAXIMUM_UNREAD_COUNT}) AS unread`,
+  );
+  return count;
+}
+
+/** Advances the user's read position to `lastNotificationId`. It never moves back. */
+export function upsertLastRead(context, { userId, lastNotificationId }) {
+  return executeStatement(
+    context,
+    sql`INSERT INTO notification_reads (user_id, last_read_sequence)
+        SELECT user_id, sequence FROM notifications
+        WHERE user_id = ${userId} AND id = ${lastNotificationId}
+        ON CONFLICT (user_id) DO UPDATE SET last_read_sequence =
+          greatest(notification_reads.last_read_sequence, excluded.last_read_sequence)`,
+  );
+}

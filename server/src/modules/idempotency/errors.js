@@ -1,8 +1,0 @@
-import { defineErrors } from '../../errors.js';
-
-export const createIdempotencyError = defineErrors({
-  idempotency_key_reused: {
-    status: 422,
-    message: 'This request was already sent with different details.',
-  },
-});

@@ -1,0 +1,33 @@
+import { randomBytes } from 'node:crypto';
+import { addHours } from 'date-fns/addHours';
+import { millisecondsInHour } from 'date-fns/constants';
+import { hashText } from '../../../utils/hashing.js';
+import { insertSession, selectSessionUser, updateSessionExpiry } from './repository.js';
+
+const IDLE_TIMEOUT_HOURS = 30 * 24;
+const EXTENSION_INTERVAL_MS = millisecondsInHour;
+
+/** Creates a session and returns its token, of which only the hash is stored. */
+export async function createSession(context, userId) {
+  const token = randomBytes(32).toString('base64url');
+  const expiresAt = getSessionExpiry(context);
+  await insertSession(context, { userId, tokenHash: hashText(token), expiresAt });
+  return token;
+}
+
+/** Returns `{ id, user }` for a valid `token`, and extends its session at most once an hour. */
+export async function findSession(context, token) {
+  const row = await selectSessionUser(context, hashText(token));
+  if (!row) return undefined;
+
+  const { sessionId, sessionExpiresAt, ...user } = row;
+  const expiresAt = getSessionExpiry(context);
+  if (expiresAt - sessionExpiresAt >= EXTENSION_INTERVAL_MS) {
+    await updateSessionExpiry(context, { sessionId, expiresAt });
+  }
+  return { id: sessionId, user };
+}
+
+function getSessionExpiry({ clock }) {
+  return addHours(clock.now(), IDLE_TIMEOUT_HOURS);
+}

@@ -1,0 +1,95 @@
+import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
+import { CUSTOMER_SUMMARY } from '../users/repository.js';
+
+const CUSTOMER_COLUMNS = sql`
+  submission.id, submission.user_id, submission.status, submission.legal_name, submission.dob,
+  submission.address, submission.doc_type, submission.submitted_at`;
+
+const SELECT_FOR_OPERATOR = sql`
+  SELECT ${CUSTOMER_COLUMNS}, submission.sequence, submission.encrypted_doc_number,
+         submission.reject_reason, submission.reviewed_by, submission.reviewed_at,
+         ${CUSTOMER_SUMMARY} AS customer,
+         (SELECT coalesce(json_agg(${CUSTOMER_SUMMARY} ORDER BY users.sequence), '[]') FROM users
+          WHERE users.id <> submission.user_id AND users.id IN
+            (SELECT user_id FROM kyc_submissions WHERE doc_hash = submission.doc_hash)
+         ) AS duplicate_customers
+  FROM kyc_submissions AS submission JOIN users ON users.id = submission.user_id`;
+
+const IS_QUEUED = sql`submission.status = 'pending' AND users.closed_at IS NULL`;
+
+export function insertSubmission(context, submission) {
+  const { userId, legalName, dob, address, docType, encryptedDocNumber, docHash } = submission;
+  return queryRow(
+    context,
+    sql`INSERT INTO kyc_submissions AS submission (user_id, legal_name, dob, address, doc_type,
+          encrypted_doc_number, doc_hash, submitted_at)
+        VALUES (${userId}, ${legalName}, ${dob}, ${JSON.stringify(address)}, ${docType},
+          ${encryptedDocNumber}, ${docHash}, ${context.clock.now()})
+        RETURNING ${CUSTOMER_COLUMNS}`,
+  );
+}
+
+export function selectLatestSubmission(context, userId) {
+  return queryRow(
+    context,
+    sql`SELECT ${CUSTOMER_COLUMNS} FROM kyc_submissions AS submission
+        WHERE user_id = ${userId} ORDER BY sequence DESC LIMIT 1`,
+  );
+}
+
+/** Returns `{ legalName, dob, address }` of the user's approved submission. */
+export function selectApprovedIdentity(context, userId) {
+  return queryRow(
+    context,
+    sql`SELECT legal_name, dob, address FROM kyc_submissions
+        WHERE user_id = ${userId} AND status = 'approved'`,
+  );
+}
+
+export function selectOperatorSubmission(context, submissionId) {
+  return queryRow(context, sql`${SELECT_FOR_OPERATOR} WHERE submission.id = ${submissionId}`);
+}
+
+export function selectPendingSubmissions(context, { afterSequence, rowLimit }) {
+  return queryRows(
+    context,
+    sql`${SELECT_FOR_OPERATOR}
+        WHERE ${IS_QUEUED} AND submission.sequence > ${afterSequence}
+        ORDER BY submission.sequence LIMIT ${rowLimit}`,
+  );
+}
+
+/** Returns `{ count, oldestAt }` of the submissions that are waiting for a decision. */
+export function selectKycQueueSummary(context) {
+  return queryRow(
+    context,
+    sql`SELECT count(*), min(submitted_at) AS oldest_at
+        FROM kyc_submissions AS submission JOIN users ON users.id = submission.user_id
+        WHERE ${IS_QUEUED}`,
+  );
+}
+
+/** Returns false if the submission is no longer pending. */
+export async function updatePendingSubmission(context, decision) {
+  const { submissionId, status, reason, operatorId } = decision;
+  const rowCount = await executeStatement(
+    context,
+    sql`UPDATE kyc_submissions
+        SET status = ${status}, reject_reason = ${reason}, reviewed_by = ${operatorId},
+            reviewed_at = ${context.clock.now()}
+        WHERE id = ${submissionId} AND status = 'pending'`,
+  );
+  return rowCount === 1;
+}
+
+/** Copies the status, reason and name of a submission to its user, where every request reads them. */
+export function copySubmissionToUser(context, submissionId) {
+  return executeStatement(
+    context,
+    sql`UPDATE users
+        SET kyc_status = submission.status, kyc_reject_reason = submission.reject_reason,
+            legal_name = submission.legal_name
+        FROM kyc_submissions AS submission
+        WHERE submission.id = ${submissionId} AND users.id = submission.user_id`,
+  );
+}

@@ -1,0 +1,71 @@
+import { readPage } from '../../../db/paging.js';
+import { createCommonError } from '../../../errors.js';
+import { insertAuditEntry } from '../../core/audit/repository.js';
+import { recordNotifications } from '../../core/notifications/service.js';
+import { createUserError } from '../users/errors.js';
+import { withUserLock } from '../users/service.js';
+import { createKycError } from './errors.js';
+import {
+  copySubmissionToUser,
+  selectOperatorSubmission,
+  selectPendingSubmissions,
+  updatePendingSubmission,
+} from './repository.js';
+import { formatOperatorSubmission } from './responses.js';
+
+export function listPendingSubmissions(context, pageQuery) {
+  return readPage(
+    pageQuery,
+    (range) => selectPendingSubmissions(context, range),
+    (submission) => formatOperatorSubmission(context, submission),
+  );
+}
+
+export async function getSubmission(context, submissionId) {
+  const submission = await selectOperatorSubmission(context, submissionId);
+  if (!submission) throw createCommonError('not_found');
+  return formatOperatorSubmission(context, submission);
+}
+
+export function approveSubmission(context, { operatorId, submissionId }) {
+  return decideSubmission(context, {
+    operatorId,
+    submissionId,
+    status: 'approved',
+    eventType: 'kyc_approved',
+  });
+}
+
+export function rejectSubmission(context, { operatorId, submissionId, reason }) {
+  return decideSubmission(context, {
+    operatorId,
+    submissionId,
+    status: 'rejected',
+    eventType: 'kyc_rejected',
+    reason: reason.trim(),
+  });
+}
+
+async function decideSubmission(context, decision) {
+  const { operatorId, submissionId, eventType, reason } = decision;
+  const { userId } = await getSubmission(context, submissionId);
+  if (userId === operatorId) throw createKycError('own_kyc_submission');
+
+  return withUserLock(context, userId, async (transaction, user) => {
+    if (user.closedAt) throw createUserError('account_closed');
+
+    const wasPending = await updatePendingSubmission(transaction, decision);
+    if (!wasPending) throw createKycError('kyc_already_decided');
+
+    await copySubmissionToUser(transaction, submissionId);
+    await recordNotifications(transaction, [{ userId, type: eventType, resourceId: submissionId }]);
+    await insertAuditEntry(transaction, {
+      operatorId,
+      action: eventType,
+      customerId: userId,
+      resourceId: submissionId,
+      details: { reason },
+    });
+    return getSubmission(transaction, submissionId);
+  });
+}

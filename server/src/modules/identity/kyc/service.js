@@ -1,0 +1,26 @@
+import { getSydneyDate } from '../../../utils/dates.js';
+import { withUserLock } from '../users/service.js';
+import { protectDocument } from './documents.js';
+import { createKycError } from './errors.js';
+import { normalizeIdentity } from './identity.js';
+import { copySubmissionToUser, insertSubmission, selectLatestSubmission } from './repository.js';
+
+const SUBMITTABLE_STATUSES = ['none', 'rejected'];
+
+export async function getKyc(context, { id: userId, kycStatus, kycRejectReason }) {
+  return { kycStatus, kycRejectReason, submission: await selectLatestSubmission(context, userId) };
+}
+
+export function submitKyc(context, { userId, fields }) {
+  const identity = normalizeIdentity(fields, getSydneyDate(context.clock.now()));
+  const document = protectDocument(context.config.documentEncryptionKey, identity);
+
+  return withUserLock(context, userId, async (transaction, { kycStatus }) => {
+    if (!SUBMITTABLE_STATUSES.includes(kycStatus)) {
+      throw createKycError('kyc_already_submitted', { kycStatus });
+    }
+    const submission = await insertSubmission(transaction, { userId, ...identity, ...document });
+    await copySubmissionToUser(transaction, submission.id);
+    return { kycStatus: submission.status, kycRejectReason: null, submission };
+  });
+}

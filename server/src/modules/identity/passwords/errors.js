@@ -1,0 +1,15 @@
+import { defineErrors } from '../../../errors.js';
+
+export const createPasswordError = defineErrors({
+  // Not 401, which tells the app that its session has ended.
+  incorrect_password: {
+    status: 422,
+    field: 'currentPassword',
+    message: "That isn't your current password.",
+  },
+  invalid_reset_code: {
+    status: 422,
+    field: 'code',
+    message: 'That code is incorrect or no longer valid. Check it, or request a new one.',
+  },
+});

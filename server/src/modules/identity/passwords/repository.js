@@ -1,0 +1,48 @@
+import { executeStatement, queryRow, sql } from '../../../db/sql.js';
+
+export function upsertPasswordReset(context, { userId, codeHash, expiresAt }) {
+  return executeStatement(
+    context,
+    sql`INSERT INTO password_resets (user_id, code_hash, expires_at)
+        VALUES (${userId}, ${codeHash}, ${expiresAt})
+        ON CONFLICT (user_id) DO UPDATE
+        SET code_hash = excluded.code_hash, expires_at = excluded.expires_at, attempt_count = 0`,
+  );
+}
+
+/**
+ * Counts one attempt at the reset code of the open account with `email`, and returns
+ * `{ userId, codeHash }`. Returns undefined if there is no unexpired code with attempts left.
+ */
+export function incrementAttemptCount(context, { email, maximumAttemptCount }) {
+  return queryRow(
+    context,
+    sql`UPDATE password_resets SET attempt_count = attempt_count + 1
+        FROM users
+        WHERE users.id = user_id AND email = ${email} AND closed_at IS NULL
+          AND attempt_count < ${maximumAttemptCount} AND expires_at > ${context.clock.now()}
+        RETURNING user_id, code_hash`,
+  );
+}
+
+export function selectPasswordReset(context, userId) {
+  return queryRow(context, sql`SELECT code_hash FROM password_resets WHERE user_id = ${userId}`);
+}
+
+export function deletePasswordReset(context, userId) {
+  return executeStatement(context, sql`DELETE FROM password_resets WHERE user_id = ${userId}`);
+}
+
+export function deleteExpiredPasswordResets(context) {
+  return executeStatement(
+    context,
+    sql`DELETE FROM password_resets WHERE expires_at <= ${context.clock.now()}`,
+  );
+}
+
+export function updatePasswordHash(context, { userId, passwordHash }) {
+  return executeStatement(
+    context,
+    sql`UPDATE users SET password_hash = ${passwordHash} WHERE id = ${userId}`,
+  );
+}

@@ -1,7 +1,0 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-import { checkPushReceipts, SEND_PUSH_JOB, sendPushes } from './push.js';
-
-export const notificationJobs = [
-  { name: SEND_PUSH_JOB, run: sendPushes },
-  { name: 'check_push_receipts', intervalMs: 15 * millisecondsInMinute, run: checkPushReceipts },
-];

@@ -1,0 +1,22 @@
+import { findBalance } from '../../core/ledger/balances.js';
+import { formatAmount } from '../../../utils/amounts.js';
+import { ASSETS } from '../../../utils/currencies.js';
+
+export function formatCustomerMatch({
+  id,
+  email,
+  handle,
+  legalName,
+  kycStatus,
+  isFrozen,
+  closedAt,
+}) {
+  return { id, email, handle, legalName, kycStatus, isFrozen, closedAt };
+}
+
+export function formatVaultBalances(balances) {
+  return ASSETS.map((asset) => {
+    const { amount } = findBalance(balances, 'vault', asset);
+    return { asset, balance: formatAmount(amount, asset) };
+  });
+}

@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { readPage, toSinglePage } from '../../../db/paging.js';
+import { createCommonError } from '../../../errors.js';
+import { getAvailableAccount, getVaultAccount } from '../../core/ledger/accounts.js';
+import { postToLedger } from '../../core/ledger/postings.js';
+import { formatAmount, parseAmount, sumAmounts, ZERO } from '../../../utils/amounts.js';
+import { getSydneyDate } from '../../../utils/dates.js';
+import { recordActivities } from '../../core/activity/service.js';
+import { getPricesAud } from '../../trading/prices/service.js';
+import { getValueAud } from '../../trading/prices/valuation.js';
+import { getAprPct, getNextPaymentDate } from './accrual.js';
+import { settleDueInterest, settleFinalInterest } from './interestService.js';
+import { selectPositions, startAccrual } from './positionRepository.js';
+import { selectRatesFrom } from './rateRepository.js';
+import { insertMove, selectMove, selectPayment, selectPayments } from './repository.js';
+import { formatMove, formatPayment, formatPosition } from './responses.js';
+
+export async function getVault(context, userId) {
+  const today = getSydneyDate(context.clock.now());
+  const rates = await selectRatesFrom(context, today);
+  const pricesAud = await getPricesAud(context);
+  const positions = (await selectPositions(context, userId)).map(({ asset, ...position }) => ({
+    ...position,
+    asset,
+    aprPct: getAprPct(rates, { asset, date: today }),
+    valueAud: getValueAud(pricesAud, { currency: asset, amount: position.balance }),
+    accruedAud: getValueAud(pricesAud, { currency: asset, amount: position.accruedInterest }),
+  }));
+
+  const formatTotal = (key) => formatAmount(sumAmounts(positions.map((item) => item[key])), 'AUD');
+  return {
+    ...toSinglePage(positions.map(formatPosition)),
+    totalValueAud: formatTotal('valueAud'),
+    accruedThisMonthAud: formatTotal('accruedAud'),
+    nextPaymentDate: getNextPaymentDate(today),
+  };
+}
+
+/** Makes a move whose `type` is `deposit` or `withdrawal`. The caller holds the user's lock. */
+export async function createVaultMove(context, { userId, type, asset, amount: amountText }) {
+  const amount = parseAmount(amountText, { currency: asset, field: 'amount' });
+  if (amount.eq(ZERO)) throw createCommonError('invalid_request', { field: 'amount' });
+
+  const today = getSydneyDate(context.clock.now());
+  await settleDueInterest(context, { userIds: [userId], today });
+  await startAccrual(context, { userId, asset, today });
+  return formatMove(await executeMove(context, { userId, type, asset, amount }));
+}
+
+/** Pays accrued interest early and withdraws every balance. The caller holds the user's lock. */
+export async function emptyVault(context, userId) {
+  await settleFinalInterest(context, { userId, today: getSydneyDate(context.clock.now()) });
+
+  const positions = await selectPositions(context, userId);
+  for (const { asset, balance } of positions.filter((position) => position.balance.gt(ZERO))) {
+    await executeMove(context, { userId, type: 'withdrawal', asset, amount: balance });
+  }
+}
+
+export async function getVaultMove(context, { userId, moveId }) {
+  const move = await selectMove(context, { userId, moveId });
+  if (!move) throw createCommonError('not_found');
+  return formatMove(move);
+}
+
+export async function getInterestPayment(context, { userId, paymentId }) {
+  const payment = await selectPayment(context, { userId, paymentId });
+  if (!payment) throw createCommonError('not_found');
+  return formatPayment(payment);
+}
+
+export function listInterestPayments(context, { userId, cursor, limit }) {
+  return readPage(
+    { cursor, limit },
+    (range) => selectPayments(context, { userId, ...range }),
+    formatPayment,
+  );
+}
+
+async function executeMove(context, { userId, type, asset, amount }) {
+  const id = randomUUID();
+  const [wallet, vault] = [getAvailableAccount(userId), getVaultAccount(userId)];
+  const { direction, ...accounts } =
+    type === 'deposit'
+      ? { direction: 'in', from: wallet, to: vault }
+      : { direction: 'out', from: vault, to: wallet };
+  const funds = { currency: asset, amount };
+  const valueAud = getValueAud(await getPricesAud(context), funds);
+
+  await postToLedger(context, [
+    { type: `vault_${type}`, referenceId: id, movements: [{ ...accounts, ...funds }] },
+  ]);
+  await recordActivities(context, [
+    { userId, type: 'vault', direction, resourceId: id, ...funds, valueAud },
+  ]);
+  return insertMove(context, { id, userId, type, asset, amount, valueAud });
+}

@@ -1,0 +1,12 @@
+import { defineErrors } from '../../../errors.js';
+
+export const createQuoteError = defineErrors({
+  transfer_below_minimum: { status: 422, message: 'The least you can send is AUD {minimumAud}.' },
+  transfer_above_maximum: {
+    status: 422,
+    message: 'The most you can send in one transfer is AUD {maximumAud}.',
+  },
+  quote_expired: { status: 409, message: 'Quote expired' },
+  quote_used: { status: 409, message: 'This quote has already been used.' },
+  quote_invalidated: { status: 409, message: 'The recipient has changed. Get a new quote.' },
+});

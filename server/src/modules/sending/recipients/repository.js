@@ -1,0 +1,75 @@
+import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
+
+const COLUMNS = sql`id, user_id, name, country_code, payout_currency, method, account_number,
+  provider_code, last_send_aud, created_at`;
+
+export function insertRecipient(context, recipient) {
+  return queryRow(
+    context,
+    sql`INSERT INTO recipients (user_id, name, country_code, payout_currency, method,
+          account_number, provider_code, created_at)
+        VALUES (${recipient.userId}, ${recipient.name}, ${recipient.countryCode},
+          ${recipient.payoutCurrency}, ${recipient.method}, ${recipient.accountNumber},
+          ${recipient.providerCode}, ${context.clock.now()})
+        RETURNING ${COLUMNS}`,
+  );
+}
+
+export function selectRecipient(context, { userId, recipientId }) {
+  return queryRow(
+    context,
+    sql`SELECT ${COLUMNS} FROM recipients
+        WHERE id = ${recipientId} AND user_id = ${userId} AND deleted_at IS NULL`,
+  );
+}
+
+export function selectRecipients(context, userId) {
+  return queryRows(
+    context,
+    sql`SELECT ${COLUMNS} FROM recipients
+        WHERE user_id = ${userId} AND deleted_at IS NULL ORDER BY sequence`,
+  );
+}
+
+/** Returns the recipients that were paid last, then the newest of those never paid. */
+export function selectRecentRecipients(context, { userId, rowLimit }) {
+  return queryRows(
+    context,
+    sql`SELECT ${COLUMNS} FROM recipients WHERE user_id = ${userId} AND deleted_at IS NULL
+        ORDER BY last_sent_at DESC NULLS LAST, sequence DESC LIMIT ${rowLimit}`,
+  );
+}
+
+export async function countRecipients(context, userId) {
+  const { count } = await queryRow(
+    context,
+    sql`SELECT count(*) FROM recipients WHERE user_id = ${userId} AND deleted_at IS NULL`,
+  );
+  return count;
+}
+
+export function updateRecipientDetails(context, recipientId, details) {
+  return queryRow(
+    context,
+    sql`UPDATE recipients
+        SET name = ${details.name}, country_code = ${details.countryCode},
+          payout_currency = ${details.payoutCurrency}, method = ${details.method},
+          account_number = ${details.accountNumber}, provider_code = ${details.providerCode}
+        WHERE id = ${recipientId} RETURNING ${COLUMNS}`,
+  );
+}
+
+export function markRecipientDeleted(context, recipientId) {
+  return executeStatement(
+    context,
+    sql`UPDATE recipients SET deleted_at = ${context.clock.now()} WHERE id = ${recipientId}`,
+  );
+}
+
+export function recordLastSend(context, { recipientId, sendAud }) {
+  return executeStatement(
+    context,
+    sql`UPDATE recipients SET last_send_aud = ${sendAud}, last_sent_at = ${context.clock.now()}
+        WHERE id = ${recipientId}`,
+  );
+}

@@ -1,0 +1,11 @@
+import { formatAmount } from '../../../utils/amounts.js';
+import { describeAccount } from './accounts.js';
+
+export function formatRecipient(recipient) {
+  const { lastSendAud } = recipient;
+  return {
+    ...recipient,
+    ...describeAccount(recipient),
+    lastSendAud: lastSendAud && formatAmount(lastSendAud, 'AUD'),
+  };
+}

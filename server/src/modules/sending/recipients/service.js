@@ -1,0 +1,72 @@
+import { toSinglePage } from '../../../db/paging.js';
+import { createCommonError } from '../../../errors.js';
+import { invalidateRecipientQuotes } from '../quotes/repository.js';
+import { withUserLock } from '../../identity/users/service.js';
+import { normalizeAccount } from './accounts.js';
+import { createRecipientError } from './errors.js';
+import { normalizeRecipientName } from './names.js';
+import {
+  countRecipients,
+  selectRecipient,
+  insertRecipient,
+  markRecipientDeleted,
+  selectRecipients,
+  updateRecipientDetails,
+} from './repository.js';
+import { formatRecipient } from './responses.js';
+
+export const MAXIMUM_RECIPIENT_COUNT = 200;
+
+const nameCollator = new Intl.Collator('en');
+
+export async function listRecipients(context, userId) {
+  const recipients = await selectRecipients(context, userId);
+  recipients.sort((left, right) => nameCollator.compare(left.name, right.name));
+  return toSinglePage(recipients.map(formatRecipient));
+}
+
+export async function getRecipient(context, { userId, recipientId }) {
+  const recipient = await selectRecipient(context, { userId, recipientId });
+  if (!recipient) throw createCommonError('not_found');
+  return formatRecipient(recipient);
+}
+
+export function createRecipient(context, { userId, fields }) {
+  const details = normalizeDetails(fields);
+  return withUserLock(context, userId, async (transaction) => {
+    if ((await countRecipients(transaction, userId)) >= MAXIMUM_RECIPIENT_COUNT) {
+      throw createRecipientError('too_many_recipients', { maximumCount: MAXIMUM_RECIPIENT_COUNT });
+    }
+    return formatRecipient(await insertRecipient(transaction, { userId, ...details }));
+  });
+}
+
+/** Applies `fields` over the recipient's stored details, and validates the result as a whole. */
+export function updateRecipient(context, { userId, recipientId, fields }) {
+  return withUserLock(context, userId, async (transaction) => {
+    const recipient = await getRecipient(transaction, { userId, recipientId });
+    const details = normalizeDetails({ ...recipient, ...fields });
+    await invalidateRecipientQuotes(transaction, recipientId);
+    return formatRecipient(await updateRecipientDetails(transaction, recipientId, details));
+  });
+}
+
+export function replaceRecipient(context, { userId, recipientId, fields }) {
+  return updateRecipient(context, {
+    userId,
+    recipientId,
+    fields: { providerCode: null, ...fields },
+  });
+}
+
+export function deleteRecipient(context, { userId, recipientId }) {
+  return withUserLock(context, userId, async (transaction) => {
+    await getRecipient(transaction, { userId, recipientId });
+    await invalidateRecipientQuotes(transaction, recipientId);
+    await markRecipientDeleted(transaction, recipientId);
+  });
+}
+
+function normalizeDetails(fields) {
+  return { name: normalizeRecipientName(fields.name), ...normalizeAccount(fields) };
+}

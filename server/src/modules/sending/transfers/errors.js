@@ -1,0 +1,18 @@
+import { defineErrors } from '../../../errors.js';
+
+export const createTransferError = defineErrors({
+  rolling_limit_exceeded: {
+    status: 422,
+    message: 'This is over your 30-day limit. You can send up to AUD {remainingLimitAud} more.',
+  },
+  transfer_not_flagged: { status: 409, message: "This transfer isn't waiting for review." },
+  own_transfer: { status: 422, message: 'Another operator must review your own transfer.' },
+  sender_frozen: {
+    status: 409,
+    message: "The sender's account is frozen. Unfreeze it first, or refund the transfer.",
+  },
+  payout_provider_unavailable: {
+    status: 503,
+    message: "The payout provider didn't confirm an outcome. We'll keep checking.",
+  },
+});

@@ -1,0 +1,38 @@
+import { subHours } from 'date-fns/subHours';
+import { Big, formatAmount, ZERO } from '../../../utils/amounts.js';
+import { TRANSFER_RULES } from '../quotes/rules.js';
+import { createTransferError } from './errors.js';
+import { selectUsage } from './repository.js';
+
+const { rollingLimitAud, rollingLimitDays } = TRANSFER_RULES;
+
+// The flag rules never reach a customer, so they are not part of TRANSFER_RULES.
+const FLAGGED_AMOUNT_AUD = new Big('10000');
+const FLAGGED_COUNT_PER_HOUR = 3;
+
+/** Returns `{ remainingLimitAud, lastHourCount }` before the user's next transfer. */
+export async function getRecentUsage(context, userId) {
+  const now = context.clock.now();
+  const { sentAud, lastHourCount } = await selectUsage(context, {
+    userId,
+    windowStart: subHours(now, rollingLimitDays * 24),
+    lastHourStart: subHours(now, 1),
+  });
+
+  // A closing withdrawal has no limit, so `sentAud` can exceed it.
+  const remainingLimitAud = sentAud.gt(rollingLimitAud) ? ZERO : rollingLimitAud.minus(sentAud);
+  return { remainingLimitAud, lastHourCount };
+}
+
+export function assertWithinRollingLimit(sendAud, { remainingLimitAud }) {
+  if (sendAud.lte(remainingLimitAud)) return;
+  throw createTransferError('rolling_limit_exceeded', {
+    remainingLimitAud: formatAmount(remainingLimitAud, 'AUD'),
+  });
+}
+
+export function findFlagReason(sendAud, { lastHourCount }) {
+  if (sendAud.gte(FLAGGED_AMOUNT_AUD)) return 'large_amount';
+  if (lastHourCount + 1 >= FLAGGED_COUNT_PER_HOUR) return 'velocity';
+  return null;
+}

@@ -1,0 +1,78 @@
+import { queryRow, queryRows, sql } from '../../../db/sql.js';
+import { CUSTOMER_SUMMARY } from '../../identity/users/repository.js';
+
+export const TRANSFER_COLUMNS = sql`
+  transfers.id, transfers.sequence, user_id, quote_id, recipient_id, to_user_id, recipient,
+  reference, status, timeline, send_aud, fee_aud, rate, receive_amount, flag_reason,
+  failure_reason, payout_ref, collection_code, transfers.created_at, updated_at`;
+
+/** Selects transfers with their sender as `customer`. */
+export const SELECT_TRANSFERS = sql`
+  SELECT ${TRANSFER_COLUMNS}, ${CUSTOMER_SUMMARY} AS customer
+  FROM transfers JOIN users ON users.id = transfers.user_id`;
+
+/**
+ * Inserts a transfer that has passed through `statuses`, on the terms of `quote`. Returns undefined
+ * if `reference` is in use.
+ */
+export function insertTransfer(context, { quote, reference, statuses, flagReason }) {
+  const now = context.clock.now();
+  return queryRow(
+    context,
+    sql`INSERT INTO transfers (user_id, quote_id, recipient_id, to_user_id, recipient, send_aud,
+                               fee_aud, rate, receive_amount, reference, status, timeline,
+                               flag_reason, created_at, updated_at)
+        VALUES (${quote.userId}, ${quote.id}, ${quote.recipientId}, ${quote.toUserId},
+                ${JSON.stringify(quote.recipient)}, ${quote.sendAud}, ${quote.feeAud},
+                ${quote.rate}, ${quote.receiveAmount}, ${reference}, ${statuses.at(-1)},
+                ${toTimelineJson(statuses, now)}, ${flagReason}, ${now}, ${now})
+        ON CONFLICT (reference) DO NOTHING
+        RETURNING ${TRANSFER_COLUMNS}`,
+  );
+}
+
+/** Moves a transfer through `statuses`. Returns undefined unless its status was `fromStatus`. */
+export function updateTransferStatus(context, { transferId, fromStatus, statuses, failureReason }) {
+  const now = context.clock.now();
+  return queryRow(
+    context,
+    sql`UPDATE transfers
+        SET status = ${statuses.at(-1)}, timeline = timeline || ${toTimelineJson(statuses, now)},
+            failure_reason = ${failureReason}, updated_at = ${now}
+        WHERE id = ${transferId} AND status = ${fromStatus}
+        RETURNING ${TRANSFER_COLUMNS}`,
+  );
+}
+
+export function selectTransfer(context, transferId) {
+  return queryRow(context, sql`${SELECT_TRANSFERS} WHERE transfers.id = ${transferId}`);
+}
+
+export function selectSentTransfers(context, { userId, ...range }) {
+  return selectNewestTransfers(context, sql`user_id = ${userId}`, range);
+}
+
+export function selectReceivedTransfers(context, { userId, ...range }) {
+  return selectNewestTransfers(context, sql`to_user_id = ${userId} AND status = 'paid_out'`, range);
+}
+
+export function selectNewestTransfers(context, condition, { beforeSequence, rowLimit }) {
+  return queryRows(
+    context,
+    sql`${SELECT_TRANSFERS} WHERE ${condition} AND transfers.sequence < ${beforeSequence}
+        ORDER BY transfers.sequence DESC LIMIT ${rowLimit}`,
+  );
+}
+
+export function selectUsage(context, { userId, windowStart, lastHourStart }) {
+  return queryRow(
+    context,
+    sql`SELECT coalesce(sum(send_aud) FILTER (WHERE status <> 'refunded'), 0) AS sent_aud,
+               count(*) FILTER (WHERE created_at > ${lastHourStart}) AS last_hour_count
+        FROM transfers WHERE user_id = ${userId} AND created_at > ${windowStart}`,
+  );
+}
+
+function toTimelineJson(statuses, createdAt) {
+  return JSON.stringify(statuses.map((status) => ({ status, createdAt })));
+}

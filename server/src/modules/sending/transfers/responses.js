@@ -1,0 +1,43 @@
+import { getSecondsSince } from '../../../utils/dates.js';
+import { formatPayee } from '../payees/responses.js';
+import { formatTerms } from '../quotes/responses.js';
+
+/** The sender's view. It never includes the flag reason or the failure reason. */
+export function formatSentTransfer(transfer) {
+  return {
+    id: transfer.id,
+    ...formatTerms(transfer),
+    quoteId: transfer.quoteId,
+    toUserId: transfer.toUserId,
+    direction: 'out',
+    status: transfer.status,
+    reference: transfer.reference,
+    payoutRef: transfer.payoutRef,
+    collectionCode: transfer.status === 'refunded' ? null : transfer.collectionCode,
+    timeline: transfer.timeline,
+    createdAt: transfer.createdAt,
+    updatedAt: transfer.updatedAt,
+  };
+}
+
+/** The payee's view. It starts when the money arrived, so it shows nothing of a review. */
+export function formatReceivedTransfer(transfer) {
+  return {
+    ...formatSentTransfer(transfer),
+    quoteId: null,
+    direction: 'in',
+    sender: formatPayee(transfer.customer),
+    timeline: transfer.timeline.slice(-1),
+    createdAt: transfer.updatedAt,
+  };
+}
+
+export function formatOperatorTransfer(transfer, now) {
+  return {
+    ...formatSentTransfer(transfer),
+    customer: transfer.customer,
+    flagReason: transfer.flagReason,
+    failureReason: transfer.failureReason,
+    ageSeconds: getSecondsSince(transfer.updatedAt, now),
+  };
+}

@@ -1,0 +1,68 @@
+import { enqueueJob } from '../../../jobs/queue.js';
+import { updateActivityStatus } from '../../core/activity/repository.js';
+import { recordNotifications } from '../../core/notifications/service.js';
+import { canReceiveMoney } from '../payees/service.js';
+import { selectUser } from '../../identity/users/repository.js';
+import { recordReceivedActivity } from './activities.js';
+import { payOutFunds, returnFunds } from './postings.js';
+import { updateTransferStatus } from './repository.js';
+
+// Each function runs in a transaction that has locked the sender and any payee, and returns the
+// transfer in its new status.
+
+export const SUBMIT_PAYOUT_JOB = 'submit_payout';
+
+/** Pays a processing transfer to another user at once, or queues its payout. */
+export async function dispatchTransfer(context, transfer) {
+  if (transfer.toUserId) return payToWallet(context, transfer);
+
+  await enqueueJob(context, SUBMIT_PAYOUT_JOB, { transferId: transfer.id });
+  return transfer;
+}
+
+export async function releaseFlaggedTransfer(context, transfer) {
+  return dispatchTransfer(context, await changeStatus(context, transfer, ['processing']));
+}
+
+export async function completeTransfer(context, transfer) {
+  await payOutFunds(context, transfer);
+  await notifyUser(context, transfer.userId, 'transfer_paid_out', transfer);
+  return changeStatus(context, transfer, ['paid_out']);
+}
+
+/** Returns the whole amount, fee included. A processing transfer is first recorded as failed. */
+export async function refundTransfer(context, transfer, failureReason) {
+  await returnFunds(context, transfer);
+  await notifyUser(context, transfer.userId, 'transfer_refunded', transfer);
+
+  const statuses = transfer.status === 'processing' ? ['failed', 'refunded'] : ['refunded'];
+  return changeStatus(context, transfer, statuses, failureReason);
+}
+
+async function payToWallet(context, transfer) {
+  // The payee can close their account while a flagged transfer waits for review.
+  if (!canReceiveMoney(await selectUser(context, transfer.toUserId))) {
+    return refundTransfer(context, transfer, 'The payee closed their account');
+  }
+
+  await recordReceivedActivity(context, transfer);
+  await notifyUser(context, transfer.toUserId, 'transfer_received', transfer);
+  return completeTransfer(context, transfer);
+}
+
+async function changeStatus(context, { id, status: fromStatus }, statuses, failureReason) {
+  const change = { transferId: id, fromStatus, statuses, failureReason };
+  const transfer = await updateTransferStatus(context, change);
+  if (!transfer) throw new Error(`Transfer ${id} no longer has status ${fromStatus}`);
+
+  await updateActivityStatus(context, {
+    resourceId: id,
+    direction: 'out',
+    status: transfer.status,
+  });
+  return transfer;
+}
+
+function notifyUser(context, userId, type, transfer) {
+  return recordNotifications(context, [{ userId, type, resourceId: transfer.id }]);
+}

@@ -1,0 +1,90 @@
+import { addHours } from 'date-fns/addHours';
+import { readPage } from '../../../db/paging.js';
+import { withTransaction } from '../../../db/transaction.js';
+import { createCommonError } from '../../../errors.js';
+import { parseAmount } from '../../../utils/amounts.js';
+import { OTC_THRESHOLD_AUD } from '../trades/rules.js';
+import { settleTrade } from '../trades/settlement.js';
+import { assertCanMoveMoney } from '../../identity/users/guards.js';
+import { withUserLock } from '../../identity/users/service.js';
+import { createOtcError } from './errors.js';
+import { calculateQuotedTerms } from './pricing.js';
+import {
+  insertOtcRequest,
+  lockOtcRequest,
+  selectOtcRequest,
+  selectOtcRequests,
+  updateOtcRequest,
+} from './repository.js';
+import { formatOtcRequest } from './responses.js';
+import { OTC_RULES } from './rules.js';
+import { assertOpen } from './status.js';
+
+export function createOtcRequest(context, { userId, base, side, amount }) {
+  const amountAud = parseAmount(amount, { currency: 'AUD', field: 'amount' });
+
+  return withUserLock(context, userId, async (transaction, user) => {
+    assertCanMoveMoney(user, { isCustomerOnly: true });
+    if (amountAud.lt(OTC_THRESHOLD_AUD)) {
+      throw createOtcError('otc_below_minimum', { minimumAud: OTC_THRESHOLD_AUD });
+    }
+
+    const now = transaction.clock.now();
+    const expiresAt = addHours(now, OTC_RULES.requestTtlHours);
+    const request = await insertOtcRequest(transaction, {
+      userId,
+      base,
+      side,
+      amountAud,
+      expiresAt,
+    });
+    return formatOtcRequest(request, now);
+  });
+}
+
+export async function getOtcRequest(context, { userId, otcRequestId }) {
+  const request = await selectOtcRequest(context, otcRequestId);
+  assertOwnedBy(request, userId);
+  return formatOtcRequest(request, context.clock.now());
+}
+
+export function listOtcRequests(context, { userId, cursor, limit }) {
+  return readPage(
+    { cursor, limit },
+    (range) => selectOtcRequests(context, { userId, ...range }),
+    (request) => formatOtcRequest(request, context.clock.now()),
+  );
+}
+
+/** Executes the trade at the quoted price. The caller holds the user's lock. */
+export async function acceptOtcQuote(context, { userId, otcRequestId }) {
+  const request = await lockOpenRequest(context, { userId, otcRequestId });
+  if (request.status !== 'quoted') throw createOtcError('otc_not_quoted');
+
+  const trade = await settleTrade(context, { userId, terms: calculateQuotedTerms(request) });
+  return closeRequest(context, otcRequestId, { status: 'accepted', tradeId: trade.id });
+}
+
+/** Declines the quote of a priced request, or withdraws an unpriced one. */
+export function declineOtcRequest(context, { userId, otcRequestId }) {
+  return withTransaction(context, async (transaction) => {
+    await lockOpenRequest(transaction, { userId, otcRequestId });
+    return closeRequest(transaction, otcRequestId, { status: 'declined', declinedBy: 'customer' });
+  });
+}
+
+async function lockOpenRequest(context, { userId, otcRequestId }) {
+  const request = await lockOtcRequest(context, otcRequestId);
+  assertOwnedBy(request, userId);
+  assertOpen(request, context.clock.now());
+  return request;
+}
+
+async function closeRequest(context, otcRequestId, changes) {
+  const request = await updateOtcRequest(context, otcRequestId, changes);
+  return formatOtcRequest(request, context.clock.now());
+}
+
+function assertOwnedBy(request, userId) {
+  if (request?.userId !== userId) throw createCommonError('not_found');
+}

@@ -1,0 +1,10 @@
+import { defineErrors } from '../../../errors.js';
+
+export const createPriceError = defineErrors({
+  price_stale: {
+    status: 409,
+    message: 'The {asset} price is out of date. Trading resumes as soon as it refreshes.',
+  },
+  price_too_low: { status: 422, field: 'aud', message: 'Enter at least AUD {minimumAud}.' },
+  price_too_high: { status: 422, field: 'aud', message: 'Enter at most AUD {maximumAud}.' },
+});

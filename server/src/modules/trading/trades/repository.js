@@ -1,0 +1,68 @@
+import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
+
+const TERM_COLUMNS = sql`
+  base, quote, side, base_amount, quote_amount, price, reference_price, quote_price_aud,
+  spread_bps, fee_quote, value_aud`;
+const QUOTE_COLUMNS = sql`id, user_id, status, expires_at, ${TERM_COLUMNS}`;
+const TRADE_COLUMNS = sql`id, sequence, user_id, created_at, ${TERM_COLUMNS}`;
+
+export function insertTradeQuote(context, { userId, terms, expiresAt }) {
+  return queryRow(
+    context,
+    sql`INSERT INTO trade_quotes (user_id, expires_at, ${TERM_COLUMNS})
+        VALUES (${userId}, ${expiresAt}, ${toTermValues(terms)})
+        RETURNING ${QUOTE_COLUMNS}`,
+  );
+}
+
+export function selectTradeQuote(context, { userId, quoteId }) {
+  return queryRow(
+    context,
+    sql`SELECT ${QUOTE_COLUMNS} FROM trade_quotes WHERE id = ${quoteId} AND user_id = ${userId}`,
+  );
+}
+
+/** Moves the user's one open quote, if there is one, to `status`. */
+export function closeOpenTradeQuote(context, { userId, status }) {
+  return executeStatement(
+    context,
+    sql`UPDATE trade_quotes SET status = ${status} WHERE user_id = ${userId} AND status = 'open'`,
+  );
+}
+
+export function deleteTradeQuotesExpiredBefore(context, instant) {
+  return executeStatement(context, sql`DELETE FROM trade_quotes WHERE expires_at < ${instant}`);
+}
+
+export function insertTrade(context, { userId, terms }) {
+  return queryRow(
+    context,
+    sql`INSERT INTO trades (user_id, created_at, ${TERM_COLUMNS})
+        VALUES (${userId}, ${context.clock.now()}, ${toTermValues(terms)})
+        RETURNING ${TRADE_COLUMNS}`,
+  );
+}
+
+export function selectTrade(context, { userId, tradeId }) {
+  return queryRow(
+    context,
+    sql`SELECT ${TRADE_COLUMNS} FROM trades WHERE id = ${tradeId} AND user_id = ${userId}`,
+  );
+}
+
+export function selectTrades(context, { userId, base, beforeSequence, rowLimit }) {
+  return queryRows(
+    context,
+    sql`SELECT ${TRADE_COLUMNS} FROM trades
+        WHERE user_id = ${userId} AND sequence < ${beforeSequence}
+          ${base ? sql`AND base = ${base}` : sql``}
+        ORDER BY sequence DESC LIMIT ${rowLimit}`,
+  );
+}
+
+function toTermValues(terms) {
+  return sql`
+    ${terms.base}, ${terms.quote}, ${terms.side}, ${terms.baseAmount}, ${terms.quoteAmount},
+    ${terms.price}, ${terms.referencePrice}, ${terms.quotePriceAud}, ${terms.spreadBps},
+    ${terms.feeQuote}, ${terms.valueAud}`;
+}

@@ -1,0 +1,113 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import { subHours } from 'date-fns/subHours';
+import { readPage } from '../../../db/paging.js';
+import { createCommonError } from '../../../errors.js';
+import { getAvailableAccount } from '../../core/ledger/accounts.js';
+import { getBalance } from '../../core/ledger/repository.js';
+import { formatAmount, parseAmount, ZERO } from '../../../utils/amounts.js';
+import { isExpired } from '../../../utils/dates.js';
+import { getFreshPriceAud } from '../prices/service.js';
+import { createQuoteError } from '../../sending/quotes/errors.js';
+import { assertCanMoveMoney } from '../../identity/users/guards.js';
+import { withUserLock } from '../../identity/users/service.js';
+import { createTradeError } from './errors.js';
+import { calculateMarketTerms } from './pricing.js';
+import {
+  closeOpenTradeQuote,
+  deleteTradeQuotesExpiredBefore,
+  insertTradeQuote,
+  selectTrade,
+  selectTradeQuote,
+  selectTrades,
+} from './repository.js';
+import { formatTrade, formatTradeQuote } from './responses.js';
+import { MINIMUM_TRADE_AUD, OTC_THRESHOLD_AUD, TRADE_QUOTE_TTL_SECONDS } from './rules.js';
+import { settleTrade } from './settlement.js';
+
+const EXPIRED_QUOTE_RETENTION_HOURS = 24;
+
+export function createTradeQuote(context, { userId, ...request }) {
+  const order = parseOrder(request);
+
+  return withUserLock(context, userId, async (transaction, user) => {
+    assertCanMoveMoney(user, { isCustomerOnly: true });
+    const terms = calculateMarketTerms({ ...order, ...(await getPairPrices(transaction, order)) });
+    await assertWithinTradeLimits(transaction, { userId, terms });
+
+    const now = transaction.clock.now();
+    const expiresAt = addSeconds(now, TRADE_QUOTE_TTL_SECONDS);
+    await closeOpenTradeQuote(transaction, { userId, status: 'replaced' });
+    return formatTradeQuote(await insertTradeQuote(transaction, { userId, terms, expiresAt }), now);
+  });
+}
+
+export async function createTrade(context, { userId, quoteId }) {
+  const terms = await consumeTradeQuote(context, { userId, quoteId });
+  // A stale price blocks trading even on a quote that is still firm.
+  await getPairPrices(context, terms);
+  return formatTrade(await settleTrade(context, { userId, terms }));
+}
+
+export async function getTrade(context, { userId, tradeId }) {
+  const trade = await selectTrade(context, { userId, tradeId });
+  if (!trade) throw createCommonError('not_found');
+  return formatTrade(trade);
+}
+
+export function listTrades(context, { userId, base, cursor, limit }) {
+  return readPage(
+    { cursor, limit },
+    (range) => selectTrades(context, { userId, base, ...range }),
+    formatTrade,
+  );
+}
+
+export function pruneTradeQuotes(context) {
+  const retentionStart = subHours(context.clock.now(), EXPIRED_QUOTE_RETENTION_HOURS);
+  return deleteTradeQuotesExpiredBefore(context, retentionStart);
+}
+
+function parseOrder({ base, quote, side, baseAmount, quoteAmount }) {
+  if (base === quote) throw createTradeError('invalid_pair', { base });
+  return {
+    base,
+    quote,
+    side,
+    baseAmount: baseAmount && parseAmount(baseAmount, { currency: base, field: 'baseAmount' }),
+    quoteAmount: quoteAmount && parseAmount(quoteAmount, { currency: quote, field: 'quoteAmount' }),
+  };
+}
+
+/** Throws `price_stale` unless both prices are fresh. */
+async function getPairPrices(context, { base, quote }) {
+  return {
+    basePriceAud: await getFreshPriceAud(context, base),
+    quotePriceAud: await getFreshPriceAud(context, quote),
+  };
+}
+
+async function assertWithinTradeLimits(context, { userId, terms }) {
+  if (terms.valueAud.gte(OTC_THRESHOLD_AUD)) {
+    const valueAud = formatAmount(terms.valueAud, 'AUD');
+    throw createTradeError('otc_required', { thresholdAud: OTC_THRESHOLD_AUD, valueAud });
+  }
+  if (terms.valueAud.lt(MINIMUM_TRADE_AUD) && !(await isSellAll(context, { userId, terms }))) {
+    throw createTradeError('trade_below_minimum', { minimumAud: MINIMUM_TRADE_AUD });
+  }
+}
+
+async function isSellAll(context, { userId, terms: { side, base, baseAmount } }) {
+  if (side !== 'sell' || baseAmount.eq(ZERO)) return false;
+  return baseAmount.eq(await getBalance(context, getAvailableAccount(userId), base));
+}
+
+async function consumeTradeQuote(context, { userId, quoteId }) {
+  const tradeQuote = await selectTradeQuote(context, { userId, quoteId });
+  if (!tradeQuote) throw createCommonError('not_found');
+  if (tradeQuote.status === 'used') throw createQuoteError('quote_used');
+  if (tradeQuote.status === 'replaced' || isExpired(tradeQuote.expiresAt, context.clock.now())) {
+    throw createQuoteError('quote_expired');
+  }
+  await closeOpenTradeQuote(context, { userId, status: 'used' });
+  return tradeQuote;
+}

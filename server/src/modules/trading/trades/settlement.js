@@ -1,0 +1,60 @@
+import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
+import { postToLedger } from '../../core/ledger/postings.js';
+import { recordActivities } from '../../core/activity/service.js';
+import { reduceCostBasis } from '../holdings/repository.js';
+import { increaseCostBasis } from '../holdings/service.js';
+import { insertTrade } from './repository.js';
+
+/**
+ * Executes `terms` (see pricing.js) against the platform and returns the trade. The caller holds
+ * the user's lock. Throws `insufficient_balance`.
+ */
+export async function settleTrade(context, { userId, terms }) {
+  const trade = await insertTrade(context, { userId, terms });
+  await postTrade(context, trade);
+  await updateCostBases(context, trade);
+  await recordTradeActivity(context, trade);
+  return trade;
+}
+
+function postTrade(context, trade) {
+  const { paid, received } = getLegs(trade);
+  const wallet = getAvailableAccount(trade.userId);
+  const { exchange } = PLATFORM_ACCOUNTS;
+  const movements = [
+    { from: wallet, to: exchange, currency: paid.asset, amount: paid.amount },
+    { from: exchange, to: wallet, currency: received.asset, amount: received.amount },
+  ];
+  return postToLedger(context, [{ type: 'trade', referenceId: trade.id, movements }]);
+}
+
+async function updateCostBases(context, trade) {
+  const { userId } = trade;
+  const { paid, received } = getLegs(trade);
+  if (paid.asset !== 'AUD') await reduceCostBasis(context, { userId, ...paid });
+  if (received.asset !== 'AUD') await increaseCostBasis(context, { userId, ...received });
+}
+
+function recordTradeActivity(context, trade) {
+  return recordActivities(context, [
+    {
+      userId: trade.userId,
+      type: 'trade',
+      direction: trade.side === 'buy' ? 'in' : 'out',
+      resourceId: trade.id,
+      amount: trade.baseAmount,
+      currency: trade.base,
+      counterAmount: trade.quoteAmount,
+      counterCurrency: trade.quote,
+      valueAud: trade.valueAud,
+    },
+  ]);
+}
+
+function getLegs({ side, base, baseAmount, quote, quoteAmount, price, quotePriceAud }) {
+  const baseLeg = { asset: base, amount: baseAmount, priceAud: price.times(quotePriceAud) };
+  const quoteLeg = { asset: quote, amount: quoteAmount, priceAud: quotePriceAud };
+  return side === 'buy'
+    ? { paid: quoteLeg, received: baseLeg }
+    : { paid: baseLeg, received: quoteLeg };
+}

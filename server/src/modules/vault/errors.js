@@ -1,9 +1,0 @@
-import { defineErrors } from '../../errors.js';
-
-export const createVaultError = defineErrors({
-  effective_date_in_past: {
-    status: 422,
-    field: 'effectiveFrom',
-    message: "A new rate can't start in the past.",
-  },
-});

@@ -1,0 +1,92 @@
+import { findBalance } from '../../core/ledger/balances.js';
+import { selectBalances } from '../../core/ledger/repository.js';
+import { ZERO } from '../../../utils/amounts.js';
+import { ASSETS } from '../../../utils/currencies.js';
+import { selectOpenOtcRequests } from '../../trading/otc/repository.js';
+import { getPricesAud } from '../../trading/prices/service.js';
+import { getValueAud } from '../../trading/prices/valuation.js';
+import { listUnpaidInterest } from '../../saving/vault/interestService.js';
+import { hasFailedRefund, selectRefundableFunding } from '../../funding/refunds/repository.js';
+import { selectOpenPayments } from './repository.js';
+
+/**
+ * Returns what blocks closing the account of `user`, in the order to clear it. Each blocker has the
+ * fields of the contract's ClosureBlocker, with Big amounts. The caller holds the user's lock, so
+ * that no money moves between the reads.
+ */
+export async function listBlockers(context, user) {
+  const pricesAud = await getPricesAud(context);
+  const balances = await selectBalances(context, user.id);
+
+  const blockers = [
+    ...(user.isFrozen ? [{ type: 'frozen_account', action: 'contact_support' }] : []),
+    ...(await listOtcBlockers(context, user.id)),
+    ...(await listVaultBlockers(context, user.id, balances)),
+    ...listAssetBlockers(user, balances, pricesAud),
+    ...(await listPaymentBlockers(context, user.id)),
+  ];
+
+  const [audFunds] = listFunds(balances, 'available', ['AUD']);
+  if (audFunds) {
+    const action = await chooseAudAction(context, user, blockers);
+    blockers.push({ type: 'aud_balance', action, ...audFunds });
+  }
+  return blockers.map((blocker) => ({ ...blocker, valueAud: findValueAud(pricesAud, blocker) }));
+}
+
+async function listOtcBlockers(context, userId) {
+  return (await selectOpenOtcRequests(context, userId)).map((request) => ({
+    type: 'open_otc_request',
+    action: 'decline_otc',
+    currency: 'AUD',
+    amount: request.amountAud,
+    resourceId: request.id,
+  }));
+}
+
+async function listVaultBlockers(context, userId, balances) {
+  const vaultFunds = listFunds(balances, 'vault', ASSETS);
+  const interest = await listUnpaidInterest(context, userId);
+  return [
+    ...vaultFunds.map((funds) => ({ type: 'vault_balance', ...funds })),
+    ...interest.map(({ asset, amount }) => ({ type: 'unpaid_interest', currency: asset, amount })),
+  ].map((blocker) => ({ ...blocker, action: 'close_vault' }));
+}
+
+function listAssetBlockers(user, balances, pricesAud) {
+  return listFunds(balances, 'available', ASSETS).map((funds) => ({
+    type: 'asset_balance',
+    action: chooseAssetAction(user, findValueAud(pricesAud, funds)),
+    ...funds,
+  }));
+}
+
+async function listPaymentBlockers(context, userId) {
+  const payments = await selectOpenPayments(context, userId);
+  return payments.map((payment) => ({ ...payment, action: 'wait', currency: 'AUD' }));
+}
+
+/** Returns `{ currency, amount }` of each positive balance of `account`, ordered as `currencies`. */
+function listFunds(balances, account, currencies) {
+  return currencies
+    .map((currency) => findBalance(balances, account, currency))
+    .filter(({ amount }) => amount.gt(ZERO))
+    .map(({ currency, amount }) => ({ currency, amount }));
+}
+
+/** Returns undefined without a price: an unknown value must not pass as under one cent. */
+function findValueAud(pricesAud, funds) {
+  return pricesAud[funds.currency] && getValueAud(pricesAud, funds);
+}
+
+function chooseAssetAction({ role, kycStatus }, valueAud) {
+  if (valueAud?.eq(ZERO)) return 'forfeit';
+  return role === 'customer' && kycStatus === 'approved' ? 'sell' : 'contact_support';
+}
+
+async function chooseAudAction(context, { id: userId, kycStatus }, otherBlockers) {
+  if (kycStatus === 'approved') return otherBlockers.length === 0 ? 'withdraw' : 'withdraw_last';
+
+  if (!(await selectRefundableFunding(context, userId))) return 'contact_support';
+  return (await hasFailedRefund(context, userId)) ? 'retry_refund' : 'refund';
+}

@@ -1,0 +1,46 @@
+import { formatAmount } from '../../../utils/amounts.js';
+import { STATUS_LABELS, TYPE_LABELS } from './labels.js';
+
+const REFUND_FIELDS = { type: 'refund', direction: 'in', status: 'completed' };
+
+/** Returns the CSV record of a row from selectStatementEvents, with the keys of COLUMN_LABELS. */
+export function toStatementRecord(row, language) {
+  const event = row.isRefund ? { ...row, ...REFUND_FIELDS } : row;
+  const { incoming, outgoing, paidOut } = getLegs(event);
+  return {
+    date: event.date,
+    time: event.time,
+    type: TYPE_LABELS[event.type][event.direction][language],
+    status: STATUS_LABELS[event.status][language],
+    amountIn: formatLeg(incoming),
+    currencyIn: incoming?.currency,
+    amountOut: formatLeg(outgoing),
+    currencyOut: outgoing?.currency,
+    valueAud: formatAmount(event.valueAud, 'AUD'),
+    feeAud: event.feeAud && formatAmount(event.feeAud, 'AUD'),
+    reference: event.reference,
+    counterpartyName: event.counterpartyName,
+    paidOutAmount: formatLeg(paidOut),
+    paidOutCurrency: paidOut?.currency,
+  };
+}
+
+/** Over all of a user's events, `incoming` minus `outgoing` is their wallet plus their vault. */
+function getLegs({ type, direction, status, amount, currency, counterAmount, counterCurrency }) {
+  const leg = { amount, currency };
+  const counterLeg = { amount: counterAmount, currency: counterCurrency };
+
+  if (status === 'failed') return {};
+  if (type === 'vault') return { incoming: leg, outgoing: leg };
+  if (type === 'trade') {
+    return direction === 'in'
+      ? { incoming: leg, outgoing: counterLeg }
+      : { incoming: counterLeg, outgoing: leg };
+  }
+  if (direction === 'in') return status === 'pending' ? {} : { incoming: leg };
+  return status === 'paid_out' ? { outgoing: leg, paidOut: counterLeg } : { outgoing: leg };
+}
+
+function formatLeg(leg) {
+  return leg && formatAmount(leg.amount, leg.currency);
+}

@@ -1,0 +1,47 @@
+import { clsx } from 'clsx';
+import { Pressable, View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { Text } from '../text/Text';
+
+const SELECTED_APPEARANCES = {
+  light: { className: 'bg-contrast', color: 'onContrast' },
+  dark: { className: 'bg-surfaceMuted', color: 'text' },
+};
+
+/** Offers one of two to four short `options`: `{ value, label }`. */
+export function SegmentedControl({ label, options, value, onChange }) {
+  const selectedAppearance = SELECTED_APPEARANCES[useTheme().scheme];
+
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-full bg-surface px-1">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => !isSelected && onChange(option.value)}
+            className="flex-1 py-1 active:opacity-70"
+          >
+            <View
+              className={clsx(
+                'min-h-10 grow justify-center rounded-full px-2',
+                isSelected ? selectedAppearance.className : 'bg-surface',
+              )}
+            >
+              <Text
+                weight={isSelected ? 'semibold' : 'medium'}
+                color={isSelected ? selectedAppearance.color : 'textSecondary'}
+                maxFontSizeMultiplier={1.4}
+                className="text-center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { View } from 'react-native';
+import { useFittedFont } from '../../hooks/useFittedFont';
+import { CurrencyPill } from './CurrencyPill';
+import { FieldMessage } from './FieldMessage';
+import { Input } from './Input';
+import { TABULAR_FIGURES, Text } from '../text/Text';
+
+const FONT_SIZE = 34;
+const MAXIMUM_TEXT_LENGTH = 40;
+
+/**
+ * A large amount field for use inside a Card. `amount` comes from useAmountField. `errorMessage`
+ * reports a broken rule, such as a limit; a parse error takes precedence over it.
+ */
+export function AmountInput({
+  amount,
+  label,
+  hint,
+  errorMessage,
+  trailing = <CurrencyPill currency={amount.currency} />,
+  onChangeText,
+  ...inputProps
+}) {
+  const { ref, value: text, onChange, onBlur } = amount.field;
+  const { fontSize, lineHeight, onLayout } = useFittedFont(text || '0', FONT_SIZE);
+
+  function handleChangeText(newText) {
+    onChange(newText);
+    onChangeText?.(newText);
+  }
+
+  return (
+    <View className="gap-0.5">
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1" onLayout={onLayout}>
+          <Input
+            ref={ref}
+            aria-label={label}
+            value={text}
+            onChangeText={handleChangeText}
+            onBlur={onBlur}
+            inputMode="decimal"
+            autoComplete="off"
+            maxLength={MAXIMUM_TEXT_LENGTH}
+            placeholder="0"
+            allowFontScaling={false}
+            className="min-h-11 w-full p-0 font-bold tracking-[-0.8px]"
+            style={{ fontSize, height: lineHeight, ...TABULAR_FIGURES }}
+            {...inputProps}
+          />
+        </View>
+        {trailing}
+      </View>
+      <FieldMessage errorMessage={amount.errorMessage ?? errorMessage} hint={hint} />
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+import { ASSETS } from '../../constants/currencies';
+import { AssetIcon } from './AssetIcon';
+import { Flag } from './Flag';
+import { Icon } from './Icon';
+import { TONES } from '../tones';
+
+const CENTERS = {
+  positive: { className: 'bg-primary', color: 'onPrimary' },
+  warning: { className: 'bg-surface', color: 'warning' },
+  negative: { className: 'bg-surface', color: 'negative' },
+};
+
+const BADGE_SLOTS = [
+  { size: 36, position: { top: 12, right: 2 } },
+  { size: 30, position: { top: 44, left: -6 } },
+  { size: 26, position: { bottom: 8, right: 24 } },
+];
+
+/** An icon in two circles. `badges` holds up to three country or asset codes to show around it. */
+export function Illustration({ icon, tone = 'positive', badges = [] }) {
+  const center = CENTERS[tone];
+  return (
+    <View
+      aria-hidden
+      className={clsx('h-40 w-40 items-center justify-center rounded-full', TONES[tone].className)}
+    >
+      <View
+        className={clsx('h-24 w-24 items-center justify-center rounded-full', center.className)}
+      >
+        <Icon name={icon} size={44} color={center.color} />
+      </View>
+      {badges.map((code, index) => {
+        const { size, position } = BADGE_SLOTS[index];
+        return (
+          <View key={code} className="absolute" style={position}>
+            {code in ASSETS ? (
+              <AssetIcon asset={code} size={size} />
+            ) : (
+              <Flag countryCode={code} size={size} />
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}

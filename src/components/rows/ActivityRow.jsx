@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ASSETS } from '../../constants/currencies';
+import { useFormatters } from '../../hooks/useFormatters';
+import { AssetIcon } from '../graphics/AssetIcon';
+import { Avatar } from '../graphics/Avatar';
+import { IconCircle } from '../graphics/IconCircle';
+import { ListRow } from './ListRow';
+
+const ICONS = {
+  funding: { in: 'card-outline', out: 'card-outline' },
+  vault: { in: 'lock-closed-outline', out: 'lock-open-outline' },
+  interest: { in: 'sparkles-outline' },
+  forfeiture: { out: 'remove-circle-outline' },
+};
+
+const DETAIL_ROUTES = {
+  transfer: ({ resourceId }) => ['TransferDetail', { transferId: resourceId }],
+  funding: (activity) =>
+    activity.direction === 'in'
+      ? ['FundingDetail', { fundingId: activity.resourceId }]
+      : ['CardRefundDetail', { activity }],
+  trade: ({ resourceId }) => ['TradeDetail', { tradeId: resourceId }],
+  vault: ({ resourceId }) => ['VaultMoveDetail', { moveId: resourceId }],
+  interest: ({ resourceId }) => ['InterestPaymentDetail', { paymentId: resourceId }],
+  forfeiture: (activity) => ['ForfeitureDetail', { activity }],
+};
+
+const UNLABELLED_STATUSES = ['completed', 'succeeded'];
+const REVERSED_STATUSES = ['failed', 'refunded'];
+const OPEN_STATUSES = ['created', 'processing', 'flagged', 'pending'];
+
+function ActivityIcon({ activity }) {
+  const { type, direction, currency, counterpartyName, counterpartyCountryCode } = activity;
+  if (type === 'transfer')
+    return <Avatar name={counterpartyName} countryCode={counterpartyCountryCode} />;
+  if (type === 'trade') return <AssetIcon asset={currency} />;
+  return <IconCircle icon={ICONS[type][direction]} />;
+}
+
+/** A vault move or a reversed payment leaves the user's total unchanged, so it has no sign. */
+function describeAmount({ type, direction, status, amount, currency }, { formatAmount }) {
+  if (REVERSED_STATUSES.includes(status))
+    return { text: formatAmount(amount, currency), color: 'textSecondary' };
+  if (type === 'vault') return { text: formatAmount(amount, currency), color: 'text' };
+  if (direction === 'out') return { text: formatAmount(`-${amount}`, currency), color: 'text' };
+  const color = OPEN_STATUSES.includes(status) ? 'textSecondary' : 'positive';
+  return { text: formatAmount(amount, currency, { isSigned: true }), color };
+}
+
+function formatCounterAmount({ currency, counterAmount, counterCurrency, valueAud }, formatters) {
+  if (counterAmount && counterCurrency !== currency)
+    return formatters.formatAmount(counterAmount, counterCurrency);
+  return currency === 'AUD' ? null : formatters.formatAud(valueAud);
+}
+
+function getStatusLabel({ type, direction, status }, t) {
+  if (type === 'transfer' && direction === 'in') return t('common.activity.received');
+  return UNLABELLED_STATUSES.includes(status) ? null : t(`common.statuses.${status}`);
+}
+
+/** @param {{ activity: import('../../services/api').Schemas['Activity'], isDateHidden?: boolean }} props */
+export function ActivityRow({ activity, isDateHidden }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatters = useFormatters();
+  const { type, direction, status, currency, counterpartyName, createdAt } = activity;
+
+  const amount = describeAmount(activity, formatters);
+  const timestamp = isDateHidden
+    ? formatters.formatTime(createdAt)
+    : formatters.formatShortTimestamp(createdAt);
+
+  return (
+    <ListRow
+      leading={<ActivityIcon activity={activity} />}
+      title={
+        type === 'transfer'
+          ? counterpartyName
+          : t(`common.activity.${type}.${direction}`, { asset: ASSETS[currency]?.name })
+      }
+      subtitle={[getStatusLabel(activity, t), timestamp].filter(Boolean).join(' · ')}
+      subtitleColor={OPEN_STATUSES.includes(status) ? 'warning' : 'textSecondary'}
+      value={amount.text}
+      valueColor={amount.color}
+      valueCaption={
+        REVERSED_STATUSES.includes(status) ? null : formatCounterAmount(activity, formatters)
+      }
+      onPress={() => navigation.navigate(...DETAIL_ROUTES[type](activity))}
+    />
+  );
+}

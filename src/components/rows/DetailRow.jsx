@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useCopyText } from '../../hooks/useCopyText';
+import { Icon } from '../graphics/Icon';
+import { Text } from '../text/Text';
+
+/** A label and its value. A value that does not fit beside the label moves under it. */
+export function DetailRow({ label, value, valueColor, icon }) {
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-4 py-[7px]">
+      <Text color="textSecondary" className="max-w-full">
+        {label}
+      </Text>
+      <View className="ml-auto max-w-full flex-row items-center gap-1.5">
+        <Text variant="row" color={valueColor} className="shrink text-right">
+          {value}
+        </Text>
+        {icon ? <Icon name={icon} size={17} color="positive" /> : null}
+      </View>
+    </View>
+  );
+}
+
+export function CopyableDetailRow({ label, value }) {
+  const { t } = useTranslation();
+  const copyText = useCopyText();
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('common.copyValue', { label, value })}
+      onPress={() => copyText(value)}
+      className="min-h-11 justify-center active:opacity-60"
+    >
+      <DetailRow label={label} value={value} icon="copy-outline" />
+    </Pressable>
+  );
+}

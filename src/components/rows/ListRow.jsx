@@ -1,0 +1,100 @@
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { Icon } from '../graphics/Icon';
+import { Text } from '../text/Text';
+
+const MINIMUM_LABEL_WIDTH = 68;
+
+/** Puts `value` at the right of `label`, or under it when it would leave the label too little room. */
+function RowLine({ variant, label, labelColor, labelLineLimit, value, valueColor }) {
+  const { fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
+  if (!label && !value) return null;
+
+  return (
+    <View className="flex-row flex-wrap gap-x-2.5">
+      <Text
+        variant={variant}
+        color={labelColor}
+        numberOfLines={labelLineLimit}
+        className="grow"
+        style={{ width: MINIMUM_LABEL_WIDTH * fontScale }}
+      >
+        {label}
+      </Text>
+      {value ? (
+        <Text
+          variant={isNarrowScreen ? 'caption' : variant}
+          weight={variant === 'row' ? 'semibold' : 'normal'}
+          color={valueColor}
+          className="ml-auto max-w-full text-right"
+        >
+          {value}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** A row of a list or menu. `leading` and `trailing` are elements at its left and right edges. */
+export function ListRow({
+  leading,
+  title,
+  titleColor,
+  subtitle,
+  subtitleColor = 'textSecondary',
+  value,
+  valueColor,
+  valueCaption,
+  valueCaptionColor = 'textSecondary',
+  trailing,
+  hasChevron,
+  onPress,
+  ...props
+}) {
+  const spacingClasses = useIsNarrowScreen() ? 'gap-2.5 px-3' : 'gap-3 px-4';
+  const rowClasses = `min-h-16 flex-row items-center py-2.5 ${spacingClasses}`;
+
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 gap-0.5">
+        <RowLine
+          variant="row"
+          label={title}
+          labelColor={titleColor}
+          labelLineLimit={3}
+          value={value}
+          valueColor={valueColor}
+        />
+        <RowLine
+          variant="caption"
+          label={subtitle}
+          labelColor={subtitleColor}
+          value={valueCaption}
+          valueColor={valueCaptionColor}
+        />
+      </View>
+      {trailing}
+      {hasChevron ? <Icon name="chevron-forward" size={18} color="textSecondary" /> : null}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View className={rowClasses} {...props}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={`${rowClasses} active:opacity-60`}
+      {...props}
+    >
+      {content}
+    </Pressable>
+  );
+}

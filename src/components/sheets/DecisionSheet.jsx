@@ -1,0 +1,105 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormErrors } from '../../hooks/useFormErrors';
+import { showSuccessToast } from '../../utils/toasts';
+import { Chip } from '../buttons/Chip';
+import { ConfirmSheet } from './ConfirmSheet';
+import { TextField } from '../forms/TextField';
+
+// Mirrors Reason in the API contract.
+const MAXIMUM_REASON_LENGTH = 500;
+
+function ReasonField({ form, suggestions }) {
+  const { t } = useTranslation();
+
+  function validateReason(reason) {
+    const { length } = reason.trim();
+    if (length === 0) return t('operator.reason.required');
+    if (length > MAXIMUM_REASON_LENGTH)
+      return t('operator.reason.tooLong', { maximum: MAXIMUM_REASON_LENGTH });
+    return true;
+  }
+
+  return (
+    <>
+      <TextField
+        multiline
+        control={form.control}
+        name="reason"
+        label={t('operator.reason.label')}
+        rules={{ validate: validateReason }}
+      />
+      {suggestions ? (
+        <View className="flex-row flex-wrap gap-2">
+          {suggestions.map(({ label, reason }) => (
+            <Chip
+              key={label}
+              label={label}
+              onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
+              className="grow border border-border"
+            />
+          ))}
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+/**
+ * Confirms an operator's decision, submits it and shows its error. A typed reason survives an
+ * error and a dismissal. Other props go to ConfirmSheet.
+ *
+ * @param {object} props
+ * @param {string} props.textKey The translation key that holds `title`, `message`, `confirm` and
+ *   `success`, each interpolated with `textParams`.
+ * @param {{ label: string, reason: string }[]} [props.suggestions] Reasons that one tap fills in.
+ * @param {(reason: string) => Promise<{ error?: object }>} props.onSubmit
+ */
+export function DecisionSheet({
+  textKey,
+  textParams,
+  isReasonRequired,
+  suggestions,
+  onSubmit,
+  onSuccess,
+  onClose,
+  ...sheetProps
+}) {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: { reason: '' } });
+  const { showApiError, formErrorMessage } = useFormErrors(form);
+  const getText = (name) => t(`${textKey}.${name}`, textParams);
+
+  function closeSheet() {
+    form.clearErrors();
+    onClose();
+  }
+
+  const submitDecision = form.handleSubmit(async ({ reason }) => {
+    const { error } = await onSubmit(reason.trim());
+    if (error) {
+      showApiError(error);
+      return;
+    }
+    form.reset();
+    onClose();
+    showSuccessToast(getText('success'));
+    onSuccess?.();
+  });
+
+  return (
+    <ConfirmSheet
+      title={getText('title')}
+      message={getText('message')}
+      confirmLabel={getText('confirm')}
+      errorMessage={formErrorMessage}
+      isLoading={form.formState.isSubmitting}
+      onConfirm={submitDecision}
+      onClose={closeSheet}
+      {...sheetProps}
+    >
+      {isReasonRequired ? <ReasonField form={form} suggestions={suggestions} /> : null}
+    </ConfirmSheet>
+  );
+}

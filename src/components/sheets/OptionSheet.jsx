@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { Icon } from '../graphics/Icon';
+import { ListRow } from '../rows/ListRow';
+import { Sheet } from './Sheet';
+
+/** Offers one of `options`: `{ value, label, description?, leading? }`. */
+export function OptionSheet({ isVisible, title, options, value, onChange, onClose }) {
+  const isNarrowScreen = useIsNarrowScreen();
+
+  function selectOption(option) {
+    onClose();
+    if (option.value !== value) onChange(option.value);
+  }
+
+  return (
+    <Sheet isVisible={isVisible} title={title} onClose={onClose}>
+      <View role="radiogroup" aria-label={title} className={isNarrowScreen ? '-mx-3' : '-mx-4'}>
+        {options.map((option) => (
+          <ListRow
+            key={option.value}
+            role="radio"
+            aria-checked={option.value === value}
+            leading={option.leading}
+            title={option.label}
+            subtitle={option.description}
+            trailing={
+              option.value === value ? (
+                <Icon name="checkmark-circle" size={24} color="positive" />
+              ) : (
+                <Icon name="ellipse-outline" size={24} color="textSecondary" />
+              )
+            }
+            onPress={() => selectOption(option)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { IconCircle } from '../../../components/graphics/IconCircle';
+import { Text } from '../../../components/text/Text';
+import { useFormatters } from '../../../hooks/useFormatters';
+
+const RESOURCE_ROUTES = {
+  submission: ({ resourceId }) => ['OperatorKycReview', { submissionId: resourceId }],
+  transfer: ({ resourceId }) => ['OperatorTransfer', { transferId: resourceId }],
+  customer: ({ customerId }) => ['OperatorCustomer', { customerId }],
+  price: () => ['OperatorEptPrice'],
+  interestRate: () => ['OperatorInterestRates'],
+};
+
+const ACTIONS = {
+  kyc_approved: { resource: 'submission', icon: 'shield-checkmark-outline', tone: 'positive' },
+  kyc_rejected: { resource: 'submission', icon: 'close-circle-outline', tone: 'negative' },
+  transfer_released: { resource: 'transfer', icon: 'paper-plane-outline', tone: 'positive' },
+  transfer_refunded: { resource: 'transfer', icon: 'arrow-undo-outline', tone: 'negative' },
+  transfer_rechecked: { resource: 'transfer', icon: 'sync-outline' },
+  account_frozen: { resource: 'customer', icon: 'snow-outline', tone: 'negative' },
+  account_unfrozen: { resource: 'customer', icon: 'lock-open-outline', tone: 'positive' },
+  otc_quoted: { resource: 'customer', icon: 'briefcase-outline' },
+  otc_declined: { resource: 'customer', icon: 'briefcase-outline', tone: 'negative' },
+  price_set: { resource: 'price', icon: 'pricetag-outline' },
+  interest_rate_set: { resource: 'interestRate', icon: 'trending-up-outline' },
+};
+
+function formatDetails({ asset, aud, quotedPrice, aprPct, effectiveFrom }, formatters) {
+  const price = aud ?? quotedPrice;
+  return {
+    asset,
+    price: price && formatters.formatPrice(price),
+    apr: aprPct && formatters.formatPercent(aprPct),
+    date: effectiveFrom && formatters.formatDate(effectiveFrom),
+  };
+}
+
+/** @param {{ entry: import('../../../services/operatorApi').AuditEntry }} props */
+export function AuditEntryRow({ entry }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatters = useFormatters();
+  const { action, details, operatorEmail, customerEmail, createdAt } = entry;
+  const { resource, icon, tone } = ACTIONS[action];
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate(...RESOURCE_ROUTES[resource](entry))}
+      className="flex-row gap-3 px-4 py-3 active:opacity-60"
+    >
+      <IconCircle icon={icon} tone={tone} />
+      <View className="flex-1 justify-center gap-0.5">
+        <Text variant="row">
+          {t(`operator.audit.actions.${action}`, formatDetails(details, formatters))}
+        </Text>
+        {customerEmail ? <Text variant="caption">{customerEmail}</Text> : null}
+        <Text variant="caption" color="textSecondary">
+          {t('operator.audit.author', { time: formatters.formatTime(createdAt), operatorEmail })}
+        </Text>
+        {details.reason ? (
+          <View className="mt-1.5 rounded-xl bg-surfaceMuted px-3 py-2">
+            <Text variant="caption">{details.reason}</Text>
+          </View>
+        ) : null}
+      </View>
+    </Pressable>
+  );
+}

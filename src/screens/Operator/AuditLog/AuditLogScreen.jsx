@@ -1,0 +1,31 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListScreen } from '../../../components/layout/ListScreen';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useListAuditEntriesInfiniteQuery } from '../../../services/operatorApi';
+import { AuditEntryRow } from './AuditEntryRow';
+import { EmptyList } from '../EmptyList';
+
+const renderEntry = (entry) => <AuditEntryRow entry={entry} />;
+
+/** Lists every operator action, or with the route parameter `customerId`, those on one account. */
+export function AuditLogScreen({ route }) {
+  const { t } = useTranslation();
+  const { formatRelativeDate } = useFormatters();
+  const customerId = route.params?.customerId;
+  const entriesQuery = useListAuditEntriesInfiniteQuery({ customerId });
+  const getDateTitle = useCallback(
+    (entry) => formatRelativeDate(entry.createdAt),
+    [formatRelativeDate],
+  );
+
+  return (
+    <ListScreen
+      title={t(customerId ? 'operator.customer.auditLog.title' : 'operator.links.auditLog.title')}
+      query={entriesQuery}
+      renderItem={renderEntry}
+      getGroupTitle={getDateTitle}
+      emptyState={<EmptyList icon="reader" textKey="operator.audit.empty" query={entriesQuery} />}
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Card } from '../../../components/layout/Card';
+import { IconCircle } from '../../../components/graphics/IconCircle';
+import { Skeleton } from '../../../components/feedback/Skeleton';
+import { Text } from '../../../components/text/Text';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+
+const QUEUES = {
+  kyc: { icon: 'id-card-outline', routeName: 'OperatorKycQueue' },
+  flagged_transfers: { icon: 'flag-outline', routeName: 'OperatorFlaggedTransfers' },
+  stuck_transfers: { icon: 'hourglass-outline', routeName: 'OperatorStuckTransfers' },
+  otc: { icon: 'briefcase-outline', routeName: 'OperatorOtcQueue' },
+};
+
+const APPEARANCES = {
+  empty: { className: 'bg-surface', tone: 'neutral', color: 'text', captionColor: 'textSecondary' },
+  waiting: { className: 'bg-surface', tone: 'warning', color: 'text', captionColor: 'warning' },
+  oldest: {
+    className: 'bg-primary',
+    tone: 'positive',
+    color: 'onPrimary',
+    captionColor: 'onPrimary',
+  },
+};
+
+/** Lays out `renderTile(queueName)` for each queue: in two columns, or in one with large text. */
+function QueueGrid({ renderTile }) {
+  const width = useIsLargeText() ? '100%' : '50%';
+
+  return (
+    <View className="-m-1.5 flex-row flex-wrap">
+      {Object.keys(QUEUES).map((name) => (
+        <View key={name} className="p-1.5" style={{ width }}>
+          {renderTile(name)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function QueueTile({ queue: { name, count, oldestAgeSeconds }, appearance }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDuration, formatNumber } = useFormatters();
+  const { icon, routeName } = QUEUES[name];
+  const { className, tone, color, captionColor } = appearance;
+
+  const title = t(`operator.queues.${name}`);
+  const caption =
+    count === 0
+      ? t('operator.queues.empty')
+      : t('operator.queues.oldest', {
+          duration: formatDuration(oldestAgeSeconds).replace(' ', '\u00A0'),
+        });
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${title}, ${count}, ${caption}`}
+      onPress={() => navigation.navigate(routeName)}
+      className={clsx('grow gap-0.5 rounded-card p-4 active:opacity-70', className)}
+    >
+      <View className="mb-2 flex-row flex-wrap items-center justify-between">
+        <IconCircle icon={icon} tone={tone} size={40} />
+        <Text variant="title" color={color} isNumeric>
+          {formatNumber(count)}
+        </Text>
+      </View>
+      <Text variant="row" color={color}>
+        {title}
+      </Text>
+      <Text variant="caption" color={captionColor}>
+        {caption}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** Highlights the queue with the oldest item, which is where an operator starts. */
+function getAppearance({ count, oldestAgeSeconds }, queues) {
+  if (count === 0) return APPEARANCES.empty;
+  const hasOlderQueue = queues.some((queue) => queue.oldestAgeSeconds > oldestAgeSeconds);
+  return hasOlderQueue ? APPEARANCES.waiting : APPEARANCES.oldest;
+}
+
+/** @param {{ queues: import('../../../services/operatorApi').Queue[] }} props */
+export function QueueTiles({ queues }) {
+  function renderTile(queueName) {
+    const queue = queues.find(({ name }) => name === queueName);
+    return <QueueTile queue={queue} appearance={getAppearance(queue, queues)} />;
+  }
+
+  return <QueueGrid renderTile={renderTile} />;
+}
+
+export function QueueTilesSkeleton() {
+  return (
+    <QueueGrid
+      renderTile={() => (
+        <Card className="gap-2.5">
+          <Skeleton className="h-10 w-10 rounded-full" />
+          <Skeleton className="h-3.5 w-3/4 rounded-full" />
+          <Skeleton className="h-3 w-1/2 rounded-full" />
+        </Card>
+      )}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { AssetIcon } from '../../../components/graphics/AssetIcon';
+import { ListRow } from '../../../components/rows/ListRow';
+import { useFirstPagePollingOptions } from '../../../hooks/useFirstPagePollingOptions';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useListOtcQueueInfiniteQuery, useOtcQueueState } from '../../../services/otcApi';
+import { describeOtcOrder } from '../../../utils/describeOtcOrder';
+import { getCustomerName } from '../getCustomerName';
+import { POLLING_INTERVAL_MS } from '../polling';
+import { QueueScreen } from '../QueueScreen';
+
+function QueueRow({ request }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAud, formatDuration, formatPrice } = useFormatters();
+  const { base, amount, customer, quotedPrice, ageSeconds } = request;
+  const status = quotedPrice
+    ? t('otc.desk.quotedAt', { price: formatPrice(quotedPrice) })
+    : formatDuration(ageSeconds);
+
+  return (
+    <ListRow
+      leading={<AssetIcon asset={base} />}
+      title={getCustomerName(customer)}
+      subtitle={describeOtcOrder(t, request)}
+      value={formatAud(amount)}
+      valueCaption={status}
+      valueCaptionColor={quotedPrice ? 'positive' : 'warning'}
+      onPress={quotedPrice ? undefined : () => navigation.navigate('OperatorOtcQuote', { request })}
+    />
+  );
+}
+
+const renderRequest = (request) => <QueueRow request={request} />;
+
+export function OtcQueueScreen() {
+  const pollingOptions = useFirstPagePollingOptions(POLLING_INTERVAL_MS, useOtcQueueState());
+  const queueQuery = useListOtcQueueInfiniteQuery(undefined, pollingOptions);
+
+  return (
+    <QueueScreen
+      name="otc"
+      query={queueQuery}
+      renderItem={renderRequest}
+      emptyIcon="briefcase"
+      emptyKey="otc.desk.empty"
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../components/graphics/Avatar';
+import { ListRow } from '../../../components/rows/ListRow';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { getCustomerName } from '../getCustomerName';
+import { isOpenStatus } from './transferStatuses';
+
+function TransferRow({ transfer: { id, recipient, sendAud }, name, ...rowProps }) {
+  const navigation = useNavigation();
+  const { formatAud } = useFormatters();
+
+  return (
+    <ListRow
+      leading={<Avatar name={name} countryCode={recipient.countryCode} />}
+      title={name}
+      value={formatAud(sendAud)}
+      onPress={() => navigation.navigate('OperatorTransfer', { transferId: id })}
+      {...rowProps}
+    />
+  );
+}
+
+/** A transfer in a queue: its sender, what it is waiting for, and for how long. */
+export function QueuedTransferRow({ transfer }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const { status, customer, recipient, flagReason, ageSeconds } = transfer;
+  const cause =
+    status === 'flagged'
+      ? t(`operator.flags.${flagReason}.title`)
+      : (recipient.providerName ?? t(`common.payoutMethods.${recipient.method}`));
+
+  return (
+    <TransferRow
+      transfer={transfer}
+      name={getCustomerName(customer)}
+      subtitle={cause}
+      valueCaption={formatDuration(ageSeconds)}
+      valueCaptionColor="warning"
+    />
+  );
+}
+
+/** A transfer as its sender sees it or, with `isReceived`, as its payee does. */
+export function CustomerTransferRow({ transfer, isReceived }) {
+  const { t } = useTranslation();
+  const { formatAud, formatShortTimestamp } = useFormatters();
+  const { status, customer: sender, recipient, receiveAmount, createdAt } = transfer;
+  const rowProps = {
+    transfer,
+    subtitle: t(`operator.transferStatuses.${status}`, {
+      context: isReceived ? 'received' : undefined,
+    }),
+    subtitleColor: isOpenStatus(status) ? 'warning' : 'textSecondary',
+    valueCaption: formatShortTimestamp(createdAt),
+  };
+
+  if (!isReceived) return <TransferRow {...rowProps} name={recipient.name} />;
+  return (
+    <TransferRow
+      {...rowProps}
+      name={getCustomerName(sender)}
+      value={formatAud(receiveAmount, { isSigned: true })}
+      valueColor={status === 'paid_out' ? 'positive' : 'textSecondary'}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/layout/Card';
+import { DetailRow } from '../../../components/rows/DetailRow';
+import { Divider } from '../../../components/layout/Divider';
+import { Notice } from '../../../components/feedback/Notice';
+import { QueryState } from '../../../components/feedback/QueryState';
+import { Screen } from '../../../components/layout/Screen';
+import { DetailSkeleton } from '../../../components/feedback/Skeleton';
+import { useTransferFormatters } from '../../../hooks/useTransferFormatters';
+import { useQuoteQuery } from '../../../services/quotesApi';
+import { useGetAvailableBalancesQuery } from '../../../services/walletsApi';
+import { combineQueries } from '../../../utils/combineQueries';
+import { getFirstName } from '../../../utils/names';
+import { ConfirmFooter } from './ConfirmFooter';
+import { PriceRows } from '../PriceRows';
+import { TransferHeader } from '../TransferHeader';
+import { WalletMaximumNotice } from '../WalletMaximumNotice';
+
+function QuoteSummary({ quote }) {
+  const { t } = useTranslation();
+  const { formatAud, formatPayout, getAccountRow } = useTransferFormatters();
+  const { recipient, sendAud, deliveryEstimate } = quote;
+
+  return (
+    <>
+      <TransferHeader transfer={quote} />
+      <Card padding="detailRows">
+        <DetailRow label={t('send.labels.youSend')} value={formatAud(sendAud)} />
+        <PriceRows quote={quote} />
+        <Divider className="my-1.5" />
+        <DetailRow
+          label={t('send.labels.recipientGets', { name: getFirstName(recipient.name) })}
+          value={formatPayout(quote)}
+          valueColor="positive"
+        />
+      </Card>
+      <WalletMaximumNotice quote={quote} />
+      <Card padding="detailRows">
+        <DetailRow {...getAccountRow(recipient)} />
+        <DetailRow
+          label={t('send.labels.country')}
+          value={t(`common.countries.${recipient.countryCode}`)}
+        />
+        <DetailRow
+          label={t('send.labels.arrives')}
+          value={t(`send.estimates.${deliveryEstimate}`)}
+        />
+      </Card>
+      <Notice tone="positive" icon="shield-checkmark-outline" message={t('send.confirm.caution')} />
+    </>
+  );
+}
+
+/** Params: `quoteRequest`, whose cached quote the user has seen on SendQuote. */
+export function SendConfirmScreen({ route }) {
+  const { t } = useTranslation();
+  const quoteQuery = useQuoteQuery(route.params.quoteRequest);
+  const query = combineQueries({
+    quote: quoteQuery,
+    balances: useGetAvailableBalancesQuery(),
+  });
+  const balances = query.currentData?.balances;
+
+  return (
+    <Screen
+      title={t('send.confirm.title')}
+      footer={
+        balances ? <ConfirmFooter quoteQuery={quoteQuery} availableAud={balances.AUD} /> : null
+      }
+    >
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {({ quote }) => <QuoteSummary quote={quote} />}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { FooterHint } from '../../../components/forms/FooterHint';
+import { LinkCard } from '../../../components/layout/LinkCard';
+import { Logo } from '../../../components/graphics/Logo';
+import { Notice } from '../../../components/feedback/Notice';
+import { Screen } from '../../../components/layout/Screen';
+import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { Text } from '../../../components/text/Text';
+import { TextField } from '../../../components/forms/TextField';
+import { useFormErrors } from '../../../hooks/useFormErrors';
+import { useMoneyDisabledReason } from '../../../hooks/useMoneyAction';
+import { useOpenQuote } from '../../../hooks/useOpenQuote';
+import { useLazyGetPayeeQuery } from '../../../services/payeesApi';
+import { extractPayeeIdentifier } from '../../../utils/paymentLinks';
+
+function LocalTransferBanner() {
+  const { t } = useTranslation();
+  return (
+    <View className="mb-1 flex-row items-center gap-4 rounded-card bg-primary p-5">
+      <View className="flex-1 gap-1">
+        <Text variant="heading" color="onPrimary">
+          {t('send.payee.heading')}
+        </Text>
+        <Text variant="caption" color="onPrimary">
+          {t('send.payee.message')}
+        </Text>
+      </View>
+      <Logo size={64} color="onPrimary" />
+    </View>
+  );
+}
+
+export function PayeeLookupScreen({ navigation }) {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: { handle: '' } });
+  const { showApiError, formErrorMessage } = useFormErrors(form);
+  const [getPayee, { isFetching }] = useLazyGetPayeeQuery();
+  const openQuote = useOpenQuote();
+  const disabledReason = useMoneyDisabledReason();
+
+  const submitForm = form.handleSubmit(async ({ handle }) => {
+    const { data: payee, error } = await getPayee(extractPayeeIdentifier(handle));
+    if (error) showApiError(error);
+    else openQuote({ handle: payee.handle });
+  });
+
+  return (
+    <Screen
+      title={t('send.payee.title')}
+      footer={
+        <>
+          {disabledReason ? (
+            <FooterHint message={disabledReason} />
+          ) : (
+            <Notice tone="negative" message={formErrorMessage} />
+          )}
+          <Button
+            label={t('common.continue')}
+            isDisabled={disabledReason !== null}
+            isLoading={isFetching}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <LocalTransferBanner />
+      <TextField
+        control={form.control}
+        name="handle"
+        rules={{ validate: (text) => text.trim() !== '' || t('send.payee.required') }}
+        label={t('send.payee.label')}
+        hint={t('send.payee.hint')}
+        placeholder={t('send.payee.placeholder')}
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={submitForm}
+      />
+      <SectionHeader title={t('send.payee.alternative')} />
+      <LinkCard
+        icon="business-outline"
+        title={t('send.payee.bankTitle')}
+        subtitle={t('send.payee.bankMessage')}
+        onPress={() => navigation.navigate('RecipientForm', { countryCode: 'AU' })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { FooterHint } from '../../../components/forms/FooterHint';
+import { Notice } from '../../../components/feedback/Notice';
+import { useIsExpired } from '../../../hooks/useDeadline';
+import { useMoneyDisabledReason } from '../../../hooks/useMoneyAction';
+import { getErrorMessage } from '../../../utils/getErrorMessage';
+import { findQuoteRestriction } from '../findQuoteRestriction';
+import { QuoteCountdown } from '../QuoteCountdown';
+import { RestrictionHint } from '../RestrictionHint';
+
+function DisabledContinue({ reason, children = <FooterHint message={reason} /> }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {children}
+      <Button isDisabled label={t('common.continue')} />
+    </>
+  );
+}
+
+export function QuoteFooter({ draft, availableAud, limits }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const disabledReason = useMoneyDisabledReason();
+  const { amount, typedField, request, quote, error, refreshQuote } = draft;
+  const isExpired = useIsExpired(quote?.deadlineMs);
+
+  function openConfirmation() {
+    Keyboard.dismiss();
+    navigation.navigate('SendConfirm', { quoteRequest: request });
+  }
+
+  if (disabledReason) return <DisabledContinue reason={disabledReason} />;
+  if (amount.errorMessage || error?.params.field === typedField) {
+    return <DisabledContinue reason={t('send.quote.correctAmount')} />;
+  }
+  if (error) {
+    return (
+      <>
+        <Notice tone="negative" message={getErrorMessage(t, error)} />
+        <Button icon="refresh" label={t('common.retry')} onPress={refreshQuote} />
+      </>
+    );
+  }
+  if (!amount.value) {
+    return <DisabledContinue reason={t('send.quote.enterAmount', limits)} />;
+  }
+  if (!quote) return <DisabledContinue reason={t('send.quote.loading')} />;
+
+  const restriction = findQuoteRestriction(quote, availableAud);
+  if (restriction) {
+    return (
+      <DisabledContinue>
+        <RestrictionHint restriction={restriction} />
+      </DisabledContinue>
+    );
+  }
+  if (isExpired) {
+    return (
+      <>
+        <FooterHint icon="time" color="warning" message={t('errors.quote_expired')} />
+        <Button icon="refresh" label={t('send.quote.refresh')} onPress={refreshQuote} />
+      </>
+    );
+  }
+  return (
+    <>
+      <QuoteCountdown quote={quote} />
+      <Button label={t('common.continue')} onPress={openConfirmation} />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useMemo, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useAmountField } from '../../../hooks/useAmountField';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useQuoteQuery } from '../../../services/quotesApi';
+
+const DEBOUNCE_DELAY_MS = 350;
+
+/**
+ * Holds the typed amount and quotes it. `typedField` is `sendAud` or `receiveAmount`. `quote` and
+ * `error` belong to the current text only. `terms` is the latest quote for any amount: read only
+ * its rate, delivery estimate and remaining limit.
+ */
+export function useQuoteDraft({ recipient, payoutDecimals, initialSendAud, minimumAud }) {
+  const { id: recipientId, handle, payoutCurrency } = recipient;
+  const { formatAmountInput } = useFormatters();
+  const { control } = useForm({ defaultValues: { amount: formatAmountInput(initialSendAud) } });
+  const [typedField, setTypedField] = useState('sendAud');
+  const amount = useAmountField({
+    control,
+    name: 'amount',
+    ...(typedField === 'sendAud'
+      ? { currency: 'AUD' }
+      : { currency: payoutCurrency, decimals: payoutDecimals }),
+  });
+
+  const request = useMemo(() => {
+    // Without an amount, a quote for `minimumAud` provides the terms.
+    const amountFields = amount.value ? { [typedField]: amount.value } : { sendAud: minimumAud };
+    return { recipientId, handle, ...amountFields };
+  }, [recipientId, handle, typedField, amount.value, minimumAud]);
+  const debouncedRequest = useDebouncedValue(request, DEBOUNCE_DELAY_MS);
+  const query = useQuoteQuery(debouncedRequest);
+
+  const isPending = request !== debouncedRequest || query.isFetching;
+  const error = isPending ? undefined : query.error;
+  const quote = amount.value && !isPending && !error ? query.currentData : undefined;
+
+  return {
+    amount,
+    typedField,
+    setTypedField,
+    request,
+    quote,
+    error,
+    terms: query.data,
+    refreshQuote: query.refetch,
+  };
+}

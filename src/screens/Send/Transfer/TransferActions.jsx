@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
+import { useReceiptSharing } from './useReceiptSharing';
+
+const toPayeeParams = ({ handle, name }) => ({ handle, expectedName: name });
+
+/** Returns null for a closing withdrawal, which has neither a saved recipient nor a handle. */
+function getQuoteParams({ sender, recipient, recipientId, sendAud }) {
+  if (sender) return toPayeeParams(sender);
+  if (recipient.handle) return { ...toPayeeParams(recipient), sendAud };
+  return recipientId ? { recipientId, sendAud } : null;
+}
+
+export function TransferActions({ transfer }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { shareReceipt, isSharing } = useReceiptSharing(transfer);
+  // A transfer under review can look unsent, and repeating it would pay twice.
+  const quoteParams = transfer.status === 'flagged' ? null : getQuoteParams(transfer);
+
+  return (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        icon="share-outline"
+        label={t('send.detail.shareReceipt')}
+        isLoading={isSharing}
+        onPress={shareReceipt}
+      />
+      {quoteParams ? (
+        <Button
+          label={t(transfer.sender ? 'send.detail.sendBack' : 'send.detail.sendAgain')}
+          onPress={() => navigation.navigate('SendQuote', quoteParams)}
+        />
+      ) : null}
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/layout/Card';
+import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
+import { useTransferFormatters } from '../../../hooks/useTransferFormatters';
+import { isLocalPayout } from '../isLocalPayout';
+
+export function TransferSummary({ transfer }) {
+  const { t } = useTranslation();
+  const { formatAud, formatRate, getAccountRow } = useTransferFormatters();
+  const { reference, sender, recipient, sendAud, feeAud } = transfer;
+
+  return (
+    <Card padding="detailRows">
+      <CopyableDetailRow label={t('send.labels.reference')} value={reference} />
+      {sender ? null : (
+        <>
+          <DetailRow label={t('send.labels.youSent')} value={formatAud(sendAud)} />
+          <DetailRow label={t('send.labels.fee')} value={formatAud(feeAud)} />
+        </>
+      )}
+      {isLocalPayout(transfer) ? null : (
+        <DetailRow label={t('send.labels.rate')} value={formatRate(transfer)} />
+      )}
+      <DetailRow {...getAccountRow(sender ?? recipient)} />
+    </Card>
+  );
+}

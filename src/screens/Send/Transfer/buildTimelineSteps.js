@@ -1,0 +1,57 @@
+import { getFirstName } from '../../../utils/names';
+import { isLocalPayout } from '../isLocalPayout';
+
+const UPCOMING_STATUSES = {
+  created: ['processing', 'paid_out'],
+  flagged: ['processing', 'paid_out'],
+  processing: ['paid_out'],
+  failed: ['refunded'],
+  paid_out: [],
+  refunded: [],
+};
+
+// A transfer stays in these statuses for a period; the others mark an instant.
+const ONGOING_STATUSES = ['flagged', 'processing'];
+
+function getTitle({ status, state }, { recipient, sender, collectionCode }, t) {
+  if (sender) return t('send.timeline.received');
+  if (status !== 'processing') {
+    return t(`send.timeline.${status}`, { name: getFirstName(recipient.name) });
+  }
+
+  const { providerName: provider, method } = recipient;
+  // The `providerName` of an Australian bank account is its BSB.
+  const destination = provider && !isLocalPayout(recipient) ? 'provider' : method;
+  const progress = state === 'completed' || collectionCode ? 'processed' : 'processing';
+  return t(`send.timeline.${progress}.${destination}`, { provider });
+}
+
+function getPendingCaption(status, { deliveryEstimate, collectionCode }, t) {
+  const processing = collectionCode ? 'collectable' : deliveryEstimate;
+  const key = { flagged: 'review', processing }[status] ?? 'notify';
+  return t(`send.timeline.captions.${key}`);
+}
+
+function getEventState(status, transfer) {
+  if (status === 'failed') return 'failed';
+  return status === transfer.status && ONGOING_STATUSES.includes(status) ? 'current' : 'completed';
+}
+
+/** Converts the events of `transfer`, and the statuses expected after them, to Timeline steps. */
+export function buildTimelineSteps(transfer, { t, formatTimestamp }) {
+  const steps = [
+    ...transfer.timeline.map((event) => ({
+      ...event,
+      state: getEventState(event.status, transfer),
+    })),
+    ...UPCOMING_STATUSES[transfer.status].map((status) => ({ status, state: 'upcoming' })),
+  ];
+
+  return steps.map((step) => ({
+    state: step.state,
+    title: getTitle(step, transfer, t),
+    caption: ['current', 'upcoming'].includes(step.state)
+      ? getPendingCaption(step.status, transfer, t)
+      : formatTimestamp(step.createdAt),
+  }));
+}

@@ -1,0 +1,15 @@
+import { usePollingOptions } from '../../../hooks/usePollingOptions';
+import { useGetTransferQuery, useGetTransferState } from '../../../services/transfersApi';
+import { isSettled } from '../transferStatus';
+
+const PAYOUT_POLLING_INTERVAL_MS = 2000;
+const REVIEW_POLLING_INTERVAL_MS = 10_000;
+
+/** Loads the transfer `transferId`, and polls until it is paid out or refunded. */
+export function useLiveTransferQuery(transferId) {
+  const { currentData: transfer } = useGetTransferState(transferId);
+  const intervalMs =
+    transfer?.status === 'flagged' ? REVIEW_POLLING_INTERVAL_MS : PAYOUT_POLLING_INTERVAL_MS;
+  const isEnabled = transfer !== undefined && !isSettled(transfer);
+  return useGetTransferQuery(transferId, usePollingOptions(intervalMs, { isEnabled }));
+}
