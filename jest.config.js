@@ -11,12 +11,15 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
-function createProject(platform, testDirectories) {
+// Android runs the tests of code that branches on the platform, and one that opens every screen.
+const ANDROID_TESTS = ['screens/shell/*.test.jsx', 'screens/send/unknownOutcome.test.jsx'];
+
+function createProject(platform, testPatterns) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    testMatch: testDirectories.map((directory) => `<rootDir>/test/${directory}/**/*.test.js?(x)`),
+    testMatch: testPatterns.map((pattern) => `<rootDir>/test/${pattern}`),
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
     transform: { '\\.css$': '<rootDir>/test/support/cssTransformer.js', '\\.mjs$': 'babel-jest' },
@@ -31,7 +34,10 @@ function createProject(platform, testDirectories) {
 process.env.TZ = 'Australia/Sydney';
 
 module.exports = {
-  projects: [createProject('ios', ['unit', 'screens']), createProject('android', ['screens'])],
+  projects: [
+    createProject('ios', ['{unit,screens}/**/*.test.js?(x)']),
+    createProject('android', ANDROID_TESTS),
+  ],
   // The first test of a run also pays for transforming React Native's lazily loaded modules.
   testTimeout: 120_000,
 };

@@ -61,6 +61,8 @@ paths:
   /config: { $ref: './openapi/config.yaml#/paths/config' }
   /wallets: { $ref: './openapi/wallets.yaml#/paths/wallets' }
   /idempotency-keys/{key}: { $ref: './openapi/idempotency.yaml#/paths/idempotencyKey' }
+  /idempotency-keys/{key}/cancel:
+    $ref: './openapi/idempotency.yaml#/paths/idempotencyKeyCancellation'
   /kyc: { $ref: './openapi/kyc.yaml#/paths/kyc' }
   /operator/kyc: { $ref: './openapi/kyc.yaml#/paths/operatorSubmissions' }
   /operator/kyc/{id}: { $ref: './openapi/kyc.yaml#/paths/operatorSubmission' }

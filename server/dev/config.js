@@ -4,7 +4,7 @@ export const devConfig = {
   getPublicUrl: (request) => `${request.protocol}://${request.host}`,
   documentEncryptionKey: Buffer.alloc(32, 'boab-dev'),
   legal: { austracRegistrationNumber: null, custodianName: null, insuranceStatement: null },
-  payoutLeaseMs: 30_000,
+  jobLeaseMs: 30_000,
   trustedProxyCount: 0,
   isRateLimitEnabled: true,
   userRequestsPerMinute: 600,

@@ -4,6 +4,7 @@ import { createPool } from '../src/db/pool.js';
 import { startHttpServer } from '../src/httpServer.js';
 import { startJobs } from '../src/jobs/runner.js';
 import { createLogger } from '../src/logger.js';
+import { jobs } from '../src/modules/jobs.js';
 import { devConfig } from './config.js';
 import { configuredDatabaseUrl as databaseUrl, prepareDatabase } from './database.js';
 import { createDevApp } from './devApp.js';
@@ -26,7 +27,7 @@ const context = createContext({
 });
 
 await seedDatabase(context);
-await startJobs(context, { concurrency: 2 });
+startJobs(context, { jobs, concurrency: 2 });
 await startHttpServer(createDevApp(context), { port });
 printBanner();
 

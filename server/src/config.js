@@ -1,8 +1,8 @@
 import { host, str } from 'envalid';
 import { createPatternValidator, positiveInteger } from './settingValidators.js';
 
-// A payout attempt makes a few provider calls, each bounded by GATEWAY_TIMEOUT_MS.
-const GATEWAY_TIMEOUTS_PER_PAYOUT_LEASE = 3;
+// An attempt of a queued job makes a few provider calls, each bounded by GATEWAY_TIMEOUT_MS.
+const GATEWAY_TIMEOUTS_PER_JOB_LEASE = 3;
 
 const postgresUrl = createPatternValidator(/^postgres(ql)?:\/\/\S+$/, 'a postgres:// URL');
 const wholeNumber = createPatternValidator(/^\d+$/, 'a whole number', Number);
@@ -14,8 +14,6 @@ const httpsUrl = createPatternValidator(
 const encryptionKey = createPatternValidator(/^[\da-f]{64}$/i, '64 hexadecimal digits', (value) =>
   Buffer.from(value, 'hex'),
 );
-// A worker keeps one connection for LISTEN, and needs another for its statements.
-const poolSize = createPatternValidator(/^([2-9]|[1-9]\d+)$/, 'an integer of at least 2', Number);
 // envalid's own validator refuses 0, which asks the system for a free port.
 const portNumber = createPatternValidator(/^\d+$/, 'a port number', (value) => {
   if (Number(value) > 65_535) throw new Error('Expected a port number up to 65535');
@@ -39,7 +37,7 @@ export const SERVER_SETTINGS = {
   PORT: portNumber({ default: 4000 }),
   METRICS_HOST: host({ default: '127.0.0.1' }),
   METRICS_PORT: portNumber({ default: undefined }),
-  DATABASE_POOL_SIZE: poolSize({ default: 16 }),
+  DATABASE_POOL_SIZE: positiveInteger({ default: 16 }),
   WORKER_CONCURRENCY: positiveInteger({ default: 8 }),
   USER_REQUESTS_PER_MINUTE: positiveInteger({ default: 600 }),
 
@@ -58,7 +56,7 @@ export function createConfig(settings) {
       custodianName: settings.CUSTODIAN_NAME || null,
       insuranceStatement: settings.INSURANCE_STATEMENT || null,
     },
-    payoutLeaseMs: GATEWAY_TIMEOUTS_PER_PAYOUT_LEASE * settings.GATEWAY_TIMEOUT_MS,
+    jobLeaseMs: GATEWAY_TIMEOUTS_PER_JOB_LEASE * settings.GATEWAY_TIMEOUT_MS,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     isRateLimitEnabled: true,
     userRequestsPerMinute: settings.USER_REQUESTS_PER_MINUTE,

@@ -32,6 +32,8 @@ export const createCommonError = defineErrors({
   operator_required: { status: 403, message: 'This is only available to Boab staff.' },
   not_found: { status: 404, message: "We couldn't find that." },
   method_not_allowed: { status: 405, message: "That action isn't available." },
+  quote_expired: { status: 409, message: 'Quote expired' },
+  quote_used: { status: 409, message: 'This quote has already been used.' },
   request_too_large: { status: 413, message: 'That request is too large.' },
   rate_limited: { status: 429, message: 'Too many attempts. Wait a moment and try again.' },
   internal_error: { status: 500, message: 'Something went wrong on our side. Try again.' },

@@ -1,7 +1,7 @@
 import express from 'express';
 import { collectDefaultMetrics, Counter, Gauge, Histogram, register } from 'prom-client';
 import { startHttpServer, stopHttpServer } from './httpServer.js';
-import { selectQueueSummary } from './modules/sending/transfers/reviewRepository.js';
+import { summarizeTransferQueue } from './modules/sending/transfers/reviewService.js';
 
 const requestDuration = new Histogram({
   name: 'boab_http_request_duration_seconds',
@@ -34,7 +34,7 @@ export function registerTransferQueueGauge(context) {
     labelNames: ['queue'],
     async collect() {
       for (const queue of ['flagged', 'stuck']) {
-        this.set({ queue }, (await selectQueueSummary(context, queue)).count);
+        this.set({ queue }, (await summarizeTransferQueue(context, queue)).count);
       }
     },
   });

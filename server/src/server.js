@@ -1,7 +1,7 @@
 import { createApp } from './app.js';
 import { startHttpServer, stopHttpServer } from './httpServer.js';
-import { initializeProcess, waitForShutdownSignal } from './process.js';
 import { measureRequest, startMetricsServer } from './metrics.js';
+import { initializeProcess, waitForShutdownSignal } from './process.js';
 
 const { settings, context } = await initializeProcess();
 const shutdownSignal = waitForShutdownSignal(context.logger);

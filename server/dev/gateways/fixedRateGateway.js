@@ -1,9 +1,4 @@
-import {
-  BASELINE_MID_RATES,
-  BASELINE_PRICES,
-  formatUtcDate,
-  listWholeHours,
-} from './marketData.js';
+import { BASELINE_MID_RATES, BASELINE_PRICES, formatUtcDate, listWholeHours } from './marketData.js';
 
 export function createFixedRateGateway({ clock }) {
   const prices = new Map(Object.entries(BASELINE_PRICES));

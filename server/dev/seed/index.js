@@ -1,8 +1,8 @@
 import { addHours } from 'date-fns/addHours';
 import { subMinutes } from 'date-fns/subMinutes';
 import { queryRow, sql } from '../../src/db/sql.js';
-import { runAllJobs } from '../../src/jobs/runner.js';
 import { addCalendarDays, getStartOfSydneyDate, getSydneyDate } from '../../src/utils/dates.js';
+import { runAllJobs } from '../runJobs.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { accountSteps } from './accounts.js';
 import { runReplayJobs } from './jobs.js';

@@ -1,5 +1,5 @@
-import { runQueuedJobs } from '../../src/jobs/runner.js';
 import { FAILING_ACCOUNT_NUMBER } from '../gateways/fakePayoutGateway.js';
+import { runQueuedJobs } from '../runJobs.js';
 import { CUSTOMERS } from './customers.js';
 import { runReplayJobs } from './jobs.js';
 

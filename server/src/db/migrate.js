@@ -1,16 +1,13 @@
 import { readdir } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
-import { createQueueLogger } from '../jobs/queueLogger.js';
 import { queryRow, queryRows, sql } from './sql.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
-/** Applies pending migrations, the job queue's included, and returns the names of Boab's. */
+/** Applies pending migrations, and returns their names. */
 export async function migrateDatabase({ databaseUrl, logger }) {
-  await runMigrations({ connectionString: databaseUrl, logger: createQueueLogger(logger) });
   const migrations = await runner({
     databaseUrl,
     dir: MIGRATIONS_DIRECTORY,

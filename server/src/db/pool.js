@@ -1,6 +1,5 @@
 import pg from 'pg';
 import { Big } from '../utils/amounts.js';
-import { BatchingSocket } from './pipeline.js';
 
 const CONNECTION_TIMEOUT_MS = 30_000;
 // A new connection prepares every statement again, so a pause in traffic should not close one.
@@ -22,8 +21,6 @@ export function createPool({ databaseUrl, poolSize, logger }) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-    pipeline: true,
-    stream: () => new BatchingSocket(),
     types,
   });
 

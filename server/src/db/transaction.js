@@ -1,19 +1,13 @@
-import { awaitPipeline } from './pipeline.js';
-
 /**
  * Calls `action` with a context whose statements share one transaction, and commits unless it
  * throws. That context has no `gateways`, because no gateway call may run while rows are locked.
- *
- * The optional `lockRows(transaction)` shares the round trip of BEGIN, and its result is the second
- * argument of `action`.
  */
-export async function withTransaction({ pool, clock, config, logger }, action, { lockRows } = {}) {
+export async function withTransaction({ pool, clock, config, logger }, action) {
   const client = await pool.connect();
-  const transaction = { db: client, clock, config, logger };
   let rollbackError;
   try {
-    const [, lockedRows] = await awaitPipeline([client.query('BEGIN'), lockRows?.(transaction)]);
-    const result = await action(transaction, lockedRows);
+    await client.query('BEGIN');
+    const result = await action({ db: client, isTransaction: true, clock, config, logger });
     await client.query('COMMIT');
     return result;
   } catch (error) {

@@ -1,91 +1,89 @@
-import { run, runOnce } from 'graphile-worker';
-import { jobs as allJobs } from '../modules/jobs.js';
-import { createQueueLogger } from './queueLogger.js';
+import { setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { runAttempt } from './attempts.js';
+import { claimJobs } from './queue.js';
+
+const QUEUE_POLL_INTERVAL_MS = 100;
+const QUEUE_FAILURE_DELAY_MS = 1000;
 
 /**
- * Runs `jobs` until `stop` is called, which waits for the runs in progress. After each run,
- * `onRunEnd` receives `{ name, outcome }`, where `outcome` is `succeeded` or `failed`.
+ * Runs `jobs` until `stop` is called, which waits for the runs in progress. Each provider has its own
+ * queue, which runs `concurrency` jobs at once, so a slow provider delays only its own work. After
+ * each run, `onRunEnd` receives `{ name, outcome }`, where `outcome` is `succeeded` or `failed`.
  */
-export async function startJobs(context, { jobs = allJobs, concurrency, onRunEnd }) {
-  const observedJobs = onRunEnd ? jobs.map((job) => observeJob(job, onRunEnd)) : jobs;
-  const queueRunner = await run({ ...getQueueOptions(context, observedJobs), concurrency });
-  const stopFunctions = observedJobs
-    .filter(isPeriodic)
-    .map((job) => startPeriodicJob(context, job));
+export function startJobs(context, { jobs, concurrency, onRunEnd = () => {} }) {
+  const stopController = new AbortController();
+  // Every sleeping loop listens to the signal.
+  setMaxListeners(jobs.length, stopController.signal);
+  const options = { concurrency, onRunEnd, signal: stopController.signal };
+  const providers = new Set(jobs.filter(isQueued).map((job) => job.provider));
+  const listProviderJobs = (provider) => jobs.filter((job) => job.provider === provider);
 
-  // The queue can end by itself after database errors. The rejection then ends the process, so that
-  // its supervisor restarts it.
-  let isStopRequested = false;
-  queueRunner.promise.finally(() => {
-    if (!isStopRequested) throw new Error('The job queue stopped unexpectedly');
-  });
+  const loops = [
+    ...jobs.filter(isPeriodic).map((job) => repeatPeriodicJob(context, job, options)),
+    ...[...providers].map((provider) => consumeQueue(context, listProviderJobs(provider), options)),
+  ];
 
   return {
     async stop() {
-      isStopRequested = true;
-      await Promise.all([queueRunner.stop(), ...stopFunctions.map((stopJob) => stopJob())]);
+      stopController.abort();
+      await Promise.all(loops);
     },
   };
 }
 
-/** Runs the queued jobs, each periodic job of `jobs` once, and then the jobs that those queued. */
-export async function runAllJobs(context, jobs = allJobs) {
-  await runQueuedJobs(context);
-  for (const job of jobs.filter(isPeriodic)) await job.run(context);
-  await runQueuedJobs(context);
-}
-
-export function runQueuedJobs(context) {
-  return runOnce(getQueueOptions(context, allJobs));
-}
-
-function isPeriodic(job) {
+export function isPeriodic(job) {
   return job.intervalMs !== undefined;
 }
 
-function observeJob(job, onRunEnd) {
-  async function runAndReport(context, payload) {
-    let outcome = 'failed';
-    try {
-      await job.run(context, payload);
-      outcome = 'succeeded';
-    } finally {
-      onRunEnd({ name: job.name, outcome });
-    }
-  }
-  return { ...job, run: runAndReport };
+export function isQueued(job) {
+  return job.provider !== undefined;
 }
 
-function getQueueOptions(context, jobs) {
-  const tasks = jobs
-    .filter((job) => !isPeriodic(job))
-    .map((job) => [job.name, (payload) => job.run(context, payload)]);
-
-  return {
-    pgPool: context.pool,
-    logger: createQueueLogger(context.logger),
-    taskList: Object.fromEntries(tasks),
-    parsedCronItems: [],
-    noHandleSignals: true,
-  };
-}
-
-/** Runs `job` now and `job.intervalMs` after each run ends. Returns the function that stops it. */
-function startPeriodicJob(context, job) {
-  let timer;
-  let currentRun = runAndReschedule();
-
-  async function runAndReschedule() {
+async function repeatPeriodicJob(context, job, { onRunEnd, signal }) {
+  while (!signal.aborted) {
     try {
       await job.run(context);
+      onRunEnd({ name: job.name, outcome: 'succeeded' });
     } catch (error) {
       context.logger.error({ err: error, job: job.name }, 'Periodic job failed');
+      onRunEnd({ name: job.name, outcome: 'failed' });
     }
-    timer = setTimeout(() => (currentRun = runAndReschedule()), job.intervalMs);
+    await sleepUnlessStopped(job.intervalMs, signal);
+  }
+}
+
+async function consumeQueue(context, jobs, { concurrency, onRunEnd, signal }) {
+  const names = jobs.map((job) => job.name);
+  const attempts = new Set();
+
+  function startAttempt(claim) {
+    const job = jobs.find(({ name }) => name === claim.name);
+    const attempt = runAttempt(context, job, claim)
+      .then((outcome) => onRunEnd({ name: job.name, outcome }))
+      // The job runs again when its lease ends.
+      .catch((error) => context.logger.error({ err: error }, "Failed to store a job's result"))
+      .finally(() => attempts.delete(attempt));
+    attempts.add(attempt);
   }
 
-  return async () => {
-    await currentRun;
-    clearTimeout(timer);
-  };
+  while (!signal.aborted) {
+    try {
+      const rowLimit = concurrency - attempts.size;
+      const claims = await claimJobs(context, { names, rowLimit });
+      claims.forEach(startAttempt);
+
+      if (claims.length < rowLimit) await sleepUnlessStopped(QUEUE_POLL_INTERVAL_MS, signal);
+      else if (attempts.size === concurrency) await Promise.race(attempts);
+    } catch (error) {
+      context.logger.error({ err: error, names }, 'Failed to claim queued jobs');
+      await sleepUnlessStopped(QUEUE_FAILURE_DELAY_MS, signal);
+    }
+  }
+  await Promise.all(attempts);
+}
+
+function sleepUnlessStopped(durationMs, signal) {
+  // The timer rejects only when `signal` aborts, which the caller's loop then reads.
+  return sleep(durationMs, undefined, { signal }).catch(() => {});
 }

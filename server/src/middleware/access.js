@@ -1,17 +1,18 @@
 import { createCommonError } from '../errors.js';
-import { findSession } from '../modules/identity/auth/sessions.js';
+import { findSession } from '../modules/identity/sessions/tokens.js';
+import { createValidators } from './validation.js';
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 
-/** Returns the middleware for each value of a route's `access`. */
-export function createAccessGuards(context) {
+/** Returns the middleware that starts every route: its access check, then request validation. */
+export function createGuards(context) {
   const userLimit = {
     name: 'user',
     points: context.config.userRequestsPerMinute,
     durationSeconds: 60,
   };
 
-  async function requireUser(request, _response, next) {
+  async function authenticate(request, _response, next) {
     const token = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
     const session = token && (await findSession(context, token));
     if (!session) throw createCommonError('unauthenticated');
@@ -22,10 +23,15 @@ export function createAccessGuards(context) {
     next();
   }
 
-  return { public: [], user: [requireUser], operator: [requireUser, requireOperator] };
+  const validators = createValidators(context.config);
+  return {
+    allowAnyone: validators,
+    requireUser: [authenticate, ...validators],
+    requireOperator: [authenticate, checkOperatorRole, ...validators],
+  };
 }
 
-function requireOperator(request, _response, next) {
+function checkOperatorRole(request, _response, next) {
   if (request.user.role !== 'operator') throw createCommonError('operator_required');
   next();
 }

@@ -1,32 +1,32 @@
-import { authJobs } from './identity/auth/jobs.js';
-import { closureJobs } from './funding/refunds/jobs.js';
-import { currencyRateJobs } from './sending/currencyRates/jobs.js';
-import { fundingJobs } from './funding/fundings/jobs.js';
 import { idempotencyJobs } from './core/idempotency/jobs.js';
-import { notificationJobs } from './identity/push/jobs.js';
-import { otcJobs } from './trading/otc/jobs.js';
-import { overviewJobs } from './operations/overview/jobs.js';
+import { ledgerJobs } from './core/ledger/jobs.js';
+import { fundingJobs } from './funding/fundings/jobs.js';
+import { refundJobs } from './funding/refunds/jobs.js';
 import { passwordJobs } from './identity/passwords/jobs.js';
-import { payoutJobs } from './sending/transfers/jobs.js';
-import { priceJobs } from './trading/prices/jobs.js';
-import { quoteJobs } from './sending/quotes/jobs.js';
-import { tradeJobs } from './trading/trades/jobs.js';
+import { pushJobs } from './identity/push/jobs.js';
+import { sessionJobs } from './identity/sessions/jobs.js';
 import { vaultJobs } from './saving/vault/jobs.js';
+import { currencyRateJobs } from './sending/currencyRates/jobs.js';
+import { quoteJobs } from './sending/quotes/jobs.js';
+import { transferJobs } from './sending/transfers/jobs.js';
+import { otcJobs } from './trading/otc/jobs.js';
+import { priceJobs } from './trading/prices/jobs.js';
+import { tradeJobs } from './trading/trades/jobs.js';
 
-/** A periodic job is `{ name, intervalMs, run }`, and a queued job is `{ name, run }`. */
+/** README.md describes the two kinds of job. */
 export const jobs = [
   ...priceJobs,
   ...currencyRateJobs,
   ...fundingJobs,
-  ...payoutJobs,
-  ...closureJobs,
+  ...refundJobs,
+  ...transferJobs,
   ...otcJobs,
   ...vaultJobs,
-  ...notificationJobs,
-  ...authJobs,
+  ...pushJobs,
+  ...sessionJobs,
   ...passwordJobs,
   ...idempotencyJobs,
   ...quoteJobs,
   ...tradeJobs,
-  ...overviewJobs,
+  ...ledgerJobs,
 ];

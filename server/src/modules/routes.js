@@ -1,58 +1,61 @@
-import { activityRoutes } from './core/activity/routes.js';
-import { auditRoutes } from './operations/auditLog/routes.js';
-import { authRoutes } from './identity/auth/routes.js';
-import { closureRoutes } from './views/closure/routes.js';
-import { configRoutes } from './views/config/routes.js';
-import { corridorRoutes } from './sending/corridors/routes.js';
-import { customerRoutes } from './operations/customers/routes.js';
-import { fundingRoutes } from './funding/fundings/routes.js';
-import { healthRoutes } from './views/health/routes.js';
-import { holdingRoutes } from './trading/holdings/routes.js';
-import { homeRoutes } from './views/home/routes.js';
-import { idempotencyRoutes } from './identity/moneyActions/routes.js';
-import { kycRoutes } from './identity/kyc/routes.js';
-import { notificationRoutes } from './core/notifications/routes.js';
-import { otcRoutes } from './trading/otc/routes.js';
-import { overviewRoutes } from './operations/overview/routes.js';
-import { passwordRoutes } from './identity/passwords/routes.js';
-import { payeeRoutes } from './sending/payees/routes.js';
-import { priceRoutes } from './trading/prices/routes.js';
-import { quoteRoutes } from './sending/quotes/routes.js';
-import { recipientRoutes } from './sending/recipients/routes.js';
-import { statementRoutes } from './views/statements/routes.js';
-import { tradeRoutes } from './trading/trades/routes.js';
-import { transferRoutes } from './sending/transfers/routes.js';
-import { userRoutes } from './identity/users/routes.js';
-import { vaultRoutes } from './saving/vault/routes.js';
-import { walletRoutes } from './views/wallets/routes.js';
+import { createActivityRouter } from './core/activity/routes.js';
+import { createNotificationRouter } from './core/notifications/routes.js';
+import { createFundingRouter } from './funding/fundings/routes.js';
+import { createKycRouter } from './identity/kyc/routes.js';
+import { createMoneyActionRouter } from './identity/moneyActions/routes.js';
+import { createPasswordRouter } from './identity/passwords/routes.js';
+import { createSessionRouter } from './identity/sessions/routes.js';
+import { createUserRouter } from './identity/users/routes.js';
+import { createAuditLogRouter } from './operations/auditLog/routes.js';
+import { createCustomerRouter } from './operations/customers/routes.js';
+import { createOverviewRouter } from './operations/overview/routes.js';
+import { createVaultRouter } from './saving/vault/routes.js';
+import { createCorridorRouter } from './sending/corridors/routes.js';
+import { createPayeeRouter } from './sending/payees/routes.js';
+import { createRecipientRouter } from './sending/recipients/routes.js';
+import { createTransferRouter } from './sending/transfers/routes.js';
+import { createHoldingRouter } from './trading/holdings/routes.js';
+import { createOtcRouter } from './trading/otc/routes.js';
+import { createPriceRouter } from './trading/prices/routes.js';
+import { createTradeRouter } from './trading/trades/routes.js';
+import { createClosureRouter } from './views/closure/routes.js';
+import { createConfigRouter } from './views/config/routes.js';
+import { createHealthRouter } from './views/health/routes.js';
+import { createHomeRouter } from './views/home/routes.js';
+import { createStatementRouter } from './views/statements/routes.js';
+import { createWalletRouter } from './views/wallets/routes.js';
 
-/** A route is `{ method, path, access, status?, handle }`. README.md describes each property. */
-export const routes = [
-  ...healthRoutes,
-  ...authRoutes,
-  ...passwordRoutes,
-  ...userRoutes,
-  ...homeRoutes,
-  ...configRoutes,
-  ...walletRoutes,
-  ...quoteRoutes,
-  ...transferRoutes,
-  ...idempotencyRoutes,
-  ...kycRoutes,
-  ...closureRoutes,
-  ...fundingRoutes,
-  ...corridorRoutes,
-  ...recipientRoutes,
-  ...payeeRoutes,
-  ...priceRoutes,
-  ...holdingRoutes,
-  ...tradeRoutes,
-  ...otcRoutes,
-  ...vaultRoutes,
-  ...activityRoutes,
-  ...statementRoutes,
-  ...notificationRoutes,
-  ...customerRoutes,
-  ...auditRoutes,
-  ...overviewRoutes,
+// Express tries the routers in order, so the busiest come first.
+const ROUTER_FACTORIES = [
+  createHomeRouter,
+  createTransferRouter,
+  createPriceRouter,
+  createTradeRouter,
+  createActivityRouter,
+  createWalletRouter,
+  createFundingRouter,
+  createMoneyActionRouter,
+  createHealthRouter,
+  createSessionRouter,
+  createPasswordRouter,
+  createUserRouter,
+  createConfigRouter,
+  createKycRouter,
+  createClosureRouter,
+  createCorridorRouter,
+  createRecipientRouter,
+  createPayeeRouter,
+  createHoldingRouter,
+  createOtcRouter,
+  createVaultRouter,
+  createStatementRouter,
+  createNotificationRouter,
+  createCustomerRouter,
+  createAuditLogRouter,
+  createOverviewRouter,
 ];
+
+/** Returns the router of every module. `guards` is the result of `createGuards`. */
+export function createRouters(context, guards) {
+  return ROUTER_FACTORIES.map((createRouter) => createRouter(context, guards));
+}

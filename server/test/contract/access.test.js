@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { routes } from '../../src/modules/routes.js';
+import { createGuards } from '../../src/middleware/access.js';
+import { createRouters } from '../../src/modules/routes.js';
 import { startTestServer } from '../support/testServer.js';
 import { allCases, operatorCases, publicCases } from './cases/index.js';
 import { operations } from './operations.js';
@@ -13,9 +14,11 @@ const collectNames = (items) => new Set(items.map((item) => item.name));
 
 describe('openapi.yaml', () => {
   it('lists the same routes as the routers, each once', () => {
-    const routeNames = routes.map(
-      ({ method, path }) => `${method.toUpperCase()} ${path.replace(/:(\w+)/g, '{$1}')}`,
-    );
+    const routers = createRouters(server.context, createGuards(server.context));
+    const routeNames = routers
+      .flatMap((router) => router.stack)
+      .map(({ route }) => `${route.stack[0].method.toUpperCase()} ${route.path}`)
+      .map((name) => name.replace(/:(\w+)/g, '{$1}'));
 
     expect(routeNames.sort()).toEqual([...collectNames(operations)].sort());
   });

@@ -63,7 +63,7 @@ describe("a request about the caller's own account", () => {
       const body = request.operation.bodySchema && { ...request.input.body, userId: otherUser.id };
       const expectedRows = await dumpRows(server.context, otherUser.id);
 
-      const response = await sendRequest({ ...request, input: { body } });
+      const response = await sendRequest({ ...request, input: { ...request.input, body } });
 
       expect(response.ok, response.text).toBe(true);
       expect(await dumpRows(server.context, otherUser.id)).toEqual(expectedRows);

@@ -9,7 +9,7 @@ const { actionCount, slowestTransferSeconds, crashCount, violations } = await ru
   actionCount: 5000,
 });
 
-if (crashCount > 0) violations.push(`${crashCount} processes ended unexpectedly`);
+if (crashCount > 0) violations.push(`${crashCount} processes ended without being killed`);
 if (slowestTransferSeconds > MAX_TRANSFER_SECONDS) {
   violations.push(`A transfer took more than ${MAX_TRANSFER_SECONDS} seconds`);
 }

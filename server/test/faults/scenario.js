@@ -42,7 +42,6 @@ export async function runFaultScenario({ faultCount, actionCount, settings }) {
     await cluster.start();
     const load = await createLoad(context, { cluster, mocks });
     await runLoadWithFaults({ cluster, load, faultCount, actionCount });
-    await waitForSettlement(context, cluster);
     report = await createReport(context, { load, mocks });
   } finally {
     await Promise.all([cluster.stop(), pool.end()]);
@@ -70,20 +69,14 @@ async function runLoadWithFaults({ cluster, load, faultCount, actionCount }) {
 async function injectFaults(cluster, faultCount) {
   for (let index = 0; index < faultCount; index += 1) {
     await sleep(randomInt(200, 1000));
-    await cluster.restartExitedProcesses();
     await (index % 2 === 0 ? cluster.dropConnections() : cluster.killAndRestartProcess());
   }
 }
 
-async function waitForSettlement(context, cluster) {
-  const deadline = Date.now() + SETTLEMENT_TIMEOUT_MS;
-  while ((await countUnsettled(context)) > 0 && Date.now() < deadline) {
-    await cluster.restartExitedProcesses();
-    await sleep(250);
-  }
-}
-
 async function createReport(context, { load, mocks }) {
+  const deadline = Date.now() + SETTLEMENT_TIMEOUT_MS;
+  while ((await countUnsettled(context)) > 0 && Date.now() < deadline) await sleep(250);
+
   return {
     actionCount: load.countActions(),
     slowestTransferSeconds: await getSlowestTransferSeconds(context),

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createLogger } from '../../src/logger.js';
-import { pollPendingFundings } from '../../src/modules/funding/fundings/settlement.js';
+import { advanceFunding } from '../../src/modules/funding/fundings/settlement.js';
 import { createFunding, getFunding } from '../support/fundings.js';
 import { startTestServer } from '../support/testServer.js';
 import { getAvailableBalance } from '../support/wallets.js';
@@ -28,10 +28,10 @@ describe('a paid checkout', () => {
   });
 
   it('credits once when several workers poll together', async () => {
-    const { user, processorRef } = await startCheckout();
+    const { user, id, processorRef } = await startCheckout();
     gateways.funding.approvePayment(processorRef);
 
-    await Promise.all([1, 2, 3].map(() => pollPendingFundings(context)));
+    await Promise.all([1, 2, 3].map(() => advanceFunding(context, id)));
 
     expect(await getAvailableBalance(user, 'AUD')).toBe('200.00');
   });

@@ -9,12 +9,16 @@ const { context } = await startTestServer({ logger: createLogger({ level: 'silen
 
 const WAIT_OPTIONS = { timeout: 30_000 };
 
-async function startRunner(periodicJobs = []) {
+function startRunner(otherJobs = []) {
   const payloads = [];
   const runs = [];
-  const queuedJob = { name: 'record_payload', run: (_context, payload) => payloads.push(payload) };
-  const runner = await startJobs(context, {
-    jobs: [queuedJob, ...periodicJobs],
+  const queuedJob = {
+    name: 'record_payload',
+    provider: 'mail',
+    run: (_context, { id }) => payloads.push({ id }),
+  };
+  const runner = startJobs(context, {
+    jobs: [queuedJob, ...otherJobs],
     concurrency: 1,
     onRunEnd: (run) => runs.push(run),
   });
@@ -24,23 +28,37 @@ async function startRunner(periodicJobs = []) {
 
 describe('startJobs', () => {
   it('runs only the queued jobs whose transaction committed', async () => {
-    const { payloads } = await startRunner();
+    const { payloads } = startRunner();
     const rollback = withTransaction(context, async (transaction) => {
-      await enqueueJob(transaction, 'record_payload', { id: 'rolled back' });
+      await enqueueJob(transaction, 'record_payload', { payload: { id: 'rolled back' } });
       throw new Error('Rule failed');
     });
     await expect(rollback).rejects.toThrow();
 
-    await enqueueJob(context, 'record_payload', { id: 'committed' });
+    await enqueueJob(context, 'record_payload', { payload: { id: 'committed' } });
 
     await vi.waitUntil(() => payloads.length > 0, WAIT_OPTIONS);
     expect(payloads).toEqual([{ id: 'committed' }]);
   });
 
+  it("runs one provider's jobs while another provider hangs", async () => {
+    let endPayout;
+    const submitPayout = vi.fn(() => new Promise((resolve) => (endPayout = resolve)));
+    const { payloads } = startRunner([{ name: 'submit', provider: 'payout', run: submitPayout }]);
+    await enqueueJob(context, 'submit', {});
+    await vi.waitUntil(() => endPayout, WAIT_OPTIONS);
+
+    await enqueueJob(context, 'record_payload', { payload: { id: 'reset email' } });
+
+    await vi.waitUntil(() => payloads.length > 0, WAIT_OPTIONS);
+    endPayout();
+    expect(payloads).toEqual([{ id: 'reset email' }]);
+  });
+
   it('repeats a periodic job after it has failed', async () => {
     const run = vi.fn().mockRejectedValueOnce(new Error('Gateway failed'));
 
-    const { runs } = await startRunner([{ name: 'refresh', intervalMs: 1, run }]);
+    const { runs } = startRunner([{ name: 'refresh', intervalMs: 1, run }]);
 
     await vi.waitUntil(() => runs.length >= 2, WAIT_OPTIONS);
     expect(runs.slice(0, 2).map(({ outcome }) => outcome)).toEqual(['failed', 'succeeded']);

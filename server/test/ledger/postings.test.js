@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { executeStatement, queryRows, sql } from '../../src/db/sql.js';
-import {
-  getAvailableAccount,
-  getVaultAccount,
-  PLATFORM_ACCOUNTS,
-} from '../../src/modules/core/ledger/accounts.js';
+import { withTransaction } from '../../src/db/transaction.js';
+import { getAvailableAccount, getVaultAccount, PLATFORM_ACCOUNTS } from '../../src/modules/core/ledger/accounts.js';
 import { postToLedger } from '../../src/modules/core/ledger/postings.js';
 import { getBalance } from '../../src/modules/core/ledger/repository.js';
 import { Big } from '../../src/utils/amounts.js';
@@ -23,6 +20,10 @@ function createFeePosting(user, amount) {
   return createPosting({ from: getAvailableAccount(user.id), to: PLATFORM_ACCOUNTS.fees, amount });
 }
 
+function postInTransaction(postings) {
+  return withTransaction(context, (transaction) => postToLedger(transaction, postings));
+}
+
 function selectEntries({ referenceId }) {
   return queryRows(
     context,
@@ -35,7 +36,7 @@ describe('postToLedger', () => {
   it('writes a debit and a credit for each movement', async () => {
     const posting = createFeePosting(await createUser({ balances: { AUD: '10' } }), '4');
 
-    await postToLedger(context, [posting]);
+    await postInTransaction([posting]);
 
     expect(await selectEntries(posting)).toEqual([
       { account: 'available', amount: new Big('-4') },
@@ -48,10 +49,7 @@ describe('postToLedger', () => {
     const movement = { from: PLATFORM_ACCOUNTS.interest, to: vault, currency: 'BTC' };
     const amounts = ['0.00000001', '0.00000002'];
 
-    await postToLedger(
-      context,
-      amounts.map((amount) => createPosting({ ...movement, amount })),
-    );
+    await postInTransaction(amounts.map((amount) => createPosting({ ...movement, amount })));
 
     expect((await getBalance(context, vault, 'BTC')).toFixed()).toBe('0.00000003');
   });
@@ -60,7 +58,7 @@ describe('postToLedger', () => {
     const user = await createUser({ balances: { AUD: '10' } });
     const postings = [createFeePosting(user, '6'), createFeePosting(user, '4.01')];
 
-    await expect(postToLedger(context, postings)).rejects.toThrow('Insufficient balance');
+    await expect(postInTransaction(postings)).rejects.toThrow('Insufficient balance');
 
     expect(await selectEntries(postings[0])).toEqual([]);
     expect(await getAvailableBalance(user, 'AUD')).toBe('10.00');
@@ -69,7 +67,13 @@ describe('postToLedger', () => {
   it.each(['-1', '0.001'])('refuses a movement of AUD %s', async (amount) => {
     const posting = createFeePosting(await createUser({ balances: { AUD: '10' } }), amount);
 
-    await expect(postToLedger(context, [posting])).rejects.toThrow(RangeError);
+    await expect(postInTransaction([posting])).rejects.toThrow(RangeError);
+  });
+
+  it('refuses to run outside a transaction', async () => {
+    const posting = createFeePosting(await createUser({ balances: { AUD: '10' } }), '4');
+
+    await expect(postToLedger(context, [posting])).rejects.toThrow('in a transaction');
   });
 
   it('refuses a currency that has no balance row', async () => {

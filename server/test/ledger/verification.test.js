@@ -24,7 +24,7 @@ describe('findLedgerDifferences', () => {
     ],
     ['balance', sql`UPDATE balances SET amount = 1 WHERE account = 'vault' AND currency = 'BTC'`],
     ['platform_total', sql`DELETE FROM platform_subtotals`],
-    ['locked_funds', sql`UPDATE transfers SET status = 'paid_out'`],
+    ['locked_funds', sql`DELETE FROM holds`],
   ])('reports a %s difference', async (check, corruption) => {
     const context = await createLedgerWithOpenTransfer();
 

@@ -1,10 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import {
-  expireOtcRequests,
-  selectOpenOtcRequests,
-} from '../../src/modules/trading/otc/repository.js';
-import { acceptOtcQuote } from '../../src/modules/trading/otc/service.js';
 import { withUserLock } from '../../src/modules/identity/users/service.js';
+import { expireOtcRequests, selectOpenOtcRequests } from '../../src/modules/trading/otc/repository.js';
+import { executeOtcQuote } from '../../src/modules/trading/otc/service.js';
 import { createOtcRequest, getOtcRequest, OTC_ORDER, quoteOtcRequest } from '../support/otc.js';
 import { resetPrices, setPrices } from '../support/prices.js';
 import { startTestServer } from '../support/testServer.js';
@@ -187,7 +184,7 @@ describe('POST /otc/{id}/accept', () => {
     const request = await createQuotedRequest();
 
     await withUserLock(context, client.id, async (transaction) => {
-      await acceptOtcQuote(transaction, { userId: client.id, otcRequestId: request.id });
+      await executeOtcQuote(transaction, { userId: client.id, otcRequestId: request.id });
       await runExpiryJobAhead(request);
     });
     await runExpiryJobAhead(request);

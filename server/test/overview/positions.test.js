@@ -4,7 +4,7 @@ import { executeStatement, queryRow, sql } from '../../src/db/sql.js';
 import { withTransaction } from '../../src/db/transaction.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../src/modules/core/ledger/accounts.js';
 import { postToLedger } from '../../src/modules/core/ledger/postings.js';
-import { mergePlatformSubtotals } from '../../src/modules/operations/overview/repository.js';
+import { mergePlatformSubtotals } from '../../src/modules/core/ledger/repository.js';
 import { Big } from '../../src/utils/amounts.js';
 import { startIsolatedServer } from '../support/testServer.js';
 import { placeTrade } from '../support/trades.js';
@@ -22,6 +22,10 @@ async function startWithCustomer(balances) {
   }
 
   return { ...server, customer: await server.createApprovedUser({ balances }), getPosition };
+}
+
+function commitOneAud(context, user) {
+  return withTransaction(context, (transaction) => creditOneAud(transaction, user));
 }
 
 function creditOneAud(context, user) {
@@ -97,7 +101,7 @@ describe('positions', () => {
 describe('platform subtotals', () => {
   it('keeps one row per account and currency after the job has run', async () => {
     const { context, customer, runJobs } = await startWithCustomer({});
-    for (let index = 0; index < 20; index += 1) await creditOneAud(context, customer);
+    for (let index = 0; index < 20; index += 1) await commitOneAud(context, customer);
 
     await runJobs();
 
@@ -112,7 +116,7 @@ describe('platform subtotals', () => {
 
     await withTransaction(context, async (transaction) => {
       await creditOneAud(transaction, customer);
-      await creditOneAud(context, otherCustomer);
+      await commitOneAud(context, otherCustomer);
       await mergePlatformSubtotals(context);
     });
 
@@ -124,7 +128,7 @@ describe('platform subtotals', () => {
 
     const position = await withTransaction(context, async (transaction) => {
       await mergePlatformSubtotals(transaction);
-      await creditOneAud(context, customer);
+      await commitOneAud(context, customer);
       return getPosition('AUD');
     });
 
@@ -136,7 +140,7 @@ describe('platform subtotals', () => {
 
     await Promise.all(
       Array.from({ length: 50 }, () =>
-        Promise.all([creditOneAud(context, customer), mergePlatformSubtotals(context)]),
+        Promise.all([commitOneAud(context, customer), mergePlatformSubtotals(context)]),
       ),
     );
 

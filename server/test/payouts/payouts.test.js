@@ -1,7 +1,8 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { runQueuedJobs } from '../../src/jobs/runner.js';
-import { claimPayout } from '../../src/modules/sending/transfers/payoutRepository.js';
+import { runQueuedJobs } from '../../dev/runJobs.js';
+import { claimJobs } from '../../src/jobs/queue.js';
 import { advancePayout } from '../../src/modules/sending/transfers/payouts.js';
+import { ADVANCE_PAYOUT_JOB } from '../../src/modules/sending/transfers/settlement.js';
 import { startTestServer } from '../support/testServer.js';
 import { createRecipient, getTransfer, listStatuses, sendTransfer } from '../support/transfers.js';
 import { getWallet } from '../support/wallets.js';
@@ -127,8 +128,8 @@ describe('a payout with an unknown outcome', () => {
 
   it('is taken over once the lease of a killed worker ends', async () => {
     const { sender, transfer } = await createProcessingTransfer();
-    const leasedUntil = new Date(clock.now().getTime() + context.config.payoutLeaseMs);
-    await claimPayout(context, { transferId: transfer.id, leasedUntil });
+    const leasedUntil = new Date(clock.now().getTime() + context.config.jobLeaseMs);
+    await claimJobs(context, { names: [ADVANCE_PAYOUT_JOB], rowLimit: 100 });
 
     await runJobs();
     expect(await getStatus(sender, transfer)).toBe('processing');

@@ -11,7 +11,7 @@ function runCommand(name, { databaseUrl }, scriptArguments) {
 describe('migrate', () => {
   it('makes an empty database ready', async () => {
     const server = await startIsolatedServer();
-    await executeStatement(server.context, sql`DROP SCHEMA public, graphile_worker CASCADE`);
+    await executeStatement(server.context, sql`DROP SCHEMA public CASCADE`);
     await executeStatement(server.context, sql`CREATE SCHEMA public`);
 
     const { exitCode } = await runCommand('migrate', server);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { runQueuedJobs } from '../../src/jobs/runner.js';
-import { pollPendingFundings } from '../../src/modules/funding/fundings/settlement.js';
+import { runQueuedJobs } from '../../dev/runJobs.js';
+import { advanceFunding } from '../../src/modules/funding/fundings/settlement.js';
 import { Big, formatAmount } from '../../src/utils/amounts.js';
 import { ASSETS } from '../../src/utils/currencies.js';
 import { createFunding, getFunding } from '../support/fundings.js';
@@ -41,7 +41,7 @@ const OPERATIONS = {
     async run({ context, user }, { amountAud }) {
       const funding = await createFunding(user, amountAud);
       context.gateways.funding.approvePayment(funding.processorRef);
-      await pollPendingFundings(context);
+      await advanceFunding(context, funding.id);
       return (await getFunding(user, funding.id)).status === 'succeeded';
     },
   },

@@ -1,9 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { listCorridors } from '../../src/modules/sending/corridors/service.js';
-import {
-  describeAccount,
-  normalizeAccount,
-} from '../../src/modules/sending/recipients/accounts.js';
+import { describeAccount, normalizeAccount } from '../../src/modules/sending/recipients/accounts.js';
 
 const SENEGAL_RIB = 'SN0100152000048500003035';
 const BANK_CODES = {

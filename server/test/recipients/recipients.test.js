@@ -2,14 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { insertRecipient } from '../../src/modules/sending/recipients/repository.js';
 import { MAXIMUM_RECIPIENT_COUNT } from '../../src/modules/sending/recipients/service.js';
 import { startTestServer } from '../support/testServer.js';
-import {
-  confirmQuote,
-  createQuote,
-  createRecipient,
-  getTransfer,
-  KENYAN_RECIPIENT,
-  sendTransfer,
-} from '../support/transfers.js';
+import { confirmQuote, createQuote, createRecipient, getTransfer, KENYAN_RECIPIENT, sendTransfer } from '../support/transfers.js';
 
 const { context, createUser, createApprovedUser } = await startTestServer();
 

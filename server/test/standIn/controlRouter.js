@@ -1,6 +1,6 @@
 import express from 'express';
+import { runAllJobs } from '../../dev/runJobs.js';
 import { toSinglePage } from '../../src/db/paging.js';
-import { runAllJobs } from '../../src/jobs/runner.js';
 import { handleError } from '../../src/middleware/errorHandler.js';
 import { createRequestLogger } from '../../src/middleware/requestLogger.js';
 import { createTestUser } from './testUsers.js';

@@ -4,10 +4,10 @@ import { createDevApp } from '../../dev/devApp.js';
 import { createStandInGateways } from '../../dev/gateways/index.js';
 import { publishStartingInterestRates } from '../../dev/interestRates.js';
 import { publishStartingPlatformPrice } from '../../dev/platformPrice.js';
+import { runAllJobs } from '../../dev/runJobs.js';
 import { createContext } from '../../src/context.js';
 import { createPool } from '../../src/db/pool.js';
 import { startHttpServer, stopHttpServer } from '../../src/httpServer.js';
-import { runAllJobs } from '../../src/jobs/runner.js';
 import { createControlRouter } from './controlRouter.js';
 
 const HOST = '127.0.0.1';

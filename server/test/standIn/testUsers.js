@@ -4,18 +4,14 @@ import { queryRow, sql } from '../../src/db/sql.js';
 import { withTransaction } from '../../src/db/transaction.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../src/modules/core/ledger/accounts.js';
 import { postToLedger } from '../../src/modules/core/ledger/postings.js';
-import { createAuthError } from '../../src/modules/identity/auth/errors.js';
-import { hashPassword } from '../../src/modules/identity/auth/passwordHashing.js';
-import { startSession } from '../../src/modules/identity/auth/service.js';
 import { protectDocument } from '../../src/modules/identity/kyc/documents.js';
-import {
-  copySubmissionToUser,
-  insertSubmission,
-  updatePendingSubmission,
-} from '../../src/modules/identity/kyc/repository.js';
+import { insertSubmission, updateSubmissionStatus } from '../../src/modules/identity/kyc/repository.js';
+import { createAuthError } from '../../src/modules/identity/sessions/errors.js';
+import { hashPassword } from '../../src/modules/identity/sessions/passwordHashing.js';
+import { startSession } from '../../src/modules/identity/sessions/service.js';
+import { USER_COLUMNS } from '../../src/modules/identity/users/columns.js';
 import { normalizeEmail, parseHandle } from '../../src/modules/identity/users/identifiers.js';
-import { USER_COLUMNS } from '../../src/modules/identity/users/repository.js';
-import { createUser } from '../../src/modules/identity/users/service.js';
+import { createUser, setKycState } from '../../src/modules/identity/users/service.js';
 import { Big } from '../../src/utils/amounts.js';
 import { generateCode } from '../../src/utils/randomCodes.js';
 
@@ -59,9 +55,9 @@ async function setKycStatus(context, userId, { kycStatus = 'none', legalName = '
 
   const reason = kycStatus === 'rejected' ? REJECT_REASON : null;
   if (kycStatus !== 'pending') {
-    await updatePendingSubmission(context, { submissionId, status: kycStatus, reason });
+    await updateSubmissionStatus(context, { submissionId, status: kycStatus, reason });
   }
-  await copySubmissionToUser(context, submissionId);
+  await setKycState(context, { userId, status: kycStatus, rejectReason: reason, legalName });
 }
 
 function creditBalances(context, userId, { balances = {} }) {

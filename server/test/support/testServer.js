@@ -1,8 +1,8 @@
 import { afterAll, beforeEach, onTestFinished } from 'vitest';
 import { createApiClient } from '../../dev/apiClient.js';
 import { dropDatabase, generateDatabaseUrl } from '../../dev/database.js';
+import { runAllJobs } from '../../dev/runJobs.js';
 import { createSettableClock } from '../../dev/settableClock.js';
-import { runAllJobs } from '../../src/jobs/runner.js';
 import { createLogger } from '../../src/logger.js';
 import { startStandInServer } from '../standIn/standInServer.js';
 import { createTestUser } from '../standIn/testUsers.js';

@@ -1,9 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import {
-  calculateMarketTerms,
-  calculateNegotiatedTerms,
-} from '../../src/modules/trading/trades/pricing.js';
+import { calculateMarketTerms, calculateNegotiatedTerms } from '../../src/modules/trading/trades/pricing.js';
 import { Big } from '../../src/utils/amounts.js';
 
 /** Calls `calculate` with decimal strings in place of Big values, in both directions. */

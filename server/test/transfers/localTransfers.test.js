@@ -1,13 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { startTestServer } from '../support/testServer.js';
-import {
-  confirmQuote,
-  createQuote,
-  createRecipient,
-  getTransfer,
-  listStatuses,
-  sendTransfer,
-} from '../support/transfers.js';
+import { confirmQuote, createQuote, createRecipient, getTransfer, listStatuses, sendTransfer } from '../support/transfers.js';
 import { getAvailableBalance } from '../support/wallets.js';
 
 const { gateways, createApprovedUser, createOperator, runJobs } = await startTestServer();

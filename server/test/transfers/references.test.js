@@ -1,8 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import {
-  generateReference,
-  parseReference,
-} from '../../src/modules/sending/transfers/references.js';
+import { generateReference, parseReference } from '../../src/modules/sending/transfers/references.js';
 import { startTestServer } from '../support/testServer.js';
 import { sendTransfer } from '../support/transfers.js';
 

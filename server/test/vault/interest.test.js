@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createSession } from '../../src/modules/identity/auth/sessions.js';
+import { createSession } from '../../src/modules/identity/sessions/tokens.js';
 import { settleAllDueInterest } from '../../src/modules/saving/vault/interestService.js';
 import { getStartOfSydneyDate } from '../../src/utils/dates.js';
 import { startTestServer } from '../support/testServer.js';

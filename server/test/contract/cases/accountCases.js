@@ -20,6 +20,7 @@ const withAttributes = (attributes) => (server) => server.createApprovedUser(att
 /** Requests that name no private resource: they concern the caller's account or shared data. */
 export const accountCases = [
   { name: 'GET /me' },
+  { name: 'POST /idempotency-keys/{key}/cancel', buildInput: () => ({ path: { key: 'key-1' } }) },
   { name: 'GET /me/closure' },
   { name: 'GET /home' },
   { name: 'GET /wallets' },

@@ -2,12 +2,7 @@ import { createFunding } from '../../support/fundings.js';
 import { createOtcRequest, quoteOtcRequest } from '../../support/otc.js';
 import { START_TIME } from '../../support/testServer.js';
 import { createTradeQuote, placeTrade } from '../../support/trades.js';
-import {
-  createQuote,
-  createRecipient,
-  KENYAN_RECIPIENT,
-  sendTransfer,
-} from '../../support/transfers.js';
+import { createQuote, createRecipient, KENYAN_RECIPIENT, sendTransfer } from '../../support/transfers.js';
 import { depositToVault } from '../../support/vault.js';
 
 /** Returns a `buildInput` that puts the ID of a new resource in the path. */

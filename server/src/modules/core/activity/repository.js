@@ -1,4 +1,4 @@
-import { executeStatement, queryRows, sql } from '../../../db/sql.js';
+import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 
 const EVENT_COLUMNS = sql`
   type, direction, resource_id, status, amount, currency, counter_amount, counter_currency,
@@ -32,5 +32,47 @@ export function selectActivities(context, { userId, type, beforeSequence, rowLim
         WHERE user_id = ${userId} AND sequence < ${beforeSequence}
           ${type ? sql`AND type = ${type}` : sql``}
         ORDER BY sequence DESC LIMIT ${rowLimit}`,
+  );
+}
+
+export function selectResourceActivities(context, { userId, resourceIds }) {
+  return queryRows(
+    context,
+    sql`SELECT activity.* FROM unnest(${resourceIds}::uuid[]) AS resources (id), LATERAL (
+          SELECT ${EVENT_COLUMNS} FROM activities
+          WHERE resource_id = resources.id AND user_id = ${userId} LIMIT 1) AS activity`,
+  );
+}
+
+export function selectFirstActivity(context, userId) {
+  return queryRow(
+    context,
+    sql`SELECT created_at FROM activities WHERE user_id = ${userId} ORDER BY created_at LIMIT 1`,
+  );
+}
+
+/**
+ * Returns the events that follow the event `after` and precede the Date `before`, oldest first. A
+ * refunded transfer is two events: one when it was sent, and one with `isRefund` when it came back.
+ */
+export function selectEventsByTime(context, { userId, after, before, rowLimit }) {
+  const selectEvents = (timeColumn, isRefund) => sql`
+    SELECT ${timeColumn} AS occurred_at, sequence, ${isRefund} AS is_refund, type, direction,
+           resource_id, status, amount, currency, counter_amount, counter_currency,
+           counterparty_name, value_aud
+    FROM activities
+    WHERE user_id = ${userId} AND ${timeColumn} < ${before}
+      AND (${timeColumn}, sequence, ${isRefund})
+        > (${after.occurredAt}, ${after.sequence}, ${after.isRefund})
+    ORDER BY ${timeColumn}, sequence LIMIT ${rowLimit}`;
+
+  return queryRows(
+    context,
+    sql`SELECT events.*,
+               (occurred_at AT TIME ZONE 'Australia/Sydney')::date AS date,
+               to_char(occurred_at AT TIME ZONE 'Australia/Sydney', 'HH24:MI:SS') AS time
+        FROM ((${selectEvents(sql`created_at`, sql`false`)})
+              UNION ALL (${selectEvents(sql`refunded_at`, sql`true`)})) AS events
+        ORDER BY occurred_at, sequence, is_refund LIMIT ${rowLimit}`,
   );
 }

@@ -1,10 +1,12 @@
+import { Router } from 'express';
 import { listActivity } from './service.js';
 
-export const activityRoutes = [
-  {
-    method: 'get',
-    path: '/activity',
-    access: 'user',
-    handle: (context, { user, query }) => listActivity(context, { ...query, userId: user.id }),
-  },
-];
+export function createActivityRouter(context, { requireUser }) {
+  const router = Router();
+
+  router.get('/activity', requireUser, async ({ user, query }, response) => {
+    response.json(await listActivity(context, { ...query, userId: user.id }));
+  });
+
+  return router;
+}

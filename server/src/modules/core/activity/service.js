@@ -2,6 +2,13 @@ import { readPage } from '../../../db/paging.js';
 import { insertActivities, selectActivities } from './repository.js';
 import { formatActivity } from './responses.js';
 
+export {
+  selectEventsByTime as listEventsByTime,
+  selectFirstActivity as findFirstActivity,
+  selectResourceActivities as listResourceActivities,
+  updateActivityStatus,
+} from './repository.js';
+
 /**
  * Adds events to their users' feeds. Each has `userId` and the fields of the contract's Activity,
  * with Big amounts. `status` defaults to `completed`, and the counter fields to null.

@@ -17,9 +17,7 @@ export function selectAuditEntries(context, { customerId, beforeSequence, rowLim
   const customerCondition = customerId ? sql`customer_id = ${customerId}` : sql`true`;
   return queryRows(
     context,
-    sql`SELECT id, sequence, operator_id, action, customer_id, resource_id, details, created_at,
-               (SELECT email FROM users WHERE users.id = operator_id) AS operator_email,
-               (SELECT email FROM users WHERE users.id = customer_id) AS customer_email
+    sql`SELECT id, sequence, operator_id, action, customer_id, resource_id, details, created_at
         FROM audit_entries WHERE ${customerCondition} AND sequence < ${beforeSequence}
         ORDER BY sequence DESC LIMIT ${rowLimit}`,
   );

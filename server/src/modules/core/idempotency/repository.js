@@ -3,7 +3,7 @@ import { executeStatement, queryRow, sql } from '../../../db/sql.js';
 export function selectResult(context, { userId, key }) {
   return queryRow(
     context,
-    sql`SELECT request_hash, status_code, body FROM idempotency_keys
+    sql`SELECT request_hash, status_code, body, is_cancelled FROM idempotency_keys
         WHERE user_id = ${userId} AND key = ${key}`,
   );
 }
@@ -17,9 +17,19 @@ export function insertResult(context, { userId, key, requestHash, statusCode, bo
   );
 }
 
+/** Does nothing if `key` already has a result or is cancelled. */
+export function insertCancellation(context, { userId, key }) {
+  return executeStatement(
+    context,
+    sql`INSERT INTO idempotency_keys (user_id, key, is_cancelled, created_at)
+        VALUES (${userId}, ${key}, true, ${context.clock.now()})
+        ON CONFLICT DO NOTHING`,
+  );
+}
+
 export function deleteResultsBefore(context, cutoffTime) {
   return executeStatement(
     context,
-    sql`DELETE FROM idempotency_keys WHERE created_at < ${cutoffTime}`,
+    sql`DELETE FROM idempotency_keys WHERE created_at < ${cutoffTime} AND NOT is_cancelled`,
   );
 }

@@ -12,6 +12,8 @@ import { insertEntries } from './repository.js';
  * Throws `insufficient_balance` if a customer balance would become negative.
  */
 export async function postToLedger(context, postings) {
+  if (!context.isTransaction) throw new Error('postToLedger must be called in a transaction');
+
   const entries = postings.flatMap(toEntries);
   try {
     await insertEntries(context, entries);

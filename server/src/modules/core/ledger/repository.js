@@ -56,3 +56,50 @@ export function insertEntries(context, entries) {
               = (balances.user_id, balances.account, balances.currency))`,
   );
 }
+
+export function insertHold(context, { referenceId, userId, currency, amount }) {
+  return executeStatement(
+    context,
+    sql`INSERT INTO holds (reference_id, user_id, currency, amount, created_at)
+        VALUES (${referenceId}, ${userId}, ${currency}, ${amount}, ${context.clock.now()})`,
+  );
+}
+
+/** Returns the deleted hold, or undefined if there was none. */
+export function deleteHold(context, referenceId) {
+  return queryRow(
+    context,
+    sql`DELETE FROM holds WHERE reference_id = ${referenceId} RETURNING user_id, currency, amount`,
+  );
+}
+
+/** Returns `{ userId, currency, amount }` for each currency in the `account` of each of `userIds`. */
+export function selectAccountBalances(context, { userIds, account }) {
+  return queryRows(
+    context,
+    sql`SELECT user_id, currency, amount FROM balances
+        WHERE user_id = ANY (${userIds}) AND account = ${account}`,
+  );
+}
+
+/** Returns `{ account, currency, amount }` for each platform account and currency with entries. */
+export function selectPlatformBalances(context) {
+  return queryRows(
+    context,
+    sql`SELECT account, currency, sum(amount) AS amount FROM platform_subtotals
+        GROUP BY account, currency`,
+  );
+}
+
+/**
+ * Replaces the committed subtotals with one row per account and currency. It is one statement that
+ * inserts only what it deleted, so no sum changes under a concurrent posting, read or merge.
+ */
+export function mergePlatformSubtotals(context) {
+  return executeStatement(
+    context,
+    sql`WITH deleted AS (DELETE FROM platform_subtotals RETURNING account, currency, amount)
+        INSERT INTO platform_subtotals (account, currency, amount)
+        SELECT account, currency, sum(amount) FROM deleted GROUP BY account, currency`,
+  );
+}

@@ -26,25 +26,19 @@ const PLATFORM_TOTALS_THAT_DIFFER_FROM_ENTRIES = sql`
   ) AS amounts
   GROUP BY account, currency HAVING sum(expected) <> sum(actual)`;
 
-const OPEN_RESERVATIONS = sql`
-  SELECT user_id, send_aud AS amount FROM transfers WHERE status IN ('processing', 'flagged')
-  UNION ALL
-  SELECT user_id, amount_aud FROM card_refunds WHERE status = 'pending'`;
-
-const LOCKED_BALANCES_THAT_DIFFER_FROM_RESERVATIONS = sql`
-  SELECT user_id, currency, coalesce(reserved.amount, 0) AS expected, balances.amount AS actual
+const LOCKED_BALANCES_THAT_DIFFER_FROM_HOLDS = sql`
+  SELECT user_id, currency, coalesce(held.amount, 0) AS expected, balances.amount AS actual
   FROM balances
   LEFT JOIN (
-    SELECT user_id, 'AUD' AS currency, sum(amount) AS amount
-    FROM (${OPEN_RESERVATIONS}) AS reservations GROUP BY user_id
-  ) AS reserved USING (user_id, currency)
-  WHERE account = 'locked' AND coalesce(reserved.amount, 0) <> balances.amount`;
+    SELECT user_id, currency, sum(amount) AS amount FROM holds GROUP BY user_id, currency
+  ) AS held USING (user_id, currency)
+  WHERE account = 'locked' AND coalesce(held.amount, 0) <> balances.amount`;
 
 const CHECKS = {
   posting_sum: UNBALANCED_POSTINGS,
   balance: BALANCES_THAT_DIFFER_FROM_ENTRIES,
   platform_total: PLATFORM_TOTALS_THAT_DIFFER_FROM_ENTRIES,
-  locked_funds: LOCKED_BALANCES_THAT_DIFFER_FROM_RESERVATIONS,
+  locked_funds: LOCKED_BALANCES_THAT_DIFFER_FROM_HOLDS,
 };
 
 /** Returns `{ check, expected, actual }` and the identifying columns of every broken invariant. */

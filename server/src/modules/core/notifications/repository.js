@@ -5,30 +5,22 @@ const MAXIMUM_UNREAD_COUNT = 100;
 const getLastReadSequenceSql = (userId) =>
   sql`coalesce((SELECT last_read_sequence FROM notification_reads WHERE user_id = ${userId}), 0)`;
 
-/** Returns `{ id, hasPushToken }` for each new notification. */
 export function insertNotifications(context, notifications) {
-  return queryRows(
+  return executeStatement(
     context,
     sql`INSERT INTO notifications (user_id, type, resource_id, created_at)
         SELECT *, ${context.clock.now()}::timestamptz
         FROM json_to_recordset(${JSON.stringify(notifications)})
-          AS notification ("userId" uuid, type text, "resourceId" uuid)
-        RETURNING id, EXISTS (
-          SELECT FROM sessions JOIN push_tokens ON push_tokens.session_id = sessions.id
-          WHERE sessions.user_id = notifications.user_id) AS has_push_token`,
+          AS notification ("userId" uuid, type text, "resourceId" uuid)`,
   );
 }
 
 export function selectNotifications(context, { userId, beforeSequence, rowLimit }) {
   return queryRows(
     context,
-    sql`SELECT id, sequence, type, resource_id, created_at, counterparty_name, amount, currency,
+    sql`SELECT id, sequence, type, resource_id, created_at,
                sequence <= ${getLastReadSequenceSql(userId)} AS is_read
         FROM notifications
-        LEFT JOIN LATERAL (
-          SELECT counterparty_name, amount, currency FROM activities
-          WHERE resource_id = notifications.resource_id AND user_id = notifications.user_id
-          LIMIT 1) AS activity ON true
         WHERE user_id = ${userId} AND sequence < ${beforeSequence}
         ORDER BY sequence DESC LIMIT ${rowLimit}`,
   );

@@ -1,26 +1,30 @@
 import { readPage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
-import { enqueuePushes } from '../../identity/push/service.js';
-import {
-  countUnreadNotifications,
-  insertNotifications,
-  selectNotifications,
-  upsertLastRead,
-} from './repository.js';
+import { enqueueJob } from '../../../jobs/queue.js';
+import { listResourceActivities } from '../activity/service.js';
+import { countUnreadNotifications, insertNotifications, selectNotifications, upsertLastRead } from './repository.js';
 import { formatNotification } from './responses.js';
+
+export { countUnreadNotifications } from './repository.js';
+
+export const SEND_PUSH_JOB = 'send_push';
+const NOTIFICATIONS_PER_JOB = 100;
 
 /** Notifies users in the app and by push. Each notification is `{ userId, type, resourceId }`. */
 export async function recordNotifications(context, notifications) {
-  const rows = await insertNotifications(context, notifications);
-  const pushableIds = rows.filter(({ hasPushToken }) => hasPushToken).map(({ id }) => id);
-  await enqueuePushes(context, pushableIds);
+  await insertNotifications(context, notifications);
+
+  for (let index = 0; index < notifications.length; index += NOTIFICATIONS_PER_JOB) {
+    const payload = { notifications: notifications.slice(index, index + NOTIFICATIONS_PER_JOB) };
+    await enqueueJob(context, SEND_PUSH_JOB, { payload });
+  }
 }
 
 export async function listNotifications(context, { user, cursor, limit }) {
   const [page, unreadCount] = await Promise.all([
     readPage(
       { cursor, limit },
-      (range) => selectNotifications(context, { userId: user.id, ...range }),
+      (range) => readNotifications(context, { userId: user.id, ...range }),
       (notification) => formatNotification(notification, user.language),
     ),
     countUnreadNotifications(context, user.id),
@@ -31,4 +35,17 @@ export async function listNotifications(context, { user, cursor, limit }) {
 export async function markNotificationsRead(context, { userId, lastNotificationId }) {
   const rowCount = await upsertLastRead(context, { userId, lastNotificationId });
   if (rowCount === 0) throw createCommonError('not_found');
+}
+
+/** Adds to each notification the counterparty and amount of its resource's activity, if it has one. */
+async function readNotifications(context, { userId, ...range }) {
+  const notifications = await selectNotifications(context, { userId, ...range });
+  const resourceIds = notifications.map(({ resourceId }) => resourceId);
+  const activities = await listResourceActivities(context, { userId, resourceIds });
+
+  return notifications.map((notification) => {
+    const activity = activities.find(({ resourceId }) => resourceId === notification.resourceId);
+    const { counterpartyName = null, amount = null, currency = null } = activity ?? {};
+    return { ...notification, counterpartyName, amount, currency };
+  });
 }

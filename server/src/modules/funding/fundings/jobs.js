@@ -1,3 +1,11 @@
-import { pollPendingFundings } from './settlement.js';
+import { ADVANCE_FUNDING_JOB } from './service.js';
+import { advanceFunding } from './settlement.js';
 
-export const fundingJobs = [{ name: 'poll_fundings', intervalMs: 2000, run: pollPendingFundings }];
+export const fundingJobs = [
+  {
+    name: ADVANCE_FUNDING_JOB,
+    provider: 'funding',
+    maximumDelayMs: 15_000,
+    run: (context, { subjectId }) => advanceFunding(context, subjectId),
+  },
+];

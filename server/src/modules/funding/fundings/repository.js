@@ -13,18 +13,16 @@ export function insertFunding(context, { userId, amountAud, returnUrl }) {
   );
 }
 
-export function selectFunding(context, { userId, fundingId }) {
-  return queryRow(
-    context,
-    sql`SELECT ${COLUMNS} FROM fundings WHERE id = ${fundingId} AND user_id = ${userId}`,
-  );
+export function selectFunding(context, fundingId) {
+  return queryRow(context, sql`SELECT ${COLUMNS} FROM fundings WHERE id = ${fundingId}`);
 }
 
-export function selectPendingFundings(context, { afterSequence, rowLimit }) {
+/** Returns the user's fundings that have `status`, oldest first. */
+export function selectFundings(context, { userId, status }) {
   return queryRows(
     context,
-    sql`SELECT ${COLUMNS} FROM fundings WHERE status = 'pending' AND sequence > ${afterSequence}
-        ORDER BY sequence LIMIT ${rowLimit}`,
+    sql`SELECT ${COLUMNS} FROM fundings WHERE user_id = ${userId} AND status = ${status}
+        ORDER BY sequence`,
   );
 }
 
@@ -36,14 +34,12 @@ export function updateCheckout(context, { fundingId, processorRef, checkoutUrl }
   );
 }
 
-/** Returns false if the funding is no longer pending. */
-export async function updatePendingFunding(context, { fundingId, status, failureReason }) {
-  const rowCount = await executeStatement(
+export function updateFundingStatus(context, { fundingId, status, failureReason }) {
+  return executeStatement(
     context,
     sql`UPDATE fundings
         SET status = ${status}, failure_reason = ${failureReason},
             updated_at = ${context.clock.now()}
-        WHERE id = ${fundingId} AND status = 'pending'`,
+        WHERE id = ${fundingId}`,
   );
-  return rowCount === 1;
 }

@@ -1,28 +1,24 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { processInBatches } from '../../../jobs/batches.js';
-import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
-import { postToLedger } from '../../core/ledger/postings.js';
 import { formatAmount } from '../../../utils/amounts.js';
 import { isExpired } from '../../../utils/dates.js';
-import { updateActivityStatus } from '../../core/activity/repository.js';
+import { updateActivityStatus } from '../../core/activity/service.js';
+import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
+import { postToLedger } from '../../core/ledger/postings.js';
 import { withUserLock } from '../../identity/users/service.js';
-import { selectPendingFundings, updatePendingFunding } from './repository.js';
+import { fundingLifecycle } from './lifecycle.js';
+import { selectFunding, updateFundingStatus } from './repository.js';
 import { CHECKOUT_TTL_MINUTES } from './rules.js';
 import { ensureCheckout } from './service.js';
 
-/** Reads the processor's status of every pending funding, and settles those that have ended. */
-export function pollPendingFundings(context) {
-  return processInBatches(
-    context,
-    (range) => selectPendingFundings(context, range),
-    (funding) => pollFunding(context, funding),
-  );
-}
+/** Reads the processor's status of a funding, and settles it if the payment has ended. */
+export async function advanceFunding(context, fundingId) {
+  const funding = await selectFunding(context, fundingId);
+  if (!fundingLifecycle.isOpen(funding.status)) return { isPending: false };
 
-async function pollFunding(context, pendingFunding) {
-  const funding = await ensureCheckout(context, pendingFunding);
-  const outcome = await readOutcome(context, funding);
-  if (outcome.status !== 'pending') await settleFunding(context, funding, outcome);
+  const outcome = await readOutcome(context, await ensureCheckout(context, funding));
+  const isPending = outcome.status === 'pending';
+  if (!isPending) await settleFunding(context, funding, outcome);
+  return { isPending };
 }
 
 // The status is read after the cancellation, because the customer may have paid just before it.
@@ -40,13 +36,11 @@ async function readOutcome({ gateways, clock }, { processorRef, amountAud, creat
 
 function settleFunding(context, { id: fundingId, userId, amountAud }, { status, failureReason }) {
   return withUserLock(context, userId, async (transaction) => {
-    const wasPending = await updatePendingFunding(transaction, {
-      fundingId,
-      status,
-      failureReason,
-    });
-    if (!wasPending) return;
+    const funding = await selectFunding(transaction, fundingId);
+    if (!fundingLifecycle.isOpen(funding.status)) return;
+    fundingLifecycle.assertTransition(funding.status, status);
 
+    await updateFundingStatus(transaction, { fundingId, status, failureReason });
     await updateActivityStatus(transaction, { resourceId: fundingId, direction: 'in', status });
     if (status === 'succeeded') await creditWallet(transaction, { fundingId, userId, amountAud });
   });

@@ -1,6 +1,9 @@
-import { pollPendingRefunds, SUBMIT_REFUND_JOB, submitRefund } from './service.js';
+import { ADVANCE_REFUND_JOB, advanceRefund } from './service.js';
 
-export const closureJobs = [
-  { name: SUBMIT_REFUND_JOB, run: submitRefund },
-  { name: 'poll_card_refunds', intervalMs: 30_000, run: pollPendingRefunds },
+export const refundJobs = [
+  {
+    name: ADVANCE_REFUND_JOB,
+    provider: 'funding',
+    run: (context, { subjectId }) => advanceRefund(context, subjectId),
+  },
 ];

@@ -1,28 +1,6 @@
 import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 
-const SELECT_PENDING_REFUNDS = sql`
-  SELECT refund.id, refund.sequence, refund.user_id, refund.amount_aud, fundings.processor_ref
-  FROM card_refunds AS refund JOIN fundings ON fundings.id = refund.funding_id
-  WHERE refund.status = 'pending'`;
-
-/** Returns the user's newest credited funding without a pending or completed refund. */
-export function selectRefundableFunding(context, userId) {
-  return queryRow(
-    context,
-    sql`SELECT id, amount_aud FROM fundings
-        WHERE user_id = ${userId} AND status = 'succeeded' AND NOT EXISTS (
-          SELECT FROM card_refunds WHERE funding_id = fundings.id AND status <> 'failed')
-        ORDER BY sequence DESC LIMIT 1`,
-  );
-}
-
-export async function hasFailedRefund(context, userId) {
-  const { exists } = await queryRow(
-    context,
-    sql`SELECT EXISTS (SELECT FROM card_refunds WHERE user_id = ${userId} AND status = 'failed')`,
-  );
-  return exists;
-}
+const COLUMNS = sql`id, user_id, funding_id, amount_aud, status`;
 
 export function insertRefund(context, { userId, fundingId, amountAud }) {
   const now = context.clock.now();
@@ -30,29 +8,26 @@ export function insertRefund(context, { userId, fundingId, amountAud }) {
     context,
     sql`INSERT INTO card_refunds (user_id, funding_id, amount_aud, created_at, updated_at)
         VALUES (${userId}, ${fundingId}, ${amountAud}, ${now}, ${now})
-        RETURNING id, user_id, amount_aud, status`,
+        RETURNING ${COLUMNS}`,
   );
 }
 
-export function selectPendingRefund(context, refundId) {
-  return queryRow(context, sql`${SELECT_PENDING_REFUNDS} AND refund.id = ${refundId}`);
+export function selectRefund(context, refundId) {
+  return queryRow(context, sql`SELECT ${COLUMNS} FROM card_refunds WHERE id = ${refundId}`);
 }
 
-export function selectPendingRefunds(context, { afterSequence, rowLimit }) {
+/** Returns the user's refunds, oldest first. */
+export function selectRefunds(context, userId) {
   return queryRows(
     context,
-    sql`${SELECT_PENDING_REFUNDS} AND refund.sequence > ${afterSequence}
-        ORDER BY refund.sequence
-        LIMIT ${rowLimit}`,
+    sql`SELECT ${COLUMNS} FROM card_refunds WHERE user_id = ${userId} ORDER BY sequence`,
   );
 }
 
-/** Returns false if the refund is no longer pending. */
-export async function updatePendingRefund(context, { refundId, status }) {
-  const rowCount = await executeStatement(
+export function updateRefundStatus(context, { refundId, status }) {
+  return executeStatement(
     context,
     sql`UPDATE card_refunds SET status = ${status}, updated_at = ${context.clock.now()}
-        WHERE id = ${refundId} AND status = 'pending'`,
+        WHERE id = ${refundId}`,
   );
-  return rowCount === 1;
 }

@@ -1,110 +1,81 @@
-import { processInBatches } from '../../../jobs/batches.js';
 import { enqueueJob } from '../../../jobs/queue.js';
-import {
-  getAvailableAccount,
-  getLockedAccount,
-  PLATFORM_ACCOUNTS,
-} from '../../core/ledger/accounts.js';
-import { postToLedger } from '../../core/ledger/postings.js';
-import { getBalance } from '../../core/ledger/repository.js';
 import { formatAmount, ZERO } from '../../../utils/amounts.js';
-import { updateActivityStatus } from '../../core/activity/repository.js';
-import { recordActivities } from '../../core/activity/service.js';
+import { recordActivities, updateActivityStatus } from '../../core/activity/service.js';
+import { PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
+import { createHold, releaseHold, settleHold } from '../../core/ledger/holds.js';
 import { withUserLock } from '../../identity/users/service.js';
-import { createClosureError } from '../../views/closure/errors.js';
-import {
-  insertRefund,
-  selectPendingRefund,
-  selectPendingRefunds,
-  selectRefundableFunding,
-  updatePendingRefund,
-} from './repository.js';
+import { findFunding, listFundings } from '../fundings/service.js';
+import { createRefundError } from './errors.js';
+import { refundLifecycle } from './lifecycle.js';
+import { insertRefund, selectRefund, selectRefunds, updateRefundStatus } from './repository.js';
 
-export const SUBMIT_REFUND_JOB = 'submit_card_refund';
+export { selectRefunds as listRefunds } from './repository.js';
 
-/** Divides the AUD balance between the user's fundings, locks it, and queues each refund. */
-export async function refundFundings(context, { id: userId, kycStatus }) {
-  if (kycStatus === 'approved') throw createClosureError('closing_withdrawal_required');
+export const ADVANCE_REFUND_JOB = 'advance_card_refund';
 
-  let remainingAud = await getBalance(context, getAvailableAccount(userId), 'AUD');
-  if (remainingAud.eq(ZERO)) throw createClosureError('no_aud_balance');
-  let funding = await selectRefundableFunding(context, userId);
-  if (!funding) throw createClosureError('no_refundable_funding');
+/** Returns the user's credited fundings without a pending or completed refund, newest first. */
+export async function listRefundableFundings(context, userId) {
+  const fundings = await listFundings(context, { userId, status: 'succeeded' });
+  const refunds = await selectRefunds(context, userId);
+  const refundedIds = refunds
+    .filter(({ status }) => status !== 'failed')
+    .map(({ fundingId }) => fundingId);
+  return fundings.filter(({ id }) => !refundedIds.includes(id)).reverse();
+}
 
-  while (funding && remainingAud.gt(ZERO)) {
-    const amountAud = funding.amountAud.lt(remainingAud) ? funding.amountAud : remainingAud;
-    await openRefund(context, { userId, fundingId: funding.id, amountAud });
-    remainingAud = remainingAud.minus(amountAud);
-    funding = await selectRefundableFunding(context, userId);
+/** Divides `amountAud` between the user's fundings, holds it, and queues each refund. */
+export async function refundToCards(transaction, { userId, amountAud }) {
+  const fundings = await listRefundableFundings(transaction, userId);
+  if (fundings.length === 0) throw createRefundError('no_refundable_funding');
+
+  let remainingAud = amountAud;
+  for (const funding of fundings) {
+    if (remainingAud.eq(ZERO)) return;
+    const refundAud = funding.amountAud.lt(remainingAud) ? funding.amountAud : remainingAud;
+    await openRefund(transaction, { userId, fundingId: funding.id, amountAud: refundAud });
+    remainingAud = remainingAud.minus(refundAud);
   }
 }
 
-export async function submitRefund(context, { refundId }) {
-  const refund = await selectPendingRefund(context, refundId);
-  if (refund) await sendRefund(context, refund);
-}
+/** Submits or polls a refund, and settles it on a final status. The gateway deduplicates on its ID. */
+export async function advanceRefund(context, refundId) {
+  const refund = await selectRefund(context, refundId);
+  if (!refundLifecycle.isOpen(refund.status)) return { isPending: false };
 
-export function pollPendingRefunds(context) {
-  return processInBatches(
-    context,
-    (range) => selectPendingRefunds(context, range),
-    (refund) => sendRefund(context, refund),
-  );
-}
+  const { processorRef } = await findFunding(context, refund.fundingId);
+  const amountAud = formatAmount(refund.amountAud, 'AUD');
+  const { status } = await context.gateways.funding.refund({ refundId, processorRef, amountAud });
 
-async function openRefund(context, { userId, fundingId, amountAud }) {
-  const refund = await insertRefund(context, { userId, fundingId, amountAud });
-  await postRefund(context, refund);
-  await recordActivities(context, [
-    {
-      userId,
-      type: 'funding',
-      direction: 'out',
-      resourceId: refund.id,
-      status: refund.status,
-      amount: amountAud,
-      currency: 'AUD',
-      valueAud: amountAud,
-    },
-  ]);
-  await enqueueJob(context, SUBMIT_REFUND_JOB, { refundId: refund.id });
-}
-
-/** The gateway is idempotent on the refund ID. An unknown outcome leaves the AUD locked. */
-async function sendRefund(context, refund) {
-  try {
-    const { status } = await context.gateways.funding.refund({
-      refundId: refund.id,
-      processorRef: refund.processorRef,
-      amountAud: formatAmount(refund.amountAud, 'AUD'),
-    });
-    if (status !== 'pending') await settleRefund(context, { ...refund, status });
-  } catch (error) {
-    context.logger.warn({ err: error, refundId: refund.id }, 'Card refund has an unknown outcome');
+  const isPending = status === 'pending';
+  if (!isPending) {
+    await withUserLock(context, refund.userId, (transaction) =>
+      settleRefund(transaction, { refundId, status }),
+    );
   }
+  return { isPending };
 }
 
-function settleRefund(context, refund) {
-  const { id: refundId, userId, status } = refund;
-  return withUserLock(context, userId, async (transaction) => {
-    const wasPending = await updatePendingRefund(transaction, { refundId, status });
-    if (!wasPending) return;
+async function openRefund(transaction, { userId, fundingId, amountAud }) {
+  const { id, status } = await insertRefund(transaction, { userId, fundingId, amountAud });
+  const funds = { userId, currency: 'AUD', amount: amountAud };
 
-    await postRefund(transaction, refund);
-    await updateActivityStatus(transaction, { resourceId: refundId, direction: 'out', status });
-  });
-}
-
-/** Posts the movement that accompanies the refund's change to `status`. */
-function postRefund(context, { id, userId, amountAud, status }) {
-  const [available, locked] = [getAvailableAccount(userId), getLockedAccount(userId)];
-  const accountsByStatus = {
-    pending: { from: available, to: locked },
-    succeeded: { from: locked, to: PLATFORM_ACCOUNTS.funding },
-    failed: { from: locked, to: available },
-  };
-  const movement = { ...accountsByStatus[status], currency: 'AUD', amount: amountAud };
-  return postToLedger(context, [
-    { type: `card_refund_${status}`, referenceId: id, movements: [movement] },
+  await createHold(transaction, { type: 'card_refund_pending', referenceId: id, ...funds });
+  await recordActivities(transaction, [
+    { type: 'funding', direction: 'out', resourceId: id, status, ...funds, valueAud: amountAud },
   ]);
+  await enqueueJob(transaction, ADVANCE_REFUND_JOB, { subjectId: id });
+}
+
+async function settleRefund(transaction, { refundId, status }) {
+  const refund = await selectRefund(transaction, refundId);
+  if (!refundLifecycle.isOpen(refund.status)) return;
+  refundLifecycle.assertTransition(refund.status, status);
+
+  const hold = { type: `card_refund_${status}`, referenceId: refundId };
+  const payments = [{ to: PLATFORM_ACCOUNTS.funding, amount: refund.amountAud }];
+  if (status === 'succeeded') await settleHold(transaction, { ...hold, payments });
+  else await releaseHold(transaction, hold);
+
+  await updateRefundStatus(transaction, { refundId, status });
+  await updateActivityStatus(transaction, { resourceId: refundId, direction: 'out', status });
 }

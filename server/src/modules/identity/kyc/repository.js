@@ -1,5 +1,5 @@
 import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
-import { CUSTOMER_SUMMARY } from '../users/repository.js';
+import { CUSTOMER_SUMMARY } from '../users/columns.js';
 
 const CUSTOMER_COLUMNS = sql`
   submission.id, submission.user_id, submission.status, submission.legal_name, submission.dob,
@@ -69,27 +69,12 @@ export function selectKycQueueSummary(context) {
   );
 }
 
-/** Returns false if the submission is no longer pending. */
-export async function updatePendingSubmission(context, decision) {
-  const { submissionId, status, reason, operatorId } = decision;
-  const rowCount = await executeStatement(
+export function updateSubmissionStatus(context, { submissionId, status, reason, operatorId }) {
+  return executeStatement(
     context,
     sql`UPDATE kyc_submissions
         SET status = ${status}, reject_reason = ${reason}, reviewed_by = ${operatorId},
             reviewed_at = ${context.clock.now()}
-        WHERE id = ${submissionId} AND status = 'pending'`,
-  );
-  return rowCount === 1;
-}
-
-/** Copies the status, reason and name of a submission to its user, where every request reads them. */
-export function copySubmissionToUser(context, submissionId) {
-  return executeStatement(
-    context,
-    sql`UPDATE users
-        SET kyc_status = submission.status, kyc_reject_reason = submission.reject_reason,
-            legal_name = submission.legal_name
-        FROM kyc_submissions AS submission
-        WHERE submission.id = ${submissionId} AND users.id = submission.user_id`,
+        WHERE id = ${submissionId}`,
   );
 }

@@ -1,17 +1,15 @@
 import { readPage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
-import { insertAuditEntry } from '../../core/audit/repository.js';
+import { recordAuditEntry } from '../../core/audit/service.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { createUserError } from '../users/errors.js';
-import { withUserLock } from '../users/service.js';
+import { setKycState, withUserLock } from '../users/service.js';
 import { createKycError } from './errors.js';
-import {
-  copySubmissionToUser,
-  selectOperatorSubmission,
-  selectPendingSubmissions,
-  updatePendingSubmission,
-} from './repository.js';
+import { submissionLifecycle } from './lifecycle.js';
+import { selectOperatorSubmission, selectPendingSubmissions, updateSubmissionStatus } from './repository.js';
 import { formatOperatorSubmission } from './responses.js';
+
+export { selectKycQueueSummary as summarizeKycQueue } from './repository.js';
 
 export function listPendingSubmissions(context, pageQuery) {
   return readPage(
@@ -47,19 +45,21 @@ export function rejectSubmission(context, { operatorId, submissionId, reason }) 
 }
 
 async function decideSubmission(context, decision) {
-  const { operatorId, submissionId, eventType, reason } = decision;
+  const { operatorId, submissionId, status, eventType, reason } = decision;
   const { userId } = await getSubmission(context, submissionId);
   if (userId === operatorId) throw createKycError('own_kyc_submission');
 
   return withUserLock(context, userId, async (transaction, user) => {
     if (user.closedAt) throw createUserError('account_closed');
 
-    const wasPending = await updatePendingSubmission(transaction, decision);
-    if (!wasPending) throw createKycError('kyc_already_decided');
+    const submission = await selectOperatorSubmission(transaction, submissionId);
+    if (!submissionLifecycle.isOpen(submission.status)) throw createKycError('kyc_already_decided');
+    submissionLifecycle.assertTransition(submission.status, status);
 
-    await copySubmissionToUser(transaction, submissionId);
+    await updateSubmissionStatus(transaction, decision);
+    await setKycState(transaction, { ...submission, status, rejectReason: reason });
     await recordNotifications(transaction, [{ userId, type: eventType, resourceId: submissionId }]);
-    await insertAuditEntry(transaction, {
+    await recordAuditEntry(transaction, {
       operatorId,
       action: eventType,
       customerId: userId,

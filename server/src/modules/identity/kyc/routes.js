@@ -1,53 +1,39 @@
-import {
-  approveSubmission,
-  getSubmission,
-  listPendingSubmissions,
-  rejectSubmission,
-} from './reviewService.js';
+import { Router } from 'express';
+import { approveSubmission, getSubmission, listPendingSubmissions, rejectSubmission } from './reviewService.js';
 import { getKyc, submitKyc } from './service.js';
 
-export const kycRoutes = [
-  {
-    method: 'get',
-    path: '/kyc',
-    access: 'user',
-    handle: (context, { user }) => getKyc(context, user),
-  },
-  {
-    method: 'post',
-    path: '/kyc',
-    access: 'user',
-    status: 201,
-    handle: (context, { user, body }) => submitKyc(context, { userId: user.id, fields: body }),
-  },
-  {
-    method: 'get',
-    path: '/operator/kyc',
-    access: 'operator',
-    handle: (context, { query }) => listPendingSubmissions(context, query),
-  },
-  {
-    method: 'get',
-    path: '/operator/kyc/:id',
-    access: 'operator',
-    handle: (context, { params }) => getSubmission(context, params.id),
-  },
-  {
-    method: 'post',
-    path: '/operator/kyc/:id/approve',
-    access: 'operator',
-    handle: (context, { user, params }) =>
-      approveSubmission(context, { operatorId: user.id, submissionId: params.id }),
-  },
-  {
-    method: 'post',
-    path: '/operator/kyc/:id/reject',
-    access: 'operator',
-    handle: (context, { user, params, body }) =>
-      rejectSubmission(context, {
-        operatorId: user.id,
-        submissionId: params.id,
-        reason: body.reason,
-      }),
-  },
-];
+export function createKycRouter(context, { requireUser, requireOperator }) {
+  const router = Router();
+
+  router.get('/kyc', requireUser, async ({ user }, response) => {
+    response.json(await getKyc(context, user));
+  });
+
+  router.post('/kyc', requireUser, async ({ user, body }, response) => {
+    response.status(201).json(await submitKyc(context, { userId: user.id, fields: body }));
+  });
+
+  router.get('/operator/kyc', requireOperator, async ({ query }, response) => {
+    response.json(await listPendingSubmissions(context, query));
+  });
+
+  router.get('/operator/kyc/:id', requireOperator, async ({ params }, response) => {
+    response.json(await getSubmission(context, params.id));
+  });
+
+  router.post('/operator/kyc/:id/approve', requireOperator, async ({ user, params }, response) => {
+    const input = { operatorId: user.id, submissionId: params.id };
+    response.json(await approveSubmission(context, input));
+  });
+
+  router.post(
+    '/operator/kyc/:id/reject',
+    requireOperator,
+    async ({ user, params, body }, response) => {
+      const input = { operatorId: user.id, submissionId: params.id, reason: body.reason };
+      response.json(await rejectSubmission(context, input));
+    },
+  );
+
+  return router;
+}

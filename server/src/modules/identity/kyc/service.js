@@ -1,9 +1,14 @@
 import { getSydneyDate } from '../../../utils/dates.js';
-import { withUserLock } from '../users/service.js';
+import { setKycState, withUserLock } from '../users/service.js';
 import { protectDocument } from './documents.js';
 import { createKycError } from './errors.js';
 import { normalizeIdentity } from './identity.js';
-import { copySubmissionToUser, insertSubmission, selectLatestSubmission } from './repository.js';
+import { insertSubmission, selectLatestSubmission } from './repository.js';
+
+export {
+  selectApprovedIdentity as findApprovedIdentity,
+  selectLatestSubmission as findLatestSubmission,
+} from './repository.js';
 
 const SUBMITTABLE_STATUSES = ['none', 'rejected'];
 
@@ -20,7 +25,7 @@ export function submitKyc(context, { userId, fields }) {
       throw createKycError('kyc_already_submitted', { kycStatus });
     }
     const submission = await insertSubmission(transaction, { userId, ...identity, ...document });
-    await copySubmissionToUser(transaction, submission.id);
+    await setKycState(transaction, submission);
     return { kycStatus: submission.status, kycRejectReason: null, submission };
   });
 }

@@ -1,11 +1,18 @@
-import { getStoredResult } from '../../core/idempotency/service.js';
+import { Router } from 'express';
+import { cancelMoneyAction, getMoneyActionResult } from './service.js';
 
-export const idempotencyRoutes = [
-  {
-    method: 'get',
-    path: '/idempotency-keys/:key',
-    access: 'user',
-    handle: (context, { user, params }) =>
-      getStoredResult(context, { userId: user.id, key: params.key }),
-  },
-];
+export function createMoneyActionRouter(context, { requireUser }) {
+  const router = Router();
+
+  router.get('/idempotency-keys/:key', requireUser, async ({ user, params }, response) => {
+    response.json(await getMoneyActionResult(context, { userId: user.id, key: params.key }));
+  });
+
+  router.post('/idempotency-keys/:key/cancel', requireUser, async ({ user, params }, response) => {
+    const result = await cancelMoneyAction(context, { userId: user.id, key: params.key });
+    if (result) response.json(result);
+    else response.status(204).end();
+  });
+
+  return router;
+}

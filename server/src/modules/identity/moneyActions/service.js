@@ -1,45 +1,41 @@
-import { withTransaction } from '../../../db/transaction.js';
-import { runOncePerKey } from '../../core/idempotency/service.js';
+import { createCommonError } from '../../../errors.js';
+import { cancelKey, findStoredResult, runOncePerKey } from '../../core/idempotency/service.js';
 import { assertCanMoveMoney } from '../users/guards.js';
-import { lockUser } from '../users/repository.js';
-import { hashText } from '../../../utils/hashing.js';
+import { withUserLock, withUserLocks } from '../users/service.js';
 
 /**
- * Wraps the route handler `handle` in one transaction that locks the user, replays a repeated
- * Idempotency-Key, and checks `assertCanMoveMoney` with `requirements`.
+ * Calls `action(transaction, user)` in one transaction that locks the user, replays the result of a
+ * repeated key and refuses an account that may not move money. Routes and jobs both call it.
  *
- * An action that also changes another user's balance passes `lockParties(transaction, request)`,
- * which locks both and returns the signed-in user.
+ * @param {object} attempt
+ * @param {string} attempt.userId
+ * @param {string} [attempt.key] The idempotency key. A job omits it if its own row makes it run once.
+ * @param {string} [attempt.counterpartyId] Another user whose balance the action changes.
+ * @param {boolean} [attempt.isKycRequired] See `assertCanMoveMoney`.
+ * @param {boolean} [attempt.isCustomerOnly] See `assertCanMoveMoney`.
  */
-export function asMoneyAction(handle, { lockParties = lockSignedInUser, ...requirements } = {}) {
-  return (context, request, response) => {
-    const { body, params, headers } = request;
-    const attempt = {
-      userId: request.user.id,
-      key: headers['idempotency-key'],
-      requestHash: hashRequest(request),
-      statusCode: response.statusCode,
-    };
+export function runMoneyAction(context, attempt, action) {
+  const { userId, counterpartyId, isKycRequired, isCustomerOnly } = attempt;
 
-    function runAction(transaction, user) {
-      return runOncePerKey(transaction, attempt, () => {
-        assertCanMoveMoney(user, requirements);
-        return handle(transaction, { user, body, params });
-      });
-    }
-    return withTransaction(context, runAction, {
-      lockRows: (transaction) => lockParties(transaction, request),
-    });
-  };
+  return withUserLocks(context, [userId, counterpartyId], (transaction, [user]) =>
+    runOncePerKey(transaction, attempt, () => {
+      assertCanMoveMoney(user, { isKycRequired, isCustomerOnly });
+      return action(transaction, user);
+    }),
+  );
 }
 
-function lockSignedInUser(transaction, request) {
-  return lockUser(transaction, request.user.id);
+// Both functions take the user's lock, so they wait for the outcome of an action in progress.
+
+export async function getMoneyActionResult(context, { userId, key }) {
+  const result = await withUserLock(context, userId, (transaction) =>
+    findStoredResult(transaction, { userId, key }),
+  );
+  if (!result) throw createCommonError('not_found');
+  return result;
 }
 
-function hashRequest({ path, body = {} }) {
-  const sortedFields = Object.keys(body)
-    .sort()
-    .map((field) => [field, body[field]]);
-  return hashText(JSON.stringify([path, sortedFields]));
+/** Returns the result of the action if it has committed, or undefined once it no longer can. */
+export function cancelMoneyAction(context, { userId, key }) {
+  return withUserLock(context, userId, (transaction) => cancelKey(transaction, { userId, key }));
 }

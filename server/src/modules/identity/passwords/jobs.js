@@ -3,7 +3,7 @@ import { deleteExpiredPasswordResets } from './repository.js';
 import { SEND_RESET_CODE_JOB, sendResetCode } from './service.js';
 
 export const passwordJobs = [
-  { name: SEND_RESET_CODE_JOB, run: sendResetCode },
+  { name: SEND_RESET_CODE_JOB, provider: 'mail', maximumAttemptCount: 25, run: sendResetCode },
   {
     name: 'prune_password_resets',
     intervalMs: millisecondsInHour,

@@ -39,10 +39,3 @@ export function deleteExpiredPasswordResets(context) {
     sql`DELETE FROM password_resets WHERE expires_at <= ${context.clock.now()}`,
   );
 }
-
-export function updatePasswordHash(context, { userId, passwordHash }) {
-  return executeStatement(
-    context,
-    sql`UPDATE users SET password_hash = ${passwordHash} WHERE id = ${userId}`,
-  );
-}

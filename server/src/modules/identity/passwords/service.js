@@ -2,20 +2,12 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { enqueueJob } from '../../../jobs/queue.js';
 import { DIGITS, generateCode } from '../../../utils/randomCodes.js';
 import { normalizeIdentifier } from '../../../utils/text.js';
-import { hashPassword, verifyPassword } from '../auth/passwordHashing.js';
-import { deleteUserSessions } from '../auth/repository.js';
-import { LOGINS_PER_EMAIL } from '../auth/service.js';
+import { hashPassword, verifyPassword } from '../sessions/passwordHashing.js';
+import { endUserSessions, LOGINS_PER_EMAIL } from '../sessions/service.js';
 import { normalizeEmail } from '../users/identifiers.js';
-import { selectOpenUserByEmail } from '../users/repository.js';
-import { withUserLock } from '../users/service.js';
+import { findOpenUserByEmail, setPasswordHash, withUserLock } from '../users/service.js';
 import { createPasswordError } from './errors.js';
-import {
-  deletePasswordReset,
-  incrementAttemptCount,
-  selectPasswordReset,
-  updatePasswordHash,
-  upsertPasswordReset,
-} from './repository.js';
+import { deletePasswordReset, incrementAttemptCount, selectPasswordReset, upsertPasswordReset } from './repository.js';
 import { renderResetEmail } from './resetEmail.js';
 
 export const SEND_RESET_CODE_JOB = 'send_reset_code';
@@ -34,11 +26,11 @@ export async function requestPasswordReset(context, { fields, ipAddress }) {
   const email = normalizeEmail(fields.email);
   await context.rateLimiter.consumePoint(RESETS_PER_IP_ADDRESS, ipAddress);
   await context.rateLimiter.consumePoint(RESETS_PER_EMAIL, email);
-  await enqueueJob(context, SEND_RESET_CODE_JOB, { email });
+  await enqueueJob(context, SEND_RESET_CODE_JOB, { payload: { email } });
 }
 
 export async function sendResetCode(context, { email }) {
-  const user = await selectOpenUserByEmail(context, email);
+  const user = await findOpenUserByEmail(context, email);
   if (!user) return;
 
   const code = generateCode(CODE_LENGTH, DIGITS);
@@ -96,11 +88,11 @@ async function verifyResetCode(context, { email, code }) {
 }
 
 async function findPasswordHash(context, email) {
-  return (await selectOpenUserByEmail(context, email))?.passwordHash;
+  return (await findOpenUserByEmail(context, email))?.passwordHash;
 }
 
 async function replacePassword(context, { userId, passwordHash, keptSessionId }) {
-  await updatePasswordHash(context, { userId, passwordHash });
+  await setPasswordHash(context, { userId, passwordHash });
   await deletePasswordReset(context, userId);
-  await deleteUserSessions(context, { userId, keptSessionId });
+  await endUserSessions(context, { userId, keptSessionId });
 }

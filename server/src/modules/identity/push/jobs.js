@@ -1,7 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { checkPushReceipts, SEND_PUSH_JOB, sendPushes } from './service.js';
+import { SEND_PUSH_JOB } from '../../core/notifications/service.js';
+import { checkPushReceipts, sendPushes } from './service.js';
 
-export const notificationJobs = [
-  { name: SEND_PUSH_JOB, run: sendPushes },
+export const pushJobs = [
+  { name: SEND_PUSH_JOB, provider: 'push', maximumAttemptCount: 40, run: sendPushes },
   { name: 'check_push_receipts', intervalMs: 15 * millisecondsInMinute, run: checkPushReceipts },
 ];

@@ -1,47 +1,28 @@
 import { subHours } from 'date-fns/subHours';
-import { enqueueJob } from '../../../jobs/queue.js';
 import { getMessage } from '../../core/notifications/messages.js';
-import {
-  deletePushTickets,
-  deletePushTicketsBefore,
-  deletePushTokens,
-  deleteSessionPushTokens,
-  insertPushTickets,
-  selectPushTargets,
-  selectPushTickets,
-  upsertPushToken,
-} from './repository.js';
+import { forgetPushTokens, listPushTargets } from '../sessions/pushTokens.js';
+import { deletePushTickets, deletePushTicketsBefore, insertPushTickets, selectPushTickets } from './repository.js';
 
-export const SEND_PUSH_JOB = 'send_push';
-
-const NOTIFICATIONS_PER_JOB = 100;
 const RECEIPT_BATCH_SIZE = 300;
 const RECEIPT_TTL_HOURS = 24;
 
 // The app creates this Android channel. At normal priority, Doze can delay a push for hours.
 const DELIVERY_OPTIONS = { channelId: 'default', sound: 'default', priority: 'high' };
 
-export async function setPushToken(context, { sessionId, token }) {
-  await upsertPushToken(context, { sessionId, token });
-  await deleteSessionPushTokens(context, { sessionId, keptToken: token });
-}
-
-export async function removePushToken(context, sessionId) {
-  await deleteSessionPushTokens(context, { sessionId });
-}
-
-export async function enqueuePushes(context, notificationIds) {
-  for (let index = 0; index < notificationIds.length; index += NOTIFICATIONS_PER_JOB) {
-    await enqueueJob(context, SEND_PUSH_JOB, {
-      notificationIds: notificationIds.slice(index, index + NOTIFICATIONS_PER_JOB),
-    });
-  }
-}
-
 /** Throws if the gateway does, so that the queue retries: delivery is at least once. */
-export async function sendPushes(context, { notificationIds }) {
-  const targets = await selectPushTargets(context, notificationIds);
-  const tickets = await context.gateways.push.send(targets.map(createPushMessage));
+export async function sendPushes(context, { notifications }) {
+  const targets = await listPushTargets(
+    context,
+    notifications.map(({ userId }) => userId),
+  );
+  const messages = targets.flatMap((target) =>
+    notifications
+      .filter(({ userId }) => userId === target.userId)
+      .map((notification) => createPushMessage(target, notification)),
+  );
+  if (messages.length === 0) return;
+
+  const tickets = await context.gateways.push.send(messages);
 
   const acceptedTickets = tickets.filter(({ status }) => status === 'ok');
   await insertPushTickets(context, acceptedTickets);
@@ -61,7 +42,7 @@ export async function checkPushReceipts(context) {
   }
 }
 
-function createPushMessage({ token, language, type, resourceId }) {
+function createPushMessage({ token, language }, { type, resourceId }) {
   return {
     to: token,
     ...getMessage(type, language),
@@ -88,7 +69,7 @@ async function handleRefusals(context, results) {
   const listTokens = (status) =>
     results.filter((result) => result.status === status).map(({ to }) => to);
 
-  await deletePushTokens(context, listTokens('unregistered'));
+  await forgetPushTokens(context, listTokens('unregistered'));
   const failedCount = listTokens('failed').length;
   if (failedCount > 0) context.logger.warn({ failedCount }, 'The push service refused messages');
 }

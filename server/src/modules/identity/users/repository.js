@@ -1,14 +1,5 @@
-import { queryRow, queryRows, sql } from '../../../db/sql.js';
-
-export const USER_COLUMNS = sql`
-  users.id, users.auth_subject, users.email, users.role, users.kyc_status, users.kyc_reject_reason,
-  users.legal_name, users.handle, users.wallet_id, users.language, users.is_push_enabled,
-  users.is_frozen, users.created_at, users.closed_at`;
-
-/** The contract's CustomerSummary, for a statement that joins `users`. */
-export const CUSTOMER_SUMMARY = sql`json_build_object(
-  'id', users.id, 'email', users.email, 'handle', users.handle, 'legalName', users.legal_name,
-  'language', users.language)`;
+import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
+import { USER_COLUMNS } from './columns.js';
 
 /** Returns undefined if the email address, handle or wallet ID is in use. */
 export function insertUser(context, { email, passwordHash, handle, walletId, language }) {
@@ -44,13 +35,6 @@ export function lockUsers(context, userIds) {
   );
 }
 
-export function lockUser(context, userId) {
-  return queryRow(
-    context,
-    sql`SELECT ${USER_COLUMNS} FROM users WHERE id = ${userId} FOR NO KEY UPDATE`,
-  );
-}
-
 export function updatePreferences(context, { userId, handle, language, isPushEnabled }) {
   return queryRow(
     context,
@@ -68,5 +52,48 @@ export function updateRole(context, { email, role }) {
     context,
     sql`UPDATE users SET role = ${role} WHERE email = ${email} AND closed_at IS NULL
         RETURNING ${USER_COLUMNS}`,
+  );
+}
+
+export function selectUserByIdentifier(context, { handle, walletId }) {
+  return queryRow(
+    context,
+    sql`SELECT ${USER_COLUMNS} FROM users WHERE handle = ${handle} OR wallet_id = ${walletId}`,
+  );
+}
+
+export function updatePasswordHash(context, { userId, passwordHash }) {
+  return executeStatement(
+    context,
+    sql`UPDATE users SET password_hash = ${passwordHash} WHERE id = ${userId}`,
+  );
+}
+
+export function updateFrozenState(context, { userId, isFrozen }) {
+  return executeStatement(
+    context,
+    sql`UPDATE users SET is_frozen = ${isFrozen} WHERE id = ${userId}`,
+  );
+}
+
+/** Sets the verification fields, which every request reads with the user. */
+export function updateKycState(context, { userId, status, rejectReason, legalName }) {
+  return executeStatement(
+    context,
+    sql`UPDATE users
+        SET kyc_status = ${status}, kyc_reject_reason = ${rejectReason}, legal_name = ${legalName}
+        WHERE id = ${userId}`,
+  );
+}
+
+export function selectUsers(context, userIds) {
+  return queryRows(context, sql`SELECT ${USER_COLUMNS} FROM users WHERE id = ANY (${userIds})`);
+}
+
+export function updateClosedAt(context, userId) {
+  return executeStatement(
+    context,
+    sql`UPDATE users SET closed_at = ${context.clock.now()}
+        WHERE id = ${userId} AND closed_at IS NULL`,
   );
 }

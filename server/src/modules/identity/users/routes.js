@@ -1,17 +1,17 @@
+import { Router } from 'express';
 import { formatUser } from './responses.js';
 import { updateProfile } from './service.js';
 
-export const userRoutes = [
-  {
-    method: 'get',
-    path: '/me',
-    access: 'user',
-    handle: (_context, { user }) => formatUser(user),
-  },
-  {
-    method: 'patch',
-    path: '/me',
-    access: 'user',
-    handle: (context, { user, body }) => updateProfile(context, { userId: user.id, changes: body }),
-  },
-];
+export function createUserRouter(context, { requireUser }) {
+  const router = Router();
+
+  router.get('/me', requireUser, ({ user }, response) => {
+    response.json(formatUser(user));
+  });
+
+  router.patch('/me', requireUser, async ({ user, body }, response) => {
+    response.json(await updateProfile(context, { userId: user.id, changes: body }));
+  });
+
+  return router;
+}

@@ -1,15 +1,21 @@
 import { withTransaction } from '../../../db/transaction.js';
-import { insertBalances } from '../../core/ledger/repository.js';
+import { createBalances } from '../../core/ledger/balances.js';
 import { createUserError } from './errors.js';
 import { generateHandle, generateWalletId, normalizeEmail, parseHandle } from './identifiers.js';
-import {
-  insertUser,
-  lockUser,
-  selectOpenUserByEmail,
-  updatePreferences,
-  updateRole,
-} from './repository.js';
+import { insertUser, lockUsers, selectOpenUserByEmail, updatePreferences, updateRole } from './repository.js';
 import { formatUser } from './responses.js';
+
+export {
+  selectOpenUserByEmail as findOpenUserByEmail,
+  selectUser as findUser,
+  selectUserByIdentifier as findUserByIdentifier,
+  selectUsers as listUsers,
+  updateClosedAt as closeUser,
+  updateFrozenState as setFrozenState,
+  updateKycState as setKycState,
+  updatePasswordHash as setPasswordHash,
+} from './repository.js';
+export { selectMatchingUsers as searchUsers } from './searchRepository.js';
 
 /** Creates a customer with empty balances. Returns undefined if the normalised `email` is in use. */
 export async function createUser(context, { email, passwordHash, language = 'en' }) {
@@ -18,7 +24,7 @@ export async function createUser(context, { email, passwordHash, language = 'en'
     const identifiers = { handle: generateHandle(email), walletId: generateWalletId() };
     const user = await insertUser(context, { email, passwordHash, language, ...identifiers });
     if (user) {
-      await insertBalances(context, user.id);
+      await createBalances(context, user.id);
       return user;
     }
   }
@@ -26,8 +32,18 @@ export async function createUser(context, { email, passwordHash, language = 'en'
 
 /** Calls `action(transaction, user)` in a transaction that holds the row lock of `userId`. */
 export function withUserLock(context, userId, action) {
-  return withTransaction(context, action, {
-    lockRows: (transaction) => lockUser(transaction, userId),
+  return withUserLocks(context, [userId], (transaction, [user]) => action(transaction, user));
+}
+
+/**
+ * Calls `action(transaction, users)` in a transaction that holds the row locks of `userIds`. `users`
+ * has the order of `userIds`, with undefined for an ID that is absent or unknown.
+ */
+export function withUserLocks(context, userIds, action) {
+  return withTransaction(context, async (transaction) => {
+    const users = await lockUsers(transaction, userIds);
+    const findLockedUser = (userId) => users.find(({ id }) => id === userId?.toLowerCase());
+    return action(transaction, userIds.map(findLockedUser));
   });
 }
 

@@ -1,10 +1,12 @@
-import { listAuditEntries } from './service.js';
+import { Router } from 'express';
+import { getAuditLog } from './service.js';
 
-export const auditRoutes = [
-  {
-    method: 'get',
-    path: '/operator/audit-log',
-    access: 'operator',
-    handle: (context, { query }) => listAuditEntries(context, query),
-  },
-];
+export function createAuditLogRouter(context, { requireOperator }) {
+  const router = Router();
+
+  router.get('/operator/audit-log', requireOperator, async ({ query }, response) => {
+    response.json(await getAuditLog(context, query));
+  });
+
+  return router;
+}

@@ -1,11 +1,25 @@
 import { readPage } from '../../../db/paging.js';
-import { selectAuditEntries } from '../../core/audit/repository.js';
+import { listAuditEntries } from '../../core/audit/service.js';
+import { listUsers } from '../../identity/users/service.js';
 import { formatAuditEntry } from './responses.js';
 
-export function listAuditEntries(context, { customerId, cursor, limit }) {
+export function getAuditLog(context, { customerId, cursor, limit }) {
   return readPage(
     { cursor, limit },
-    (range) => selectAuditEntries(context, { customerId, ...range }),
+    (range) => readEntries(context, { customerId, ...range }),
     formatAuditEntry,
   );
+}
+
+async function readEntries(context, filter) {
+  const entries = await listAuditEntries(context, filter);
+  const userIds = entries.flatMap(({ operatorId, customerId }) => [operatorId, customerId]);
+  const users = await listUsers(context, userIds);
+  const emailsById = new Map(users.map(({ id, email }) => [id, email]));
+
+  return entries.map((entry) => ({
+    ...entry,
+    operatorEmail: emailsById.get(entry.operatorId),
+    customerEmail: emailsById.get(entry.customerId) ?? null,
+  }));
 }

@@ -1,6 +1,6 @@
-import { findBalance } from '../../core/ledger/balances.js';
 import { formatAmount } from '../../../utils/amounts.js';
 import { ASSETS } from '../../../utils/currencies.js';
+import { findBalance } from '../../core/ledger/balances.js';
 
 export function formatCustomerMatch({
   id,

@@ -1,34 +1,34 @@
+import { Router } from 'express';
 import { freezeCustomer, getCustomer, searchCustomers, unfreezeCustomer } from './service.js';
 
-export const customerRoutes = [
-  {
-    method: 'get',
-    path: '/operator/customers',
-    access: 'operator',
-    handle: (context, { query }) => searchCustomers(context, query.query),
-  },
-  {
-    method: 'get',
-    path: '/operator/customers/:id',
-    access: 'operator',
-    handle: (context, { params }) => getCustomer(context, params.id),
-  },
-  {
-    method: 'post',
-    path: '/operator/customers/:id/freeze',
-    access: 'operator',
-    handle: (context, { user, params, body }) =>
-      freezeCustomer(context, { reason: body?.reason, operatorId: user.id, customerId: params.id }),
-  },
-  {
-    method: 'post',
-    path: '/operator/customers/:id/unfreeze',
-    access: 'operator',
-    handle: (context, { user, params, body }) =>
-      unfreezeCustomer(context, {
-        reason: body?.reason,
-        operatorId: user.id,
-        customerId: params.id,
-      }),
-  },
-];
+export function createCustomerRouter(context, { requireOperator }) {
+  const router = Router();
+
+  router.get('/operator/customers', requireOperator, async ({ query }, response) => {
+    response.json(await searchCustomers(context, query.query));
+  });
+
+  router.get('/operator/customers/:id', requireOperator, async ({ params }, response) => {
+    response.json(await getCustomer(context, params.id));
+  });
+
+  router.post(
+    '/operator/customers/:id/freeze',
+    requireOperator,
+    async ({ user, params, body }, response) => {
+      const input = { reason: body?.reason, operatorId: user.id, customerId: params.id };
+      response.json(await freezeCustomer(context, input));
+    },
+  );
+
+  router.post(
+    '/operator/customers/:id/unfreeze',
+    requireOperator,
+    async ({ user, params, body }, response) => {
+      const input = { reason: body?.reason, operatorId: user.id, customerId: params.id };
+      response.json(await unfreezeCustomer(context, input));
+    },
+  );
+
+  return router;
+}

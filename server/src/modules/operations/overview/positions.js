@@ -1,16 +1,16 @@
 import { toSinglePage } from '../../../db/paging.js';
-import { PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { formatAmount, sumAmounts } from '../../../utils/amounts.js';
 import { WALLET_CURRENCIES } from '../../../utils/currencies.js';
+import { PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
+import { listPlatformBalances } from '../../core/ledger/balances.js';
 import { getPricesAud } from '../../trading/prices/service.js';
 import { getValueAud } from '../../trading/prices/valuation.js';
-import { selectPlatformBalances } from './repository.js';
 
 // These record customers' money as it enters and leaves, so none of it is the platform's own.
 const CLEARING_ACCOUNT_NAMES = [PLATFORM_ACCOUNTS.funding.name, PLATFORM_ACCOUNTS.payout.name];
 
 export async function listPositions(context) {
-  const platformBalances = await selectPlatformBalances(context);
+  const platformBalances = await listPlatformBalances(context);
   const pricesAud = await getPricesAud(context);
   return toSinglePage(
     WALLET_CURRENCIES.map((currency) =>

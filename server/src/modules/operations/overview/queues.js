@@ -1,15 +1,15 @@
 import { toSinglePage } from '../../../db/paging.js';
 import { getSecondsSince } from '../../../utils/dates.js';
-import { selectKycQueueSummary } from '../../identity/kyc/repository.js';
-import { selectOtcQueueSummary } from '../../trading/otc/repository.js';
-import { selectQueueSummary } from '../../sending/transfers/reviewRepository.js';
+import { summarizeKycQueue } from '../../identity/kyc/reviewService.js';
+import { summarizeTransferQueue } from '../../sending/transfers/reviewService.js';
+import { summarizeOtcQueue } from '../../trading/otc/deskService.js';
 
 export async function listQueues(context) {
   const summariesByName = {
-    kyc: await selectKycQueueSummary(context),
-    flagged_transfers: await selectQueueSummary(context, 'flagged'),
-    stuck_transfers: await selectQueueSummary(context, 'stuck'),
-    otc: await selectOtcQueueSummary(context),
+    kyc: await summarizeKycQueue(context),
+    flagged_transfers: await summarizeTransferQueue(context, 'flagged'),
+    stuck_transfers: await summarizeTransferQueue(context, 'stuck'),
+    otc: await summarizeOtcQueue(context),
   };
 
   const now = context.clock.now();

@@ -1,7 +1,17 @@
+import { Router } from 'express';
 import { listPositions } from './positions.js';
 import { listQueues } from './queues.js';
 
-export const overviewRoutes = [
-  { method: 'get', path: '/operator/queues', access: 'operator', handle: listQueues },
-  { method: 'get', path: '/operator/positions', access: 'operator', handle: listPositions },
-];
+export function createOverviewRouter(context, { requireOperator }) {
+  const router = Router();
+
+  router.get('/operator/queues', requireOperator, async (_request, response) => {
+    response.json(await listQueues(context));
+  });
+
+  router.get('/operator/positions', requireOperator, async (_request, response) => {
+    response.json(await listPositions(context));
+  });
+
+  return router;
+}

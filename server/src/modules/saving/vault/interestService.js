@@ -1,21 +1,15 @@
-import { withTransaction } from '../../../db/transaction.js';
-import { getVaultAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
-import { postToLedger } from '../../core/ledger/postings.js';
 import { ZERO } from '../../../utils/amounts.js';
 import { getSydneyDate } from '../../../utils/dates.js';
 import { recordActivities } from '../../core/activity/service.js';
+import { getVaultAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
+import { postToLedger } from '../../core/ledger/postings.js';
 import { recordNotifications } from '../../core/notifications/service.js';
+import { withUserLocks } from '../../identity/users/service.js';
 import { getPricesAud } from '../../trading/prices/service.js';
 import { getValueAud } from '../../trading/prices/valuation.js';
-import { lockUsers } from '../../identity/users/repository.js';
 import { accruePosition, getMonth, getPayableInterest, listClosedDays } from './accrual.js';
-import {
-  deleteAccruals,
-  selectDuePositions,
-  selectDueUserIds,
-  selectPositions,
-  updateAccruals,
-} from './positionRepository.js';
+import { deleteAccruals, selectDueUserIds, updateAccruals } from './positionRepository.js';
+import { listDuePositions, listVaultPositions } from './positions.js';
 import { selectRatesFrom } from './rateRepository.js';
 import { insertPayments } from './repository.js';
 
@@ -43,7 +37,7 @@ export async function settleAllDueInterest(context, { positionLimit = POSITIONS_
  * of each date that has yet to accrue.
  */
 export async function settleDueInterest(context, { userIds, today }) {
-  const duePositions = await selectDuePositions(context, { userIds, today });
+  const duePositions = await listDuePositions(context, { userIds, today });
   if (duePositions.length === 0) return;
 
   const firstDate = duePositions[0].nextAccrualDate;
@@ -59,7 +53,7 @@ export async function settleDueInterest(context, { userIds, today }) {
 
 /** Returns `{ asset, amount }` for each asset in which the user has interest to be paid. */
 export async function listUnpaidInterest(context, userId) {
-  const positions = await selectPositions(context, userId);
+  const positions = await listVaultPositions(context, userId);
   return positions
     .map((position) => ({ asset: position.asset, amount: getPayableInterest(position) }))
     .filter(({ amount }) => amount.gt(ZERO));
@@ -79,10 +73,9 @@ export async function settleFinalInterest(context, { userId, today }) {
 /** Retries a failed batch one user at a time, and returns the IDs of the users that still fail. */
 async function settleBatch(context, { userIds, today }) {
   try {
-    await withTransaction(context, async (transaction) => {
-      await lockUsers(transaction, userIds);
-      await settleDueInterest(transaction, { userIds, today });
-    });
+    await withUserLocks(context, userIds, (transaction) =>
+      settleDueInterest(transaction, { userIds, today }),
+    );
     return [];
   } catch (error) {
     if (userIds.length === 1) {

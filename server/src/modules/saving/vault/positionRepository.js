@@ -1,16 +1,9 @@
 import { executeStatement, queryRows, sql } from '../../../db/sql.js';
-import { ASSETS } from '../../../utils/currencies.js';
 
-/** Returns the user's position in every asset, including the empty ones. */
-export function selectPositions(context, userId) {
+export function selectAccruals(context, userId) {
   return queryRows(
     context,
-    sql`SELECT id, balances.user_id, currency AS asset, amount AS balance,
-               coalesce(accrued_interest, 0) AS accrued_interest
-        FROM balances
-        LEFT JOIN vault_accruals ON (vault_accruals.user_id, asset) = (balances.user_id, currency)
-        WHERE balances.user_id = ${userId} AND account = 'vault' AND currency = ANY (${ASSETS})
-        ORDER BY array_position(${ASSETS}, currency)`,
+    sql`SELECT asset, accrued_interest FROM vault_accruals WHERE user_id = ${userId}`,
   );
 }
 
@@ -24,15 +17,11 @@ export async function selectDueUserIds(context, { today, skippedUserIds, positio
   return rows.map((row) => row.userId);
 }
 
-/** Returns the positions of `userIds` with a date before `today` to accrue, earliest first. */
-export function selectDuePositions(context, { userIds, today }) {
+/** Returns the accruals of `userIds` with a date before `today` to accrue, earliest first. */
+export function selectDueAccruals(context, { userIds, today }) {
   return queryRows(
     context,
-    sql`SELECT user_id, asset, accrued_interest, next_accrual_date, (
-          SELECT amount FROM balances
-          WHERE user_id = vault_accruals.user_id AND account = 'vault' AND currency = asset
-        ) AS balance
-        FROM vault_accruals
+    sql`SELECT user_id, asset, accrued_interest, next_accrual_date FROM vault_accruals
         WHERE user_id = ANY (${userIds}) AND next_accrual_date < ${today}
         ORDER BY next_accrual_date`,
   );

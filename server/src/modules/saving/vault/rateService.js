@@ -1,7 +1,7 @@
 import { toSinglePage } from '../../../db/paging.js';
 import { withTransaction } from '../../../db/transaction.js';
 import { getSydneyDate } from '../../../utils/dates.js';
-import { insertAuditEntry } from '../../core/audit/repository.js';
+import { recordAuditEntry } from '../../core/audit/service.js';
 import { createVaultError } from './errors.js';
 import { selectRatesFrom, upsertRate } from './rateRepository.js';
 import { formatRate } from './responses.js';
@@ -20,7 +20,7 @@ export function setInterestRate(context, { operatorId, asset, aprPct, effectiveF
 
   return withTransaction(context, async (transaction) => {
     const rate = formatRate(await upsertRate(transaction, newRate));
-    await insertAuditEntry(transaction, {
+    await recordAuditEntry(transaction, {
       operatorId,
       action: 'interest_rate_set',
       resourceId: asset,

@@ -1,73 +1,44 @@
-import { asMoneyAction } from '../../identity/moneyActions/service.js';
+import { Router } from 'express';
+import { readAttempt } from '../../core/idempotency/attempt.js';
 import { listInterestRates, setInterestRate } from './rateService.js';
-import {
-  createVaultMove,
-  getInterestPayment,
-  getVault,
-  getVaultMove,
-  listInterestPayments,
-} from './service.js';
+import { depositToVault, getInterestPayment, getVault, getVaultMove, listInterestPayments, withdrawFromVault } from './service.js';
 
-export const vaultRoutes = [
-  {
-    method: 'get',
-    path: '/vault',
-    access: 'user',
-    handle: (context, { user }) => getVault(context, user.id),
-  },
-  {
-    method: 'post',
-    path: '/vault/deposits',
-    access: 'user',
-    status: 201,
-    handle: asMoneyAction(
-      (context, { user, body }) =>
-        createVaultMove(context, { ...body, userId: user.id, type: 'deposit' }),
-      { isCustomerOnly: true },
-    ),
-  },
-  {
-    method: 'post',
-    path: '/vault/withdrawals',
-    access: 'user',
-    status: 201,
-    // Open to operators, so that a customer who joins the staff can empty their vault.
-    handle: asMoneyAction((context, { user, body }) =>
-      createVaultMove(context, { ...body, userId: user.id, type: 'withdrawal' }),
-    ),
-  },
-  {
-    method: 'get',
-    path: '/vault/moves/:id',
-    access: 'user',
-    handle: (context, { user, params }) =>
-      getVaultMove(context, { userId: user.id, moveId: params.id }),
-  },
-  {
-    method: 'get',
-    path: '/vault/interest-payments',
-    access: 'user',
-    handle: (context, { user, query }) =>
-      listInterestPayments(context, { ...query, userId: user.id }),
-  },
-  {
-    method: 'get',
-    path: '/vault/interest-payments/:id',
-    access: 'user',
-    handle: (context, { user, params }) =>
-      getInterestPayment(context, { userId: user.id, paymentId: params.id }),
-  },
-  {
-    method: 'get',
-    path: '/operator/interest-rates',
-    access: 'operator',
-    handle: listInterestRates,
-  },
-  {
-    method: 'post',
-    path: '/operator/interest-rates',
-    access: 'operator',
-    status: 201,
-    handle: (context, { user, body }) => setInterestRate(context, { ...body, operatorId: user.id }),
-  },
-];
+export function createVaultRouter(context, { requireUser, requireOperator }) {
+  const router = Router();
+
+  router.get('/vault', requireUser, async ({ user }, response) => {
+    response.json(await getVault(context, user.id));
+  });
+
+  router.post('/vault/deposits', requireUser, async (request, response) => {
+    const attempt = readAttempt(request, 201);
+    response.status(201).json(await depositToVault(context, attempt, request.body));
+  });
+
+  router.post('/vault/withdrawals', requireUser, async (request, response) => {
+    const attempt = readAttempt(request, 201);
+    response.status(201).json(await withdrawFromVault(context, attempt, request.body));
+  });
+
+  router.get('/vault/moves/:id', requireUser, async ({ user, params }, response) => {
+    response.json(await getVaultMove(context, { userId: user.id, moveId: params.id }));
+  });
+
+  router.get('/vault/interest-payments', requireUser, async ({ user, query }, response) => {
+    response.json(await listInterestPayments(context, { ...query, userId: user.id }));
+  });
+
+  router.get('/vault/interest-payments/:id', requireUser, async ({ user, params }, response) => {
+    response.json(await getInterestPayment(context, { userId: user.id, paymentId: params.id }));
+  });
+
+  router.get('/operator/interest-rates', requireOperator, async (_request, response) => {
+    response.json(await listInterestRates(context));
+  });
+
+  router.post('/operator/interest-rates', requireOperator, async ({ user, body }, response) => {
+    response.status(201).json(await setInterestRate(context, { ...body, operatorId: user.id }));
+  });
+
+  return router;
+}

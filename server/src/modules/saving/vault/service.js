@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { readPage, toSinglePage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
-import { getAvailableAccount, getVaultAccount } from '../../core/ledger/accounts.js';
-import { postToLedger } from '../../core/ledger/postings.js';
 import { formatAmount, parseAmount, sumAmounts, ZERO } from '../../../utils/amounts.js';
 import { getSydneyDate } from '../../../utils/dates.js';
 import { recordActivities } from '../../core/activity/service.js';
+import { getAvailableAccount, getVaultAccount } from '../../core/ledger/accounts.js';
+import { postToLedger } from '../../core/ledger/postings.js';
+import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { getPricesAud } from '../../trading/prices/service.js';
 import { getValueAud } from '../../trading/prices/valuation.js';
 import { getAprPct, getNextPaymentDate } from './accrual.js';
 import { settleDueInterest, settleFinalInterest } from './interestService.js';
-import { selectPositions, startAccrual } from './positionRepository.js';
+import { startAccrual } from './positionRepository.js';
+import { listVaultPositions } from './positions.js';
 import { selectRatesFrom } from './rateRepository.js';
 import { insertMove, selectMove, selectPayment, selectPayments } from './repository.js';
 import { formatMove, formatPayment, formatPosition } from './responses.js';
@@ -19,7 +21,7 @@ export async function getVault(context, userId) {
   const today = getSydneyDate(context.clock.now());
   const rates = await selectRatesFrom(context, today);
   const pricesAud = await getPricesAud(context);
-  const positions = (await selectPositions(context, userId)).map(({ asset, ...position }) => ({
+  const positions = (await listVaultPositions(context, userId)).map(({ asset, ...position }) => ({
     ...position,
     asset,
     aprPct: getAprPct(rates, { asset, date: today }),
@@ -36,22 +38,24 @@ export async function getVault(context, userId) {
   };
 }
 
-/** Makes a move whose `type` is `deposit` or `withdrawal`. The caller holds the user's lock. */
-export async function createVaultMove(context, { userId, type, asset, amount: amountText }) {
-  const amount = parseAmount(amountText, { currency: asset, field: 'amount' });
-  if (amount.eq(ZERO)) throw createCommonError('invalid_request', { field: 'amount' });
+export function depositToVault(context, attempt, { asset, amount }) {
+  return runMoneyAction(context, { ...attempt, isCustomerOnly: true }, (transaction, user) =>
+    createVaultMove(transaction, { userId: user.id, type: 'deposit', asset, amount }),
+  );
+}
 
-  const today = getSydneyDate(context.clock.now());
-  await settleDueInterest(context, { userIds: [userId], today });
-  await startAccrual(context, { userId, asset, today });
-  return formatMove(await executeMove(context, { userId, type, asset, amount }));
+/** Open to operators, so that a customer who joins the staff can empty their vault. */
+export function withdrawFromVault(context, attempt, { asset, amount }) {
+  return runMoneyAction(context, attempt, (transaction, user) =>
+    createVaultMove(transaction, { userId: user.id, type: 'withdrawal', asset, amount }),
+  );
 }
 
 /** Pays accrued interest early and withdraws every balance. The caller holds the user's lock. */
 export async function emptyVault(context, userId) {
   await settleFinalInterest(context, { userId, today: getSydneyDate(context.clock.now()) });
 
-  const positions = await selectPositions(context, userId);
+  const positions = await listVaultPositions(context, userId);
   for (const { asset, balance } of positions.filter((position) => position.balance.gt(ZERO))) {
     await executeMove(context, { userId, type: 'withdrawal', asset, amount: balance });
   }
@@ -75,6 +79,16 @@ export function listInterestPayments(context, { userId, cursor, limit }) {
     (range) => selectPayments(context, { userId, ...range }),
     formatPayment,
   );
+}
+
+async function createVaultMove(context, { userId, type, asset, amount: amountText }) {
+  const amount = parseAmount(amountText, { currency: asset, field: 'amount' });
+  if (amount.eq(ZERO)) throw createCommonError('invalid_request', { field: 'amount' });
+
+  const today = getSydneyDate(context.clock.now());
+  await settleDueInterest(context, { userIds: [userId], today });
+  await startAccrual(context, { userId, asset, today });
+  return formatMove(await executeMove(context, { userId, type, asset, amount }));
 }
 
 async function executeMove(context, { userId, type, asset, amount }) {

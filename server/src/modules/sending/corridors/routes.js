@@ -1,5 +1,12 @@
+import { Router } from 'express';
 import { listCorridors } from './service.js';
 
-export const corridorRoutes = [
-  { method: 'get', path: '/corridors', access: 'public', handle: listCorridors },
-];
+export function createCorridorRouter(_context, { allowAnyone }) {
+  const router = Router();
+
+  router.get('/corridors', allowAnyone, (_request, response) => {
+    response.json(listCorridors());
+  });
+
+  return router;
+}

@@ -1,12 +1,14 @@
+import { Router } from 'express';
 import { formatPayee } from './responses.js';
 import { getPayee } from './service.js';
 
-export const payeeRoutes = [
-  {
-    method: 'get',
-    path: '/payees/:identifier',
-    access: 'user',
-    handle: async (context, { user, params }) =>
-      formatPayee(await getPayee(context, { senderId: user.id, identifier: params.identifier })),
-  },
-];
+export function createPayeeRouter(context, { requireUser }) {
+  const router = Router();
+
+  router.get('/payees/:identifier', requireUser, async ({ user, params }, response) => {
+    const payee = await getPayee(context, { senderId: user.id, identifier: params.identifier });
+    response.json(formatPayee(payee));
+  });
+
+  return router;
+}

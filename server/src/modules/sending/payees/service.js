@@ -1,12 +1,11 @@
 import { normalizeIdentifier } from '../../../utils/text.js';
 import { normalizeHandle } from '../../identity/users/identifiers.js';
-import { selectUser } from '../../identity/users/repository.js';
+import { findUser, findUserByIdentifier } from '../../identity/users/service.js';
 import { createPayeeError } from './errors.js';
-import { selectUserByIdentifier } from './repository.js';
 
 /** Returns the user whom `senderId` can pay at `identifier`, a typed handle or wallet ID. */
 export async function getPayee(context, { senderId, identifier }) {
-  const user = await selectUserByIdentifier(context, {
+  const user = await findUserByIdentifier(context, {
     handle: normalizeHandle(identifier),
     walletId: normalizeIdentifier(identifier),
   });
@@ -20,7 +19,7 @@ export function canReceiveMoney(user) {
 }
 
 export async function assertPayeeAvailable(context, userId) {
-  if (!canReceiveMoney(await selectUser(context, userId))) {
+  if (!canReceiveMoney(await findUser(context, userId))) {
     throw createPayeeError('payee_unavailable');
   }
 }

@@ -2,19 +2,20 @@ import { createCommonError } from '../../../errors.js';
 import { formatPayee } from '../payees/responses.js';
 import { getPayee } from '../payees/service.js';
 import { describeAccount } from '../recipients/accounts.js';
-import { selectRecipient } from '../recipients/repository.js';
+import { findRecipient } from '../recipients/service.js';
 
-/** Returns `{ recipientId, toUserId, recipient }` for a saved recipient or another user's handle. */
+/** Returns the destination fields of a quote, for a saved recipient or another user's handle. */
 export async function resolveDestination(context, { userId, recipientId, handle }) {
   if (handle) {
     const payee = await getPayee(context, { senderId: userId, identifier: handle });
     return { recipientId: null, toUserId: payee.id, recipient: createPayeeSnapshot(payee) };
   }
 
-  const recipient = await selectRecipient(context, { userId, recipientId });
+  const recipient = await findRecipient(context, { userId, recipientId });
   if (!recipient) throw createCommonError('not_found');
   return {
     recipientId: recipient.id,
+    recipientVersion: recipient.version,
     toUserId: null,
     recipient: createRecipientSnapshot(recipient),
   };

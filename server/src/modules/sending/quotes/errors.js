@@ -6,7 +6,5 @@ export const createQuoteError = defineErrors({
     status: 422,
     message: 'The most you can send in one transfer is AUD {maximumAud}.',
   },
-  quote_expired: { status: 409, message: 'Quote expired' },
-  quote_used: { status: 409, message: 'This quote has already been used.' },
   quote_invalidated: { status: 409, message: 'The recipient has changed. Get a new quote.' },
 });

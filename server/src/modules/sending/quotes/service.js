@@ -1,52 +1,51 @@
-import { isDeepStrictEqual } from 'node:util';
 import { addSeconds } from 'date-fns/addSeconds';
 import { subHours } from 'date-fns/subHours';
 import { createCommonError } from '../../../errors.js';
 import { Big, formatAmount, parseAmount } from '../../../utils/amounts.js';
 import { isExpired } from '../../../utils/dates.js';
+import { assertCanMoveMoney } from '../../identity/users/guards.js';
 import { findProvider } from '../corridors/service.js';
 import { getMidRate } from '../currencyRates/service.js';
-import { getRecentUsage } from '../transfers/limits.js';
-import { assertCanMoveMoney } from '../../identity/users/guards.js';
-import { withUserLock } from '../../identity/users/service.js';
+import { findRecipient } from '../recipients/service.js';
 import { resolveDestination } from './destinations.js';
 import { createQuoteError } from './errors.js';
 import { findSendAud, LOCAL_RATE, priceTransfer } from './pricing.js';
-import {
-  deleteQuotesExpiredBefore,
-  insertQuote,
-  markQuoteUsed,
-  selectQuoteStatus,
-} from './repository.js';
-import { formatQuote } from './responses.js';
+import { deleteQuotesExpiredBefore, insertQuote, markQuoteUsed, selectQuote } from './repository.js';
 import { TRANSFER_RULES } from './rules.js';
+
+export { selectQuote as findQuote } from './repository.js';
 
 const { minimumAud, maximumAud, quoteTtlSeconds } = TRANSFER_RULES;
 
 // An expired quote is kept this long so that confirming it reports the expiry.
 const RETENTION_HOURS = 24;
 
+/** Prices and stores a quote. A later edit of its recipient invalidates it. */
 export async function createQuote(context, { user, recipientId, handle, sendAud, receiveAmount }) {
   assertCanMoveMoney(user);
-  const target = { userId: user.id, recipientId, handle };
-  const destination = await resolveDestination(context, target);
+  const destination = await resolveDestination(context, { userId: user.id, recipientId, handle });
   const { payoutCurrency } = destination.recipient;
   const price = await priceTypedAmount(context, { sendAud, receiveAmount, payoutCurrency });
 
-  return withUserLock(context, user.id, async (transaction) => {
-    // Pricing can call a gateway, so it ran unlocked, and the recipient may have been edited since.
-    if (!isDeepStrictEqual(await resolveDestination(transaction, target), destination)) {
-      throw createQuoteError('quote_invalidated');
-    }
-    return storeQuote(transaction, { userId: user.id, ...destination, ...price });
-  });
+  const expiresAt = addSeconds(context.clock.now(), quoteTtlSeconds);
+  const quote = { userId: user.id, ...destination, ...price, expiresAt };
+  // Pricing can call a gateway, and the recipient may have been edited meanwhile.
+  if (quote.recipientId) await assertRecipientUnchanged(context, quote);
+
+  const { id } = await insertQuote(context, quote);
+  return { ...quote, id, exceededTypicalMaxAmount: findExceededWalletMaximum(quote) };
 }
 
-/** Marks the quote as used and returns it. Call it in a transaction, which a refusal rolls back. */
-export async function consumeQuote(context, { userId, quoteId }) {
-  const quote = await markQuoteUsed(context, { userId, quoteId });
-  if (!quote) throw await createUnusableQuoteError(context, { userId, quoteId });
-  if (isExpired(quote.expiresAt, context.clock.now())) throw createQuoteError('quote_expired');
+/** Marks the quote as used and returns it. A refusal rolls `transaction` back. */
+export async function consumeQuote(transaction, { userId, quoteId }) {
+  const quote = await markQuoteUsed(transaction, { userId, quoteId });
+  if (!quote) {
+    const isUsed = Boolean(await selectQuote(transaction, { userId, quoteId }));
+    throw createCommonError(isUsed ? 'quote_used' : 'not_found');
+  }
+
+  if (quote.recipientId) await assertRecipientUnchanged(transaction, quote);
+  if (isExpired(quote.expiresAt, transaction.clock.now())) throw createCommonError('quote_expired');
   return quote;
 }
 
@@ -82,23 +81,12 @@ function assertWithinTransferLimits(sendAud, field) {
   }
 }
 
-async function storeQuote(context, terms) {
-  const now = context.clock.now();
-  const quote = { ...terms, expiresAt: addSeconds(now, quoteTtlSeconds) };
-  const { id } = await insertQuote(context, quote);
-
-  const { remainingLimitAud } = await getRecentUsage(context, quote.userId);
-  const exceededTypicalMaxAmount = findExceededWalletMaximum(quote);
-  return formatQuote({ ...quote, id, remainingLimitAud, exceededTypicalMaxAmount }, now);
-}
-
 function findExceededWalletMaximum({ recipient, receiveAmount }) {
   const typicalMaxAmount = findProvider(recipient)?.typicalMaxAmount;
   return typicalMaxAmount && receiveAmount.gt(typicalMaxAmount) ? typicalMaxAmount : null;
 }
 
-async function createUnusableQuoteError(context, { userId, quoteId }) {
-  const quote = await selectQuoteStatus(context, { userId, quoteId });
-  if (!quote) return createCommonError('not_found');
-  return createQuoteError(quote.status === 'used' ? 'quote_used' : 'quote_invalidated');
+async function assertRecipientUnchanged(context, { userId, recipientId, recipientVersion }) {
+  const recipient = await findRecipient(context, { userId, recipientId });
+  if (recipient?.version !== recipientVersion) throw createQuoteError('quote_invalidated');
 }

@@ -1,7 +1,7 @@
 import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 
 const COLUMNS = sql`id, user_id, name, country_code, payout_currency, method, account_number,
-  provider_code, last_send_aud, created_at`;
+  provider_code, last_send_aud, version, created_at`;
 
 export function insertRecipient(context, recipient) {
   return queryRow(
@@ -54,7 +54,8 @@ export function updateRecipientDetails(context, recipientId, details) {
     sql`UPDATE recipients
         SET name = ${details.name}, country_code = ${details.countryCode},
           payout_currency = ${details.payoutCurrency}, method = ${details.method},
-          account_number = ${details.accountNumber}, provider_code = ${details.providerCode}
+          account_number = ${details.accountNumber}, provider_code = ${details.providerCode},
+          version = version + 1
         WHERE id = ${recipientId} RETURNING ${COLUMNS}`,
   );
 }

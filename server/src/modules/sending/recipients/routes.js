@@ -1,60 +1,40 @@
+import { Router } from 'express';
 import { checkRecipientName } from './nameCheck.js';
-import {
-  createRecipient,
-  deleteRecipient,
-  getRecipient,
-  listRecipients,
-  replaceRecipient,
-  updateRecipient,
-} from './service.js';
+import { createRecipient, deleteRecipient, getRecipient, listRecipients, replaceRecipient, updateRecipient } from './service.js';
 
-export const recipientRoutes = [
-  {
-    method: 'get',
-    path: '/recipients',
-    access: 'user',
-    handle: (context, { user }) => listRecipients(context, user.id),
-  },
-  {
-    method: 'post',
-    path: '/recipients',
-    access: 'user',
-    status: 201,
-    handle: (context, { user, body }) =>
-      createRecipient(context, { userId: user.id, fields: body }),
-  },
-  {
-    method: 'post',
-    path: '/recipients/name-checks',
-    access: 'user',
-    handle: (context, { user, body }) => checkRecipientName(context, { user, fields: body }),
-  },
-  {
-    method: 'get',
-    path: '/recipients/:id',
-    access: 'user',
-    handle: (context, { user, params }) =>
-      getRecipient(context, { userId: user.id, recipientId: params.id }),
-  },
-  {
-    method: 'put',
-    path: '/recipients/:id',
-    access: 'user',
-    handle: (context, { user, params, body }) =>
-      replaceRecipient(context, { userId: user.id, recipientId: params.id, fields: body }),
-  },
-  {
-    method: 'patch',
-    path: '/recipients/:id',
-    access: 'user',
-    handle: (context, { user, params, body }) =>
-      updateRecipient(context, { userId: user.id, recipientId: params.id, fields: body }),
-  },
-  {
-    method: 'delete',
-    path: '/recipients/:id',
-    access: 'user',
-    handle: (context, { user, params }) =>
-      deleteRecipient(context, { userId: user.id, recipientId: params.id }),
-  },
-];
+export function createRecipientRouter(context, { requireUser }) {
+  const router = Router();
+
+  router.get('/recipients', requireUser, async ({ user }, response) => {
+    response.json(await listRecipients(context, user.id));
+  });
+
+  router.post('/recipients', requireUser, async ({ user, body }, response) => {
+    response.status(201).json(await createRecipient(context, { userId: user.id, fields: body }));
+  });
+
+  router.post('/recipients/name-checks', requireUser, async ({ user, body }, response) => {
+    response.json(await checkRecipientName(context, { user, fields: body }));
+  });
+
+  router.get('/recipients/:id', requireUser, async ({ user, params }, response) => {
+    response.json(await getRecipient(context, { userId: user.id, recipientId: params.id }));
+  });
+
+  router.put('/recipients/:id', requireUser, async ({ user, params, body }, response) => {
+    const input = { userId: user.id, recipientId: params.id, fields: body };
+    response.json(await replaceRecipient(context, input));
+  });
+
+  router.patch('/recipients/:id', requireUser, async ({ user, params, body }, response) => {
+    const input = { userId: user.id, recipientId: params.id, fields: body };
+    response.json(await updateRecipient(context, input));
+  });
+
+  router.delete('/recipients/:id', requireUser, async ({ user, params }, response) => {
+    await deleteRecipient(context, { userId: user.id, recipientId: params.id });
+    response.status(204).end();
+  });
+
+  return router;
+}

@@ -1,19 +1,17 @@
 import { toSinglePage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
-import { invalidateRecipientQuotes } from '../quotes/repository.js';
 import { withUserLock } from '../../identity/users/service.js';
 import { normalizeAccount } from './accounts.js';
 import { createRecipientError } from './errors.js';
 import { normalizeRecipientName } from './names.js';
-import {
-  countRecipients,
-  selectRecipient,
-  insertRecipient,
-  markRecipientDeleted,
-  selectRecipients,
-  updateRecipientDetails,
-} from './repository.js';
+import { countRecipients, insertRecipient, markRecipientDeleted, selectRecipient, selectRecipients, updateRecipientDetails } from './repository.js';
 import { formatRecipient } from './responses.js';
+
+export {
+  recordLastSend,
+  selectRecentRecipients as listRecentRecipients,
+  selectRecipient as findRecipient,
+} from './repository.js';
 
 export const MAXIMUM_RECIPIENT_COUNT = 200;
 
@@ -46,7 +44,6 @@ export function updateRecipient(context, { userId, recipientId, fields }) {
   return withUserLock(context, userId, async (transaction) => {
     const recipient = await getRecipient(transaction, { userId, recipientId });
     const details = normalizeDetails({ ...recipient, ...fields });
-    await invalidateRecipientQuotes(transaction, recipientId);
     return formatRecipient(await updateRecipientDetails(transaction, recipientId, details));
   });
 }
@@ -62,7 +59,6 @@ export function replaceRecipient(context, { userId, recipientId, fields }) {
 export function deleteRecipient(context, { userId, recipientId }) {
   return withUserLock(context, userId, async (transaction) => {
     await getRecipient(transaction, { userId, recipientId });
-    await invalidateRecipientQuotes(transaction, recipientId);
     await markRecipientDeleted(transaction, recipientId);
   });
 }

@@ -1,6 +1,6 @@
 import { recordActivities } from '../../core/activity/service.js';
+import { findUser } from '../../identity/users/service.js';
 import { formatPayee } from '../payees/responses.js';
-import { selectUser } from '../../identity/users/repository.js';
 
 export function recordSentActivity(context, transfer) {
   const { recipient, sendAud } = transfer;
@@ -23,7 +23,7 @@ export function recordSentActivity(context, transfer) {
 }
 
 export async function recordReceivedActivity(context, transfer) {
-  const sender = formatPayee(await selectUser(context, transfer.userId));
+  const sender = formatPayee(await findUser(context, transfer.userId));
   await recordActivities(context, [
     {
       userId: transfer.toUserId,

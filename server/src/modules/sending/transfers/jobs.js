@@ -1,23 +1,10 @@
-import { subMinutes } from 'date-fns/subMinutes';
-import { SUBMIT_PAYOUT_JOB } from './settlement.js';
-import { advancePayout, advancePayoutsSince } from './payouts.js';
+import { advancePayout } from './payouts.js';
+import { ADVANCE_PAYOUT_JOB } from './settlement.js';
 
-// A sender watches a new transfer, so it is polled more often than an older one.
-const RECENT_MINUTES = 2;
-
-export const payoutJobs = [
+export const transferJobs = [
   {
-    name: SUBMIT_PAYOUT_JOB,
-    run: (context, { transferId }) => advancePayout(context, transferId),
-  },
-  {
-    name: 'poll_recent_payouts',
-    intervalMs: 3000,
-    run: (context) => advancePayoutsSince(context, subMinutes(context.clock.now(), RECENT_MINUTES)),
-  },
-  {
-    name: 'poll_all_payouts',
-    intervalMs: 30_000,
-    run: (context) => advancePayoutsSince(context, new Date(0)),
+    name: ADVANCE_PAYOUT_JOB,
+    provider: 'payout',
+    run: (context, { subjectId }) => advancePayout(context, subjectId),
   },
 ];

@@ -1,72 +1,61 @@
-import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { processInBatches } from '../../../jobs/batches.js';
 import { formatAmount } from '../../../utils/amounts.js';
-import { selectApprovedIdentity } from '../../identity/kyc/repository.js';
-import { completeTransfer, refundTransfer } from './settlement.js';
+import { findApprovedIdentity } from '../../identity/kyc/service.js';
 import { withUserLock } from '../../identity/users/service.js';
-import { claimPayout, finishAttempt, selectProcessingTransfers } from './payoutRepository.js';
+import { incrementAttemptCount, updatePayoutDetails } from './payoutRepository.js';
+import { selectTransfer } from './repository.js';
+import { completeTransfer, refundTransfer } from './settlement.js';
 
-/**
- * Submits or polls the payout of a processing transfer, and settles it on a final answer. Returns
- * `paid_out`, `failed`, `pending` or `unknown`, or undefined if there was nothing to claim.
- *
- * The transfer's ID is the payout ID, so the provider pays it at most once.
- */
+// The transfer's ID is the payout ID, so the provider pays it at most once.
+
+/** Submits or polls the payout of a processing transfer, and settles it on a final status. */
 export async function advancePayout(context, transferId) {
-  const leasedUntil = addMilliseconds(context.clock.now(), context.config.payoutLeaseMs);
-  const claim = await claimPayout(context, { transferId, leasedUntil });
-  if (!claim) return undefined;
+  const transfer = await selectTransfer(context, transferId);
+  if (transfer.status !== 'processing') return { isPending: false };
 
-  const result = await requestPayoutResult(context, claim).catch((error) => {
-    context.logger.warn({ err: error, transferId }, 'Payout outcome is unknown');
-    return { status: 'unknown' };
-  });
-  await applyPayoutResult(context, claim, result);
+  const status = await checkPayout(context, transfer);
+  if (status === 'not_found') await submitPayout(context, transferId);
+
+  const latestTransfer = await selectTransfer(context, transferId);
+  return { isPending: latestTransfer.status === 'processing' };
+}
+
+/** Applies and returns the provider's status of a processing transfer. It never submits the payout. */
+async function checkPayout(context, transfer) {
+  if (transfer.payoutAttemptCount === 0) return 'not_found';
+
+  const { id: payoutId, payoutRef } = transfer;
+  const result = await context.gateways.payout.getStatus({ payoutId, payoutRef });
+  if (result.status !== 'not_found') await applyPayoutResult(context, transfer, result);
   return result.status;
 }
 
-/** Advances every transfer that became processing at or after the Date `since`. */
-export function advancePayoutsSince(context, since) {
-  return processInBatches(
-    context,
-    (range) => selectProcessingTransfers(context, { since, ...range }),
-    (transfer) => advancePayout(context, transfer.id),
-  );
-}
+async function submitPayout(context, transferId) {
+  const transfer = await incrementAttemptCount(context, transferId);
+  if (!transfer) return;
 
-async function requestPayoutResult(context, claim) {
-  if (claim.payoutAttemptCount === 1)
-    return submitPayout(context, claim, { isResubmission: false });
-
-  const { id: payoutId, payoutRef } = claim;
-  const result = await context.gateways.payout.getStatus({ payoutId, payoutRef });
-  if (result.status !== 'not_found') return result;
-  return submitPayout(context, claim, { isResubmission: true });
-}
-
-async function submitPayout(context, transfer, { isResubmission }) {
   const { name, countryCode, payoutCurrency, method, accountNumber, providerCode } =
     transfer.recipient;
-
-  return context.gateways.payout.submit({
+  const result = await context.gateways.payout.submit({
     payoutId: transfer.id,
-    isResubmission,
+    isResubmission: transfer.payoutAttemptCount > 1,
     reference: transfer.reference,
     amount: formatAmount(transfer.receiveAmount, payoutCurrency),
     currency: payoutCurrency,
     recipient: { name, countryCode, method, accountNumber, providerCode },
-    sender: await selectApprovedIdentity(context, transfer.userId),
+    sender: await findApprovedIdentity(context, transfer.userId),
   });
+  await applyPayoutResult(context, transfer, result);
 }
 
-function applyPayoutResult(context, claim, result) {
-  return withUserLock(context, claim.userId, async (transaction) => {
-    // An attempt that outlived its lease is discarded: its successor may have been paid since.
-    const transfer = await finishAttempt(transaction, claim, result);
-    if (!transfer) return;
+function applyPayoutResult(context, transfer, result) {
+  return withUserLock(context, transfer.userId, async (transaction) => {
+    // The result of a superseded submission is discarded: its successor may have been paid since.
+    const currentTransfer = await updatePayoutDetails(transaction, transfer, result);
+    if (!currentTransfer) return;
 
-    if (result.status === 'paid_out') await completeTransfer(transaction, transfer);
-    if (result.status === 'failed')
-      await refundTransfer(transaction, transfer, result.failureReason);
+    if (result.status === 'paid_out') await completeTransfer(transaction, currentTransfer);
+    if (result.status === 'failed') {
+      await refundTransfer(transaction, currentTransfer, result.failureReason);
+    }
   });
 }

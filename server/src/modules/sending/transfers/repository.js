@@ -1,10 +1,12 @@
 import { queryRow, queryRows, sql } from '../../../db/sql.js';
-import { CUSTOMER_SUMMARY } from '../../identity/users/repository.js';
+import { CUSTOMER_SUMMARY } from '../../identity/users/columns.js';
+import { transferLifecycle } from './lifecycle.js';
 
 export const TRANSFER_COLUMNS = sql`
   transfers.id, transfers.sequence, user_id, quote_id, recipient_id, to_user_id, recipient,
   reference, status, timeline, send_aud, fee_aud, rate, receive_amount, flag_reason,
-  failure_reason, payout_ref, collection_code, transfers.created_at, updated_at`;
+  failure_reason, payout_ref, collection_code, payout_attempt_count, transfers.created_at,
+  updated_at`;
 
 /** Selects transfers with their sender as `customer`. */
 export const SELECT_TRANSFERS = sql`
@@ -46,6 +48,32 @@ export function updateTransferStatus(context, { transferId, fromStatus, statuses
 
 export function selectTransfer(context, transferId) {
   return queryRow(context, sql`${SELECT_TRANSFERS} WHERE transfers.id = ${transferId}`);
+}
+
+export function selectTransferByReference(context, reference) {
+  return queryRow(context, sql`${SELECT_TRANSFERS} WHERE reference = ${reference}`);
+}
+
+export function selectTransferByQuote(context, quoteId) {
+  return queryRow(context, sql`${SELECT_TRANSFERS} WHERE quote_id = ${quoteId}`);
+}
+
+/** Returns `{ id, reference, feeAud }` of each transfer. The lateral join keeps it an index lookup. */
+export function selectTransferTerms(context, transferIds) {
+  return queryRows(
+    context,
+    sql`SELECT terms.* FROM unnest(${transferIds}::uuid[]) AS requested (id), LATERAL (
+          SELECT id, reference, fee_aud FROM transfers WHERE id = requested.id LIMIT 1) AS terms`,
+  );
+}
+
+export function selectOpenTransfers(context, userId) {
+  return queryRows(
+    context,
+    sql`SELECT ${TRANSFER_COLUMNS} FROM transfers
+        WHERE user_id = ${userId} AND status = ANY (${transferLifecycle.openStatuses})
+        ORDER BY sequence`,
+  );
 }
 
 export function selectSentTransfers(context, { userId, ...range }) {

@@ -1,14 +1,15 @@
 import { readPage } from '../../../db/paging.js';
-import { withTransaction } from '../../../db/transaction.js';
 import { createCommonError } from '../../../errors.js';
-import { insertAuditEntry } from '../../core/audit/repository.js';
-import { advancePayout } from './payouts.js';
-import { lockUsers, selectUser } from '../../identity/users/repository.js';
+import { recordAuditEntry } from '../../core/audit/service.js';
+import { findUser, withUserLocks } from '../../identity/users/service.js';
 import { createTransferError } from './errors.js';
+import { advancePayout } from './payouts.js';
 import { selectTransfer } from './repository.js';
 import { formatOperatorTransfer } from './responses.js';
 import { selectOperatorTransfers } from './reviewRepository.js';
 import { refundTransfer, releaseFlaggedTransfer } from './settlement.js';
+
+export { selectQueueSummary as summarizeTransferQueue } from './reviewRepository.js';
 
 export function listOperatorTransfers(context, { status, userId, cursor, limit }) {
   return readPage(
@@ -25,7 +26,7 @@ export async function getOperatorTransfer(context, transferId) {
 export function releaseAfterReview(context, { operatorId, transferId }) {
   const decision = { operatorId, transferId, action: 'transfer_released' };
   return decideTransfer(context, decision, async (transaction, transfer) => {
-    const sender = await selectUser(transaction, transfer.userId);
+    const sender = await findUser(transaction, transfer.userId);
     if (sender.isFrozen) throw createTransferError('sender_frozen');
     await releaseFlaggedTransfer(transaction, transfer);
   });
@@ -42,19 +43,21 @@ export async function recheckTransfer(context, { operatorId, transferId }) {
   const transfer = await loadTransfer(context, transferId);
   await auditTransfer(context, transfer, { operatorId, action: 'transfer_rechecked' });
 
-  const status = await advancePayout(context, transferId);
-  if (status === 'unknown') throw createTransferError('payout_provider_unavailable');
+  try {
+    await advancePayout(context, transferId);
+  } catch (error) {
+    context.logger.warn({ err: error, transferId }, 'Payout outcome is unknown');
+    throw createTransferError('payout_provider_unavailable');
+  }
   return getOperatorTransfer(context, transferId);
 }
 
 /** Calls `applyDecision(transaction, transfer)` on a flagged transfer, with its parties locked. */
-function decideTransfer(context, { transferId, ...auditEntry }, applyDecision) {
-  return withTransaction(context, async (transaction) => {
-    const { userId, toUserId } = await loadTransfer(transaction, transferId);
-    const partyIds = toUserId ? [userId, toUserId] : [userId];
-    if (partyIds.includes(auditEntry.operatorId)) throw createTransferError('own_transfer');
+async function decideTransfer(context, { transferId, ...auditEntry }, applyDecision) {
+  const { userId, toUserId } = await loadTransfer(context, transferId);
+  if ([userId, toUserId].includes(auditEntry.operatorId)) throw createTransferError('own_transfer');
 
-    await lockUsers(transaction, partyIds);
+  return withUserLocks(context, [userId, toUserId], async (transaction) => {
     // Another decision may have committed while this one waited for the locks.
     const transfer = await loadTransfer(transaction, transferId);
     const { status } = transfer;
@@ -73,5 +76,5 @@ async function loadTransfer(context, transferId) {
 }
 
 function auditTransfer(context, { id, userId }, auditEntry) {
-  return insertAuditEntry(context, { ...auditEntry, customerId: userId, resourceId: id });
+  return recordAuditEntry(context, { ...auditEntry, customerId: userId, resourceId: id });
 }

@@ -1,22 +1,24 @@
 import { enqueueJob } from '../../../jobs/queue.js';
-import { updateActivityStatus } from '../../core/activity/repository.js';
+import { updateActivityStatus } from '../../core/activity/service.js';
+import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
+import { releaseHold, settleHold } from '../../core/ledger/holds.js';
 import { recordNotifications } from '../../core/notifications/service.js';
+import { findUser } from '../../identity/users/service.js';
 import { canReceiveMoney } from '../payees/service.js';
-import { selectUser } from '../../identity/users/repository.js';
 import { recordReceivedActivity } from './activities.js';
-import { payOutFunds, returnFunds } from './postings.js';
+import { transferLifecycle } from './lifecycle.js';
 import { updateTransferStatus } from './repository.js';
 
 // Each function runs in a transaction that has locked the sender and any payee, and returns the
 // transfer in its new status.
 
-export const SUBMIT_PAYOUT_JOB = 'submit_payout';
+export const ADVANCE_PAYOUT_JOB = 'advance_payout';
 
 /** Pays a processing transfer to another user at once, or queues its payout. */
 export async function dispatchTransfer(context, transfer) {
   if (transfer.toUserId) return payToWallet(context, transfer);
 
-  await enqueueJob(context, SUBMIT_PAYOUT_JOB, { transferId: transfer.id });
+  await enqueueJob(context, ADVANCE_PAYOUT_JOB, { subjectId: transfer.id });
   return transfer;
 }
 
@@ -25,14 +27,21 @@ export async function releaseFlaggedTransfer(context, transfer) {
 }
 
 export async function completeTransfer(context, transfer) {
-  await payOutFunds(context, transfer);
+  const { id, toUserId, sendAud, feeAud } = transfer;
+  const payeeAccount = toUserId ? getAvailableAccount(toUserId) : PLATFORM_ACCOUNTS.payout;
+  const payments = [
+    { to: payeeAccount, amount: sendAud.minus(feeAud) },
+    { to: PLATFORM_ACCOUNTS.fees, amount: feeAud },
+  ];
+
+  await settleHold(context, { type: 'transfer_paid_out', referenceId: id, payments });
   await notifyUser(context, transfer.userId, 'transfer_paid_out', transfer);
   return changeStatus(context, transfer, ['paid_out']);
 }
 
 /** Returns the whole amount, fee included. A processing transfer is first recorded as failed. */
 export async function refundTransfer(context, transfer, failureReason) {
-  await returnFunds(context, transfer);
+  await releaseHold(context, { type: 'transfer_refunded', referenceId: transfer.id });
   await notifyUser(context, transfer.userId, 'transfer_refunded', transfer);
 
   const statuses = transfer.status === 'processing' ? ['failed', 'refunded'] : ['refunded'];
@@ -41,7 +50,7 @@ export async function refundTransfer(context, transfer, failureReason) {
 
 async function payToWallet(context, transfer) {
   // The payee can close their account while a flagged transfer waits for review.
-  if (!canReceiveMoney(await selectUser(context, transfer.toUserId))) {
+  if (!canReceiveMoney(await findUser(context, transfer.toUserId))) {
     return refundTransfer(context, transfer, 'The payee closed their account');
   }
 
@@ -51,6 +60,9 @@ async function payToWallet(context, transfer) {
 }
 
 async function changeStatus(context, { id, status: fromStatus }, statuses, failureReason) {
+  const path = [fromStatus, ...statuses];
+  statuses.forEach((status, index) => transferLifecycle.assertTransition(path[index], status));
+
   const change = { transferId: id, fromStatus, statuses, failureReason };
   const transfer = await updateTransferStatus(context, change);
   if (!transfer) throw new Error(`Transfer ${id} no longer has status ${fromStatus}`);

@@ -1,10 +1,12 @@
+import { Router } from 'express';
 import { listHoldings } from './service.js';
 
-export const holdingRoutes = [
-  {
-    method: 'get',
-    path: '/holdings',
-    access: 'user',
-    handle: (context, { user }) => listHoldings(context, user.id),
-  },
-];
+export function createHoldingRouter(context, { requireUser }) {
+  const router = Router();
+
+  router.get('/holdings', requireUser, async ({ user }, response) => {
+    response.json(await listHoldings(context, user.id));
+  });
+
+  return router;
+}

@@ -1,16 +1,17 @@
-import { findBalance } from '../../core/ledger/balances.js';
-import { selectBalances } from '../../core/ledger/repository.js';
 import { roundDown, ZERO } from '../../../utils/amounts.js';
+import { findBalance, listBalances } from '../../core/ledger/balances.js';
 import { getPricesWithDailyHistory } from '../prices/service.js';
 import { selectCostBases, upsertCostBasis } from './repository.js';
 import { formatHoldingList } from './responses.js';
+
+export { reduceCostBasis } from './repository.js';
 
 const EMPTY_COST_BASIS = { amount: ZERO, averagePriceAud: ZERO };
 
 export async function listHoldings(context, userId) {
   const [prices, balances, costBases] = await Promise.all([
     getPricesWithDailyHistory(context),
-    selectBalances(context, userId),
+    listBalances(context, userId),
     selectCostBases(context, userId),
   ]);
 

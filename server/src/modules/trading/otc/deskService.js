@@ -3,15 +3,17 @@ import { readPage } from '../../../db/paging.js';
 import { withTransaction } from '../../../db/transaction.js';
 import { createCommonError } from '../../../errors.js';
 import { Big } from '../../../utils/amounts.js';
-import { insertAuditEntry } from '../../core/audit/repository.js';
+import { recordAuditEntry } from '../../core/audit/service.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { getFreshPriceAud, getPricesAud } from '../prices/service.js';
 import { createOtcError } from './errors.js';
+import { assertOpen, changeRequestStatus } from './lifecycle.js';
 import { assertPriceInRange } from './pricing.js';
-import { lockOtcRequest, selectOtcQueue, updateOtcRequest } from './repository.js';
+import { lockOtcRequest, selectOtcQueue } from './repository.js';
 import { formatOperatorOtcRequest } from './responses.js';
 import { OTC_RULES } from './rules.js';
-import { assertOpen } from './status.js';
+
+export { selectOtcQueueSummary as summarizeOtcQueue } from './repository.js';
 
 export async function listOtcQueue(context, { cursor, limit }) {
   const formatRequest = await createFormatter(context);
@@ -23,11 +25,12 @@ export function quoteOtcRequest(context, { operatorId, otcRequestId, ...quote })
   const { expiresInSeconds = OTC_RULES.maximumQuoteTtlSeconds } = quote;
 
   return withTransaction(context, async (transaction) => {
-    const { userId, base } = await lockUnpricedRequest(transaction, otcRequestId);
+    const request = await lockUnpricedRequest(transaction, otcRequestId);
+    const { userId, base } = request;
     const prices = { quotedPrice, referencePrice: await getFreshPriceAud(transaction, base) };
     assertPriceInRange(prices);
 
-    await insertAuditEntry(transaction, {
+    await recordAuditEntry(transaction, {
       operatorId,
       action: 'otc_quoted',
       customerId: userId,
@@ -39,21 +42,22 @@ export function quoteOtcRequest(context, { operatorId, otcRequestId, ...quote })
     ]);
 
     const expiresAt = addSeconds(transaction.clock.now(), expiresInSeconds);
-    return saveDecision(transaction, otcRequestId, { status: 'quoted', ...prices, expiresAt });
+    return saveDecision(transaction, request, { status: 'quoted', ...prices, expiresAt });
   });
 }
 
 export function declineUnpricedRequest(context, { operatorId, otcRequestId, reason }) {
   return withTransaction(context, async (transaction) => {
-    const { userId, base } = await lockUnpricedRequest(transaction, otcRequestId);
-    await insertAuditEntry(transaction, {
+    const request = await lockUnpricedRequest(transaction, otcRequestId);
+    const { userId, base } = request;
+    await recordAuditEntry(transaction, {
       operatorId,
       action: 'otc_declined',
       customerId: userId,
       resourceId: otcRequestId,
       details: { asset: base, reason },
     });
-    return saveDecision(transaction, otcRequestId, { status: 'declined', declinedBy: 'operator' });
+    return saveDecision(transaction, request, { status: 'declined', declinedBy: 'operator' });
   });
 }
 
@@ -65,9 +69,9 @@ async function lockUnpricedRequest(context, otcRequestId) {
   return request;
 }
 
-async function saveDecision(context, otcRequestId, changes) {
+async function saveDecision(context, request, changes) {
   const formatRequest = await createFormatter(context);
-  return formatRequest(await updateOtcRequest(context, otcRequestId, changes));
+  return formatRequest(await changeRequestStatus(context, request, changes));
 }
 
 async function createFormatter(context) {

@@ -1,5 +1,5 @@
 import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
-import { CUSTOMER_SUMMARY } from '../../identity/users/repository.js';
+import { CUSTOMER_SUMMARY } from '../../identity/users/columns.js';
 
 const COLUMNS = sql`
   id, sequence, user_id, base, side, amount_aud, status, quoted_price, reference_price, expires_at,

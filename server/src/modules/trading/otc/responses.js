@@ -1,7 +1,7 @@
 import { formatAmount } from '../../../utils/amounts.js';
 import { getSecondsSince, getSecondsUntil } from '../../../utils/dates.js';
+import { applyExpiry } from './lifecycle.js';
 import { calculateQuotedTerms } from './pricing.js';
-import { applyExpiry } from './status.js';
 
 const NO_QUOTE = { quotedPrice: null, baseAmount: null, quoteExpiresAt: null };
 

@@ -1,69 +1,52 @@
-import { asMoneyAction } from '../../identity/moneyActions/service.js';
+import { Router } from 'express';
+import { readAttempt } from '../../core/idempotency/attempt.js';
 import { declineUnpricedRequest, listOtcQueue, quoteOtcRequest } from './deskService.js';
-import {
-  acceptOtcQuote,
-  createOtcRequest,
-  declineOtcRequest,
-  getOtcRequest,
-  listOtcRequests,
-} from './service.js';
+import { acceptOtcQuote, createOtcRequest, declineOtcRequest, getOtcRequest, listOtcRequests } from './service.js';
 
-export const otcRoutes = [
-  {
-    method: 'post',
-    path: '/otc',
-    access: 'user',
-    status: 201,
-    handle: (context, { user, body }) => createOtcRequest(context, { ...body, userId: user.id }),
-  },
-  {
-    method: 'get',
-    path: '/otc',
-    access: 'user',
-    handle: (context, { user, query }) => listOtcRequests(context, { ...query, userId: user.id }),
-  },
-  {
-    method: 'get',
-    path: '/otc/:id',
-    access: 'user',
-    handle: (context, { user, params }) =>
-      getOtcRequest(context, { userId: user.id, otcRequestId: params.id }),
-  },
-  {
-    method: 'post',
-    path: '/otc/:id/accept',
-    access: 'user',
-    handle: asMoneyAction(
-      (context, { user, params }) =>
-        acceptOtcQuote(context, { userId: user.id, otcRequestId: params.id }),
-      { isCustomerOnly: true },
-    ),
-  },
-  {
-    method: 'post',
-    path: '/otc/:id/decline',
-    access: 'user',
-    handle: (context, { user, params }) =>
-      declineOtcRequest(context, { userId: user.id, otcRequestId: params.id }),
-  },
-  {
-    method: 'get',
-    path: '/operator/otc',
-    access: 'operator',
-    handle: (context, { query }) => listOtcQueue(context, query),
-  },
-  {
-    method: 'post',
-    path: '/operator/otc/:id/quote',
-    access: 'operator',
-    handle: (context, { user, params, body }) =>
-      quoteOtcRequest(context, { ...body, operatorId: user.id, otcRequestId: params.id }),
-  },
-  {
-    method: 'post',
-    path: '/operator/otc/:id/decline',
-    access: 'operator',
-    handle: (context, { user, params, body }) =>
-      declineUnpricedRequest(context, { ...body, operatorId: user.id, otcRequestId: params.id }),
-  },
-];
+export function createOtcRouter(context, { requireUser, requireOperator }) {
+  const router = Router();
+
+  router.post('/otc', requireUser, async ({ user, body }, response) => {
+    response.status(201).json(await createOtcRequest(context, { ...body, userId: user.id }));
+  });
+
+  router.get('/otc', requireUser, async ({ user, query }, response) => {
+    response.json(await listOtcRequests(context, { ...query, userId: user.id }));
+  });
+
+  router.get('/otc/:id', requireUser, async ({ user, params }, response) => {
+    response.json(await getOtcRequest(context, { userId: user.id, otcRequestId: params.id }));
+  });
+
+  router.post('/otc/:id/accept', requireUser, async (request, response) => {
+    response.json(await acceptOtcQuote(context, readAttempt(request), request.params.id));
+  });
+
+  router.post('/otc/:id/decline', requireUser, async ({ user, params }, response) => {
+    response.json(await declineOtcRequest(context, { userId: user.id, otcRequestId: params.id }));
+  });
+
+  router.get('/operator/otc', requireOperator, async ({ query }, response) => {
+    response.json(await listOtcQueue(context, query));
+  });
+
+  router.post(
+    '/operator/otc/:id/quote',
+    requireOperator,
+    async ({ user, params, body }, response) => {
+      const input = { ...body, operatorId: user.id, otcRequestId: params.id };
+      response.json(await quoteOtcRequest(context, input));
+    },
+  );
+
+  router.post(
+    '/operator/otc/:id/decline',
+    requireOperator,
+    async ({ user, params, body }, response) => {
+      const input = { ...body, operatorId: user.id, otcRequestId: params.id };
+      response.json(await declineUnpricedRequest(context, input));
+    },
+  );
+
+  return router;
+}

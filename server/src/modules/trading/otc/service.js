@@ -3,22 +3,19 @@ import { readPage } from '../../../db/paging.js';
 import { withTransaction } from '../../../db/transaction.js';
 import { createCommonError } from '../../../errors.js';
 import { parseAmount } from '../../../utils/amounts.js';
-import { OTC_THRESHOLD_AUD } from '../trades/rules.js';
-import { settleTrade } from '../trades/settlement.js';
+import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { assertCanMoveMoney } from '../../identity/users/guards.js';
 import { withUserLock } from '../../identity/users/service.js';
+import { OTC_THRESHOLD_AUD } from '../trades/rules.js';
+import { settleTrade } from '../trades/settlement.js';
 import { createOtcError } from './errors.js';
+import { assertOpen, changeRequestStatus } from './lifecycle.js';
 import { calculateQuotedTerms } from './pricing.js';
-import {
-  insertOtcRequest,
-  lockOtcRequest,
-  selectOtcRequest,
-  selectOtcRequests,
-  updateOtcRequest,
-} from './repository.js';
+import { insertOtcRequest, lockOtcRequest, selectOtcRequest, selectOtcRequests } from './repository.js';
 import { formatOtcRequest } from './responses.js';
 import { OTC_RULES } from './rules.js';
-import { assertOpen } from './status.js';
+
+export { selectOpenOtcRequests as listOpenOtcRequests } from './repository.js';
 
 export function createOtcRequest(context, { userId, base, side, amount }) {
   const amountAud = parseAmount(amount, { currency: 'AUD', field: 'amount' });
@@ -56,20 +53,26 @@ export function listOtcRequests(context, { userId, cursor, limit }) {
   );
 }
 
+export function acceptOtcQuote(context, attempt, otcRequestId) {
+  return runMoneyAction(context, { ...attempt, isCustomerOnly: true }, (transaction, user) =>
+    executeOtcQuote(transaction, { userId: user.id, otcRequestId }),
+  );
+}
+
 /** Executes the trade at the quoted price. The caller holds the user's lock. */
-export async function acceptOtcQuote(context, { userId, otcRequestId }) {
-  const request = await lockOpenRequest(context, { userId, otcRequestId });
+export async function executeOtcQuote(transaction, { userId, otcRequestId }) {
+  const request = await lockOpenRequest(transaction, { userId, otcRequestId });
   if (request.status !== 'quoted') throw createOtcError('otc_not_quoted');
 
-  const trade = await settleTrade(context, { userId, terms: calculateQuotedTerms(request) });
-  return closeRequest(context, otcRequestId, { status: 'accepted', tradeId: trade.id });
+  const trade = await settleTrade(transaction, { userId, terms: calculateQuotedTerms(request) });
+  return closeRequest(transaction, request, { status: 'accepted', tradeId: trade.id });
 }
 
 /** Declines the quote of a priced request, or withdraws an unpriced one. */
 export function declineOtcRequest(context, { userId, otcRequestId }) {
   return withTransaction(context, async (transaction) => {
-    await lockOpenRequest(transaction, { userId, otcRequestId });
-    return closeRequest(transaction, otcRequestId, { status: 'declined', declinedBy: 'customer' });
+    const request = await lockOpenRequest(transaction, { userId, otcRequestId });
+    return closeRequest(transaction, request, { status: 'declined', declinedBy: 'customer' });
   });
 }
 
@@ -80,9 +83,11 @@ async function lockOpenRequest(context, { userId, otcRequestId }) {
   return request;
 }
 
-async function closeRequest(context, otcRequestId, changes) {
-  const request = await updateOtcRequest(context, otcRequestId, changes);
-  return formatOtcRequest(request, context.clock.now());
+async function closeRequest(context, request, changes) {
+  return formatOtcRequest(
+    await changeRequestStatus(context, request, changes),
+    context.clock.now(),
+  );
 }
 
 function assertOwnedBy(request, userId) {

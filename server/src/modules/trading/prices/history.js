@@ -1,10 +1,5 @@
 import { subHours } from 'date-fns/subHours';
-import {
-  deleteHistoryBefore,
-  insertHistory,
-  selectHistory,
-  selectHistoryGaps,
-} from './repository.js';
+import { deleteHistoryBefore, insertHistory, selectHistory, selectHistoryGaps } from './repository.js';
 import { EXCHANGE_ASSETS } from './rules.js';
 
 /** The step keeps every chart under 200 points. */

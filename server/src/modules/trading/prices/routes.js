@@ -1,19 +1,20 @@
+import { Router } from 'express';
 import { listPriceHistory, listPrices, setPlatformPrice } from './service.js';
 
-export const priceRoutes = [
-  { method: 'get', path: '/prices', access: 'user', handle: listPrices },
-  {
-    method: 'get',
-    path: '/prices/:asset/history',
-    access: 'user',
-    handle: (context, { params, query }) =>
-      listPriceHistory(context, { asset: params.asset, range: query.range }),
-  },
-  {
-    method: 'put',
-    path: '/operator/prices/EPT',
-    access: 'operator',
-    handle: (context, { user, body }) =>
-      setPlatformPrice(context, { operatorId: user.id, aud: body.aud }),
-  },
-];
+export function createPriceRouter(context, { requireUser, requireOperator }) {
+  const router = Router();
+
+  router.get('/prices', requireUser, async (_request, response) => {
+    response.json(await listPrices(context));
+  });
+
+  router.get('/prices/:asset/history', requireUser, async ({ params, query }, response) => {
+    response.json(await listPriceHistory(context, { asset: params.asset, range: query.range }));
+  });
+
+  router.put('/operator/prices/EPT', requireOperator, async ({ user, body }, response) => {
+    response.json(await setPlatformPrice(context, { operatorId: user.id, aud: body.aud }));
+  });
+
+  return router;
+}

@@ -2,23 +2,12 @@ import { subSeconds } from 'date-fns/subSeconds';
 import { toSinglePage } from '../../../db/paging.js';
 import { withTransaction } from '../../../db/transaction.js';
 import { Big } from '../../../utils/amounts.js';
-import { insertAuditEntry } from '../../core/audit/repository.js';
+import { recordAuditEntry } from '../../core/audit/service.js';
 import { createPriceError } from './errors.js';
 import { attachHistory, CHART_RANGES, SPARKLINE_RANGE } from './history.js';
-import {
-  insertHistory,
-  selectPrice,
-  selectPrices,
-  updateFetchedAt,
-  upsertPrices,
-} from './repository.js';
+import { insertHistory, selectPrice, selectPrices, updateFetchedAt, upsertPrices } from './repository.js';
 import { formatPrice, formatPricePoint } from './responses.js';
-import {
-  MAXIMUM_PLATFORM_PRICE_AUD,
-  MAXIMUM_PRICE_AGE_SECONDS,
-  MINIMUM_PLATFORM_PRICE_AUD,
-  PLATFORM_ASSET,
-} from './rules.js';
+import { MAXIMUM_PLATFORM_PRICE_AUD, MAXIMUM_PRICE_AGE_SECONDS, MINIMUM_PLATFORM_PRICE_AUD, PLATFORM_ASSET } from './rules.js';
 
 export const AUD_PRICE = new Big('1');
 
@@ -90,7 +79,7 @@ export function setPlatformPrice(context, { operatorId, aud }) {
   return withTransaction(context, async (transaction) => {
     const previousPrice = await selectPrice(transaction, PLATFORM_ASSET);
     await publishPrices(transaction, [price]);
-    await insertAuditEntry(transaction, {
+    await recordAuditEntry(transaction, {
       operatorId,
       action: 'price_set',
       resourceId: PLATFORM_ASSET,

@@ -1,35 +1,26 @@
-import { asMoneyAction } from '../../identity/moneyActions/service.js';
-import { createTrade, createTradeQuote, getTrade, listTrades } from './service.js';
+import { Router } from 'express';
+import { readAttempt } from '../../core/idempotency/attempt.js';
+import { confirmTradeQuote, createTradeQuote, getTrade, listTrades } from './service.js';
 
-export const tradeRoutes = [
-  {
-    method: 'post',
-    path: '/trades/quotes',
-    access: 'user',
-    status: 201,
-    handle: (context, { user, body }) => createTradeQuote(context, { ...body, userId: user.id }),
-  },
-  {
-    method: 'post',
-    path: '/trades',
-    access: 'user',
-    status: 201,
-    handle: asMoneyAction(
-      (context, { user, body }) => createTrade(context, { userId: user.id, quoteId: body.quoteId }),
-      { isCustomerOnly: true },
-    ),
-  },
-  {
-    method: 'get',
-    path: '/trades',
-    access: 'user',
-    handle: (context, { user, query }) => listTrades(context, { ...query, userId: user.id }),
-  },
-  {
-    method: 'get',
-    path: '/trades/:id',
-    access: 'user',
-    handle: (context, { user, params }) =>
-      getTrade(context, { userId: user.id, tradeId: params.id }),
-  },
-];
+export function createTradeRouter(context, { requireUser }) {
+  const router = Router();
+
+  router.post('/trades/quotes', requireUser, async ({ user, body }, response) => {
+    response.status(201).json(await createTradeQuote(context, { ...body, userId: user.id }));
+  });
+
+  router.post('/trades', requireUser, async (request, response) => {
+    const attempt = readAttempt(request, 201);
+    response.status(201).json(await confirmTradeQuote(context, attempt, request.body));
+  });
+
+  router.get('/trades', requireUser, async ({ user, query }, response) => {
+    response.json(await listTrades(context, { ...query, userId: user.id }));
+  });
+
+  router.get('/trades/:id', requireUser, async ({ user, params }, response) => {
+    response.json(await getTrade(context, { userId: user.id, tradeId: params.id }));
+  });
+
+  return router;
+}

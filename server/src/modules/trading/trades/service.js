@@ -2,24 +2,17 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { subHours } from 'date-fns/subHours';
 import { readPage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
-import { getAvailableAccount } from '../../core/ledger/accounts.js';
-import { getBalance } from '../../core/ledger/repository.js';
 import { formatAmount, parseAmount, ZERO } from '../../../utils/amounts.js';
 import { isExpired } from '../../../utils/dates.js';
-import { getFreshPriceAud } from '../prices/service.js';
-import { createQuoteError } from '../../sending/quotes/errors.js';
+import { getAvailableAccount } from '../../core/ledger/accounts.js';
+import { getBalance } from '../../core/ledger/balances.js';
+import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { assertCanMoveMoney } from '../../identity/users/guards.js';
 import { withUserLock } from '../../identity/users/service.js';
+import { getFreshPriceAud } from '../prices/service.js';
 import { createTradeError } from './errors.js';
 import { calculateMarketTerms } from './pricing.js';
-import {
-  closeOpenTradeQuote,
-  deleteTradeQuotesExpiredBefore,
-  insertTradeQuote,
-  selectTrade,
-  selectTradeQuote,
-  selectTrades,
-} from './repository.js';
+import { closeOpenTradeQuote, deleteTradeQuotesExpiredBefore, insertTradeQuote, selectTrade, selectTradeQuote, selectTrades } from './repository.js';
 import { formatTrade, formatTradeQuote } from './responses.js';
 import { MINIMUM_TRADE_AUD, OTC_THRESHOLD_AUD, TRADE_QUOTE_TTL_SECONDS } from './rules.js';
 import { settleTrade } from './settlement.js';
@@ -41,11 +34,14 @@ export function createTradeQuote(context, { userId, ...request }) {
   });
 }
 
-export async function createTrade(context, { userId, quoteId }) {
-  const terms = await consumeTradeQuote(context, { userId, quoteId });
-  // A stale price blocks trading even on a quote that is still firm.
-  await getPairPrices(context, terms);
-  return formatTrade(await settleTrade(context, { userId, terms }));
+export function confirmTradeQuote(context, attempt, { quoteId }) {
+  const { userId } = attempt;
+  return runMoneyAction(context, { ...attempt, isCustomerOnly: true }, async (transaction) => {
+    const terms = await consumeTradeQuote(transaction, { userId, quoteId });
+    // A stale price blocks trading even on a quote that is still firm.
+    await getPairPrices(transaction, terms);
+    return formatTrade(await settleTrade(transaction, { userId, terms }));
+  });
 }
 
 export async function getTrade(context, { userId, tradeId }) {
@@ -104,9 +100,9 @@ async function isSellAll(context, { userId, terms: { side, base, baseAmount } })
 async function consumeTradeQuote(context, { userId, quoteId }) {
   const tradeQuote = await selectTradeQuote(context, { userId, quoteId });
   if (!tradeQuote) throw createCommonError('not_found');
-  if (tradeQuote.status === 'used') throw createQuoteError('quote_used');
+  if (tradeQuote.status === 'used') throw createCommonError('quote_used');
   if (tradeQuote.status === 'replaced' || isExpired(tradeQuote.expiresAt, context.clock.now())) {
-    throw createQuoteError('quote_expired');
+    throw createCommonError('quote_expired');
   }
   await closeOpenTradeQuote(context, { userId, status: 'used' });
   return tradeQuote;

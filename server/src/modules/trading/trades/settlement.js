@@ -1,8 +1,7 @@
+import { recordActivities } from '../../core/activity/service.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { postToLedger } from '../../core/ledger/postings.js';
-import { recordActivities } from '../../core/activity/service.js';
-import { reduceCostBasis } from '../holdings/repository.js';
-import { increaseCostBasis } from '../holdings/service.js';
+import { increaseCostBasis, reduceCostBasis } from '../holdings/service.js';
 import { insertTrade } from './repository.js';
 
 /**

@@ -1,13 +1,13 @@
-import { findBalance } from '../../core/ledger/balances.js';
-import { selectBalances } from '../../core/ledger/repository.js';
 import { ZERO } from '../../../utils/amounts.js';
 import { ASSETS } from '../../../utils/currencies.js';
-import { selectOpenOtcRequests } from '../../trading/otc/repository.js';
+import { findBalance, listBalances } from '../../core/ledger/balances.js';
+import { listFundings } from '../../funding/fundings/service.js';
+import { listRefundableFundings, listRefunds } from '../../funding/refunds/service.js';
+import { listUnpaidInterest } from '../../saving/vault/interestService.js';
+import { listOpenTransfers } from '../../sending/transfers/service.js';
+import { listOpenOtcRequests } from '../../trading/otc/service.js';
 import { getPricesAud } from '../../trading/prices/service.js';
 import { getValueAud } from '../../trading/prices/valuation.js';
-import { listUnpaidInterest } from '../../saving/vault/interestService.js';
-import { hasFailedRefund, selectRefundableFunding } from '../../funding/refunds/repository.js';
-import { selectOpenPayments } from './repository.js';
 
 /**
  * Returns what blocks closing the account of `user`, in the order to clear it. Each blocker has the
@@ -16,7 +16,7 @@ import { selectOpenPayments } from './repository.js';
  */
 export async function listBlockers(context, user) {
   const pricesAud = await getPricesAud(context);
-  const balances = await selectBalances(context, user.id);
+  const balances = await listBalances(context, user.id);
 
   const blockers = [
     ...(user.isFrozen ? [{ type: 'frozen_account', action: 'contact_support' }] : []),
@@ -35,7 +35,7 @@ export async function listBlockers(context, user) {
 }
 
 async function listOtcBlockers(context, userId) {
-  return (await selectOpenOtcRequests(context, userId)).map((request) => ({
+  return (await listOpenOtcRequests(context, userId)).map((request) => ({
     type: 'open_otc_request',
     action: 'decline_otc',
     currency: 'AUD',
@@ -62,8 +62,22 @@ function listAssetBlockers(user, balances, pricesAud) {
 }
 
 async function listPaymentBlockers(context, userId) {
-  const payments = await selectOpenPayments(context, userId);
-  return payments.map((payment) => ({ ...payment, action: 'wait', currency: 'AUD' }));
+  const transfers = await listOpenTransfers(context, userId);
+  const fundings = await listFundings(context, { userId, status: 'pending' });
+  const refunds = (await listRefunds(context, userId)).filter(({ status }) => status === 'pending');
+  const createBlocker = (type, resourceId, amount) => ({
+    type,
+    action: 'wait',
+    currency: 'AUD',
+    amount,
+    resourceId,
+  });
+
+  return [
+    ...transfers.map(({ id, sendAud }) => createBlocker('open_transfer', id, sendAud)),
+    ...fundings.map(({ id, amountAud }) => createBlocker('pending_funding', id, amountAud)),
+    ...refunds.map(({ id, amountAud }) => createBlocker('pending_refund', id, amountAud)),
+  ];
 }
 
 /** Returns `{ currency, amount }` of each positive balance of `account`, ordered as `currencies`. */
@@ -87,6 +101,8 @@ function chooseAssetAction({ role, kycStatus }, valueAud) {
 async function chooseAudAction(context, { id: userId, kycStatus }, otherBlockers) {
   if (kycStatus === 'approved') return otherBlockers.length === 0 ? 'withdraw' : 'withdraw_last';
 
-  if (!(await selectRefundableFunding(context, userId))) return 'contact_support';
-  return (await hasFailedRefund(context, userId)) ? 'retry_refund' : 'refund';
+  if ((await listRefundableFundings(context, userId)).length === 0) return 'contact_support';
+
+  const refunds = await listRefunds(context, userId);
+  return refunds.some(({ status }) => status === 'failed') ? 'retry_refund' : 'refund';
 }

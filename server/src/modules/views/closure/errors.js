@@ -22,10 +22,6 @@ export const createClosureError = defineErrors({
     status: 422,
     message: "You're verified, so withdraw your balance to your bank account instead.",
   },
-  no_refundable_funding: {
-    status: 422,
-    message: "We can't return this balance to a card. Contact support.",
-  },
 });
 
 /** Returns the error that names each of the formatted `blockers`. */

@@ -1,58 +1,35 @@
-import { asMoneyAction } from '../../identity/moneyActions/service.js';
-import { withUserLock } from '../../identity/users/service.js';
-import { emptyVault } from '../../saving/vault/service.js';
-import { refundFundings } from '../../funding/refunds/service.js';
-import { closeAccount, forfeitHoldings, getClosure, withdrawClosingBalance } from './service.js';
+import { Router } from 'express';
+import { readAttempt } from '../../core/idempotency/attempt.js';
+import { closeAccount, closeVault, forfeitHoldings, getClosure, refundClosingBalance, withdrawClosingBalance } from './service.js';
 
-export const closureRoutes = [
-  {
-    method: 'get',
-    path: '/me/closure',
-    access: 'user',
-    handle: (context, { user }) => withUserLock(context, user.id, getClosure),
-  },
-  {
-    method: 'delete',
-    path: '/me',
-    access: 'user',
-    handle: (context, { user }) => closeAccount(context, user.id),
-  },
-  {
-    method: 'post',
-    path: '/me/closing-withdrawal',
-    access: 'user',
-    status: 201,
-    handle: asMoneyAction((context, { user, body }) =>
-      withdrawClosingBalance(context, { user, bankAccount: body }),
-    ),
-  },
-  {
-    method: 'post',
-    path: '/me/vault-closure',
-    access: 'user',
-    handle: asClosureStep((context, user) => emptyVault(context, user.id)),
-  },
-  {
-    method: 'post',
-    path: '/me/forfeitures',
-    access: 'user',
-    handle: asClosureStep(forfeitHoldings),
-  },
-  {
-    method: 'post',
-    path: '/fundings/refunds',
-    access: 'user',
-    handle: asClosureStep(refundFundings),
-  },
-];
+export function createClosureRouter(context, { requireUser }) {
+  const router = Router();
 
-/** Runs `clearBlockers(context, user)` as a money action that answers with the remaining blockers. */
-function asClosureStep(clearBlockers) {
-  return asMoneyAction(
-    async (context, { user }) => {
-      await clearBlockers(context, user);
-      return getClosure(context, user);
-    },
-    { isKycRequired: false },
-  );
+  router.get('/me/closure', requireUser, async ({ user }, response) => {
+    response.json(await getClosure(context, user.id));
+  });
+
+  router.delete('/me', requireUser, async ({ user }, response) => {
+    await closeAccount(context, user.id);
+    response.status(204).end();
+  });
+
+  router.post('/me/closing-withdrawal', requireUser, async (request, response) => {
+    const attempt = readAttempt(request, 201);
+    response.status(201).json(await withdrawClosingBalance(context, attempt, request.body));
+  });
+
+  router.post('/me/vault-closure', requireUser, async (request, response) => {
+    response.json(await closeVault(context, readAttempt(request)));
+  });
+
+  router.post('/me/forfeitures', requireUser, async (request, response) => {
+    response.json(await forfeitHoldings(context, readAttempt(request)));
+  });
+
+  router.post('/fundings/refunds', requireUser, async (request, response) => {
+    response.json(await refundClosingBalance(context, readAttempt(request)));
+  });
+
+  return router;
 }

@@ -1,50 +1,89 @@
 import { randomUUID } from 'node:crypto';
-import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
-import { postToLedger } from '../../core/ledger/postings.js';
+import { ZERO } from '../../../utils/amounts.js';
 import { recordActivities } from '../../core/activity/service.js';
-import { deleteUserSessions } from '../../identity/auth/repository.js';
+import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
+import { getBalance } from '../../core/ledger/balances.js';
+import { postToLedger } from '../../core/ledger/postings.js';
+import { refundToCards } from '../../funding/refunds/service.js';
+import { runMoneyAction } from '../../identity/moneyActions/service.js';
+import { endUserSessions } from '../../identity/sessions/service.js';
+import { closeUser, withUserLock } from '../../identity/users/service.js';
+import { emptyVault } from '../../saving/vault/service.js';
 import { normalizeAccount } from '../../sending/recipients/accounts.js';
 import { createRecipientError } from '../../sending/recipients/errors.js';
 import { createClosingWithdrawal } from '../../sending/transfers/service.js';
-import { withUserLock } from '../../identity/users/service.js';
 import { listBlockers } from './blockers.js';
 import { createBlockedError, createClosureError } from './errors.js';
-import { updateClosedAt } from './repository.js';
 import { formatBlocker } from './responses.js';
 
-/** The caller holds the lock of `user`. */
-export async function getClosure(context, user) {
-  const blockers = await listBlockers(context, user);
-  return { canClose: blockers.length === 0, blockers: blockers.map(formatBlocker) };
+export function getClosure(context, userId) {
+  return withUserLock(context, userId, describeClosure);
 }
 
 /** A transfer to this user takes the same lock, so it either blocks the closure or is refused. */
 export async function closeAccount(context, userId) {
   await withUserLock(context, userId, async (transaction, user) => {
     assertNoBlockers(await listBlockers(transaction, user));
-    await updateClosedAt(transaction, userId);
+    await closeUser(transaction, userId);
     // A push token is deleted with its session.
-    await deleteUserSessions(transaction, { userId });
+    await endUserSessions(transaction, { userId });
   });
 }
 
 /** Sends the whole AUD balance to the user's bank account, once it is the only blocker. */
-export async function withdrawClosingBalance(context, { user, bankAccount }) {
-  const recipient = normalizeOwnBankAccount(bankAccount);
-  const blockers = await listBlockers(context, user);
-  const audBlocker = blockers.find(({ type }) => type === 'aud_balance');
-  assertNoBlockers(blockers.filter((blocker) => blocker !== audBlocker));
-  if (!audBlocker) throw createClosureError('no_aud_balance');
+export function withdrawClosingBalance(context, attempt, bankAccount) {
+  return runMoneyAction(context, attempt, async (transaction, user) => {
+    const recipient = normalizeOwnBankAccount(bankAccount);
+    const blockers = await listBlockers(transaction, user);
+    const audBlocker = blockers.find(({ type }) => type === 'aud_balance');
+    assertNoBlockers(blockers.filter((blocker) => blocker !== audBlocker));
+    if (!audBlocker) throw createClosureError('no_aud_balance');
 
-  return createClosingWithdrawal(context, { user, recipient, sendAud: audBlocker.amount });
+    return createClosingWithdrawal(transaction, { user, recipient, sendAud: audBlocker.amount });
+  });
+}
+
+/** Returns the AUD balance of an unverified user to the cards that paid it in. */
+export function refundClosingBalance(context, attempt) {
+  return runClosureStep(context, attempt, async (transaction, { id: userId, kycStatus }) => {
+    if (kycStatus === 'approved') throw createClosureError('closing_withdrawal_required');
+
+    const amountAud = await getBalance(transaction, getAvailableAccount(userId), 'AUD');
+    if (amountAud.eq(ZERO)) throw createClosureError('no_aud_balance');
+    await refundToCards(transaction, { userId, amountAud });
+  });
+}
+
+export function closeVault(context, attempt) {
+  return runClosureStep(context, attempt, (transaction, user) => emptyVault(transaction, user.id));
 }
 
 /** Forfeits every holding that is worth under one cent at the latest price. */
-export async function forfeitHoldings(context, user) {
-  const holdings = (await listBlockers(context, user)).filter(({ action }) => action === 'forfeit');
-  if (holdings.length === 0) throw createClosureError('nothing_to_forfeit');
+export function forfeitHoldings(context, attempt) {
+  return runClosureStep(context, attempt, async (transaction, user) => {
+    const blockers = await listBlockers(transaction, user);
+    const holdings = blockers.filter(({ action }) => action === 'forfeit');
+    if (holdings.length === 0) throw createClosureError('nothing_to_forfeit');
 
-  for (const holding of holdings) await forfeitHolding(context, user.id, holding);
+    for (const holding of holdings) await forfeitHolding(transaction, user.id, holding);
+  });
+}
+
+/** Runs `clearBlockers(transaction, user)` as a money action that returns the remaining blockers. */
+function runClosureStep(context, attempt, clearBlockers) {
+  return runMoneyAction(
+    context,
+    { ...attempt, isKycRequired: false },
+    async (transaction, user) => {
+      await clearBlockers(transaction, user);
+      return describeClosure(transaction, user);
+    },
+  );
+}
+
+async function describeClosure(transaction, user) {
+  const blockers = await listBlockers(transaction, user);
+  return { canClose: blockers.length === 0, blockers: blockers.map(formatBlocker) };
 }
 
 async function forfeitHolding(context, userId, { currency, amount, valueAud }) {

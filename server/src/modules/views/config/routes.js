@@ -1,5 +1,12 @@
+import { Router } from 'express';
 import { getPublicConfig } from './service.js';
 
-export const configRoutes = [
-  { method: 'get', path: '/config', access: 'public', handle: getPublicConfig },
-];
+export function createConfigRouter(context, { allowAnyone }) {
+  const router = Router();
+
+  router.get('/config', allowAnyone, (_request, response) => {
+    response.json(getPublicConfig(context));
+  });
+
+  return router;
+}

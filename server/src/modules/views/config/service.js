@@ -1,13 +1,9 @@
 import { Big } from '../../../utils/amounts.js';
 import { MAXIMUM_FUNDING_AUD, MINIMUM_FUNDING_AUD } from '../../funding/fundings/rules.js';
+import { TRANSFER_RULES } from '../../sending/quotes/rules.js';
 import { OTC_RULES } from '../../trading/otc/rules.js';
 import { MAXIMUM_PRICE_AGE_SECONDS, SPREAD_BPS } from '../../trading/prices/rules.js';
-import { TRANSFER_RULES } from '../../sending/quotes/rules.js';
-import {
-  MINIMUM_TRADE_AUD,
-  OTC_THRESHOLD_AUD,
-  TRADE_QUOTE_TTL_SECONDS,
-} from '../../trading/trades/rules.js';
+import { MINIMUM_TRADE_AUD, OTC_THRESHOLD_AUD, TRADE_QUOTE_TTL_SECONDS } from '../../trading/trades/rules.js';
 
 export function getPublicConfig(context) {
   return {

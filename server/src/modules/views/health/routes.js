@@ -1,6 +1,16 @@
+import { Router } from 'express';
 import { checkReadiness } from './service.js';
 
-export const healthRoutes = [
-  { method: 'get', path: '/health', access: 'public', handle: () => ({ status: 'ok' }) },
-  { method: 'get', path: '/ready', access: 'public', handle: checkReadiness },
-];
+export function createHealthRouter(context, { allowAnyone }) {
+  const router = Router();
+
+  router.get('/health', allowAnyone, (_request, response) => {
+    response.json({ status: 'ok' });
+  });
+
+  router.get('/ready', allowAnyone, async (_request, response) => {
+    response.json(await checkReadiness(context));
+  });
+
+  return router;
+}

@@ -1,10 +1,12 @@
+import { Router } from 'express';
 import { getHome } from './service.js';
 
-export const homeRoutes = [
-  {
-    method: 'get',
-    path: '/home',
-    access: 'user',
-    handle: (context, { user }) => getHome(context, user),
-  },
-];
+export function createHomeRouter(context, { requireUser }) {
+  const router = Router();
+
+  router.get('/home', requireUser, async ({ user }, response) => {
+    response.json(await getHome(context, user));
+  });
+
+  return router;
+}

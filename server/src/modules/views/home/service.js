@@ -1,13 +1,12 @@
-import { findBalance } from '../../core/ledger/balances.js';
-import { selectBalances } from '../../core/ledger/repository.js';
 import { formatAmount, sumAmounts } from '../../../utils/amounts.js';
 import { listActivity } from '../../core/activity/service.js';
-import { countUnreadNotifications } from '../../core/notifications/repository.js';
+import { findBalance, listBalances } from '../../core/ledger/balances.js';
+import { countUnreadNotifications } from '../../core/notifications/service.js';
+import { formatUser } from '../../identity/users/responses.js';
+import { formatRecipient } from '../../sending/recipients/responses.js';
+import { listRecentRecipients } from '../../sending/recipients/service.js';
 import { getPricesAud } from '../../trading/prices/service.js';
 import { getValueAud } from '../../trading/prices/valuation.js';
-import { selectRecentRecipients } from '../../sending/recipients/repository.js';
-import { formatRecipient } from '../../sending/recipients/responses.js';
-import { formatUser } from '../../identity/users/responses.js';
 
 const RECENT_RECIPIENT_COUNT = 4;
 const RECENT_ACTIVITY_COUNT = 5;
@@ -16,9 +15,9 @@ export async function getHome(context, user) {
   const userId = user.id;
   const [balances, pricesAud, recipients, activityPage, unreadNotificationCount] =
     await Promise.all([
-      selectBalances(context, userId),
+      listBalances(context, userId),
       getPricesAud(context),
-      selectRecentRecipients(context, { userId, rowLimit: RECENT_RECIPIENT_COUNT }),
+      listRecentRecipients(context, { userId, rowLimit: RECENT_RECIPIENT_COUNT }),
       listActivity(context, { userId, limit: RECENT_ACTIVITY_COUNT }),
       countUnreadNotifications(context, userId),
     ]);

@@ -3,7 +3,7 @@ import { STATUS_LABELS, TYPE_LABELS } from './labels.js';
 
 const REFUND_FIELDS = { type: 'refund', direction: 'in', status: 'completed' };
 
-/** Returns the CSV record of a row from selectStatementEvents, with the keys of COLUMN_LABELS. */
+/** Returns the CSV record of a statement event, with the keys of COLUMN_LABELS. */
 export function toStatementRecord(row, language) {
   const event = row.isRefund ? { ...row, ...REFUND_FIELDS } : row;
   const { incoming, outgoing, paidOut } = getLegs(event);

@@ -1,15 +1,20 @@
 import { pipeline } from 'node:stream/promises';
+import { Router } from 'express';
 import { generateStatementCsv, listStatements } from './service.js';
 
-export const statementRoutes = [
-  {
-    method: 'get',
-    path: '/statements',
-    access: 'user',
-    handle: (context, { user }) => listStatements(context, user.id),
-  },
-  { method: 'get', path: '/statements/:financialYear', access: 'user', handle: sendStatement },
-];
+export function createStatementRouter(context, { requireUser }) {
+  const router = Router();
+
+  router.get('/statements', requireUser, async ({ user }, response) => {
+    response.json(await listStatements(context, user.id));
+  });
+
+  router.get('/statements/:financialYear', requireUser, (request, response) =>
+    sendStatement(context, request, response),
+  );
+
+  return router;
+}
 
 async function sendStatement(context, { user, params }, response) {
   const financialYear = Number(params.financialYear);

@@ -1,10 +1,11 @@
 import { stringify } from 'csv-stringify/sync';
 import { toSinglePage } from '../../../db/paging.js';
 import { addCalendarDays, getStartOfSydneyDate } from '../../../utils/dates.js';
+import { findFirstActivity, listEventsByTime } from '../../core/activity/service.js';
+import { listTransferTerms } from '../../sending/transfers/service.js';
 import { getFinancialYear, getFinancialYearDates } from './financialYears.js';
 import { COLUMN_LABELS } from './labels.js';
 import { toStatementRecord } from './records.js';
-import { selectFirstActivity, selectStatementEvents } from './repository.js';
 
 export const STATEMENT_BATCH_SIZE = 500;
 
@@ -18,7 +19,7 @@ const CSV_OPTIONS = {
 
 /** Lists every financial year from the current one back to that of the user's first event. */
 export async function listStatements(context, userId) {
-  const firstActivity = await selectFirstActivity(context, userId);
+  const firstActivity = await findFirstActivity(context, userId);
   if (!firstActivity) return toSinglePage([]);
 
   const currentYear = getFinancialYear(context.clock.now());
@@ -56,9 +57,23 @@ async function* readEventBatches(context, { userId, financialYear }) {
 
   let after = { occurredAt: getStartOfSydneyDate(startDate), sequence: 0, isRefund: false };
   while (true) {
-    const events = await selectStatementEvents(context, { userId, after, before, rowLimit });
-    yield events;
+    const events = await listEventsByTime(context, { userId, after, before, rowLimit });
+    yield addTransferTerms(context, events);
     if (events.length < rowLimit) return;
     after = events.at(-1);
   }
+}
+
+/** Adds `reference` to each transfer event, and `feeAud` to those of the sender. */
+async function addTransferTerms(context, events) {
+  const transferIds = events
+    .filter(({ type }) => type === 'transfer')
+    .map((event) => event.resourceId);
+  const transfers = await listTransferTerms(context, transferIds);
+  const transfersById = new Map(transfers.map((transfer) => [transfer.id, transfer]));
+
+  return events.map((event) => {
+    const { reference, feeAud } = transfersById.get(event.resourceId) ?? {};
+    return { ...event, reference, feeAud: event.direction === 'out' ? feeAud : undefined };
+  });
 }

@@ -1,10 +1,12 @@
+import { Router } from 'express';
 import { listWallets } from './service.js';
 
-export const walletRoutes = [
-  {
-    method: 'get',
-    path: '/wallets',
-    access: 'user',
-    handle: (context, { user }) => listWallets(context, user.id),
-  },
-];
+export function createWalletRouter(context, { requireUser }) {
+  const router = Router();
+
+  router.get('/wallets', requireUser, async ({ user }, response) => {
+    response.json(await listWallets(context, user.id));
+  });
+
+  return router;
+}

@@ -1,6 +1,5 @@
-import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
-import { SELECT_TRANSFERS } from '../../sending/transfers/repository.js';
-import { USER_COLUMNS } from '../../identity/users/repository.js';
+import { queryRows, sql } from '../../../db/sql.js';
+import { USER_COLUMNS } from './columns.js';
 
 const MAXIMUM_MATCH_COUNT = 20;
 const HIGHEST_CODE_POINT = '\u{10FFFF}';
@@ -14,9 +13,9 @@ function buildPrefixQuery(column, prefix) {
     ORDER BY ${column} COLLATE "C" LIMIT ${MAXIMUM_MATCH_COUNT}`;
 }
 
-/** Returns the users that match any of the terms from `parseSearchTerms`, exact matches first. */
+/** Returns the users that match any of `terms` or have one of its `userIds`, exact matches first. */
 export function selectMatchingUsers(context, terms) {
-  const { emailPrefix, handlePrefix, namePrefix, walletId, reference } = terms;
+  const { emailPrefix, handlePrefix, namePrefix, walletId, userIds } = terms;
   return queryRows(
     context,
     sql`SELECT ${USER_COLUMNS} FROM users
@@ -25,22 +24,10 @@ export function selectMatchingUsers(context, terms) {
           UNION ALL (${buildPrefixQuery(sql`handle`, handlePrefix)})
           UNION ALL (${buildPrefixQuery(sql`lower(legal_name)`, sql`lower(${namePrefix})`)})
           UNION ALL SELECT id FROM users WHERE wallet_id = ${walletId}
-          UNION ALL SELECT unnest(ARRAY[user_id, to_user_id]) FROM transfers
-                    WHERE reference = ${reference}
+          UNION ALL SELECT unnest(${userIds}::uuid[])
         ))
         ORDER BY (email = ${emailPrefix} OR handle = ${handlePrefix}) IS TRUE DESC,
                  closed_at DESC NULLS FIRST, email
         LIMIT ${MAXIMUM_MATCH_COUNT}`,
-  );
-}
-
-export function selectTransferByReference(context, reference) {
-  return queryRow(context, sql`${SELECT_TRANSFERS} WHERE reference = ${reference}`);
-}
-
-export function updateFrozenState(context, { userId, isFrozen }) {
-  return executeStatement(
-    context,
-    sql`UPDATE users SET is_frozen = ${isFrozen} WHERE id = ${userId}`,
   );
 }

@@ -1,12 +1,13 @@
 import { withTransaction } from '../../../db/transaction.js';
 import { normalizeEmail } from '../users/identifiers.js';
-import { selectOpenUserByEmail } from '../users/repository.js';
 import { formatUser } from '../users/responses.js';
-import { createUser, withUserLock } from '../users/service.js';
+import { createUser, findOpenUserByEmail, withUserLock } from '../users/service.js';
 import { createAuthError } from './errors.js';
 import { hashPassword, verifyPassword } from './passwordHashing.js';
 import { deleteSession } from './repository.js';
-import { createSession } from './sessions.js';
+import { createSession } from './tokens.js';
+
+export { deleteUserSessions as endUserSessions } from './repository.js';
 
 const SIGN_UPS_PER_IP_ADDRESS = { name: 'sign_up', points: 20, durationSeconds: 3600 };
 const LOGINS_PER_IP_ADDRESS = { name: 'login_ip', points: 100, durationSeconds: 900 };
@@ -35,7 +36,7 @@ export async function logIn(context, { credentials, ipAddress }) {
 
   return withUserLock(context, id, async (transaction) => {
     // A password reset or account closure may have committed while the hash was being checked.
-    const user = await selectOpenUserByEmail(transaction, email);
+    const user = await findOpenUserByEmail(transaction, email);
     if (user?.passwordHash !== passwordHash) throw createAuthError('invalid_credentials');
     return startSession(transaction, user);
   });
@@ -50,7 +51,7 @@ export async function startSession(context, user) {
 }
 
 async function verifyCredentials(context, email, password) {
-  const user = await selectOpenUserByEmail(context, email);
+  const user = await findOpenUserByEmail(context, email);
   if (user && (await verifyPassword(user.passwordHash, password))) return user;
 
   // An unknown address costs one hash too, so the response time does not reveal it.

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { mergePlatformSubtotals } from './repository.js';
 
-export const overviewJobs = [
+export const ledgerJobs = [
   {
     name: 'merge_platform_subtotals',
     intervalMs: millisecondsInMinute,

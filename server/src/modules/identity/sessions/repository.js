@@ -1,5 +1,5 @@
 import { executeStatement, queryRow, sql } from '../../../db/sql.js';
-import { USER_COLUMNS } from '../users/repository.js';
+import { USER_COLUMNS } from '../users/columns.js';
 
 export function insertSession(context, { userId, tokenHash, expiresAt }) {
   return executeStatement(

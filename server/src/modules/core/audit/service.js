@@ -1,0 +1,4 @@
+export {
+  insertAuditEntry as recordAuditEntry,
+  selectAuditEntries as listAuditEntries,
+} from './repository.js';

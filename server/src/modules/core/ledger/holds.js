@@ -1,0 +1,39 @@
+import { sumAmounts } from '../../../utils/amounts.js';
+import { getAvailableAccount, getLockedAccount } from './accounts.js';
+import { postToLedger } from './postings.js';
+import { deleteHold, insertHold } from './repository.js';
+
+// Each function runs in a transaction that has locked the users involved. `type` is the type of its
+// posting, and `referenceId` the ID of the resource that owns the hold.
+
+/** Moves `amount` from the user's available balance to locked. Throws `insufficient_balance`. */
+export async function createHold(transaction, { type, referenceId, userId, currency, amount }) {
+  const movement = {
+    from: getAvailableAccount(userId),
+    to: getLockedAccount(userId),
+    currency,
+    amount,
+  };
+  await postToLedger(transaction, [{ type, referenceId, movements: [movement] }]);
+  await insertHold(transaction, { referenceId, userId, currency, amount });
+}
+
+/** Ends the hold: pays each `{ to, amount }` of `payments`, and returns the rest to the user. */
+export async function settleHold(transaction, { type, referenceId, payments }) {
+  const hold = await deleteHold(transaction, referenceId);
+  if (!hold) throw new Error(`No open hold has the referenceId ${referenceId}`);
+
+  const { userId, currency } = hold;
+  const remainder = {
+    to: getAvailableAccount(userId),
+    amount: hold.amount.minus(sumAmounts(payments.map(({ amount }) => amount))),
+  };
+  const from = getLockedAccount(userId);
+  const movements = [...payments, remainder].map((payment) => ({ from, currency, ...payment }));
+  await postToLedger(transaction, [{ type, referenceId, movements }]);
+}
+
+/** Ends the hold, and returns all of it to the user. */
+export function releaseHold(transaction, { type, referenceId }) {
+  return settleHold(transaction, { type, referenceId, payments: [] });
+}

@@ -1,0 +1,7 @@
+import { defineLifecycle } from '../../../utils/lifecycle.js';
+
+export const refundLifecycle = defineLifecycle('a card refund', {
+  pending: ['succeeded', 'failed'],
+  succeeded: [],
+  failed: [],
+});

@@ -1,0 +1,37 @@
+import { executeStatement, queryRows, sql } from '../../../db/sql.js';
+
+/** Moves `token` from any other session. Does nothing if the session has just been deleted. */
+export function upsertPushToken(context, { sessionId, token }) {
+  return executeStatement(
+    context,
+    sql`INSERT INTO push_tokens (token, session_id)
+        SELECT ${token}, id FROM sessions WHERE id = ${sessionId} FOR KEY SHARE
+        ON CONFLICT (token) DO UPDATE SET session_id = excluded.session_id`,
+  );
+}
+
+/** Deletes every token of the session, except `keptToken` if it is given. */
+export function deleteSessionPushTokens(context, { sessionId, keptToken }) {
+  return executeStatement(
+    context,
+    sql`DELETE FROM push_tokens
+        WHERE session_id = ${sessionId} AND token IS DISTINCT FROM ${keptToken}`,
+  );
+}
+
+export function deletePushTokens(context, tokens) {
+  return executeStatement(context, sql`DELETE FROM push_tokens WHERE token = ANY(${tokens})`);
+}
+
+/** Returns `{ token, userId, language }` for each signed-in device of `userIds` that accepts pushes. */
+export function selectPushTargets(context, userIds) {
+  return queryRows(
+    context,
+    sql`SELECT token, user_id, language
+        FROM users
+        JOIN sessions ON sessions.user_id = users.id
+        JOIN push_tokens ON push_tokens.session_id = sessions.id
+        WHERE users.id = ANY (${userIds})
+          AND is_push_enabled AND sessions.expires_at > ${context.clock.now()}`,
+  );
+}

@@ -1,0 +1,15 @@
+import { deleteSessionPushTokens, upsertPushToken } from './pushTokenRepository.js';
+
+export {
+  deletePushTokens as forgetPushTokens,
+  selectPushTargets as listPushTargets,
+} from './pushTokenRepository.js';
+
+export async function setPushToken(context, { sessionId, token }) {
+  await upsertPushToken(context, { sessionId, token });
+  await deleteSessionPushTokens(context, { sessionId, keptToken: token });
+}
+
+export async function removePushToken(context, sessionId) {
+  await deleteSessionPushTokens(context, { sessionId });
+}

@@ -1,0 +1,31 @@
+import { createCommonError } from '../../../errors.js';
+import { isExpired } from '../../../utils/dates.js';
+import { defineLifecycle } from '../../../utils/lifecycle.js';
+import { createOtcError } from './errors.js';
+import { updateOtcRequest } from './repository.js';
+
+export const otcLifecycle = defineLifecycle('an OTC request', {
+  requested: ['quoted', 'declined', 'expired'],
+  quoted: ['accepted', 'declined', 'expired'],
+  accepted: [],
+  declined: [],
+  expired: [],
+});
+
+/** Returns `request` as it stands at `now`, without waiting for the expiry job. */
+export function applyExpiry(request, now) {
+  const isOverdue = otcLifecycle.isOpen(request.status) && isExpired(request.expiresAt, now);
+  return isOverdue ? { ...request, status: 'expired', updatedAt: request.expiresAt } : request;
+}
+
+export function assertOpen(request, now) {
+  const { status } = applyExpiry(request, now);
+  if (status === 'expired' && request.quotedPrice) throw createCommonError('quote_expired');
+  if (!otcLifecycle.isOpen(status)) throw createOtcError('otc_request_closed', { status });
+}
+
+/** Applies `changes`, which include the next `status`, to a `request` that the caller has locked. */
+export function changeRequestStatus(context, request, changes) {
+  otcLifecycle.assertTransition(request.status, changes.status);
+  return updateOtcRequest(context, request.id, changes);
+}
