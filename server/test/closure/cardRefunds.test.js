@@ -11,7 +11,7 @@ import { sendTransfer } from '../support/transfers.js';
 import { getWallet } from '../support/wallets.js';
 
 const testServer = await startTestServer();
-const { clock, context, gateways, createUser, runJobs } = testServer;
+const { context, gateways, createUser, runJobs } = testServer;
 
 const requestRefund = (user) => user.post('/fundings/refunds');
 
