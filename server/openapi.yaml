@@ -40,7 +40,8 @@ tags:
   - { name: notifications, description: In-app and push notifications }
   - { name: customers, description: Customer support }
   - { name: audit, description: Operator actions }
-  - { name: overview, description: Operator queues and platform positions }
+  - { name: cases, description: What waits for staff }
+  - { name: overview, description: Platform positions }
   - { name: health, description: Probes }
 
 paths:
@@ -83,6 +84,7 @@ paths:
   /operator/transfers/{id}: { $ref: './openapi/transfers.yaml#/paths/operatorTransfer' }
   /operator/transfers/{id}/release: { $ref: './openapi/transfers.yaml#/paths/release' }
   /operator/transfers/{id}/refund: { $ref: './openapi/transfers.yaml#/paths/refund' }
+  /operator/transfers/{id}/resolve: { $ref: './openapi/transfers.yaml#/paths/resolution' }
   /operator/transfers/{id}/recheck: { $ref: './openapi/transfers.yaml#/paths/recheck' }
   /prices: { $ref: './openapi/prices.yaml#/paths/prices' }
   /prices/{asset}/history: { $ref: './openapi/prices.yaml#/paths/history' }
@@ -116,7 +118,11 @@ paths:
   /operator/customers/{id}/freeze: { $ref: './openapi/customers.yaml#/paths/freeze' }
   /operator/customers/{id}/unfreeze: { $ref: './openapi/customers.yaml#/paths/unfreeze' }
   /operator/audit-log: { $ref: './openapi/audit.yaml#/paths/auditLog' }
-  /operator/queues: { $ref: './openapi/overview.yaml#/paths/queues' }
+  /operator/queues: { $ref: './openapi/cases.yaml#/paths/queues' }
+  /operator/cases: { $ref: './openapi/cases.yaml#/paths/cases' }
+  /operator/cases/{id}: { $ref: './openapi/cases.yaml#/paths/case' }
+  /operator/cases/{id}/notes: { $ref: './openapi/cases.yaml#/paths/notes' }
+  /operator/cases/{id}/resolve: { $ref: './openapi/cases.yaml#/paths/resolution' }
   /operator/positions: { $ref: './openapi/overview.yaml#/paths/positions' }
   /health: { $ref: './openapi/health.yaml#/paths/health' }
   /ready: { $ref: './openapi/health.yaml#/paths/ready' }

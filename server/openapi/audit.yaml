@@ -40,6 +40,8 @@ schemas:
           - transfer_released
           - transfer_refunded
           - transfer_rechecked
+          - transfer_resolved
+          - case_resolved
           - account_frozen
           - account_unfrozen
           - otc_quoted

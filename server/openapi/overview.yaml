@@ -1,15 +1,4 @@
 paths:
-  queues:
-    get:
-      operationId: listQueues
-      summary: List the size and waiting time of each operator queue
-      tags: [overview]
-      responses:
-        '200':
-          description: OK
-          content: { application/json: { schema: { $ref: '#/schemas/QueueList' } } }
-        default: { $ref: './common.yaml#/responses/Error' }
-
   positions:
     get:
       operationId: listPositions
@@ -22,22 +11,6 @@ paths:
         default: { $ref: './common.yaml#/responses/Error' }
 
 schemas:
-  Queue:
-    type: object
-    additionalProperties: false
-    required: [name, count, oldestAgeSeconds]
-    properties:
-      name: { type: string, enum: [kyc, flagged_transfers, stuck_transfers, otc] }
-      count: { type: integer }
-      oldestAgeSeconds: { type: integer, nullable: true }
-
-  QueueList:
-    type: object
-    required: [items, nextCursor]
-    properties:
-      items: { type: array, items: { $ref: '#/schemas/Queue' } }
-      nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }
-
   Position:
     description: >-
       customerLiabilities is the sum of all wallet and vault balances. netPosition is the platform's

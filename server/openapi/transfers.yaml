@@ -98,6 +98,21 @@ paths:
           content: { application/json: { schema: { $ref: '#/schemas/OperatorTransfer' } } }
         default: { $ref: './common.yaml#/responses/Error' }
 
+  resolution:
+    post:
+      operationId: resolveTransfer
+      summary: Settle a processing transfer as paid out or refunded, without the provider
+      tags: [transfers]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/schemas/TransferResolution' } } }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/OperatorTransfer' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
   recheck:
     post:
       operationId: recheckTransfer
@@ -116,6 +131,13 @@ schemas:
     type: object
     required: [quoteId]
     properties: { quoteId: { $ref: './common.yaml#/schemas/Id' } }
+
+  TransferResolution:
+    type: object
+    required: [outcome, reason]
+    properties:
+      outcome: { type: string, enum: [paid_out, refunded] }
+      reason: { $ref: './common.yaml#/schemas/Reason' }
 
   TransferStatus: { type: string, enum: [created, processing, flagged, paid_out, failed, refunded] }
 

@@ -7,6 +7,7 @@ import { createPasswordRouter } from './identity/passwords/routes.js';
 import { createSessionRouter } from './identity/sessions/routes.js';
 import { createUserRouter } from './identity/users/routes.js';
 import { createAuditLogRouter } from './operations/auditLog/routes.js';
+import { createCaseRouter } from './operations/cases/routes.js';
 import { createCustomerRouter } from './operations/customers/routes.js';
 import { createOverviewRouter } from './operations/overview/routes.js';
 import { createVaultRouter } from './saving/vault/routes.js';
@@ -51,6 +52,7 @@ const ROUTER_FACTORIES = [
   createStatementRouter,
   createNotificationRouter,
   createCustomerRouter,
+  createCaseRouter,
   createAuditLogRouter,
   createOverviewRouter,
 ];

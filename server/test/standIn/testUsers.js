@@ -5,7 +5,11 @@ import { withTransaction } from '../../src/db/transaction.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../src/modules/core/ledger/accounts.js';
 import { postToLedger } from '../../src/modules/core/ledger/postings.js';
 import { protectDocument } from '../../src/modules/identity/kyc/documents.js';
-import { insertSubmission, updateSubmissionStatus } from '../../src/modules/identity/kyc/repository.js';
+import {
+  insertSubmission,
+  updateSubmissionStatus,
+} from '../../src/modules/identity/kyc/repository.js';
+import { openVerificationCase } from '../../src/modules/identity/kyc/service.js';
 import { createAuthError } from '../../src/modules/identity/sessions/errors.js';
 import { hashPassword } from '../../src/modules/identity/sessions/passwordHashing.js';
 import { startSession } from '../../src/modules/identity/sessions/service.js';
@@ -54,7 +58,9 @@ async function setKycStatus(context, userId, { kycStatus = 'none', legalName = '
   });
 
   const reason = kycStatus === 'rejected' ? REJECT_REASON : null;
-  if (kycStatus !== 'pending') {
+  if (kycStatus === 'pending') {
+    await openVerificationCase(context, { id: submissionId, userId });
+  } else {
     await updateSubmissionStatus(context, { submissionId, status: kycStatus, reason });
   }
   await setKycState(context, { userId, status: kycStatus, rejectReason: reason, legalName });

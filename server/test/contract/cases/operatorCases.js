@@ -1,20 +1,30 @@
+import { openStuckPayoutCase } from '../../support/cases.js';
 import { submitKyc } from '../../support/kyc.js';
 import { createOtcRequest } from '../../support/otc.js';
 import { sendTransfer } from '../../support/transfers.js';
 import { withResource } from './resourceCases.js';
 
 const REASON = { reason: 'Requested by phone' };
+const REFUND = { outcome: 'refunded', ...REASON };
 
 const withCustomer = (body) => withResource((user) => user, body);
 const withOtcRequest = (body) => withResource((user) => createOtcRequest(user), body);
 const withTransfer = (sendAud, body) =>
   withResource((user) => sendTransfer(user, { sendAud }), body);
+const withCase = (body) => withResource((user, server) => openStuckPayoutCase(server, user), body);
 const withSubmission = (body) =>
   withResource(async (_user, server) => submitKyc(await server.createUser()), body);
 
 /** Requests that an operator sends. The user of each case is the customer concerned. */
 export const operatorCases = [
   { name: 'GET /operator/queues' },
+  { name: 'GET /operator/cases' },
+  { name: 'GET /operator/cases/{id}', buildInput: withCase() },
+  {
+    name: 'POST /operator/cases/{id}/notes',
+    buildInput: withCase({ text: 'Called the provider' }),
+  },
+  { name: 'POST /operator/cases/{id}/resolve', buildInput: withCase(REFUND) },
   { name: 'GET /operator/positions' },
   { name: 'GET /operator/audit-log' },
   { name: 'GET /operator/customers', buildInput: ({ email }) => ({ query: { query: email } }) },
@@ -28,6 +38,7 @@ export const operatorCases = [
   { name: 'GET /operator/transfers' },
   { name: 'GET /operator/transfers/{id}', buildInput: withTransfer('100') },
   { name: 'POST /operator/transfers/{id}/recheck', buildInput: withTransfer('100') },
+  { name: 'POST /operator/transfers/{id}/resolve', buildInput: withTransfer('100', REFUND) },
   { name: 'POST /operator/transfers/{id}/release', buildInput: withTransfer('10000') },
   { name: 'POST /operator/transfers/{id}/refund', buildInput: withTransfer('10000', REASON) },
   { name: 'GET /operator/otc' },

@@ -15,8 +15,6 @@ const SELECT_FOR_OPERATOR = sql`
          ) AS duplicate_customers
   FROM kyc_submissions AS submission JOIN users ON users.id = submission.user_id`;
 
-const IS_QUEUED = sql`submission.status = 'pending' AND users.closed_at IS NULL`;
-
 export function insertSubmission(context, submission) {
   const { userId, legalName, dob, address, docType, encryptedDocNumber, docHash } = submission;
   return queryRow(
@@ -54,18 +52,9 @@ export function selectPendingSubmissions(context, { afterSequence, rowLimit }) {
   return queryRows(
     context,
     sql`${SELECT_FOR_OPERATOR}
-        WHERE ${IS_QUEUED} AND submission.sequence > ${afterSequence}
+        WHERE submission.status = 'pending' AND users.closed_at IS NULL
+          AND submission.sequence > ${afterSequence}
         ORDER BY submission.sequence LIMIT ${rowLimit}`,
-  );
-}
-
-/** Returns `{ count, oldestAt }` of the submissions that are waiting for a decision. */
-export function selectKycQueueSummary(context) {
-  return queryRow(
-    context,
-    sql`SELECT count(*), min(submitted_at) AS oldest_at
-        FROM kyc_submissions AS submission JOIN users ON users.id = submission.user_id
-        WHERE ${IS_QUEUED}`,
   );
 }
 

@@ -1,15 +1,18 @@
 import { readPage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
 import { recordAuditEntry } from '../../core/audit/service.js';
+import { closeCases } from '../../core/cases/service.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { createUserError } from '../users/errors.js';
 import { setKycState, withUserLock } from '../users/service.js';
 import { createKycError } from './errors.js';
 import { submissionLifecycle } from './lifecycle.js';
-import { selectOperatorSubmission, selectPendingSubmissions, updateSubmissionStatus } from './repository.js';
+import {
+  selectOperatorSubmission,
+  selectPendingSubmissions,
+  updateSubmissionStatus,
+} from './repository.js';
 import { formatOperatorSubmission } from './responses.js';
-
-export { selectKycQueueSummary as summarizeKycQueue } from './repository.js';
 
 export function listPendingSubmissions(context, pageQuery) {
   return readPage(
@@ -57,6 +60,13 @@ async function decideSubmission(context, decision) {
     submissionLifecycle.assertTransition(submission.status, status);
 
     await updateSubmissionStatus(transaction, decision);
+    await closeCases(transaction, {
+      types: ['verification'],
+      subjectId: submissionId,
+      outcome: status,
+      operatorId,
+      reason,
+    });
     await setKycState(transaction, { ...submission, status, rejectReason: reason });
     await recordNotifications(transaction, [{ userId, type: eventType, resourceId: submissionId }]);
     await recordAuditEntry(transaction, {

@@ -1,4 +1,5 @@
 import { getSydneyDate } from '../../../utils/dates.js';
+import { closeCases, openCase } from '../../core/cases/service.js';
 import { setKycState, withUserLock } from '../users/service.js';
 import { protectDocument } from './documents.js';
 import { createKycError } from './errors.js';
@@ -25,7 +26,19 @@ export function submitKyc(context, { userId, fields }) {
       throw createKycError('kyc_already_submitted', { kycStatus });
     }
     const submission = await insertSubmission(transaction, { userId, ...identity, ...document });
+    await openVerificationCase(transaction, submission);
     await setKycState(transaction, submission);
     return { kycStatus: submission.status, kycRejectReason: null, submission };
   });
+}
+
+export function openVerificationCase(context, { id, userId }) {
+  return openCase(context, { type: 'verification', subjectId: id, customerId: userId });
+}
+
+/** Takes the pending submission of a user who closes their account out of the queue. */
+export async function withdrawVerification(context, user) {
+  if (user.kycStatus !== 'pending') return;
+  const { id } = await selectLatestSubmission(context, user.id);
+  await closeCases(context, { types: ['verification'], subjectId: id, outcome: 'withdrawn' });
 }

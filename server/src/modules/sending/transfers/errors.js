@@ -6,6 +6,7 @@ export const createTransferError = defineErrors({
     message: 'This is over your 30-day limit. You can send up to AUD {remainingLimitAud} more.',
   },
   transfer_not_flagged: { status: 409, message: "This transfer isn't waiting for review." },
+  transfer_not_processing: { status: 409, message: "This transfer isn't waiting for its payout." },
   own_transfer: { status: 422, message: 'Another operator must review your own transfer.' },
   sender_frozen: {
     status: 409,

@@ -1,5 +1,31 @@
-import { queryRow, sql } from '../../../db/sql.js';
+import { subHours } from 'date-fns/subHours';
+import { subMinutes } from 'date-fns/subMinutes';
+import { queryRow, queryRows, sql } from '../../../db/sql.js';
 import { TRANSFER_COLUMNS } from './repository.js';
+
+const STUCK_AFTER_MINUTES = 15;
+const UNCOLLECTED_AFTER_DAYS = 30;
+
+/** A transfer with a collection code is waiting for its recipient, so it has longer. */
+export function getOverdueCondition({ clock }) {
+  const stuckBefore = subMinutes(clock.now(), STUCK_AFTER_MINUTES);
+  const uncollectedBefore = subHours(clock.now(), UNCOLLECTED_AFTER_DAYS * 24);
+  return sql`(updated_at <= ${uncollectedBefore}
+              OR collection_code IS NULL AND updated_at <= ${stuckBefore})`;
+}
+
+/** Returns the transfers that it marked. It skips one that is being settled. */
+export function markOverduePayoutsEscalated(context) {
+  return queryRows(
+    context,
+    sql`UPDATE transfers SET is_escalated = true
+        WHERE id = ANY (ARRAY(
+          SELECT id FROM transfers
+          WHERE status = 'processing' AND NOT is_escalated AND ${getOverdueCondition(context)}
+          FOR NO KEY UPDATE SKIP LOCKED))
+        RETURNING ${TRANSFER_COLUMNS}`,
+  );
+}
 
 /** Counts a submission before it is sent. Returns undefined unless the transfer is processing. */
 export function incrementAttemptCount(context, transferId) {

@@ -5,8 +5,8 @@ import { transferLifecycle } from './lifecycle.js';
 export const TRANSFER_COLUMNS = sql`
   transfers.id, transfers.sequence, user_id, quote_id, recipient_id, to_user_id, recipient,
   reference, status, timeline, send_aud, fee_aud, rate, receive_amount, flag_reason,
-  failure_reason, payout_ref, collection_code, payout_attempt_count, transfers.created_at,
-  updated_at`;
+  failure_reason, payout_ref, collection_code, payout_attempt_count, is_escalated,
+  transfers.created_at, updated_at`;
 
 /** Selects transfers with their sender as `customer`. */
 export const SELECT_TRANSFERS = sql`

@@ -1,8 +1,6 @@
-import { subMinutes } from 'date-fns/subMinutes';
-import { queryRow, queryRows, sql } from '../../../db/sql.js';
+import { queryRows, sql } from '../../../db/sql.js';
+import { getOverdueCondition } from './payoutRepository.js';
 import { SELECT_TRANSFERS, selectNewestTransfers } from './repository.js';
-
-const STUCK_AFTER_MINUTES = 15;
 
 /**
  * Lists the queue `flagged` or `stuck` oldest first, or without `queue`, all transfers newest first.
@@ -24,15 +22,6 @@ export function selectOperatorTransfers(context, { queue, userId, ...range }) {
   );
 }
 
-/** Returns `{ count, oldestAt }` for the queue `flagged` or `stuck`. */
-export function selectQueueSummary(context, queue) {
-  return queryRow(
-    context,
-    sql`SELECT count(*), min(updated_at) AS oldest_at FROM transfers
-        WHERE ${getQueueCondition(context, queue)}`,
-  );
-}
-
 // Reads one page from each party's index, since an OR would sort the user's whole history.
 function getPartyPageCondition(userId, { beforeSequence, rowLimit }) {
   const selectPageIds = (partyColumn) => sql`
@@ -43,10 +32,7 @@ function getPartyPageCondition(userId, { beforeSequence, rowLimit }) {
     (${selectPageIds(sql`user_id`)}) UNION ALL (${selectPageIds(sql`to_user_id`)})))`;
 }
 
-function getQueueCondition({ clock }, queue) {
+function getQueueCondition(context, queue) {
   if (queue === 'flagged') return sql`status = 'flagged'`;
-
-  // A transfer with a collection code is waiting for its recipient, not for the provider.
-  return sql`status = 'processing' AND collection_code IS NULL
-             AND updated_at <= ${subMinutes(clock.now(), STUCK_AFTER_MINUTES)}`;
+  return sql`status = 'processing' AND (is_escalated OR ${getOverdueCondition(context)})`;
 }

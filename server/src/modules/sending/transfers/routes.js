@@ -1,6 +1,13 @@
 import { Router } from 'express';
 import { readAttempt } from '../../core/idempotency/attempt.js';
-import { getOperatorTransfer, listOperatorTransfers, recheckTransfer, refundAfterReview, releaseAfterReview } from './reviewService.js';
+import {
+  getOperatorTransfer,
+  listOperatorTransfers,
+  recheckTransfer,
+  refundAfterReview,
+  releaseAfterReview,
+  resolveTransfer,
+} from './reviewService.js';
 import { confirmQuote, getTransfer, listTransfers, quoteTransfer } from './service.js';
 
 export function createTransferRouter(context, { requireUser, requireOperator }) {
@@ -46,6 +53,15 @@ export function createTransferRouter(context, { requireUser, requireOperator }) 
     async ({ user, params, body }, response) => {
       const input = { ...body, operatorId: user.id, transferId: params.id };
       response.json(await refundAfterReview(context, input));
+    },
+  );
+
+  router.post(
+    '/operator/transfers/:id/resolve',
+    requireOperator,
+    async ({ user, params, body }, response) => {
+      const input = { ...body, operatorId: user.id, transferId: params.id };
+      response.json(await resolveTransfer(context, input));
     },
   );
 

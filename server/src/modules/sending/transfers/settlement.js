@@ -6,6 +6,7 @@ import { recordNotifications } from '../../core/notifications/service.js';
 import { findUser } from '../../identity/users/service.js';
 import { canReceiveMoney } from '../payees/service.js';
 import { recordReceivedActivity } from './activities.js';
+import { closeTransferCases } from './escalation.js';
 import { transferLifecycle } from './lifecycle.js';
 import { updateTransferStatus } from './repository.js';
 
@@ -67,6 +68,9 @@ async function changeStatus(context, { id, status: fromStatus }, statuses, failu
   const transfer = await updateTransferStatus(context, change);
   if (!transfer) throw new Error(`Transfer ${id} no longer has status ${fromStatus}`);
 
+  if (fromStatus === 'flagged' || transfer.isEscalated) {
+    await closeTransferCases(context, transfer, { outcome: transfer.status });
+  }
   await updateActivityStatus(context, {
     resourceId: id,
     direction: 'out',

@@ -13,8 +13,6 @@ import { lockOtcRequest, selectOtcQueue } from './repository.js';
 import { formatOperatorOtcRequest } from './responses.js';
 import { OTC_RULES } from './rules.js';
 
-export { selectOtcQueueSummary as summarizeOtcQueue } from './repository.js';
-
 export async function listOtcQueue(context, { cursor, limit }) {
   const formatRequest = await createFormatter(context);
   return readPage({ cursor, limit }, (range) => selectOtcQueue(context, range), formatRequest);
@@ -42,7 +40,12 @@ export function quoteOtcRequest(context, { operatorId, otcRequestId, ...quote })
     ]);
 
     const expiresAt = addSeconds(transaction.clock.now(), expiresInSeconds);
-    return saveDecision(transaction, request, { status: 'quoted', ...prices, expiresAt });
+    return saveDecision(transaction, request, {
+      status: 'quoted',
+      ...prices,
+      expiresAt,
+      operatorId,
+    });
   });
 }
 
@@ -57,7 +60,12 @@ export function declineUnpricedRequest(context, { operatorId, otcRequestId, reas
       resourceId: otcRequestId,
       details: { asset: base, reason },
     });
-    return saveDecision(transaction, request, { status: 'declined', declinedBy: 'operator' });
+    return saveDecision(transaction, request, {
+      status: 'declined',
+      declinedBy: 'operator',
+      operatorId,
+      reason,
+    });
   });
 }
 

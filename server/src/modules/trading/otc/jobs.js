@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { expireOtcRequests } from './repository.js';
+import { expireOverdueRequests } from './service.js';
 
 export const otcJobs = [
-  { name: 'expire_otc_requests', intervalMs: millisecondsInMinute, run: expireOtcRequests },
+  { name: 'expire_otc_requests', intervalMs: millisecondsInMinute, run: expireOverdueRequests },
 ];

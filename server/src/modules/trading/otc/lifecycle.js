@@ -1,6 +1,7 @@
 import { createCommonError } from '../../../errors.js';
 import { isExpired } from '../../../utils/dates.js';
 import { defineLifecycle } from '../../../utils/lifecycle.js';
+import { closeCases } from '../../core/cases/service.js';
 import { createOtcError } from './errors.js';
 import { updateOtcRequest } from './repository.js';
 
@@ -25,7 +26,13 @@ export function assertOpen(request, now) {
 }
 
 /** Applies `changes`, which include the next `status`, to a `request` that the caller has locked. */
-export function changeRequestStatus(context, request, changes) {
+export async function changeRequestStatus(context, request, changes) {
   otcLifecycle.assertTransition(request.status, changes.status);
+  await closeRequestCase(context, request, changes);
   return updateOtcRequest(context, request.id, changes);
+}
+
+export function closeRequestCase(context, request, { status, operatorId, reason }) {
+  const resolution = { outcome: status, operatorId, reason };
+  return closeCases(context, { types: ['otc_request'], subjectId: request.id, ...resolution });
 }

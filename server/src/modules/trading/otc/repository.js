@@ -1,4 +1,4 @@
-import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
+import { queryRow, queryRows, sql } from '../../../db/sql.js';
 import { CUSTOMER_SUMMARY } from '../../identity/users/columns.js';
 
 const COLUMNS = sql`
@@ -57,15 +57,6 @@ export function selectOtcQueue(context, { afterSequence, rowLimit }) {
   );
 }
 
-/** Returns `{ count, oldestAt }` of the requests that are waiting for a price. */
-export function selectOtcQueueSummary(context) {
-  return queryRow(
-    context,
-    sql`SELECT count(*), min(created_at) AS oldest_at FROM otc_requests
-        WHERE ${getOpenCondition(context)} AND status = 'requested'`,
-  );
-}
-
 /** Sets `status`, and those of the other `changes` that are defined. */
 export function updateOtcRequest(context, otcRequestId, changes) {
   const { status, quotedPrice, referencePrice, expiresAt, declinedBy, tradeId } = changes;
@@ -86,13 +77,14 @@ export function updateOtcRequest(context, otcRequestId, changes) {
 
 /** Skips a request that another transaction has locked; the next run finds it if it is still open. */
 export function expireOtcRequests(context) {
-  return executeStatement(
+  return queryRows(
     context,
     sql`UPDATE otc_requests SET status = 'expired', updated_at = expires_at
         WHERE id IN (
           SELECT id FROM otc_requests
           WHERE ${HAS_OPEN_STATUS} AND expires_at <= ${context.clock.now()}
-          FOR NO KEY UPDATE SKIP LOCKED)`,
+          FOR NO KEY UPDATE SKIP LOCKED)
+        RETURNING ${COLUMNS}`,
   );
 }
 

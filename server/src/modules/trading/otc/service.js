@@ -3,15 +3,22 @@ import { readPage } from '../../../db/paging.js';
 import { withTransaction } from '../../../db/transaction.js';
 import { createCommonError } from '../../../errors.js';
 import { parseAmount } from '../../../utils/amounts.js';
+import { openCase } from '../../core/cases/service.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { assertCanMoveMoney } from '../../identity/users/guards.js';
 import { withUserLock } from '../../identity/users/service.js';
 import { OTC_THRESHOLD_AUD } from '../trades/rules.js';
 import { settleTrade } from '../trades/settlement.js';
 import { createOtcError } from './errors.js';
-import { assertOpen, changeRequestStatus } from './lifecycle.js';
+import { assertOpen, changeRequestStatus, closeRequestCase } from './lifecycle.js';
 import { calculateQuotedTerms } from './pricing.js';
-import { insertOtcRequest, lockOtcRequest, selectOtcRequest, selectOtcRequests } from './repository.js';
+import {
+  expireOtcRequests,
+  insertOtcRequest,
+  lockOtcRequest,
+  selectOtcRequest,
+  selectOtcRequests,
+} from './repository.js';
 import { formatOtcRequest } from './responses.js';
 import { OTC_RULES } from './rules.js';
 
@@ -34,6 +41,12 @@ export function createOtcRequest(context, { userId, base, side, amount }) {
       side,
       amountAud,
       expiresAt,
+    });
+    await openCase(transaction, {
+      type: 'otc_request',
+      subjectId: request.id,
+      customerId: userId,
+      dueAt: expiresAt,
     });
     return formatOtcRequest(request, now);
   });
@@ -73,6 +86,14 @@ export function declineOtcRequest(context, { userId, otcRequestId }) {
   return withTransaction(context, async (transaction) => {
     const request = await lockOpenRequest(transaction, { userId, otcRequestId });
     return closeRequest(transaction, request, { status: 'declined', declinedBy: 'customer' });
+  });
+}
+
+export function expireOverdueRequests(context) {
+  return withTransaction(context, async (transaction) => {
+    for (const request of await expireOtcRequests(transaction)) {
+      await closeRequestCase(transaction, request, { status: request.status });
+    }
   });
 }
 

@@ -5,6 +5,7 @@ import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accoun
 import { getBalance } from '../../core/ledger/balances.js';
 import { postToLedger } from '../../core/ledger/postings.js';
 import { refundToCards } from '../../funding/refunds/service.js';
+import { withdrawVerification } from '../../identity/kyc/service.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { endUserSessions } from '../../identity/sessions/service.js';
 import { closeUser, withUserLock } from '../../identity/users/service.js';
@@ -25,6 +26,7 @@ export async function closeAccount(context, userId) {
   await withUserLock(context, userId, async (transaction, user) => {
     assertNoBlockers(await listBlockers(transaction, user));
     await closeUser(transaction, userId);
+    await withdrawVerification(transaction, user);
     // A push token is deleted with its session.
     await endUserSessions(transaction, { userId });
   });

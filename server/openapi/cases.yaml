@@ -1,0 +1,182 @@
+paths:
+  queues:
+    get:
+      operationId: listQueues
+      summary: List the size and waiting time of each queue of cases
+      tags: [cases]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/QueueList' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  cases:
+    get:
+      operationId: listCases
+      summary: List a queue’s open cases oldest first, or all cases newest first
+      tags: [cases]
+      parameters:
+        - { name: queue, in: query, schema: { $ref: '#/schemas/QueueName' } }
+        - { name: customerId, in: query, schema: { $ref: './common.yaml#/schemas/Id' } }
+        - { $ref: './common.yaml#/parameters/Cursor' }
+        - { $ref: './common.yaml#/parameters/Limit' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/CaseList' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  case:
+    get:
+      operationId: getCase
+      summary: Get a case with its subject, notes and possible outcomes
+      tags: [cases]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Case' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  notes:
+    post:
+      operationId: addCaseNote
+      summary: Add a note that only staff see
+      tags: [cases]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/schemas/CaseNoteRequest' } } }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Case' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  resolution:
+    post:
+      operationId: resolveCase
+      summary: Close a case with one of its outcomes
+      tags: [cases]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/schemas/CaseDecision' } } }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Case' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+schemas:
+  QueueName:
+    type: string
+    enum:
+      - kyc
+      - flagged_transfers
+      - stuck_transfers
+      - otc
+
+  Queue:
+    type: object
+    additionalProperties: false
+    required: [name, count, oldestAgeSeconds]
+    properties:
+      name: { $ref: '#/schemas/QueueName' }
+      count: { type: integer }
+      oldestAgeSeconds: { type: integer, nullable: true }
+
+  QueueList:
+    type: object
+    required: [items, nextCursor]
+    properties:
+      items: { type: array, items: { $ref: '#/schemas/Queue' } }
+      nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }
+
+  CaseSummary:
+    type: object
+    required:
+      - id
+      - number
+      - type
+      - queue
+      - status
+      - subjectId
+      - customer
+      - details
+      - createdAt
+      - ageSeconds
+      - dueAt
+      - isOverdue
+      - closedAt
+      - outcome
+      - reason
+      - closedByEmail
+    properties:
+      id: { $ref: './common.yaml#/schemas/Id' }
+      number: { type: string, pattern: '^C-\d+$' }
+      type: { type: string, example: stuck_payout }
+      queue: { $ref: '#/schemas/QueueName' }
+      status: { type: string, enum: [open, closed] }
+      subjectId: { type: string }
+      customer:
+        description: A CustomerSummary, or null for a case that is about no customer.
+        type: object
+        nullable: true
+      details: { type: object, additionalProperties: true, description: Depends on the type. }
+      createdAt: { type: string, format: date-time }
+      ageSeconds: { type: integer }
+      dueAt: { type: string, format: date-time, nullable: true }
+      isOverdue: { type: boolean }
+      closedAt: { type: string, format: date-time, nullable: true }
+      outcome: { type: string, nullable: true }
+      reason: { type: string, nullable: true }
+      closedByEmail:
+        description: Null if the case ended without an operator’s decision.
+        type: string
+        nullable: true
+
+  CaseList:
+    type: object
+    required: [items, nextCursor]
+    properties:
+      items: { type: array, items: { $ref: '#/schemas/CaseSummary' } }
+      nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }
+
+  Case:
+    allOf:
+      - { $ref: '#/schemas/CaseSummary' }
+      - type: object
+        required: [subject, outcomes, notes]
+        properties:
+          subject:
+            description: The subject as it is now, such as an OperatorTransfer.
+            type: object
+            nullable: true
+          outcomes:
+            description: Empty for a closed case, and for a type with its own decision routes.
+            type: array
+            items: { type: string }
+          notes: { type: array, items: { $ref: '#/schemas/CaseNote' } }
+
+  CaseNote:
+    type: object
+    additionalProperties: false
+    required: [id, authorEmail, text, createdAt]
+    properties:
+      id: { $ref: './common.yaml#/schemas/Id' }
+      authorEmail: { type: string }
+      text: { type: string }
+      createdAt: { type: string, format: date-time }
+
+  CaseNoteRequest:
+    type: object
+    required: [text]
+    properties: { text: { type: string, maxLength: 2000, pattern: '\S' } }
+
+  CaseDecision:
+    type: object
+    required: [outcome, reason]
+    properties:
+      outcome: { type: string, maxLength: 50, description: One of the case’s outcomes. }
+      reason: { $ref: './common.yaml#/schemas/Reason' }

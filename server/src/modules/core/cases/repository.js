@@ -1,0 +1,93 @@
+import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
+
+const COLUMNS = sql`
+  id, sequence, number, type, subject_id, customer_id, details, created_at, due_at, closed_at,
+  outcome, reason, closed_by`;
+
+/** Returns undefined if the subject already has an open case of `type`. */
+export function insertCase(context, { type, subjectId, customerId, details = {}, ...dates }) {
+  const { createdAt = context.clock.now(), dueAt } = dates;
+  return queryRow(
+    context,
+    sql`INSERT INTO cases (type, subject_id, customer_id, details, created_at, due_at)
+        VALUES (${type}, ${subjectId}, ${customerId}, ${JSON.stringify(details)}, ${createdAt},
+                ${dueAt})
+        ON CONFLICT (subject_id, type) WHERE closed_at IS NULL DO NOTHING
+        RETURNING ${COLUMNS}`,
+  );
+}
+
+export function selectCase(context, caseId) {
+  return queryRow(context, sql`SELECT ${COLUMNS} FROM cases WHERE id = ${caseId}`);
+}
+
+/** Closes the subject's open cases that have one of `types`, and returns their count. */
+export function updateOpenCases(context, { types, subjectId, ...resolution }) {
+  const condition = sql`subject_id = ${subjectId} AND type = ANY (${types})`;
+  return updateOutcome(context, condition, resolution);
+}
+
+/** Closes one case. Returns 0 if it was already closed. */
+export function updateOpenCase(context, caseId, resolution) {
+  return updateOutcome(context, sql`id = ${caseId}`, resolution);
+}
+
+/** Lists the open cases of `types`, oldest first. */
+export function selectOpenCases(context, { types, customerId, afterSequence, rowLimit }) {
+  return queryRows(
+    context,
+    sql`SELECT ${COLUMNS} FROM cases
+        WHERE closed_at IS NULL AND type = ANY (${types}) AND ${getCustomerCondition(customerId)}
+          AND sequence > ${afterSequence}
+        ORDER BY sequence LIMIT ${rowLimit}`,
+  );
+}
+
+/** Lists open and closed cases, newest first. */
+export function selectNewestCases(context, { customerId, beforeSequence, rowLimit }) {
+  return queryRows(
+    context,
+    sql`SELECT ${COLUMNS} FROM cases
+        WHERE ${getCustomerCondition(customerId)} AND sequence < ${beforeSequence}
+        ORDER BY sequence DESC LIMIT ${rowLimit}`,
+  );
+}
+
+/** Returns `{ count, oldestAt }` of the open cases of `types`. */
+export function selectOpenCaseSummary(context, types) {
+  return queryRow(
+    context,
+    sql`SELECT count(*), min(created_at) AS oldest_at FROM cases
+        WHERE closed_at IS NULL AND type = ANY (${types})`,
+  );
+}
+
+export function insertNote(context, { caseId, authorId, text }) {
+  return executeStatement(
+    context,
+    sql`INSERT INTO case_notes (case_id, author_id, text, created_at)
+        VALUES (${caseId}, ${authorId}, ${text}, ${context.clock.now()})`,
+  );
+}
+
+export function selectNotes(context, caseId) {
+  return queryRows(
+    context,
+    sql`SELECT id, author_id, text, created_at FROM case_notes
+        WHERE case_id = ${caseId} ORDER BY sequence`,
+  );
+}
+
+function updateOutcome(context, condition, { outcome, reason, operatorId }) {
+  return executeStatement(
+    context,
+    sql`UPDATE cases
+        SET closed_at = ${context.clock.now()}, outcome = ${outcome}, reason = ${reason},
+            closed_by = ${operatorId}
+        WHERE closed_at IS NULL AND ${condition}`,
+  );
+}
+
+function getCustomerCondition(customerId) {
+  return customerId ? sql`customer_id = ${customerId}` : sql`true`;
+}

@@ -1,0 +1,16 @@
+import { kycCaseTypes } from '../../identity/kyc/caseTypes.js';
+import { transferCaseTypes } from '../../sending/transfers/caseTypes.js';
+import { otcCaseTypes } from '../../trading/otc/caseTypes.js';
+
+/** README.md describes an entry. The console shows the queues in the order of their first type. */
+export const CASE_TYPES = {
+  ...kycCaseTypes,
+  ...transferCaseTypes,
+  ...otcCaseTypes,
+};
+
+export const QUEUE_NAMES = [...new Set(Object.values(CASE_TYPES).map(({ queue }) => queue))];
+
+export function listQueueTypes(queueName) {
+  return Object.keys(CASE_TYPES).filter((type) => CASE_TYPES[type].queue === queueName);
+}

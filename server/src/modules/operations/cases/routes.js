@@ -1,0 +1,39 @@
+import { Router } from 'express';
+import { annotateCase, getCase, listCases, listQueues, resolveCase } from './service.js';
+
+export function createCaseRouter(context, { requireOperator }) {
+  const router = Router();
+
+  router.get('/operator/queues', requireOperator, async (_request, response) => {
+    response.json(await listQueues(context));
+  });
+
+  router.get('/operator/cases', requireOperator, async ({ query }, response) => {
+    response.json(await listCases(context, query));
+  });
+
+  router.get('/operator/cases/:id', requireOperator, async ({ params }, response) => {
+    response.json(await getCase(context, params.id));
+  });
+
+  router.post(
+    '/operator/cases/:id/notes',
+    requireOperator,
+    async ({ user, params, body }, response) => {
+      const input = { text: body.text, operatorId: user.id, caseId: params.id };
+      response.json(await annotateCase(context, input));
+    },
+  );
+
+  router.post(
+    '/operator/cases/:id/resolve',
+    requireOperator,
+    async ({ user, params, body }, response) => {
+      response.json(
+        await resolveCase(context, { ...body, operatorId: user.id, caseId: params.id }),
+      );
+    },
+  );
+
+  return router;
+}

@@ -1,0 +1,92 @@
+import { readPage, toSinglePage } from '../../../db/paging.js';
+import { createCommonError } from '../../../errors.js';
+import { getSecondsSince } from '../../../utils/dates.js';
+import {
+  addCaseNote,
+  findCase,
+  listCaseNotes,
+  listNewestCases,
+  listOpenCases,
+  recordCaseDecision,
+  summarizeOpenCases,
+} from '../../core/cases/service.js';
+import { listUsers, withUserLock } from '../../identity/users/service.js';
+import { CASE_TYPES, listQueueTypes, QUEUE_NAMES } from './caseTypes.js';
+import { formatCase, formatCaseSummary } from './responses.js';
+
+export async function listQueues(context) {
+  await openDueCases(context);
+  const queues = [];
+  for (const name of QUEUE_NAMES) {
+    const { count, oldestAt } = await summarizeOpenCases(context, listQueueTypes(name));
+    const oldestAgeSeconds = oldestAt && getSecondsSince(oldestAt, context.clock.now());
+    queues.push({ name, count, oldestAgeSeconds });
+  }
+  return toSinglePage(queues);
+}
+
+/** Lists the open cases of `queue` oldest first, or without it, all cases newest first. */
+export async function listCases(context, { queue, customerId, ...pageQuery }) {
+  await openDueCases(context);
+  const selectCases = (range) =>
+    queue
+      ? listOpenCases(context, { types: listQueueTypes(queue), customerId, ...range })
+      : listNewestCases(context, { customerId, ...range });
+
+  const page = await readPage(pageQuery, selectCases, (staffCase) => staffCase);
+  const usersById = await loadUsersById(context, page.items.flatMap(listUserIds));
+  const now = context.clock.now();
+  return { ...page, items: page.items.map((item) => formatCaseSummary(item, { usersById, now })) };
+}
+
+export async function getCase(context, caseId) {
+  const staffCase = await loadCase(context, caseId);
+  const { loadSubject } = CASE_TYPES[staffCase.type];
+  const subject = loadSubject ? await loadSubject(context, staffCase.subjectId) : null;
+  const notes = await listCaseNotes(context, caseId);
+  const authorIds = notes.map(({ authorId }) => authorId);
+  const usersById = await loadUsersById(context, [...listUserIds(staffCase), ...authorIds]);
+  return formatCase(staffCase, { subject, notes, usersById, now: context.clock.now() });
+}
+
+export async function annotateCase(context, { operatorId, caseId, text }) {
+  await loadCase(context, caseId);
+  await addCaseNote(context, { caseId, authorId: operatorId, text: text.trim() });
+  return getCase(context, caseId);
+}
+
+/** Closes a case and runs the handler of its outcome, both or neither. */
+export async function resolveCase(context, { caseId, ...request }) {
+  const staffCase = await loadCase(context, caseId);
+  const { outcomes = {} } = CASE_TYPES[staffCase.type];
+  if (!Object.hasOwn(outcomes, request.outcome)) {
+    throw createCommonError('invalid_request', { field: 'outcome' });
+  }
+
+  const decision = { ...request, reason: request.reason.trim() };
+  await withUserLock(context, staffCase.customerId, async (transaction) => {
+    await recordCaseDecision(transaction, staffCase, decision);
+    await outcomes[decision.outcome]?.(transaction, staffCase, decision);
+  });
+  return getCase(context, caseId);
+}
+
+// This runs in the API, so that staff see what is overdue even while no worker runs.
+async function openDueCases(context) {
+  for (const caseType of Object.values(CASE_TYPES)) await caseType.openDueCases?.(context);
+}
+
+async function loadCase(context, caseId) {
+  const staffCase = await findCase(context, caseId);
+  if (!staffCase) throw createCommonError('not_found');
+  return staffCase;
+}
+
+function listUserIds({ customerId, closedBy }) {
+  return [customerId, closedBy];
+}
+
+async function loadUsersById(context, userIds) {
+  const users = await listUsers(context, userIds);
+  return new Map(users.map((user) => [user.id, user]));
+}

@@ -1,0 +1,24 @@
+import { withTransaction } from '../../../db/transaction.js';
+import { closeCases, openCase } from '../../core/cases/service.js';
+import { markOverduePayoutsEscalated } from './payoutRepository.js';
+
+const WAITING_CASE_TYPES = ['flagged_transfer', 'stuck_payout', 'uncollected_cash'];
+
+export function openTransferCase(context, type, { id, userId, updatedAt }) {
+  return openCase(context, { type, subjectId: id, customerId: userId, createdAt: updatedAt });
+}
+
+/** Closes the cases that waited for `transfer` to leave its previous status. */
+export function closeTransferCases(context, transfer, resolution) {
+  return closeCases(context, { types: WAITING_CASE_TYPES, subjectId: transfer.id, ...resolution });
+}
+
+/** Opens a case for each payout that has been processing for too long. */
+export function escalateOverduePayouts(context) {
+  return withTransaction(context, async (transaction) => {
+    for (const transfer of await markOverduePayoutsEscalated(transaction)) {
+      const type = transfer.collectionCode ? 'uncollected_cash' : 'stuck_payout';
+      await openTransferCase(transaction, type, transfer);
+    }
+  });
+}
