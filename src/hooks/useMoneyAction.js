@@ -1,10 +1,10 @@
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectIsOnline } from '../features/networkSlice';
 import { submitMoneyAction } from '../services/moneyActions';
 import { useCurrentUser } from './useCurrentUser';
 import { useDeviceServices } from './useDeviceServices';
+import { useSubmit } from './useSubmit';
 
 const AUTHENTICATION_OUTCOMES = {
   cancelled: {},
@@ -23,31 +23,24 @@ export function useMoneyDisabledReason() {
 }
 
 /**
- * Provides `submit(request, { promptMessage })`, the only way for a screen to move money. With a
- * `promptMessage`, the user first passes the biometric or passcode check. It resolves to a
- * MoneyOutcome: `{ data }`, `{ error }`, or `{}` for a cancellation or a repeated tap.
+ * useSubmit for moving money. `submit(request, options)` takes a MoneyRequest, and resolves when its
+ * outcome is known. With `options.promptMessage`, the user first passes the biometric or passcode
+ * check.
  */
 export function useMoneyAction() {
   const dispatch = useDispatch();
   const { authenticate } = useDeviceServices();
   const disabledReason = useMoneyDisabledReason();
-  const [isSubmitting, setIsSubmitting] = useState(false);
-  // A second tap can arrive before the state update has disabled the button.
-  const isSubmittingRef = useRef(false);
+  const submission = useSubmit();
 
-  async function submit(request, { promptMessage } = {}) {
-    if (isSubmittingRef.current) return {};
-    isSubmittingRef.current = true;
-    setIsSubmitting(true);
-    try {
-      const authentication = promptMessage ? await authenticate({ promptMessage }) : 'succeeded';
-      if (authentication !== 'succeeded') return AUTHENTICATION_OUTCOMES[authentication];
-      return await dispatch(submitMoneyAction(request));
-    } finally {
-      isSubmittingRef.current = false;
-      setIsSubmitting(false);
-    }
+  async function sendRequest(request, promptMessage) {
+    const authentication = promptMessage ? await authenticate({ promptMessage }) : 'succeeded';
+    if (authentication !== 'succeeded') return AUTHENTICATION_OUTCOMES[authentication];
+    return dispatch(submitMoneyAction(request));
   }
 
-  return { submit, isSubmitting, disabledReason };
+  const submit = (request, { promptMessage, ...options } = {}) =>
+    submission.submit(() => sendRequest(request, promptMessage), options);
+
+  return { ...submission, submit, disabledReason };
 }

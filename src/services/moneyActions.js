@@ -7,6 +7,7 @@ import {
   moneyActionStatusChanged,
   selectMoneyAction,
 } from '../features/moneyActionSlice';
+import { isResponseLost } from '../utils/lostResponses';
 import { api } from './api';
 import { baseQuery } from './baseQuery';
 
@@ -19,9 +20,6 @@ import { baseQuery } from './baseQuery';
  *
  * @typedef {{ data?: object, error?: object }} MoneyOutcome Empty if the user cancelled.
  */
-
-// A proxy answers 408 and 5xx without knowing whether the server committed.
-const isOutcomeUnknown = ({ status }) => status === null || status === 408 || status >= 500;
 
 function settleMoneyAction(outcome) {
   return async (dispatch, _getState, { deviceServices }) => {
@@ -57,7 +55,7 @@ function postMoneyAction() {
       })),
     );
     if (!result) return null;
-    if (result.error && isOutcomeUnknown(result.error)) {
+    if (result.error && isResponseLost(result.error)) {
       dispatch(moneyActionStatusChanged('checking'));
       return null;
     }

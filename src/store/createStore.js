@@ -8,6 +8,7 @@ import { preferencesSlice } from '../features/preferencesSlice';
 import { priceCacheSlice } from '../features/priceCacheSlice';
 import { sessionSlice } from '../features/sessionSlice';
 import { sheetQueueSlice } from '../features/sheetQueueSlice';
+import { submissionsSlice } from '../features/submissionsSlice';
 import { api } from '../services/api';
 import { createSessionMiddleware } from './createSessionMiddleware';
 
@@ -20,6 +21,7 @@ const rootReducer = combineSlices(
   priceCacheSlice,
   sessionSlice,
   sheetQueueSlice,
+  submissionsSlice,
 );
 
 // AsyncStorage is not encrypted, so it holds no account data.

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsScreenSubmitting } from '../../hooks/useSubmit';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
@@ -9,9 +10,10 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 export function DiscardGuard({ isDirty }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isSubmitting = useIsScreenSubmitting();
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(isDirty, ({ data: { action } }) => {
+  usePreventRemove(isDirty && !isSubmitting, ({ data: { action } }) => {
     if (BACK_ACTION_TYPES.includes(action.type)) setBlockedAction(action);
     else navigation.dispatch(action);
   });

@@ -2,6 +2,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectIsOnline } from '../../features/networkSlice';
+import { useIsScreenSubmitting } from '../../hooks/useSubmit';
 import { Button } from '../buttons/Button';
 import { FooterHint } from './FooterHint';
 import { Notice } from '../feedback/Notice';
@@ -10,7 +11,8 @@ import { Notice } from '../feedback/Notice';
 export function FormFooter({ control, label, onSubmit }) {
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
-  const { errors, isSubmitting } = useFormState({ control });
+  const isSubmitting = useIsScreenSubmitting();
+  const { errors } = useFormState({ control });
   return (
     <>
       {isOnline ? (

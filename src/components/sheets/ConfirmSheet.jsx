@@ -4,7 +4,7 @@ import { Notice } from '../feedback/Notice';
 import { Sheet } from './Sheet';
 import { Text } from '../text/Text';
 
-/** Asks before an action. `children` holds any details or fields. */
+/** Asks before an action. `children` holds any details or fields. It stays open while `isLoading`. */
 export function ConfirmSheet({
   isVisible,
   title,
@@ -20,7 +20,7 @@ export function ConfirmSheet({
 }) {
   const { t } = useTranslation();
   return (
-    <Sheet isVisible={isVisible} title={title} onClose={onClose}>
+    <Sheet isVisible={isVisible} title={title} onClose={isLoading ? undefined : onClose}>
       <Text color="textSecondary">{message}</Text>
       {children}
       <Notice tone="negative" message={errorMessage} />
@@ -31,7 +31,12 @@ export function ConfirmSheet({
         onPress={onConfirm}
         className="mt-2"
       />
-      <Button variant="muted" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
+      <Button
+        variant="muted"
+        label={cancelLabel ?? t('common.cancel')}
+        isDisabled={isLoading}
+        onPress={onClose}
+      />
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useFormErrors } from '../../hooks/useFormErrors';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { showSuccessToast } from '../../utils/toasts';
 import { Chip } from '../buttons/Chip';
 import { ConfirmSheet } from './ConfirmSheet';
@@ -55,6 +55,8 @@ function ReasonField({ form, suggestions }) {
  *   `success`, each interpolated with `textParams`.
  * @param {{ label: string, reason: string }[]} [props.suggestions] Reasons that one tap fills in.
  * @param {(reason: string) => Promise<{ error?: object }>} props.onSubmit
+ * @param {() => Promise<object | null>} [props.findResult] As for useSubmit.
+ * @param {(data: object) => void} [props.onSuccess] Runs once the screen is focused.
  */
 export function DecisionSheet({
   textKey,
@@ -62,13 +64,13 @@ export function DecisionSheet({
   isReasonRequired,
   suggestions,
   onSubmit,
+  findResult,
   onSuccess,
   onClose,
   ...sheetProps
 }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { reason: '' } });
-  const { showApiError, formErrorMessage } = useFormErrors(form);
   const getText = (name) => t(`${textKey}.${name}`, textParams);
 
   function closeSheet() {
@@ -76,17 +78,17 @@ export function DecisionSheet({
     onClose();
   }
 
-  const submitDecision = form.handleSubmit(async ({ reason }) => {
-    const { error } = await onSubmit(reason.trim());
-    if (error) {
-      showApiError(error);
-      return;
-    }
+  function finishDecision() {
     form.reset();
     onClose();
     showSuccessToast(getText('success'));
-    onSuccess?.();
-  });
+  }
+
+  const { submitForm, isSubmitting, formErrorMessage } = useFormSubmit(
+    form,
+    ({ reason }) => onSubmit(reason.trim()),
+    { findResult, onSuccess: finishDecision, navigate: onSuccess },
+  );
 
   return (
     <ConfirmSheet
@@ -94,8 +96,8 @@ export function DecisionSheet({
       message={getText('message')}
       confirmLabel={getText('confirm')}
       errorMessage={formErrorMessage}
-      isLoading={form.formState.isSubmitting}
-      onConfirm={submitDecision}
+      isLoading={isSubmitting}
+      onConfirm={submitForm}
       onClose={closeSheet}
       {...sheetProps}
     >

@@ -7,29 +7,27 @@ import { FooterHint } from '../../components/forms/FooterHint';
 import { Notice } from '../../components/feedback/Notice';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { CLOSURE_REQUESTS } from '../../services/closureApi';
-import { getErrorMessage } from '../../utils/getErrorMessage';
 import { BlockerList } from './BlockerList';
 
 /** Asks for consent, then submits the request that `action` names in CLOSURE_REQUESTS. */
 export function ClearBlockersButton({ action, blockers, variant }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { submit, isSubmitting, disabledReason } = useMoneyAction();
+  const { submit, isSubmitting, errorMessage, disabledReason } = useMoneyAction();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [error, setError] = useState(null);
   const label = t(`account.actions.${action}.label`);
 
-  async function submitRequest() {
+  function submitRequest() {
     setIsSheetVisible(false);
-    setError(null);
-    const outcome = await submit(CLOSURE_REQUESTS[action], { promptMessage: label });
-    if (outcome.error) setError(outcome.error);
-    if (outcome.data) navigation.navigate('ClosureStepResult', { action });
+    submit(CLOSURE_REQUESTS[action], {
+      promptMessage: label,
+      navigate: () => navigation.navigate('ClosureStepResult', { action }),
+    });
   }
 
   return (
     <>
-      <Notice tone="negative" message={error ? getErrorMessage(t, error) : null} />
+      <Notice tone="negative" message={errorMessage} />
       <FooterHint message={disabledReason} />
       <Button
         isCompact

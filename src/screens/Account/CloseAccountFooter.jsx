@@ -6,26 +6,25 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { FooterHint } from '../../components/forms/FooterHint';
 import { selectIsOnline } from '../../features/networkSlice';
 import { sessionEnded } from '../../features/sessionSlice';
+import { useSubmit } from '../../hooks/useSubmit';
 import { useCloseAccountMutation } from '../../services/closureApi';
-import { getErrorMessage } from '../../utils/getErrorMessage';
 import { showSuccessToast } from '../../utils/toasts';
 
 export function CloseAccountFooter({ canClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
-  const [closeAccount, { isLoading, error, reset }] = useCloseAccountMutation();
+  const [closeAccount] = useCloseAccountMutation();
+  const { submit, isSubmitting, errorMessage, clearError } = useSubmit();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isDisabled = !isOnline || !canClose;
 
   function openSheet() {
-    reset();
+    clearError();
     setIsSheetVisible(true);
   }
 
-  async function confirmClosure() {
-    const result = await closeAccount();
-    if (result.error) return;
+  function endSession() {
     dispatch(sessionEnded());
     showSuccessToast(t('account.close.closed'));
   }
@@ -48,9 +47,9 @@ export function CloseAccountFooter({ canClose }) {
         message={t('account.close.consequence')}
         confirmLabel={t('account.close.confirm')}
         cancelLabel={t('account.close.cancel')}
-        errorMessage={error ? getErrorMessage(t, error) : null}
-        isLoading={isLoading}
-        onConfirm={confirmClosure}
+        errorMessage={errorMessage}
+        isLoading={isSubmitting}
+        onConfirm={() => submit(closeAccount, { onSuccess: endSession })}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

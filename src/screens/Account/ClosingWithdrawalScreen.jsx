@@ -62,13 +62,14 @@ export function ClosingWithdrawalScreen({ navigation }) {
   const { showApiError, formErrorMessage } = useFormErrors(form);
   const { submit, isSubmitting, disabledReason } = useMoneyAction();
 
-  const submitForm = form.handleSubmit(async (bankAccount) => {
-    const { data: transfer, error } = await submit(createClosingWithdrawalRequest(bankAccount), {
+  const submitForm = form.handleSubmit((bankAccount) =>
+    submit(createClosingWithdrawalRequest(bankAccount), {
       promptMessage: t('account.withdrawal.submit'),
-    });
-    if (error) showApiError(error);
-    if (transfer) navigation.replace('ClosureStepResult', { action: 'withdraw', transfer });
-  });
+      navigate: (transfer) =>
+        navigation.replace('ClosureStepResult', { action: 'withdraw', transfer }),
+      onError: showApiError,
+    }),
+  );
 
   const footer = (
     <>

@@ -5,7 +5,7 @@ import { FormFooter } from '../../components/forms/FormFooter';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { Text } from '../../components/text/Text';
 import { TextButton } from '../../components/buttons/TextButton';
-import { useFormErrors } from '../../hooks/useFormErrors';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { AuthScreen } from './AuthScreen';
 
 export const EMPTY_CREDENTIALS = { email: '', password: '' };
@@ -19,15 +19,11 @@ export function CredentialsForm({
   isNewPassword,
   alternative,
   onSubmit,
+  findResult,
   children,
 }) {
   const { t } = useTranslation();
-  const { showApiError } = useFormErrors(form);
-
-  const submitForm = form.handleSubmit(async (credentials) => {
-    const { error } = await onSubmit(credentials);
-    if (error) showApiError(error);
-  });
+  const { submitForm } = useFormSubmit(form, onSubmit, { findResult });
 
   return (
     <AuthScreen

@@ -1,12 +1,13 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSignUpMutation } from '../../services/authApi';
+import { useSignInMutation, useSignUpMutation } from '../../services/authApi';
 import { CredentialsForm, EMPTY_CREDENTIALS } from './CredentialsForm';
 
 export function SignUpScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const form = useForm({ defaultValues: EMPTY_CREDENTIALS });
   const [signUp] = useSignUpMutation();
+  const [signIn] = useSignInMutation();
 
   return (
     <CredentialsForm
@@ -21,6 +22,7 @@ export function SignUpScreen({ navigation }) {
         onPress: () => navigation.replace('SignIn'),
       }}
       onSubmit={(credentials) => signUp({ ...credentials, language: i18n.language })}
+      findResult={signIn}
     />
   );
 }

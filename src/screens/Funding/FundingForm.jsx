@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Big from 'big.js';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,7 +15,6 @@ import { useAmountField } from '../../hooks/useAmountField';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { createFundingRequest } from '../../services/fundingsApi';
-import { getErrorMessage } from '../../utils/getErrorMessage';
 import { useOpenCheckout } from './useOpenCheckout';
 
 const PRESET_AMOUNTS_AUD = ['50', '100', '200', '500'];
@@ -32,8 +30,7 @@ export function FundingForm({ limits, balanceAud, initialAmountAud, returnTo }) 
   const navigation = useNavigation();
   const { formatAud, formatAmountInput } = useFormatters();
   const openCheckout = useOpenCheckout();
-  const { submit, isSubmitting, disabledReason } = useMoneyAction();
-  const [submitError, setSubmitError] = useState();
+  const { submit, isSubmitting, errorMessage, disabledReason } = useMoneyAction();
   const { control } = useForm({
     defaultValues: { amountAud: formatAmountInput(initialAmountAud) },
   });
@@ -43,19 +40,17 @@ export function FundingForm({ limits, balanceAud, initialAmountAud, returnTo }) 
   const blockingReason =
     disabledReason ?? (isAmountValid ? null : t('errors.funding_amount_out_of_range', limits));
 
-  async function startPayment() {
-    const { data: funding, error } = await submit(createFundingRequest(amount.value));
-    setSubmitError(error);
-    if (!funding) return;
-
+  function showCheckout(funding) {
     navigation.replace('FundingResult', { fundingId: funding.id, returnTo });
     // A result recovered by its idempotency key has no checkoutUrl; the next screen fetches it.
     if (funding.checkoutUrl) openCheckout(funding.checkoutUrl);
   }
 
+  const startPayment = () => submit(createFundingRequest(amount.value), { navigate: showCheckout });
+
   const footer = (
     <>
-      {submitError ? <Notice tone="negative" message={getErrorMessage(t, submitError)} /> : null}
+      <Notice tone="negative" message={errorMessage} />
       <FooterHint message={blockingReason} />
       <Button
         icon="card-outline"

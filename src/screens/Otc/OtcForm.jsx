@@ -17,7 +17,7 @@ import { ASSET_CODES, ASSETS } from '../../constants/currencies';
 import { useAmountField } from '../../hooks/useAmountField';
 import { useCustomerDisabledReason } from '../../hooks/useCustomerDisabledReason';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useFormErrors } from '../../hooks/useFormErrors';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useCreateOtcRequestMutation } from '../../services/otcApi';
 import { CustodyNotice } from '../../components/trading/CustodyNotice';
 import { createSelection } from '../../utils/tradeOrder';
@@ -47,15 +47,14 @@ export function OtcForm({ config, balances, params }) {
 
   const form = useForm({ defaultValues: useDefaultValues(params) });
   const { control, formState } = form;
-  const { showApiError, formErrorMessage } = useFormErrors(form);
   const { base, side } = useWatch({ control });
   const amount = useAmountField({ control, name: 'amount', currency: 'AUD' });
 
-  const submitRequest = form.handleSubmit(async () => {
-    const { data, error } = await createRequest({ base, side, amount: amount.value });
-    if (error) showApiError(error);
-    else navigation.replace('OtcDetail', { otcRequestId: data.id });
-  });
+  const { submitForm, isSubmitting, formErrorMessage } = useFormSubmit(
+    form,
+    () => createRequest({ base, side, amount: amount.value }),
+    { navigate: ({ id }) => navigation.replace('OtcDetail', { otcRequestId: id }) },
+  );
 
   const isBelowThreshold = new Big(amount.value ?? 0).lt(thresholdAud);
   const disabledReason =
@@ -69,8 +68,8 @@ export function OtcForm({ config, balances, params }) {
       <Button
         label={t('otc.form.submit')}
         isDisabled={disabledReason !== null}
-        isLoading={formState.isSubmitting}
-        onPress={submitRequest}
+        isLoading={isSubmitting}
+        onPress={submitForm}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { useIsExpired } from '../../hooks/useDeadline';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { useIsScreenSubmitting } from '../../hooks/useSubmit';
 import { useGetOtcRequestQuery, useOtcRequestState } from '../../services/otcApi';
 import { isRequestOpen } from './otcStatus';
 
@@ -14,8 +15,10 @@ export function useLiveOtcRequest(otcRequestId) {
     usePollingOptions(POLLING_INTERVAL_MS, { isEnabled }),
   );
   const isExpired = useIsExpired(request?.deadlineMs);
+  // An acceptance in flight may have reached the server before the deadline.
+  const isSubmitting = useIsScreenSubmitting();
 
-  if (!isExpired) return query;
+  if (!isExpired || isSubmitting) return query;
   return {
     ...query,
     currentData: { ...request, status: 'expired', updatedAt: request.quoteExpiresAt },

@@ -3,28 +3,32 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { IconButton } from '../../components/buttons/IconButton';
+import { useSubmit } from '../../hooks/useSubmit';
 import { useDeleteRecipientMutation } from '../../services/recipientsApi';
-import { getErrorMessage } from '../../utils/getErrorMessage';
 import { showSuccessToast } from '../../utils/toasts';
 
 export function DeleteRecipientButton({ recipient }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [deleteRecipient, { error, isLoading, reset }] = useDeleteRecipientMutation();
+  const [deleteRecipient] = useDeleteRecipientMutation();
+  const { submit, isSubmitting, errorMessage, clearError } = useSubmit();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function closeSheet() {
     setIsSheetVisible(false);
-    reset();
+    clearError();
   }
 
-  async function confirmDeletion() {
-    const result = await deleteRecipient(recipient.id);
-    if (result.error) return;
+  function finishDeletion() {
     closeSheet();
     showSuccessToast(t('recipients.deletion.deleted'));
-    navigation.popTo('Recipients', undefined, { merge: true });
   }
+
+  const confirmDeletion = () =>
+    submit(() => deleteRecipient(recipient.id), {
+      onSuccess: finishDeletion,
+      navigate: () => navigation.popTo('Recipients', undefined, { merge: true }),
+    });
 
   return (
     <>
@@ -36,11 +40,11 @@ export function DeleteRecipientButton({ recipient }) {
       <ConfirmSheet
         isDestructive
         isVisible={isSheetVisible}
-        isLoading={isLoading}
+        isLoading={isSubmitting}
         title={t('recipients.deletion.title')}
         message={t('recipients.deletion.message', { name: recipient.name })}
         confirmLabel={t('recipients.deletion.confirm')}
-        errorMessage={error && getErrorMessage(t, error)}
+        errorMessage={errorMessage}
         onConfirm={confirmDeletion}
         onClose={closeSheet}
       />

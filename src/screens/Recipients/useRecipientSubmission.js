@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormErrors } from '../../hooks/useFormErrors';
+import { useSubmit } from '../../hooks/useSubmit';
 import {
   useCheckRecipientNameMutation,
   useSaveRecipientMutation,
@@ -18,26 +19,28 @@ export function useRecipientSubmission({ form, recipientId }) {
   const [checkRecipientName] = useCheckRecipientNameMutation();
   const [saveRecipient] = useSaveRecipientMutation();
   const { showApiError } = useFormErrors(form);
+  const { submit } = useSubmit();
   const [nameCheck, setNameCheck] = useState(null);
 
-  async function saveValues(values) {
-    setNameCheck(null);
-    const { data: recipient, error } = await saveRecipient({ recipientId, data: values });
-    if (error) {
-      showApiError(error);
-      return;
-    }
-    showSuccessToast(t('recipients.form.saved'));
+  function leaveForm(recipient) {
     const isOpenedFromList = navigation.getState().routes.at(-2).name === 'Recipients';
     if (isOpenedFromList) navigation.popTo('Recipients', undefined, { merge: true });
     else navigation.replace('SendQuote', { recipientId: recipient.id });
   }
 
+  function saveValues(values) {
+    setNameCheck(null);
+    return submit(() => saveRecipient({ recipientId, data: values }), {
+      onSuccess: () => showSuccessToast(t('recipients.form.saved')),
+      navigate: leaveForm,
+      onError: showApiError,
+    });
+  }
+
   async function checkValues(values) {
-    const { data, error } = await checkRecipientName(values);
-    if (error) showApiError(error);
-    else if (data.result === 'unavailable') await saveValues(values);
-    else setNameCheck({ ...data, values });
+    const { data } = await submit(() => checkRecipientName(values), { onError: showApiError });
+    if (data?.result === 'unavailable') await saveValues(values);
+    else if (data) setNameCheck({ ...data, values });
   }
 
   return {

@@ -6,7 +6,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { TextField } from '../../components/forms/TextField';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useFormErrors } from '../../hooks/useFormErrors';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useUpdateMeMutation } from '../../services/usersApi';
 import { showSuccessToast } from '../../utils/toasts';
 import { FormIntro } from './FormIntro';
@@ -15,17 +15,11 @@ export function ChangeHandleScreen({ navigation }) {
   const { t } = useTranslation();
   const { handle } = useCurrentUser();
   const form = useForm({ defaultValues: { handle } });
-  const { showApiError } = useFormErrors(form);
   const [updateMe] = useUpdateMeMutation();
 
-  const submitForm = form.handleSubmit(async (values) => {
-    const { data: user, error } = await updateMe(values);
-    if (error) {
-      showApiError(error);
-      return;
-    }
-    showSuccessToast(t('settings.handle.changed', { handle: user.handle }));
-    navigation.popTo('Settings');
+  const { submitForm } = useFormSubmit(form, updateMe, {
+    onSuccess: (user) => showSuccessToast(t('settings.handle.changed', { handle: user.handle })),
+    navigate: () => navigation.popTo('Settings'),
   });
 
   return (

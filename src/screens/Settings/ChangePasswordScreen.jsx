@@ -4,7 +4,7 @@ import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { FormFooter } from '../../components/forms/FormFooter';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { Screen } from '../../components/layout/Screen';
-import { useFormErrors } from '../../hooks/useFormErrors';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useChangePasswordMutation } from '../../services/passwordsApi';
 import { showSuccessToast } from '../../utils/toasts';
 import { FormIntro } from './FormIntro';
@@ -12,17 +12,13 @@ import { FormIntro } from './FormIntro';
 export function ChangePasswordScreen({ navigation }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
-  const { showApiError } = useFormErrors(form);
   const [changePassword] = useChangePasswordMutation();
 
-  const submitForm = form.handleSubmit(async (passwords) => {
-    const { error } = await changePassword(passwords);
-    if (error) {
-      showApiError(error);
-      return;
-    }
-    showSuccessToast(t('settings.password.changed'));
-    navigation.popTo('Settings');
+  const { submitForm } = useFormSubmit(form, changePassword, {
+    // The server accepts the new password as the current one only if the change took effect.
+    findResult: ({ newPassword }) => changePassword({ currentPassword: newPassword, newPassword }),
+    onSuccess: () => showSuccessToast(t('settings.password.changed')),
+    navigate: () => navigation.popTo('Settings'),
   });
 
   return (

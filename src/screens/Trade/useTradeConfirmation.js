@@ -14,12 +14,12 @@ export function useTradeConfirmation(order, onTraded) {
   const [isAwaitingQuote, setIsAwaitingQuote] = useState(false);
   const [failure, setFailure] = useState(null);
 
-  async function submitQuote({ id }) {
-    const promptMessage = getTicketTitle(t, order);
-    const { data, error } = await submit(buildTradeRequest(id), { promptMessage });
-    if (data) onTraded(data);
-    if (error) setFailure({ order, message: getErrorMessage(t, error) });
-  }
+  const submitQuote = ({ id }) =>
+    submit(buildTradeRequest(id), {
+      promptMessage: getTicketTitle(t, order),
+      navigate: onTraded,
+      onError: (error) => setFailure({ order, message: getErrorMessage(t, error) }),
+    });
 
   async function confirmTrade(displayedPrice) {
     setFailure(null);

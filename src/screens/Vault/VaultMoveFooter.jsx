@@ -27,11 +27,12 @@ export function VaultMoveFooter({ form }) {
   const accountRestriction = direction === 'deposit' ? customerDisabledReason : moneyDisabledReason;
   const disabledReason = accountRestriction ?? getAmountRestriction(t, form);
 
-  async function submitMove() {
+  function submitMove() {
     setFailure(null);
-    const { data, error } = await submit(buildVaultMoveRequest(move));
-    if (data) showResult('VaultMoveResult', { move: data });
-    if (error) setFailure({ move, message: getErrorMessage(t, error) });
+    submit(buildVaultMoveRequest(move), {
+      navigate: (completedMove) => showResult('VaultMoveResult', { move: completedMove }),
+      onError: (error) => setFailure({ move, message: getErrorMessage(t, error) }),
+    });
   }
 
   return (

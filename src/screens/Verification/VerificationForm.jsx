@@ -7,7 +7,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { TextField } from '../../components/forms/TextField';
-import { useFormErrors } from '../../hooks/useFormErrors';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSubmitKycMutation } from '../../services/kycApi';
 import { AddressFields } from './AddressFields';
 import { DateOfBirthField } from './DateOfBirthField';
@@ -27,13 +27,8 @@ export function VerificationForm({ previousSubmission = EMPTY_SUBMISSION, notice
   const { legalName, dob, address, docType } = previousSubmission;
   const form = useForm({ defaultValues: { legalName, dob, address, docType, docNumber: '' } });
   const { control, formState, setFocus } = form;
-  const { showApiError } = useFormErrors(form);
+  const { submitForm } = useFormSubmit(form, submitKyc);
   const hasFieldErrors = Object.keys(formState.errors).some((name) => name !== 'root');
-
-  const submitForm = form.handleSubmit(async (values) => {
-    const { error } = await submitKyc(values);
-    if (error) showApiError(error);
-  });
 
   const footer = (
     <>

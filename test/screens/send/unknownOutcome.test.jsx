@@ -192,7 +192,6 @@ describe('Money action edge cases', () => {
     await pressButton('Confirm');
 
     await pressButton('Back');
-    await pressButton('Continue');
     await pressButton('Confirm');
 
     expect(listSubmissions(app)).toHaveLength(1);

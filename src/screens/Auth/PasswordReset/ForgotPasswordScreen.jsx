@@ -2,21 +2,18 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EmailField } from '../../../components/forms/EmailField';
 import { FormFooter } from '../../../components/forms/FormFooter';
-import { useFormErrors } from '../../../hooks/useFormErrors';
+import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useRequestPasswordResetMutation } from '../../../services/passwordsApi';
 import { AuthScreen } from '../AuthScreen';
 
 export function ForgotPasswordScreen({ navigation, route }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { email: route.params.email } });
-  const { showApiError } = useFormErrors(form);
   const [requestReset] = useRequestPasswordResetMutation();
 
-  const submitForm = form.handleSubmit(async (values) => {
-    const email = values.email.trim();
-    const { error } = await requestReset({ email });
-    if (error) showApiError(error);
-    else navigation.navigate('ResetPassword', { email });
+  const getEmail = () => form.getValues('email').trim();
+  const { submitForm } = useFormSubmit(form, () => requestReset({ email: getEmail() }), {
+    navigate: () => navigation.navigate('ResetPassword', { email: getEmail() }),
   });
 
   return (

@@ -1,9 +1,11 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import { FormFooter } from '../../../components/forms/FormFooter';
 import { PasswordField } from '../../../components/forms/PasswordField';
 import { TextField } from '../../../components/forms/TextField';
-import { useFormErrors } from '../../../hooks/useFormErrors';
+import { selectIsSignedIn } from '../../../features/sessionSlice';
+import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useSignInMutation } from '../../../services/authApi';
 import { useConfirmPasswordResetMutation } from '../../../services/passwordsApi';
 import { showSuccessToast } from '../../../utils/toasts';
@@ -12,23 +14,29 @@ import { ResendCode } from './ResendCode';
 
 export function ResetPasswordScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const store = useStore();
   const { email } = route.params;
   const form = useForm({ defaultValues: { code: '', newPassword: '' } });
-  const { showApiError } = useFormErrors(form);
   const [confirmReset] = useConfirmPasswordResetMutation();
   const [signIn] = useSignInMutation();
 
-  async function signInAfterReset(password) {
-    const { error } = await signIn({ email, password });
-    showSuccessToast(t('settings.password.changed'));
-    // The code has been used, so this form cannot be submitted again.
-    if (error) navigation.popTo('SignIn');
+  // The code has been used, so this form cannot be submitted again.
+  function leaveIfSignedOut() {
+    if (!selectIsSignedIn(store.getState())) navigation.popTo('SignIn');
   }
 
-  const submitForm = form.handleSubmit(async ({ code, newPassword }) => {
-    const { error } = await confirmReset({ email, code, newPassword });
-    if (error) showApiError(error);
-    else await signInAfterReset(newPassword);
+  const signInWithNewPassword = ({ newPassword }) => signIn({ email, password: newPassword });
+
+  async function resetPassword(values) {
+    const outcome = await confirmReset({ email, ...values });
+    if (!outcome.error) await signInWithNewPassword(values);
+    return outcome;
+  }
+
+  const { submitForm } = useFormSubmit(form, resetPassword, {
+    findResult: signInWithNewPassword,
+    onSuccess: () => showSuccessToast(t('settings.password.changed')),
+    navigate: leaveIfSignedOut,
   });
 
   return (

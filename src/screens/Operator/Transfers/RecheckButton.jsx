@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { FooterHint } from '../../../components/forms/FooterHint';
 import { Notice } from '../../../components/feedback/Notice';
+import { useSubmit } from '../../../hooks/useSubmit';
 import { useRecheckTransferMutation } from '../../../services/operatorApi';
-import { getErrorMessage } from '../../../utils/getErrorMessage';
 import { showSuccessToast } from '../../../utils/toasts';
 import { useDecisionDisabledReason } from '../useDecisionDisabledReason';
 
@@ -11,22 +11,23 @@ import { useDecisionDisabledReason } from '../useDecisionDisabledReason';
 export function RecheckButton({ transferId }) {
   const { t } = useTranslation();
   const disabledReason = useDecisionDisabledReason();
-  const [recheckTransfer, { error, isLoading }] = useRecheckTransferMutation();
+  const [recheckTransfer] = useRecheckTransferMutation();
+  const { submit, isSubmitting, errorMessage } = useSubmit();
 
-  async function recheckPayout() {
-    const { data: transfer } = await recheckTransfer({ id: transferId });
-    if (transfer) showSuccessToast(t(`operator.transfers.recheck.${transfer.status}`));
-  }
+  const recheckPayout = () =>
+    submit(() => recheckTransfer({ id: transferId }), {
+      onSuccess: ({ status }) => showSuccessToast(t(`operator.transfers.recheck.${status}`)),
+    });
 
   return (
     <>
-      <Notice tone="negative" message={error ? getErrorMessage(t, error) : null} />
+      <Notice tone="negative" message={errorMessage} />
       <FooterHint message={disabledReason} />
       <Button
         icon="sync"
         label={t('operator.transfers.recheck.action')}
         isDisabled={disabledReason !== null}
-        isLoading={isLoading}
+        isLoading={isSubmitting}
         onPress={recheckPayout}
       />
     </>

@@ -9,19 +9,22 @@ import {
   useGetKycSubmissionQuery,
   useRejectKycSubmissionMutation,
 } from '../../../services/operatorApi';
+import { createResultFinder } from '../../../utils/lostResponses';
 import { ReviewButtons } from '../ReviewButtons';
 import { SubmissionDetails } from './SubmissionDetails';
 
 const SUGGESTION_NAMES = ['name', 'document', 'address'];
 
-function ReviewSheets({ submission, decision, onClose, onSuccess }) {
+function ReviewSheets({ submissionQuery, decision, onClose, onSuccess }) {
   const { t } = useTranslation();
   const [approveSubmission] = useApproveKycSubmissionMutation();
   const [rejectSubmission] = useRejectKycSubmissionMutation();
-  const { id, legalName, customer, duplicateCustomers } = submission;
+  const { id, legalName, customer, duplicateCustomers } = submissionQuery.currentData;
   const context = duplicateCustomers.length > 0 ? 'duplicate' : undefined;
   const language = t(`operator.languages.${customer.language}`);
   const sheetProps = { textParams: { name: legalName, language, context }, onClose, onSuccess };
+  const findStatus = (expectedStatus) =>
+    createResultFinder(submissionQuery, ({ status }) => status === expectedStatus);
 
   return (
     <>
@@ -30,6 +33,7 @@ function ReviewSheets({ submission, decision, onClose, onSuccess }) {
         isVisible={decision === 'approve'}
         textKey="operator.kyc.approve"
         onSubmit={() => approveSubmission({ id })}
+        findResult={findStatus('approved')}
       />
       <DecisionSheet
         {...sheetProps}
@@ -42,6 +46,7 @@ function ReviewSheets({ submission, decision, onClose, onSuccess }) {
           reason: t(`operator.kyc.suggestions.${name}.reason`, { lng: customer.language }),
         }))}
         onSubmit={(reason) => rejectSubmission({ id, reason })}
+        findResult={findStatus('rejected')}
       />
     </>
   );
@@ -73,10 +78,10 @@ export function KycReviewScreen({ navigation, route }) {
             <SubmissionDetails submission={submission} />
             <ReviewSheets
               key={submission.id}
-              submission={submission}
+              submissionQuery={submissionQuery}
               decision={decision}
               onClose={() => setDecision(null)}
-              onSuccess={navigation.goBack}
+              onSuccess={() => navigation.goBack()}
             />
           </>
         )}

@@ -14,31 +14,35 @@ const REQUOTE_CODES = ['quote_expired', 'quote_invalidated'];
 export function useQuoteConfirmation({ currentData: quote, refetch }) {
   const { t } = useTranslation();
   const showResult = useResultNavigation();
-  const { submit, isSubmitting, disabledReason } = useMoneyAction();
+  const { submit, isSubmitting, error, clearError, disabledReason } = useMoneyAction();
   const isExpired = useIsExpired(quote.deadlineMs);
   const [requote, setRequote] = useState(null);
-  const [submitError, setSubmitError] = useState(null);
 
   function replaceQuote(code) {
     setRequote({ code, previousQuote: quote });
     refetch();
   }
 
-  async function submitQuote() {
-    const { id, sendAud, recipient } = quote;
-    const promptMessage = t('send.confirm.prompt', { sendAud, name: recipient.name });
-    const { data: transfer, error } = await submit(createTransferRequest(id), { promptMessage });
+  function handleRefusal({ code }) {
+    if (!REQUOTE_CODES.includes(code)) return;
+    clearError();
+    replaceQuote(code);
+  }
 
-    if (transfer) showResult('TransferResult', { transfer });
-    else if (REQUOTE_CODES.includes(error?.code)) replaceQuote(error.code);
-    else setSubmitError(error);
+  function submitQuote() {
+    const { id, sendAud, recipient } = quote;
+    submit(createTransferRequest(id), {
+      promptMessage: t('send.confirm.prompt', { sendAud, name: recipient.name }),
+      navigate: (transfer) => showResult('TransferResult', { transfer }),
+      onError: handleRefusal,
+    });
   }
 
   function confirmQuote() {
-    setSubmitError(null);
+    clearError();
     if (isExpired) replaceQuote('quote_expired');
     else submitQuote();
   }
 
-  return { confirmQuote, isExpired, isSubmitting, disabledReason, requote, submitError };
+  return { confirmQuote, isExpired, isSubmitting, disabledReason, requote, submitError: error };
 }

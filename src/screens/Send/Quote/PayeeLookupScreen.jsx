@@ -10,7 +10,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { Text } from '../../../components/text/Text';
 import { TextField } from '../../../components/forms/TextField';
-import { useFormErrors } from '../../../hooks/useFormErrors';
+import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useMoneyDisabledReason } from '../../../hooks/useMoneyAction';
 import { useOpenQuote } from '../../../hooks/useOpenQuote';
 import { useLazyGetPayeeQuery } from '../../../services/payeesApi';
@@ -36,16 +36,15 @@ function LocalTransferBanner() {
 export function PayeeLookupScreen({ navigation }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { handle: '' } });
-  const { showApiError, formErrorMessage } = useFormErrors(form);
-  const [getPayee, { isFetching }] = useLazyGetPayeeQuery();
+  const [getPayee] = useLazyGetPayeeQuery();
   const openQuote = useOpenQuote();
   const disabledReason = useMoneyDisabledReason();
 
-  const submitForm = form.handleSubmit(async ({ handle }) => {
-    const { data: payee, error } = await getPayee(extractPayeeIdentifier(handle));
-    if (error) showApiError(error);
-    else openQuote({ handle: payee.handle });
-  });
+  const { submitForm, isSubmitting, formErrorMessage } = useFormSubmit(
+    form,
+    ({ handle }) => getPayee(extractPayeeIdentifier(handle)),
+    { navigate: ({ handle }) => openQuote({ handle }) },
+  );
 
   return (
     <Screen
@@ -60,7 +59,7 @@ export function PayeeLookupScreen({ navigation }) {
           <Button
             label={t('common.continue')}
             isDisabled={disabledReason !== null}
-            isLoading={isFetching}
+            isLoading={isSubmitting}
             onPress={submitForm}
           />
         </>
