@@ -1,9 +1,10 @@
 import { isMatch } from 'date-fns/isMatch';
 import { toPositiveDecimal } from './decimal.js';
-import { createResponseError, joinUrl, requestJson } from './http.js';
+import { createJsonRequester, createResponseError, joinUrl } from './http.js';
 
 /** The currency half of RateGateway, over the Frankfurter v2 API. */
 export function createFrankfurterGateway({ baseUrl, currencies, timeoutMs }) {
+  const requestJson = createJsonRequester({ timeoutMs });
   const url = joinUrl(baseUrl, `/v2/rates?base=AUD&quotes=${currencies.join(',')}`);
 
   function isUsableRow({ base, quote, rate, date }) {
@@ -17,7 +18,7 @@ export function createFrankfurterGateway({ baseUrl, currencies, timeoutMs }) {
 
   return {
     async getCurrencyRates() {
-      const response = await requestJson('Frankfurter rates read', url, { timeoutMs });
+      const response = await requestJson('Frankfurter rates read', url);
       if (!Array.isArray(response.body)) {
         throw createResponseError(response, response.body.message ?? 'the body is not an array');
       }

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { Big } from '../utils/amounts.js';
-import { createResponseError, joinUrl, requestJson } from './http.js';
+import { createJsonRequester, createResponseError, joinUrl } from './http.js';
 
 const CURRENCY = 'AUD';
 const ID_LENGTH = 30;
@@ -12,12 +12,13 @@ const FINAL_REFUND_STATUSES = ['succeeded', 'failed'];
 
 /** FundingGateway over the Hyperswitch v1 API. */
 export function createHyperswitchGateway({ baseUrl, apiKey, profileId, timeoutMs }) {
+  const requestJson = createJsonRequester({ timeoutMs });
+
   function sendRequest(method, path, json) {
     return requestJson(`Hyperswitch ${method} ${path}`, joinUrl(baseUrl, path), {
       method,
       json,
       headers: { 'api-key': apiKey },
-      timeoutMs,
     });
   }
 
