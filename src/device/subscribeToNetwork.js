@@ -5,7 +5,8 @@ export function subscribeToNetwork({ reachabilityUrl, onChange }) {
   NetInfo.configure({
     reachabilityUrl,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.ok,
+    // An error status is the server's fault, not the connection's.
+    reachabilityTest: async () => true,
     useNativeReachability: false,
   });
 

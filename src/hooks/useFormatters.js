@@ -1,13 +1,17 @@
-import { useMemo } from 'react';
+import { createContext, use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createDateFormatters } from '../utils/dateFormatters';
 import { createNumberFormatters } from '../utils/numberFormatters';
 
+/** The start of the current day, in milliseconds since the epoch. */
+export const TodayContext = createContext();
+
 export function useFormatters() {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
+  const todayMs = use(TodayContext);
   return useMemo(
-    () => ({ ...createNumberFormatters(language), ...createDateFormatters(language, t) }),
-    [language, t],
+    () => ({ ...createNumberFormatters(language), ...createDateFormatters(language, t, todayMs) }),
+    [language, t, todayMs],
   );
 }

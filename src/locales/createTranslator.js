@@ -12,6 +12,8 @@ export function createTranslator(language) {
     lng: language,
     fallbackLng: DEFAULT_LANGUAGE,
     resources: { en: { translation: { ...en } }, fr: { translation: { ...fr } } },
+    // A key is missing only when it is built from a type or status that a newer server has added.
+    parseMissingKeyHandler: (_key, defaultValue) => defaultValue ?? i18n.t('common.unknownValue'),
     // React renders strings as text; code that builds HTML escapes it there.
     interpolation: { escapeValue: false },
   });

@@ -9,4 +9,3 @@ const activityApi = api.injectEndpoints({
 });
 
 export const { useGetActivityInfiniteQuery } = activityApi;
-export const { useInfiniteQueryState: useGetActivityState } = activityApi.endpoints.getActivity;

@@ -16,19 +16,30 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
-/** Defines an infinite query over a cursor-paged list. Its argument holds the query parameters. */
-export function definePagedQuery(build, { url, providesTags }) {
+function findCachedPage({ getState, endpoint }, { queryArg, pageParam }) {
+  const { data } = api.endpoints[endpoint].select(queryArg)(getState());
+  return data?.pages[data.pageParams.indexOf(pageParam)];
+}
+
+/**
+ * Defines an infinite query over a cursor-paged list. Its argument holds the query parameters.
+ *
+ * A refetch reloads every loaded page, so the user keeps their scroll position. A poll costs one
+ * request however far they have scrolled, unless a new row has shifted the cursors. Set `isQueue`
+ * for a list whose later pages gain and lose rows: a poll then reloads those too.
+ */
+export function definePagedQuery(build, { url, providesTags, isQueue = false }) {
   return build.infiniteQuery({
     infiniteQueryOptions: {
       initialPageParam: null,
       getNextPageParam: (lastPage) => lastPage.nextCursor,
-      // A refresh costs one request, however far the user has scrolled.
-      refetchCachedPages: false,
     },
-    query: ({ queryArg, pageParam }) => ({
-      url,
-      params: { ...queryArg, cursor: pageParam ?? undefined },
-    }),
+    queryFn({ queryArg, pageParam }, queryApi, _options, sendRequest) {
+      const isReusable = queryApi.startReason === 'poll' && pageParam !== null && !isQueue;
+      const cachedPage = isReusable && findCachedPage(queryApi, { queryArg, pageParam });
+      if (cachedPage) return { data: cachedPage };
+      return sendRequest({ url, params: { ...queryArg, cursor: pageParam ?? undefined } });
+    },
     providesTags,
   });
 }

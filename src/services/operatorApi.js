@@ -19,6 +19,9 @@ const getItemUrl = (resource, id) => `${resource.url}/${encodeURIComponent(id)}`
 
 const defineQuery = (build, query) => build.query({ query, providesTags: TAGS });
 
+const defineQueue = (build, { url }) =>
+  definePagedQuery(build, { url, providesTags: TAGS, isQueue: true });
+
 /** Defines a mutation of `{ id, ...body }` whose response replaces the cached item of `resource`. */
 function defineAction(build, resource, actionName) {
   return build.mutation({
@@ -40,12 +43,12 @@ const operatorApi = api.injectEndpoints({
     listPositions: defineQuery(build, () => ({ url: '/operator/positions' })),
     listAuditEntries: definePagedQuery(build, { url: '/operator/audit-log', providesTags: TAGS }),
 
-    listKycSubmissions: definePagedQuery(build, { url: SUBMISSIONS.url, providesTags: TAGS }),
+    listKycSubmissions: defineQueue(build, SUBMISSIONS),
     getKycSubmission: defineQuery(build, (id) => ({ url: getItemUrl(SUBMISSIONS, id) })),
     approveKycSubmission: defineAction(build, SUBMISSIONS, 'approve'),
     rejectKycSubmission: defineAction(build, SUBMISSIONS, 'reject'),
 
-    listOperatorTransfers: definePagedQuery(build, { url: TRANSFERS.url, providesTags: TAGS }),
+    listOperatorTransfers: defineQueue(build, TRANSFERS),
     getOperatorTransfer: defineQuery(build, (id) => ({ url: getItemUrl(TRANSFERS, id) })),
     releaseTransfer: defineAction(build, TRANSFERS, 'release'),
     refundTransfer: defineAction(build, TRANSFERS, 'refund'),
@@ -76,7 +79,3 @@ export const {
   useFreezeCustomerMutation,
   useUnfreezeCustomerMutation,
 } = operatorApi;
-export const useKycSubmissionsState =
-  operatorApi.endpoints.listKycSubmissions.useInfiniteQueryState;
-export const useOperatorTransfersState =
-  operatorApi.endpoints.listOperatorTransfers.useInfiniteQueryState;

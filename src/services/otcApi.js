@@ -19,7 +19,11 @@ const otcApi = api.injectEndpoints({
       query: (id) => ({ method: 'POST', url: `/otc/${id}/decline`, data: {} }),
       invalidatesTags: ['Ledger'],
     }),
-    listOtcQueue: definePagedQuery(build, { url: '/operator/otc', providesTags: ['Operator'] }),
+    listOtcQueue: definePagedQuery(build, {
+      url: '/operator/otc',
+      providesTags: ['Operator'],
+      isQueue: true,
+    }),
     quoteOtcRequest: build.mutation({
       query: ({ id, ...data }) => ({ method: 'POST', url: `/operator/otc/${id}/quote`, data }),
       invalidatesTags: ['Operator'],
@@ -40,7 +44,6 @@ export const {
   useListOtcRequestsInfiniteQuery,
   useQuoteOtcRequestMutation,
 } = otcApi;
-export const useOtcQueueState = otcApi.endpoints.listOtcQueue.useInfiniteQueryState;
 export const useOtcRequestState = otcApi.endpoints.getOtcRequest.useQueryState;
 export const useOtcRequestsState = otcApi.endpoints.listOtcRequests.useInfiniteQueryState;
 

@@ -24,4 +24,5 @@ const pricesApi = api.injectEndpoints({
 
 export const { useGetPriceHistoryQuery, useGetPricesQuery, useSetPlatformPriceMutation } =
   pricesApi;
-export const { useQueryState: usePricesState } = pricesApi.endpoints.getPrices;
+export const { useQueryState: usePricesState, useQuerySubscription: usePricesSubscription } =
+  pricesApi.endpoints.getPrices;

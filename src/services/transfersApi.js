@@ -14,8 +14,6 @@ const transfersApi = api.injectEndpoints({
 
 export const { useGetTransferQuery, useListTransfersInfiniteQuery } = transfersApi;
 export const { useQueryState: useGetTransferState } = transfersApi.endpoints.getTransfer;
-export const { useInfiniteQueryState: useListTransfersState } =
-  transfersApi.endpoints.listTransfers;
 
 /** @returns {import('./moneyActions').MoneyRequest} */
 export function createTransferRequest(quoteId) {

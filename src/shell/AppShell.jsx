@@ -10,6 +10,7 @@ import { AppLock } from './AppLock';
 import { ErrorBoundary } from './ErrorBoundary';
 import { MoneyActionSheet } from './MoneyActionSheet';
 import { ToastHost } from './ToastHost';
+import { TodayProvider } from './TodayProvider';
 import { useAccountLanguageSync } from './useAccountLanguageSync';
 import { useConnectivityMonitor } from './useConnectivityMonitor';
 import { useQueryListeners } from './useQueryListeners';
@@ -34,7 +35,9 @@ export function AppShell({ store, i18n, config, deviceServices, children }) {
                   <ThemeProvider className="flex-1">
                     <ErrorBoundary onError={deviceServices.reportCrash}>
                       <BackgroundEffects />
-                      <AppLock>{children}</AppLock>
+                      <TodayProvider>
+                        <AppLock>{children}</AppLock>
+                      </TodayProvider>
                       <MoneyActionSheet />
                       <ToastHost />
                     </ErrorBoundary>

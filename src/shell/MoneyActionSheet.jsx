@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../components/buttons/Button';
-import { OfflineBanner } from '../components/feedback/OfflineBanner';
+import { ConnectionBanner } from '../components/feedback/ConnectionBanner';
 import { Sheet } from '../components/sheets/Sheet';
 import { Spinner } from '../components/feedback/Spinner';
 import { Text } from '../components/text/Text';
@@ -58,7 +58,7 @@ export function MoneyActionSheet() {
   return (
     <Sheet isVisible title={t(`shell.moneyAction.${request.kind}.checking`)}>
       <Text color="textSecondary">{t('shell.moneyAction.checkingMessage')}</Text>
-      <OfflineBanner />
+      <ConnectionBanner />
       <View className="py-6">
         <Spinner size="large" />
       </View>

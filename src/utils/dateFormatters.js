@@ -1,18 +1,18 @@
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { isThisYear } from 'date-fns/isThisYear';
-import { isToday } from 'date-fns/isToday';
-import { isYesterday } from 'date-fns/isYesterday';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
 import { enAU } from 'date-fns/locale/en-AU';
 import { fr } from 'date-fns/locale/fr';
 import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
 
 const LOCALES = { en: enAU, fr };
 
 const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Creates formatters that take ISO 8601 strings and display them in the phone's time zone. */
-export function createDateFormatters(language, t) {
+export function createDateFormatters(language, t, todayMs = Date.now()) {
   const locale = LOCALES[language];
 
   function formatPattern(isoString, pattern) {
@@ -26,9 +26,9 @@ export function createDateFormatters(language, t) {
   /** Returns "Today", "Yesterday", "8 Jan" or "8 Jan 2025". */
   function formatRelativeDate(isoString) {
     const date = parseISO(isoString);
-    if (isToday(date)) return t('common.today');
-    if (isYesterday(date)) return t('common.yesterday');
-    return formatPattern(isoString, isThisYear(date) ? 'd MMM' : 'd MMM yyyy');
+    if (isSameDay(date, todayMs)) return t('common.today');
+    if (isSameDay(date, subDays(todayMs, 1))) return t('common.yesterday');
+    return formatPattern(isoString, isSameYear(date, todayMs) ? 'd MMM' : 'd MMM yyyy');
   }
 
   return {
@@ -38,7 +38,9 @@ export function createDateFormatters(language, t) {
       `${formatRelativeDate(isoString)}, ${formatTime(isoString)}`,
     /** Returns the time for today, and the relative date for any other day. */
     formatShortTimestamp: (isoString) =>
-      isToday(parseISO(isoString)) ? formatTime(isoString) : formatRelativeDate(isoString),
+      isSameDay(parseISO(isoString), todayMs)
+        ? formatTime(isoString)
+        : formatRelativeDate(isoString),
     formatDate: (isoString) => formatPattern(isoString, 'd MMMM yyyy'),
     formatDayAndMonth: (isoString) => formatPattern(isoString, 'd MMMM'),
     formatDateTime: (isoString) => formatPattern(isoString, 'd MMM yyyy, HH:mm'),

@@ -11,7 +11,7 @@ const ICONS = {
   negative: 'close-circle',
 };
 
-export function StatusBadge({ label, tone, icon = ICONS[tone] }) {
+export function StatusBadge({ label, tone = 'neutral', icon = ICONS[tone] }) {
   const { className, color } = TONES[tone];
   return (
     <View className={clsx('flex-row items-center gap-1.5 rounded-full px-3 py-1.5', className)}>

@@ -89,8 +89,7 @@ export function ListScreen({
   const pages = query.currentData?.pages;
   const refreshControl = useRefreshControl(query);
   const paddingBottom = useContentBottomPadding(frameProps);
-  // A refetch keeps only the first page, which would discard the scroll position.
-  useRefetchOnFocus(query, { isEnabled: !pages || pages.length === 1 });
+  useRefetchOnFocus(query);
 
   const rows = useMemo(
     () => groupRows(items ?? pages?.flatMap((page) => page.items) ?? [], getGroupTitle),
@@ -106,7 +105,7 @@ export function ListScreen({
   }
 
   return (
-    <ScreenFrame {...frameProps}>
+    <ScreenFrame {...frameProps} query={query.isFetchNextPageError ? undefined : query}>
       <FlatList
         data={rows}
         keyExtractor={getRowKey}

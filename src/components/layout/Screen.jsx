@@ -19,6 +19,7 @@ export function Screen({ refreshQuery, children, ...frameProps }) {
   return (
     <ScreenFrame
       {...frameProps}
+      query={refreshQuery}
       onFooterLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
     >
       <KeyboardAwareScrollView

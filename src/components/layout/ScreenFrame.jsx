@@ -2,7 +2,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FocusedStatusBar } from './FocusedStatusBar';
-import { OfflineBanner } from '../feedback/OfflineBanner';
+import { ConnectionBanner } from '../feedback/ConnectionBanner';
 import { StackHeader, TabHeader } from './ScreenHeader';
 
 const CONTENT_MARGIN = 16;
@@ -19,18 +19,20 @@ export function useContentBottomPadding({ variant, footer }) {
 }
 
 /**
- * The header, offline banner and pinned footer that Screen and ListScreen share.
+ * The header, connection banner and pinned footer that Screen and ListScreen share.
  *
  * @param {object} props
  * @param {'stack' | 'tab' | 'result'} [props.variant] Selects the header.
- * @param {import('react').ReactNode} [props.banner] Replaces the offline banner.
+ * @param {object} [props.query] The banner reports when its refresh fails.
+ * @param {import('react').ReactNode} [props.banner] Replaces the connection banner.
  * @param {import('react').ReactNode} [props.footer] Stays above the keyboard and the safe area.
  */
 export function ScreenFrame({
   variant = 'stack',
   title,
   headerAction,
-  banner = <OfflineBanner className="px-5 pb-3" />,
+  query,
+  banner = <ConnectionBanner query={query} className="px-5 pb-3" />,
   footer,
   onFooterLayout,
   children,

@@ -27,6 +27,7 @@ const DETAIL_ROUTES = {
 };
 
 const UNLABELLED_STATUSES = ['completed', 'succeeded'];
+const SETTLED_STATUSES = [...UNLABELLED_STATUSES, 'paid_out'];
 const REVERSED_STATUSES = ['failed', 'refunded'];
 const OPEN_STATUSES = ['created', 'processing', 'flagged', 'pending'];
 
@@ -35,7 +36,7 @@ function ActivityIcon({ activity }) {
   if (type === 'transfer')
     return <Avatar name={counterpartyName} countryCode={counterpartyCountryCode} />;
   if (type === 'trade') return <AssetIcon asset={currency} />;
-  return <IconCircle icon={ICONS[type][direction]} />;
+  return <IconCircle icon={ICONS[type]?.[direction]} />;
 }
 
 /** A vault move or a reversed payment leaves the user's total unchanged, so it has no sign. */
@@ -44,7 +45,7 @@ function describeAmount({ type, direction, status, amount, currency }, { formatA
     return { text: formatAmount(amount, currency), color: 'textSecondary' };
   if (type === 'vault') return { text: formatAmount(amount, currency), color: 'text' };
   if (direction === 'out') return { text: formatAmount(`-${amount}`, currency), color: 'text' };
-  const color = OPEN_STATUSES.includes(status) ? 'textSecondary' : 'positive';
+  const color = SETTLED_STATUSES.includes(status) ? 'positive' : 'textSecondary';
   return { text: formatAmount(amount, currency, { isSigned: true }), color };
 }
 
@@ -55,7 +56,8 @@ function formatCounterAmount({ currency, counterAmount, counterCurrency, valueAu
 }
 
 function getStatusLabel({ type, direction, status }, t) {
-  if (type === 'transfer' && direction === 'in') return t('common.activity.received');
+  if (type === 'transfer' && direction === 'in' && status === 'paid_out')
+    return t('common.activity.received');
   return UNLABELLED_STATUSES.includes(status) ? null : t(`common.statuses.${status}`);
 }
 
@@ -66,6 +68,7 @@ export function ActivityRow({ activity, isDateHidden }) {
   const formatters = useFormatters();
   const { type, direction, status, currency, counterpartyName, createdAt } = activity;
 
+  const detailRoute = DETAIL_ROUTES[type]?.(activity);
   const amount = describeAmount(activity, formatters);
   const timestamp = isDateHidden
     ? formatters.formatTime(createdAt)
@@ -77,7 +80,9 @@ export function ActivityRow({ activity, isDateHidden }) {
       title={
         type === 'transfer'
           ? counterpartyName
-          : t(`common.activity.${type}.${direction}`, { asset: ASSETS[currency]?.name })
+          : t([`common.activity.${type}.${direction}`, 'common.activity.other'], {
+              asset: ASSETS[currency]?.name,
+            })
       }
       subtitle={[getStatusLabel(activity, t), timestamp].filter(Boolean).join(' · ')}
       subtitleColor={OPEN_STATUSES.includes(status) ? 'warning' : 'textSecondary'}
@@ -86,7 +91,7 @@ export function ActivityRow({ activity, isDateHidden }) {
       valueCaption={
         REVERSED_STATUSES.includes(status) ? null : formatCounterAmount(activity, formatters)
       }
-      onPress={() => navigation.navigate(...DETAIL_ROUTES[type](activity))}
+      onPress={detailRoute && (() => navigation.navigate(...detailRoute))}
     />
   );
 }

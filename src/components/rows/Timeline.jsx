@@ -12,7 +12,7 @@ const MARKERS = {
   failed: { className: 'bg-negativeBackground', icon: 'close', iconColor: 'negative' },
 };
 
-function TimelineStep({ step: { title, caption, state }, isLast }) {
+function TimelineStep({ step: { title, caption, state = 'current' }, isLast }) {
   const { t } = useTranslation();
   const marker = MARKERS[state];
 

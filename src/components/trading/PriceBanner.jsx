@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Notice } from '../feedback/Notice';
-import { OfflineBanner } from '../feedback/OfflineBanner';
+import { ConnectionBanner } from '../feedback/ConnectionBanner';
 import { selectIsOnline } from '../../features/networkSlice';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePriceFreshness } from '../../hooks/usePrices';
@@ -22,7 +22,7 @@ export function PriceBanner({ assets }) {
   // The cache is stale after any absence, and a banner during its refresh would only flicker.
   const isRefreshExpected = isFetching && !error && !wasReceivedStale;
   if (isOnline && (!isStale || isRefreshExpected)) return null;
-  if (!fetchedAt) return <OfflineBanner className={BANNER_CLASSES} />;
+  if (!fetchedAt) return <ConnectionBanner className={BANNER_CLASSES} />;
 
   const status = t(isOnline ? 'markets.pricesDelayed' : 'common.offline');
   const lastUpdated = t(isToday(fetchedAt) ? 'markets.lastUpdated' : 'markets.lastUpdatedOnDate', {

@@ -20,7 +20,7 @@ export function CardRefundDetailScreen({ route }) {
   const { t } = useTranslation();
   const { formatAud, formatRelativeDateTime } = useFormatters();
   const { amount, status, createdAt } = useLiveCardRefund(route.params.activity);
-  const { tone, state } = STATUS_APPEARANCES[status];
+  const { tone, state } = STATUS_APPEARANCES[status] ?? {};
 
   const steps = [
     {

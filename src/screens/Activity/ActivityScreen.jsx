@@ -4,9 +4,9 @@ import { ActivityRow } from '../../components/rows/ActivityRow';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ListScreen } from '../../components/layout/ListScreen';
-import { useFirstPagePollingOptions } from '../../hooks/useFirstPagePollingOptions';
+import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useGetActivityInfiniteQuery, useGetActivityState } from '../../services/activityApi';
+import { useGetActivityInfiniteQuery } from '../../services/activityApi';
 import { ACTIVITY_FILTERS } from './activityFilters';
 import { FilterChips } from './FilterChips';
 
@@ -14,17 +14,14 @@ const POLLING_INTERVAL_MS = 10_000;
 
 const renderActivity = (activity) => <ActivityRow isDateHidden activity={activity} />;
 
-function useActivityQuery(filter) {
-  const params = filter === 'all' ? {} : { type: filter };
-  const options = useFirstPagePollingOptions(POLLING_INTERVAL_MS, useGetActivityState(params));
-  return useGetActivityInfiniteQuery(params, options);
-}
-
 export function ActivityScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
   const [filter, setFilter] = useState('all');
-  const activityQuery = useActivityQuery(filter);
+  const activityQuery = useGetActivityInfiniteQuery(
+    filter === 'all' ? {} : { type: filter },
+    usePollingOptions(POLLING_INTERVAL_MS),
+  );
   const { icon, badges, action } = ACTIVITY_FILTERS[filter];
 
   const getGroupTitle = useCallback(

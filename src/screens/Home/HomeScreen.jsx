@@ -1,7 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { Card } from '../../components/layout/Card';
 import { FocusedStatusBar } from '../../components/layout/FocusedStatusBar';
-import { OfflineBanner } from '../../components/feedback/OfflineBanner';
+import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
 import { QueryState } from '../../components/feedback/QueryState';
 import { useContentBottomPadding } from '../../components/layout/ScreenFrame';
 import { ListSkeleton, Skeleton } from '../../components/feedback/Skeleton';
@@ -10,6 +10,7 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useTheme } from '../../hooks/useTheme';
 import { useGetHomeQuery } from '../../services/homeApi';
+import { usePricesSubscription } from '../../services/pricesApi';
 import { AccountNotices } from './AccountNotices';
 import { BalanceCard } from './BalanceCard';
 import { HomeHeader } from './HomeHeader';
@@ -73,12 +74,14 @@ export function HomeScreen() {
   const refreshControl = useRefreshControl(homeQuery);
   const paddingBottom = useContentBottomPadding({ variant: 'tab' });
   useRefetchOnFocus(homeQuery);
+  // Fills the price cache, which Markets shows while offline.
+  usePricesSubscription();
 
   return (
     <View className="flex-1 bg-background">
       <FocusedStatusBar style="dark" />
       <HomeHeader unreadCount={homeQuery.currentData?.unreadNotificationCount} />
-      <OfflineBanner className="bg-primary px-5 pb-1" />
+      <ConnectionBanner query={homeQuery} className="bg-primary px-5 pb-1" />
       <View className="flex-1">
         {/* Pulling to refresh on iOS uncovers this above the opaque content. */}
         <View className="absolute inset-x-0 top-0 h-1/2 bg-primary" />

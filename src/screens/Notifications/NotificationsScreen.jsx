@@ -6,11 +6,14 @@ import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { selectIsLocked } from '../../features/appLockSlice';
+import { usePollingOptions } from '../../hooks/usePollingOptions';
 import {
   useGetNotificationsInfiniteQuery,
   useMarkNotificationsReadMutation,
 } from '../../services/notificationsApi';
 import { NotificationRow } from './NotificationRow';
+
+const POLLING_INTERVAL_MS = 10_000;
 
 const renderNotification = (notification) => <NotificationRow notification={notification} />;
 
@@ -33,7 +36,10 @@ function useAccumulatedIds(ids) {
 
 export function NotificationsScreen({ navigation }) {
   const { t } = useTranslation();
-  const notificationsQuery = useGetNotificationsInfiniteQuery();
+  const notificationsQuery = useGetNotificationsInfiniteQuery(
+    undefined,
+    usePollingOptions(POLLING_INTERVAL_MS),
+  );
   const notifications = notificationsQuery.currentData?.pages.flatMap((page) => page.items) ?? [];
   const unreadIds = notifications.filter(({ isRead }) => !isRead).map(({ id }) => id);
 

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { ListRow } from '../../components/rows/ListRow';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { SupportButton } from '../../components/buttons/SupportButton';
-import { useFirstPagePollingOptions } from '../../hooks/useFirstPagePollingOptions';
+import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useListOtcRequestsInfiniteQuery, useOtcRequestsState } from '../../services/otcApi';
 import { describeOtcOrder } from '../../utils/describeOtcOrder';
@@ -18,11 +18,8 @@ const POLLING_INTERVAL_MS = 5000;
 function useLiveRequests() {
   const queryState = useOtcRequestsState();
   const hasOpenRequest = queryState.currentData?.pages[0].items.some(isRequestOpen);
-  const intervalMs = hasOpenRequest ? POLLING_INTERVAL_MS : 0;
-  return useListOtcRequestsInfiniteQuery(
-    undefined,
-    useFirstPagePollingOptions(intervalMs, queryState),
-  );
+  const options = usePollingOptions(POLLING_INTERVAL_MS, { isEnabled: Boolean(hasOpenRequest) });
+  return useListOtcRequestsInfiniteQuery(undefined, options);
 }
 
 function RequestRow({ request }) {

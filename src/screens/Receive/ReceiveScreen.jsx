@@ -9,8 +9,8 @@ import { SectionHeader } from '../../components/layout/SectionHeader';
 import { ListSkeleton } from '../../components/feedback/Skeleton';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
-import { useFirstPagePollingOptions } from '../../hooks/useFirstPagePollingOptions';
-import { useListTransfersInfiniteQuery, useListTransfersState } from '../../services/transfersApi';
+import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { useListTransfersInfiniteQuery } from '../../services/transfersApi';
 import { groupDigits } from '../../utils/groupDigits';
 import { createPaymentLink } from '../../utils/paymentLinks';
 import { PaymentCodeCard } from './PaymentCodeCard';
@@ -21,18 +21,15 @@ const RECEIVED_FILTER = { direction: 'in' };
 
 const renderTransfer = (transfer) => <ReceivedTransferRow transfer={transfer} />;
 
-function useReceivedTransfersQuery() {
-  const queryState = useListTransfersState(RECEIVED_FILTER);
-  const pollingOptions = useFirstPagePollingOptions(POLLING_INTERVAL_MS, queryState);
-  return useListTransfersInfiniteQuery(RECEIVED_FILTER, pollingOptions);
-}
-
 export function ReceiveScreen() {
   const { t } = useTranslation();
   const { shareText } = useDeviceServices();
   const user = useCurrentUser();
   const { legalName, handle } = user;
-  const query = useReceivedTransfersQuery();
+  const query = useListTransfersInfiniteQuery(
+    RECEIVED_FILTER,
+    usePollingOptions(POLLING_INTERVAL_MS),
+  );
   const walletId = groupDigits(user.walletId);
   const link = createPaymentLink(user.walletId);
 

@@ -19,6 +19,6 @@ export function VerificationScreen() {
   const isPending = kycStatus === 'pending';
   useGetMeQuery(undefined, usePollingOptions(POLLING_INTERVAL_MS, { isEnabled: isPending }));
 
-  const StatusComponent = COMPONENTS_BY_STATUS[kycStatus];
+  const StatusComponent = COMPONENTS_BY_STATUS[kycStatus] ?? VerificationPending;
   return <StatusComponent />;
 }

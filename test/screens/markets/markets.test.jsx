@@ -89,6 +89,15 @@ describe('Markets', () => {
     expect(screen.getByRole('button', { name: 'Buy' })).toBeDisabled();
   });
 
+  it('has prices offline for a user who opened only Home', async () => {
+    await app.open('Home');
+    await app.setOnline(false);
+
+    await pressControl('tab', 'Markets');
+
+    expect(screen.getByText('$100,000.00')).toBeOnTheScreen();
+  });
+
   it('adds the date to prices cached on an earlier day', async () => {
     app.api
       .onGet('/prices')

@@ -43,11 +43,12 @@ export function AuditEntryRow({ entry }) {
   const navigation = useNavigation();
   const formatters = useFormatters();
   const { action, details, operatorEmail, customerEmail, createdAt } = entry;
-  const { resource, icon, tone } = ACTIONS[action];
+  const { resource, icon, tone } = ACTIONS[action] ?? {};
 
   return (
     <Pressable
       role="button"
+      disabled={!resource}
       onPress={() => navigation.navigate(...RESOURCE_ROUTES[resource](entry))}
       className="flex-row gap-3 px-4 py-3 active:opacity-60"
     >

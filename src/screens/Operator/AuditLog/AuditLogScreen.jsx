@@ -2,9 +2,11 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { usePollingOptions } from '../../../hooks/usePollingOptions';
 import { useListAuditEntriesInfiniteQuery } from '../../../services/operatorApi';
 import { AuditEntryRow } from './AuditEntryRow';
 import { EmptyList } from '../EmptyList';
+import { POLLING_INTERVAL_MS } from '../polling';
 
 const renderEntry = (entry) => <AuditEntryRow entry={entry} />;
 
@@ -13,7 +15,10 @@ export function AuditLogScreen({ route }) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
   const customerId = route.params?.customerId;
-  const entriesQuery = useListAuditEntriesInfiniteQuery({ customerId });
+  const entriesQuery = useListAuditEntriesInfiniteQuery(
+    { customerId },
+    usePollingOptions(POLLING_INTERVAL_MS),
+  );
   const getDateTitle = useCallback(
     (entry) => formatRelativeDate(entry.createdAt),
     [formatRelativeDate],

@@ -28,7 +28,7 @@ function MatchRow({ customer }) {
           <Text
             variant="caption"
             weight="semibold"
-            color={TONES[ACCOUNT_STATUS_BADGES[status].tone].color}
+            color={TONES[ACCOUNT_STATUS_BADGES[status]?.tone ?? 'neutral'].color}
           >
             {t(`operator.accountStatuses.${status}`)}
           </Text>

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AssetIcon } from '../../../components/graphics/AssetIcon';
 import { ListRow } from '../../../components/rows/ListRow';
-import { useFirstPagePollingOptions } from '../../../hooks/useFirstPagePollingOptions';
+import { usePollingOptions } from '../../../hooks/usePollingOptions';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useListOtcQueueInfiniteQuery, useOtcQueueState } from '../../../services/otcApi';
+import { useListOtcQueueInfiniteQuery } from '../../../services/otcApi';
 import { describeOtcOrder } from '../../../utils/describeOtcOrder';
 import { getCustomerName } from '../getCustomerName';
 import { POLLING_INTERVAL_MS } from '../polling';
@@ -35,7 +35,7 @@ function QueueRow({ request }) {
 const renderRequest = (request) => <QueueRow request={request} />;
 
 export function OtcQueueScreen() {
-  const pollingOptions = useFirstPagePollingOptions(POLLING_INTERVAL_MS, useOtcQueueState());
+  const pollingOptions = usePollingOptions(POLLING_INTERVAL_MS);
   const queueQuery = useListOtcQueueInfiniteQuery(undefined, pollingOptions);
 
   return (

@@ -1,8 +1,5 @@
-import { useFirstPagePollingOptions } from '../../../hooks/useFirstPagePollingOptions';
-import {
-  useListOperatorTransfersInfiniteQuery,
-  useOperatorTransfersState,
-} from '../../../services/operatorApi';
+import { usePollingOptions } from '../../../hooks/usePollingOptions';
+import { useListOperatorTransfersInfiniteQuery } from '../../../services/operatorApi';
 import { POLLING_INTERVAL_MS } from '../polling';
 import { QueueScreen } from '../QueueScreen';
 import { QueuedTransferRow } from './TransferRows';
@@ -10,10 +7,7 @@ import { QueuedTransferRow } from './TransferRows';
 const renderTransfer = (transfer) => <QueuedTransferRow transfer={transfer} />;
 
 function TransferQueueScreen({ status, emptyIcon }) {
-  const pollingOptions = useFirstPagePollingOptions(
-    POLLING_INTERVAL_MS,
-    useOperatorTransfersState({ status }),
-  );
+  const pollingOptions = usePollingOptions(POLLING_INTERVAL_MS);
   const transfersQuery = useListOperatorTransfersInfiniteQuery({ status }, pollingOptions);
 
   return (

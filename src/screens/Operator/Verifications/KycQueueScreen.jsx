@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/graphics/Avatar';
 import { IconCircle } from '../../../components/graphics/IconCircle';
 import { ListRow } from '../../../components/rows/ListRow';
-import { useFirstPagePollingOptions } from '../../../hooks/useFirstPagePollingOptions';
+import { usePollingOptions } from '../../../hooks/usePollingOptions';
 import { useFormatters } from '../../../hooks/useFormatters';
-import {
-  useKycSubmissionsState,
-  useListKycSubmissionsInfiniteQuery,
-} from '../../../services/operatorApi';
+import { useListKycSubmissionsInfiniteQuery } from '../../../services/operatorApi';
 import { POLLING_INTERVAL_MS } from '../polling';
 import { QueueScreen } from '../QueueScreen';
 
@@ -43,7 +40,7 @@ function SubmissionRow({ submission: { id, legalName, docType, ageSeconds, dupli
 const renderSubmission = (submission) => <SubmissionRow submission={submission} />;
 
 export function KycQueueScreen() {
-  const pollingOptions = useFirstPagePollingOptions(POLLING_INTERVAL_MS, useKycSubmissionsState());
+  const pollingOptions = usePollingOptions(POLLING_INTERVAL_MS);
   const submissionsQuery = useListKycSubmissionsInfiniteQuery(undefined, pollingOptions);
 
   return (

@@ -45,7 +45,7 @@ export function TransferResultScreen({ navigation, route }) {
       <ResultHeader
         // A new phase replays the animation and the haptic.
         key={phase}
-        {...APPEARANCES[phase]}
+        {...(APPEARANCES[phase] ?? { tone: 'warning' })}
         badges={[recipient.countryCode]}
         title={t(`send.result.${phase}.title`)}
         message={t(`send.result.${phase}.message`, {

@@ -44,7 +44,7 @@ export function buildTimelineSteps(transfer, { t, formatTimestamp }) {
       ...event,
       state: getEventState(event.status, transfer),
     })),
-    ...UPCOMING_STATUSES[transfer.status].map((status) => ({ status, state: 'upcoming' })),
+    ...(UPCOMING_STATUSES[transfer.status] ?? []).map((status) => ({ status, state: 'upcoming' })),
   ];
 
   return steps.map((step) => ({
