@@ -112,6 +112,7 @@ schemas:
     required:
       - id
       - userId
+      - reference
       - base
       - quote
       - side
@@ -126,6 +127,7 @@ schemas:
     properties:
       id: { $ref: './common.yaml#/schemas/Id' }
       userId: { $ref: './common.yaml#/schemas/Id' }
+      reference: { type: string, description: What the customer quotes to Support. }
       base: { $ref: './common.yaml#/schemas/Asset' }
       quote: { $ref: '#/schemas/QuoteCurrency' }
       side: { $ref: './common.yaml#/schemas/Side' }

@@ -29,6 +29,10 @@ describe('POST /trades', () => {
     expect(await getAvailableBalance(trader, 'AUD')).toBe('4000.00');
   });
 
+  it('gives the trade a reference to quote', async () => {
+    expect((await placeTrade(trader, ORDER)).reference).toMatch(/^BOAB-[A-Z\d]{4}-[A-Z\d]{4}$/);
+  });
+
   it('swaps USDT for another asset', async () => {
     await placeTrade(trader, { base: 'ETH', quote: 'USDT', quoteAmount: '100' });
 

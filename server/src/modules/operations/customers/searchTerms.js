@@ -1,6 +1,6 @@
+import { parseReference } from '../../../utils/references.js';
 import { normalizeIdentifier, normalizeText } from '../../../utils/text.js';
 import { normalizeHandle } from '../../identity/users/identifiers.js';
-import { parseReference } from '../../sending/transfers/references.js';
 
 // The English and French words that a caller says for the symbols of an email address or handle.
 const SPOKEN_SYMBOLS = new Map([

@@ -1,6 +1,7 @@
 import { readPage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
 import { ZERO } from '../../../utils/amounts.js';
+import { insertWithUniqueReference } from '../../../utils/references.js';
 import { createHold } from '../../core/ledger/holds.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { assertPayeeAvailable } from '../payees/service.js';
@@ -12,7 +13,6 @@ import { recordLastSend } from '../recipients/service.js';
 import { recordSentActivity } from './activities.js';
 import { openTransferCase } from './escalation.js';
 import { assertWithinRollingLimit, findFlagReason, getRecentUsage } from './limits.js';
-import { generateReference } from './references.js';
 import {
   insertTransfer,
   selectReceivedTransfers,
@@ -100,7 +100,7 @@ export function listTransfers(context, { userId, direction, cursor, limit }) {
 
 async function openTransfer(transaction, { quote, flagReason }) {
   const statuses = ['created', flagReason ? 'flagged' : 'processing'];
-  const transfer = await insertWithUniqueReference(transaction, { quote, statuses, flagReason });
+  const transfer = await insertReferencedTransfer(transaction, { quote, statuses, flagReason });
   const { id: referenceId, userId, sendAud: amount } = transfer;
 
   await createHold(transaction, {
@@ -116,7 +116,8 @@ async function openTransfer(transaction, { quote, flagReason }) {
   return formatSentTransfer(flagReason ? transfer : await dispatchTransfer(transaction, transfer));
 }
 
-async function insertWithUniqueReference(context, fields) {
-  const transfer = await insertTransfer(context, { ...fields, reference: generateReference() });
-  return transfer ?? insertWithUniqueReference(context, fields);
+function insertReferencedTransfer(context, fields) {
+  return insertWithUniqueReference((reference) =>
+    insertTransfer(context, { ...fields, reference }),
+  );
 }

@@ -77,7 +77,8 @@ export async function executeOtcQuote(transaction, { userId, otcRequestId }) {
   const request = await lockOpenRequest(transaction, { userId, otcRequestId });
   if (request.status !== 'quoted') throw createOtcError('otc_not_quoted');
 
-  const trade = await settleTrade(transaction, { userId, terms: calculateQuotedTerms(request) });
+  const terms = calculateQuotedTerms(request);
+  const trade = await settleTrade(transaction, { userId, terms, isOtc: true });
   return closeRequest(transaction, request, { status: 'accepted', tradeId: trade.id });
 }
 

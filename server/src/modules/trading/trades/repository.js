@@ -4,7 +4,7 @@ const TERM_COLUMNS = sql`
   base, quote, side, base_amount, quote_amount, price, reference_price, quote_price_aud,
   spread_bps, fee_quote, value_aud`;
 const QUOTE_COLUMNS = sql`id, user_id, status, expires_at, ${TERM_COLUMNS}`;
-const TRADE_COLUMNS = sql`id, sequence, user_id, created_at, ${TERM_COLUMNS}`;
+const TRADE_COLUMNS = sql`id, sequence, user_id, reference, created_at, ${TERM_COLUMNS}`;
 
 export function insertTradeQuote(context, { userId, terms, expiresAt }) {
   return queryRow(
@@ -34,11 +34,13 @@ export function deleteTradeQuotesExpiredBefore(context, instant) {
   return executeStatement(context, sql`DELETE FROM trade_quotes WHERE expires_at < ${instant}`);
 }
 
-export function insertTrade(context, { userId, terms }) {
+/** Returns undefined if `reference` is in use. */
+export function insertTrade(context, { userId, reference, terms, isOtc }) {
   return queryRow(
     context,
-    sql`INSERT INTO trades (user_id, created_at, ${TERM_COLUMNS})
-        VALUES (${userId}, ${context.clock.now()}, ${toTermValues(terms)})
+    sql`INSERT INTO trades (user_id, reference, is_otc, created_at, ${TERM_COLUMNS})
+        VALUES (${userId}, ${reference}, ${isOtc}, ${context.clock.now()}, ${toTermValues(terms)})
+        ON CONFLICT (reference) DO NOTHING
         RETURNING ${TRADE_COLUMNS}`,
   );
 }

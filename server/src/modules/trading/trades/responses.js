@@ -10,8 +10,8 @@ export function formatTradeQuote({ id, expiresAt, ...terms }, now) {
   };
 }
 
-export function formatTrade({ id, userId, createdAt, ...terms }) {
-  return { id, userId, ...formatTerms(terms), createdAt };
+export function formatTrade({ id, userId, reference, createdAt, ...terms }) {
+  return { id, userId, reference, ...formatTerms(terms), createdAt };
 }
 
 function formatTerms(terms) {

@@ -1,3 +1,4 @@
+import { insertWithUniqueReference } from '../../../utils/references.js';
 import { recordActivities } from '../../core/activity/service.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { postToLedger } from '../../core/ledger/postings.js';
@@ -8,8 +9,10 @@ import { insertTrade } from './repository.js';
  * Executes `terms` (see pricing.js) against the platform and returns the trade. The caller holds
  * the user's lock. Throws `insufficient_balance`.
  */
-export async function settleTrade(context, { userId, terms }) {
-  const trade = await insertTrade(context, { userId, terms });
+export async function settleTrade(context, { userId, terms, isOtc = false }) {
+  const trade = await insertWithUniqueReference((reference) =>
+    insertTrade(context, { userId, reference, terms, isOtc }),
+  );
   await postTrade(context, trade);
   await updateCostBases(context, trade);
   await recordTradeActivity(context, trade);

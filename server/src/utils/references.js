@@ -1,11 +1,15 @@
-import { generateCode } from '../../../utils/randomCodes.js';
-import { normalizeIdentifier } from '../../../utils/text.js';
+import { generateCode } from './randomCodes.js';
+import { normalizeIdentifier } from './text.js';
 
 const TYPED_REFERENCE_PATTERN = /^(?:BOAB)?([A-Z\d]{4})([A-Z\d]{4})$/;
 
-/** Returns a random reference such as BOAB-7K2M-Q9XW, which can already be in use. */
-export function generateReference() {
-  return formatReference(generateCode(4), generateCode(4));
+/**
+ * Calls `insertRow` with a random reference, such as BOAB-7K2M-Q9XW, until it returns a row.
+ * `insertRow` returns undefined if the reference is in use.
+ */
+export async function insertWithUniqueReference(insertRow) {
+  const row = await insertRow(formatReference(generateCode(4), generateCode(4)));
+  return row ?? insertWithUniqueReference(insertRow);
 }
 
 /**
