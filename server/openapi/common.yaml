@@ -41,7 +41,12 @@ schemas:
     properties:
       code: { type: string, description: Stable identifier that clients translate. }
       message: { type: string, description: English text for the user. }
-      params: { type: object, additionalProperties: true }
+      params:
+        description: >-
+          The values in the message. `field` names the request field at fault, and `fieldErrors`
+          lists the `code` and `params` of each one where a request reports several.
+        type: object
+        additionalProperties: true
 
   Id: { type: string, format: uuid }
 

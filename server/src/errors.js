@@ -25,6 +25,28 @@ export function defineErrors(definitions) {
   };
 }
 
+/**
+ * Calls each function of `normalizers` and returns the results under the same keys. If any throws an
+ * ApiError, it throws the first, with every one as `{ code, params }` in `params.fieldErrors`.
+ */
+export function normalizeFields(normalizers) {
+  const fields = {};
+  const errors = [];
+  for (const [key, normalizeField] of Object.entries(normalizers)) {
+    try {
+      fields[key] = normalizeField();
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      errors.push(error);
+    }
+  }
+  if (errors.length === 0) return fields;
+
+  const fieldErrors = errors.flatMap(({ code, params }) => params.fieldErrors ?? { code, params });
+  const { status, code, message, params } = errors[0];
+  throw new ApiError({ status, code, message, params: { ...params, fieldErrors } });
+}
+
 export const createCommonError = defineErrors({
   invalid_request: { status: 400, message: 'The value of {field} is missing or not valid.' },
   too_many_decimals: { status: 400, message: '{currency} allows at most {decimals} decimals.' },

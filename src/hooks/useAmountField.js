@@ -7,7 +7,7 @@ import { parseAmount } from '../utils/parseAmount';
  * Binds a react-hook-form field to the amount parser. Pass the result to AmountInput.
  * `decimals` is required for a payout currency.
  *
- * @returns {{ field: object, currency: string, value: string | null, errorMessage: string | null }}
+ * @returns `{ field, currency, decimals, value, errorMessage }`.
  *   `value` is a plain decimal string, or null while the text is empty or invalid.
  */
 export function useAmountField({
@@ -24,5 +24,5 @@ export function useAmountField({
     decimals,
   });
   const errorMessage = error && t(`common.amountErrors.${error}`, { currency, count: decimals });
-  return { field, currency, value, errorMessage };
+  return { field, currency, decimals, value, errorMessage };
 }

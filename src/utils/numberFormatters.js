@@ -39,9 +39,7 @@ export function createNumberFormatters(language) {
 
   /** Formats the magnitude of `value`; without `decimals`, trailing zeros are dropped. */
   function formatNumber(value, decimals) {
-    const [integer, fraction] = new Big(value).abs().toFixed(decimals).split('.');
-    const groupedInteger = integer.replace(/\B(?=(\d{3})+$)/g, groupSeparator);
-    return fraction ? `${groupedInteger}${decimalSeparator}${fraction}` : groupedInteger;
+    return formatAmountInput(new Big(value).abs().toFixed(decimals));
   }
 
   function formatAud(value, options) {
@@ -80,10 +78,13 @@ export function createNumberFormatters(language) {
 
   /** Returns text that parseAmount reads back as exactly the decimal string `value`. */
   function formatAmountInput(value) {
-    return value.replace('.', decimalSeparator);
+    // An integer with a leading zero stays ungrouped, since "0,500" reads as a fraction.
+    const groupInteger = (digits) => digits.replace(/\B(?=(\d{3})+$)/g, groupSeparator);
+    return value.replace('.', decimalSeparator).replace(/^[1-9]\d*/, groupInteger);
   }
 
   return {
+    groupSeparator,
     decimalSeparator,
     formatNumber,
     formatAud,

@@ -6,21 +6,50 @@ const ENGLISH_THOUSANDS = /^[1-9]\d{0,2},\d{3}$/;
 const UNGROUPED_NUMBER = /^(\d*)(?:[.,](\d*))?$/;
 // One separator groups the integer digits in threes; a different one starts the fraction.
 const GROUPED_NUMBER = /^([1-9]\d{0,2}([ ,.'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+const WHOLE_THOUSANDS = /^[1-9]\d{0,2}(?:[ ,.]\d{3})+$/;
+
+const SHILLING_SUFFIX = '/[=-]';
+const CFA_FRANC = 'F ?CFA|CFA|F';
+// Only before the digits, since "5k" means 5,000.
+const KWACHA = 'K(?= ?\\d)';
+const SYMBOL_PATTERNS = {
+  AUD: 'AUD ?\\$?|AU?\\$|\\$(?: ?AUD?)?',
+  USD: 'USD|US\\$|\\$(?: ?US)?',
+  KES: `KES|K?Shs?\\.?|${SHILLING_SUFFIX}`,
+  TZS: `TZS|T?Shs?\\.?|${SHILLING_SUFFIX}`,
+  UGX: `UGX|U?Shs?\\.?|${SHILLING_SUFFIX}`,
+  XOF: `XOF|${CFA_FRANC}`,
+  XAF: `XAF|${CFA_FRANC}`,
+  GNF: 'GNF|FG|F',
+  RWF: 'RWF|FRw|RF',
+  GHS: 'GH[SC]|(?:GH)?[₵¢]',
+  MWK: `MWK|MK|${KWACHA}`,
+  ZMW: `ZMW|ZK|${KWACHA}`,
+};
 
 function removeCurrency(text, currency) {
-  const symbols =
-    { AUD: 'AUD ?\\$?|AU?\\$|\\$(?: ?AUD?)?', USD: 'USD|US\\$|\\$' }[currency] ?? currency;
+  const symbols = SYMBOL_PATTERNS[currency] ?? currency;
   return text.replace(new RegExp(`^(?:${symbols})|(?:${symbols})$`, 'gi'), '').trim();
 }
 
-function splitNumber(text, language) {
-  const isEnglishThousands = language === 'en' && ENGLISH_THOUSANDS.test(text);
-  const ungroupedMatch = !isEnglishThousands && UNGROUPED_NUMBER.exec(text);
-  if (ungroupedMatch) return { integer: ungroupedMatch[1], fraction: ungroupedMatch[2] ?? '' };
+/**
+ * Returns the digits of `text` as `{ integer, fraction }`, or null if it is not a number.
+ * `fraction` is undefined without a decimal separator.
+ */
+export function splitAmount(text, { language, currency, decimals }) {
+  const visibleText = text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').trim();
+  const number = removeCurrency(visibleText, currency);
 
-  const groupedMatch = GROUPED_NUMBER.exec(text);
-  if (!groupedMatch) return null;
-  return { integer: groupedMatch[1].replace(/\D/g, ''), fraction: groupedMatch[3] ?? '' };
+  const isThousands =
+    (language === 'en' && ENGLISH_THOUSANDS.test(number)) ||
+    (decimals === 0 && WHOLE_THOUSANDS.test(number));
+  if (isThousands) return { integer: number.replace(/\D/g, '') };
+
+  const ungroupedMatch = UNGROUPED_NUMBER.exec(number);
+  if (ungroupedMatch) return { integer: ungroupedMatch[1], fraction: ungroupedMatch[2] };
+
+  const groupedMatch = GROUPED_NUMBER.exec(number);
+  return groupedMatch && { integer: groupedMatch[1].replace(/\D/g, ''), fraction: groupedMatch[3] };
 }
 
 function countDecimals(fraction) {
@@ -36,14 +65,13 @@ function countDecimals(fraction) {
  * @returns {{ value: string | null, error: 'invalid' | 'tooManyDecimals' | 'tooLarge' | null }}
  *   Both are null while `text` has no digits.
  */
-export function parseAmount(text, { language, currency, decimals }) {
-  const visibleText = text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').trim();
-  const parts = splitNumber(removeCurrency(visibleText, currency), language);
+export function parseAmount(text, options) {
+  const parts = splitAmount(text, options);
   if (!parts) return { value: null, error: 'invalid' };
 
-  const { integer, fraction } = parts;
+  const { integer, fraction = '' } = parts;
   if (!integer && !fraction) return { value: null, error: null };
   if (integer.length > MAXIMUM_INTEGER_DIGITS) return { value: null, error: 'tooLarge' };
-  if (countDecimals(fraction) > decimals) return { value: null, error: 'tooManyDecimals' };
+  if (countDecimals(fraction) > options.decimals) return { value: null, error: 'tooManyDecimals' };
   return { value: new Big(`${integer || 0}.${fraction || 0}`).toFixed(), error: null };
 }

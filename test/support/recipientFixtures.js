@@ -37,7 +37,7 @@ export const CORRIDORS = [
     methods: ['bank'],
     mobileMoney: [],
     banks: [],
-    bankAccountFormat: { type: 'digits', minimumLength: 5, maximumLength: 9 },
+    bankAccountFormat: { type: 'digits', minimumLength: 5, maximumLength: 10 },
   },
 ];
 

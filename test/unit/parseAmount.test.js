@@ -46,6 +46,27 @@ describe.each(['en', 'fr'])('parseAmount in %s', (language) => {
     expect(parseAmount(text, { ...options, language }).error).toBe('tooManyDecimals');
   });
 
+  it.each([
+    ['KSh 5,000', 'KES', 0, '5000'],
+    ['Kshs. 5000/-', 'KES', 0, '5000'],
+    ['5000/=', 'KES', 0, '5000'],
+    ['USh 1,200,000', 'UGX', 0, '1200000'],
+    ['10 000 FCFA', 'XOF', 0, '10000'],
+    ['10.000', 'XOF', 0, '10000'],
+    ['10.000 F CFA', 'XAF', 0, '10000'],
+    ['GH₵500', 'GHS', 2, '500'],
+    ['K250.50', 'ZMW', 2, '250.5'],
+  ])('reads %j in %s', (text, currency, decimals, expectedValue) => {
+    expect(parseAmount(text, { language, currency, decimals }).value).toBe(expectedValue);
+  });
+
+  it.each([
+    ['5k', 'ZMW'],
+    ['KSh 500', 'GHS'],
+  ])('refuses %j in %s', (text, currency) => {
+    expect(parseAmount(text, { language, currency, decimals: 2 }).error).toBe('invalid');
+  });
+
   it('reads 0,005 BTC as a fraction', () => {
     expect(parseAmount('0,005', { ...BTC, language }).value).toBe('0.005');
   });

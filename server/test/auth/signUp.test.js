@@ -36,6 +36,7 @@ describe('POST /auth/signup', () => {
     'amina@example.com.',
     'amina@example.com,',
     'amina@example..com',
+    'name@example,com.au',
     'amina@example',
     '<amina@example.com>',
     'mailto:amina@example.com',
@@ -64,6 +65,15 @@ describe('POST /auth/signup', () => {
 
     expect(responses.map(({ status }) => status).sort()).toEqual([201, 409, 409]);
   });
+
+  it.each(['1234567890', 'password123', 'qwertyuiop', 'guessable@example.com'])(
+    'refuses the password %j as too easy to guess',
+    async (password) => {
+      const { body } = await signUp({ email: 'guessable@example.com', password }).expect(400);
+
+      expect(body).toMatchObject({ code: 'weak_password', params: { field: 'password' } });
+    },
+  );
 
   it.each([9, 129])('refuses a password of %i characters', async (length) => {
     const fields = { email: 'length@example.com', password: 'x'.repeat(length) };

@@ -86,7 +86,26 @@ describe('address', () => {
   });
 
   it('names a blank suburb', () => {
-    expect(() => normalizeAddress({ suburb: ' ' })).toThrow('address.suburb');
+    expect(() => normalizeAddress({ suburb: ' ' })).toThrow(matchCode('suburb_required'));
+  });
+
+  it.each([
+    ['NSW', '0000'],
+    ['TAS', '2148'],
+    ['NSW', '2600'],
+  ])('refuses %s %s', (state, postcode) => {
+    expect(() => normalizeAddress({ state, postcode })).toThrow(matchCode('invalid_postcode'));
+  });
+
+  it.each([
+    ['NT', '0800'],
+    ['ACT', '2913'],
+    ['ACT', '2620'],
+    ['NSW', '2620'],
+    ['NSW', '3644'],
+    ['WA', '0872'],
+  ])('accepts %s %s', (state, postcode) => {
+    expect(normalizeAddress({ state, postcode })).toMatchObject({ state, postcode });
   });
 });
 
@@ -98,4 +117,13 @@ describe('document number', () => {
   it.each(['123', 'PA#1234567'])('refuses %j', (docNumber) => {
     expect(() => normalizeFields({ docNumber })).toThrow(matchCode('invalid_doc_number'));
   });
+});
+
+it('reports every invalid field at once', () => {
+  const address = { line1: 'PO Box 1', suburb: 'Hobart', state: 'TAS', postcode: '2148' };
+  const codes = ['invalid_legal_name', 'street_address_required', 'invalid_postcode'];
+
+  expect(() => normalizeFields({ legalName: 'R2D2', address })).toThrow(
+    expect.objectContaining({ params: { field: 'legalName', fieldErrors: codes.map(matchCode) } }),
+  );
 });

@@ -51,6 +51,15 @@ describe('PUT /me/password', () => {
     expect(body.params.field).toBe('newPassword');
   });
 
+  it.each([
+    ['weak_password', 'password123'],
+    ['unchanged_password', TEST_PASSWORD],
+  ])('answers %s at the field for the new password %j', async (code, newPassword) => {
+    const { body } = await changePassword(await createUser(), { newPassword });
+
+    expect(body).toMatchObject({ code, params: { field: 'newPassword' } });
+  });
+
   it('applies only one of two concurrent changes', async () => {
     const user = await createUser();
 

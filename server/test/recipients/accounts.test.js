@@ -1,6 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { listCorridors } from '../../src/modules/sending/corridors/service.js';
-import { describeAccount, normalizeAccount } from '../../src/modules/sending/recipients/accounts.js';
+import {
+  describeAccount,
+  normalizeAccount,
+} from '../../src/modules/sending/recipients/accounts.js';
 
 const SENEGAL_RIB = 'SN0100152000048500003035';
 const BANK_CODES = {
@@ -32,6 +35,7 @@ describe('mobile numbers', () => {
     '+254 (0)712-345-678',
     '0011 254 712 345678',
     '00254712345678',
+    'tel:+254712345678',
     '0011 +254 712 345678',
     '+00254712345678',
     '0712\u2212345\u2212678',
@@ -81,6 +85,10 @@ describe('mobile numbers', () => {
       expect(() => normalizeMobile('CI', text)).toThrow('Enter the 10-digit number.');
     },
   );
+
+  it('asks for 9 digits instead of an old Cameroonian number', () => {
+    expect(() => normalizeMobile('CM', '90 00 01 11')).toThrow('Enter the 9-digit number.');
+  });
 
   it.each([
     ['a short number', '0712 345'],
@@ -136,10 +144,29 @@ describe('bank accounts', () => {
     );
   });
 
-  it.each(['1234', '1234567890', '12345A'])(
+  it('refuses a BSB of no bank', () => {
+    expect(() => normalizeBank('AU', '00123456', '000-000')).toThrow(
+      matchError('unknown_bsb', { field: 'providerCode' }),
+    );
+  });
+
+  it.each([
+    ['AU', '000000000'],
+    ['CM', '0'.repeat(23)],
+  ])('refuses an account number of zeros in %s', (countryCode, text) => {
+    expect(() => normalizeBank(countryCode, text)).toThrow(
+      matchError('zero_account_number', { field: 'accountNumber' }),
+    );
+  });
+
+  it('accepts an Australian account number of 10 digits', () => {
+    expect(normalizeBank('AU', '1234567890').accountNumber).toBe('1234567890');
+  });
+
+  it.each(['1234', '12345678901', '12345A'])(
     'names the allowed length for the Australian account %j',
     (text) => {
-      expect(() => normalizeBank('AU', text)).toThrow('has 5 to 9 digits');
+      expect(() => normalizeBank('AU', text)).toThrow('has 5 to 10 digits');
     },
   );
 

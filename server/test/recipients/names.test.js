@@ -7,6 +7,7 @@ describe('normalizeRecipientName', () => {
     "Ng'ang'a",
     'N´Guessan',
     'Amina',
+    'Hillside School #2',
     'St. Mary’s School & College',
   ])('accepts %j unchanged', (name) => {
     expect(normalizeRecipientName(name)).toBe(name);

@@ -48,11 +48,23 @@ describe('PATCH /me', () => {
     expect(body.code).toBe('handle_taken');
   });
 
-  it("refuses a handle that passes as Boab's own", async () => {
-    const user = await createUser();
+  it.each(['boab_help', 'admin', 'admin1', 'support.au', 'supportteam'])(
+    "refuses %j, which passes as Boab's own",
+    async (handle) => {
+      const user = await createUser();
 
-    expect((await user.patch('/me', { handle: 'boab_help' })).body.code).toBe('handle_taken');
-  });
+      expect((await user.patch('/me', { handle })).body.code).toBe('handle_taken');
+    },
+  );
+
+  it.each(['adminata', 'supportive.sam'])(
+    'accepts %j, which only starts like a reserved word',
+    async (handle) => {
+      const user = await createUser();
+
+      expect((await user.patch('/me', { handle })).body.handle).toBe(handle);
+    },
+  );
 });
 
 describe('generateHandle', () => {

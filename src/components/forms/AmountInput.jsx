@@ -1,5 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFittedFont } from '../../hooks/useFittedFont';
+import { editAmountText } from '../../utils/editAmountText';
 import { CurrencyPill } from './CurrencyPill';
 import { FieldMessage } from './FieldMessage';
 import { Input } from './Input';
@@ -21,12 +23,15 @@ export function AmountInput({
   onChangeText,
   ...inputProps
 }) {
+  const { language } = useTranslation().i18n;
+  const { currency, decimals } = amount;
   const { ref, value: text, onChange, onBlur } = amount.field;
   const { fontSize, lineHeight, onLayout } = useFittedFont(text || '0', FONT_SIZE);
 
   function handleChangeText(newText) {
-    onChange(newText);
-    onChangeText?.(newText);
+    const editedText = editAmountText(text, newText, { language, currency, decimals });
+    onChange(editedText);
+    onChangeText?.(editedText);
   }
 
   return (

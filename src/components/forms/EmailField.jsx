@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TextField } from './TextField';
 
-const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
+const EMAIL_PATTERN = /^\s*[^\s@,;:<>]+@[^\s@,;:<>.]+(\.[^\s@,;:<>.]+)+\s*$/;
 
 export function EmailField(props) {
   const { t } = useTranslation();

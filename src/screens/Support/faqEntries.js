@@ -1,10 +1,21 @@
 import { convertBpsToPercent } from '../../utils/basisPoints';
 
 const ENTRY_IDS_BY_TOPIC = {
-  sending: ['cost', 'speed', 'limits', 'countries', 'review', 'refund', 'mistake', 'cash', 'quote'],
-  wallet: ['funding', 'fundingProblem', 'receive'],
+  sending: [
+    'cost',
+    'speed',
+    'limits',
+    'countries',
+    'review',
+    'refund',
+    'mistake',
+    'mobileMoney',
+    'cash',
+    'quote',
+  ],
+  wallet: ['funding', 'fundingProblem', 'receive', 'withdrawal', 'protection'],
   assets: ['spread', 'otc', 'custody', 'interest'],
-  account: ['verification', 'scam', 'lostPhone', 'frozen', 'statement', 'closing'],
+  account: ['verification', 'scam', 'lostPhone', 'frozen', 'statement', 'complaint', 'closing'],
 };
 
 export const FAQ_TOPICS = Object.keys(ENTRY_IDS_BY_TOPIC);

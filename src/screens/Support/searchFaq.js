@@ -1,8 +1,12 @@
 import { foldText } from '../../utils/foldText';
 
-const splitWords = (text) => foldText(text.replace(/['’]/g, ' ')).match(/[a-z\d]+/g) ?? [];
+function splitWords(text) {
+  // "M-Pesa" and "e-mail" are also written without their hyphen.
+  const foldedText = foldText(text.replace(/['’]/g, ' ')).replace(/\b([a-z])-/g, '$1');
+  return foldedText.match(/[a-z\d]+/g) ?? [];
+}
 
-const removePluralEnding = (word) => word.replace(/(...)s$/, '$1');
+const removeInflection = (word) => word.replace(/(...)(s|es|ed|ing)$/, '$1');
 
 function countMatches(terms, text) {
   const words = splitWords(text);
@@ -19,7 +23,7 @@ export function searchFaq(entries, { searchText, stopWords }) {
   const ignoredWords = splitWords(stopWords);
   const terms = splitWords(searchText)
     .filter((word) => word.length > 1 && !ignoredWords.includes(word))
-    .map(removePluralEnding);
+    .map(removeInflection);
   if (terms.length === 0) return entries;
 
   const results = entries.map((entry) => ({

@@ -150,6 +150,6 @@ describe('a closed request', () => {
 
     await pressButton('Request a new quote');
 
-    expect(screen.getByLabelText('Trade size')).toHaveDisplayValue('60060.00');
+    expect(screen.getByLabelText('Trade size')).toHaveDisplayValue('60,060.00');
   });
 });

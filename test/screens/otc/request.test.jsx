@@ -67,7 +67,7 @@ describe('the OTC form', () => {
     await pressButton('Request a quote');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Something went wrong/);
-    expect(screen.getByLabelText('Trade size')).toHaveDisplayValue('60000');
+    expect(screen.getByLabelText('Trade size')).toHaveDisplayValue('60,000');
   });
 
   it('says before a first purchase that assets stay in custody', async () => {

@@ -76,15 +76,15 @@ describe('Send quote', () => {
     expect(screen.getByText('Rounds up to KES 8,038')).toBeOnTheScreen();
   });
 
-  it('removes the group separator from a quoted amount on focus', async () => {
+  it('regroups a quoted amount when a digit is deleted', async () => {
     await openFilledQuote();
 
-    fireEvent(screen.getByLabelText('Grace gets'), 'focus');
+    await typeAmount('Grace gets', '8,03');
 
-    expect(screen.getByLabelText('Grace gets')).toHaveDisplayValue('8038');
+    expect(screen.getByLabelText('Grace gets')).toHaveDisplayValue('803');
   });
 
-  it('does not reformat the typed text', async () => {
+  it('keeps a trailing decimal point', async () => {
     await openEmptyQuote();
 
     await typeAmount('You send', '100.');

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { AUD_DECIMALS } from '../../../constants/currencies';
 import { useAmountField } from '../../../hooks/useAmountField';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -17,13 +18,11 @@ export function useQuoteDraft({ recipient, payoutDecimals, initialSendAud, minim
   const { formatAmountInput } = useFormatters();
   const { control } = useForm({ defaultValues: { amount: formatAmountInput(initialSendAud) } });
   const [typedField, setTypedField] = useState('sendAud');
-  const amount = useAmountField({
-    control,
-    name: 'amount',
-    ...(typedField === 'sendAud'
-      ? { currency: 'AUD' }
-      : { currency: payoutCurrency, decimals: payoutDecimals }),
-  });
+  const units = {
+    sendAud: { currency: 'AUD', decimals: AUD_DECIMALS },
+    receiveAmount: { currency: payoutCurrency, decimals: payoutDecimals },
+  };
+  const amount = useAmountField({ control, name: 'amount', ...units[typedField] });
 
   const request = useMemo(() => {
     // Without an amount, a quote for `minimumAud` provides the terms.
@@ -39,6 +38,7 @@ export function useQuoteDraft({ recipient, payoutDecimals, initialSendAud, minim
 
   return {
     amount,
+    units,
     typedField,
     setTypedField,
     request,

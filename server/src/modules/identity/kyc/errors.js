@@ -13,6 +13,21 @@ export const createKycError = defineErrors({
     field: 'address.line1',
     message: 'Enter the street address where you live, not a PO box.',
   },
+  street_name_required: {
+    status: 400,
+    field: 'address.line1',
+    message: 'Include the name of your street.',
+  },
+  suburb_required: {
+    status: 400,
+    field: 'address.suburb',
+    message: 'Enter the name of your suburb.',
+  },
+  invalid_postcode: {
+    status: 400,
+    field: 'address.postcode',
+    message: "{postcode} isn't a postcode in {state}.",
+  },
   invalid_doc_number: {
     status: 400,
     field: 'docNumber',

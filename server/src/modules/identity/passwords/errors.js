@@ -7,6 +7,11 @@ export const createPasswordError = defineErrors({
     field: 'currentPassword',
     message: "That isn't your current password.",
   },
+  unchanged_password: {
+    status: 422,
+    field: 'newPassword',
+    message: "That's your current password. Choose a different one.",
+  },
   invalid_reset_code: {
     status: 422,
     field: 'code',

@@ -3,11 +3,17 @@ import { enqueueJob } from '../../../jobs/queue.js';
 import { DIGITS, generateCode } from '../../../utils/randomCodes.js';
 import { normalizeIdentifier } from '../../../utils/text.js';
 import { hashPassword, verifyPassword } from '../sessions/passwordHashing.js';
+import { assertStrongPassword } from '../sessions/passwordStrength.js';
 import { endUserSessions, LOGINS_PER_EMAIL } from '../sessions/service.js';
 import { normalizeEmail } from '../users/identifiers.js';
 import { findOpenUserByEmail, setPasswordHash, withUserLock } from '../users/service.js';
 import { createPasswordError } from './errors.js';
-import { deletePasswordReset, incrementAttemptCount, selectPasswordReset, upsertPasswordReset } from './repository.js';
+import {
+  deletePasswordReset,
+  incrementAttemptCount,
+  selectPasswordReset,
+  upsertPasswordReset,
+} from './repository.js';
 import { renderResetEmail } from './resetEmail.js';
 
 export const SEND_RESET_CODE_JOB = 'send_reset_code';
@@ -45,6 +51,7 @@ export async function sendResetCode(context, { email }) {
 export async function confirmPasswordReset(context, { fields, ipAddress }) {
   const email = normalizeEmail(fields.email);
   await context.rateLimiter.consumePoint(CONFIRMATIONS_PER_IP_ADDRESS, ipAddress);
+  assertStrongPassword(fields.newPassword, { email, field: 'newPassword' });
 
   const code = normalizeIdentifier(fields.code);
   const { userId, codeHash } = await verifyResetCode(context, { email, code });
@@ -65,6 +72,10 @@ export async function changePassword(context, { user, sessionId, fields }) {
   const currentHash = await findPasswordHash(context, user.email);
   const isCorrect = currentHash && (await verifyPassword(currentHash, fields.currentPassword));
   if (!isCorrect) throw createPasswordError('incorrect_password');
+  if (await verifyPassword(currentHash, fields.newPassword)) {
+    throw createPasswordError('unchanged_password');
+  }
+  assertStrongPassword(fields.newPassword, { email: user.email, field: 'newPassword' });
   const passwordHash = await hashPassword(fields.newPassword);
 
   await withUserLock(context, user.id, async (transaction) => {

@@ -1,6 +1,10 @@
 import { defineErrors } from '../../../errors.js';
 
 export const createAuthError = defineErrors({
+  weak_password: {
+    status: 400,
+    message: 'That password is too easy to guess. Try a few unrelated words.',
+  },
   invalid_credentials: { status: 401, message: 'That email or password is incorrect.' },
   email_taken: {
     status: 409,

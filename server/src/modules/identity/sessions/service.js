@@ -4,6 +4,7 @@ import { formatUser } from '../users/responses.js';
 import { createUser, findOpenUserByEmail, withUserLock } from '../users/service.js';
 import { createAuthError } from './errors.js';
 import { hashPassword, verifyPassword } from './passwordHashing.js';
+import { assertStrongPassword } from './passwordStrength.js';
 import { deleteSession } from './repository.js';
 import { createSession } from './tokens.js';
 
@@ -16,6 +17,7 @@ export const LOGINS_PER_EMAIL = { name: 'login_email', points: 10, durationSecon
 export async function signUp(context, { credentials, ipAddress }) {
   await context.rateLimiter.consumePoint(SIGN_UPS_PER_IP_ADDRESS, ipAddress);
   const email = normalizeEmail(credentials.email);
+  assertStrongPassword(credentials.password, { email, field: 'password' });
   const passwordHash = await hashPassword(credentials.password);
   const { language } = credentials;
 

@@ -4,7 +4,8 @@ import { createUserError } from './errors.js';
 
 // A handle starts with a letter and a wallet ID has only digits, so neither can pass as the other.
 const HANDLE_PATTERN = /^[a-z][a-z\d._]{2,29}$/;
-const RESERVED_HANDLE_PATTERN = /^(boab|admin|support)/;
+const RESERVED_HANDLE_PATTERN =
+  /^(boab|(admin|administrator|support)(boab|team|desk|staff)?(?![a-z]))/;
 const WALLET_ID_LENGTH = 12;
 
 export function normalizeEmail(email) {

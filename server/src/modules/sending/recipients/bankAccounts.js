@@ -5,6 +5,7 @@ const CHARACTER_RULES = {
   digits: { pattern: /^\d+$/, errorCode: 'invalid_account_digits' },
   alphanumeric: { pattern: /^[\dA-Z]+$/, errorCode: 'invalid_account_characters' },
 };
+const ONLY_ZEROS = /^0+$/;
 // The RIB key maps A to I, J to R and S to Z onto 1 to 9, 1 to 9 and 2 to 9.
 const RIB_LETTER_DIGITS = '12345678912345678923456789';
 // An IBAN is a country code and two check digits, followed by the RIB.
@@ -14,6 +15,7 @@ const IBAN_HEADER_LENGTH = 4;
 export function normalizeBankAccountNumber(text, corridor) {
   const { type, minimumLength, maximumLength } = corridor.bankAccountFormat;
   const accountNumber = normalizeIdentifier(text);
+  if (ONLY_ZEROS.test(accountNumber)) throw createRecipientError('zero_account_number');
   if (type === 'rib') return extractRib(accountNumber, corridor);
 
   const { pattern, errorCode } = CHARACTER_RULES[type];
@@ -33,6 +35,8 @@ export function normalizeBankAccountNumber(text, corridor) {
 export function normalizeBsb(text) {
   const bsb = normalizeIdentifier(text);
   if (!/^\d{6}$/.test(bsb)) throw createRecipientError('invalid_bsb');
+  // The first two digits are the bank's code, and no bank has 00.
+  if (bsb.startsWith('00')) throw createRecipientError('unknown_bsb');
   return bsb;
 }
 

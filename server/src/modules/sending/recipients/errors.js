@@ -22,6 +22,12 @@ export const createRecipientError = defineErrors({
     message: 'Choose one of the providers in {countryName}.',
   },
   invalid_bsb: { status: 400, field: 'providerCode', message: 'A BSB has 6 digits.' },
+  unknown_bsb: { status: 400, field: 'providerCode', message: 'No bank has this BSB. Check it.' },
+  zero_account_number: {
+    status: 400,
+    field: 'accountNumber',
+    message: "An account number can't be all zeros. Check it.",
+  },
   invalid_mobile_number: {
     status: 400,
     field: 'accountNumber',

@@ -4,12 +4,13 @@ import { createRecipientError } from './errors.js';
 
 // 0011 is Australia's international call prefix, and 00 that of most other countries.
 const INTERNATIONAL_PREFIX = /^\+?(0011|00)\+?/;
+const LINK_SCHEME = /^(TEL|SMS|CALLTO):/;
 const MOBILE_TYPES = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
 
-// Benin and Ivory Coast moved from 8 to 10 digits. Benin put 01 before every number; in Ivory
-// Coast the added digits depend on the operator, so they cannot be derived.
+// These countries moved from 8 digits. Benin put 01 before every number; elsewhere the added
+// digits depend on the operator or the type of line, so the sender has to confirm them.
 const OLD_DIGIT_COUNT = 8;
-const NEW_DIGIT_COUNT = 10;
+const NEW_DIGIT_COUNTS = { CI: 10, CM: 9, GN: 9 };
 const BENIN_PREFIX = '01';
 
 // These countries have no trunk prefix, and none of their numbers starts with 0.
@@ -30,11 +31,9 @@ export function normalizeMobileNumber(text, corridor) {
       actualCountryName: countryNames.of(phoneNumber.country),
     });
   }
-  if (isOldNumber(phoneNumber, 'CI')) {
-    throw createRecipientError('outdated_mobile_number', {
-      ...params,
-      digitCount: NEW_DIGIT_COUNT,
-    });
+  const digitCount = NEW_DIGIT_COUNTS[countryCode];
+  if (digitCount && isOldNumber(phoneNumber, countryCode)) {
+    throw createRecipientError('outdated_mobile_number', { ...params, digitCount });
   }
   if (!phoneNumber?.country || !MOBILE_TYPES.includes(phoneNumber.getType())) {
     throw createRecipientError('invalid_mobile_number', { ...params, exampleMobile });
@@ -47,7 +46,9 @@ export function formatMobileNumber(e164Number) {
 }
 
 function parseTypedNumber(text, defaultCountry) {
-  const digits = normalizeIdentifier(text).replace(INTERNATIONAL_PREFIX, '+');
+  const digits = normalizeIdentifier(text)
+    .replace(LINK_SCHEME, '')
+    .replace(INTERNATIONAL_PREFIX, '+');
   if (!/^\+?\d+$/.test(digits)) return undefined;
 
   const phoneNumber = parsePhoneNumberFromString(digits, defaultCountry);
