@@ -1,7 +1,7 @@
 import express from 'express';
 import { collectDefaultMetrics, Counter, Gauge, Histogram, register } from 'prom-client';
 import { startHttpServer, stopHttpServer } from './httpServer.js';
-import { summarizeTransferQueue } from './modules/sending/transfers/reviewService.js';
+import { listQueues } from './modules/operations/cases/service.js';
 
 const requestDuration = new Histogram({
   name: 'boab_http_request_duration_seconds',
@@ -33,8 +33,9 @@ export function registerTransferQueueGauge(context) {
     help: 'Transfers that are flagged, or stuck in processing',
     labelNames: ['queue'],
     async collect() {
+      const { items } = await listQueues(context);
       for (const queue of ['flagged', 'stuck']) {
-        this.set({ queue }, (await summarizeTransferQueue(context, queue)).count);
+        this.set({ queue }, items.find(({ name }) => name === `${queue}_transfers`).count);
       }
     },
   });
