@@ -8,10 +8,11 @@ const MISSING_DATABASE_CODE = '3D000';
 
 export const configuredDatabaseUrl = process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
 
-/** Creates the database at `databaseUrl` if it is missing, and migrates it. */
-export async function prepareDatabase({ databaseUrl, logger }) {
+/** Migrates `databaseUrl`. A missing database starts empty, or as a copy of `templateUrl`. */
+export async function prepareDatabase({ databaseUrl, templateUrl, logger }) {
   if (!(await isDatabasePresent(databaseUrl))) {
-    await runOnServer(databaseUrl, `CREATE DATABASE ${getQuotedName(databaseUrl)}`);
+    const template = templateUrl ? getQuotedName(templateUrl) : 'DEFAULT';
+    await runOnServer(databaseUrl, `CREATE DATABASE ${getQuotedName(databaseUrl)} TEMPLATE ${template}`);
   }
   await migrateDatabase({ databaseUrl, logger });
 }

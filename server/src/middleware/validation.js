@@ -14,21 +14,32 @@ const FORMATS = {
   date: (text) => /^\d{4}-\d\d-\d\d$/.test(text) && isMatch(text, 'yyyy-MM-dd'),
 };
 
+const contractValidators = new Map();
+
 /** Returns the middleware that parses a request and checks it against openapi.yaml. */
 export function createValidators(config) {
   return [
     express.json({ limit: MAX_BODY_SIZE }),
     rejectUnstorableInput,
-    OpenApiValidator.middleware({
+    getContractValidator(config.isResponseValidationEnabled),
+    rejectInfiniteNumbers,
+  ];
+}
+
+// Compiling the contract takes half a second, so the apps of one process share the result.
+function getContractValidator(validateResponses) {
+  if (!contractValidators.has(validateResponses)) {
+    const validator = OpenApiValidator.middleware({
       apiSpec: CONTRACT_PATH,
       $refParser: { mode: 'dereference' },
       formats: FORMATS,
       fileUploader: false,
       validateSecurity: false,
-      validateResponses: config.isResponseValidationEnabled,
-    }),
-    rejectInfiniteNumbers,
-  ];
+      validateResponses,
+    });
+    contractValidators.set(validateResponses, validator);
+  }
+  return contractValidators.get(validateResponses);
 }
 
 function rejectUnstorableInput(request, _response, next) {

@@ -14,7 +14,7 @@ const HOST = '127.0.0.1';
 
 /** Serves the real API on loopback, with fake gateways and the `/test` routes that control them. */
 export async function startStandInServer({ databaseUrl, port, poolSize, clock, config, logger }) {
-  await prepareDatabase({ databaseUrl, logger });
+  await prepareDatabase({ databaseUrl, templateUrl: process.env.TEMPLATE_DATABASE_URL, logger });
   const context = createContext({
     pool: createPool({ databaseUrl, poolSize, logger }),
     clock,
