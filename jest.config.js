@@ -14,18 +14,27 @@ const TRANSFORMED_PACKAGES = [
 // Android runs the tests of code that branches on the platform, and one that opens every screen.
 const ANDROID_TESTS = ['screens/shell/*.test.jsx', 'screens/send/unknownOutcome.test.jsx'];
 
+// Reading a global is slow in Jest's sandbox, so each module gets these as local variables.
+const INJECTED_GLOBALS = ['Array', 'Error', 'Math', 'Object', 'process'];
+
 function createProject(platform, testPatterns) {
+  const caller = { name: 'metro', bundler: 'jest', platform };
+  const babelTransformer = ['babel-jest', { caller, configFile: require.resolve('./test/support/babel.config') }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: testPatterns.map((pattern) => `<rootDir>/test/${pattern}`),
     resolver: 'react-native-worklets/jest/resolver.js',
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
-    transform: { '\\.css$': '<rootDir>/test/support/cssTransformer.js', '\\.mjs$': 'babel-jest' },
+    transform: {
+      '\\.css$': '<rootDir>/test/support/cssTransformer.js',
+      '\\.[jt]sx?$': babelTransformer,
+      '\\.mjs$': babelTransformer,
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
-      '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
   };

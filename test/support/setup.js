@@ -8,10 +8,30 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// Each of React Native's exports is a getter that calls `require`, which is slow in Jest.
+jest.mock('react-native', () => {
+  const exportsByName = new Map();
+  return new Proxy(jest.requireActual('react-native'), {
+    get(reactNative, name) {
+      if (!exportsByName.has(name)) exportsByName.set(name, reactNative[name]);
+      return exportsByName.get(name);
+    },
+  });
+});
+
+// React captures a stack for each element that it creates, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
+// React keeps this clock under fake timers, and captures 10,000 more stacks for each second of it.
+performance.now = () => 0;
 
 // Fake timers make every wait independent of the machine's speed.
 beforeEach(async () => {

@@ -60,6 +60,10 @@ export function createTestApp({ user: userOverrides = {}, balances, appState = '
   const appStateListeners = mockAppState(appState);
   let isOnline = true;
 
+  // Fails the test, whose assertions of absence would otherwise pass on the crash screen.
+  device.reportCrash.mockImplementation((error) => {
+    throw error;
+  });
   httpClient.interceptors.request.use((request) =>
     isOnline ? request : Promise.reject(new Error('Network Error')),
   );

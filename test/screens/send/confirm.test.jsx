@@ -27,7 +27,7 @@ describe('Send confirmation', () => {
   it('keeps the quote when the app returns to the foreground or reconnects', async () => {
     const app = await openConfirmation();
 
-    await app.setAppState('inactive');
+    await app.setAppState('background');
     await app.setAppState('active');
     await app.setOnline(false);
     await app.setOnline(true);

@@ -161,6 +161,7 @@ describe('a render error', () => {
   async function openWithRenderError() {
     const app = createTestApp();
     app.api.onGet('/home').reply(200, buildHome({ audAvailable: 'not a number' }));
+    app.device.reportCrash.mockImplementation(() => {});
     // React logs every error that a boundary catches.
     const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
     await app.open('Home');
