@@ -19,7 +19,10 @@ const INJECTED_GLOBALS = ['Array', 'Error', 'Math', 'Object', 'process'];
 
 function createProject(platform, testPatterns) {
   const caller = { name: 'metro', bundler: 'jest', platform };
-  const babelTransformer = ['babel-jest', { caller, configFile: require.resolve('./test/support/babel.config') }];
+  const babelTransformer = [
+    'babel-jest',
+    { caller, configFile: require.resolve('./test/support/babel.config') },
+  ];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,

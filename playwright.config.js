@@ -18,7 +18,7 @@ module.exports = defineConfig({
   workers: 2,
   forbidOnly: true,
   reporter: 'list',
-  globalSetup: './test/browser/buildBundle.js',
+  globalSetup: ['./server/test/support/templateDatabase.js', './test/browser/buildBundle.js'],
   use: {
     baseURL: APP_URL,
     actionTimeout: 30_000,

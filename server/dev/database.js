@@ -12,7 +12,10 @@ export const configuredDatabaseUrl = process.env.DATABASE_URL ?? DEFAULT_DATABAS
 export async function prepareDatabase({ databaseUrl, templateUrl, logger }) {
   if (!(await isDatabasePresent(databaseUrl))) {
     const template = templateUrl ? getQuotedName(templateUrl) : 'DEFAULT';
-    await runOnServer(databaseUrl, `CREATE DATABASE ${getQuotedName(databaseUrl)} TEMPLATE ${template}`);
+    await runOnServer(
+      databaseUrl,
+      `CREATE DATABASE ${getQuotedName(databaseUrl)} TEMPLATE ${template}`,
+    );
   }
   await migrateDatabase({ databaseUrl, logger });
 }
