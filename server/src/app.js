@@ -2,6 +2,7 @@ import express from 'express';
 import helmet from 'helmet';
 import { createContext } from './context.js';
 import { createGuards } from './middleware/access.js';
+import { createAvailabilityCheck } from './middleware/availability.js';
 import { handleError, handleUnknownRoute } from './middleware/errorHandler.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
 import { createRouters } from './modules/routes.js';
@@ -14,7 +15,7 @@ export function createApp({ pool, clock, gateways, config, logger }) {
   app.disable('etag');
   app.disable('x-powered-by');
   app.set('trust proxy', config.trustedProxyCount);
-  app.use(createRequestLogger(logger), helmet(), disableCaching);
+  app.use(createRequestLogger(logger), helmet(), disableCaching, createAvailabilityCheck(context));
   app.use(createRouters(context, createGuards(context)));
   app.use(handleUnknownRoute, handleError);
   return app;

@@ -1,8 +1,6 @@
 import { host, str } from 'envalid';
+import { DEFAULT_DATABASE_TIMEOUT_MS } from './db/pool.js';
 import { createPatternValidator, positiveInteger } from './settingValidators.js';
-
-// An attempt of a queued job makes a few provider calls, each bounded by GATEWAY_TIMEOUT_MS.
-const GATEWAY_TIMEOUTS_PER_JOB_LEASE = 3;
 
 const postgresUrl = createPatternValidator(/^postgres(ql)?:\/\/\S+$/, 'a postgres:// URL');
 const wholeNumber = createPatternValidator(/^\d+$/, 'a whole number', Number);
@@ -38,7 +36,10 @@ export const SERVER_SETTINGS = {
   METRICS_HOST: host({ default: '127.0.0.1' }),
   METRICS_PORT: portNumber({ default: undefined }),
   DATABASE_POOL_SIZE: positiveInteger({ default: 16 }),
+  DATABASE_TIMEOUT_MS: positiveInteger({ default: DEFAULT_DATABASE_TIMEOUT_MS }),
   WORKER_CONCURRENCY: positiveInteger({ default: 8 }),
+  JOB_LEASE_MS: positiveInteger({ default: 30_000 }),
+  SHUTDOWN_TIMEOUT_MS: positiveInteger({ default: 25_000 }),
   USER_REQUESTS_PER_MINUTE: positiveInteger({ default: 600 }),
 
   AUSTRAC_REGISTRATION_NUMBER: str({ default: '' }),
@@ -56,7 +57,7 @@ export function createConfig(settings) {
       custodianName: settings.CUSTODIAN_NAME || null,
       insuranceStatement: settings.INSURANCE_STATEMENT || null,
     },
-    jobLeaseMs: GATEWAY_TIMEOUTS_PER_JOB_LEASE * settings.GATEWAY_TIMEOUT_MS,
+    jobLeaseMs: settings.JOB_LEASE_MS,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     isRateLimitEnabled: true,
     userRequestsPerMinute: settings.USER_REQUESTS_PER_MINUTE,

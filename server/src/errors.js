@@ -9,6 +9,11 @@ export class ApiError extends Error {
   }
 }
 
+/** A failure that passes without a change to the request, such as overload. The API answers 503. */
+export class UnavailableError extends Error {
+  name = 'UnavailableError';
+}
+
 /**
  * Turns a table of `code: { status, message, field? }` into a factory `(code, params) => ApiError`.
  * `{name}` in a message is replaced by `params.name`, and `field` becomes `params.field`.

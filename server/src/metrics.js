@@ -33,9 +33,15 @@ export function registerTransferQueueGauge(context) {
     help: 'Transfers that are flagged, or stuck in processing',
     labelNames: ['queue'],
     async collect() {
-      const { items } = await listQueues(context);
-      for (const queue of ['flagged', 'stuck']) {
-        this.set({ queue }, items.find(({ name }) => name === `${queue}_transfers`).count);
+      try {
+        const { items } = await listQueues(context);
+        for (const queue of ['flagged', 'stuck']) {
+          this.set({ queue }, items.find(({ name }) => name === `${queue}_transfers`).count);
+        }
+      } catch (error) {
+        // The other metrics are needed most during an outage, so only this one is left out.
+        this.reset();
+        context.logger.warn({ err: error }, 'Failed to count the queues');
       }
     },
   });

@@ -1,10 +1,10 @@
 import { createApp } from './app.js';
 import { startHttpServer, stopHttpServer } from './httpServer.js';
 import { measureRequest, startMetricsServer } from './metrics.js';
-import { initializeProcess, waitForShutdownSignal } from './process.js';
+import { closeContext, initializeProcess, waitForShutdownSignal } from './process.js';
 
 const { settings, context } = await initializeProcess();
-const shutdownSignal = waitForShutdownSignal(context.logger);
+const shutdownSignal = waitForShutdownSignal(context, settings);
 
 const metricsServer = await startMetricsServer(context, settings);
 const server = await startHttpServer(createApp(context), {
@@ -16,4 +16,4 @@ context.logger.info({ port: server.address().port, metricsPort: metricsServer?.p
 
 await shutdownSignal;
 await Promise.all([stopHttpServer(server), metricsServer?.stop()]);
-await context.pool.end();
+await closeContext(context);

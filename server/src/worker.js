@@ -1,10 +1,10 @@
 import { startJobs } from './jobs/runner.js';
 import { countJobRun, registerTransferQueueGauge, startMetricsServer } from './metrics.js';
 import { jobs } from './modules/jobs.js';
-import { initializeProcess, waitForShutdownSignal } from './process.js';
+import { closeContext, initializeProcess, waitForShutdownSignal } from './process.js';
 
 const { settings, context } = await initializeProcess();
-const shutdownSignal = waitForShutdownSignal(context.logger);
+const shutdownSignal = waitForShutdownSignal(context, settings);
 
 registerTransferQueueGauge(context);
 const metricsServer = await startMetricsServer(context, settings);
@@ -17,4 +17,4 @@ context.logger.info({ metricsPort: metricsServer?.port }, 'Started');
 
 await shutdownSignal;
 await Promise.all([runner.stop(), metricsServer?.stop()]);
-await context.pool.end();
+await closeContext(context);

@@ -7,7 +7,8 @@ import { createLogger } from '../logger.js';
 export async function runCommand(command) {
   const { DATABASE_URL: databaseUrl, LOG_LEVEL: level } = cleanEnv(process.env, BASE_SETTINGS);
   const logger = createLogger({ level });
-  const pool = createPool({ databaseUrl, poolSize: 1, logger });
+  // A command can read a whole table, so it has no timeouts.
+  const pool = createPool({ databaseUrl, poolSize: 1, timeoutMs: 0, logger });
 
   try {
     await assertConnectable(databaseUrl);

@@ -1,11 +1,10 @@
 import pg from 'pg';
 import { Big } from '../utils/amounts.js';
 
-const CONNECTION_TIMEOUT_MS = 30_000;
+export const DEFAULT_DATABASE_TIMEOUT_MS = 15_000;
+const STARTUP_TIMEOUT_MS = 30_000;
 // A new connection prepares every statement again, so a pause in traffic should not close one.
-const IDLE_CONNECTION_TIMEOUT_MS = 60_000;
-// Frees the row locks of a process that has hung or lost its network.
-const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+const IDLE_CONNECTION_TIMEOUT_MS = 30_000;
 const { NUMERIC, INT8, DATE } = pg.types.builtins;
 
 const types = new pg.TypeOverrides();
@@ -13,14 +12,31 @@ types.setTypeParser(NUMERIC, (text) => new Big(text));
 types.setTypeParser(INT8, Number);
 types.setTypeParser(DATE, (text) => text);
 
-/** Creates a pool that reads `numeric` as Big, `bigint` as a number and `date` as YYYY-MM-DD. */
-export function createPool({ databaseUrl, poolSize, logger }) {
+/**
+ * Creates a pool that reads `numeric` as Big, `bigint` as a number and `date` as YYYY-MM-DD.
+ * `timeoutMs` limits a statement, and the other timeouts follow from it. 0 turns them all off.
+ */
+export function createPool({
+  databaseUrl,
+  poolSize,
+  timeoutMs = DEFAULT_DATABASE_TIMEOUT_MS,
+  logger,
+}) {
+  const waitTimeoutMs = Math.ceil(timeoutMs / 3);
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: waitTimeoutMs,
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // Runs in this process, so it also ends a statement whose connection has hung.
+    query_timeout: timeoutMs + waitTimeoutMs,
+    // PgBouncer refuses these as startup parameters. The last frees the locks of a hung process.
+    onConnect: (client) =>
+      client.query(
+        `SET statement_timeout = ${timeoutMs};
+         SET lock_timeout = ${waitTimeoutMs};
+         SET idle_in_transaction_session_timeout = ${timeoutMs}`,
+      ),
     types,
   });
 
@@ -36,7 +52,7 @@ export function createPool({ databaseUrl, poolSize, logger }) {
 export async function assertConnectable(databaseUrl) {
   const client = new pg.Client({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: STARTUP_TIMEOUT_MS,
   });
   try {
     await client.connect();

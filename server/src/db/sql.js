@@ -1,4 +1,5 @@
 import { Big } from '../utils/amounts.js';
+import { rethrowDatabaseError } from './outages.js';
 
 class SqlFragment {
   constructor(strings, values) {
@@ -39,7 +40,8 @@ export async function executeStatement(context, statement) {
 function runStatement(context, statement) {
   const values = [];
   const text = compileFragment(statement, values);
-  return context.db.query({ name: getStatementName(text), text, values, rowMode: 'array' });
+  const query = { name: getStatementName(text), text, values, rowMode: 'array' };
+  return context.db.query(query).catch(rethrowDatabaseError);
 }
 
 function compileFragment({ strings, values }, parameters) {

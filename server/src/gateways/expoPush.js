@@ -14,7 +14,28 @@ export function createExpoPushGateway({ baseUrl, accessToken, timeoutMs }) {
   });
   const expo = new Expo({ accessToken, httpAgent });
 
+  // Expo refuses a request that has tokens of several projects, and lists each project's tokens.
   async function sendChunk(messages) {
+    try {
+      return await sendRequest(messages);
+    } catch (error) {
+      if (error.code !== 'PUSH_TOO_MANY_EXPERIENCE_IDS') throw error;
+      const groups = groupByProject(messages, error.details);
+      return (await Promise.all(groups.map(sendProjectMessages))).flat();
+    }
+  }
+
+  async function sendProjectMessages(messages) {
+    try {
+      return await sendRequest(messages);
+    } catch (error) {
+      // Another project can require its own access token.
+      if (error.code !== 'UNAUTHORIZED') throw error;
+      return messages.map(({ to }) => ({ to, status: 'failed', ticketId: null }));
+    }
+  }
+
+  async function sendRequest(messages) {
     const tickets = await expo.sendPushNotificationsAsync(messages);
     return tickets.map((ticket, index) => ({
       to: messages[index].to,
@@ -42,6 +63,14 @@ export function createExpoPushGateway({ baseUrl, accessToken, timeoutMs }) {
       return (await Promise.all(chunks.map(getReceiptChunk))).flat();
     },
   };
+}
+
+function groupByProject(messages, tokensByProject) {
+  const projects = Object.keys(tokensByProject);
+  const findProject = ({ to }) => projects.find((project) => tokensByProject[project].includes(to));
+  return [...new Set(messages.map(findProject))].map((project) =>
+    messages.filter((message) => findProject(message) === project),
+  );
 }
 
 function toDeliveryStatus({ status, details }) {

@@ -1,11 +1,12 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { completeJob, rescheduleJob } from './queue.js';
+import { completeJob, renewLease, rescheduleJob } from './queue.js';
 
 const INITIAL_DELAY_MS = 1000;
 const DELAY_FACTOR = 1.25;
 const DEFAULT_MAXIMUM_DELAY_MS = 5 * millisecondsInMinute;
 const JITTER_RATIO = 0.2;
+const RENEWALS_PER_LEASE = 3;
 
 /**
  * Runs the queued `job` for `claim`, and stores the result. A run that throws or returns
@@ -31,12 +32,22 @@ export async function runAttempt(context, job, claim) {
   return error ? 'failed' : 'succeeded';
 }
 
-async function callJob(context, job, { subjectId, payload }) {
+/** Renews the lease during the run, so the lease can be short however slow the provider is. */
+async function callJob(context, job, claim) {
+  const { subjectId, payload } = claim;
+  const renewalTimer = setInterval(() => {
+    renewLease(context, claim).catch((error) =>
+      context.logger.warn({ err: error, job: job.name, subjectId }, 'Failed to renew a lease'),
+    );
+  }, context.config.jobLeaseMs / RENEWALS_PER_LEASE);
+
   try {
     const result = await job.run(context, { subjectId, ...payload });
     return { isPending: result?.isPending === true };
   } catch (error) {
     return { isPending: true, error };
+  } finally {
+    clearInterval(renewalTimer);
   }
 }
 

@@ -1,6 +1,8 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { executeStatement, queryRows, sql } from '../db/sql.js';
 
+const CLAIM_ORDERS = { newest: sql`id DESC`, mostOverdue: sql`due_at` };
+
 /**
  * Queues the job `name`, due now unless `dueAt` is given. In a transaction, the job exists only once
  * that commits. A subject has at most one job of each name, so queueing it again makes that one due.
@@ -15,23 +17,30 @@ export function enqueueJob(context, name, { subjectId, payload = {}, dueAt }) {
   );
 }
 
-/**
- * Leases up to `rowLimit` due jobs that have one of `names`. The newest come first, so that a backlog
- * does not delay a customer who is waiting now.
- */
-export function claimJobs(context, { names, rowLimit }) {
+/** Leases up to `rowLimit` due jobs that have one of `names`. `order` is a key of CLAIM_ORDERS. */
+export function claimJobs(context, { names, rowLimit, order = 'newest' }) {
   const now = context.clock.now();
   return queryRows(
     context,
     sql`UPDATE queued_jobs
         SET attempt_count = attempt_count + 1, is_requeued = false,
-            leased_until = ${addMilliseconds(now, context.config.jobLeaseMs)}
+            leased_until = ${getLeaseEnd(context)}
         WHERE id = ANY (ARRAY(
           SELECT id FROM queued_jobs
           WHERE name = ANY (${names}) AND due_at <= ${now}
             AND (leased_until IS NULL OR leased_until <= ${now})
-          ORDER BY id DESC LIMIT ${rowLimit} FOR UPDATE SKIP LOCKED))
+          ORDER BY ${CLAIM_ORDERS[order]} LIMIT ${rowLimit} FOR UPDATE SKIP LOCKED))
         RETURNING id, name, subject_id, payload, attempt_count`,
+  );
+}
+
+/** Restarts the lease of `claim`, unless its attempt has ended or a later claim has replaced it. */
+export async function renewLease(context, claim) {
+  await executeStatement(
+    context,
+    sql`UPDATE queued_jobs SET leased_until = ${getLeaseEnd(context)}
+        WHERE id = ${claim.id} AND attempt_count = ${claim.attemptCount}
+          AND leased_until IS NOT NULL`,
   );
 }
 
@@ -53,4 +62,8 @@ export async function completeJob(context, claim) {
         WHERE id = ${claim.id} AND attempt_count = ${claim.attemptCount} AND NOT is_requeued`,
   );
   if (rowCount === 0) await rescheduleJob(context, claim, context.clock.now());
+}
+
+function getLeaseEnd({ clock, config }) {
+  return addMilliseconds(clock.now(), config.jobLeaseMs);
 }

@@ -5,6 +5,7 @@ import { claimJobs } from './queue.js';
 
 const QUEUE_POLL_INTERVAL_MS = 100;
 const QUEUE_FAILURE_DELAY_MS = 1000;
+const MAXIMUM_PERIODIC_RETRY_DELAY_MS = 60_000;
 
 /**
  * Runs `jobs` until `stop` is called, which waits for the runs in progress. Each provider has its own
@@ -42,20 +43,23 @@ export function isQueued(job) {
 
 async function repeatPeriodicJob(context, job, { onRunEnd, signal }) {
   while (!signal.aborted) {
+    let delayMs = job.intervalMs;
     try {
       await job.run(context);
       onRunEnd({ name: job.name, outcome: 'succeeded' });
     } catch (error) {
       context.logger.error({ err: error, job: job.name }, 'Periodic job failed');
       onRunEnd({ name: job.name, outcome: 'failed' });
+      delayMs = Math.min(delayMs, MAXIMUM_PERIODIC_RETRY_DELAY_MS);
     }
-    await sleepUnlessStopped(job.intervalMs, signal);
+    await sleepUnlessStopped(delayMs, signal);
   }
 }
 
 async function consumeQueue(context, jobs, { concurrency, onRunEnd, signal }) {
   const names = jobs.map((job) => job.name);
   const attempts = new Set();
+  let order;
 
   function startAttempt(claim) {
     const job = jobs.find(({ name }) => name === claim.name);
@@ -69,8 +73,10 @@ async function consumeQueue(context, jobs, { concurrency, onRunEnd, signal }) {
 
   while (!signal.aborted) {
     try {
+      // The orders alternate, so that a backlog neither delays new work nor is starved by it.
+      order = order === 'newest' ? 'mostOverdue' : 'newest';
       const rowLimit = concurrency - attempts.size;
-      const claims = await claimJobs(context, { names, rowLimit });
+      const claims = await claimJobs(context, { names, rowLimit, order });
       claims.forEach(startAttempt);
 
       if (claims.length < rowLimit) await sleepUnlessStopped(QUEUE_POLL_INTERVAL_MS, signal);

@@ -1,8 +1,12 @@
+import { once } from 'node:events';
+import { createConcurrencyLimiter } from '../concurrencyLimiter.js';
 import { createCommonError } from '../errors.js';
 import { findSession } from '../modules/identity/sessions/tokens.js';
 import { createValidators } from './validation.js';
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
+// Well below the pool's size, so that one user's requests cannot take every connection.
+const CONCURRENT_REQUESTS_PER_USER = 4;
 
 /** Returns the middleware that starts every route: its access check, then request validation. */
 export function createGuards(context) {
@@ -10,11 +14,13 @@ export function createGuards(context) {
     name: 'user',
     points: context.config.userRequestsPerMinute,
     durationSeconds: 60,
+    isPerProcess: true,
   };
+  const runLimited = createConcurrencyLimiter(CONCURRENT_REQUESTS_PER_USER);
 
   async function authenticate(request, _response, next) {
     const token = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
-    const session = token && (await findSession(context, token));
+    const session = token && (await runLimited(token, () => findSession(context, token)));
     if (!session) throw createCommonError('unauthenticated');
 
     request.user = session.user;
@@ -23,11 +29,20 @@ export function createGuards(context) {
     next();
   }
 
+  function limitConcurrency(request, response, next) {
+    return runLimited(request.user.id, async () => {
+      // The client may have disconnected while it waited.
+      if (response.closed) return;
+      next();
+      await once(response, 'close');
+    });
+  }
+
   const validators = createValidators(context.config);
   return {
     allowAnyone: validators,
-    requireUser: [authenticate, ...validators],
-    requireOperator: [authenticate, checkOperatorRole, ...validators],
+    requireUser: [authenticate, limitConcurrency, ...validators],
+    requireOperator: [authenticate, checkOperatorRole, limitConcurrency, ...validators],
   };
 }
 

@@ -1,5 +1,5 @@
 import OpenApiValidator from 'express-openapi-validator';
-import { ApiError, createCommonError } from '../errors.js';
+import { ApiError, createCommonError, UnavailableError } from '../errors.js';
 
 const { BadRequest, MethodNotAllowed, NotFound, UnsupportedMediaType } = OpenApiValidator.error;
 
@@ -20,6 +20,7 @@ export function handleError(error, _request, response, next) {
 
 function toApiError(error) {
   if (error instanceof ApiError) return error;
+  if (error instanceof UnavailableError) return createCommonError('service_unavailable');
   if (error instanceof BadRequest) return toInvalidRequestError(error.errors[0]);
   if (error instanceof NotFound) return createCommonError('not_found');
   if (error instanceof MethodNotAllowed) return createCommonError('method_not_allowed');

@@ -83,6 +83,20 @@ describe('Expo push adapter', () => {
     expect(await gateway.send([MESSAGE])).toMatchObject([{ status: 'failed' }]);
   });
 
+  it('delivers the rest of a batch that has a token of another project', async () => {
+    const { gateway, service } = await setUpExpo();
+    const foreignToken = 'ExponentPushToken[foreign]';
+    service.setTokenProject(foreignToken, '@other/app');
+
+    const tickets = await gateway.send([{ ...MESSAGE, to: foreignToken }, MESSAGE]);
+
+    expect(service.listMessages()).toEqual([MESSAGE]);
+    expect(tickets).toMatchObject([
+      { to: foreignToken, status: 'failed' },
+      { to: MESSAGE.to, status: 'ok' },
+    ]);
+  });
+
   it.each([...REPLY_FAULTS, 'lost_response'])('throws on %s', async (fault) => {
     const { gateway, service } = await setUpExpo();
     service.injectFault(fault);

@@ -2,6 +2,7 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createApiClient } from '../../dev/apiClient.js';
 import { TEST_PASSWORD } from '../../dev/testLogins.js';
 import { createApp } from '../../src/app.js';
+import { queryRows, sql } from '../../src/db/sql.js';
 import { repeatRequest } from '../support/requests.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -18,6 +19,10 @@ function signUp(email, forwardedFor) {
   return request.set('X-Forwarded-For', forwardedFor);
 }
 
+function readCounters() {
+  return queryRows(context, sql`SELECT key, points FROM rate_limits ORDER BY key`);
+}
+
 describe('the sign-in limit', () => {
   it('refuses even the right password after 10 wrong ones', async () => {
     const user = await createUser();
@@ -29,6 +34,16 @@ describe('the sign-in limit', () => {
       code: 'rate_limited',
       params: { retryAfterSeconds: Number(headers['retry-after']) },
     });
+  });
+
+  it('is shared between API instances', async () => {
+    const user = await createUser();
+    await repeatRequest(10, () => logIn(user, 'wrong').expect(401));
+    const credentials = { email: user.email, password: TEST_PASSWORD };
+
+    const response = await createApiClient(createApp(context)).post('/auth/login', credentials);
+
+    expect(response.status).toBe(429);
   });
 
   it('starts again after a successful sign-in', async () => {
@@ -49,6 +64,15 @@ describe('the sign-up limit', () => {
     expect((await signUp('last@example.com', '198.51.100.99, 203.0.113.1')).status).toBe(429);
     expect((await signUp('last@example.com', '203.0.113.2')).status).toBe(201);
   });
+
+  it('refuses without a database write', async () => {
+    await repeatRequest(20, (index) => signUp(`other${index}@example.com`, '203.0.113.3'));
+    const counters = await readCounters();
+
+    await signUp('refused@example.com', '203.0.113.3').expect(429);
+
+    expect(await readCounters()).toEqual(counters);
+  });
 });
 
 describe('the per-user limit', () => {
@@ -58,11 +82,13 @@ describe('the per-user limit', () => {
     return user;
   }
 
-  it('is shared between API instances', async () => {
+  it('allows and refuses requests without a database write', async () => {
+    const counters = await readCounters();
     const user = await createUserAtLimit();
-    const otherInstanceClient = createApiClient(createApp(context), user.token);
 
-    expect((await otherInstanceClient.get('/me')).status).toBe(429);
+    await user.get('/me').expect(429);
+
+    expect(await readCounters()).toEqual(counters);
   });
 
   it('does not affect another user', async () => {

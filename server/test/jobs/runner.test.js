@@ -5,7 +5,7 @@ import { startJobs } from '../../src/jobs/runner.js';
 import { createLogger } from '../../src/logger.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { context } = await startTestServer({ logger: createLogger({ level: 'silent' }) });
+const { context, clock } = await startTestServer({ logger: createLogger({ level: 'silent' }) });
 
 const WAIT_OPTIONS = { timeout: 30_000 };
 
@@ -53,6 +53,18 @@ describe('startJobs', () => {
     await vi.waitUntil(() => payloads.length > 0, WAIT_OPTIONS);
     endPayout();
     expect(payloads).toEqual([{ id: 'reset email' }]);
+  });
+
+  it('runs the newest and the most overdue job of a backlog in turn', async () => {
+    for (let id = 1; id <= 5; id += 1) {
+      clock.advanceBy({ seconds: 1 });
+      await enqueueJob(context, 'record_payload', { payload: { id } });
+    }
+
+    const { payloads } = startRunner();
+
+    await vi.waitUntil(() => payloads.length === 5, WAIT_OPTIONS);
+    expect(payloads.map(({ id }) => id)).toEqual([5, 1, 4, 2, 3]);
   });
 
   it('repeats a periodic job after it has failed', async () => {

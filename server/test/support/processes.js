@@ -59,6 +59,7 @@ export function startProcess(entryPath, environment) {
       resolve({
         url: `http://127.0.0.1:${port}`,
         metricsUrl: `http://127.0.0.1:${metricsPort}/metrics`,
+        hasExited: () => child.exitCode !== null || child.signalCode !== null,
         stop,
       });
     });

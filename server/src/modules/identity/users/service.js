@@ -1,8 +1,15 @@
+import { createConcurrencyLimiter } from '../../../concurrencyLimiter.js';
 import { withTransaction } from '../../../db/transaction.js';
 import { createBalances } from '../../core/ledger/balances.js';
 import { createUserError } from './errors.js';
 import { generateHandle, generateWalletId, normalizeEmail, parseHandle } from './identifiers.js';
-import { insertUser, lockUsers, selectOpenUserByEmail, updatePreferences, updateRole } from './repository.js';
+import {
+  insertUser,
+  lockUsers,
+  selectOpenUserByEmail,
+  updatePreferences,
+  updateRole,
+} from './repository.js';
 import { formatUser } from './responses.js';
 
 export {
@@ -16,6 +23,10 @@ export {
   updatePasswordHash as setPasswordHash,
 } from './repository.js';
 export { selectMatchingUsers as searchUsers } from './searchRepository.js';
+
+// A transaction that waits for a row lock occupies a connection, so further ones wait without one.
+const TRANSACTIONS_PER_USER = 3;
+const runLimited = createConcurrencyLimiter(TRANSACTIONS_PER_USER);
 
 /** Creates a customer with empty balances. Returns undefined if the normalised `email` is in use. */
 export async function createUser(context, { email, passwordHash, language = 'en' }) {
@@ -40,11 +51,21 @@ export function withUserLock(context, userId, action) {
  * has the order of `userIds`, with undefined for an ID that is absent or unknown.
  */
 export function withUserLocks(context, userIds, action) {
-  return withTransaction(context, async (transaction) => {
-    const users = await lockUsers(transaction, userIds);
-    const findLockedUser = (userId) => users.find(({ id }) => id === userId?.toLowerCase());
-    return action(transaction, userIds.map(findLockedUser));
-  });
+  const normalizedIds = userIds.map((userId) => userId?.toLowerCase());
+  // Slots are taken in ID order, as row locks are, so that two callers cannot deadlock.
+  const sortedIds = [...new Set(normalizedIds.filter(Boolean))].sort();
+
+  return withUserSlots(sortedIds, () =>
+    withTransaction(context, async (transaction) => {
+      const users = await lockUsers(transaction, sortedIds);
+      const findLockedUser = (userId) => users.find(({ id }) => id === userId);
+      return action(transaction, normalizedIds.map(findLockedUser));
+    }),
+  );
+}
+
+function withUserSlots([userId, ...otherUserIds], action) {
+  return userId ? runLimited(userId, () => withUserSlots(otherUserIds, action)) : action();
 }
 
 export async function updateProfile(context, { userId, changes }) {

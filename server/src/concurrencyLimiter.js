@@ -1,0 +1,56 @@
+import { UnavailableError } from './errors.js';
+
+const MAXIMUM_WAITING_COUNT = 256;
+const WAIT_TIMEOUT_MS = 15_000;
+
+/**
+ * Creates `runLimited(key, action)`, which runs at most `concurrency` actions of one key at once in
+ * this process. The others wait in order, and throw UnavailableError if that takes too long.
+ */
+export function createConcurrencyLimiter(concurrency) {
+  const statesByKey = new Map();
+
+  async function acquireSlot(key) {
+    if (!statesByKey.has(key)) statesByKey.set(key, { activeCount: 0, waiters: new Set() });
+    const state = statesByKey.get(key);
+    if (state.activeCount < concurrency) state.activeCount += 1;
+    else await waitForSlot(state.waiters);
+  }
+
+  function releaseSlot(key) {
+    const state = statesByKey.get(key);
+    const [resumeWaiter] = state.waiters;
+    if (resumeWaiter) resumeWaiter();
+    else state.activeCount -= 1;
+    if (state.activeCount === 0) statesByKey.delete(key);
+  }
+
+  return async function runLimited(key, action) {
+    await acquireSlot(key);
+    try {
+      return await action();
+    } finally {
+      releaseSlot(key);
+    }
+  };
+}
+
+function waitForSlot(waiters) {
+  if (waiters.size >= MAXIMUM_WAITING_COUNT) {
+    throw new UnavailableError(`${MAXIMUM_WAITING_COUNT} actions are already waiting for a slot`);
+  }
+
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      waiters.delete(resume);
+      reject(new UnavailableError(`No slot became free in ${WAIT_TIMEOUT_MS} ms`));
+    }, WAIT_TIMEOUT_MS);
+
+    function resume() {
+      waiters.delete(resume);
+      clearTimeout(timer);
+      resolve();
+    }
+    waiters.add(resume);
+  });
+}

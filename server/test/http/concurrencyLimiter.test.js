@@ -1,0 +1,45 @@
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { createConcurrencyLimiter } from '../../src/concurrencyLimiter.js';
+import { UnavailableError } from '../../src/errors.js';
+
+/** Returns a limiter whose only slot for the key `busy` is taken until `release` is called. */
+async function createBusyLimiter() {
+  const runLimited = createConcurrencyLimiter(1);
+  const release = await new Promise((onStart) => runLimited('busy', () => new Promise(onStart)));
+  return { runLimited, release };
+}
+
+describe('the concurrency limiter', () => {
+  it('runs another key at once, and the waiting actions in order', async () => {
+    const { runLimited, release } = await createBusyLimiter();
+    const names = [];
+    const results = ['first', 'second'].map((name) => runLimited('busy', () => names.push(name)));
+
+    await runLimited('other', () => names.push('other'));
+    release();
+
+    await Promise.all(results);
+    expect(names).toEqual(['other', 'first', 'second']);
+  });
+
+  it('refuses an action when 256 are waiting', async () => {
+    const { runLimited, release } = await createBusyLimiter();
+    onTestFinished(release);
+    for (let index = 0; index < 256; index += 1) runLimited('busy', () => {});
+
+    await expect(runLimited('busy', () => {})).rejects.toThrow(UnavailableError);
+  });
+
+  it('ends a wait of 15 seconds, and gives the slot to a later action', async () => {
+    vi.useFakeTimers();
+    onTestFinished(() => vi.useRealTimers());
+    const { runLimited, release } = await createBusyLimiter();
+    const result = runLimited('busy', () => {});
+
+    vi.advanceTimersByTime(15_000);
+
+    await expect(result).rejects.toThrow(UnavailableError);
+    release();
+    expect(await runLimited('busy', () => 'ran')).toBe('ran');
+  });
+});
