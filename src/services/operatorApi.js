@@ -13,6 +13,7 @@ const TAGS = ['Operator'];
 
 const SUBMISSIONS = { url: '/operator/kyc', itemQueryName: 'getKycSubmission' };
 const TRANSFERS = { url: '/operator/transfers', itemQueryName: 'getOperatorTransfer' };
+const CASES = { url: '/operator/cases', itemQueryName: 'getCase' };
 const CUSTOMERS = { url: '/operator/customers', itemQueryName: 'getCustomer' };
 
 const getItemUrl = (resource, id) => `${resource.url}/${encodeURIComponent(id)}`;
@@ -43,6 +44,11 @@ const operatorApi = api.injectEndpoints({
     listPositions: defineQuery(build, () => ({ url: '/operator/positions' })),
     listAuditEntries: definePagedQuery(build, { url: '/operator/audit-log', providesTags: TAGS }),
 
+    listCases: defineQueue(build, CASES),
+    getCase: defineQuery(build, (id) => ({ url: getItemUrl(CASES, id) })),
+    addCaseNote: defineAction(build, CASES, 'notes'),
+    resolveCase: defineAction(build, CASES, 'resolve'),
+
     listKycSubmissions: defineQueue(build, SUBMISSIONS),
     getKycSubmission: defineQuery(build, (id) => ({ url: getItemUrl(SUBMISSIONS, id) })),
     approveKycSubmission: defineAction(build, SUBMISSIONS, 'approve'),
@@ -52,6 +58,7 @@ const operatorApi = api.injectEndpoints({
     getOperatorTransfer: defineQuery(build, (id) => ({ url: getItemUrl(TRANSFERS, id) })),
     releaseTransfer: defineAction(build, TRANSFERS, 'release'),
     refundTransfer: defineAction(build, TRANSFERS, 'refund'),
+    resolveTransfer: defineAction(build, TRANSFERS, 'resolve'),
     recheckTransfer: defineAction(build, TRANSFERS, 'recheck'),
 
     searchCustomers: defineQuery(build, (query) => ({ url: CUSTOMERS.url, params: { query } })),
@@ -65,6 +72,10 @@ export const {
   useListQueuesQuery,
   useListPositionsQuery,
   useListAuditEntriesInfiniteQuery,
+  useListCasesInfiniteQuery,
+  useGetCaseQuery,
+  useAddCaseNoteMutation,
+  useResolveCaseMutation,
   useListKycSubmissionsInfiniteQuery,
   useGetKycSubmissionQuery,
   useApproveKycSubmissionMutation,
@@ -73,6 +84,7 @@ export const {
   useGetOperatorTransferQuery,
   useReleaseTransferMutation,
   useRefundTransferMutation,
+  useResolveTransferMutation,
   useRecheckTransferMutation,
   useSearchCustomersQuery,
   useGetCustomerQuery,

@@ -71,7 +71,7 @@ test('operator transfers and customers', async ({ app, server, t, captureScreen 
     await app.pressButton(t('common.cancel'));
   }
 
-  await app.openAs(operator, '/operator/stuck');
+  await app.openAs(operator, '/operator/queues/stuck_transfers');
   await app.getText('Amina Okello').waitFor();
   await captureScreen('operator-stuck-filled');
 
@@ -79,7 +79,7 @@ test('operator transfers and customers', async ({ app, server, t, captureScreen 
   await app.getText('Amina Okello').click();
   await app.pressButton(t('operator.transfers.recheck.action'));
   await app.getText(t('errors.payout_provider_unavailable')).waitFor();
-  await captureScreen('operator-transfer-recheck-failed');
+  await captureScreen('operator-case-recheck-failed');
 
   await app.getText('amina@example.com').click();
   await app.getText(t('operator.customer.balances')).waitFor();
@@ -156,14 +156,14 @@ test('operator empty states', async ({ app, server, t, captureScreen }) => {
   await captureScreen('operator-console-empty');
 
   const lists = [
-    ['kyc-queue', 'queues.kyc', 'kyc.empty'],
-    ['flagged', 'queues.flagged_transfers', 'transfers.empty.flagged'],
-    ['stuck', 'queues.stuck_transfers', 'transfers.empty.stuck'],
-    ['audit-log', 'links.auditLog.title', 'audit.empty'],
+    ['kyc-queue', 'queues.kyc', 'operator.kyc.empty'],
+    ['flagged', 'queues.flagged_transfers', 'operator.transfers.empty.flagged'],
+    ['stuck', 'queues.stuck_transfers', 'cases.empty.queue'],
+    ['audit-log', 'links.auditLog.title', 'operator.audit.empty'],
   ];
   for (const [name, linkKey, emptyKey] of lists) {
     await app.getText(t(`operator.${linkKey}`)).click();
-    await app.getText(t(`operator.${emptyKey}.title`)).waitFor();
+    await app.getText(t(`${emptyKey}.title`)).waitFor();
     await captureScreen(`operator-${name}-empty`);
     await app.pressButton(t('common.back'));
   }
@@ -179,6 +179,7 @@ const QUERY_SCENES = {
   ledger: [
     { name: 'operator-flagged', path: '/operator/flagged', apiPath: '/operator/transfers' },
     { name: 'operator-transfer', path: '/operator/transfers/1' },
+    { name: 'operator-case', path: '/operator/cases/1' },
     { name: 'operator-audit-log', path: '/operator/audit-log' },
     { name: 'operator-positions', path: '/operator/positions' },
   ],

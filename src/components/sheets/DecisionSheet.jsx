@@ -56,6 +56,7 @@ function ReasonField({ form, suggestions }) {
  * @param {{ label: string, reason: string }[]} [props.suggestions] Reasons that one tap fills in.
  * @param {(reason: string) => Promise<{ error?: object }>} props.onSubmit
  * @param {() => Promise<object | null>} [props.findResult] As for useSubmit.
+ * @param {(data: object) => string} [props.getSuccessContext] Picks a variant of `success`.
  * @param {(data: object) => void} [props.onSuccess] Runs once the screen is focused.
  */
 export function DecisionSheet({
@@ -65,23 +66,24 @@ export function DecisionSheet({
   suggestions,
   onSubmit,
   findResult,
+  getSuccessContext,
   onSuccess,
   onClose,
   ...sheetProps
 }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { reason: '' } });
-  const getText = (name) => t(`${textKey}.${name}`, textParams);
+  const getText = (name, options) => t(`${textKey}.${name}`, { ...textParams, ...options });
 
   function closeSheet() {
     form.clearErrors();
     onClose();
   }
 
-  function finishDecision() {
+  function finishDecision(data) {
     form.reset();
     onClose();
-    showSuccessToast(getText('success'));
+    showSuccessToast(getText('success', getSuccessContext && { context: getSuccessContext(data) }));
   }
 
   const { submitForm, isSubmitting, formErrorMessage } = useFormSubmit(

@@ -1,6 +1,7 @@
 export { default as account } from './account.json';
 export { default as activity } from './activity.json';
 export { default as auth } from './auth.json';
+export { default as cases } from './cases.json';
 export { default as common } from './common.json';
 export { default as errors } from './errors.json';
 export { default as funding } from './funding.json';

@@ -1,4 +1,6 @@
 import { AuditLogScreen } from './AuditLog/AuditLogScreen';
+import { CaseQueueScreen, CustomerCasesScreen } from './Cases/CaseListScreens';
+import { CaseScreen } from './Cases/CaseScreen';
 import { ConsoleScreen } from './Console/ConsoleScreen';
 import { CustomerScreen } from './Customers/CustomerScreen';
 import { CustomerTransfersScreen } from './Customers/CustomerTransfersScreen';
@@ -10,15 +12,21 @@ import { KycReviewScreen } from './Verifications/KycReviewScreen';
 import { OtcQueueScreen } from './OtcDesk/OtcQueueScreen';
 import { OtcQuoteScreen } from './OtcDesk/OtcQuoteScreen';
 import { PositionsScreen } from './Console/PositionsScreen';
-import { FlaggedTransfersScreen, StuckTransfersScreen } from './Transfers/TransferQueueScreen';
+import { FlaggedTransfersScreen } from './Transfers/FlaggedTransfersScreen';
 import { TransferScreen } from './Transfers/TransferScreen';
 
 export const operatorRoutes = [
   { name: 'OperatorConsole', component: ConsoleScreen, path: 'operator' },
+  { name: 'OperatorCaseQueue', component: CaseQueueScreen, path: 'operator/queues/:queue' },
+  { name: 'OperatorCase', component: CaseScreen, path: 'operator/cases/:caseId' },
+  {
+    name: 'OperatorCustomerCases',
+    component: CustomerCasesScreen,
+    path: 'operator/customers/:customerId/cases',
+  },
   { name: 'OperatorKycQueue', component: KycQueueScreen, path: 'operator/kyc' },
   { name: 'OperatorKycReview', component: KycReviewScreen, path: 'operator/kyc/:submissionId' },
   { name: 'OperatorFlaggedTransfers', component: FlaggedTransfersScreen, path: 'operator/flagged' },
-  { name: 'OperatorStuckTransfers', component: StuckTransfersScreen, path: 'operator/stuck' },
   { name: 'OperatorTransfer', component: TransferScreen, path: 'operator/transfers/:transferId' },
   { name: 'OperatorCustomer', component: CustomerScreen, path: 'operator/customers/:customerId' },
   {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildApiError, buildPage } from '../../support/fixtures';
+import { buildApiError, NOW } from '../../support/fixtures';
 import {
   buildFlaggedTransfer,
   createOperatorApp,
@@ -31,26 +31,14 @@ describe('Transfer queues', () => {
     expect(screen.getByText('Processing')).toBeOnTheScreen();
   });
 
-  it.each([
-    ['OperatorFlaggedTransfers', 'flagged'],
-    ['OperatorStuckTransfers', 'stuck'],
-  ])('%s requests the status %s', async (routeName, status) => {
+  it('requests the flagged transfers', async () => {
     const app = createOperatorApp();
 
-    await app.open(routeName);
+    await app.open('OperatorFlaggedTransfers');
 
-    expect(app.listRequests('get', '/operator/transfers')).toMatchObject([{ params: { status } }]);
-  });
-
-  it('shows the provider and waiting time of a stuck transfer', async () => {
-    const app = createOperatorApp();
-    app.api.onGet('/operator/transfers').reply(200, buildPage([buildFlaggedTransfer(PROCESSING)]));
-
-    await app.open('OperatorStuckTransfers');
-
-    expect(screen.getByRole('button', { name: /Amina Okello/ })).toHaveTextContent(
-      /M-Pesa.*5 minutes/,
-    );
+    expect(app.listRequests('get', '/operator/transfers')).toMatchObject([
+      { params: { status: 'flagged' } },
+    ]);
   });
 });
 
@@ -108,6 +96,29 @@ describe('Operator transfer detail', () => {
     expect(screen.getByText(/sender's account is frozen/)).toBeOnTheScreen();
   });
 
+  it('says so when a release ends in a refund', async () => {
+    const app = await openTransfer();
+    app.mockAction(TRANSFER_URL, 'release', buildFlaggedTransfer({ laterStatuses: ['refunded'] }));
+
+    await pressButton('Release');
+    await pressButton('Release transfer');
+
+    expect(screen.getByText(/payee closed their account/)).toBeOnTheScreen();
+  });
+
+  it('resolves a processing transfer as paid', async () => {
+    const app = await openTransfer(PROCESSING);
+    app.mockAction(TRANSFER_URL, 'resolve', buildFlaggedTransfer({ laterStatuses: ['paid_out'] }));
+
+    await pressButton('Mark as paid');
+    await typeText('Reason', 'Confirmed by phone');
+    await pressButton('Confirm payout');
+
+    expect(app.listRequests('post', `${TRANSFER_URL}/resolve`)).toMatchObject([
+      { body: { outcome: 'paid_out', reason: 'Confirmed by phone' } },
+    ]);
+  });
+
   it('disables decisions on a transfer to the operator', async () => {
     await openTransfer({ toUserId: OPERATOR_ID });
 
@@ -119,7 +130,14 @@ describe('Operator transfer detail', () => {
     [['processing', 'paid_out'], 'The provider confirmed the payout'],
   ])('reports a re-check that ends in %j', async (laterStatuses, expectedMessage) => {
     const app = await openTransfer(PROCESSING);
-    app.mockAction(TRANSFER_URL, 'recheck', buildFlaggedTransfer({ laterStatuses }));
+    app.mockAction(
+      TRANSFER_URL,
+      'recheck',
+      buildFlaggedTransfer({
+        laterStatuses,
+        providerResponse: { status: 'pending', receivedAt: NOW },
+      }),
+    );
 
     await pressButton('Re-check with provider');
 

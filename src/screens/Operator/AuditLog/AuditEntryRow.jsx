@@ -8,6 +8,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 const RESOURCE_ROUTES = {
   submission: ({ resourceId }) => ['OperatorKycReview', { submissionId: resourceId }],
   transfer: ({ resourceId }) => ['OperatorTransfer', { transferId: resourceId }],
+  case: ({ resourceId }) => ['OperatorCase', { caseId: resourceId }],
   customer: ({ customerId }) => ['OperatorCustomer', { customerId }],
   price: () => ['OperatorEptPrice'],
   interestRate: () => ['OperatorInterestRates'],
@@ -19,6 +20,8 @@ const ACTIONS = {
   transfer_released: { resource: 'transfer', icon: 'paper-plane-outline', tone: 'positive' },
   transfer_refunded: { resource: 'transfer', icon: 'arrow-undo-outline', tone: 'negative' },
   transfer_rechecked: { resource: 'transfer', icon: 'sync-outline' },
+  transfer_resolved: { resource: 'transfer', icon: 'checkmark-done-outline' },
+  case_resolved: { resource: 'case', icon: 'folder-open-outline' },
   account_frozen: { resource: 'customer', icon: 'snow-outline', tone: 'negative' },
   account_unfrozen: { resource: 'customer', icon: 'lock-open-outline', tone: 'positive' },
   otc_quoted: { resource: 'customer', icon: 'briefcase-outline' },
@@ -43,6 +46,12 @@ export function AuditEntryRow({ entry }) {
   const navigation = useNavigation();
   const formatters = useFormatters();
   const { action, details, operatorEmail, customerEmail, createdAt } = entry;
+  const textParams = {
+    ...formatDetails(details, formatters),
+    number: details.number,
+    outcome:
+      details.outcome && t(`cases.outcomes.${details.outcome}.result`, { context: details.type }),
+  };
   const { resource, icon, tone } = ACTIONS[action] ?? {};
 
   return (
@@ -54,9 +63,7 @@ export function AuditEntryRow({ entry }) {
     >
       <IconCircle icon={icon} tone={tone} />
       <View className="flex-1 justify-center gap-0.5">
-        <Text variant="row">
-          {t(`operator.audit.actions.${action}`, formatDetails(details, formatters))}
-        </Text>
+        <Text variant="row">{t(`operator.audit.actions.${action}`, textParams)}</Text>
         {customerEmail ? <Text variant="caption">{customerEmail}</Text> : null}
         <Text variant="caption" color="textSecondary">
           {t('operator.audit.author', { time: formatters.formatTime(createdAt), operatorEmail })}

@@ -9,10 +9,11 @@ import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 
+/** A queue without a `routeName` opens the list of its cases. */
 const QUEUES = {
   kyc: { icon: 'id-card-outline', routeName: 'OperatorKycQueue' },
   flagged_transfers: { icon: 'flag-outline', routeName: 'OperatorFlaggedTransfers' },
-  stuck_transfers: { icon: 'hourglass-outline', routeName: 'OperatorStuckTransfers' },
+  stuck_transfers: { icon: 'hourglass-outline' },
   otc: { icon: 'briefcase-outline', routeName: 'OperatorOtcQueue' },
 };
 
@@ -27,13 +28,13 @@ const APPEARANCES = {
   },
 };
 
-/** Lays out `renderTile(queueName)` for each queue: in two columns, or in one with large text. */
-function QueueGrid({ renderTile }) {
+/** Lays out `renderTile(queueName)` for each of `names`: in two columns, or in one with large text. */
+function QueueGrid({ names, renderTile }) {
   const width = useIsLargeText() ? '100%' : '50%';
 
   return (
     <View className="-m-1.5 flex-row flex-wrap">
-      {Object.keys(QUEUES).map((name) => (
+      {names.map((name) => (
         <View key={name} className="p-1.5" style={{ width }}>
           {renderTile(name)}
         </View>
@@ -46,7 +47,8 @@ function QueueTile({ queue: { name, count, oldestAgeSeconds }, appearance }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDuration, formatNumber } = useFormatters();
-  const { icon, routeName } = QUEUES[name];
+  const { icon = 'folder-open-outline', routeName } = QUEUES[name] ?? {};
+  const route = routeName ? [routeName] : ['OperatorCaseQueue', { queue: name }];
   const { className, tone, color, captionColor } = appearance;
 
   const title = t(`operator.queues.${name}`);
@@ -61,7 +63,7 @@ function QueueTile({ queue: { name, count, oldestAgeSeconds }, appearance }) {
     <Pressable
       role="button"
       aria-label={`${title}, ${count}, ${caption}`}
-      onPress={() => navigation.navigate(routeName)}
+      onPress={() => navigation.navigate(...route)}
       className={clsx('grow gap-0.5 rounded-card p-4 active:opacity-70', className)}
     >
       <View className="mb-2 flex-row flex-wrap items-center justify-between">
@@ -94,12 +96,13 @@ export function QueueTiles({ queues }) {
     return <QueueTile queue={queue} appearance={getAppearance(queue, queues)} />;
   }
 
-  return <QueueGrid renderTile={renderTile} />;
+  return <QueueGrid names={queues.map(({ name }) => name)} renderTile={renderTile} />;
 }
 
 export function QueueTilesSkeleton() {
   return (
     <QueueGrid
+      names={Object.keys(QUEUES)}
       renderTile={() => (
         <Card className="gap-2.5">
           <Skeleton className="h-10 w-10 rounded-full" />

@@ -5,7 +5,7 @@ import { IconCircle } from '../../../components/graphics/IconCircle';
 import { ListRow } from '../../../components/rows/ListRow';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 
-/** Links to the customer's verification and audit entries. */
+/** Links to the customer's verification, cases and audit entries. */
 export function CustomerRecords({ customer: { user, kycSubmissionId } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -25,6 +25,13 @@ export function CustomerRecords({ customer: { user, kycSubmissionId } }) {
             }
           />
         ) : null}
+        <ListRow
+          hasChevron
+          leading={<IconCircle icon="folder-open-outline" />}
+          title={t('cases.title')}
+          subtitle={t('cases.caption')}
+          onPress={() => navigation.navigate('OperatorCustomerCases', { customerId: user.id })}
+        />
         <ListRow
           hasChevron
           leading={<IconCircle icon="reader-outline" />}

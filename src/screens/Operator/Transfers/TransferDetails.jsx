@@ -10,6 +10,7 @@ import { Timeline } from '../../../components/rows/Timeline';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useTransferFormatters } from '../../../hooks/useTransferFormatters';
 import { CustomerRow } from '../CustomerRow';
+import { ProviderResponse } from './ProviderResponse';
 import { isOpenStatus, TRANSFER_STATUS_BADGES } from './transferStatuses';
 
 function getStepState(eventStatus, transfer) {
@@ -127,6 +128,7 @@ export function TransferDetails({ transfer }) {
         />
       ) : null}
       <TransferTimeline transfer={transfer} />
+      <ProviderResponse transfer={transfer} />
       <SectionHeader title={t('operator.transfers.sender')} />
       <Card padding="listRows">
         <CustomerRow customer={customer} />

@@ -21,21 +21,17 @@ function TransferRow({ transfer: { id, recipient, sendAud }, name, ...rowProps }
   );
 }
 
-/** A transfer in a queue: its sender, what it is waiting for, and for how long. */
-export function QueuedTransferRow({ transfer }) {
+/** A transfer under review: its sender, the rule that it matched, and its waiting time. */
+export function FlaggedTransferRow({ transfer }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
-  const { status, customer, recipient, flagReason, ageSeconds } = transfer;
-  const cause =
-    status === 'flagged'
-      ? t(`operator.flags.${flagReason}.title`)
-      : (recipient.providerName ?? t(`common.payoutMethods.${recipient.method}`));
+  const { customer, flagReason, ageSeconds } = transfer;
 
   return (
     <TransferRow
       transfer={transfer}
       name={getCustomerName(customer)}
-      subtitle={cause}
+      subtitle={t(`operator.flags.${flagReason}.title`)}
       valueCaption={formatDuration(ageSeconds)}
       valueCaptionColor="warning"
     />

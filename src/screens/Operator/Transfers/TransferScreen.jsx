@@ -10,15 +10,22 @@ import {
   useGetOperatorTransferQuery,
   useRefundTransferMutation,
   useReleaseTransferMutation,
+  useResolveTransferMutation,
 } from '../../../services/operatorApi';
+import { createResultFinder } from '../../../utils/lostResponses';
+import { OutcomeButtons, OutcomeSheet, useOutcomeSelection } from '../Cases/Outcomes';
 import { getCustomerName } from '../getCustomerName';
 import { POLLING_INTERVAL_MS } from '../polling';
-import { RecheckButton } from './RecheckButton';
 import { ReviewButtons } from '../ReviewButtons';
 import { TransferDetails } from './TransferDetails';
 import { isOpenStatus } from './transferStatuses';
 
-function ReviewSheets({ transfer: { id, sendAud, customer, recipient }, decision, onClose }) {
+const PAYOUT_OUTCOMES = ['paid_out', 'refunded'];
+
+const isReleased = ({ timeline }) => timeline.some(({ status }) => status === 'processing');
+
+function ReviewSheets({ transferQuery, decision, onClose }) {
+  const { id, sendAud, customer, recipient } = transferQuery.currentData;
   const { formatAud } = useFormatters();
   const [releaseTransfer] = useReleaseTransferMutation();
   const [refundTransfer] = useRefundTransferMutation();
@@ -35,6 +42,8 @@ function ReviewSheets({ transfer: { id, sendAud, customer, recipient }, decision
         textKey="operator.transfers.release"
         textParams={textParams}
         onSubmit={() => releaseTransfer({ id })}
+        findResult={createResultFinder(transferQuery, isReleased)}
+        getSuccessContext={({ status }) => status}
         onClose={onClose}
       />
       <DecisionSheet
@@ -44,15 +53,33 @@ function ReviewSheets({ transfer: { id, sendAud, customer, recipient }, decision
         textKey="operator.transfers.refund"
         textParams={textParams}
         onSubmit={(reason) => refundTransfer({ id, reason })}
+        findResult={createResultFinder(transferQuery, ({ status }) => status === 'refunded')}
         onClose={onClose}
       />
     </>
   );
 }
 
-function OpenTransferActions({ transfer: { id, status, userId, toUserId }, onDecide }) {
+function ResolutionSheet({ transferQuery, selection }) {
+  const [resolveTransfer] = useResolveTransferMutation();
+  const { id, sendAud, customer } = transferQuery.currentData;
+
+  return (
+    <OutcomeSheet
+      type="stuck_payout"
+      selection={selection}
+      textParams={{ amountAud: sendAud, customerName: getCustomerName(customer) }}
+      onSubmit={(resolution) => resolveTransfer({ id, ...resolution })}
+      findResult={createResultFinder(transferQuery, ({ status }) => status === selection.outcome)}
+    />
+  );
+}
+
+function OpenTransferActions({ transfer: { status, userId, toUserId }, selection, onDecide }) {
   const { t } = useTranslation();
-  if (status === 'processing') return <RecheckButton transferId={id} />;
+  if (status === 'processing') {
+    return <OutcomeButtons outcomes={PAYOUT_OUTCOMES} partyIds={[userId]} selection={selection} />;
+  }
 
   return (
     <ReviewButtons
@@ -74,9 +101,10 @@ export function TransferScreen({ route }) {
   );
   const transfer = transferQuery.currentData;
   const [decision, setDecision] = useState(null);
+  const selection = useOutcomeSelection();
 
   const footer = isOpenStatus(transfer?.status) ? (
-    <OpenTransferActions transfer={transfer} onDecide={setDecision} />
+    <OpenTransferActions transfer={transfer} selection={selection} onDecide={setDecision} />
   ) : null;
 
   return (
@@ -87,10 +115,11 @@ export function TransferScreen({ route }) {
             <TransferDetails transfer={transfer} />
             <ReviewSheets
               key={transfer.id}
-              transfer={transfer}
+              transferQuery={transferQuery}
               decision={decision}
               onClose={() => setDecision(null)}
             />
+            <ResolutionSheet transferQuery={transferQuery} selection={selection} />
           </>
         )}
       </QueryState>

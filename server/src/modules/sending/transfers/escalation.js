@@ -4,8 +4,15 @@ import { markOverduePayoutsEscalated } from './payoutRepository.js';
 
 const WAITING_CASE_TYPES = ['flagged_transfer', 'stuck_payout', 'uncollected_cash'];
 
-export function openTransferCase(context, type, { id, userId, updatedAt }) {
-  return openCase(context, { type, subjectId: id, customerId: userId, createdAt: updatedAt });
+export function openTransferCase(context, type, { id, userId, sendAud, updatedAt }) {
+  const details = { amountAud: sendAud };
+  return openCase(context, {
+    type,
+    subjectId: id,
+    customerId: userId,
+    details,
+    createdAt: updatedAt,
+  });
 }
 
 /** Closes the cases that waited for `transfer` to leave its previous status. */

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { IconCircle } from '../../../components/graphics/IconCircle';
+import { ListScreen } from '../../../components/layout/ListScreen';
+import { ListRow } from '../../../components/rows/ListRow';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { usePollingOptions } from '../../../hooks/usePollingOptions';
+import { useListCasesInfiniteQuery } from '../../../services/operatorApi';
+import { EmptyList } from '../EmptyList';
+import { getCustomerName } from '../getCustomerName';
+import { POLLING_INTERVAL_MS } from '../polling';
+import { QueueScreen } from '../QueueScreen';
+import { describeCaseStatus } from './caseStatus';
+import { getCaseType } from './caseTypes';
+
+function CaseRow({ staffCase }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAud, formatDuration } = useFormatters();
+  const { id, number, type, status, customer, details, ageSeconds, isOverdue } = staffCase;
+  const { label, tone } = describeCaseStatus(staffCase, t);
+  const isWaiting = status === 'open' && !isOverdue;
+
+  return (
+    <ListRow
+      leading={<IconCircle icon={getCaseType(type).icon} tone={tone} />}
+      title={t(`cases.types.${type}.title`)}
+      subtitle={customer ? getCustomerName(customer) : number}
+      value={details.amountAud && formatAud(details.amountAud)}
+      valueCaption={isWaiting ? formatDuration(ageSeconds) : label}
+      valueCaptionColor={status === 'open' ? tone : 'textSecondary'}
+      onPress={() => navigation.navigate('OperatorCase', { caseId: id })}
+    />
+  );
+}
+
+const renderCase = (staffCase) => <CaseRow staffCase={staffCase} />;
+
+const useLiveCasesQuery = (filter) =>
+  useListCasesInfiniteQuery(filter, usePollingOptions(POLLING_INTERVAL_MS));
+
+export function CaseQueueScreen({ route }) {
+  const { queue } = route.params;
+  return (
+    <QueueScreen
+      name={queue}
+      query={useLiveCasesQuery({ queue })}
+      renderItem={renderCase}
+      emptyIcon="checkmark-done"
+      emptyKey="cases.empty.queue"
+    />
+  );
+}
+
+export function CustomerCasesScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useLiveCasesQuery({ customerId: route.params.customerId });
+  return (
+    <ListScreen
+      title={t('cases.title')}
+      query={query}
+      renderItem={renderCase}
+      emptyState={<EmptyList icon="folder-open" textKey="cases.empty.customer" query={query} />}
+    />
+  );
+}

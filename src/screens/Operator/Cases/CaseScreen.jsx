@@ -1,0 +1,144 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { QueryState } from '../../../components/feedback/QueryState';
+import { DetailSkeleton } from '../../../components/feedback/Skeleton';
+import { StatusBadge } from '../../../components/feedback/StatusBadge';
+import { IconCircle } from '../../../components/graphics/IconCircle';
+import { Card } from '../../../components/layout/Card';
+import { Screen } from '../../../components/layout/Screen';
+import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
+import { Text } from '../../../components/text/Text';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { usePollingOptions } from '../../../hooks/usePollingOptions';
+import { useGetCaseQuery, useResolveCaseMutation } from '../../../services/operatorApi';
+import { createResultFinder } from '../../../utils/lostResponses';
+import { CustomerRow } from '../CustomerRow';
+import { getCustomerName } from '../getCustomerName';
+import { POLLING_INTERVAL_MS } from '../polling';
+import { CaseNotes, NoteCard } from './CaseNotes';
+import { describeCaseStatus } from './caseStatus';
+import { getCaseType } from './caseTypes';
+import { OutcomeButtons, OutcomeSheet, useOutcomeSelection } from './Outcomes';
+
+function getTextParams({ details, customer }) {
+  return { ...details, customerName: customer && getCustomerName(customer) };
+}
+
+function CaseHeader({ staffCase }) {
+  const { t } = useTranslation();
+  const { type, status } = staffCase;
+  const badge = describeCaseStatus(staffCase, t);
+
+  return (
+    <View className="items-center gap-2 pb-1.5">
+      <IconCircle icon={getCaseType(type).icon} tone={badge.tone} size={64} />
+      <Text role="heading" variant="heading" className="text-center">
+        {t(`cases.types.${type}.title`)}
+      </Text>
+      {status === 'open' ? (
+        <Text color="textSecondary" className="text-center">
+          {t(`cases.types.${type}.message`, getTextParams(staffCase))}
+        </Text>
+      ) : null}
+      <StatusBadge {...badge} />
+    </View>
+  );
+}
+
+function CaseOutcome({ staffCase: { type, outcome, reason, closedByEmail, closedAt } }) {
+  const { t } = useTranslation();
+  return (
+    <NoteCard
+      title={t(`cases.outcomes.${outcome}.result`, { context: type })}
+      text={reason}
+      authorEmail={closedByEmail}
+      createdAt={closedAt}
+    />
+  );
+}
+
+function CaseFacts({ staffCase: { number, customer, createdAt, dueAt } }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  return (
+    <>
+      <SectionHeader title={t('cases.case')} />
+      <Card padding="detailRows">
+        <CopyableDetailRow label={t('cases.number')} value={number} />
+        <DetailRow label={t('cases.createdAt')} value={formatDateTime(createdAt)} />
+        {dueAt ? <DetailRow label={t('cases.dueAt')} value={formatDateTime(dueAt)} /> : null}
+      </Card>
+      {customer ? (
+        <Card padding="listRows">
+          <CustomerRow customer={customer} />
+        </Card>
+      ) : null}
+    </>
+  );
+}
+
+function CaseContent({ caseQuery, selection }) {
+  const [resolveCase] = useResolveCaseMutation();
+  const staffCase = caseQuery.currentData;
+  const { id, type, status } = staffCase;
+  const { Details } = getCaseType(type);
+
+  return (
+    <>
+      <CaseHeader staffCase={staffCase} />
+      {status === 'closed' ? <CaseOutcome staffCase={staffCase} /> : null}
+      {Details ? <Details staffCase={staffCase} /> : null}
+      <CaseFacts staffCase={staffCase} />
+      <CaseNotes caseQuery={caseQuery} />
+      <OutcomeSheet
+        type={type}
+        selection={selection}
+        textParams={getTextParams(staffCase)}
+        onSubmit={(decision) => resolveCase({ id, ...decision })}
+        findResult={createResultFinder(caseQuery, ({ outcome }) => outcome === selection.outcome)}
+      />
+    </>
+  );
+}
+
+function CaseActions({ staffCase: { type, subjectId, customer, outcomes }, selection }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { getRoute } = getCaseType(type);
+
+  if (getRoute) {
+    const openReview = () => navigation.navigate(...getRoute(subjectId));
+    return <Button label={t('cases.review')} onPress={openReview} />;
+  }
+  return (
+    <OutcomeButtons
+      type={type}
+      outcomes={outcomes}
+      partyIds={[customer?.id]}
+      selection={selection}
+    />
+  );
+}
+
+export function CaseScreen({ route }) {
+  const { t } = useTranslation();
+  const caseQuery = useGetCaseQuery(route.params.caseId, usePollingOptions(POLLING_INTERVAL_MS));
+  const staffCase = caseQuery.currentData;
+  const selection = useOutcomeSelection();
+  const isOpen = staffCase?.status === 'open';
+
+  return (
+    <Screen
+      title={t('cases.case')}
+      refreshQuery={caseQuery}
+      footer={isOpen ? <CaseActions staffCase={staffCase} selection={selection} /> : null}
+    >
+      <QueryState query={caseQuery} skeleton={<DetailSkeleton />}>
+        {() => <CaseContent key={staffCase.id} caseQuery={caseQuery} selection={selection} />}
+      </QueryState>
+    </Screen>
+  );
+}

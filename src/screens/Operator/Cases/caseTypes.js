@@ -1,0 +1,27 @@
+import { PayoutCaseDetails } from '../Transfers/PayoutCaseDetails';
+
+const PAYOUT_CASE = { Details: PayoutCaseDetails, destructiveOutcomes: ['refunded'] };
+
+/**
+ * Each type has an `icon`, and its text in `cases.types`. `Details` shows `staffCase.subject`.
+ * A type that is decided on a screen of its own has `getRoute(subjectId)`.
+ */
+const CASE_TYPES = {
+  verification: {
+    icon: 'id-card-outline',
+    getRoute: (submissionId) => ['OperatorKycReview', { submissionId }],
+  },
+  flagged_transfer: {
+    icon: 'flag-outline',
+    getRoute: (transferId) => ['OperatorTransfer', { transferId }],
+  },
+  stuck_payout: { ...PAYOUT_CASE, icon: 'hourglass-outline' },
+  refused_payout: { ...PAYOUT_CASE, icon: 'close-circle-outline' },
+  held_payout: { ...PAYOUT_CASE, icon: 'snow-outline' },
+  uncollected_cash: { ...PAYOUT_CASE, icon: 'cash-outline' },
+  contradicted_payout: { ...PAYOUT_CASE, icon: 'warning-outline' },
+  otc_request: { icon: 'briefcase-outline', getRoute: () => ['OperatorOtcQueue'] },
+};
+
+/** A type from a newer server still opens, with its notes and outcomes. */
+export const getCaseType = (type) => CASE_TYPES[type] ?? { icon: 'folder-open-outline' };
