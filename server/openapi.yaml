@@ -89,6 +89,7 @@ paths:
   /prices: { $ref: './openapi/prices.yaml#/paths/prices' }
   /prices/{asset}/history: { $ref: './openapi/prices.yaml#/paths/history' }
   /operator/prices/EPT: { $ref: './openapi/prices.yaml#/paths/platformPrice' }
+  /operator/prices/EPT/limits: { $ref: './openapi/prices.yaml#/paths/platformPriceLimits' }
   /holdings: { $ref: './openapi/holdings.yaml#/paths/holdings' }
   /trades/quotes: { $ref: './openapi/trades.yaml#/paths/tradeQuotes' }
   /trades: { $ref: './openapi/trades.yaml#/paths/trades' }
@@ -107,6 +108,8 @@ paths:
   /vault/interest-payments: { $ref: './openapi/vault.yaml#/paths/interestPayments' }
   /vault/interest-payments/{id}: { $ref: './openapi/vault.yaml#/paths/interestPayment' }
   /operator/interest-rates: { $ref: './openapi/vault.yaml#/paths/interestRates' }
+  /operator/interest-rates/{asset}/{effectiveFrom}:
+    $ref: './openapi/vault.yaml#/paths/scheduledInterestRate'
   /activity: { $ref: './openapi/activity.yaml#/paths/activity' }
   /statements: { $ref: './openapi/statements.yaml#/paths/statements' }
   /statements/{financialYear}: { $ref: './openapi/statements.yaml#/paths/statement' }

@@ -8,11 +8,12 @@ const CLAIM_COUNT = 4;
 
 /**
  * Runs the queued jobs, each periodic job of `jobs` once, and then the queued jobs again. It skips
- * every backoff, so that a frozen clock does not stop a retry.
+ * every backoff, so that a frozen clock does not stop a retry, and each run is a new price reading.
  */
 export async function runAllJobs(context, jobs = allJobs) {
   await skipBackoffs(context);
   await runQueuedJobs(context);
+  await skipReadingInterval(context);
   for (const job of jobs.filter(isPeriodic)) await job.run(context);
   await skipBackoffs(context);
   await runQueuedJobs(context);
@@ -36,5 +37,12 @@ function skipBackoffs(context) {
   return executeStatement(
     context,
     sql`UPDATE queued_jobs SET due_at = ${context.clock.now()} WHERE attempt_count > 0`,
+  );
+}
+
+function skipReadingInterval(context) {
+  return executeStatement(
+    context,
+    sql`UPDATE unconfirmed_prices SET next_reading_at = ${context.clock.now()}`,
   );
 }

@@ -48,6 +48,7 @@ schemas:
           - otc_declined
           - price_set
           - interest_rate_set
+          - interest_rate_deleted
       customerId: { type: string, format: uuid, nullable: true }
       customerEmail: { type: string, nullable: true }
       resourceId: { type: string, nullable: true }

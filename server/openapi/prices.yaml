@@ -32,7 +32,7 @@ paths:
   platformPrice:
     put:
       operationId: setPlatformPrice
-      summary: Set the price of EPT
+      summary: Set the price of EPT, within its limits
       tags: [prices]
       requestBody:
         required: true
@@ -43,17 +43,48 @@ paths:
           content: { application/json: { schema: { $ref: '#/schemas/Price' } } }
         default: { $ref: './common.yaml#/responses/Error' }
 
+  platformPriceLimits:
+    get:
+      operationId: getPlatformPriceLimits
+      summary: Get the range in which the price of EPT can be set now
+      tags: [prices]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/PlatformPriceLimits' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
 schemas:
   PriceRequest:
     type: object
     required: [aud]
     properties: { aud: { $ref: './common.yaml#/schemas/AmountInput' } }
 
+  PlatformPriceLimits:
+    type: object
+    additionalProperties: false
+    required: [minimumAud, maximumAud, maximumMovePct, windowHours]
+    properties:
+      minimumAud: { $ref: './common.yaml#/schemas/Decimal' }
+      maximumAud: { $ref: './common.yaml#/schemas/Decimal' }
+      maximumMovePct: { $ref: './common.yaml#/schemas/Decimal' }
+      windowHours: { type: integer }
+
   Price:
     type: object
     additionalProperties: false
     required:
-      [asset, aud, change24hPct, change24hAud, spreadBps, sparkline, fetchedAt, expiresInSeconds]
+      [
+        asset,
+        aud,
+        change24hPct,
+        change24hAud,
+        spreadBps,
+        sparkline,
+        fetchedAt,
+        isPaused,
+        expiresInSeconds,
+      ]
     properties:
       asset: { $ref: './common.yaml#/schemas/Asset' }
       aud: { $ref: './common.yaml#/schemas/Decimal' }
@@ -65,9 +96,12 @@ schemas:
         items: { $ref: './common.yaml#/schemas/Decimal' }
         description: The last 24 hours, oldest first.
       fetchedAt: { type: string, format: date-time }
+      isPaused:
+        type: boolean
+        description: A sharp move awaits confirmation, and aud is the last accepted price.
       expiresInSeconds:
         type: integer
-        description: Until the price is too old to trade on; 0 once it is.
+        description: Until the price is too old to trade on; 0 once it is, and while paused.
 
   PriceList:
     type: object

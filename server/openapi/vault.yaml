@@ -101,6 +101,21 @@ paths:
           content: { application/json: { schema: { $ref: '#/schemas/InterestRate' } } }
         default: { $ref: './common.yaml#/responses/Error' }
 
+  scheduledInterestRate:
+    delete:
+      operationId: deleteInterestRate
+      summary: Delete an APR that has not started
+      tags: [vault]
+      parameters:
+        - name: asset
+          in: path
+          required: true
+          schema: { $ref: './common.yaml#/schemas/Asset' }
+        - { name: effectiveFrom, in: path, required: true, schema: { type: string, format: date } }
+      responses:
+        '204': { description: No rate starts on that date any more. }
+        default: { $ref: './common.yaml#/responses/Error' }
+
 schemas:
   VaultPosition:
     type: object
@@ -172,6 +187,10 @@ schemas:
       asset: { $ref: './common.yaml#/schemas/Asset' }
       aprPct: { type: string, pattern: '^\d{1,2}(\.\d{1,2})?$' }
       effectiveFrom: { type: string, format: date, description: Defaults to today in Sydney. }
+      previousEffectiveFrom:
+        type: string
+        format: date
+        description: The start of the scheduled rate that this one replaces.
 
   InterestRate:
     type: object

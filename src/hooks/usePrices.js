@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { selectFreshness, selectHasPrices, selectPrice } from '../features/priceCacheSlice';
 import { PRICE_POLLING_INTERVAL_MS, useGetPricesQuery } from '../services/pricesApi';
 import { useCustomerDisabledReason } from './useCustomerDisabledReason';
@@ -30,10 +30,22 @@ export function usePriceFreshness(assets) {
   return { ...freshness, isStale: useIsExpired(freshness?.deadlineMs) };
 }
 
+/** Returns those of `assets` that do not trade until a sharp move is confirmed. */
+export function usePausedAssets(assets) {
+  return useSelector(
+    (state) => assets.filter((asset) => selectPrice(state, asset)?.isPaused),
+    shallowEqual,
+  );
+}
+
 /** Returns the reason that the user cannot trade `assets` now, or null. */
 export function useTradingDisabledReason(assets) {
   const { t } = useTranslation();
   const disabledReason = useCustomerDisabledReason();
   const { isStale } = usePriceFreshness(assets);
-  return disabledReason ?? (isStale ? t('markets.tradingPaused') : null);
+  const isPaused = usePausedAssets(assets).length > 0;
+
+  if (disabledReason) return disabledReason;
+  if (isPaused) return t('markets.movePending');
+  return isStale ? t('markets.tradingPaused') : null;
 }

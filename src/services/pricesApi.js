@@ -15,6 +15,10 @@ const pricesApi = api.injectEndpoints({
     getPriceHistory: build.query({
       query: ({ asset, range }) => ({ url: `/prices/${asset}/history`, params: { range } }),
     }),
+    getPlatformPriceLimits: build.query({
+      query: () => ({ url: '/operator/prices/EPT/limits' }),
+      providesTags: ['Operator'],
+    }),
     setPlatformPrice: build.mutation({
       query: (data) => ({ method: 'PUT', url: '/operator/prices/EPT', data }),
       invalidatesTags: ['Operator'],
@@ -22,7 +26,11 @@ const pricesApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetPriceHistoryQuery, useGetPricesQuery, useSetPlatformPriceMutation } =
-  pricesApi;
+export const {
+  useGetPlatformPriceLimitsQuery,
+  useGetPriceHistoryQuery,
+  useGetPricesQuery,
+  useSetPlatformPriceMutation,
+} = pricesApi;
 export const { useQueryState: usePricesState, useQuerySubscription: usePricesSubscription } =
   pricesApi.endpoints.getPrices;

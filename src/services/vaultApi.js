@@ -22,6 +22,13 @@ const vaultApi = api.injectEndpoints({
       query: () => ({ url: '/operator/interest-rates' }),
       providesTags: ['Operator'],
     }),
+    deleteInterestRate: build.mutation({
+      query: ({ asset, effectiveFrom }) => ({
+        method: 'DELETE',
+        url: `/operator/interest-rates/${asset}/${effectiveFrom}`,
+      }),
+      invalidatesTags: ['Operator'],
+    }),
     setInterestRate: build.mutation({
       query: (data) => ({ method: 'POST', url: '/operator/interest-rates', data }),
       invalidatesTags: ['Operator'],
@@ -30,6 +37,7 @@ const vaultApi = api.injectEndpoints({
 });
 
 export const {
+  useDeleteInterestRateMutation,
   useGetInterestPaymentQuery,
   useGetVaultMoveQuery,
   useGetVaultQuery,

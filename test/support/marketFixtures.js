@@ -28,6 +28,7 @@ export function buildPrices(overridesByAsset = {}) {
         spreadBps: asset === 'EPT' ? 50 : 30,
         sparkline: [aud, aud],
         fetchedAt: NOW,
+        isPaused: false,
         expiresInSeconds: 60,
         ...overridesByAsset[asset],
       })),
@@ -63,7 +64,14 @@ export function buildTradeQuote(overrides) {
 }
 
 export function buildTrade(overrides) {
-  return { id: 'trade-1', userId: 'user-1', ...TRADE_TERMS, createdAt: NOW, ...overrides };
+  return {
+    id: 'trade-1',
+    userId: 'user-1',
+    reference: 'BOAB-7K2M-Q9XW',
+    ...TRADE_TERMS,
+    createdAt: NOW,
+    ...overrides,
+  };
 }
 
 /** Answers the market reads for a customer without holdings. */

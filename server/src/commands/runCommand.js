@@ -1,4 +1,5 @@
 import { cleanEnv } from 'envalid';
+import { systemClock } from '../clock.js';
 import { BASE_SETTINGS } from '../config.js';
 import { assertConnectable, createPool } from '../db/pool.js';
 import { createLogger } from '../logger.js';
@@ -12,7 +13,7 @@ export async function runCommand(command) {
 
   try {
     await assertConnectable(databaseUrl);
-    await command({ db: pool, databaseUrl, logger });
+    await command({ db: pool, pool, clock: systemClock, databaseUrl, logger });
   } catch (error) {
     console.error(error.message);
     process.exitCode = 1;

@@ -1,10 +1,10 @@
 import ccxt from 'ccxt';
 import { millisecondsInHour } from 'date-fns/constants';
 import { systemClock } from '../clock.js';
-import { Big } from '../utils/amounts.js';
+import { Big, ZERO } from '../utils/amounts.js';
 import { toPositiveDecimal } from './decimal.js';
 
-const CANDLES_PER_REQUEST = 200;
+const MAXIMUM_BOOK_WIDTH_PCT = '2';
 // A halted market can keep its last bid and ask, so only the market list shows the halt.
 const MARKET_LIST_TTL_MS = 60_000;
 
@@ -45,11 +45,14 @@ export function createExchangeGateway({ exchangeId, apiUrl, assets, timeoutMs })
   }
 
   async function fetchCandles(symbol, sinceMs) {
-    const candles = await exchange.fetchOHLCV(symbol, '1h', sinceMs, CANDLES_PER_REQUEST);
-    if (candles.length < CANDLES_PER_REQUEST) return candles;
+    // ccxt sends `since` as `from`, which BTC Markets refuses together with `limit`.
+    const candles = await exchange.fetchOHLCV(symbol, '1h', sinceMs);
+    if (candles.length === 0) return [];
 
     const [lastOpenedAtMs] = candles.at(-1);
-    return [...candles, ...(await fetchCandles(symbol, lastOpenedAtMs + millisecondsInHour))];
+    const nextOpensAtMs = lastOpenedAtMs + millisecondsInHour;
+    if (nextOpensAtMs > systemClock.now().getTime()) return candles;
+    return [...candles, ...(await fetchCandles(symbol, nextOpensAtMs))];
   }
 
   return {
@@ -58,7 +61,8 @@ export function createExchangeGateway({ exchangeId, apiUrl, assets, timeoutMs })
       const prices = assets
         .map((asset) => ({ asset, aud: getMidPrice(tickers[toSymbol(asset)]) }))
         .filter(({ aud }) => aud !== null);
-      if (prices.length === 0) throw new Error(`Exchange ${exchangeId} returned no bid and ask`);
+      if (prices.length === 0)
+        throw new Error(`Exchange ${exchangeId} returned no usable order book`);
       return prices;
     },
 
@@ -78,9 +82,16 @@ function toSymbol(asset) {
   return `${asset}/AUD`;
 }
 
-/** The last trade can be hours old in a thin AUD market, whereas the order book is current. */
+/**
+ * The last trade can be hours old in a thin AUD market, whereas the order book is current. Returns
+ * null for a book that is one-sided, crossed or wider than MAXIMUM_BOOK_WIDTH_PCT.
+ */
 function getMidPrice(ticker) {
   const bid = toPositiveDecimal(ticker?.bid);
   const ask = toPositiveDecimal(ticker?.ask);
-  return bid && ask && new Big(bid).plus(ask).div('2').toFixed();
+  if (!bid || !ask) return null;
+
+  const midPrice = new Big(bid).plus(ask).div('2');
+  const widthPct = new Big(ask).minus(bid).times('100').div(midPrice);
+  return widthPct.gte(ZERO) && widthPct.lte(MAXIMUM_BOOK_WIDTH_PCT) ? midPrice.toFixed() : null;
 }

@@ -27,6 +27,11 @@ export function sumAmounts(amounts) {
   return amounts.reduce((total, amount) => total.plus(amount), ZERO);
 }
 
+/** Whether `value` differs from `reference` by at most `tolerancePct` percent of `reference`. */
+export function isWithinPercent(value, reference, tolerancePct) {
+  return value.minus(reference).abs().times('100').lte(reference.times(tolerancePct));
+}
+
 /** Whether `amount` is a whole number of the minor unit of `currency`. */
 export function isWholeMinorUnits(amount, currency) {
   return roundDown(amount, currency).eq(amount);

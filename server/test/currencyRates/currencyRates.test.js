@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { startTestServer } from '../support/testServer.js';
 import { createRecipient } from '../support/transfers.js';
 
@@ -44,6 +44,13 @@ describe('currency rates', () => {
     expect((await requestQuote()).code).toBe('rate_unavailable');
   });
 
+  it('ignores a rate dated in the future', async () => {
+    await storeRate('85', '2026-06-01');
+    await storeRate('86', '2099-01-01');
+
+    expect((await requestQuote()).midRate).toBe('85');
+  });
+
   it('makes no quote for a recipient that is edited while the rate is fetched', async () => {
     await storeRate('84', '2026-05-26');
     const recipient = await createRecipient(sender);
@@ -53,5 +60,35 @@ describe('currency rates', () => {
     });
 
     expect((await requestQuote(recipient)).code).toBe('quote_invalidated');
+  });
+});
+
+describe('a move from a rate of 85', () => {
+  beforeEach(() => storeRate('85'));
+
+  it.each(['8500', '76.49'])(
+    'to %s pauses the corridor, however often it is read',
+    async (midRate) => {
+      await storeRate(midRate);
+      await runJobs();
+
+      expect(await requestQuote()).toMatchObject({
+        code: 'rate_paused',
+        params: { currency: 'KES' },
+      });
+    },
+  );
+
+  it('ends the pause when the rate moves back', async () => {
+    await storeRate('8500');
+    await storeRate('86');
+
+    expect((await requestQuote()).midRate).toBe('86');
+  });
+
+  it('of exactly 10% is accepted', async () => {
+    await storeRate('93.5');
+
+    expect((await requestQuote()).midRate).toBe('93.5');
   });
 });

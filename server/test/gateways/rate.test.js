@@ -112,6 +112,24 @@ describe('exchange adapter', () => {
     expect(await gateways.rate.getAssetPrices()).toContainEqual({ asset: 'XRP', aud: '3.2' });
   });
 
+  it.each([
+    ['wider than 2%', { bid: '1', ask: '100010' }],
+    ['just wider than 2%', { bid: '99000', ask: '101001' }],
+    ['crossed', { bid: '110000', ask: '100000' }],
+  ])('omits an asset whose order book is %s', async (_description, orderBook) => {
+    const { gateways, mocks } = await startAdapters();
+    mocks.exchange.setOrderBook('BTC', orderBook);
+
+    expect(await listPricedAssets(gateways.rate)).toEqual(['ETH', 'XRP', 'BCH', 'USDT']);
+  });
+
+  it('prices an order book that is exactly 2% wide', async () => {
+    const { gateways, mocks } = await startAdapters();
+    mocks.exchange.setOrderBook('BTC', { bid: '99000', ask: '101000' });
+
+    expect(await gateways.rate.getAssetPrices()).toContainEqual({ asset: 'BTC', aud: '100000' });
+  });
+
   it('omits a halted market until it resumes', async () => {
     const { gateways, mocks } = await startAdapters();
     mocks.exchange.haltMarket('BCH');

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { executeStatement, queryRow, sql } from '../../src/db/sql.js';
 import { backfillHistory } from '../../src/modules/trading/prices/history.js';
-import { refreshExchangePrices } from '../../src/modules/trading/prices/service.js';
+import { refreshExchangePrices } from '../../src/modules/trading/prices/exchangePrices.js';
 import { START_TIME, startTestServer } from '../support/testServer.js';
 import { requestTradeQuote } from '../support/trades.js';
 
@@ -11,7 +11,7 @@ const { context, clock, gateways, createApprovedUser, createOperator, runJobs } 
 let customer;
 
 beforeEach(async () => {
-  await executeStatement(context, sql`TRUNCATE prices, price_history`);
+  await executeStatement(context, sql`TRUNCATE prices, price_history, replaced_platform_prices`);
   gateways.rate.setAssetPrice('BTC', '100000');
   await runJobs();
   customer = await createApprovedUser();
@@ -185,5 +185,44 @@ describe('PUT /operator/prices/EPT', () => {
     const { body } = await operator.put('/operator/prices/EPT', { aud }).expect(422);
 
     expect(body).toMatchObject({ code, params: { field: 'aud' } });
+  });
+
+  describe('after a price of AUD 1', () => {
+    const setPrice = (aud) => operator.put('/operator/prices/EPT', { aud });
+
+    beforeEach(() => setPrice('1').expect(200));
+
+    it.each(['0.74999999', '1.25000001'])('refuses a move to %s', async (aud) => {
+      expect((await setPrice(aud)).body).toMatchObject({
+        code: 'price_move_too_large',
+        params: { field: 'aud', minimumAud: '0.75', maximumAud: '1.25' },
+      });
+    });
+
+    it('counts the moves of 24 hours together', async () => {
+      await setPrice('1.25').expect(200);
+      clock.advanceBy({ hours: 23, minutes: 59 });
+
+      expect((await setPrice('1.26')).body.code).toBe('price_move_too_large');
+    });
+
+    it('measures a rise from the lowest price of those hours', async () => {
+      await setPrice('0.8').expect(200);
+
+      expect((await setPrice('1.01')).body.params.maximumAud).toBe('1');
+    });
+
+    it('allows another 25% after 24 hours', async () => {
+      await setPrice('1.25').expect(200);
+      clock.advanceBy({ hours: 24 });
+
+      expect((await setPrice('1.5625')).status).toBe(200);
+    });
+
+    it('accepts one of two concurrent moves that are too far apart', async () => {
+      const responses = await Promise.all([setPrice('0.75'), setPrice('1.25')]);
+
+      expect(responses.map(({ status }) => status).sort()).toEqual([200, 422]);
+    });
   });
 });

@@ -40,6 +40,28 @@ describe('operator:grant', () => {
   });
 });
 
+describe('ept:set', () => {
+  it("moves EPT past the console's limit, which then starts from the new price", async () => {
+    const server = await startIsolatedServer();
+    const operator = await server.createOperator();
+    await operator.put('/operator/prices/EPT', { aud: '0.5' }).expect(200);
+
+    await runCommand('setPlatformPrice', server, [operator.email, '2']);
+
+    const { body } = await operator.get('/operator/prices/EPT/limits');
+    expect(body).toMatchObject({ minimumAud: '1.5', maximumAud: '2.5' });
+  });
+
+  it("fails and names an address that is not an operator's", async () => {
+    const server = await startIsolatedServer();
+    const { email } = await server.createUser();
+
+    const result = await runCommand('setPlatformPrice', server, [email, '2']);
+
+    expect(result).toEqual({ exitCode: 1, output: expect.stringContaining(email) });
+  });
+});
+
 describe('ledger:verify', () => {
   it('succeeds on a consistent ledger', async () => {
     const server = await startIsolatedServer();

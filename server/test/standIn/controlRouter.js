@@ -1,10 +1,12 @@
 import express from 'express';
+import { BASELINE_MID_RATES } from '../../dev/gateways/marketData.js';
 import { runAllJobs } from '../../dev/runJobs.js';
 import { toSinglePage } from '../../src/db/paging.js';
 import { handleError } from '../../src/middleware/errorHandler.js';
 import { createRequestLogger } from '../../src/middleware/requestLogger.js';
+import { EXCHANGE_ASSETS } from '../../src/modules/trading/prices/rules.js';
 import { createTestUser } from './testUsers.js';
-import { assertValidField, assertValidUser } from './validation.js';
+import { assertPositiveDecimal, assertValidField, assertValidUser } from './validation.js';
 
 const PAYOUT_OUTCOMES = ['paid_out', 'failed', 'pending', 'timeout'];
 
@@ -30,6 +32,20 @@ export function createControlRouter(context) {
     assertValidField('outcome', PAYOUT_OUTCOMES.includes(outcome));
     gateways.payout.setOutcome(outcome);
     response.json({ outcome });
+  });
+
+  router.put('/test/prices', ({ body: { asset, aud } = {} }, response) => {
+    assertValidField('asset', EXCHANGE_ASSETS.includes(asset));
+    assertPositiveDecimal('aud', aud);
+    gateways.rate.setAssetPrice(asset, String(aud));
+    response.json({ asset, aud });
+  });
+
+  router.put('/test/currency-rates', ({ body: { currency, midRate } = {} }, response) => {
+    assertValidField('currency', Object.hasOwn(BASELINE_MID_RATES, currency));
+    assertPositiveDecimal('midRate', midRate);
+    gateways.rate.setCurrencyRate(currency, String(midRate));
+    response.json({ currency, midRate });
   });
 
   router.post('/test/jobs', async (_request, response) => {

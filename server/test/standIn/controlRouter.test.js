@@ -69,6 +69,27 @@ describe('the stand-in server', () => {
     },
   );
 
+  it('confirms a sharp move of a set price in three runs of the jobs', async () => {
+    const customer = await createApprovedUser();
+    await anonymousClient.put('/test/prices', { asset: 'ETH', aud: '4000' }).expect(200);
+
+    const prices = [];
+    for (let runCount = 0; runCount < 3; runCount += 1) {
+      await anonymousClient.post('/test/jobs').expect(200);
+      prices.push((await customer.get('/prices')).body.items[1].aud);
+    }
+
+    expect(prices).toEqual(['5000', '5000', '4000']);
+  });
+
+  it('sets what the rate source reports', async () => {
+    const rate = { currency: 'GHS', midRate: '7.5' };
+
+    await anonymousClient.put('/test/currency-rates', rate).expect(200);
+
+    expect(await gateways.rate.getCurrencyRates()).toContainEqual(expect.objectContaining(rate));
+  });
+
   it('lists the emails sent', async () => {
     const message = { to: 'amina@example.com', subject: 'Subject', text: 'Text' };
     await gateways.mail.send(message);

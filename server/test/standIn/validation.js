@@ -11,6 +11,10 @@ export function assertValidField(field, isValid) {
   if (!isValid) throw createCommonError('invalid_request', { field });
 }
 
+export function assertPositiveDecimal(field, value) {
+  assertValidField(field, AMOUNT_PATTERN.test(value) && Number(value) > 0);
+}
+
 export function assertValidUser({ kycStatus = 'none', role = 'customer', balances = {} } = {}) {
   assertValidField('kycStatus', KYC_STATUSES.includes(kycStatus));
   assertValidField('role', ROLES.includes(role));

@@ -62,7 +62,7 @@ describe('a flagged transfer', () => {
     const server = await startIsolatedServer();
     const sender = await server.createApprovedUser({ balances: { AUD: '10000' } });
     const transfer = await sendTransfer(sender, { sendAud: '10000' });
-    server.gateways.rate.setCurrencyRate('KES', '50');
+    server.gateways.rate.setCurrencyRate('KES', '80');
     await server.runJobs();
 
     await requestRelease(transfer, await server.createOperator()).expect(200);

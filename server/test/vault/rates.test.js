@@ -60,3 +60,34 @@ describe('POST /operator/interest-rates', () => {
     });
   });
 });
+
+describe('a scheduled rate', () => {
+  const SCHEDULED_RATE = { asset: 'USDT', aprPct: '9.00', effectiveFrom: '2026-07-01' };
+  const deleteRate = (date) => operator.delete(`/operator/interest-rates/USDT/${date}`);
+
+  beforeEach(() => setRate(SCHEDULED_RATE).expect(201));
+
+  it('is deleted, and audited once when the request is repeated', async () => {
+    await deleteRate('2026-07-01').expect(204);
+    await deleteRate('2026-07-01').expect(204);
+
+    const { body } = await operator.get('/operator/audit-log?limit=2');
+    expect(body.items).toMatchObject([
+      { action: 'interest_rate_deleted', details: SCHEDULED_RATE },
+      { action: 'interest_rate_set' },
+    ]);
+    expect(await listRates('USDT')).toHaveLength(1);
+  });
+
+  it('moves to another date', async () => {
+    const movedRate = { ...SCHEDULED_RATE, effectiveFrom: '2026-08-01' };
+
+    await setRate({ ...movedRate, previousEffectiveFrom: '2026-07-01' }).expect(201);
+
+    expect((await listRates('USDT')).slice(1)).toEqual([movedRate]);
+  });
+
+  it('cannot be deleted once it has started', async () => {
+    expect((await deleteRate('2026-06-01')).body.code).toBe('interest_rate_started');
+  });
+});

@@ -42,8 +42,10 @@ export function AssetRow({ asset }) {
   if (!price) return <ListRow leading={icon} title={name} subtitle={t('markets.noPrice.title')} />;
 
   const priceText = formatPrice(price.aud);
-  const changeText = formatPercent(price.change24hPct, { isSigned: true });
-  const color = getChangeColor(price.change24hPct);
+  const changeText = price.isPaused
+    ? t('markets.paused')
+    : formatPercent(price.change24hPct, { isSigned: true });
+  const color = price.isPaused ? 'warning' : getChangeColor(price.change24hPct);
   const nameCell = <Text variant="row">{name}</Text>;
   const codeCell = (
     <Text variant="caption" color="textSecondary" className="min-w-10">

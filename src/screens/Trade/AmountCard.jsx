@@ -8,7 +8,7 @@ import { Divider } from '../../components/layout/Divider';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getLegAmount, getOtherLeg, getPaidLeg } from '../../utils/tradeOrder';
 
-export function AmountCard({ form: { selection, amount, setAmount }, tradeQuote, balances }) {
+export function AmountCard({ form: { selection, amount, switchInputLeg }, tradeQuote, balances }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
 
@@ -33,7 +33,7 @@ export function AmountCard({ form: { selection, amount, setAmount }, tradeQuote,
               currency={amount.currency}
               icon="swap-vertical"
               label={t('trade.enterAmountIn', { currency: selection[otherLeg] })}
-              onPress={() => setAmount(otherLeg, otherAmount)}
+              onPress={() => switchInputLeg(otherAmount)}
             />
           }
         />

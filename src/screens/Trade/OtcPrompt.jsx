@@ -8,14 +8,19 @@ import { getErrorMessage } from '../../utils/getErrorMessage';
 export function OtcPrompt({ selection: { base, side }, error }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCumulative = error.params.recentValueAud !== undefined;
 
   return (
     <>
       <Notice
         tone="positive"
         icon="briefcase-outline"
-        title={t('trade.otc.title')}
-        message={getErrorMessage(t, error)}
+        title={t(isCumulative ? 'trade.otc.recentTitle' : 'trade.otc.title')}
+        message={
+          isCumulative
+            ? t('trade.otc.recentMessage', { ...error.params })
+            : getErrorMessage(t, error)
+        }
       />
       <Button
         label={t('trade.otc.action')}

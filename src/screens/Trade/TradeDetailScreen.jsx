@@ -3,7 +3,7 @@ import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { Button } from '../../components/buttons/Button';
 import { Card } from '../../components/layout/Card';
 import { DetailHeader } from '../../components/layout/DetailHeader';
-import { DetailRow } from '../../components/rows/DetailRow';
+import { CopyableDetailRow, DetailRow } from '../../components/rows/DetailRow';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Screen } from '../../components/layout/Screen';
 import { DetailSkeleton } from '../../components/feedback/Skeleton';
@@ -29,6 +29,7 @@ function TradeDetail({ trade }) {
         badge={<StatusBadge tone="positive" label={t('trade.detail.completed')} />}
       />
       <Card padding="detailRows">
+        <CopyableDetailRow label={t('trade.detail.reference')} value={trade.reference} />
         <TradeAmountRows trade={trade} />
         {trade.quote === 'AUD' ? null : (
           <DetailRow label={t('trade.detail.valueAud')} value={formatAud(trade.valueAud)} />
@@ -54,7 +55,11 @@ export function TradeDetailScreen({ navigation, route }) {
   ) : null;
 
   return (
-    <Screen title={t('trade.detail.title')} headerAction={<SupportButton />} footer={footer}>
+    <Screen
+      title={t('trade.detail.title')}
+      headerAction={<SupportButton reference={tradeQuery.currentData?.reference} />}
+      footer={footer}
+    >
       <QueryState query={tradeQuery} skeleton={<DetailSkeleton />}>
         {(trade) => <TradeDetail trade={trade} />}
       </QueryState>

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAmountField } from '../../hooks/useAmountField';
 import { useFormatters } from '../../hooks/useFormatters';
-import { buildOrder, createSelection } from '../../utils/tradeOrder';
+import { buildOrder, createSelection, getOtherLeg } from '../../utils/tradeOrder';
 
 /** Holds the ticket's selection and amount, and derives the order from them. */
 export function useTradeForm({ initialSelection, initialAmount }) {
@@ -11,6 +11,7 @@ export function useTradeForm({ initialSelection, initialAmount }) {
   const toInputText = (value) => (value ? formatAmountInput(new Big(value).toFixed()) : '');
 
   const [selection, setSelection] = useState(initialSelection);
+  const [lastSwitch, setLastSwitch] = useState(null);
   const { control, setValue } = useForm({ defaultValues: { amount: toInputText(initialAmount) } });
   const amount = useAmountField({
     control,
@@ -23,12 +24,22 @@ export function useTradeForm({ initialSelection, initialAmount }) {
   function changeSelection(changes) {
     setSelection(createSelection({ ...selection, ...changes }));
     setValue('amount', '');
+    setLastSwitch(null);
   }
 
   function setAmount(inputLeg, value) {
     setSelection({ ...selection, inputLeg });
     setValue('amount', toInputText(value));
+    setLastSwitch(null);
   }
 
-  return { selection, amount, order, changeSelection, setAmount };
+  /** Converting twice would round twice, so switching back unedited restores the first amount. */
+  function switchInputLeg(quotedAmount) {
+    const isUnedited = lastSwitch?.text === amount.field.value;
+    const value = isUnedited ? lastSwitch.previousValue : quotedAmount;
+    setAmount(getOtherLeg(selection.inputLeg), value);
+    if (!isUnedited) setLastSwitch({ text: toInputText(value), previousValue: amount.value });
+  }
+
+  return { selection, amount, order, changeSelection, setAmount, switchInputLeg };
 }

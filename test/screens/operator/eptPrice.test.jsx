@@ -4,12 +4,14 @@ import { buildPrices, mockMarket } from '../../support/marketFixtures';
 import { createTestApp, pressButton, typeText } from '../../support/testApp';
 
 const PRICE_URL = '/operator/prices/EPT';
+const LIMITS = { minimumAud: '0.315', maximumAud: '0.525', maximumMovePct: '25', windowHours: 24 };
 
 let app;
 
 beforeEach(async () => {
   app = createTestApp({ user: { role: 'operator' } });
   mockMarket(app.api);
+  app.api.onGet(`${PRICE_URL}/limits`).reply(200, LIMITS);
   await app.open('OperatorEptPrice');
 });
 
@@ -32,9 +34,16 @@ describe('EPT price', () => {
   });
 
   it('warns about a large move', async () => {
-    await reviewPrice('4.2');
+    await reviewPrice('0.504');
 
-    expect(screen.getByText(/That's a large move: \+900.00%/)).toBeOnTheScreen();
+    expect(screen.getByText(/That's a large move: \+20.00%/)).toBeOnTheScreen();
+  });
+
+  it('names the allowed range for a price outside it', async () => {
+    await typeText('New price', '4.2');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Enter AUD 0.315 to 0.525/);
+    expect(screen.getByRole('button', { name: 'Review price' })).toBeDisabled();
   });
 
   it('does not accept a price of zero', async () => {

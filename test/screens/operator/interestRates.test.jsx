@@ -72,3 +72,29 @@ describe('the rate form', () => {
     expect(screen.getByText("A new rate can't start in the past.")).toBeOnTheScreen();
   });
 });
+
+describe('a scheduled rate', () => {
+  beforeEach(() => pressButton(/From 1 February/));
+
+  it('moves to another date', async () => {
+    await pressButton(/Starts on/);
+    const [pickerProps] = app.device.DatePicker.mock.lastCall;
+    await act(async () => pickerProps.onSelect('2027-03-01'));
+    await pressButton('Review rate');
+
+    await pressButton('Set rate');
+
+    expect(listBodies()).toMatchObject([
+      { aprPct: '7', effectiveFrom: '2027-03-01', previousEffectiveFrom: '2027-02-01' },
+    ]);
+  });
+
+  it('is deleted after a confirmation', async () => {
+    app.api.onDelete('/operator/interest-rates/USDT/2027-02-01').reply(204, '');
+    await pressButton('Delete');
+
+    await pressButton('Delete rate');
+
+    expect(screen.getByText('Scheduled rate deleted')).toBeOnTheScreen();
+  });
+});

@@ -56,6 +56,19 @@ describe('Trade ticket amount', () => {
     expect(getConfirmButton()).toBeEnabled();
   });
 
+  it('still sells the whole balance after switching the currency and back', async () => {
+    await app.openTicket({ side: 'sell' });
+    await pressButton('Max');
+    await waitForQuote();
+    app.mockQuotes({ baseAmount: '0.00997002' });
+    await pressButton('Enter the amount in AUD');
+    await waitForQuote();
+
+    await pressButton('Enter the amount in BTC');
+
+    expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('0.00997008');
+  });
+
   it('starts with the whole balance for isSellAll', async () => {
     await app.openTicket({ side: 'sell', isSellAll: true });
 
@@ -217,5 +230,26 @@ describe('Trade ticket terms', () => {
     await app.openTicket();
 
     expect(screen.queryAllByText(/can't be sent on-chain/)).toHaveLength(count);
+  });
+});
+
+describe('Trade ticket price guards', () => {
+  it('says that a sharp move has paused the asset', async () => {
+    const prices = buildPrices({ BTC: { isPaused: true, expiresInSeconds: 0 } });
+    app.api.onGet('/prices').reply(200, prices);
+
+    await app.openTicketWithAmount('1000');
+
+    expect(screen.getByText(/^BTC paused after a sharp move/)).toBeOnTheScreen();
+    expect(getConfirmButton()).toBeDisabled();
+  });
+
+  it('explains that recent trades count towards the OTC threshold', async () => {
+    const params = { thresholdAud: '50000.00', valueAud: '1000.00', recentValueAud: '49999.00' };
+    app.api.onPost(QUOTES_URL).reply(422, buildApiError('otc_required', params));
+
+    await app.openTicketWithAmount('1000');
+
+    expect(screen.getByText(/With the \$49,999.00 you've just traded/)).toBeOnTheScreen();
   });
 });

@@ -45,6 +45,11 @@ export const operatorCases = [
   { name: 'POST /operator/otc/{id}/quote', buildInput: withOtcRequest({ quotedPrice: '100100' }) },
   { name: 'POST /operator/otc/{id}/decline', buildInput: withOtcRequest(REASON) },
   { name: 'PUT /operator/prices/EPT', buildInput: () => ({ body: { aud: '0.45' } }) },
+  { name: 'GET /operator/prices/EPT/limits' },
+  {
+    name: 'DELETE /operator/interest-rates/{asset}/{effectiveFrom}',
+    buildInput: () => ({ path: { asset: 'XRP', effectiveFrom: '2026-07-01' } }),
+  },
   { name: 'GET /operator/interest-rates' },
   {
     name: 'POST /operator/interest-rates',

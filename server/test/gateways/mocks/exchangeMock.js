@@ -5,6 +5,7 @@ import { startMockServer } from './mockServer.js';
 
 const HALF_SPREAD_AUD = '0.01';
 const KRAKEN_MAX_CANDLES = 720;
+const BTC_MARKETS_MAX_CANDLES = 1000;
 const KRAKEN_PAIRS = {
   XBTAUD: { asset: 'BTC', base: 'XXBT' },
   ETHAUD: { asset: 'ETH', base: 'XETH' },
@@ -16,20 +17,23 @@ const KRAKEN_PAIRS = {
 /** `exchangeId` is `kraken`, which has batch tickers, or `btcmarkets`, which has none. */
 export async function startExchangeMock({ clock, exchangeId = 'kraken' }) {
   const haltedAssets = new Set();
+  const orderBooks = new Map();
+  const getOrderBook = (asset) => orderBooks.get(asset) ?? buildOrderBook(asset);
   const createRouter = { kraken: createKrakenRouter, btcmarkets: createBtcMarketsRouter }[
     exchangeId
   ];
-  const server = await startMockServer(createRouter({ clock, haltedAssets }));
+  const server = await startMockServer(createRouter({ clock, haltedAssets, getOrderBook }));
 
   return {
     ...server,
     environment: { EXCHANGE_ID: exchangeId, EXCHANGE_API_URL: server.url },
     haltMarket: (asset) => haltedAssets.add(asset),
     resumeMarket: (asset) => haltedAssets.delete(asset),
+    setOrderBook: (asset, orderBook) => orderBooks.set(asset, orderBook),
   };
 }
 
-function createKrakenRouter({ clock, haltedAssets }) {
+function createKrakenRouter({ clock, haltedAssets, getOrderBook }) {
   const mapPairs = (pairs, getValue) =>
     Object.fromEntries(pairs.map((pair) => [pair, getValue(KRAKEN_PAIRS[pair], pair)]));
 
@@ -57,7 +61,7 @@ function createKrakenRouter({ clock, haltedAssets }) {
   );
 }
 
-function createBtcMarketsRouter({ clock, haltedAssets }) {
+function createBtcMarketsRouter({ clock, haltedAssets, getOrderBook }) {
   const router = Router();
   router.get('/v3/markets', (_request, response) =>
     response.json(
@@ -80,17 +84,21 @@ function createBtcMarketsRouter({ clock, haltedAssets }) {
       timestamp,
     });
   });
-  router.get('/v3/markets/:asset-AUD/candles', ({ params: { asset }, query }, response) =>
+  router.get('/v3/markets/:asset-AUD/candles', ({ params: { asset }, query }, response) => {
+    if (query.from && query.limit) {
+      response.status(400).json({ code: 'BadRequest', message: 'from cannot be used with limit' });
+      return;
+    }
     response.json(
       listWholeHours(new Date(query.from), clock.now())
-        .slice(0, Number(query.limit))
+        .slice(0, BTC_MARKETS_MAX_CANDLES)
         .map((at) => [at, ...Array(4).fill(BASELINE_PRICES[asset]), '1']),
-    ),
-  );
+    );
+  });
   return router;
 }
 
-function getOrderBook(asset) {
+function buildOrderBook(asset) {
   const midPrice = new Big(BASELINE_PRICES[asset]);
   return {
     bid: midPrice.minus(HALF_SPREAD_AUD).toFixed(),

@@ -28,6 +28,7 @@ const ACTIONS = {
   otc_declined: { resource: 'customer', icon: 'briefcase-outline', tone: 'negative' },
   price_set: { resource: 'price', icon: 'pricetag-outline' },
   interest_rate_set: { resource: 'interestRate', icon: 'trending-up-outline' },
+  interest_rate_deleted: { resource: 'interestRate', icon: 'trash-outline', tone: 'negative' },
 };
 
 function formatDetails({ asset, aud, quotedPrice, aprPct, effectiveFrom }, formatters) {

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountInput } from '../../../components/forms/AmountInput';
@@ -9,26 +10,41 @@ import { DetailHeader } from '../../../components/layout/DetailHeader';
 import { DiscardGuard } from '../../../components/forms/DiscardGuard';
 import { FooterHint } from '../../../components/forms/FooterHint';
 import { Footnote } from '../../../components/text/Footnote';
+import { Notice } from '../../../components/feedback/Notice';
 import { QueryState } from '../../../components/feedback/QueryState';
 import { Screen } from '../../../components/layout/Screen';
 import { DetailSkeleton } from '../../../components/feedback/Skeleton';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePricePolling } from '../../../hooks/usePrices';
-import { useSetPlatformPriceMutation } from '../../../services/pricesApi';
+import {
+  useGetPlatformPriceLimitsQuery,
+  useSetPlatformPriceMutation,
+} from '../../../services/pricesApi';
+import { combineQueries } from '../../../utils/combineQueries';
 import { useDecisionDisabledReason } from '../useDecisionDisabledReason';
 import { usePriceField } from '../usePriceField';
 
 const LARGE_CHANGE_PCT = 10;
 
+const isOutOfRange = (price, { minimumAud, maximumAud }) =>
+  new Big(price).lt(minimumAud) || new Big(price).gt(maximumAud);
+
 export function EptPriceScreen() {
   const { t } = useTranslation();
   const { formatPercent, formatPrice } = useFormatters();
   const pricesQuery = usePricePolling();
+  const query = combineQueries({ prices: pricesQuery, limits: useGetPlatformPriceLimitsQuery() });
+  const limits = query.currentData?.limits;
   const { price, hasPrice, referencePrice, deviationPct } = usePriceField('EPT');
   const [setPlatformPrice] = useSetPlatformPriceMutation();
   const [isConfirming, setIsConfirming] = useState(false);
+  const rangeError =
+    hasPrice && limits && isOutOfRange(price.value, limits)
+      ? t('errors.price_move_too_large', { ...limits })
+      : null;
+  const priceProblem = hasPrice ? rangeError && 'outOfRange' : 'required';
   const disabledReason =
-    useDecisionDisabledReason() ?? (hasPrice ? null : t('markets.eptPrice.required'));
+    useDecisionDisabledReason() ?? (priceProblem && t(`markets.eptPrice.${priceProblem}`));
 
   const changeMessage =
     deviationPct &&
@@ -52,11 +68,8 @@ export function EptPriceScreen() {
   );
 
   return (
-    <Screen
-      title={t('operator.links.eptPrice.title')}
-      footer={pricesQuery.currentData ? footer : null}
-    >
-      <QueryState query={pricesQuery} skeleton={<DetailSkeleton />}>
+    <Screen title={t('operator.links.eptPrice.title')} footer={limits ? footer : null}>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
         {() => (
           <>
             <DetailHeader
@@ -69,8 +82,17 @@ export function EptPriceScreen() {
                 amount={price}
                 label={t('markets.eptPrice.label')}
                 hint={changeMessage}
+                errorMessage={rangeError}
               />
             </Card>
+            <Notice
+              tone="neutral"
+              message={t('markets.eptPrice.limits', {
+                ...limits,
+                minimum: formatPrice(limits.minimumAud),
+                maximum: formatPrice(limits.maximumAud),
+              })}
+            />
             <Footnote>{t('markets.eptPrice.explanation')}</Footnote>
           </>
         )}

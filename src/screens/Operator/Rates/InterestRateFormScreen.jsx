@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import Big from 'big.js';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AssetIcon } from '../../../components/graphics/AssetIcon';
 import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { DateField } from '../../../components/forms/DateField';
 import { DecisionSheet } from '../../../components/sheets/DecisionSheet';
 import { DetailHeader } from '../../../components/layout/DetailHeader';
@@ -14,7 +16,10 @@ import { Screen } from '../../../components/layout/Screen';
 import { TextField } from '../../../components/forms/TextField';
 import { ASSETS } from '../../../constants/currencies';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useSetInterestRateMutation } from '../../../services/vaultApi';
+import {
+  useDeleteInterestRateMutation,
+  useSetInterestRateMutation,
+} from '../../../services/vaultApi';
 import { parseAmount } from '../../../utils/parseAmount';
 import { useDecisionDisabledReason } from '../useDecisionDisabledReason';
 
@@ -28,15 +33,46 @@ function parseAprPct(text, language) {
   return value !== null && new Big(value).lte(MAXIMUM_APR_PCT) ? value : null;
 }
 
+function DeleteRateButton({ asset, effectiveFrom, isDisabled }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormatters();
+  const [deleteInterestRate] = useDeleteInterestRateMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label={t('vault.rates.deletion.action')}
+        isDisabled={isDisabled}
+        onPress={() => setIsConfirming(true)}
+      />
+      <DecisionSheet
+        isDestructive
+        isVisible={isConfirming}
+        textKey="vault.rates.deletion"
+        textParams={{ assetName: ASSETS[asset].name, date: formatDate(effectiveFrom) }}
+        onSubmit={() => deleteInterestRate({ asset, effectiveFrom })}
+        onSuccess={() => navigation.popTo('OperatorInterestRates')}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
 export function InterestRateFormScreen({ navigation, route }) {
-  const { asset, currentAprPct, businessDate } = route.params;
+  const { asset, currentAprPct, businessDate, scheduledRate } = route.params;
   const { t, i18n } = useTranslation();
-  const { formatDate, formatPercent } = useFormatters();
+  const { formatAmountInput, formatDate, formatPercent } = useFormatters();
   const disabledReason = useDecisionDisabledReason();
   const [setInterestRate] = useSetInterestRateMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { control, formState, handleSubmit } = useForm({
-    defaultValues: { aprText: '', startDate: route.params.startDate },
+    defaultValues: {
+      aprText: scheduledRate ? formatAmountInput(scheduledRate.aprPct) : '',
+      startDate: scheduledRate?.effectiveFrom ?? businessDate,
+    },
   });
   const { aprText, startDate } = useWatch({ control });
 
@@ -48,11 +84,20 @@ export function InterestRateFormScreen({ navigation, route }) {
   const footer = (
     <>
       <FooterHint message={disabledReason} />
-      <Button
-        label={t('vault.rates.review')}
-        isDisabled={disabledReason !== null}
-        onPress={handleSubmit(() => setIsConfirming(true))}
-      />
+      <ButtonRow>
+        {scheduledRate ? (
+          <DeleteRateButton
+            asset={asset}
+            effectiveFrom={scheduledRate.effectiveFrom}
+            isDisabled={disabledReason !== null}
+          />
+        ) : null}
+        <Button
+          label={t('vault.rates.review')}
+          isDisabled={disabledReason !== null}
+          onPress={handleSubmit(() => setIsConfirming(true))}
+        />
+      </ButtonRow>
     </>
   );
 
@@ -82,7 +127,14 @@ export function InterestRateFormScreen({ navigation, route }) {
         isVisible={isConfirming}
         textKey="vault.rates.decision"
         textParams={{ assetName, rate: formatPercent(aprPct ?? 0), date: formatDate(startDate) }}
-        onSubmit={() => setInterestRate({ asset, aprPct, effectiveFrom: startDate })}
+        onSubmit={() =>
+          setInterestRate({
+            asset,
+            aprPct,
+            effectiveFrom: startDate,
+            previousEffectiveFrom: scheduledRate?.effectiveFrom,
+          })
+        }
         onSuccess={() => navigation.popTo('OperatorInterestRates')}
         onClose={() => setIsConfirming(false)}
       />

@@ -29,7 +29,7 @@ function RateList({ rateList: { items, businessDate } }) {
       asset,
       businessDate,
       currentAprPct: getCurrentRate(asset).aprPct,
-      startDate: isScheduled ? effectiveFrom : businessDate,
+      scheduledRate: isScheduled ? { aprPct, effectiveFrom } : undefined,
     };
 
     return (

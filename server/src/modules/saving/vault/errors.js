@@ -6,4 +6,8 @@ export const createVaultError = defineErrors({
     field: 'effectiveFrom',
     message: "A new rate can't start in the past.",
   },
+  interest_rate_started: {
+    status: 409,
+    message: 'This rate has already started. Set a new rate instead.',
+  },
 });

@@ -24,3 +24,12 @@ export function upsertRate(context, { asset, aprPct, effectiveFrom }) {
         RETURNING asset, apr_pct, effective_from`,
   );
 }
+
+/** Returns the deleted rate, or undefined if there was none. */
+export function deleteRate(context, { asset, effectiveFrom }) {
+  return queryRow(
+    context,
+    sql`DELETE FROM interest_rates WHERE asset = ${asset} AND effective_from = ${effectiveFrom}
+        RETURNING asset, apr_pct, effective_from`,
+  );
+}

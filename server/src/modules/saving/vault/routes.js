@@ -1,7 +1,14 @@
 import { Router } from 'express';
 import { readAttempt } from '../../core/idempotency/attempt.js';
-import { listInterestRates, setInterestRate } from './rateService.js';
-import { depositToVault, getInterestPayment, getVault, getVaultMove, listInterestPayments, withdrawFromVault } from './service.js';
+import { deleteScheduledRate, listInterestRates, setInterestRate } from './rateService.js';
+import {
+  depositToVault,
+  getInterestPayment,
+  getVault,
+  getVaultMove,
+  listInterestPayments,
+  withdrawFromVault,
+} from './service.js';
 
 export function createVaultRouter(context, { requireUser, requireOperator }) {
   const router = Router();
@@ -39,6 +46,15 @@ export function createVaultRouter(context, { requireUser, requireOperator }) {
   router.post('/operator/interest-rates', requireOperator, async ({ user, body }, response) => {
     response.status(201).json(await setInterestRate(context, { ...body, operatorId: user.id }));
   });
+
+  router.delete(
+    '/operator/interest-rates/:asset/:effectiveFrom',
+    requireOperator,
+    async ({ user, params }, response) => {
+      await deleteScheduledRate(context, { ...params, operatorId: user.id });
+      response.status(204).end();
+    },
+  );
 
   return router;
 }

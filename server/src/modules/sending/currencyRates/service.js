@@ -1,28 +1,54 @@
+import { withTransaction } from '../../../db/transaction.js';
+import { Big, isWithinPercent } from '../../../utils/amounts.js';
 import { addCalendarDays, getSydneyDate } from '../../../utils/dates.js';
 import { createCurrencyRateError } from './errors.js';
-import { selectRate, upsertRates } from './repository.js';
+import { lockRates, selectRate, updateUnconfirmedRate, upsertRate } from './repository.js';
 
 // Rates are published on business days, and Easter has none for four days.
 const MAX_RATE_AGE_DAYS = 5;
+const MAXIMUM_MOVE_PCT = '10';
 
 export async function refreshCurrencyRates(context) {
-  await upsertRates(context, await context.gateways.rate.getCurrencyRates());
+  const today = getSydneyDate(context.clock.now());
+  const reportedRates = await context.gateways.rate.getCurrencyRates();
+  const rates = reportedRates
+    .filter(({ date }) => date <= today)
+    .toSorted((first, second) => first.currency.localeCompare(second.currency));
+
+  await withTransaction(context, async (transaction) => {
+    const storedRates = await lockRates(transaction);
+    for (const rate of rates) {
+      const storedRate = storedRates.find(({ currency }) => currency === rate.currency);
+      await storeRate(transaction, rate, storedRate);
+    }
+  });
 }
 
 /** Returns the units of `currency` per AUD. Asks the gateway if no fresh rate is stored. */
 export async function getMidRate(context, currency) {
-  const storedRate = await findFreshRate(context, currency);
-  if (storedRate) return storedRate.midRate;
+  const storedMidRate = await findFreshMidRate(context, currency);
+  if (storedMidRate) return storedMidRate;
 
   await refreshCurrencyRates(context).catch((error) =>
     context.logger.warn({ err: error, currency }, 'Currency rate refresh failed'),
   );
-  const refreshedRate = await findFreshRate(context, currency);
-  if (!refreshedRate) throw createCurrencyRateError('rate_unavailable', { currency });
-  return refreshedRate.midRate;
+  const refreshedMidRate = await findFreshMidRate(context, currency);
+  if (!refreshedMidRate) throw createCurrencyRateError('rate_unavailable', { currency });
+  return refreshedMidRate;
 }
 
-function findFreshRate(context, currency) {
+async function storeRate(transaction, rate, storedRate) {
+  const isPlausible =
+    !storedRate || isWithinPercent(new Big(rate.midRate), storedRate.midRate, MAXIMUM_MOVE_PCT);
+  if (isPlausible) await upsertRate(transaction, rate);
+  else await updateUnconfirmedRate(transaction, rate);
+}
+
+/** Throws `rate_paused` while a move of `currency` is unconfirmed. */
+async function findFreshMidRate(context, currency) {
+  const rate = await selectRate(context, currency);
+  if (rate?.unconfirmedMidRate) throw createCurrencyRateError('rate_paused', { currency });
+
   const earliestDate = addCalendarDays(getSydneyDate(context.clock.now()), -MAX_RATE_AGE_DAYS);
-  return selectRate(context, { currency, earliestDate });
+  return rate?.date >= earliestDate ? rate.midRate : undefined;
 }

@@ -1,3 +1,4 @@
+import { isWithinPercent } from '../../../utils/amounts.js';
 import { calculateNegotiatedTerms } from '../trades/pricing.js';
 import { createOtcError } from './errors.js';
 import { OTC_RULES } from './rules.js';
@@ -9,8 +10,7 @@ export function calculateQuotedTerms({ base, side, amountAud, quotedPrice, refer
 
 export function assertPriceInRange({ quotedPrice, referencePrice }) {
   const maximumDeviationPct = OTC_RULES.maximumPriceDeviationPct;
-  const maximumDeviation = referencePrice.times(maximumDeviationPct).div('100');
-  if (quotedPrice.minus(referencePrice).abs().gt(maximumDeviation)) {
+  if (!isWithinPercent(quotedPrice, referencePrice, maximumDeviationPct)) {
     throw createOtcError('otc_price_out_of_range', {
       maximumDeviationPct,
       referencePrice: referencePrice.toFixed(),

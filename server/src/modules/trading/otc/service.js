@@ -7,6 +7,7 @@ import { openCase } from '../../core/cases/service.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { assertCanMoveMoney } from '../../identity/users/guards.js';
 import { withUserLock } from '../../identity/users/service.js';
+import { assertNotPaused } from '../prices/service.js';
 import { OTC_THRESHOLD_AUD } from '../trades/rules.js';
 import { settleTrade } from '../trades/settlement.js';
 import { createOtcError } from './errors.js';
@@ -76,6 +77,7 @@ export function acceptOtcQuote(context, attempt, otcRequestId) {
 export async function executeOtcQuote(transaction, { userId, otcRequestId }) {
   const request = await lockOpenRequest(transaction, { userId, otcRequestId });
   if (request.status !== 'quoted') throw createOtcError('otc_not_quoted');
+  await assertNotPaused(transaction, request.base);
 
   const terms = calculateQuotedTerms(request);
   const trade = await settleTrade(transaction, { userId, terms, isOtc: true });

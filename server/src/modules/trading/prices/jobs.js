@@ -1,8 +1,10 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { refreshExchangePrices } from './exchangePrices.js';
 import { backfillHistory, pruneHistory } from './history.js';
-import { refreshExchangePrices, republishPlatformPrice } from './service.js';
+import { republishPlatformPrice } from './platformPrice.js';
+import { REFRESH_INTERVAL_SECONDS } from './rules.js';
 
-const REFRESH_INTERVAL_MS = 10_000;
+const REFRESH_INTERVAL_MS = REFRESH_INTERVAL_SECONDS * 1000;
 
 export const priceJobs = [
   {

@@ -1,15 +1,26 @@
 import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 import { ASSETS } from '../../../utils/currencies.js';
 
+const COLUMNS = sql`
+  asset, aud, fetched_at, asset IN (SELECT asset FROM unconfirmed_prices) AS is_paused`;
+
 export function selectPrices(context) {
   return queryRows(
     context,
-    sql`SELECT asset, aud, fetched_at FROM prices ORDER BY array_position(${ASSETS}::text[], asset)`,
+    sql`SELECT ${COLUMNS} FROM prices ORDER BY array_position(${ASSETS}::text[], asset)`,
   );
 }
 
 export function selectPrice(context, asset) {
-  return queryRow(context, sql`SELECT asset, aud, fetched_at FROM prices WHERE asset = ${asset}`);
+  return queryRow(context, sql`SELECT ${COLUMNS} FROM prices WHERE asset = ${asset}`);
+}
+
+/** Locks the prices of `assets` until the transaction ends, so that they change one at a time. */
+export function lockPrices(context, assets) {
+  return queryRows(
+    context,
+    sql`SELECT asset, aud FROM prices WHERE asset = ANY(${assets}) ORDER BY asset FOR UPDATE`,
+  );
 }
 
 export function upsertPrices(context, prices) {

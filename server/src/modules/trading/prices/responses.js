@@ -3,7 +3,8 @@ import { getSecondsUntil } from '../../../utils/dates.js';
 import { MAXIMUM_PRICE_AGE_SECONDS, SPREAD_BPS } from './rules.js';
 import { formatPercentage } from './valuation.js';
 
-export function formatPrice({ asset, aud, fetchedAt, history }, now) {
+export function formatPrice({ asset, aud, fetchedAt, isPaused, history }, now) {
+  const expiresAt = isPaused ? now : addSeconds(fetchedAt, MAXIMUM_PRICE_AGE_SECONDS);
   const openingAud = history[0].aud;
   const changeAud = aud.minus(openingAud);
   return {
@@ -14,7 +15,8 @@ export function formatPrice({ asset, aud, fetchedAt, history }, now) {
     spreadBps: SPREAD_BPS[asset],
     sparkline: history.map((point) => point.aud.toFixed()),
     fetchedAt,
-    expiresInSeconds: getSecondsUntil(addSeconds(fetchedAt, MAXIMUM_PRICE_AGE_SECONDS), now),
+    isPaused,
+    expiresInSeconds: getSecondsUntil(expiresAt, now),
   };
 }
 

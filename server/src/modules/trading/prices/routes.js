@@ -1,5 +1,6 @@
 import { Router } from 'express';
-import { listPriceHistory, listPrices, setPlatformPrice } from './service.js';
+import { getPlatformPriceLimits, setPlatformPrice } from './platformPrice.js';
+import { listPriceHistory, listPrices } from './service.js';
 
 export function createPriceRouter(context, { requireUser, requireOperator }) {
   const router = Router();
@@ -10,6 +11,10 @@ export function createPriceRouter(context, { requireUser, requireOperator }) {
 
   router.get('/prices/:asset/history', requireUser, async ({ params, query }, response) => {
     response.json(await listPriceHistory(context, { asset: params.asset, range: query.range }));
+  });
+
+  router.get('/operator/prices/EPT/limits', requireOperator, async (_request, response) => {
+    response.json(await getPlatformPriceLimits(context));
   });
 
   router.put('/operator/prices/EPT', requireOperator, async ({ user, body }, response) => {

@@ -1,13 +1,12 @@
 import { subSeconds } from 'date-fns/subSeconds';
 import { toSinglePage } from '../../../db/paging.js';
-import { withTransaction } from '../../../db/transaction.js';
 import { Big } from '../../../utils/amounts.js';
-import { recordAuditEntry } from '../../core/audit/service.js';
 import { createPriceError } from './errors.js';
+import { deleteUnconfirmedPrices } from './guardRepository.js';
 import { attachHistory, CHART_RANGES, SPARKLINE_RANGE } from './history.js';
-import { insertHistory, selectPrice, selectPrices, updateFetchedAt, upsertPrices } from './repository.js';
+import { insertHistory, selectPrice, selectPrices, upsertPrices } from './repository.js';
 import { formatPrice, formatPricePoint } from './responses.js';
-import { MAXIMUM_PLATFORM_PRICE_AUD, MAXIMUM_PRICE_AGE_SECONDS, MINIMUM_PLATFORM_PRICE_AUD, PLATFORM_ASSET } from './rules.js';
+import { MAXIMUM_PRICE_AGE_SECONDS } from './rules.js';
 
 export const AUD_PRICE = new Big('1');
 
@@ -17,15 +16,19 @@ export async function getPricesAud(context) {
   return { AUD: AUD_PRICE, ...Object.fromEntries(prices.map(({ asset, aud }) => [asset, aud])) };
 }
 
-/** Returns the AUD price of `currency`, or throws `price_stale` if it is too old to trade on. */
+/** Returns the AUD price of `currency` to trade on. Throws `price_unconfirmed` or `price_stale`. */
 export async function getFreshPriceAud(context, currency) {
   if (currency === 'AUD') return AUD_PRICE;
 
   const price = await selectPrice(context, currency);
-  if (!price || price.fetchedAt < subSeconds(context.clock.now(), MAXIMUM_PRICE_AGE_SECONDS)) {
-    throw createPriceError('price_stale', { asset: currency });
-  }
+  assertConfirmed(price);
+  if (!price || isStale(context, price)) throw createPriceError('price_stale', { asset: currency });
   return price.aud;
+}
+
+/** Throws `price_unconfirmed` while a sharp move of `currency` awaits confirmation. */
+export async function assertNotPaused(context, currency) {
+  assertConfirmed(await selectPrice(context, currency));
 }
 
 /** Returns the latest prices, each with its `history` over the last 24 hours. */
@@ -48,44 +51,16 @@ export async function listPriceHistory(context, { asset, range }) {
 
 /** Makes `prices`, each `{ asset, aud, fetchedAt }`, the current ones and adds them to the history. */
 export async function publishPrices(context, prices) {
+  const assets = prices.map(({ asset }) => asset);
   await upsertPrices(context, prices);
+  await deleteUnconfirmedPrices(context, assets);
   await insertHistory(context, prices);
 }
 
-export async function refreshExchangePrices(context) {
-  // The time is read first, so that a slow response counts towards the age of its prices.
-  const fetchedAt = context.clock.now();
-  const prices = await context.gateways.rate.getAssetPrices();
-  await publishPrices(
-    context,
-    prices.map((price) => ({ ...price, fetchedAt })),
-  );
+function assertConfirmed(price) {
+  if (price?.isPaused) throw createPriceError('price_unconfirmed', { asset: price.asset });
 }
 
-export async function republishPlatformPrice(context) {
-  const price = await updateFetchedAt(context, PLATFORM_ASSET);
-  if (price) await insertHistory(context, [price]);
-}
-
-export function setPlatformPrice(context, { operatorId, aud }) {
-  const price = { asset: PLATFORM_ASSET, aud: new Big(aud), fetchedAt: context.clock.now() };
-  if (price.aud.lt(MINIMUM_PLATFORM_PRICE_AUD)) {
-    throw createPriceError('price_too_low', { minimumAud: MINIMUM_PLATFORM_PRICE_AUD });
-  }
-  if (price.aud.gt(MAXIMUM_PLATFORM_PRICE_AUD)) {
-    throw createPriceError('price_too_high', { maximumAud: MAXIMUM_PLATFORM_PRICE_AUD });
-  }
-
-  return withTransaction(context, async (transaction) => {
-    const previousPrice = await selectPrice(transaction, PLATFORM_ASSET);
-    await publishPrices(transaction, [price]);
-    await recordAuditEntry(transaction, {
-      operatorId,
-      action: 'price_set',
-      resourceId: PLATFORM_ASSET,
-      details: { asset: PLATFORM_ASSET, aud: price.aud, previousAud: previousPrice?.aud },
-    });
-    const [priceWithHistory] = await attachHistory(transaction, [price], SPARKLINE_RANGE);
-    return formatPrice(priceWithHistory, price.fetchedAt);
-  });
+function isStale({ clock }, { fetchedAt }) {
+  return fetchedAt < subSeconds(clock.now(), MAXIMUM_PRICE_AGE_SECONDS);
 }

@@ -62,6 +62,17 @@ export function selectTrades(context, { userId, base, beforeSequence, rowLimit }
   );
 }
 
+/** Returns the AUD value of the user's trades since the Date `since`, without the OTC desk's. */
+export async function sumTradeValuesAud(context, { userId, base, side, since }) {
+  const { valueAud } = await queryRow(
+    context,
+    sql`SELECT coalesce(sum(value_aud), 0) AS value_aud FROM trades
+        WHERE user_id = ${userId} AND base = ${base} AND side = ${side} AND NOT is_otc
+          AND created_at > ${since}`,
+  );
+  return valueAud;
+}
+
 function toTermValues(terms) {
   return sql`
     ${terms.base}, ${terms.quote}, ${terms.side}, ${terms.baseAmount}, ${terms.quoteAmount},

@@ -2,19 +2,25 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { subHours } from 'date-fns/subHours';
 import { readPage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
-import { formatAmount, parseAmount, ZERO } from '../../../utils/amounts.js';
+import { isWithinPercent, parseAmount } from '../../../utils/amounts.js';
 import { isExpired } from '../../../utils/dates.js';
-import { getAvailableAccount } from '../../core/ledger/accounts.js';
-import { getBalance } from '../../core/ledger/balances.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { assertCanMoveMoney } from '../../identity/users/guards.js';
 import { withUserLock } from '../../identity/users/service.js';
 import { getFreshPriceAud } from '../prices/service.js';
 import { createTradeError } from './errors.js';
+import { assertTradeSize, assertWithinOtcWindow } from './limits.js';
 import { calculateMarketTerms } from './pricing.js';
-import { closeOpenTradeQuote, deleteTradeQuotesExpiredBefore, insertTradeQuote, selectTrade, selectTradeQuote, selectTrades } from './repository.js';
+import {
+  closeOpenTradeQuote,
+  deleteTradeQuotesExpiredBefore,
+  insertTradeQuote,
+  selectTrade,
+  selectTradeQuote,
+  selectTrades,
+} from './repository.js';
 import { formatTrade, formatTradeQuote } from './responses.js';
-import { MINIMUM_TRADE_AUD, OTC_THRESHOLD_AUD, TRADE_QUOTE_TTL_SECONDS } from './rules.js';
+import { MAXIMUM_QUOTE_DRIFT_PCT, TRADE_QUOTE_TTL_SECONDS } from './rules.js';
 import { settleTrade } from './settlement.js';
 
 const EXPIRED_QUOTE_RETENTION_HOURS = 24;
@@ -25,7 +31,8 @@ export function createTradeQuote(context, { userId, ...request }) {
   return withUserLock(context, userId, async (transaction, user) => {
     assertCanMoveMoney(user, { isCustomerOnly: true });
     const terms = calculateMarketTerms({ ...order, ...(await getPairPrices(transaction, order)) });
-    await assertWithinTradeLimits(transaction, { userId, terms });
+    await assertTradeSize(transaction, { userId, terms });
+    await assertWithinOtcWindow(transaction, { userId, terms });
 
     const now = transaction.clock.now();
     const expiresAt = addSeconds(now, TRADE_QUOTE_TTL_SECONDS);
@@ -38,8 +45,8 @@ export function confirmTradeQuote(context, attempt, { quoteId }) {
   const { userId } = attempt;
   return runMoneyAction(context, { ...attempt, isCustomerOnly: true }, async (transaction) => {
     const terms = await consumeTradeQuote(transaction, { userId, quoteId });
-    // A stale price blocks trading even on a quote that is still firm.
-    await getPairPrices(transaction, terms);
+    await assertMarketUnmoved(transaction, terms);
+    await assertWithinOtcWindow(transaction, { userId, terms });
     return formatTrade(await settleTrade(transaction, { userId, terms }));
   });
 }
@@ -74,7 +81,6 @@ function parseOrder({ base, quote, side, baseAmount, quoteAmount }) {
   };
 }
 
-/** Throws `price_stale` unless both prices are fresh. */
 async function getPairPrices(context, { base, quote }) {
   return {
     basePriceAud: await getFreshPriceAud(context, base),
@@ -82,19 +88,13 @@ async function getPairPrices(context, { base, quote }) {
   };
 }
 
-async function assertWithinTradeLimits(context, { userId, terms }) {
-  if (terms.valueAud.gte(OTC_THRESHOLD_AUD)) {
-    const valueAud = formatAmount(terms.valueAud, 'AUD');
-    throw createTradeError('otc_required', { thresholdAud: OTC_THRESHOLD_AUD, valueAud });
+/** A stale or unconfirmed price also blocks a quote that is still firm. */
+async function assertMarketUnmoved(context, terms) {
+  const { basePriceAud, quotePriceAud } = await getPairPrices(context, terms);
+  const referencePrice = basePriceAud.div(quotePriceAud);
+  if (!isWithinPercent(referencePrice, terms.referencePrice, MAXIMUM_QUOTE_DRIFT_PCT)) {
+    throw createTradeError('price_moved');
   }
-  if (terms.valueAud.lt(MINIMUM_TRADE_AUD) && !(await isSellAll(context, { userId, terms }))) {
-    throw createTradeError('trade_below_minimum', { minimumAud: MINIMUM_TRADE_AUD });
-  }
-}
-
-async function isSellAll(context, { userId, terms: { side, base, baseAmount } }) {
-  if (side !== 'sell' || baseAmount.eq(ZERO)) return false;
-  return baseAmount.eq(await getBalance(context, getAvailableAccount(userId), base));
 }
 
 async function consumeTradeQuote(context, { userId, quoteId }) {
