@@ -2,18 +2,22 @@ paths:
   customers:
     get:
       operationId: searchCustomers
-      summary: Find customers
+      summary: Find customers and transfers
       tags: [customers]
       parameters:
         - name: query
           in: query
           required: true
           description: >-
-            The start of an email address, handle or legal name, or a whole wallet ID or transfer
-            reference, with or without its BOAB prefix and hyphens. Letter case and spacing are
-            ignored, and symbols may be spelt out (at, dot).
+            The start of an email address, handle or wallet ID; words of a customer’s or recipient’s
+            name; or a part of a reference or of a recipient’s number. Letter case, accents,
+            punctuation and spacing are ignored, and symbols may be spelt out (at, dot).
           schema: { type: string, minLength: 1, maxLength: 254 }
           allowReserved: true
+        - { $ref: './common.yaml#/parameters/Cursor' }
+        - name: limit
+          in: query
+          schema: { type: integer, minimum: 1, maximum: 100, default: 20 }
       responses:
         '200':
           description: OK
@@ -69,16 +73,20 @@ schemas:
     type: object
     required: [items, nextCursor]
     properties:
-      items: { type: array, maxItems: 20, items: { $ref: '#/schemas/CustomerMatch' } }
+      items: { type: array, items: { $ref: '#/schemas/CustomerMatch' } }
       nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }
       transfer:
         allOf: [{ $ref: './transfers.yaml#/schemas/OperatorTransfer' }]
-        description: Present if the query is its reference. The items are then its parties.
+        description: Present if exactly one transfer is on the page.
+      transfers:
+        description: The transfers found by a reference, if any. The items include their parties.
+        type: array
+        items: { $ref: './transfers.yaml#/schemas/OperatorTransfer' }
 
   CustomerMatch:
     type: object
     additionalProperties: false
-    required: [id, email, handle, legalName, kycStatus, isFrozen, closedAt]
+    required: [id, email, handle, legalName, kycStatus, isFrozen, closedAt, matchedText]
     properties:
       id: { $ref: './common.yaml#/schemas/Id' }
       email: { type: string }
@@ -86,6 +94,10 @@ schemas:
       legalName: { type: string, nullable: true }
       kycStatus: { $ref: './common.yaml#/schemas/KycStatus' }
       isFrozen: { type: boolean }
+      matchedText:
+        description: The name, number or reference that matched. Null for a transfer’s payee.
+        type: string
+        nullable: true
       closedAt: { type: string, format: date-time, nullable: true }
 
   Customer:

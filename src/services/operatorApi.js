@@ -61,7 +61,7 @@ const operatorApi = api.injectEndpoints({
     resolveTransfer: defineAction(build, TRANSFERS, 'resolve'),
     recheckTransfer: defineAction(build, TRANSFERS, 'recheck'),
 
-    searchCustomers: defineQuery(build, (query) => ({ url: CUSTOMERS.url, params: { query } })),
+    searchCustomers: definePagedQuery(build, { url: CUSTOMERS.url, providesTags: TAGS }),
     getCustomer: defineQuery(build, (id) => ({ url: getItemUrl(CUSTOMERS, id) })),
     freezeCustomer: defineAction(build, CUSTOMERS, 'freeze'),
     unfreezeCustomer: defineAction(build, CUSTOMERS, 'unfreeze'),
@@ -86,7 +86,7 @@ export const {
   useRefundTransferMutation,
   useResolveTransferMutation,
   useRecheckTransferMutation,
-  useSearchCustomersQuery,
+  useSearchCustomersInfiniteQuery,
   useGetCustomerQuery,
   useFreezeCustomerMutation,
   useUnfreezeCustomerMutation,

@@ -10,6 +10,7 @@ import { createAuditLogRouter } from './operations/auditLog/routes.js';
 import { createCaseRouter } from './operations/cases/routes.js';
 import { createCustomerRouter } from './operations/customers/routes.js';
 import { createOverviewRouter } from './operations/overview/routes.js';
+import { createSearchRouter } from './operations/search/routes.js';
 import { createVaultRouter } from './saving/vault/routes.js';
 import { createCorridorRouter } from './sending/corridors/routes.js';
 import { createPayeeRouter } from './sending/payees/routes.js';
@@ -51,6 +52,7 @@ const ROUTER_FACTORIES = [
   createVaultRouter,
   createStatementRouter,
   createNotificationRouter,
+  createSearchRouter,
   createCustomerRouter,
   createCaseRouter,
   createAuditLogRouter,

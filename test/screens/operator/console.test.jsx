@@ -43,7 +43,7 @@ describe('Operator console', () => {
   });
 
   it('opens a transfer found by its reference', async () => {
-    await openSearch(buildPage([MATCH], { transfer: buildFlaggedTransfer() }));
+    await openSearch(buildPage([MATCH], { transfers: [buildFlaggedTransfer()] }));
 
     await pressButton(/Grace Wanjiru/);
 
@@ -54,6 +54,17 @@ describe('Operator console', () => {
     await openSearch(buildPage([{ ...MATCH, isFrozen: true }]));
 
     expect(screen.getByText('Frozen')).toBeOnTheScreen();
+  });
+
+  it('adds the next page of results, each with what it matched', async () => {
+    const app = await openSearch(buildPage([MATCH], { nextCursor: '7' }));
+    const sender = { ...MATCH, id: 'user-9', legalName: 'Kofi Mensah', matchedText: 'Ama Boateng' };
+    app.api.onGet('/operator/customers').reply(200, buildPage([sender]));
+
+    await pressButton('Show more');
+
+    expect(screen.getByText('Amina Okello')).toBeOnTheScreen();
+    expect(screen.getByText(/Matches Ama Boateng/)).toBeOnTheScreen();
   });
 
   it('says when nothing matches', async () => {

@@ -101,6 +101,23 @@ describe('the form', () => {
     expect(screen.getByText('Check the highlighted fields')).toBeOnTheScreen();
   });
 
+  it("shows all of the server's field errors at once", async () => {
+    const app = await openFilledForm();
+    const fieldErrors = [
+      { code: 'underage', params: { field: 'dob', minimumAge: 18 } },
+      {
+        code: 'invalid_postcode',
+        params: { field: 'address.postcode', postcode: '2148', state: 'TAS' },
+      },
+    ];
+    app.api.onPost('/kyc').reply(422, buildApiError('underage', { field: 'dob', fieldErrors }));
+
+    await pressButton('Submit for review');
+
+    expect(screen.getByRole('alert', { name: /18 or over/ })).toBeOnTheScreen();
+    expect(screen.getByRole('alert', { name: /isn't a postcode in TAS/ })).toBeOnTheScreen();
+  });
+
   it('disables submission offline', async () => {
     const app = await openVerification({ kycStatus: 'none' });
 

@@ -1,4 +1,6 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
 import { Card } from '../../../components/layout/Card';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryState } from '../../../components/feedback/QueryState';
@@ -7,7 +9,7 @@ import { ListSkeleton } from '../../../components/feedback/Skeleton';
 import { Text } from '../../../components/text/Text';
 import { TONES } from '../../../components/tones';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import { useSearchCustomersQuery } from '../../../services/operatorApi';
+import { useSearchCustomersInfiniteQuery } from '../../../services/operatorApi';
 import { ACCOUNT_STATUS_BADGES, listAccountStatuses } from '../accountStatuses';
 import { CustomerRow } from '../CustomerRow';
 import { CustomerTransferRow } from '../Transfers/TransferRows';
@@ -17,6 +19,8 @@ const SEARCH_DELAY_MS = 250;
 function MatchRow({ customer }) {
   const { t } = useTranslation();
   const [status] = listAccountStatuses(customer);
+  const { matchedText, legalName, email, handle } = customer;
+  const isMatchShown = !matchedText || [legalName, email, handle].includes(matchedText);
 
   return (
     <CustomerRow
@@ -24,7 +28,7 @@ function MatchRow({ customer }) {
       hasChevron={false}
       subtitle={
         <>
-          {`${customer.email}\n`}
+          {`${email}\n`}
           <Text
             variant="caption"
             weight="semibold"
@@ -32,15 +36,21 @@ function MatchRow({ customer }) {
           >
             {t(`operator.accountStatuses.${status}`)}
           </Text>
-          {` · @${customer.handle}`}
+          {` · @${handle}`}
+          {isMatchShown ? null : `\n${t('operator.search.match', { text: matchedText })}`}
         </>
       }
     />
   );
 }
 
-function Matches({ customers, transfer }) {
+function Matches({ pages }) {
   const { t } = useTranslation();
+  const transfers = pages.flatMap((page) => page.transfers ?? []);
+  // The sender of several matching transfers can be on several pages.
+  const customers = pages
+    .flatMap((page) => page.items)
+    .filter(({ id }, index, items) => items.findIndex((item) => item.id === id) === index);
 
   if (customers.length === 0) {
     return (
@@ -53,14 +63,14 @@ function Matches({ customers, transfer }) {
   }
   return (
     <>
-      {transfer ? (
-        <>
+      {transfers.map((transfer) => (
+        <Fragment key={transfer.id}>
           <SectionHeader title={t('operator.search.transfer', { reference: transfer.reference })} />
           <Card padding="listRows">
             <CustomerTransferRow transfer={transfer} />
           </Card>
-        </>
-      ) : null}
+        </Fragment>
+      ))}
       <SectionHeader title={t('operator.search.customers', { count: customers.length })} />
       <Card padding="listRows">
         {customers.map((customer) => (
@@ -72,11 +82,25 @@ function Matches({ customers, transfer }) {
 }
 
 export function SearchResults({ searchText }) {
-  const searchQuery = useSearchCustomersQuery(useDebouncedValue(searchText, SEARCH_DELAY_MS));
+  const { t } = useTranslation();
+  const query = useDebouncedValue(searchText, SEARCH_DELAY_MS);
+  const searchQuery = useSearchCustomersInfiniteQuery({ query });
 
   return (
     <QueryState query={searchQuery} skeleton={<ListSkeleton rowCount={3} />}>
-      {({ items, transfer }) => <Matches customers={items} transfer={transfer} />}
+      {({ pages }) => (
+        <>
+          <Matches pages={pages} />
+          {searchQuery.hasNextPage ? (
+            <Button
+              variant="secondary"
+              label={t(searchQuery.isError ? 'common.loadMoreFailed' : 'operator.search.showMore')}
+              isLoading={searchQuery.isFetchingNextPage}
+              onPress={() => searchQuery.fetchNextPage()}
+            />
+          ) : null}
+        </>
+      )}
     </QueryState>
   );
 }

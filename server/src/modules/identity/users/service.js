@@ -22,7 +22,6 @@ export {
   updateKycState as setKycState,
   updatePasswordHash as setPasswordHash,
 } from './repository.js';
-export { selectMatchingUsers as searchUsers } from './searchRepository.js';
 
 // A transaction that waits for a row lock occupies a connection, so further ones wait without one.
 const TRANSACTIONS_PER_USER = 3;

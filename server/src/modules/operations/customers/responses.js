@@ -2,18 +2,6 @@ import { formatAmount } from '../../../utils/amounts.js';
 import { ASSETS } from '../../../utils/currencies.js';
 import { findBalance } from '../../core/ledger/balances.js';
 
-export function formatCustomerMatch({
-  id,
-  email,
-  handle,
-  legalName,
-  kycStatus,
-  isFrozen,
-  closedAt,
-}) {
-  return { id, email, handle, legalName, kycStatus, isFrozen, closedAt };
-}
-
 export function formatVaultBalances(balances) {
   return ASSETS.map((asset) => {
     const { amount } = findBalance(balances, 'vault', asset);

@@ -1,12 +1,8 @@
 import { Router } from 'express';
-import { freezeCustomer, getCustomer, searchCustomers, unfreezeCustomer } from './service.js';
+import { freezeCustomer, getCustomer, unfreezeCustomer } from './service.js';
 
 export function createCustomerRouter(context, { requireOperator }) {
   const router = Router();
-
-  router.get('/operator/customers', requireOperator, async ({ query }, response) => {
-    response.json(await searchCustomers(context, query.query));
-  });
 
   router.get('/operator/customers/:id', requireOperator, async ({ params }, response) => {
     response.json(await getCustomer(context, params.id));

@@ -1,4 +1,3 @@
-import { toSinglePage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
 import { formatAmount } from '../../../utils/amounts.js';
 import { recordAuditEntry } from '../../core/audit/service.js';
@@ -6,26 +5,11 @@ import { listBalances } from '../../core/ledger/balances.js';
 import { findLatestSubmission } from '../../identity/kyc/service.js';
 import { createUserError } from '../../identity/users/errors.js';
 import { formatUser } from '../../identity/users/responses.js';
-import { findUser, searchUsers, setFrozenState, withUserLock } from '../../identity/users/service.js';
+import { findUser, setFrozenState, withUserLock } from '../../identity/users/service.js';
 import { getRecentUsage } from '../../sending/transfers/limits.js';
-import { formatOperatorTransfer } from '../../sending/transfers/responses.js';
-import { findTransferByReference } from '../../sending/transfers/service.js';
 import { listWallets } from '../../views/wallets/service.js';
 import { createCustomerError } from './errors.js';
-import { formatCustomerMatch, formatVaultBalances } from './responses.js';
-import { parseSearchTerms } from './searchTerms.js';
-
-export async function searchCustomers(context, query) {
-  const terms = parseSearchTerms(query);
-  const transfer = await findTransferByReference(context, terms.reference);
-  const userIds = transfer ? [transfer.userId, transfer.toUserId] : [];
-  const users = await searchUsers(context, { ...terms, userIds });
-
-  return {
-    ...toSinglePage(users.map(formatCustomerMatch)),
-    transfer: transfer && formatOperatorTransfer(transfer, context.clock.now()),
-  };
-}
+import { formatVaultBalances } from './responses.js';
 
 export async function getCustomer(context, customerId) {
   const user = await findUser(context, customerId);

@@ -50,8 +50,11 @@ export function selectTransfer(context, transferId) {
   return queryRow(context, sql`${SELECT_TRANSFERS} WHERE transfers.id = ${transferId}`);
 }
 
-export function selectTransferByReference(context, reference) {
-  return queryRow(context, sql`${SELECT_TRANSFERS} WHERE reference = ${reference}`);
+export function selectTransfersById(context, transferIds) {
+  return queryRows(
+    context,
+    sql`${SELECT_TRANSFERS} WHERE transfers.id = ANY (${transferIds}) ORDER BY transfers.sequence DESC`,
+  );
 }
 
 export function selectTransferByQuote(context, quoteId) {

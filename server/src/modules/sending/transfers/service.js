@@ -25,7 +25,7 @@ import { dispatchTransfer } from './settlement.js';
 
 export {
   selectOpenTransfers as listOpenTransfers,
-  selectTransferByReference as findTransferByReference,
+  selectTransfersById as listTransfersById,
   selectTransferTerms as listTransferTerms,
 } from './repository.js';
 
