@@ -33,6 +33,7 @@ describe('Home', () => {
 
     await pressButton('Hide balance');
 
+    expect(screen.getByRole('button', { name: 'Show balance' })).toBeOnTheScreen();
     expect(screen.queryByText(/2,480|9,312/)).not.toBeOnTheScreen();
   });
 
@@ -57,6 +58,7 @@ describe('Home', () => {
   it('hides the operator console from a customer', async () => {
     await openHome();
 
+    expect(screen.getByText('AUD wallet')).toBeOnTheScreen();
     expect(screen.queryByText('Operator console')).not.toBeOnTheScreen();
   });
 

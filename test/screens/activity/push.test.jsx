@@ -49,7 +49,7 @@ describe('the push token', () => {
       const app = await openHome(permission);
 
       expect(app.device.notifications.requestPermission).not.toHaveBeenCalled();
-      expect(app.api.history.map((request) => request.url)).toEqual(['/home']);
+      expect(app.api.history.map((request) => request.url)).toEqual(['/home', '/prices']);
     },
   );
 
@@ -99,18 +99,21 @@ describe('the permission card after a transfer', () => {
 
     await pressButton(ENABLE_LABEL);
 
+    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
     expect(screen.queryByText(ENABLE_LABEL)).not.toBeOnTheScreen();
   });
 
   it.each(['granted', 'denied'])('is absent when the permission is %s', async (permission) => {
     await openTransferResult(permission);
 
+    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
     expect(screen.queryByText(ENABLE_LABEL)).not.toBeOnTheScreen();
   });
 
   it('is absent for a user who has turned notifications off', async () => {
     await openTransferResult('undetermined', { user: { isPushEnabled: false } });
 
+    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
     expect(screen.queryByText(ENABLE_LABEL)).not.toBeOnTheScreen();
   });
 });

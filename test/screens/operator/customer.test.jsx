@@ -31,6 +31,7 @@ describe('Operator customer detail', () => {
   it('omits an asset that the customer does not hold', async () => {
     await openCustomer();
 
+    expect(screen.getByText('Bitcoin')).toBeOnTheScreen();
     expect(screen.queryByText('Tether')).not.toBeOnTheScreen();
   });
 

@@ -63,6 +63,7 @@ describe('Send quote amounts as typed', () => {
 
     await typeText('You send', '.');
 
+    expect(screen.getByLabelText('You send')).toBeOnTheScreen();
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 

@@ -44,6 +44,7 @@ describe('Transfer result', () => {
   it('offers no arrival alert for a refunded transfer', async () => {
     await sendTransfer({ statuses: ['created', 'processing', 'failed', 'refunded'] });
 
+    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
     expect(screen.queryByText('Know the moment it arrives')).not.toBeOnTheScreen();
   });
 

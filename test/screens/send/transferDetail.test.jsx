@@ -117,6 +117,7 @@ describe('Transfer detail', () => {
   it('hides the collection code after a refund', async () => {
     await openTransfer({ ...CASH_PICKUP, ...REFUNDED });
 
+    expect(screen.getByText('Refunded')).toBeOnTheScreen();
     expect(screen.queryByText('Collection code')).not.toBeOnTheScreen();
   });
 
@@ -166,6 +167,7 @@ describe('Send again', () => {
   ])('is not offered for %s', async (_type, transfer) => {
     await openTransfer(transfer);
 
+    expect(screen.getByText('BOAB-7K2M-9QXD')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Send again' })).not.toBeOnTheScreen();
   });
 });

@@ -61,12 +61,14 @@ describe('app lock', () => {
   it('stays unlocked after 4 minutes in the background', async () => {
     await leaveAndReturn({ durationMs: 4 * MINUTE_MS });
 
+    expect(screen.getByText('AUD wallet')).toBeOnTheScreen();
     expect(screen.queryByText(LOCK_TITLE)).not.toBeOnTheScreen();
   });
 
   it('ignores the inactive state that a biometric prompt causes', async () => {
     await leaveAndReturn({ state: 'inactive', durationMs: 10 * MINUTE_MS });
 
+    expect(screen.getByText('AUD wallet')).toBeOnTheScreen();
     expect(screen.queryByText(LOCK_TITLE)).not.toBeOnTheScreen();
   });
 

@@ -57,6 +57,7 @@ describe('contacting support', () => {
   it('ignores link text that is not a reference', async () => {
     await openScreen('Support', { params: { reference: 'Ring 0491 570 006' } });
 
+    expect(screen.getByRole('heading', { name: 'Support' })).toBeOnTheScreen();
     expect(screen.queryByText(/0491/)).not.toBeOnTheScreen();
   });
 });
@@ -101,6 +102,7 @@ describe('About', () => {
   it('makes no claim that the deployment has not set', async () => {
     await openScreen('About');
 
+    expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
     expect(screen.queryAllByText(/AUSTRAC|regist|custod|insur/i)).toHaveLength(0);
   });
 

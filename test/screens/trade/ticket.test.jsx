@@ -108,7 +108,7 @@ describe('Trade ticket limits', () => {
 
     await pressButton('Request an OTC quote');
 
-    expect(screen.getByDisplayValue('60000.00')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('60,000.00')).toBeOnTheScreen();
   });
 
   it('routes Sell all of a holding worth AUD 50,000 or more to an OTC sale', async () => {

@@ -115,6 +115,7 @@ describe('Deposit', () => {
 
     await typeText('You deposit', '0.5');
 
+    expect(screen.getByDisplayValue('0.5')).toBeOnTheScreen();
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
