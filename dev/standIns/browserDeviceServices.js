@@ -50,6 +50,7 @@ const notifications = {
     return 'granted';
   },
   getPushToken: async () => null,
+  unregister: () => {},
   subscribe: () => () => {},
 };
 

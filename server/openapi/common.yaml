@@ -20,6 +20,11 @@ parameters:
       Scoped to the user. A repeat returns the original result; the same key with another request
       is refused.
     schema: { type: string, minLength: 1, maxLength: 255 }
+  OptionalIdempotencyKey:
+    name: Idempotency-Key
+    in: header
+    description: As on a money action. Without it, each request creates a record.
+    schema: { type: string, minLength: 1, maxLength: 255 }
 
 requestBodies:
   Empty:

@@ -16,6 +16,7 @@ paths:
       operationId: createOtcRequest
       summary: Ask the desk for a price
       tags: [otc]
+      parameters: [{ $ref: './common.yaml#/parameters/OptionalIdempotencyKey' }]
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/schemas/NewOtcRequest' } } }

@@ -12,6 +12,7 @@ paths:
     post:
       operationId: createRecipient
       summary: Save a recipient
+      description: Returns the existing recipient if one has the same name and account.
       tags: [recipients]
       requestBody:
         required: true
@@ -100,6 +101,10 @@ schemas:
         maxLength: 32
         nullable: true
         description: A provider from /corridors, or the BSB for Australia. Cash pickup has none.
+      version:
+        type: integer
+        minimum: 1
+        description: The version that an edit started from. An outdated one gets `recipient_changed`.
 
   RecipientRequest:
     allOf:
@@ -121,6 +126,7 @@ schemas:
       - providerCode
       - providerName
       - lastSendAud
+      - version
       - createdAt
     properties:
       id: { $ref: './common.yaml#/schemas/Id' }
@@ -134,6 +140,7 @@ schemas:
       providerCode: { type: string, nullable: true }
       providerName: { type: string, nullable: true }
       lastSendAud: { $ref: './common.yaml#/schemas/NullableDecimal' }
+      version: { type: integer, description: Each change increments it. }
       createdAt: { type: string, format: date-time }
 
   RecipientList:

@@ -62,7 +62,7 @@ export const createCommonError = defineErrors({
   quote_expired: { status: 409, message: 'Quote expired' },
   quote_used: { status: 409, message: 'This quote has already been used.' },
   request_too_large: { status: 413, message: 'That request is too large.' },
-  rate_limited: { status: 429, message: 'Too many attempts. Wait a moment and try again.' },
+  rate_limited: { status: 429, message: 'Too many attempts. Try again later.' },
   internal_error: { status: 500, message: 'Something went wrong on our side. Try again.' },
   service_unavailable: { status: 503, message: 'Boab is unavailable right now. Try again soon.' },
 });

@@ -23,9 +23,10 @@ async function openCheckout(checkoutUrl) {
 }
 
 function protectAppSwitcher() {
-  // Android blanks the preview only with FLAG_SECURE, which also blocks screenshots.
+  // Android blanks the preview only with FLAG_SECURE, which also blocks screenshots. A recreated
+  // activity needs the flag again, and the library ignores a key that it has already seen.
   return Platform.OS === 'android'
-    ? preventScreenCaptureAsync()
+    ? preventScreenCaptureAsync(system.createUuid())
     : enableAppSwitcherProtectionAsync(MAXIMUM_BLUR_INTENSITY);
 }
 

@@ -45,6 +45,11 @@ async function getPushToken() {
   return (await Notifications.getExpoPushTokenAsync({ projectId })).data;
 }
 
+/** Stops pushes to this phone until the next getPushToken. Android can do so only while online. */
+function unregister() {
+  Notifications.unregisterForNotificationsAsync().catch(() => {});
+}
+
 /** Calls `onTap` with the data of each tapped notification, including one that launched the app. */
 function subscribe({ onTap, onReceive }) {
   function handleResponse(response) {
@@ -62,4 +67,10 @@ function subscribe({ onTap, onReceive }) {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-export const notifications = { getPermission, requestPermission, getPushToken, subscribe };
+export const notifications = {
+  getPermission,
+  requestPermission,
+  getPushToken,
+  unregister,
+  subscribe,
+};

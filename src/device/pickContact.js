@@ -1,23 +1,22 @@
-import { Contact, requestPermissionsAsync } from 'expo-contacts';
-
-async function readContact(contact) {
-  const [name, phones] = await Promise.all([contact.getFullName(), contact.getPhones()]);
-  const phoneNumbers = phones.map((phone) => phone.number).filter(Boolean);
-  return { status: 'picked', name, phoneNumbers };
-}
+// Only the legacy picker returns the contact's fields. The newer one returns an ID, and reading its
+// fields needs access to the whole address book.
+import { presentContactPickerAsync, requestPermissionsAsync } from 'expo-contacts/legacy';
+import { Platform } from 'react-native';
 
 /**
  * @returns {Promise<{ status: 'picked', name: string, phoneNumbers: string[] }
  *   | { status: 'cancelled' | 'denied' }>}
  */
 export async function pickContact() {
-  // The picker returns only an ID, and reading its fields requires the permission.
-  const permission = await requestPermissionsAsync();
-  if (!permission.granted) return { status: 'denied' };
+  // On Android, expo-contacts reads the picked contact by its ID, which needs READ_CONTACTS.
+  if (Platform.OS === 'android' && !(await requestPermissionsAsync()).granted) {
+    return { status: 'denied' };
+  }
 
-  const contact = await Contact.presentPicker();
+  const contact = await presentContactPickerAsync();
   if (!contact) return { status: 'cancelled' };
 
-  // With limited access on iOS, the picker also offers contacts that the app may not read.
-  return readContact(contact).catch(() => ({ status: 'denied' }));
+  const { name, phoneNumbers = [] } = contact;
+  const numbers = phoneNumbers.map(({ number }) => number).filter(Boolean);
+  return { status: 'picked', name, phoneNumbers: numbers };
 }

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectIsOnline } from '../features/networkSlice';
 import { submitMoneyAction } from '../services/moneyActions';
+import { useAuthentication } from './useAuthentication';
 import { useCurrentUser } from './useCurrentUser';
-import { useDeviceServices } from './useDeviceServices';
 import { useSubmit } from './useSubmit';
 
 const AUTHENTICATION_OUTCOMES = {
@@ -29,12 +29,12 @@ export function useMoneyDisabledReason() {
  */
 export function useMoneyAction() {
   const dispatch = useDispatch();
-  const { authenticate } = useDeviceServices();
+  const authenticate = useAuthentication();
   const disabledReason = useMoneyDisabledReason();
   const submission = useSubmit();
 
   async function sendRequest(request, promptMessage) {
-    const authentication = promptMessage ? await authenticate({ promptMessage }) : 'succeeded';
+    const authentication = promptMessage ? await authenticate(promptMessage) : 'succeeded';
     if (authentication !== 'succeeded') return AUTHENTICATION_OUTCOMES[authentication];
     return dispatch(submitMoneyAction(request));
   }

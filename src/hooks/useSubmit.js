@@ -54,8 +54,8 @@ function useScreenLock() {
   return { runLocked, isHeld };
 }
 
-/** A tapped notification or a link can open another screen during a request. */
-function runWhenFocused(navigation, callback) {
+/** Defers `callback` while a tapped notification or a link has opened another screen. */
+export function runWhenFocused(navigation, callback) {
   if (navigation.isFocused()) {
     callback();
     return;

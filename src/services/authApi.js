@@ -1,4 +1,4 @@
-import { sessionEnded, sessionStarted, selectToken } from '../features/sessionSlice';
+import { sessionStarted } from '../features/sessionSlice';
 import { api, dispatchOnSuccess } from './api';
 
 /** @typedef {import('./api').Schemas['Session']} Session */
@@ -19,13 +19,3 @@ const authApi = api.injectEndpoints({
 });
 
 export const { useSignUpMutation, useSignInMutation } = authApi;
-
-/** Ends the session on the phone at once, then revokes its token on the server. */
-export function signOut() {
-  return async (dispatch, getState, { httpClient }) => {
-    const headers = { Authorization: `Bearer ${selectToken(getState())}` };
-    dispatch(sessionEnded());
-    // If the server is unreachable, the discarded token expires there after its idle timeout.
-    await httpClient.post('/auth/logout', {}, { headers }).catch(() => {});
-  };
-}

@@ -44,6 +44,8 @@ export async function baseQuery(request, { dispatch, getState, signal, extra }) 
   const hasResponse = result.error?.status !== null;
   if (hasResponse) dispatch(connectivityChanged(true));
   if (result.error?.code === 'offline') dispatch(connectivityChanged(false));
-  if (token && result.error?.status === 401) dispatch(sessionEnded());
+  if (token && result.error?.status === 401) {
+    dispatch(sessionEnded(result.error.params.reason ?? 'expired'));
+  }
   return result;
 }

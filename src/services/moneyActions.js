@@ -2,6 +2,7 @@ import { addListener } from '@reduxjs/toolkit';
 import { MONEY_ACTION_STORAGE_KEY } from '../constants/storageKeys';
 import {
   isMoneyActionEnd,
+  moneyActionRetryRefused,
   moneyActionSettled,
   moneyActionStarted,
   moneyActionStatusChanged,
@@ -27,6 +28,7 @@ function settleMoneyAction(outcome) {
     await deviceServices.secureStorage.removeItem(MONEY_ACTION_STORAGE_KEY).catch(() => {});
     dispatch(moneyActionSettled(outcome));
     dispatch(api.util.invalidateTags(['Ledger']));
+    return outcome;
   };
 }
 
@@ -45,7 +47,7 @@ function sendForPendingAction(createRequest) {
 }
 
 function postMoneyAction() {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     const result = await dispatch(
       sendForPendingAction(({ url, data = {}, idempotencyKey }) => ({
         method: 'POST',
@@ -55,26 +57,24 @@ function postMoneyAction() {
       })),
     );
     if (!result) return null;
-    if (result.error && isResponseLost(result.error)) {
-      dispatch(moneyActionStatusChanged('checking'));
-      return null;
-    }
-    await dispatch(settleMoneyAction(result));
-    return result;
+    if (!result.error) return dispatch(settleMoneyAction(result));
+
+    const isRetry = selectMoneyAction(getState()).status === 'retrying';
+    if (isResponseLost(result.error)) dispatch(moneyActionStatusChanged('checking'));
+    // The first request can still arrive and commit, so the refusal of a retry is not yet final.
+    else if (isRetry) dispatch(moneyActionRetryRefused(result.error));
+    else return dispatch(settleMoneyAction(result));
+    return null;
   };
 }
 
-function fetchStoredResult() {
-  return sendForPendingAction(({ idempotencyKey }) => ({
-    url: `/idempotency-keys/${idempotencyKey}`,
-  }));
-}
+const getKeyUrl = ({ idempotencyKey }) => `/idempotency-keys/${idempotencyKey}`;
 
 function waitForOutcome(dispatch) {
   return new Promise((resolve) => {
     const effect = (action, listener) => {
       listener.unsubscribe();
-      resolve(action.payload ?? {});
+      resolve(moneyActionSettled.match(action) ? action.payload : {});
     };
     dispatch(addListener({ matcher: isMoneyActionEnd, effect }));
   });
@@ -105,33 +105,40 @@ export function submitMoneyAction(request) {
 /** Reads the stored result. The thunk resolves to the outcome, or to null while it is unknown. */
 export function checkMoneyAction() {
   return async (dispatch) => {
-    const result = await dispatch(fetchStoredResult());
+    const result = await dispatch(sendForPendingAction((request) => ({ url: getKeyUrl(request) })));
     if (!result) return null;
     if (result.error) {
       dispatch(moneyActionStatusChanged(result.error.status === 404 ? 'notReceived' : 'checking'));
       return null;
     }
-    const outcome = { data: result.data.body };
-    await dispatch(settleMoneyAction(outcome));
-    return outcome;
+    return dispatch(settleMoneyAction({ data: result.data.body }));
   };
 }
 
 /** Sends the same key and body again. The thunk resolves like that of checkMoneyAction. */
 export function retryMoneyAction() {
   return (dispatch) => {
-    dispatch(moneyActionStatusChanged('resolving'));
+    dispatch(moneyActionStatusChanged('retrying'));
     return dispatch(postMoneyAction());
   };
 }
 
-/** Discards the action, unless a last lookup finds that it has committed since the previous one. */
+/**
+ * Voids the key, unless the action has committed. The thunk resolves like that of
+ * checkMoneyAction.
+ */
 export function cancelMoneyAction() {
   return async (dispatch, getState) => {
-    dispatch(moneyActionStatusChanged('resolving'));
-    const outcome = await dispatch(checkMoneyAction());
-    if (selectMoneyAction(getState()).status === 'notReceived')
-      await dispatch(settleMoneyAction({}));
-    return outcome;
+    const result = await dispatch(
+      sendForPendingAction((request) => ({
+        method: 'POST',
+        url: `${getKeyUrl(request)}/cancel`,
+        data: {},
+      })),
+    );
+    if (!result || result.error) return null;
+    if (result.data) return dispatch(settleMoneyAction({ data: result.data.body }));
+    const { refusal } = selectMoneyAction(getState());
+    return dispatch(settleMoneyAction(refusal ? { error: refusal } : {}));
   };
 }

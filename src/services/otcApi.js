@@ -11,10 +11,6 @@ const otcApi = api.injectEndpoints({
       transformResponse: addDeadline,
       providesTags: ['Ledger'],
     }),
-    createOtcRequest: build.mutation({
-      query: (data) => ({ method: 'POST', url: '/otc', data }),
-      invalidatesTags: ['Ledger'],
-    }),
     declineOtcRequest: build.mutation({
       query: (id) => ({ method: 'POST', url: `/otc/${id}/decline`, data: {} }),
       invalidatesTags: ['Ledger'],
@@ -36,7 +32,6 @@ const otcApi = api.injectEndpoints({
 });
 
 export const {
-  useCreateOtcRequestMutation,
   useDeclineOtcRequestMutation,
   useDeclineUnpricedRequestMutation,
   useGetOtcRequestQuery,
@@ -46,6 +41,9 @@ export const {
 } = otcApi;
 export const useOtcRequestState = otcApi.endpoints.getOtcRequest.useQueryState;
 export const useOtcRequestsState = otcApi.endpoints.listOtcRequests.useInfiniteQueryState;
+
+/** @returns {import('./moneyActions').MoneyRequest} */
+export const buildOtcCreation = (data) => ({ kind: 'request', url: '/otc', data });
 
 /** @returns {import('./moneyActions').MoneyRequest} */
 export const buildOtcAcceptance = (id) => ({ kind: 'trade', url: `/otc/${id}/accept` });

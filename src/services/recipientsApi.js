@@ -24,7 +24,12 @@ const recipientsApi = api.injectEndpoints({
       invalidatesTags: ['Recipients'],
     }),
     deleteRecipient: build.mutation({
-      query: (recipientId) => ({ method: 'DELETE', url: getRecipientUrl(recipientId) }),
+      query: (recipientId) => ({
+        method: 'DELETE',
+        url: getRecipientUrl(recipientId),
+        // A 404 means that another phone, or a request whose response was lost, has deleted it.
+        validateStatus: (status) => status === 204 || status === 404,
+      }),
       invalidatesTags: ['Recipients'],
     }),
   }),

@@ -12,6 +12,8 @@ export const usersApi = api.injectEndpoints({
     }),
     updateMe: build.mutation({
       query: (data) => ({ method: 'PATCH', url: '/me', data }),
+      // The change may have been saved although its response was lost.
+      invalidatesTags: (_user, error) => (error ? ['User'] : []),
       onQueryStarted: dispatchOnSuccess(userReceived),
     }),
   }),

@@ -1,28 +1,22 @@
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { AppState, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { appLocked, selectIsLocked } from '../features/appLockSlice';
+import { appBackgrounded, appForegrounded, selectIsLocked } from '../features/appLockSlice';
 import { selectIsAppLockEnabled } from '../features/preferencesSlice';
 import { selectIsSignedIn } from '../features/sessionSlice';
 import { useDeviceServices } from '../hooks/useDeviceServices';
 import { LockScreen } from './LockScreen';
 
-const LOCK_TIMEOUT_MS = 5 * 60 * 1000;
-
-/** Calls `onTimeout` when the app returns after LOCK_TIMEOUT_MS or more in the background. */
-function subscribeToLockTimeout(onTimeout) {
-  let backgroundedAtMs = null;
-
+function trackBackgroundTime(dispatch) {
   // The `inactive` state is ignored, because iOS enters it for every biometric prompt.
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'background') backgroundedAtMs ??= Date.now();
-    if (state !== 'active' || backgroundedAtMs === null) return;
+  function reportAppState(state) {
+    if (state === 'background') dispatch(appBackgrounded(Date.now()));
+    if (state === 'active') dispatch(appForegrounded(Date.now()));
+  }
 
-    const elapsedMs = Date.now() - backgroundedAtMs;
-    backgroundedAtMs = null;
-    // A negative duration means that the clock was set back, which must not avoid the lock.
-    if (elapsedMs >= LOCK_TIMEOUT_MS || elapsedMs < 0) onTimeout();
-  });
+  // A recreated Android activity can become active before its components have mounted.
+  reportAppState(AppState.currentState);
+  const subscription = AppState.addEventListener('change', reportAppState);
   return () => subscription.remove();
 }
 
@@ -38,9 +32,9 @@ export function AppLock({ children }) {
     protectAppSwitcher();
   }, [protectAppSwitcher]);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!isSignedIn || !isEnabled) return undefined;
-    return subscribeToLockTimeout(() => dispatch(appLocked()));
+    return trackBackgroundTime(dispatch);
   }, [dispatch, isEnabled, isSignedIn]);
 
   return (

@@ -14,10 +14,12 @@ import { TodayProvider } from './TodayProvider';
 import { useAccountLanguageSync } from './useAccountLanguageSync';
 import { useConnectivityMonitor } from './useConnectivityMonitor';
 import { useQueryListeners } from './useQueryListeners';
+import { useSessionRevocation } from './useSessionRevocation';
 
 function BackgroundEffects() {
   useQueryListeners();
   useConnectivityMonitor();
+  useSessionRevocation();
   useAccountLanguageSync();
   return null;
 }

@@ -9,9 +9,9 @@ import { Logo } from '../components/graphics/Logo';
 import { Notice } from '../components/feedback/Notice';
 import { ThemeProvider } from '../components/layout/ThemeProvider';
 import { appUnlocked } from '../features/appLockSlice';
-import { useDeviceServices } from '../hooks/useDeviceServices';
+import { useAuthentication } from '../hooks/useAuthentication';
 import { useIsAppActive } from '../hooks/useIsAppActive';
-import { signOut } from '../services/authApi';
+import { signOut } from '../services/signOut';
 import { FullScreenMessage } from './FullScreenMessage';
 
 function exitApp() {
@@ -22,7 +22,7 @@ function exitApp() {
 export function LockScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { authenticate } = useDeviceServices();
+  const authenticate = useAuthentication();
   const isAppActive = useIsAppActive();
   const [hasFailed, setHasFailed] = useState(false);
   const hasPromptedRef = useRef(false);
@@ -33,8 +33,7 @@ export function LockScreen() {
     if (result === 'succeeded' || result === 'noPasscode') dispatch(appUnlocked());
   }
 
-  const requestUnlock = () =>
-    authenticate({ promptMessage: t('shell.lock.prompt') }).then(handleAuthentication);
+  const requestUnlock = () => authenticate(t('shell.lock.prompt')).then(handleAuthentication);
   const requestFirstUnlock = useEffectEvent(requestUnlock);
 
   // The system refuses a biometric prompt from an app that is still launching or in the background.

@@ -7,35 +7,49 @@ import { ConnectionBanner } from '../components/feedback/ConnectionBanner';
 import { Sheet } from '../components/sheets/Sheet';
 import { Spinner } from '../components/feedback/Spinner';
 import { Text } from '../components/text/Text';
-import { selectMoneyAction } from '../features/moneyActionSlice';
+import { moneyActionStatusChanged, selectMoneyAction } from '../features/moneyActionSlice';
 import { cancelMoneyAction, checkMoneyAction, retryMoneyAction } from '../services/moneyActions';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import { showErrorToast, showSuccessToast } from '../utils/toasts';
 
 const CHECK_INTERVAL_MS = 3000;
 
+// The thunk that each status repeats until the outcome is known.
+const POLLED_THUNKS = {
+  checking: checkMoneyAction,
+  notReceived: checkMoneyAction,
+  cancelling: cancelMoneyAction,
+};
+
 /** Blocks the app while the outcome of a money action is unknown, and resolves that outcome. */
 export function MoneyActionSheet() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { request, status, isRestored } = useSelector(selectMoneyAction);
+  const { request, status, isRestored, refusal } = useSelector(selectMoneyAction);
+
+  const isCancelledByUser = status === 'cancelling' && !refusal;
+  const createPolledThunk = POLLED_THUNKS[status];
 
   async function resolveOutcome(thunk) {
     const outcome = await dispatch(thunk);
-    // After a restart, the screen that submitted the action no longer exists to show its outcome.
-    if (!outcome || !isRestored) return;
-    if (outcome.error) showErrorToast(getErrorMessage(t, outcome.error));
-    else showSuccessToast(t(`shell.moneyAction.${request.kind}.confirmed`));
+    if (!outcome) return;
+    if (isCancelledByUser) {
+      showSuccessToast(t(`shell.moneyAction.${outcome.data ? 'notCancelled' : 'cancelled'}`));
+    } else if (isRestored) {
+      // After a restart, the screen that submitted the action no longer exists to show its outcome.
+      if (outcome.error) showErrorToast(getErrorMessage(t, outcome.error));
+      else showSuccessToast(t(`shell.moneyAction.${request.kind}.confirmed`));
+    }
   }
 
-  const checkOutcome = useEffectEvent(() => resolveOutcome(checkMoneyAction()));
+  const pollOutcome = useEffectEvent((createThunk) => resolveOutcome(createThunk()));
 
   useEffect(() => {
-    if (status !== 'checking') return undefined;
-    checkOutcome();
-    const intervalId = setInterval(() => checkOutcome(), CHECK_INTERVAL_MS);
+    if (!createPolledThunk) return undefined;
+    pollOutcome(createPolledThunk);
+    const intervalId = setInterval(() => pollOutcome(createPolledThunk), CHECK_INTERVAL_MS);
     return () => clearInterval(intervalId);
-  }, [status]);
+  }, [createPolledThunk]);
 
   if (status === 'idle' || status === 'sending') return null;
 
@@ -49,15 +63,16 @@ export function MoneyActionSheet() {
         <Button
           variant="muted"
           label={t('common.cancel')}
-          onPress={() => resolveOutcome(cancelMoneyAction())}
+          onPress={() => dispatch(moneyActionStatusChanged('cancelling'))}
         />
       </Sheet>
     );
   }
 
+  const activity = isCancelledByUser ? 'cancelling' : 'checking';
   return (
-    <Sheet isVisible title={t(`shell.moneyAction.${request.kind}.checking`)}>
-      <Text color="textSecondary">{t('shell.moneyAction.checkingMessage')}</Text>
+    <Sheet isVisible title={t(`shell.moneyAction.${request.kind}.${activity}`)}>
+      <Text color="textSecondary">{t(`shell.moneyAction.${activity}Message`)}</Text>
       <ConnectionBanner />
       <View className="py-6">
         <Spinner size="large" />

@@ -1,3 +1,5 @@
+import { secondsInMinute } from 'date-fns/constants';
+
 /**
  * Translates an error from the base query into text for the user.
  *
@@ -5,6 +7,10 @@
  * @param {{ code?: string, params?: object }} error
  */
 export function getErrorMessage(t, error) {
+  const minuteCount = Math.ceil(error.params?.retryAfterSeconds / secondsInMinute);
+  if (error.code === 'rate_limited' && minuteCount > 1) {
+    return t('errors.rate_limited_minutes', { minuteCount });
+  }
   // i18next mutates `replace` for a nested translation, and Redux has frozen error.params.
   return t([`errors.${error.code}`, 'errors.unknown'], { replace: { ...error.params } });
 }

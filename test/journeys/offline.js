@@ -49,3 +49,28 @@ test('a transfer whose response is lost ends on the original transfer', async ({
   expect(transfers).toHaveLength(1);
   await expect(app.getText(transfers[0].reference)).toBeVisible();
 });
+
+test('a transfer that arrives after Cancel is refused, so a new one is paid once', async ({
+  app,
+  page,
+  server,
+  t,
+}) => {
+  const user = await openFilledQuote({ app, server });
+  // The request is held back here, and delivered after the cancellation.
+  await page.route('**/transfers', (route) => route.abort('timedout'));
+  const delayedRequest = page.waitForRequest('**/transfers');
+  await confirmTransfer({ app, t });
+  await expect(app.getText("Your transfer hasn't reached us yet")).toBeVisible();
+  await app.pressButton('Cancel');
+  await expect(app.getText('Cancelled. No money has moved.')).toBeVisible();
+
+  const lateResponse = await page.request.fetch(await delayedRequest);
+  await app.restoreRequests();
+  await app.pressButton('Confirm');
+  await app.authenticate();
+
+  expect(await lateResponse.json()).toMatchObject({ code: 'idempotency_key_cancelled' });
+  await expect(app.getText('Your money is on its way')).toBeVisible();
+  expect((await user.get('/transfers')).items).toHaveLength(1);
+});

@@ -44,3 +44,12 @@ test('password reset', async ({ app, page, t, captureScreen }) => {
   await app.getText(t('errors.invalid_reset_code')).waitFor();
   await captureScreen('auth-reset-password-error');
 });
+
+test('ended session', async ({ app, page, server, t, captureScreen }) => {
+  const user = await server.createUser();
+  await app.openAs(user);
+  await user.post('/auth/logout');
+  await page.reload();
+  await app.getText(t('errors.unauthenticated')).waitFor();
+  await captureScreen('auth-welcome-session-ended');
+});

@@ -1,4 +1,4 @@
-import { LONG_NAME } from '../browser/apiSteps';
+import { ACCOUNTS, LONG_NAME } from '../browser/apiSteps';
 import { captureQueryStates } from '../browser/captureQueryStates';
 import { test } from '../browser/fixtures';
 import { fillKenyanRecipient, waitForSheetToClose } from '../browser/onboardingSteps';
@@ -74,6 +74,18 @@ test('saved recipients', async ({ app, server, t, captureScreen }) => {
 
   await app.pressButton(t('common.back'));
   await captureScreen('recipients-list-filled-offline');
+});
+
+test('recipient with an open transfer', async ({ app, server, t, captureScreen }) => {
+  const user = await server.createUser({ balances: { AUD: '10000' } });
+  const { id, name } = await user.post('/recipients', ACCOUNTS.KE);
+  const quote = await user.post('/quotes', { recipientId: id, sendAud: '10000' });
+  await user.post('/transfers', { quoteId: quote.id });
+
+  await app.openAs(user, '/recipients');
+  await app.pressButton(t('recipients.list.edit', { name }));
+  await app.getText(t('recipients.form.openTransfer')).waitFor();
+  await captureScreen('recipients-form-open-transfer');
 });
 
 test('recipients without data', async ({ app, server, t, captureScreen }) => {

@@ -124,6 +124,11 @@ test('send with an unknown outcome', async ({ app, page, server, t, captureScree
   await app.restoreRequests();
   await app.getText(t('shell.moneyAction.transfer.notReceived')).waitFor();
   await captureScreen('send-confirm-not-received');
+
+  await page.route(/\/cancel$/, () => {});
+  await app.pressButton(t('common.cancel'));
+  await app.getText(t('shell.moneyAction.transfer.cancelling')).waitFor();
+  await captureScreen('send-confirm-cancelling');
 });
 
 test('send to another user', async ({ app, server, t, captureScreen }) => {

@@ -25,6 +25,7 @@ export function createFakeDeviceServices() {
       getPermission: createAsyncMock('undetermined'),
       requestPermission: createAsyncMock('granted'),
       getPushToken: createAsyncMock('ExponentPushToken[test]'),
+      unregister: jest.fn(),
       subscribe: jest.fn(() => () => {}),
     },
     openCheckout: createAsyncMock(),

@@ -59,6 +59,7 @@ export function createTestApp({ user: userOverrides = {}, balances, appState = '
   const api = new MockAdapter(httpClient);
   const appStateListeners = mockAppState(appState);
   let isOnline = true;
+  let App;
 
   // Fails the test, whose assertions of absence would otherwise pass on the crash screen.
   device.reportCrash.mockImplementation((error) => {
@@ -83,7 +84,7 @@ export function createTestApp({ user: userOverrides = {}, balances, appState = '
   /** Performs a cold start on the screen `name`. Calling it after `screen.unmount()` is a restart. */
   async function open(name, params) {
     const store = createStore({ httpClient, deviceServices: device });
-    const App = createApp({ deviceServices: device, config: APP_CONFIG, store });
+    App = createApp({ deviceServices: device, config: APP_CONFIG, store });
     render(
       <App
         initialNavigationState={createNavigationState({ name, params, isSignedIn: Boolean(user) })}
@@ -92,6 +93,12 @@ export function createTestApp({ user: userOverrides = {}, balances, appState = '
     await flushUpdates();
     // Discards the app lock's call, so that a test counts only the prompts that it causes.
     device.authenticate.mockClear();
+  }
+
+  /** Mounts the unmounted app on its existing store, as Android does for a recreated activity. */
+  async function remount() {
+    render(<App />);
+    await flushUpdates();
   }
 
   async function setOnline(value) {
@@ -114,5 +121,5 @@ export function createTestApp({ user: userOverrides = {}, balances, appState = '
       .map(({ data, params, headers }) => ({ body: data && JSON.parse(data), params, headers }));
   }
 
-  return { api, device, user, open, setOnline, setAppState, listRequests };
+  return { api, device, user, open, remount, setOnline, setAppState, listRequests };
 }

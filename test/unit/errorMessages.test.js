@@ -12,3 +12,13 @@ it.each([
 
   expect(getErrorMessage(t, error)).toContain(`: ${expectedName}.`);
 });
+
+it.each([
+  [20, 'Patientez un instant'],
+  [61, 'dans 2 minutes'],
+  [3600, 'dans 60 minutes'],
+])('words a rate limit of %i seconds as "%s"', (retryAfterSeconds, expectedText) => {
+  const error = { code: 'rate_limited', params: { retryAfterSeconds } };
+
+  expect(getErrorMessage(t, error)).toContain(expectedText);
+});

@@ -1,6 +1,6 @@
 import MockAdapter from 'axios-mock-adapter';
 import { selectToken, sessionStarted } from '../../src/features/sessionSlice';
-import { signOut } from '../../src/services/authApi';
+import { signOut } from '../../src/services/signOut';
 import { createHttpClient } from '../../src/services/baseQuery';
 import { submitMoneyAction } from '../../src/services/moneyActions';
 import { usersApi } from '../../src/services/usersApi';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createConcurrencyLimiter } from '../concurrencyLimiter.js';
 import { createCommonError } from '../errors.js';
-import { findSession } from '../modules/identity/sessions/tokens.js';
+import { getSession } from '../modules/identity/sessions/tokens.js';
 import { createValidators } from './validation.js';
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
@@ -20,8 +20,8 @@ export function createGuards(context) {
 
   async function authenticate(request, _response, next) {
     const token = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
-    const session = token && (await runLimited(token, () => findSession(context, token)));
-    if (!session) throw createCommonError('unauthenticated');
+    if (!token) throw createCommonError('unauthenticated');
+    const session = await runLimited(token, () => getSession(context, token));
 
     request.user = session.user;
     request.sessionId = session.id;

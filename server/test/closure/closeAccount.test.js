@@ -112,6 +112,15 @@ describe('DELETE /me', () => {
     expect((await otherDevice.get('/me')).status).toBe(401);
   });
 
+  it('tells a repeated request that the account is closed', async () => {
+    const user = await createUser();
+    await user.delete('/me').expect(204);
+
+    const { body } = await user.delete('/me').expect(401);
+
+    expect(body.params).toEqual({ reason: 'account_closed' });
+  });
+
   it('deletes the push token', async () => {
     const user = await createUser();
     await user.put('/me/push-token', { token: 'ExponentPushToken[closing]' }).expect(204);

@@ -1,6 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { withUserLock } from '../../src/modules/identity/users/service.js';
-import { expireOtcRequests, selectOpenOtcRequests } from '../../src/modules/trading/otc/repository.js';
+import {
+  expireOtcRequests,
+  selectOpenOtcRequests,
+} from '../../src/modules/trading/otc/repository.js';
 import { executeOtcQuote } from '../../src/modules/trading/otc/service.js';
 import { createOtcRequest, getOtcRequest, OTC_ORDER, quoteOtcRequest } from '../support/otc.js';
 import { resetPrices, setPrices } from '../support/prices.js';
@@ -207,4 +210,13 @@ describe('POST /otc/{id}/decline', () => {
 
     expect((await acceptQuote(request)).body.code).toBe('otc_request_closed');
   });
+});
+
+it('returns the first request when POST /otc repeats its idempotency key', async () => {
+  const sendRequest = () => client.post('/otc', OTC_ORDER).set('Idempotency-Key', 'key-1');
+  const { body: request } = await sendRequest().expect(201);
+
+  await sendRequest().expect(201);
+
+  expect((await client.get('/otc')).body.items).toMatchObject([{ id: request.id }]);
 });

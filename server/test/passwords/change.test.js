@@ -32,6 +32,15 @@ describe('PUT /me/password', () => {
     expect((await otherDevice.get('/me')).status).toBe(401);
   });
 
+  it('tells another device why its session ended', async () => {
+    const user = await createUser();
+    const otherDevice = createClient((await logIn(user.email, TEST_PASSWORD)).body.token);
+
+    await changePassword(user);
+
+    expect((await otherDevice.get('/me')).body.params).toEqual({ reason: 'password_changed' });
+  });
+
   it('refuses an incorrect current password with 422, not 401', async () => {
     const user = await createUser();
 

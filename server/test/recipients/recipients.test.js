@@ -2,7 +2,14 @@ import { describe, expect, it } from 'vitest';
 import { insertRecipient } from '../../src/modules/sending/recipients/repository.js';
 import { MAXIMUM_RECIPIENT_COUNT } from '../../src/modules/sending/recipients/service.js';
 import { startTestServer } from '../support/testServer.js';
-import { confirmQuote, createQuote, createRecipient, getTransfer, KENYAN_RECIPIENT, sendTransfer } from '../support/transfers.js';
+import {
+  confirmQuote,
+  createQuote,
+  createRecipient,
+  getTransfer,
+  KENYAN_RECIPIENT,
+  sendTransfer,
+} from '../support/transfers.js';
 
 const { context, createUser, createApprovedUser } = await startTestServer();
 
@@ -16,6 +23,18 @@ describe('POST /recipients', () => {
     const recipient = await createRecipient(await createUser(), { accountNumber: '0712 345 678' });
 
     expect(recipient).toMatchObject({ accountNumber: '+254712345678', payoutCurrency: 'KES' });
+  });
+
+  it.each([
+    ['a mobile wallet', {}],
+    ['a cash pickup', { method: 'cash', providerCode: undefined }],
+  ])('returns the existing recipient for %s that is saved twice', async (_name, fields) => {
+    const user = await createUser();
+    const recipient = await createRecipient(user, { ...fields, accountNumber: '0712 345 678' });
+
+    const repeat = await createRecipient(user, { ...fields, accountNumber: '+254712345678' });
+
+    expect(repeat).toEqual(recipient);
   });
 
   it('names the field of an invalid number', async () => {
@@ -35,7 +54,9 @@ describe('POST /recipients', () => {
       await insertRecipient(context, recipient);
     }
 
-    const { body } = await user.post('/recipients', KENYAN_RECIPIENT).expect(422);
+    const { body } = await user
+      .post('/recipients', { ...KENYAN_RECIPIENT, name: 'Joy' })
+      .expect(422);
 
     expect(body.code).toBe('too_many_recipients');
   });
@@ -65,7 +86,26 @@ describe('editing', () => {
       .patch(`/recipients/${recipient.id}`, { name: 'Grace Njeri' })
       .expect(200);
 
-    expect(body).toEqual({ ...recipient, name: 'Grace Njeri' });
+    expect(body).toEqual({ ...recipient, name: 'Grace Njeri', version: 2 });
+  });
+
+  it('refuses a change that started from an outdated version', async () => {
+    const user = await createUser();
+    const { id, version } = await createRecipient(user);
+    await user.patch(`/recipients/${id}`, { accountNumber: '0722 000 111' }).expect(200);
+
+    const { body } = await user.put(`/recipients/${id}`, { ...KENYAN_RECIPIENT, version });
+
+    expect(body.code).toBe('recipient_changed');
+  });
+
+  it('accepts a repeat of a change that took effect', async () => {
+    const user = await createUser();
+    const { id, version } = await createRecipient(user);
+    const sendChange = () => user.patch(`/recipients/${id}`, { name: 'Grace Njeri', version });
+    const { body: recipient } = await sendChange().expect(200);
+
+    expect((await sendChange()).body).toEqual(recipient);
   });
 
   it('validates the kept number against a patched country', async () => {

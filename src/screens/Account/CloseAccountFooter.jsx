@@ -8,7 +8,6 @@ import { selectIsOnline } from '../../features/networkSlice';
 import { sessionEnded } from '../../features/sessionSlice';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useCloseAccountMutation } from '../../services/closureApi';
-import { showSuccessToast } from '../../utils/toasts';
 
 export function CloseAccountFooter({ canClose }) {
   const { t } = useTranslation();
@@ -24,10 +23,7 @@ export function CloseAccountFooter({ canClose }) {
     setIsSheetVisible(true);
   }
 
-  function endSession() {
-    dispatch(sessionEnded());
-    showSuccessToast(t('account.close.closed'));
-  }
+  const endSession = () => dispatch(sessionEnded('account_closed'));
 
   return (
     <>

@@ -7,6 +7,7 @@ import { Icon } from '../../components/graphics/Icon';
 import { Text } from '../../components/text/Text';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { LanguagePill } from './LanguagePill';
+import { SessionEndNotice } from './SessionEndNotice';
 import { WelcomeArtwork } from './WelcomeArtwork';
 
 const BENEFIT_ICONS = { instant: 'flash', lowCost: 'pricetag', safe: 'shield-checkmark' };
@@ -54,6 +55,7 @@ export function WelcomeScreen({ navigation }) {
         </View>
       </ScrollView>
       <View className="gap-3 px-5 pb-4 pt-6">
+        <SessionEndNotice />
         <Button label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
         <Button
           variant="outline"

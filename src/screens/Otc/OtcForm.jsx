@@ -17,11 +17,12 @@ import { ASSET_CODES, ASSETS } from '../../constants/currencies';
 import { useAmountField } from '../../hooks/useAmountField';
 import { useCustomerDisabledReason } from '../../hooks/useCustomerDisabledReason';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { useCreateOtcRequestMutation } from '../../services/otcApi';
+import { useFormErrors } from '../../hooks/useFormErrors';
+import { buildOtcCreation } from '../../services/otcApi';
 import { CustodyNotice } from '../../components/trading/CustodyNotice';
 import { createSelection } from '../../utils/tradeOrder';
 import { SideSelector } from '../../components/trading/SideSelector';
+import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { ReferencePriceRow } from './ReferencePriceRow';
 
 const ASSET_OPTIONS = ASSET_CODES.map((asset) => ({
@@ -43,17 +44,19 @@ export function OtcForm({ config, balances, params }) {
   const navigation = useNavigation();
   const { formatAmount } = useFormatters();
   const customerDisabledReason = useCustomerDisabledReason();
-  const [createRequest] = useCreateOtcRequestMutation();
+  const { submit, isSubmitting } = useMoneyAction();
 
   const form = useForm({ defaultValues: useDefaultValues(params) });
   const { control, formState } = form;
+  const { showApiError, formErrorMessage } = useFormErrors(form);
   const { base, side } = useWatch({ control });
   const amount = useAmountField({ control, name: 'amount', currency: 'AUD' });
 
-  const { submitForm, isSubmitting, formErrorMessage } = useFormSubmit(
-    form,
-    () => createRequest({ base, side, amount: amount.value }),
-    { navigate: ({ id }) => navigation.replace('OtcDetail', { otcRequestId: id }) },
+  const submitForm = form.handleSubmit(() =>
+    submit(buildOtcCreation({ base, side, amount: amount.value }), {
+      navigate: ({ id }) => navigation.replace('OtcDetail', { otcRequestId: id }),
+      onError: showApiError,
+    }),
   );
 
   const isBelowThreshold = new Big(amount.value ?? 0).lt(thresholdAud);

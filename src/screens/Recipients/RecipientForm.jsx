@@ -9,6 +9,7 @@ import { CountryField } from './CountryField';
 import { DeleteRecipientButton } from './DeleteRecipientButton';
 import { MethodSelector } from './MethodSelector';
 import { NameCheckSheet } from './NameCheckSheet';
+import { OpenTransferNotice } from './OpenTransferNotice';
 import { ProviderField } from './ProviderField';
 import { useRecipientForm } from './useRecipientForm';
 import { useRecipientSubmission } from './useRecipientSubmission';
@@ -31,7 +32,9 @@ export function RecipientForm({ title, corridors, recipient, initialCountryCode 
         <FormFooter control={control} label={t('recipients.form.save')} onSubmit={submitForm} />
       }
     >
-      {recipient ? null : (
+      {recipient ? (
+        <OpenTransferNotice recipientId={recipient.id} />
+      ) : (
         <ContactPicker
           onNamePicked={(name) => setField('name', name)}
           onNumberPicked={method === 'bank' ? undefined : applyPhoneNumber}

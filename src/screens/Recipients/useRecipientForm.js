@@ -7,14 +7,19 @@ function getDefaultValues(recipient, corridor) {
     providerCode: recipient?.providerCode ?? '',
     accountNumber: recipient?.formattedAccountNumber ?? '',
     name: recipient?.name ?? '',
+    version: recipient?.version,
   };
 }
 
 /** Creates the recipient form, with setters that clear the fields that a change makes meaningless. */
 export function useRecipientForm({ corridors, recipient, initialCountryCode }) {
   const findCorridor = (code) => corridors.find((corridor) => corridor.countryCode === code);
+  const initialValues = getDefaultValues(recipient, findCorridor(initialCountryCode));
   const form = useForm({
-    defaultValues: getDefaultValues(recipient, findCorridor(initialCountryCode)),
+    defaultValues: initialValues,
+    // A change made on another phone replaces the fields that the user has not edited.
+    values: recipient && initialValues,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   const [countryCode, method] = useWatch({
     control: form.control,

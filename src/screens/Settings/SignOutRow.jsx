@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { signOut } from '../../services/authApi';
+import { signOut } from '../../services/signOut';
 import { SettingsRow } from './SettingsRow';
 
 export function SignOutRow() {

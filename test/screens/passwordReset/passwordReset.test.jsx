@@ -40,6 +40,15 @@ describe('Forgot password', () => {
     ]);
   });
 
+  it('takes an existing code without replacing it', async () => {
+    const app = await openForgotPassword();
+
+    await pressButton('I already have a code');
+
+    expect(screen.getByText(/newest code that we sent to amina@boab.test/)).toBeOnTheScreen();
+    expect(app.listRequests('post', RESETS_URL)).toEqual([]);
+  });
+
   it('reports a refused request', async () => {
     const app = await openForgotPassword();
     app.api.onPost(RESETS_URL).reply(429, buildApiError('rate_limited'));

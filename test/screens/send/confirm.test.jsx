@@ -42,6 +42,7 @@ describe('Send confirmation', () => {
 
     expect(app.device.authenticate).toHaveBeenCalledWith({
       promptMessage: 'Send $100.00 to Grace Wanjiru',
+      cancelLabel: 'Cancel',
     });
   });
 

@@ -6,6 +6,7 @@ import { buildTransfer } from '../../support/sendFixtures';
 import { advanceTime, flushUpdates, pressButton } from '../../support/testApp';
 
 const LOOKUP_URL = /^\/idempotency-keys\//;
+const CANCELLATION_URL = /^\/idempotency-keys\/.+\/cancel$/;
 const LOOKUP_INTERVAL_MS = 3000;
 const LOOKUP_RESPONSES = {
   unavailable: [503, buildApiError('service_unavailable')],
@@ -24,6 +25,7 @@ async function confirmWithTimeout(lookupResult) {
   const app = createSendApp();
   await app.openConfirmation();
   app.api.onPost('/transfers').timeout();
+  app.api.onPost(CANCELLATION_URL).reply(204);
   mockLookup(app, lookupResult);
   await pressButton('Confirm');
   return app;
@@ -66,15 +68,18 @@ describe('A transfer with an unknown outcome', () => {
     expect(listSubmissions(app)).toHaveLength(1);
   });
 
-  it('ends on the result when the lookup finds it', async () => {
-    const app = await confirmWithTimeout('unavailable');
-    mockLookup(app, 'committed');
+  it.each(['unavailable', 'notFound'])(
+    'ends on the result when a lookup after %s finds it',
+    async (lookupResult) => {
+      const app = await confirmWithTimeout(lookupResult);
+      mockLookup(app, 'committed');
 
-    await waitForNextLookup();
+      await waitForNextLookup();
 
-    expect(screen.getByText('Your money is on its way')).toBeOnTheScreen();
-    expect(screen.queryByText('Checking your transfer')).not.toBeOnTheScreen();
-  });
+      expect(screen.getByText('Your money is on its way')).toBeOnTheScreen();
+      expect(screen.queryByText('Checking your transfer')).not.toBeOnTheScreen();
+    },
+  );
 
   it('sends the same key and body on Retry after a 404', async () => {
     const app = await confirmWithTimeout('notFound');
@@ -114,6 +119,38 @@ describe('A transfer with an unknown outcome', () => {
     expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
   });
 
+  it('voids the key on Cancel, then says that no money has moved', async () => {
+    const app = await confirmWithTimeout('notFound');
+    const [{ key }] = listSubmissions(app);
+
+    await pressButton('Cancel');
+
+    expect(app.listRequests('post', `/idempotency-keys/${key}/cancel`)).toHaveLength(1);
+    expect(screen.getByText('Cancelled. No money has moved.')).toBeOnTheScreen();
+  });
+
+  it('repeats an unanswered cancellation', async () => {
+    const app = await confirmWithTimeout('notFound');
+    app.api.onPost(CANCELLATION_URL).timeout();
+    await pressButton('Cancel');
+    expect(screen.getByText('Cancelling your transfer')).toBeOnTheScreen();
+    app.api.onPost(CANCELLATION_URL).reply(204);
+
+    await waitForNextLookup();
+
+    expect(screen.getByText('Cancelled. No money has moved.')).toBeOnTheScreen();
+  });
+
+  it('ends on the result when Retry is refused and the first request has committed', async () => {
+    const app = await confirmWithTimeout('notFound');
+    app.api.onPost('/transfers').reply(429, buildApiError('rate_limited'));
+    app.api.onPost(CANCELLATION_URL).reply(...LOOKUP_RESPONSES.committed);
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Your money is on its way')).toBeOnTheScreen();
+  });
+
   it('discards the key on Cancel', async () => {
     const app = await confirmWithTimeout('notFound');
 
@@ -124,7 +161,7 @@ describe('A transfer with an unknown outcome', () => {
 
   it('ends on the result when Cancel finds that it has committed', async () => {
     const app = await confirmWithTimeout('notFound');
-    mockLookup(app, 'committed');
+    app.api.onPost(CANCELLATION_URL).reply(...LOOKUP_RESPONSES.committed);
 
     await pressButton('Cancel');
 
@@ -195,6 +232,17 @@ describe('Money action edge cases', () => {
     await pressButton('Confirm');
 
     expect(listSubmissions(app)).toHaveLength(1);
+  });
+
+  it('opens the existing transfer when its quote has been used', async () => {
+    const app = createSendApp();
+    await app.openConfirmation();
+    const error = buildApiError('quote_used', { transferId: 'transfer-1' });
+    app.api.onPost('/transfers').reply(409, error);
+
+    await pressButton('Confirm');
+
+    expect(screen.getByText('BOAB-7K2M-9QXD')).toBeOnTheScreen();
   });
 
   it('ignores a late 404 from an earlier lookup during a retry', async () => {

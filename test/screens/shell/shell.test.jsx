@@ -58,6 +58,19 @@ describe('app lock', () => {
     expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
   });
 
+  it('locks when the activity is recreated after 5 minutes in the background', async () => {
+    const app = await startWithAuthentication('succeeded');
+    app.device.authenticate.mockResolvedValue('cancelled');
+    await app.setAppState('background');
+    screen.unmount();
+    jest.setSystemTime(Date.now() + 5 * MINUTE_MS);
+    await app.setAppState('active');
+
+    await app.remount();
+
+    expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
+  });
+
   it('stays unlocked after 4 minutes in the background', async () => {
     await leaveAndReturn({ durationMs: 4 * MINUTE_MS });
 

@@ -7,7 +7,7 @@ jest.mock('expo-local-authentication', () => ({
   getEnrolledLevelAsync: jest.fn(),
 }));
 
-const OPTIONS = { promptMessage: 'Confirm' };
+const OPTIONS = { promptMessage: 'Confirmer', cancelLabel: 'Annuler' };
 
 describe('authenticate', () => {
   it('reports a phone without a passcode', async () => {

@@ -1,39 +1,36 @@
-import { Contact, requestPermissionsAsync } from 'expo-contacts';
+import { presentContactPickerAsync, requestPermissionsAsync } from 'expo-contacts/legacy';
+import { Platform } from 'react-native';
 import { pickContact } from '../../../src/device/pickContact';
 
-jest.mock('expo-contacts', () => ({
-  Contact: { presentPicker: jest.fn() },
+jest.mock('expo-contacts/legacy', () => ({
+  presentContactPickerAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
 }));
 
-const CONTACT = {
-  getFullName: async () => 'Grace Wanjiru',
-  getPhones: async () => [{ number: '0712 345 678' }],
-};
+const CONTACT = { name: 'Grace Wanjiru', phoneNumbers: [{ number: '0712 345 678' }] };
+const PICKED_CONTACT = { status: 'picked', name: 'Grace Wanjiru', phoneNumbers: ['0712 345 678'] };
 
-beforeEach(() => requestPermissionsAsync.mockResolvedValue({ granted: true }));
+beforeEach(() => presentContactPickerAsync.mockResolvedValue(CONTACT));
 
 describe('pickContact', () => {
-  it('returns the name and numbers of the picked contact', async () => {
-    Contact.presentPicker.mockResolvedValue(CONTACT);
+  it.each([
+    ['ios', false, PICKED_CONTACT],
+    ['android', true, PICKED_CONTACT],
+    ['android', false, { status: 'denied' }],
+  ])('on %s with granted: %s resolves to %j', async (platform, granted, expectedResult) => {
+    const replacedPlatform = jest.replaceProperty(Platform, 'OS', platform);
+    requestPermissionsAsync.mockResolvedValue({ granted });
 
-    expect(await pickContact()).toEqual({
-      status: 'picked',
-      name: 'Grace Wanjiru',
-      phoneNumbers: ['0712 345 678'],
-    });
+    const result = await pickContact();
+    replacedPlatform.restore();
+
+    expect(result).toEqual(expectedResult);
   });
 
-  it('reports a denied permission', async () => {
-    requestPermissionsAsync.mockResolvedValue({ granted: false });
+  it('returns no numbers for a contact without any', async () => {
+    requestPermissionsAsync.mockResolvedValue({ granted: true });
+    presentContactPickerAsync.mockResolvedValue({ name: 'Grace Wanjiru' });
 
-    expect(await pickContact()).toEqual({ status: 'denied' });
-  });
-
-  it('reports a contact outside limited access as denied', async () => {
-    const getPhones = () => Promise.reject(new Error('Contact not found'));
-    Contact.presentPicker.mockResolvedValue({ ...CONTACT, getPhones });
-
-    expect(await pickContact()).toEqual({ status: 'denied' });
+    expect(await pickContact()).toEqual({ ...PICKED_CONTACT, phoneNumbers: [] });
   });
 });

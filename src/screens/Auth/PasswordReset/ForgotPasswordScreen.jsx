@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { TextButton } from '../../../components/buttons/TextButton';
 import { EmailField } from '../../../components/forms/EmailField';
 import { FormFooter } from '../../../components/forms/FormFooter';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
@@ -15,6 +16,9 @@ export function ForgotPasswordScreen({ navigation, route }) {
   const { submitForm } = useFormSubmit(form, () => requestReset({ email: getEmail() }), {
     navigate: () => navigation.navigate('ResetPassword', { email: getEmail() }),
   });
+  const enterExistingCode = form.handleSubmit(() =>
+    navigation.navigate('ResetPassword', { email: getEmail(), hasCode: true }),
+  );
 
   return (
     <AuthScreen
@@ -30,6 +34,11 @@ export function ForgotPasswordScreen({ navigation, route }) {
       }
     >
       <EmailField control={form.control} returnKeyType="send" onSubmitEditing={submitForm} />
+      <TextButton
+        label={t('auth.forgotPassword.hasCode')}
+        onPress={enterExistingCode}
+        className="self-end"
+      />
     </AuthScreen>
   );
 }

@@ -13,10 +13,10 @@ const RESEND_DELAY_MS = 30_000;
 
 const getResendDeadline = () => Date.now() + RESEND_DELAY_MS;
 
-export function ResendCode({ email }) {
+export function ResendCode({ email, isCodeOnItsWay }) {
   const { t } = useTranslation();
   const [requestReset] = useRequestPasswordResetMutation();
-  const [deadlineMs, setDeadlineMs] = useState(getResendDeadline);
+  const [deadlineMs, setDeadlineMs] = useState(isCodeOnItsWay ? getResendDeadline : 0);
   const seconds = useSecondsRemaining(deadlineMs);
 
   async function resendCode() {

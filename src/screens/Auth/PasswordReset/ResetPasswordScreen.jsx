@@ -15,7 +15,7 @@ import { ResendCode } from './ResendCode';
 export function ResetPasswordScreen({ navigation, route }) {
   const { t } = useTranslation();
   const store = useStore();
-  const { email } = route.params;
+  const { email, hasCode } = route.params;
   const form = useForm({ defaultValues: { code: '', newPassword: '' } });
   const [confirmReset] = useConfirmPasswordResetMutation();
   const [signIn] = useSignInMutation();
@@ -43,7 +43,7 @@ export function ResetPasswordScreen({ navigation, route }) {
     <AuthScreen
       icon="mail-unread"
       title={t('auth.resetPassword.title')}
-      message={t('auth.resetPassword.message', { email })}
+      message={t(`auth.resetPassword.${hasCode ? 'hasCodeMessage' : 'message'}`, { email })}
       footer={
         <FormFooter
           control={form.control}
@@ -70,7 +70,7 @@ export function ResetPasswordScreen({ navigation, route }) {
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
-      <ResendCode email={email} />
+      <ResendCode email={email} isCodeOnItsWay={!hasCode} />
     </AuthScreen>
   );
 }

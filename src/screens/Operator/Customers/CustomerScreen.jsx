@@ -14,6 +14,7 @@ import {
   useUnfreezeCustomerMutation,
 } from '../../../services/operatorApi';
 import { combineQueries } from '../../../utils/combineQueries';
+import { createResultFinder } from '../../../utils/lostResponses';
 import { CustomerBalances } from './CustomerBalances';
 import { CustomerProfile } from './CustomerProfile';
 import { CustomerRecords } from './CustomerRecords';
@@ -43,11 +44,16 @@ function FreezeButton({ user, onDecide }) {
   );
 }
 
-function FreezeSheets({ user, decision, onClose }) {
+function FreezeSheets({ customerQuery, decision, onClose }) {
+  const { user } = customerQuery.currentData;
   const [freezeCustomer] = useFreezeCustomerMutation();
   const [unfreezeCustomer] = useUnfreezeCustomerMutation();
   const sheetProps = {
     isReasonRequired: true,
+    findResult: createResultFinder(
+      customerQuery,
+      (customer) => customer.user.isFrozen === (decision === 'freeze'),
+    ),
     textParams: { name: getCustomerName(user) },
     onClose,
   };
@@ -75,8 +81,9 @@ export function CustomerScreen({ route }) {
   const { t } = useTranslation();
   const { customerId } = route.params;
   const pollingOptions = usePollingOptions(POLLING_INTERVAL_MS);
+  const customerQuery = useGetCustomerQuery(customerId, pollingOptions);
   const accountQuery = combineQueries({
-    customer: useGetCustomerQuery(customerId, pollingOptions),
+    customer: customerQuery,
     transfers: useListOperatorTransfersInfiniteQuery(
       { userId: customerId, limit: LATEST_TRANSFER_COUNT },
       pollingOptions,
@@ -99,7 +106,7 @@ export function CustomerScreen({ route }) {
             <CustomerRecords customer={customer} />
             <FreezeSheets
               key={customerId}
-              user={customer.user}
+              customerQuery={customerQuery}
               decision={decision}
               onClose={() => setDecision(null)}
             />

@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsExpired } from '../../../hooks/useDeadline';
 import { useMoneyAction } from '../../../hooks/useMoneyAction';
 import { useResultNavigation } from '../../../hooks/useResultNavigation';
+import { runWhenFocused } from '../../../hooks/useSubmit';
 import { createTransferRequest } from '../../../services/transfersApi';
+import { showSuccessToast } from '../../../utils/toasts';
 
 const REQUOTE_CODES = ['quote_expired', 'quote_invalidated'];
 
@@ -13,6 +16,7 @@ const REQUOTE_CODES = ['quote_expired', 'quote_invalidated'];
  */
 export function useQuoteConfirmation({ currentData: quote, refetch }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const showResult = useResultNavigation();
   const { submit, isSubmitting, error, clearError, disabledReason } = useMoneyAction();
   const isExpired = useIsExpired(quote.deadlineMs);
@@ -23,7 +27,13 @@ export function useQuoteConfirmation({ currentData: quote, refetch }) {
     refetch();
   }
 
-  function handleRefusal({ code }) {
+  function showExistingTransfer(transferId) {
+    showSuccessToast(t('send.confirm.alreadySent'));
+    runWhenFocused(navigation, () => showResult('TransferDetail', { transferId }));
+  }
+
+  function handleRefusal({ code, params }) {
+    if (code === 'quote_used') showExistingTransfer(params.transferId);
     if (!REQUOTE_CODES.includes(code)) return;
     clearError();
     replaceQuote(code);

@@ -105,5 +105,5 @@ async function findPasswordHash(context, email) {
 async function replacePassword(context, { userId, passwordHash, keptSessionId }) {
   await setPasswordHash(context, { userId, passwordHash });
   await deletePasswordReset(context, userId);
-  await endUserSessions(context, { userId, keptSessionId });
+  await endUserSessions(context, { userId, keptSessionId, reason: 'password_changed' });
 }

@@ -30,17 +30,25 @@ export function deleteSession(context, sessionId) {
   return executeStatement(context, sql`DELETE FROM sessions WHERE id = ${sessionId}`);
 }
 
-/** Deletes every session of the user, except `keptSessionId` if it is given. */
-export function deleteUserSessions(context, { userId, keptSessionId }) {
+/** Deletes every session of the user, except `keptSessionId` if it is given, and records `reason`. */
+export function deleteUserSessions(context, { userId, keptSessionId, reason }) {
   return executeStatement(
     context,
-    sql`DELETE FROM sessions WHERE user_id = ${userId} AND id IS DISTINCT FROM ${keptSessionId}`,
+    sql`WITH deleted AS (
+          DELETE FROM sessions WHERE user_id = ${userId} AND id IS DISTINCT FROM ${keptSessionId}
+          RETURNING token_hash, expires_at
+        )
+        INSERT INTO ended_sessions (token_hash, reason, expires_at)
+        SELECT token_hash, ${reason}, expires_at FROM deleted`,
   );
 }
 
-export function deleteExpiredSessions(context) {
-  return executeStatement(
-    context,
-    sql`DELETE FROM sessions WHERE expires_at <= ${context.clock.now()}`,
-  );
+export function selectEndedSession(context, tokenHash) {
+  return queryRow(context, sql`SELECT reason FROM ended_sessions WHERE token_hash = ${tokenHash}`);
+}
+
+export async function deleteExpiredSessions(context) {
+  const now = context.clock.now();
+  await executeStatement(context, sql`DELETE FROM sessions WHERE expires_at <= ${now}`);
+  await executeStatement(context, sql`DELETE FROM ended_sessions WHERE expires_at <= ${now}`);
 }

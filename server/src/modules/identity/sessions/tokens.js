@@ -1,8 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { addHours } from 'date-fns/addHours';
 import { millisecondsInHour } from 'date-fns/constants';
+import { createCommonError } from '../../../errors.js';
 import { hashText } from '../../../utils/hashing.js';
-import { insertSession, selectSessionUser, updateSessionExpiry } from './repository.js';
+import {
+  insertSession,
+  selectEndedSession,
+  selectSessionUser,
+  updateSessionExpiry,
+} from './repository.js';
 
 const IDLE_TIMEOUT_HOURS = 30 * 24;
 const EXTENSION_INTERVAL_MS = millisecondsInHour;
@@ -15,10 +21,17 @@ export async function createSession(context, userId) {
   return token;
 }
 
-/** Returns `{ id, user }` for a valid `token`, and extends its session at most once an hour. */
-export async function findSession(context, token) {
-  const row = await selectSessionUser(context, hashText(token));
-  if (!row) return undefined;
+/**
+ * Returns `{ id, user }` for a valid `token`, and extends its session at most once an hour. The
+ * error for a revoked token has the `reason`.
+ */
+export async function getSession(context, token) {
+  const tokenHash = hashText(token);
+  const row = await selectSessionUser(context, tokenHash);
+  if (!row) {
+    const endedSession = await selectEndedSession(context, tokenHash);
+    throw createCommonError('unauthenticated', { reason: endedSession?.reason });
+  }
 
   const { sessionId, sessionExpiresAt, ...user } = row;
   const expiresAt = getSessionExpiry(context);

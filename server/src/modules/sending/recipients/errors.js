@@ -64,6 +64,10 @@ export const createRecipientError = defineErrors({
     field: 'accountNumber',
     message: "This number doesn't match its check digits. Look for a typing mistake.",
   },
+  recipient_changed: {
+    status: 409,
+    message: 'This recipient was changed on another phone. Check the details, then save again.',
+  },
   too_many_recipients: {
     status: 422,
     message: 'You can save up to {maximumCount} recipients. Delete one to add another.',

@@ -40,14 +40,6 @@ export function selectRecentRecipients(context, { userId, rowLimit }) {
   );
 }
 
-export async function countRecipients(context, userId) {
-  const { count } = await queryRow(
-    context,
-    sql`SELECT count(*) FROM recipients WHERE user_id = ${userId} AND deleted_at IS NULL`,
-  );
-  return count;
-}
-
 export function updateRecipientDetails(context, recipientId, details) {
   return queryRow(
     context,

@@ -1,7 +1,7 @@
 import { formatAmount } from '../../../utils/amounts.js';
 import { describeAccount } from './accounts.js';
 
-export function formatRecipient({ version, ...recipient }) {
+export function formatRecipient(recipient) {
   const { lastSendAud } = recipient;
   return {
     ...recipient,

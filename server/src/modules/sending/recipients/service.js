@@ -4,7 +4,13 @@ import { withUserLock } from '../../identity/users/service.js';
 import { normalizeAccount } from './accounts.js';
 import { createRecipientError } from './errors.js';
 import { normalizeRecipientName } from './names.js';
-import { countRecipients, insertRecipient, markRecipientDeleted, selectRecipient, selectRecipients, updateRecipientDetails } from './repository.js';
+import {
+  insertRecipient,
+  markRecipientDeleted,
+  selectRecipient,
+  selectRecipients,
+  updateRecipientDetails,
+} from './repository.js';
 import { formatRecipient } from './responses.js';
 
 export {
@@ -29,21 +35,33 @@ export async function getRecipient(context, { userId, recipientId }) {
   return formatRecipient(recipient);
 }
 
+/** Returns the existing recipient if one has the same name and account. */
 export function createRecipient(context, { userId, fields }) {
   const details = normalizeDetails(fields);
   return withUserLock(context, userId, async (transaction) => {
-    if ((await countRecipients(transaction, userId)) >= MAXIMUM_RECIPIENT_COUNT) {
+    const recipients = await selectRecipients(transaction, userId);
+    const existingRecipient = recipients.find((recipient) => hasDetails(recipient, details));
+    if (existingRecipient) return formatRecipient(existingRecipient);
+
+    if (recipients.length >= MAXIMUM_RECIPIENT_COUNT) {
       throw createRecipientError('too_many_recipients', { maximumCount: MAXIMUM_RECIPIENT_COUNT });
     }
     return formatRecipient(await insertRecipient(transaction, { userId, ...details }));
   });
 }
 
-/** Applies `fields` over the recipient's stored details, and validates the result as a whole. */
+/**
+ * Applies `fields` over the recipient's stored details, and validates the result as a whole. A
+ * change is refused if `fields.version` is given and is not the stored version.
+ */
 export function updateRecipient(context, { userId, recipientId, fields }) {
   return withUserLock(context, userId, async (transaction) => {
     const recipient = await getRecipient(transaction, { userId, recipientId });
     const details = normalizeDetails({ ...recipient, ...fields });
+    if (hasDetails(recipient, details)) return recipient;
+
+    const { version = recipient.version } = fields;
+    if (version !== recipient.version) throw createRecipientError('recipient_changed');
     return formatRecipient(await updateRecipientDetails(transaction, recipientId, details));
   });
 }
@@ -61,6 +79,10 @@ export function deleteRecipient(context, { userId, recipientId }) {
     await getRecipient(transaction, { userId, recipientId });
     await markRecipientDeleted(transaction, recipientId);
   });
+}
+
+function hasDetails(recipient, details) {
+  return Object.entries(details).every(([field, value]) => recipient[field] === value);
 }
 
 function normalizeDetails(fields) {

@@ -1,13 +1,20 @@
 import { Router } from 'express';
 import { readAttempt } from '../../core/idempotency/attempt.js';
 import { declineUnpricedRequest, listOtcQueue, quoteOtcRequest } from './deskService.js';
-import { acceptOtcQuote, createOtcRequest, declineOtcRequest, getOtcRequest, listOtcRequests } from './service.js';
+import {
+  acceptOtcQuote,
+  createOtcRequest,
+  declineOtcRequest,
+  getOtcRequest,
+  listOtcRequests,
+} from './service.js';
 
 export function createOtcRouter(context, { requireUser, requireOperator }) {
   const router = Router();
 
-  router.post('/otc', requireUser, async ({ user, body }, response) => {
-    response.status(201).json(await createOtcRequest(context, { ...body, userId: user.id }));
+  router.post('/otc', requireUser, async (request, response) => {
+    const attempt = readAttempt(request, 201);
+    response.status(201).json(await createOtcRequest(context, attempt, request.body));
   });
 
   router.get('/otc', requireUser, async ({ user, query }, response) => {

@@ -5,8 +5,6 @@ import { createCommonError } from '../../../errors.js';
 import { parseAmount } from '../../../utils/amounts.js';
 import { openCase } from '../../core/cases/service.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
-import { assertCanMoveMoney } from '../../identity/users/guards.js';
-import { withUserLock } from '../../identity/users/service.js';
 import { assertNotPaused } from '../prices/service.js';
 import { OTC_THRESHOLD_AUD } from '../trades/rules.js';
 import { settleTrade } from '../trades/settlement.js';
@@ -25,32 +23,35 @@ import { OTC_RULES } from './rules.js';
 
 export { selectOpenOtcRequests as listOpenOtcRequests } from './repository.js';
 
-export function createOtcRequest(context, { userId, base, side, amount }) {
+export function createOtcRequest(context, attempt, { base, side, amount }) {
   const amountAud = parseAmount(amount, { currency: 'AUD', field: 'amount' });
 
-  return withUserLock(context, userId, async (transaction, user) => {
-    assertCanMoveMoney(user, { isCustomerOnly: true });
-    if (amountAud.lt(OTC_THRESHOLD_AUD)) {
-      throw createOtcError('otc_below_minimum', { minimumAud: OTC_THRESHOLD_AUD });
-    }
+  return runMoneyAction(
+    context,
+    { ...attempt, isCustomerOnly: true },
+    async (transaction, user) => {
+      if (amountAud.lt(OTC_THRESHOLD_AUD)) {
+        throw createOtcError('otc_below_minimum', { minimumAud: OTC_THRESHOLD_AUD });
+      }
 
-    const now = transaction.clock.now();
-    const expiresAt = addHours(now, OTC_RULES.requestTtlHours);
-    const request = await insertOtcRequest(transaction, {
-      userId,
-      base,
-      side,
-      amountAud,
-      expiresAt,
-    });
-    await openCase(transaction, {
-      type: 'otc_request',
-      subjectId: request.id,
-      customerId: userId,
-      dueAt: expiresAt,
-    });
-    return formatOtcRequest(request, now);
-  });
+      const now = transaction.clock.now();
+      const expiresAt = addHours(now, OTC_RULES.requestTtlHours);
+      const request = await insertOtcRequest(transaction, {
+        userId: user.id,
+        base,
+        side,
+        amountAud,
+        expiresAt,
+      });
+      await openCase(transaction, {
+        type: 'otc_request',
+        subjectId: request.id,
+        customerId: user.id,
+        dueAt: expiresAt,
+      });
+      return formatOtcRequest(request, now);
+    },
+  );
 }
 
 export async function getOtcRequest(context, { userId, otcRequestId }) {

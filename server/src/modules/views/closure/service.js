@@ -28,7 +28,7 @@ export async function closeAccount(context, userId) {
     await closeUser(transaction, userId);
     await withdrawVerification(transaction, user);
     // A push token is deleted with its session.
-    await endUserSessions(transaction, { userId });
+    await endUserSessions(transaction, { userId, reason: 'account_closed' });
   });
 }
 

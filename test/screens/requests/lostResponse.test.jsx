@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+import { buildApiError, buildUser } from '../../support/fixtures';
+import { buildSubmission, createOperatorApp } from '../../support/operatorFixtures';
+import { createSendApp } from '../../support/sendApp';
+import { createTestApp, pressButton, typeText } from '../../support/testApp';
+
+const NEW_PASSWORD = 'a new passphrase';
+const SESSION = { token: 'token-2', user: buildUser() };
+
+describe('after a lost response', () => {
+  it('a password reset that succeeded signs the user in', async () => {
+    const app = createTestApp({ user: null });
+    app.api.onPost('/auth/password-resets/confirm').timeout();
+    app.api.onPost('/auth/login').reply(200, SESSION);
+    await app.open('ResetPassword', { email: 'amina@boab.test' });
+    await typeText('Code from the email', '40172658');
+    await typeText('New password', NEW_PASSWORD);
+
+    await pressButton('Reset password');
+
+    expect(screen.getByText('AUD wallet')).toBeOnTheScreen();
+  });
+
+  it('a sign-up that succeeded signs the user in', async () => {
+    const app = createTestApp({ user: null });
+    app.api.onPost('/auth/signup').timeout();
+    app.api.onPost('/auth/login').reply(200, SESSION);
+    await app.open('SignUp');
+    await typeText('Email', 'amina@boab.test');
+    await typeText('Password', NEW_PASSWORD);
+
+    await pressButton('Create account');
+
+    expect(screen.getByText('AUD wallet')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['succeeded', NEW_PASSWORD, /Password changed/i],
+    ['had a wrong current password', 'another passphrase', /isn't your current password/],
+  ])('a repeated password change that %s says so', async (_name, storedPassword, expectedText) => {
+    const app = createTestApp();
+    app.api.onPut('/me/password').timeout();
+    await app.open('ChangePassword');
+    await typeText('Current password', 'the old passphrase');
+    await typeText('New password', NEW_PASSWORD);
+    await pressButton('Save');
+    app.api
+      .onPut('/me/password')
+      .reply(({ data }) =>
+        JSON.parse(data).currentPassword === storedPassword
+          ? [204]
+          : [422, buildApiError('incorrect_password')],
+      );
+
+    await pressButton('Save');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('a repeated deletion says that the recipient is deleted', async () => {
+    const app = createSendApp();
+    app.api.onDelete('/recipients/recipient-1').timeout();
+    await app.open('RecipientForm', { recipientId: 'recipient-1' });
+    await pressButton('Delete recipient');
+    await pressButton('Delete');
+    app.api.onDelete('/recipients/recipient-1').reply(404, buildApiError('not_found'));
+
+    await pressButton('Delete');
+
+    expect(screen.getByText('Recipient deleted')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['approved', /Identity approved/],
+    ['pending', /taking too long/],
+  ])('an approval that left the submission %s says so', async (status, expectedText) => {
+    const app = createOperatorApp();
+    const url = '/operator/kyc/submission-1';
+    app.api.onGet(url).reply(200, buildSubmission());
+    app.api.onPost(`${url}/approve`).timeout();
+    await app.open('OperatorKycReview', { submissionId: 'submission-1' });
+    app.api.onGet(url).reply(200, buildSubmission({ status }));
+    await pressButton('Approve');
+
+    await pressButton('Approve identity');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('a closure that succeeded says that the account is closed', async () => {
+    const app = createTestApp();
+    app.api.onGet('/me/closure').reply(200, { canClose: true, blockers: [] });
+    app.api.onDelete('/me').timeout();
+    await app.open('CloseAccount');
+    const error = buildApiError('unauthenticated', { reason: 'account_closed' });
+    app.api.onGet('/me/closure').reply(401, error);
+    await pressButton('Close my account');
+
+    await pressButton('Yes, close my account');
+
+    expect(screen.getByText(/Your account is closed/)).toBeOnTheScreen();
+  });
+});
