@@ -99,7 +99,6 @@ module.exports = () => {
       'expo-web-browser',
     ],
     extra: {
-      version,
       apiUrl: env.API_URL,
       supportPhone: env.SUPPORT_PHONE,
       supportEmail: env.SUPPORT_EMAIL,

@@ -2,7 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import '../global.css';
 import { RootNavigator } from './navigation/RootNavigator';
-import { createHttpClient } from './services/baseQuery';
+import { createHttpClient, sendLanguageHeader } from './services/baseQuery';
 import { AppShell } from './shell/AppShell';
 import { loadFonts } from './shell/loadFonts';
 import { connectTranslator } from './store/connectTranslator';
@@ -13,10 +13,12 @@ import { restoreState } from './store/restoreState';
 export function createApp({
   deviceServices,
   config,
-  store = createStore({ deviceServices, httpClient: createHttpClient(config.apiUrl) }),
+  httpClient = createHttpClient(config.apiUrl),
 }) {
   SplashScreen.preventAutoHideAsync();
+  const store = createStore({ deviceServices, httpClient });
   const i18n = connectTranslator(store, deviceServices.getDeviceLanguage());
+  sendLanguageHeader(httpClient, i18n);
   // The app remains usable with system fonts, so a failed step does not stop it from starting.
   const startup = Promise.allSettled([loadFonts(), restoreState(store, deviceServices)]);
 

@@ -15,12 +15,13 @@ schemas:
   Config:
     type: object
     additionalProperties: false
-    required: [transfers, fundings, trades, otc, legal]
+    required: [transfers, fundings, trades, otc, app, legal]
     properties:
       transfers: { $ref: '#/schemas/TransferConfig' }
       fundings: { $ref: '#/schemas/FundingConfig' }
       trades: { $ref: '#/schemas/TradeConfig' }
       otc: { $ref: '#/schemas/OtcConfig' }
+      app: { $ref: '#/schemas/AppConfig' }
       legal: { $ref: '#/schemas/LegalConfig' }
 
   TransferConfig:
@@ -72,6 +73,15 @@ schemas:
       maximumPriceDeviationPct: { $ref: './common.yaml#/schemas/Decimal' }
       maximumQuoteTtlSeconds: { type: integer }
       requestTtlHours: { type: integer }
+
+  AppConfig:
+    type: object
+    additionalProperties: false
+    required: [minimumVersion, appStoreUrl, playStoreUrl]
+    properties:
+      minimumVersion: { type: string, description: An older app only offers its update. }
+      appStoreUrl: { type: string }
+      playStoreUrl: { type: string }
 
   LegalConfig:
     description: Each is null until the deployment sets it.

@@ -54,6 +54,8 @@ schemas:
       - kyc_approved
       - kyc_rejected
       - otc_quoted
+      - otc_declined
+      - otc_expired
       - interest_paid
 
   Notification:
@@ -65,8 +67,9 @@ schemas:
       id: { $ref: './common.yaml#/schemas/Id' }
       type: { $ref: '#/schemas/NotificationType' }
       resourceId: { $ref: './common.yaml#/schemas/Id' }
-      title: { type: string, description: In the user’s language. }
-      body: { type: string, description: In the user’s language. }
+      title:
+        { type: string, description: In the language of Accept-Language or else of the account. }
+      body: { type: string, description: In the same language as the title. }
       counterpartyName: { type: string, nullable: true }
       amount:
         allOf: [{ $ref: './common.yaml#/schemas/NullableDecimal' }]
@@ -92,4 +95,8 @@ schemas:
   PushTokenRequest:
     type: object
     required: [token]
-    properties: { token: { type: string, minLength: 1, maxLength: 255 } }
+    properties:
+      token: { type: string, minLength: 1, maxLength: 255 }
+      language:
+        allOf: [{ $ref: './common.yaml#/schemas/Language' }]
+        description: The language of this device’s pushes. The default is the account’s.

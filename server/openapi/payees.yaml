@@ -8,7 +8,7 @@ paths:
         - name: identifier
           in: path
           required: true
-          description: A handle or a wallet ID.
+          description: A handle, a wallet ID, or the user ID of a party to an earlier transfer.
           schema: { type: string, minLength: 1, maxLength: 64 }
       responses:
         '200':

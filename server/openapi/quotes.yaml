@@ -18,7 +18,13 @@ schemas:
     type: object
     properties:
       recipientId: { $ref: './common.yaml#/schemas/Id' }
-      handle: { type: string, minLength: 1, maxLength: 64, description: A handle or a wallet ID. }
+      handle:
+        {
+          type: string,
+          minLength: 1,
+          maxLength: 64,
+          description: A handle or a wallet ID or a user ID.,
+        }
       sendAud: { $ref: './common.yaml#/schemas/AudInput' }
       receiveAmount: { $ref: './common.yaml#/schemas/AmountInput' }
     allOf:

@@ -15,9 +15,10 @@ paths:
       operationId: getStatement
       summary: Download the CSV statement of a financial year
       description: >-
-        One row for each event, oldest first, with Sydney dates and labels in the user’s language.
+        One row for each event, oldest first, with Sydney dates and labels in the language of
+        Accept-Language, or else of the account.
         The refund of a transfer is a row of its own, dated when the money came back. A failed or
-        pending top-up has no amount in, and a vault move has the same amount in and out.
+        pending top-up has no amount or value, and a vault move has the same amount in and out.
       tags: [statements]
       parameters:
         - name: financialYear

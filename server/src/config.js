@@ -1,4 +1,4 @@
-import { host, str } from 'envalid';
+import { host, str, url } from 'envalid';
 import { DEFAULT_DATABASE_TIMEOUT_MS } from './db/pool.js';
 import { createPatternValidator, positiveInteger } from './settingValidators.js';
 
@@ -9,6 +9,7 @@ const httpsUrl = createPatternValidator(
   'an https:// URL',
   (value) => value.replace(/\/$/, ''),
 );
+const appVersion = createPatternValidator(/^\d+\.\d+\.\d+$/, 'a version such as 1.2.0');
 const encryptionKey = createPatternValidator(/^[\da-f]{64}$/i, '64 hexadecimal digits', (value) =>
   Buffer.from(value, 'hex'),
 );
@@ -42,6 +43,10 @@ export const SERVER_SETTINGS = {
   SHUTDOWN_TIMEOUT_MS: positiveInteger({ default: 25_000 }),
   USER_REQUESTS_PER_MINUTE: positiveInteger({ default: 600 }),
 
+  MINIMUM_APP_VERSION: appVersion({ default: '1.0.0' }),
+  APP_STORE_URL: url({ default: 'https://apps.apple.com/au/iphone/search?term=Boab' }),
+  PLAY_STORE_URL: url({ default: 'https://play.google.com/store/apps/details?id=au.com.boab.app' }),
+
   AUSTRAC_REGISTRATION_NUMBER: str({ default: '' }),
   CUSTODIAN_NAME: str({ default: '' }),
   INSURANCE_STATEMENT: str({ default: '' }),
@@ -52,6 +57,11 @@ export function createConfig(settings) {
   return {
     getPublicUrl: () => settings.PUBLIC_URL,
     documentEncryptionKey: settings.DOCUMENT_ENCRYPTION_KEY,
+    app: {
+      minimumVersion: settings.MINIMUM_APP_VERSION,
+      appStoreUrl: settings.APP_STORE_URL,
+      playStoreUrl: settings.PLAY_STORE_URL,
+    },
     legal: {
       austracRegistrationNumber: settings.AUSTRAC_REGISTRATION_NUMBER || null,
       custodianName: settings.CUSTODIAN_NAME || null,

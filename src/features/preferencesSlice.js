@@ -1,25 +1,53 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { sessionEnded } from './sessionSlice';
+import { sessionEnded, sessionStarted } from './sessionSlice';
 
-// A null language follows the phone's language.
-const initialState = { language: null, isAppLockEnabled: true, isBalanceHidden: false };
+const initialState = {
+  // A null language follows the phone's language.
+  language: null,
+  // `unsaved` until the account has the user's choice; `inherited` once that user has signed out.
+  languageStatus: null,
+  isAppLockEnabled: true,
+  isBalanceHidden: false,
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState,
   reducers: {
     preferencesChanged: (state, { payload }) => ({ ...state, ...payload }),
+    languageChosen: (state, { payload: language }) => ({
+      ...state,
+      language,
+      languageStatus: 'unsaved',
+    }),
+    languageSaved(state, { payload: language }) {
+      if (state.language === language) state.languageStatus = null;
+    },
   },
   extraReducers: (builder) => {
-    builder.addCase(sessionEnded, ({ language }) => ({ ...initialState, language }));
+    builder.addCase(sessionEnded, ({ language }) => ({
+      ...initialState,
+      language,
+      languageStatus: language && 'inherited',
+    }));
+    builder.addCase(sessionStarted, (state, { payload: { user } }) =>
+      state.languageStatus === 'inherited'
+        ? { ...state, language: user.language, languageStatus: null }
+        : state,
+    );
   },
   selectors: {
     selectLanguage: (state) => state.language,
+    selectUnsavedLanguage: (state) => (state.languageStatus === 'unsaved' ? state.language : null),
     selectIsAppLockEnabled: (state) => state.isAppLockEnabled,
     selectIsBalanceHidden: (state) => state.isBalanceHidden,
   },
 });
 
-export const { preferencesChanged } = preferencesSlice.actions;
-export const { selectLanguage, selectIsAppLockEnabled, selectIsBalanceHidden } =
-  preferencesSlice.selectors;
+export const { preferencesChanged, languageChosen, languageSaved } = preferencesSlice.actions;
+export const {
+  selectLanguage,
+  selectUnsavedLanguage,
+  selectIsAppLockEnabled,
+  selectIsBalanceHidden,
+} = preferencesSlice.selectors;

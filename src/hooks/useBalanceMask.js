@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { selectIsBalanceHidden } from '../features/preferencesSlice';
+import { useFormatters } from './useFormatters';
 
 const MASKED_AMOUNT = '••••••';
 
@@ -7,4 +8,11 @@ const MASKED_AMOUNT = '••••••';
 export function useBalanceMask() {
   const isBalanceHidden = useSelector(selectIsBalanceHidden);
   return (amountText) => (isBalanceHidden ? MASKED_AMOUNT : amountText);
+}
+
+/** Returns formatAmount with the mask, for a balance or for an amount in a list of past events. */
+export function useBalanceFormatter() {
+  const { formatAmount } = useFormatters();
+  const maskBalance = useBalanceMask();
+  return (value, currency, options) => maskBalance(formatAmount(value, currency, options));
 }

@@ -1,6 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 
-const NO_DESTINATION = { recipientId: undefined, handle: undefined, expectedName: undefined };
+const NO_DESTINATION = {
+  recipientId: undefined,
+  handle: undefined,
+  payeeId: undefined,
+  expectedName: undefined,
+  expectedAccountNumber: undefined,
+};
 
 /**
  * Returns a function that opens SendQuote for `{ recipientId }` or `{ handle }`. On a route with

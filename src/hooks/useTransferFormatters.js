@@ -2,7 +2,8 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from './useFormatters';
 
-const RATE_SIGNIFICANT_DIGITS = 6;
+// With this many, the rate multiplies out to the largest payout.
+const RATE_SIGNIFICANT_DIGITS = 10;
 
 /** Extends useFormatters with the text that quotes, transfers and receipts share. */
 export function useTransferFormatters() {

@@ -22,5 +22,8 @@ export function createTranslator(language) {
   const { formatter } = i18n.services;
   formatter.addCached('aud', (code) => createNumberFormatters(code).formatAud);
   formatter.addCached('decimal', (code) => createNumberFormatters(code).formatNumber);
+  formatter.add('payout', (value, code, { payoutCurrency }) =>
+    createNumberFormatters(code).formatAmount(value, payoutCurrency),
+  );
   return i18n;
 }

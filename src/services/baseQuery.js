@@ -12,6 +12,15 @@ export function createHttpClient(apiUrl) {
   });
 }
 
+/** The server words statements and notifications in the language of the request. */
+export function sendLanguageHeader(httpClient, i18n) {
+  const setHeader = (language) => {
+    httpClient.defaults.headers.common['Accept-Language'] = language;
+  };
+  setHeader(i18n.language);
+  i18n.on('languageChanged', setHeader);
+}
+
 function toApiError({ response, code }, elapsedMs) {
   if (response) {
     const { code: errorCode = 'unknown', params = {} } = response.data ?? {};

@@ -19,11 +19,11 @@ const pushApi = api.injectEndpoints({
       ),
     }),
     registerPushToken: build.mutation({
-      async queryFn(_argument, { extra }, _options, sendRequest) {
+      async queryFn(language, { extra }, _options, sendRequest) {
         // getPushToken rejects when the push service is unreachable; the next start tries again.
         const token = await extra.deviceServices.notifications.getPushToken().catch(() => null);
         if (!token) return { data: null };
-        return sendRequest({ method: 'PUT', url: '/me/push-token', data: { token } });
+        return sendRequest({ method: 'PUT', url: '/me/push-token', data: { token, language } });
       },
     }),
   }),

@@ -15,6 +15,7 @@ import { useAccountLanguageSync } from './useAccountLanguageSync';
 import { useConnectivityMonitor } from './useConnectivityMonitor';
 import { useQueryListeners } from './useQueryListeners';
 import { useSessionRevocation } from './useSessionRevocation';
+import { VersionGate } from './VersionGate';
 
 function BackgroundEffects() {
   useQueryListeners();
@@ -38,7 +39,9 @@ export function AppShell({ store, i18n, config, deviceServices, children }) {
                     <ErrorBoundary onError={deviceServices.reportCrash}>
                       <BackgroundEffects />
                       <TodayProvider>
-                        <AppLock>{children}</AppLock>
+                        <VersionGate>
+                          <AppLock>{children}</AppLock>
+                        </VersionGate>
                       </TodayProvider>
                       <MoneyActionSheet />
                       <ToastHost />

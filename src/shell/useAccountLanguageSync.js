@@ -1,18 +1,25 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { selectIsOnline } from '../features/networkSlice';
-import { selectUser } from '../features/sessionSlice';
+import { languageSaved, selectUnsavedLanguage } from '../features/preferencesSlice';
+import { selectIsSignedIn } from '../features/sessionSlice';
 import { useUpdateMeMutation } from '../services/usersApi';
 
-/** Keeps the account's language, which the server uses for push and mail, equal to the app's. */
+/**
+ * Saves a language that the user chose to their account, which the server uses for mail. It is sent
+ * once, so that two phones with different languages do not keep overwriting each other.
+ */
 export function useAccountLanguageSync() {
-  const { language } = useTranslation().i18n;
-  const accountLanguage = useSelector((state) => selectUser(state)?.language);
+  const dispatch = useDispatch();
+  const language = useSelector(selectUnsavedLanguage);
+  const isSignedIn = useSelector(selectIsSignedIn);
   const isOnline = useSelector(selectIsOnline);
   const [updateMe] = useUpdateMeMutation();
 
   useEffect(() => {
-    if (isOnline && accountLanguage && accountLanguage !== language) updateMe({ language });
-  }, [accountLanguage, isOnline, language, updateMe]);
+    if (!language || !isSignedIn || !isOnline) return;
+    updateMe({ language }).then(({ error }) => {
+      if (!error) dispatch(languageSaved(language));
+    });
+  }, [dispatch, isOnline, isSignedIn, language, updateMe]);
 }

@@ -44,6 +44,7 @@ export function createDateFormatters(language, t, todayMs = Date.now()) {
     formatDate: (isoString) => formatPattern(isoString, 'd MMMM yyyy'),
     formatDayAndMonth: (isoString) => formatPattern(isoString, 'd MMMM'),
     formatDateTime: (isoString) => formatPattern(isoString, 'd MMM yyyy, HH:mm'),
+    formatZonedDateTime: (isoString) => formatPattern(isoString, 'd MMM yyyy, HH:mm (O)'),
     formatMonth: (isoString) => capitalizeText(formatPattern(isoString, 'LLLL yyyy')),
     formatMonthName: (isoString) => capitalizeText(formatPattern(isoString, 'LLLL')),
     formatDuration: (seconds) => formatDistanceStrict(0, seconds * 1000, { locale }),

@@ -1,7 +1,8 @@
 import { secondsInMinute } from 'date-fns/constants';
 
 /**
- * Translates an error from the base query into text for the user.
+ * Translates an error from the base query into text for the user. The key `<code>_<field>` words
+ * an error differently for one field.
  *
  * @param {import('i18next').TFunction} t
  * @param {{ code?: string, params?: object }} error
@@ -12,5 +13,8 @@ export function getErrorMessage(t, error) {
     return t('errors.rate_limited_minutes', { minuteCount });
   }
   // i18next mutates `replace` for a nested translation, and Redux has frozen error.params.
-  return t([`errors.${error.code}`, 'errors.unknown'], { replace: { ...error.params } });
+  return t([`errors.${error.code}`, 'errors.unknown'], {
+    replace: { ...error.params },
+    context: error.params?.field,
+  });
 }

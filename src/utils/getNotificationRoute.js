@@ -1,4 +1,5 @@
 const getTransferRoute = (transferId) => ['TransferDetail', { transferId }];
+const getOtcRoute = (otcRequestId) => ['OtcDetail', { otcRequestId }];
 const getVerificationRoute = () => ['Verification'];
 
 const ROUTES_BY_TYPE = {
@@ -7,7 +8,9 @@ const ROUTES_BY_TYPE = {
   transfer_received: getTransferRoute,
   kyc_approved: getVerificationRoute,
   kyc_rejected: getVerificationRoute,
-  otc_quoted: (otcRequestId) => ['OtcDetail', { otcRequestId }],
+  otc_quoted: getOtcRoute,
+  otc_declined: getOtcRoute,
+  otc_expired: getOtcRoute,
   interest_paid: (paymentId) => ['InterestPaymentDetail', { paymentId }],
 };
 

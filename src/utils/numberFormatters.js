@@ -5,6 +5,9 @@ const NO_BREAK_SPACE = '\u00A0';
 const MINUS_SIGN = '−';
 const SMALL_PRICE_LIMIT = 10;
 const SMALL_PRICE_DECIMALS = 4;
+const MARKET_PRICE_DIGITS = 4;
+// With this many, price × quantity gives any trade's total to within a cent.
+const TRADE_PRICE_DIGITS = 8;
 
 // Intl.NumberFormat on Hermes converts its input to a float, so decimal strings are formatted here.
 const CONVENTIONS = {
@@ -23,6 +26,13 @@ const CONVENTIONS = {
     addPercentSign: (number) => `${number}${NO_BREAK_SPACE}%`,
   },
 };
+
+/** Counts the decimals that keep `digitCount` significant digits, without adding trailing zeros. */
+function countPriceDecimals(value, digitCount) {
+  const price = new Big(value).prec(digitCount);
+  const minimumDecimals = price.lt(SMALL_PRICE_LIMIT) ? SMALL_PRICE_DECIMALS : AUD_DECIMALS;
+  return Math.max(minimumDecimals, price.toFixed().split('.')[1]?.length ?? 0);
+}
 
 function getSign(value, { isSigned = false } = {}) {
   if (value.lt(0)) return MINUS_SIGN;
@@ -62,12 +72,17 @@ export function createNumberFormatters(language) {
     return getSign(new Big(value), options) + conventions.addCurrencyCode(number, currency);
   }
 
-  /** Formats the price of one unit of an asset, in AUD or USDT. */
+  /** Formats the price at which one unit of an asset trades, in AUD or USDT. */
   function formatPrice(value, currency = 'AUD') {
-    const decimals = new Big(value).lt(SMALL_PRICE_LIMIT) ? SMALL_PRICE_DECIMALS : AUD_DECIMALS;
-    const number = formatNumber(value, decimals);
+    const number = formatNumber(value, countPriceDecimals(value, TRADE_PRICE_DIGITS));
     if (currency === 'AUD') return conventions.addDollarSign(number);
     return `${number}${NO_BREAK_SPACE}${currency}`;
+  }
+
+  /** Formats an AUD price that is only for information, more briefly than formatPrice. */
+  function formatMarketPrice(value) {
+    const decimals = countPriceDecimals(value, MARKET_PRICE_DIGITS);
+    return conventions.addDollarSign(formatNumber(value, decimals));
   }
 
   function formatPercent(value, { decimals = 2, isSigned } = {}) {
@@ -90,6 +105,7 @@ export function createNumberFormatters(language) {
     formatAud,
     formatAmount,
     formatPrice,
+    formatMarketPrice,
     formatPercent,
     formatAmountInput,
   };

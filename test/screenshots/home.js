@@ -43,3 +43,24 @@ test('home without data', async ({ app, server, t, captureScreen }) => {
   const screen = { user: await server.createUser(), name: 'home', path: '/', apiPath: '/home' };
   await captureQueryStates({ app, t, captureScreen }, screen);
 });
+
+test('home out of date', async ({ app, server, t, captureScreen }) => {
+  const user = await server.createUser({ balances: { AUD: '250' } });
+  await app.openAs(user);
+  await app.getText(t('home.activity.title')).waitFor();
+  await app.failRequests('/home');
+  await app.selectTab(t('common.tabs.Activity'));
+  await app.selectTab(t('common.tabs.Home'));
+  await app.getText(t('common.refreshFailed')).waitFor();
+  await captureScreen('home-stale');
+
+  const config = await user.get('/config');
+  await app.replaceResponse('/config', {
+    ...config,
+    app: { ...config.app, minimumVersion: '9.0.0' },
+  });
+  await app.setOnline(false);
+  await app.setOnline(true);
+  await app.getText(t('shell.update.title')).waitFor();
+  await captureScreen('shell-update-required');
+});

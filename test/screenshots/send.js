@@ -154,8 +154,4 @@ test('send to another user', async ({ app, server, t, captureScreen }) => {
 
   await app.pressButton(t('common.continue'));
   await captureScreen('send-confirm-local');
-
-  await app.openAs(user, '/send?handle=kofi&sendAud=50&expectedName=Kojo');
-  await waitForQuote(app);
-  await captureScreen('send-quote-handle-reassigned');
 });

@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { subDays } from 'date-fns/subDays';
 import { captureQueryStates } from '../browser/captureQueryStates';
@@ -115,4 +116,18 @@ test('vault rates', async ({ app, server, t, captureScreen }) => {
   await app.typeText(t('vault.rates.aprLabel'), '4.25');
   await app.pressButton(t('vault.rates.review'));
   await captureScreen('vault-rate-form-confirm');
+});
+
+test('vault with large balances', async ({ app, server, t, captureScreen }) => {
+  const balances = { USDT: '1234567.89', XRP: '12345.99', BTC: '0.00123456' };
+  const saver = await server.createUser({ balances });
+  for (const [asset, amount] of Object.entries(balances)) {
+    await saver.post('/vault/deposits', { asset, amount });
+  }
+  await server.setClock(addDays(Date.now(), 2));
+  await server.runJobs();
+
+  await app.openAs(saver, '/vault');
+  await app.getText(t('vault.positions.title')).waitFor();
+  await captureScreen('vault-tab-large-balances');
 });

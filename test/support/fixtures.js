@@ -32,6 +32,11 @@ export const SERVER_CONFIG = {
     maximumQuoteTtlSeconds: 300,
     requestTtlHours: 24,
   },
+  app: {
+    minimumVersion: '1.0.0',
+    appStoreUrl: 'https://apps.example.com/boab',
+    playStoreUrl: 'https://play.example.com/boab',
+  },
   legal: { austracRegistrationNumber: null, custodianName: null, insuranceStatement: null },
 };
 

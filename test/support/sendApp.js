@@ -1,6 +1,6 @@
 import { buildPage } from './fixtures';
 import { CORRIDORS, KENYAN_RECIPIENT, SENEGALESE_RECIPIENT } from './recipientFixtures';
-import { buildQuote, buildTransfer, PAYEE } from './sendFixtures';
+import { buildQuote, buildTransfer, LOCAL_TERMS, PAYEE } from './sendFixtures';
 import { advanceTime, createTestApp, flushUpdates, pressButton, typeText } from './testApp';
 
 const DEBOUNCE_DELAY_MS = 350;
@@ -26,6 +26,7 @@ export function createSendApp({ availableAud = '200.00', user } = {}) {
   api.onGet('/recipients').reply(200, buildPage(recipients));
   recipients.forEach((recipient) => api.onGet(`/recipients/${recipient.id}`).reply(200, recipient));
   api.onGet(`/payees/${PAYEE.handle}`).reply(200, PAYEE);
+  api.onGet(`/payees/${LOCAL_TERMS.toUserId}`).reply(200, PAYEE);
 
   function mockQuote(overrides) {
     api.onPost('/quotes').reply(201, buildQuote(overrides));

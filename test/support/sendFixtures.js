@@ -20,6 +20,7 @@ const KENYAN_TERMS = {
 /** Overrides that turn a quote or a transfer into one that pays PAYEE. */
 export const LOCAL_TERMS = {
   recipientId: null,
+  toUserId: 'user-2',
   recipient: {
     ...PAYEE,
     countryCode: 'AU',

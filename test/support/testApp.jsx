@@ -4,7 +4,6 @@ import { AppState } from 'react-native';
 import { createApp } from '../../src/App';
 import { SESSION_STORAGE_KEY } from '../../src/constants/storageKeys';
 import { createHttpClient } from '../../src/services/baseQuery';
-import { createStore } from '../../src/store/createStore';
 import { createFakeDeviceServices } from './fakeDeviceServices';
 import { APP_CONFIG, buildHome, buildUser, buildWallets, SERVER_CONFIG } from './fixtures';
 
@@ -83,8 +82,7 @@ export function createTestApp({ user: userOverrides = {}, balances, appState = '
 
   /** Performs a cold start on the screen `name`. Calling it after `screen.unmount()` is a restart. */
   async function open(name, params) {
-    const store = createStore({ httpClient, deviceServices: device });
-    App = createApp({ deviceServices: device, config: APP_CONFIG, store });
+    App = createApp({ deviceServices: device, config: APP_CONFIG, httpClient });
     render(
       <App
         initialNavigationState={createNavigationState({ name, params, isSignedIn: Boolean(user) })}

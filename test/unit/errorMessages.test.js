@@ -22,3 +22,12 @@ it.each([
 
   expect(getErrorMessage(t, error)).toContain(expectedText);
 });
+
+it.each([
+  ['sendAud', /^Le minimum est de 10,00\s\$/],
+  ['receiveAmount', /à recevoir est de 62,50\sGHS/],
+])('states the minimum in the currency of %s', (field, expectedPattern) => {
+  const params = { field, minimumAud: '10.00', receiveAmountLimit: '62.50', payoutCurrency: 'GHS' };
+
+  expect(getErrorMessage(t, { code: 'transfer_below_minimum', params })).toMatch(expectedPattern);
+});

@@ -79,3 +79,17 @@ describe('getInitials', () => {
     expect(getInitials(name)).toBe(expectedInitials);
   });
 });
+
+describe('prices', () => {
+  const { formatPrice, formatMarketPrice } = createNumberFormatters('en');
+
+  it.each([
+    ['0.005025', '$0.005025', '$0.005025'],
+    ['3.20961234', '$3.2096123', '$3.2096'],
+    ['1.5', '$1.5000', '$1.5000'],
+    ['752.2575', '$752.2575', '$752.26'],
+    ['100312.45678901', '$100,312.46', '$100,312.46'],
+  ])('show %s as %s in a trade and %s in Markets', (value, tradeText, marketText) => {
+    expect([formatPrice(value), formatMarketPrice(value)]).toEqual([tradeText, marketText]);
+  });
+});

@@ -6,7 +6,12 @@ const legal = {
   custodianName: 'Example Custody',
   insuranceStatement: null,
 };
-const { anonymousClient } = await startTestServer({ config: { legal } });
+const app = {
+  minimumVersion: '1.4.0',
+  appStoreUrl: 'https://apps.example.com/boab',
+  playStoreUrl: 'https://play.example.com/boab',
+};
+const { anonymousClient } = await startTestServer({ config: { app, legal } });
 
 it('publishes the fees, limits and spreads', async () => {
   const { body } = await anonymousClient.get('/config').expect(200);
@@ -23,4 +28,10 @@ it("publishes the deployment's legal statements", async () => {
   const { body } = await anonymousClient.get('/config').expect(200);
 
   expect(body.legal).toEqual(legal);
+});
+
+it('publishes the minimum app version and where to update', async () => {
+  const { body } = await anonymousClient.get('/config').expect(200);
+
+  expect(body.app).toEqual(app);
 });

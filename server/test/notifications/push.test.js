@@ -54,6 +54,15 @@ describe('push delivery', () => {
     ]);
   });
 
+  it("prefers the device's language to the account's", async () => {
+    const { user, token } = await createUserWithDevice({ language: 'en' });
+    await user.put('/me/push-token', { token, language: 'fr' }).expect(204);
+
+    await notifyUser(user);
+
+    expect(listMessages(token)).toMatchObject([{ title: 'Transfert versé' }]);
+  });
+
   it("uses the user's language", async () => {
     const { user, token } = await createUserWithDevice({ language: 'fr' });
 

@@ -1,5 +1,8 @@
+import { addHours } from 'date-fns/addHours';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { selectOtcQueueSummary } from '../../src/modules/trading/otc/repository.js';
+import { OTC_RULES } from '../../src/modules/trading/otc/rules.js';
+import { expireOverdueRequests } from '../../src/modules/trading/otc/service.js';
 import { createOtcRequest, getOtcRequest, quoteOtcRequest, sendOtcQuote } from '../support/otc.js';
 import { resetPrices } from '../support/prices.js';
 import { START_TIME, startIsolatedServer, startTestServer } from '../support/testServer.js';
@@ -159,5 +162,28 @@ describe('POST /operator/otc/{id}/decline', () => {
       action: 'otc_declined',
       details: { reason: 'No liquidity' },
     });
+  });
+});
+
+describe('a request that ends without the customer', () => {
+  const listNotifications = async () => (await client.get('/notifications').expect(200)).body.items;
+
+  it('notifies them when the desk declines it', async () => {
+    await declineRequest({}).expect(200);
+
+    expect(await listNotifications()).toMatchObject([
+      { type: 'otc_declined', resourceId: request.id },
+    ]);
+  });
+
+  it('notifies them once when it expires', async () => {
+    clock.freezeAt(addHours(clock.now(), OTC_RULES.requestTtlHours));
+
+    await expireOverdueRequests(context);
+    await expireOverdueRequests(context);
+
+    expect(await listNotifications()).toMatchObject([
+      { type: 'otc_expired', resourceId: request.id },
+    ]);
   });
 });

@@ -70,6 +70,18 @@ describe('POST /quotes', () => {
     expect(body).toMatchObject({ code, params: { field } });
   });
 
+  it.each([
+    ['100', { minimumAud: '10.00', receiveAmountLimit: '578' }],
+    ['9000000', { maximumAud: '10000.00', receiveAmountLimit: '828626' }],
+  ])(
+    'refuses a receive amount of %s with the limit in both currencies',
+    async (receiveAmount, limits) => {
+      const { body } = await requestQuote(await createApprovedUser(), { receiveAmount });
+
+      expect(body.params).toMatchObject({ ...limits, payoutCurrency: 'KES' });
+    },
+  );
+
   it.each(['10.00', '10000.00'])('accepts AUD %s', async (sendAud) => {
     const quote = await createQuote(await createApprovedUser(), { sendAud });
 

@@ -1,7 +1,10 @@
 import { describe, expect, it, vi } from 'vitest';
 import { updateActivityStatus } from '../../src/modules/core/activity/repository.js';
 import { recordActivities } from '../../src/modules/core/activity/service.js';
-import { generateStatementCsv, STATEMENT_BATCH_SIZE } from '../../src/modules/views/statements/service.js';
+import {
+  generateStatementCsv,
+  STATEMENT_BATCH_SIZE,
+} from '../../src/modules/views/statements/service.js';
 import { Big } from '../../src/utils/amounts.js';
 import { buildActivity } from '../support/activities.js';
 import { startTestServer } from '../support/testServer.js';
@@ -92,6 +95,30 @@ describe('the rows of a statement', () => {
     ]);
   });
 
+  it('count no fee for a refunded transfer', async () => {
+    const user = await createApprovedUser({ balances: { AUD: '200' } });
+    await sendTransfer(user, { sendAud: '100' });
+    gateways.payout.setOutcome('failed');
+    await runJobs();
+
+    const records = await getRecords(user);
+
+    expect(records.map((record) => record['Transfer fee included (AUD)'])).toEqual(['', '']);
+  });
+
+  it.each([
+    ['en', 'fr-FR', 'Recharge par carte'],
+    ['fr', 'en', 'Card top-up'],
+    ['fr', '*', 'Recharge par carte'],
+    ['fr', 'de', 'Recharge par carte'],
+  ])('of a %s account read with Accept-Language %s say "%s"', async (language, header, label) => {
+    const user = await createUserWithEvents([{}], { language });
+
+    const { text } = await user.get('/statements/2026').set('Accept-Language', header);
+
+    expect(text).toContain(label);
+  });
+
   it('put a refund in the year when the money came back', async () => {
     const user = await createApprovedUser({ balances: { AUD: '200' } });
     const { reference } = await sendTransfer(user, { sendAud: '100' });
@@ -132,9 +159,10 @@ describe('the rows of a statement', () => {
     ],
   ])('show %s with "%s" in and "%s" out (case %#)', async (type, amountIn, amountOut, event) => {
     const user = await createUserWithEvents([event]);
+    const valueAud = amountIn || amountOut ? '100.00' : '';
 
     expect(await getRecords(user)).toMatchObject([
-      { Type: type, 'Amount in': amountIn, 'Amount out': amountOut, 'Value (AUD)': '100.00' },
+      { Type: type, 'Amount in': amountIn, 'Amount out': amountOut, 'Value (AUD)': valueAud },
     ]);
   });
 
@@ -215,7 +243,10 @@ describe('a statement file', () => {
   it('reads a batch only when the previous one has been consumed', async () => {
     const user = await createUserWithEvents(Array(3 * STATEMENT_BATCH_SIZE).fill({}));
     const query = vi.fn((statement) => context.db.query(statement));
-    const chunks = generateStatementCsv({ db: { query } }, { user, financialYear: 2026 });
+    const chunks = generateStatementCsv(
+      { db: { query } },
+      { userId: user.id, language: 'en', financialYear: 2026 },
+    );
 
     await chunks.next();
     const { value: firstBatch } = await chunks.next();

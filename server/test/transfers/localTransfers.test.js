@@ -1,6 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { startTestServer } from '../support/testServer.js';
-import { confirmQuote, createQuote, createRecipient, getTransfer, listStatuses, sendTransfer } from '../support/transfers.js';
+import {
+  confirmQuote,
+  createQuote,
+  createRecipient,
+  getTransfer,
+  listStatuses,
+  sendTransfer,
+} from '../support/transfers.js';
 import { getAvailableBalance } from '../support/wallets.js';
 
 const { gateways, createApprovedUser, createOperator, runJobs } = await startTestServer();
@@ -73,6 +80,16 @@ describe('a transfer to another user', () => {
     ]);
   });
 
+  it('can be repeated by user ID after someone else takes the handle', async () => {
+    const { sender, payee, transfer } = await sendToPayee('100');
+    await payee.patch('/me', { handle: 'kofi_moved' }).expect(200);
+    await createApprovedUser({ handle: payee.handle, legalName: 'Kofi Mutua' });
+
+    const quote = await createQuote(sender, { handle: transfer.toUserId, sendAud: '100' });
+
+    expect(quote.recipient.handle).toBe('kofi_moved');
+  });
+
   it('is refused if the payee closed their account after the quote', async () => {
     const { sender, payee } = await createParties();
     const quote = await createQuote(sender, { handle: payee.handle, sendAud: '100' });
@@ -96,6 +113,20 @@ describe('a flagged transfer to another user', () => {
     await releaseTransfer(transfer);
 
     expect(await getAvailableBalance(payee, 'AUD')).toBe('9897.00');
+  });
+
+  it('is listed and paged by when it arrived', async () => {
+    const { payee, transfer } = await sendToPayee('10000');
+    const otherSender = await createApprovedUser({ balances: { AUD: '100' } });
+    const laterTransfer = await sendTransfer(otherSender, { handle: payee.handle, sendAud: '100' });
+    await releaseTransfer(transfer);
+
+    const url = '/transfers?direction=in&limit=1';
+    const { body: firstPage } = await payee.get(url);
+    const { body: secondPage } = await payee.get(`${url}&cursor=${firstPage.nextCursor}`);
+
+    expect(firstPage.items).toMatchObject([{ id: transfer.id }]);
+    expect(secondPage.items).toMatchObject([{ id: laterTransfer.id }]);
   });
 
   it('shows the payee nothing of the review', async () => {

@@ -10,7 +10,7 @@ import { IconCircle } from '../graphics/IconCircle';
 import { Text } from '../text/Text';
 
 /** Offers push notifications while the system can still prompt for the permission. */
-export function PushPermissionCard() {
+export function PushPermissionCard({ title, message }) {
   const { t } = useTranslation();
   const { isPushEnabled } = useCurrentUser();
   const { permission, enablePush } = usePushRegistration();
@@ -29,9 +29,9 @@ export function PushPermissionCard() {
       <View className="flex-row items-center gap-3">
         <IconCircle tone="positive" icon="notifications-outline" />
         <View className="flex-1 gap-0.5">
-          <Text variant="row">{t('notifications.permission.title')}</Text>
+          <Text variant="row">{title ?? t('notifications.permission.title')}</Text>
           <Text variant="caption" color="textSecondary">
-            {t('notifications.permission.message')}
+            {message ?? t('notifications.permission.message')}
           </Text>
         </View>
       </View>

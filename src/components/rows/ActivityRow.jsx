@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ASSETS } from '../../constants/currencies';
+import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AssetIcon } from '../graphics/AssetIcon';
 import { Avatar } from '../graphics/Avatar';
@@ -40,7 +41,7 @@ function ActivityIcon({ activity }) {
 }
 
 /** A vault move or a reversed payment leaves the user's total unchanged, so it has no sign. */
-function describeAmount({ type, direction, status, amount, currency }, { formatAmount }) {
+function describeAmount({ type, direction, status, amount, currency }, formatAmount) {
   if (REVERSED_STATUSES.includes(status))
     return { text: formatAmount(amount, currency), color: 'textSecondary' };
   if (type === 'vault') return { text: formatAmount(amount, currency), color: 'text' };
@@ -49,10 +50,10 @@ function describeAmount({ type, direction, status, amount, currency }, { formatA
   return { text: formatAmount(amount, currency, { isSigned: true }), color };
 }
 
-function formatCounterAmount({ currency, counterAmount, counterCurrency, valueAud }, formatters) {
+function formatCounterAmount({ currency, counterAmount, counterCurrency, valueAud }, formatAmount) {
   if (counterAmount && counterCurrency !== currency)
-    return formatters.formatAmount(counterAmount, counterCurrency);
-  return currency === 'AUD' ? null : formatters.formatAud(valueAud);
+    return formatAmount(counterAmount, counterCurrency);
+  return currency === 'AUD' ? null : formatAmount(valueAud, 'AUD');
 }
 
 function getStatusLabel({ type, direction, status }, t) {
@@ -66,10 +67,11 @@ export function ActivityRow({ activity, isDateHidden }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatters = useFormatters();
+  const formatBalance = useBalanceFormatter();
   const { type, direction, status, currency, counterpartyName, createdAt } = activity;
 
   const detailRoute = DETAIL_ROUTES[type]?.(activity);
-  const amount = describeAmount(activity, formatters);
+  const amount = describeAmount(activity, formatBalance);
   const timestamp = isDateHidden
     ? formatters.formatTime(createdAt)
     : formatters.formatShortTimestamp(createdAt);
@@ -89,7 +91,7 @@ export function ActivityRow({ activity, isDateHidden }) {
       value={amount.text}
       valueColor={amount.color}
       valueCaption={
-        REVERSED_STATUSES.includes(status) ? null : formatCounterAmount(activity, formatters)
+        REVERSED_STATUSES.includes(status) ? null : formatCounterAmount(activity, formatBalance)
       }
       onPress={detailRoute && (() => navigation.navigate(...detailRoute))}
     />

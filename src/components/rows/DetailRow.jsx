@@ -12,7 +12,7 @@ export function DetailRow({ label, value, valueColor, icon }) {
         {label}
       </Text>
       <View className="ml-auto max-w-full flex-row items-center gap-1.5">
-        <Text variant="row" color={valueColor} className="shrink text-right">
+        <Text variant="row" color={valueColor} className="min-w-0 shrink text-right">
           {value}
         </Text>
         {icon ? <Icon name={icon} size={17} color="positive" /> : null}

@@ -6,7 +6,7 @@ import { Text } from '../text/Text';
 const MINIMUM_LABEL_WIDTH = 68;
 
 /** Puts `value` at the right of `label`, or under it when it would leave the label too little room. */
-function RowLine({ variant, label, labelColor, labelLineLimit, value, valueColor }) {
+function RowLine({ variant, label, labelColor, labelLineLimit, isLabelAmount, value, valueColor }) {
   const { fontScale } = useWindowDimensions();
   const isNarrowScreen = useIsNarrowScreen();
   if (!label && !value) return null;
@@ -17,8 +17,8 @@ function RowLine({ variant, label, labelColor, labelLineLimit, value, valueColor
         variant={variant}
         color={labelColor}
         numberOfLines={labelLineLimit}
-        className="grow"
-        style={{ width: MINIMUM_LABEL_WIDTH * fontScale }}
+        className="max-w-full grow"
+        style={isLabelAmount ? undefined : { width: MINIMUM_LABEL_WIDTH * fontScale }}
       >
         {label}
       </Text>
@@ -36,13 +36,17 @@ function RowLine({ variant, label, labelColor, labelLineLimit, value, valueColor
   );
 }
 
-/** A row of a list or menu. `leading` and `trailing` are elements at its left and right edges. */
+/**
+ * A row of a list or menu. `leading` and `trailing` are elements at its left and right edges. With
+ * `isSubtitleAmount`, `valueCaption` moves down rather than making the subtitle wrap.
+ */
 export function ListRow({
   leading,
   title,
   titleColor,
   subtitle,
   subtitleColor = 'textSecondary',
+  isSubtitleAmount,
   value,
   valueColor,
   valueCaption,
@@ -71,6 +75,7 @@ export function ListRow({
           variant="caption"
           label={subtitle}
           labelColor={subtitleColor}
+          isLabelAmount={isSubtitleAmount}
           value={valueCaption}
           valueColor={valueCaptionColor}
         />

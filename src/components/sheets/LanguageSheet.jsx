@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { LANGUAGE_NAMES } from '../../constants/languages';
-import { preferencesChanged } from '../../features/preferencesSlice';
+import { languageChosen } from '../../features/preferencesSlice';
 import { OptionSheet } from './OptionSheet';
 
 const OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }));
@@ -16,7 +16,7 @@ export function LanguageSheet({ isVisible, onClose }) {
       title={t('common.language')}
       options={OPTIONS}
       value={i18n.language}
-      onChange={(language) => dispatch(preferencesChanged({ language }))}
+      onChange={(language) => dispatch(languageChosen(language))}
       onClose={onClose}
     />
   );

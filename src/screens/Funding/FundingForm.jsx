@@ -12,6 +12,7 @@ import { FooterHint } from '../../components/forms/FooterHint';
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { useAmountField } from '../../hooks/useAmountField';
+import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { createFundingRequest } from '../../services/fundingsApi';
@@ -28,7 +29,8 @@ function isWithinLimits(amountAud, { minimumAud, maximumAud }) {
 export function FundingForm({ limits, balanceAud, initialAmountAud, returnTo }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAud, formatAmountInput } = useFormatters();
+  const { formatAmountInput } = useFormatters();
+  const formatBalance = useBalanceFormatter();
   const openCheckout = useOpenCheckout();
   const { submit, isSubmitting, errorMessage, disabledReason } = useMoneyAction();
   const { control } = useForm({
@@ -69,7 +71,7 @@ export function FundingForm({ limits, balanceAud, initialAmountAud, returnTo }) 
           autoFocus
           amount={amount}
           label={t('funding.form.amount')}
-          hint={t('funding.form.balance', { balanceAud })}
+          hint={t('funding.form.balance', { balance: formatBalance(balanceAud, 'AUD') })}
         />
       </Card>
       <View className="flex-row flex-wrap gap-2">
@@ -87,7 +89,7 @@ export function FundingForm({ limits, balanceAud, initialAmountAud, returnTo }) 
         <DetailRow label={t('funding.fee')} value={t('funding.noFee')} />
         <DetailRow
           label={t('funding.form.newBalance')}
-          value={formatAud(new Big(balanceAud).plus(isAmountValid ? amount.value : 0))}
+          value={formatBalance(new Big(balanceAud).plus(isAmountValid ? amount.value : 0), 'AUD')}
         />
       </Card>
       <Notice tone="positive" icon="lock-closed-outline" message={t('funding.form.security')} />

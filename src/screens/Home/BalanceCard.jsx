@@ -11,8 +11,7 @@ import { Flag } from '../../components/graphics/Flag';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Text } from '../../components/text/Text';
 import { preferencesChanged, selectIsBalanceHidden } from '../../features/preferencesSlice';
-import { useBalanceMask } from '../../hooks/useBalanceMask';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
 function SecondaryAmount({ label, amount }) {
@@ -32,12 +31,10 @@ export function BalanceCard({ home: { audAvailable, audLocked, totalValueAud } }
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const { formatAud } = useFormatters();
   const isHidden = useSelector(selectIsBalanceHidden);
   // With icons, the two buttons do not fit side by side on a narrow screen.
   const hasButtonIcons = !useIsNarrowScreen();
-  const maskBalance = useBalanceMask();
-  const formatBalance = (amount) => maskBalance(formatAud(amount));
+  const formatBalance = useBalanceFormatter();
 
   return (
     <Card className="gap-1">
@@ -54,14 +51,17 @@ export function BalanceCard({ home: { audAvailable, audLocked, totalValueAud } }
           className="-m-3"
         />
       </View>
-      <AmountText isFractionMuted text={formatBalance(audAvailable)} />
+      <AmountText isFractionMuted text={formatBalance(audAvailable, 'AUD')} />
       <View className="mb-3 flex-row flex-wrap gap-x-4">
         <SecondaryAmount
           label={t('home.balance.totalAssets')}
-          amount={formatBalance(totalValueAud)}
+          amount={formatBalance(totalValueAud, 'AUD')}
         />
         {new Big(audLocked).gt(0) ? (
-          <SecondaryAmount label={t('home.balance.inTransit')} amount={formatBalance(audLocked)} />
+          <SecondaryAmount
+            label={t('home.balance.inTransit')}
+            amount={formatBalance(audLocked, 'AUD')}
+          />
         ) : null}
       </View>
       <ButtonRow>

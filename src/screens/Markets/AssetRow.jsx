@@ -34,14 +34,14 @@ export function AssetRow({ asset }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const { formatPrice, formatPercent } = useFormatters();
+  const { formatMarketPrice, formatPercent } = useFormatters();
   const price = usePrice(asset);
 
   const { name } = ASSETS[asset];
   const icon = <AssetIcon asset={asset} size={40} />;
   if (!price) return <ListRow leading={icon} title={name} subtitle={t('markets.noPrice.title')} />;
 
-  const priceText = formatPrice(price.aud);
+  const priceText = formatMarketPrice(price.aud);
   const changeText = price.isPaused
     ? t('markets.paused')
     : formatPercent(price.change24hPct, { isSigned: true });

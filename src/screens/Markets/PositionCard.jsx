@@ -21,7 +21,7 @@ function getMissingHoldingKey({ currentData, error }) {
 
 export function PositionCard({ asset }) {
   const { t } = useTranslation();
-  const { formatAmount, formatAud, formatPercent, formatPrice } = useFormatters();
+  const { formatAmount, formatAud, formatPercent, formatMarketPrice } = useFormatters();
   const maskBalance = useBalanceMask();
   const isNarrowScreen = useIsNarrowScreen();
   const { spreadBps } = usePrice(asset);
@@ -52,7 +52,7 @@ export function PositionCard({ asset }) {
             />
             <DetailRow
               label={t('markets.position.averageBuyPrice')}
-              value={formatPrice(averageBuyPriceAud)}
+              value={formatMarketPrice(averageBuyPriceAud)}
             />
           </>
         ) : null}

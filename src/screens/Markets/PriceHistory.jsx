@@ -22,11 +22,11 @@ const HISTORY_POLLING_INTERVAL_MS = 60_000;
 const SIGNS = { '-1': '−', 0: '', 1: '+' };
 
 function PriceHeadline({ asset, aud, openingAud, timestamp, period }) {
-  const { formatAud, formatPrice } = useFormatters();
+  const { formatAud, formatMarketPrice } = useFormatters();
   const { changeAud, changePct } = calculateChange(openingAud, aud);
   const magnitude = changeAud.abs();
   const isUnderOneDollar = magnitude.gt(0) && magnitude.lt(1);
-  const formatMagnitude = isUnderOneDollar ? formatPrice : formatAud;
+  const formatMagnitude = isUnderOneDollar ? formatMarketPrice : formatAud;
   const amountText = SIGNS[changeAud.cmp(0)] + formatMagnitude(magnitude);
 
   return (
@@ -37,7 +37,7 @@ function PriceHeadline({ asset, aud, openingAud, timestamp, period }) {
           {timestamp ?? `${asset} / AUD`}
         </Text>
       </View>
-      <AmountText isFractionMuted isNumeric size={38} text={formatPrice(aud)} />
+      <AmountText isFractionMuted isNumeric size={38} text={formatMarketPrice(aud)} />
       <ChangeLine amountText={amountText} changePct={changePct} period={period} />
     </View>
   );
@@ -63,7 +63,7 @@ function ChartPlaceholder({ historyQuery: { currentData, error, refetch } }) {
 /** The price of `asset` above its chart. While the chart is scrubbed, it shows that point's price. */
 export function PriceHistory({ asset }) {
   const { t } = useTranslation();
-  const { formatPrice, formatRelativeDateTime } = useFormatters();
+  const { formatMarketPrice, formatRelativeDateTime } = useFormatters();
   const [range, setRange] = useState(RANGES[0]);
   const [scrubbedPoint, setScrubbedPoint] = useState(null);
   const { aud, sparkline } = usePrice(asset);
@@ -96,8 +96,8 @@ export function PriceHistory({ asset }) {
             color={getChangeColor(calculateChange(openingAud, aud).changeAud)}
             label={t('markets.chart.label', {
               period,
-              opening: formatPrice(openingAud),
-              closing: formatPrice(aud),
+              opening: formatMarketPrice(openingAud),
+              closing: formatMarketPrice(aud),
             })}
             onScrub={setScrubbedPoint}
           />

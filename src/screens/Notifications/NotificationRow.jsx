@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 import { IconCircle } from '../../components/graphics/IconCircle';
 import { Text } from '../../components/text/Text';
+import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getNotificationRoute } from '../../utils/getNotificationRoute';
 
@@ -12,15 +13,18 @@ const ICONS = {
   kyc_approved: { icon: 'shield-checkmark-outline', tone: 'positive' },
   kyc_rejected: { icon: 'alert-circle-outline', tone: 'negative' },
   otc_quoted: { icon: 'pricetag-outline', tone: 'warning' },
+  otc_declined: { icon: 'close', tone: 'negative' },
+  otc_expired: { icon: 'time-outline', tone: 'warning' },
   interest_paid: { icon: 'sparkles-outline', tone: 'positive' },
 };
 
 /** @param {{ notification: import('../../services/notificationsApi').Notification }} props */
 export function NotificationRow({ notification }) {
   const navigation = useNavigation();
-  const { formatAmount, formatShortTimestamp } = useFormatters();
+  const { formatShortTimestamp } = useFormatters();
+  const formatBalance = useBalanceFormatter();
   const { type, title, body, counterpartyName, amount, currency, createdAt } = notification;
-  const summary = [amount && formatAmount(amount, currency), counterpartyName]
+  const summary = [amount && formatBalance(amount, currency), counterpartyName]
     .filter(Boolean)
     .join(' · ');
 

@@ -15,6 +15,7 @@ import { Screen } from '../../components/layout/Screen';
 import { SelectField } from '../../components/forms/SelectField';
 import { ASSET_CODES, ASSETS } from '../../constants/currencies';
 import { useAmountField } from '../../hooks/useAmountField';
+import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useCustomerDisabledReason } from '../../hooks/useCustomerDisabledReason';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useFormErrors } from '../../hooks/useFormErrors';
@@ -41,8 +42,8 @@ function useDefaultValues({ amount, ...selection } = {}) {
 export function OtcForm({ config, balances, params }) {
   const { thresholdAud } = config.otc;
   const { t } = useTranslation();
+  const formatBalance = useBalanceFormatter();
   const navigation = useNavigation();
-  const { formatAmount } = useFormatters();
   const customerDisabledReason = useCustomerDisabledReason();
   const { submit, isSubmitting } = useMoneyAction();
 
@@ -93,7 +94,7 @@ export function OtcForm({ config, balances, params }) {
         <ReferencePriceRow asset={base} />
         <DetailRow
           label={t('otc.form.available')}
-          value={formatAmount(balances[paymentCurrency], paymentCurrency)}
+          value={formatBalance(balances[paymentCurrency], paymentCurrency)}
         />
       </Card>
       {side === 'buy' ? <CustodyNotice /> : null}

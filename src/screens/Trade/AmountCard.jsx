@@ -5,12 +5,14 @@ import { Card } from '../../components/layout/Card';
 import { CurrencyPill } from '../../components/forms/CurrencyPill';
 import { DetailRow } from '../../components/rows/DetailRow';
 import { Divider } from '../../components/layout/Divider';
+import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getLegAmount, getOtherLeg, getPaidLeg } from '../../utils/tradeOrder';
 
 export function AmountCard({ form: { selection, amount, switchInputLeg }, tradeQuote, balances }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
+  const formatBalance = useBalanceFormatter();
 
   const paidLeg = getPaidLeg(selection.side);
   const paidCurrency = selection[paidLeg];
@@ -26,7 +28,7 @@ export function AmountCard({ form: { selection, amount, switchInputLeg }, tradeQ
           amount={amount}
           label={getLegLabel(selection.inputLeg)}
           hint={t('trade.available', {
-            amount: formatAmount(balances[paidCurrency], paidCurrency),
+            amount: formatBalance(balances[paidCurrency], paidCurrency),
           })}
           trailing={
             <CurrencyPill

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { useIsExpired } from '../../hooks/useDeadline';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { buildTradeRequest, waitForTradeQuote } from '../../services/tradesApi';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { getTicketTitle } from './getTicketTitle';
+
+const EXPIRY_NOTICE_MS = 8000;
 
 /** Executes the memoised `order` at the displayed price, and passes the trade to `onTraded`. */
 export function useTradeConfirmation(order, onTraded) {
@@ -13,12 +16,19 @@ export function useTradeConfirmation(order, onTraded) {
   const { submit, isSubmitting } = useMoneyAction();
   const [isAwaitingQuote, setIsAwaitingQuote] = useState(false);
   const [failure, setFailure] = useState(null);
+  const isFailureOutdated = useIsExpired(failure?.deadlineMs);
+
+  function showError(error) {
+    // An expired quote is replaced at once, so its notice must not stay beside the live one.
+    const deadlineMs = error.code === 'quote_expired' ? Date.now() + EXPIRY_NOTICE_MS : undefined;
+    setFailure({ order, message: getErrorMessage(t, error), deadlineMs });
+  }
 
   const submitQuote = ({ id }) =>
     submit(buildTradeRequest(id), {
       promptMessage: getTicketTitle(t, order),
       navigate: onTraded,
-      onError: (error) => setFailure({ order, message: getErrorMessage(t, error) }),
+      onError: showError,
     });
 
   async function confirmTrade(displayedPrice) {
@@ -38,6 +48,6 @@ export function useTradeConfirmation(order, onTraded) {
     confirmTrade,
     isAwaitingQuote,
     isSubmitting,
-    failureMessage: failure?.order === order ? failure.message : null,
+    failureMessage: failure?.order === order && !isFailureOutdated ? failure.message : null,
   };
 }

@@ -7,7 +7,7 @@ import { ListRow } from '../../components/rows/ListRow';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { Text } from '../../components/text/Text';
 import { ASSETS } from '../../constants/currencies';
-import { useBalanceMask } from '../../hooks/useBalanceMask';
+import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { abbreviateAmount } from './abbreviateAmount';
 
@@ -25,11 +25,11 @@ function comparePositions(first, second) {
 function PositionRow({ position }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAmount, formatPercent } = useFormatters();
-  const maskBalance = useBalanceMask();
+  const { formatPercent } = useFormatters();
+  const formatBalance = useBalanceFormatter();
   const { asset, balance, aprPct, accruedThisMonth } = position;
   const formatShortAmount = (value, options) =>
-    maskBalance(formatAmount(abbreviateAmount(value), asset, options));
+    formatBalance(abbreviateAmount(value), asset, options);
   const hasInterest = new Big(accruedThisMonth).gt(0);
 
   return (
@@ -37,6 +37,7 @@ function PositionRow({ position }) {
       leading={<AssetIcon asset={asset} size={40} />}
       title={ASSETS[asset].name}
       subtitle={hasBalance(position) ? formatShortAmount(balance) : t('vault.positions.empty')}
+      isSubtitleAmount
       value={t('vault.apr', { rate: formatPercent(aprPct) })}
       valueColor={new Big(aprPct).gt(0) ? 'positive' : 'textSecondary'}
       valueCaption={hasInterest ? formatShortAmount(accruedThisMonth, { isSigned: true }) : null}

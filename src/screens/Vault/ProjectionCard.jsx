@@ -5,6 +5,7 @@ import { Card } from '../../components/layout/Card';
 import { DetailRow } from '../../components/rows/DetailRow';
 import { Divider } from '../../components/layout/Divider';
 import { Text } from '../../components/text/Text';
+import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePrice, usePricePolling } from '../../hooks/usePrices';
 
@@ -19,6 +20,7 @@ function projectMonthlyInterest(balance, aprPct) {
 export function ProjectionCard({ asset, balance, aprPct, nextPaymentDate }) {
   const { t } = useTranslation();
   const { formatAmount, formatDayAndMonth, formatPercent } = useFormatters();
+  const formatBalance = useBalanceFormatter();
   usePricePolling();
   const price = usePrice(asset);
   const interest = projectMonthlyInterest(balance, aprPct);
@@ -45,7 +47,7 @@ export function ProjectionCard({ asset, balance, aprPct, nextPaymentDate }) {
         label={t('vault.form.rate')}
         value={t('vault.apr', { rate: formatPercent(aprPct) })}
       />
-      <DetailRow label={t('vault.form.balanceAfter')} value={formatAmount(balance, asset)} />
+      <DetailRow label={t('vault.form.balanceAfter')} value={formatBalance(balance, asset)} />
       <DetailRow label={t('vault.nextPayment')} value={formatDayAndMonth(nextPaymentDate)} />
     </Card>
   );

@@ -9,6 +9,7 @@ import { LinkCard } from '../../components/layout/LinkCard';
 import { Screen } from '../../components/layout/Screen';
 import { SegmentedControl } from '../../components/buttons/SegmentedControl';
 import { ASSETS } from '../../constants/currencies';
+import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AssetSelector } from './AssetSelector';
 import { ProjectionCard } from './ProjectionCard';
@@ -30,13 +31,14 @@ function BuyAssetCard({ asset }) {
 
 export function VaultMoveForm({ vault, walletBalances, params }) {
   const { t } = useTranslation();
-  const { formatAmount, formatAmountInput } = useFormatters();
+  const { formatAmountInput } = useFormatters();
+  const formatBalance = useBalanceFormatter();
   const form = useVaultMoveForm({ vault, walletBalances, params });
   const { direction, asset, amount, sourceBalances, hasBalance, changeSelection } = form;
 
   const balance = sourceBalances[asset];
   const balanceMessage = t(`vault.${direction}.available`, {
-    amount: formatAmount(balance, asset),
+    amount: formatBalance(balance, asset),
   });
 
   return (

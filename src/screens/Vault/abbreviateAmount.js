@@ -1,9 +1,10 @@
 import Big from 'big.js';
 
 const SIGNIFICANT_DIGITS = 5;
+const MINIMUM_DECIMALS = 2;
 
-/** Drops the decimals after five significant digits, so that two amounts fit in one list row. */
+/** Keeps five significant digits and at least two decimals, so that two amounts fit in one row. */
 export function abbreviateAmount(value) {
   const amount = new Big(value);
-  return amount.round(Math.max(0, SIGNIFICANT_DIGITS - 1 - amount.e), Big.roundDown);
+  return amount.round(Math.max(MINIMUM_DECIMALS, SIGNIFICANT_DIGITS - 1 - amount.e), Big.roundDown);
 }

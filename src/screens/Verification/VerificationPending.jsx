@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { PushPermissionCard } from '../../components/feedback/PushPermissionCard';
 import { Screen } from '../../components/layout/Screen';
 import { useGetKycQuery } from '../../services/kycApi';
 import { SubmissionSummary } from './SubmissionSummary';
@@ -26,6 +27,10 @@ export function VerificationPending() {
         icon="hourglass-outline"
         title={t('verification.pending.title')}
         message={t('verification.pending.message')}
+      />
+      <PushPermissionCard
+        title={t('verification.pending.pushTitle')}
+        message={t('verification.pending.pushMessage')}
       />
       <SubmissionSummary kycQuery={kycQuery} />
     </Screen>

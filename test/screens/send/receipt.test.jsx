@@ -23,7 +23,7 @@ describe('Transfer receipt', () => {
       expect.arrayContaining([
         'Amina Okello',
         'Grace Wanjiru',
-        '10 Jan 2027, 09:41',
+        '10 Jan 2027, 09:41 (GMT+11)',
         '$100.00',
         '$4.00',
         '1 AUD = 83.725 KES',
@@ -38,6 +38,12 @@ describe('Transfer receipt', () => {
     expect(html).toContain('Reçu de transfert');
     expect(html).toContain('8 038 KES');
     expect(html).toContain('10 janv. 2027');
+  });
+
+  it("has the provider's reference", async () => {
+    const { html } = await shareReceipt({ ...PAID_OUT, payoutRef: 'QK71XW90' });
+
+    expect(html).toContain('<td>QK71XW90</td>');
   });
 
   it('escapes markup in a name', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildApiError } from '../../support/fixtures';
+import { KENYAN_RECIPIENT } from '../../support/recipientFixtures';
 import { createSendApp, openTransfer } from '../../support/sendApp';
 import {
   buildReceivedTransfer,
@@ -142,7 +143,7 @@ describe('Transfer detail', () => {
 describe('Send again', () => {
   it.each([
     ['recipient', {}, { recipientId: 'recipient-1' }],
-    ['handle', LOCAL_TERMS, { handle: 'kofi' }],
+    ['user', LOCAL_TERMS, { handle: LOCAL_TERMS.toUserId }],
   ])('quotes the same amount to the same %s', async (_type, transfer, expectedDestination) => {
     const app = await openTransfer(transfer);
 
@@ -150,16 +151,22 @@ describe('Send again', () => {
 
     const [{ body }] = app.listRequests('post', '/quotes');
     expect(body).toEqual({ ...expectedDestination, sendAud: '100' });
+    expect(screen.queryByText(/has changed since/)).not.toBeOnTheScreen();
   });
 
-  it('warns when the handle now has another name', async () => {
-    const app = await openTransfer(LOCAL_TERMS);
-    app.api.onGet('/payees/kofi').reply(200, { handle: 'kofi', name: 'Jordan T.' });
+  it.each([{ name: 'Peter Otieno' }, { accountNumber: '+254722000111' }])(
+    'warns when the recipient was edited to %j',
+    async (changes) => {
+      const app = await openTransfer();
+      app.api.onGet('/recipients/recipient-1').reply(200, { ...KENYAN_RECIPIENT, ...changes });
 
-    await pressButton('Send again');
+      await pressButton('Send again');
 
-    expect(screen.getByText(/The name on this handle has changed/)).toBeOnTheScreen();
-  });
+      expect(
+        screen.getByText(/has changed since your transfer to Grace Wanjiru/),
+      ).toBeOnTheScreen();
+    },
+  );
 
   it.each([
     ['a closing withdrawal', { recipientId: null, quoteId: null }],

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildApiError } from '../../support/fixtures';
-import { flushUpdates, pressButton } from '../../support/testApp';
+import { advanceTime, flushUpdates, pressButton } from '../../support/testApp';
 import { createTradeApp, getConfirmButton, waitForQuote } from '../../support/tradeApp';
 
 let app;
@@ -91,6 +91,16 @@ describe('Trade ticket confirmation', () => {
     await flushUpdates();
 
     expect(app.listConfirmedQuoteIds()).toEqual(['quote-1']);
+  });
+
+  it('removes "Quote expired" while a new quote is live', async () => {
+    app.api.onPost('/trades').reply(409, buildApiError('quote_expired'));
+    await pressButton('Confirm');
+
+    await advanceTime(9000);
+
+    expect(screen.queryByText('Quote expired')).not.toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
   });
 
   it('shows "Quote expired" and waits for a new confirmation of the next quote', async () => {

@@ -38,13 +38,13 @@ describe('Vault', () => {
     expect(screen.getByText('+0.00000009 ETH')).toBeOnTheScreen();
   });
 
-  it('masks the balances and accruals while balances are hidden', async () => {
+  it('masks the balances, accruals and payments while balances are hidden', async () => {
     await app.open('Home');
     await pressButton(/^Hide balance/);
 
     await pressControl('tab', 'Vault');
 
-    expect(screen.getAllByText('••••••')).toHaveLength(4);
+    expect(screen.getAllByText('••••••')).toHaveLength(6);
   });
 
   it('opens a deposit of the tapped asset', async () => {

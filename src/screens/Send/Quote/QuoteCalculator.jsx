@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/layout/Card';
 import { CurrencyPill } from '../../../components/forms/CurrencyPill';
 import { Divider } from '../../../components/layout/Divider';
+import { useBalanceFormatter } from '../../../hooks/useBalanceMask';
 import { useTransferFormatters } from '../../../hooks/useTransferFormatters';
 import { getFirstName } from '../../../utils/names';
 import { PriceRows } from '../PriceRows';
@@ -11,6 +12,7 @@ import { QuoteAmountInput } from './QuoteAmountInput';
 export function QuoteCalculator({ draft, recipient, availableAud, autoFocus }) {
   const { t } = useTranslation();
   const { formatPayout } = useTransferFormatters();
+  const formatBalance = useBalanceFormatter();
   const { quote, terms, request } = draft;
   // One cent is worth several units of some currencies, so the typed amount can be unreachable.
   const isRoundedUp =
@@ -22,7 +24,7 @@ export function QuoteCalculator({ draft, recipient, availableAud, autoFocus }) {
         draft={draft}
         name="sendAud"
         label={t('send.labels.youSend')}
-        hint={t('send.quote.balance', { availableAud })}
+        hint={t('send.quote.balance', { balance: formatBalance(availableAud, 'AUD') })}
         trailing={<CurrencyPill currency="AUD" />}
         autoFocus={autoFocus}
       />

@@ -15,14 +15,20 @@ import { useDestinationQuery } from './useDestinationQuery';
 
 const UNKNOWN_DESTINATION_CODES = ['not_found', 'invalid_request'];
 
+function isRecipientEdited({ name, accountNumber }, { expectedName, expectedAccountNumber }) {
+  if (!expectedName) return false;
+  return name !== expectedName || accountNumber !== expectedAccountNumber;
+}
+
 /**
  * Params: `recipientId` or `handle`, and optionally `sendAud`; a deep link can set all three.
- * `expectedName` is the name that `handle` had in an earlier transfer.
+ * Repeating a transfer sets `payeeId` in place of `handle`, or adds the `expectedName` and
+ * `expectedAccountNumber` that the saved recipient had then.
  */
 export function SendQuoteScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { recipientId, handle, sendAud = '', expectedName } = route.params ?? {};
-  const destinationQuery = useDestinationQuery({ recipientId, handle });
+  const { recipientId, handle, payeeId, sendAud = '' } = route.params ?? {};
+  const destinationQuery = useDestinationQuery({ recipientId, handle, payeeId });
   const balancesQuery = useGetAvailableBalancesQuery();
   const query = combineQueries({
     recipient: destinationQuery,
@@ -33,7 +39,8 @@ export function SendQuoteScreen({ navigation, route }) {
   useRefetchOnFocus(balancesQuery);
 
   const { error } = destinationQuery;
-  const isUnknown = (!recipientId && !handle) || UNKNOWN_DESTINATION_CODES.includes(error?.code);
+  const isUnknown =
+    !(recipientId || handle || payeeId) || UNKNOWN_DESTINATION_CODES.includes(error?.code);
   if (isUnknown || error?.params.field === 'handle') {
     return (
       <Screen
@@ -64,14 +71,17 @@ export function SendQuoteScreen({ navigation, route }) {
   }
 
   const { recipient } = query.currentData;
-  const isHandleReassigned = handle && expectedName && expectedName !== recipient.name;
   return (
     <QuoteForm
       // Another destination or currency starts a new draft.
       key={`${recipient.id ?? recipient.handle}:${recipient.payoutCurrency}`}
       {...query.currentData}
       initialSendAud={String(sendAud)}
-      warning={isHandleReassigned ? t('send.quote.handleReassigned') : null}
+      warning={
+        isRecipientEdited(recipient, route.params)
+          ? t('send.quote.recipientEdited', { name: route.params.expectedName })
+          : null
+      }
     />
   );
 }

@@ -14,7 +14,8 @@ const DEBOUNCE_DELAY_MS = 350;
  * its rate, delivery estimate and remaining limit.
  */
 export function useQuoteDraft({ recipient, payoutDecimals, initialSendAud, minimumAud }) {
-  const { id: recipientId, handle, payoutCurrency } = recipient;
+  const { id: recipientId, payoutCurrency } = recipient;
+  const handle = recipient.payeeId ?? recipient.handle;
   const { formatAmountInput } = useFormatters();
   const { control } = useForm({ defaultValues: { amount: formatAmountInput(initialSendAud) } });
   const [typedField, setTypedField] = useState('sendAud');

@@ -4,13 +4,20 @@ import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { useReceiptSharing } from './useReceiptSharing';
 
-const toPayeeParams = ({ handle, name }) => ({ handle, expectedName: name });
-
-/** Returns null for a closing withdrawal, which has neither a saved recipient nor a handle. */
-function getQuoteParams({ sender, recipient, recipientId, sendAud }) {
-  if (sender) return toPayeeParams(sender);
-  if (recipient.handle) return { ...toPayeeParams(recipient), sendAud };
-  return recipientId ? { recipientId, sendAud } : null;
+/**
+ * A handle can pass to someone else, so another user is identified by ID. Returns null for a closing
+ * withdrawal, which has neither a saved recipient nor a payee.
+ */
+function getQuoteParams({ sender, userId, toUserId, recipient, recipientId, sendAud }) {
+  if (sender) return { payeeId: userId };
+  if (toUserId) return { payeeId: toUserId, sendAud };
+  if (!recipientId) return null;
+  return {
+    recipientId,
+    sendAud,
+    expectedName: recipient.name,
+    expectedAccountNumber: recipient.accountNumber,
+  };
 }
 
 export function TransferActions({ transfer }) {

@@ -3,10 +3,11 @@ import { isLocalPayout } from '../isLocalPayout';
 import { describeStatus } from '../transferStatus';
 
 function buildDetailRows(transfer, { t, formatters, user }) {
-  const { reference, createdAt, sender, recipient } = transfer;
+  const { reference, payoutRef, createdAt, sender, recipient } = transfer;
   return [
     { label: t('send.labels.reference'), value: reference },
-    { label: t('send.labels.date'), value: formatters.formatDateTime(createdAt) },
+    ...(payoutRef ? [{ label: t('send.labels.providerReference'), value: payoutRef }] : []),
+    { label: t('send.labels.date'), value: formatters.formatZonedDateTime(createdAt) },
     { label: t('send.labels.from'), value: sender ? sender.name : user.legalName },
     { label: t('send.labels.to'), value: sender ? user.legalName : recipient.name },
     formatters.getAccountRow(recipient),
@@ -30,7 +31,7 @@ function buildAmountRows(transfer, { t, formatters: { formatAud, formatPayout, f
 }
 
 function buildHistoryRows(transfer, { t, formatters }) {
-  return buildTimelineSteps(transfer, { t, formatTimestamp: formatters.formatDateTime })
+  return buildTimelineSteps(transfer, { t, formatTimestamp: formatters.formatZonedDateTime })
     .filter((step) => step.state !== 'upcoming')
     .map(({ title, caption }) => ({ label: title, value: caption }));
 }

@@ -35,6 +35,16 @@ export function selectActivities(context, { userId, type, beforeSequence, rowLim
   );
 }
 
+export function selectReceivedTransferActivities(context, { userId, beforeSequence, rowLimit }) {
+  return queryRows(
+    context,
+    sql`SELECT resource_id, sequence FROM activities
+        WHERE user_id = ${userId} AND type = 'transfer' AND direction = 'in'
+          AND sequence < ${beforeSequence}
+        ORDER BY sequence DESC LIMIT ${rowLimit}`,
+  );
+}
+
 export function selectResourceActivities(context, { userId, resourceIds }) {
   return queryRows(
     context,

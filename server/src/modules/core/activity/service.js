@@ -5,6 +5,7 @@ import { formatActivity } from './responses.js';
 export {
   selectEventsByTime as listEventsByTime,
   selectFirstActivity as findFirstActivity,
+  selectReceivedTransferActivities as listReceivedTransferActivities,
   selectResourceActivities as listResourceActivities,
   updateActivityStatus,
 } from './repository.js';

@@ -30,6 +30,20 @@ const MESSAGES = {
     en: { title: 'Your OTC quote is ready', body: 'Review it before it expires.' },
     fr: { title: 'Votre offre OTC est prête', body: 'Consultez-la avant son expiration.' },
   },
+  otc_declined: {
+    en: { title: 'OTC request declined', body: "The desk couldn't price it. Nothing was traded." },
+    fr: {
+      title: 'Demande OTC refusée',
+      body: 'Le bureau n’a pas fait d’offre. Rien n’a été échangé.',
+    },
+  },
+  otc_expired: {
+    en: { title: 'OTC request expired', body: 'Nothing was traded. You can send a new request.' },
+    fr: {
+      title: 'Demande OTC expirée',
+      body: 'Rien n’a été échangé. Vous pouvez refaire une demande.',
+    },
+  },
   interest_paid: {
     en: { title: 'Interest paid', body: "It's been added to your vault." },
     fr: { title: 'Intérêts versés', body: 'Ils ont été ajoutés à votre coffre.' },

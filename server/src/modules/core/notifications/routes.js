@@ -1,11 +1,13 @@
 import { Router } from 'express';
+import { getRequestLanguage } from '../../../utils/languages.js';
 import { listNotifications, markNotificationsRead } from './service.js';
 
 export function createNotificationRouter(context, { requireUser }) {
   const router = Router();
 
-  router.get('/notifications', requireUser, async ({ user, query }, response) => {
-    response.json(await listNotifications(context, { ...query, user }));
+  router.get('/notifications', requireUser, async (request, response) => {
+    const reader = { userId: request.user.id, language: getRequestLanguage(request) };
+    response.json(await listNotifications(context, { ...request.query, ...reader }));
   });
 
   router.post('/notifications/read', requireUser, async ({ user, body }, response) => {

@@ -2,7 +2,12 @@ import { readPage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
 import { enqueueJob } from '../../../jobs/queue.js';
 import { listResourceActivities } from '../activity/service.js';
-import { countUnreadNotifications, insertNotifications, selectNotifications, upsertLastRead } from './repository.js';
+import {
+  countUnreadNotifications,
+  insertNotifications,
+  selectNotifications,
+  upsertLastRead,
+} from './repository.js';
 import { formatNotification } from './responses.js';
 
 export { countUnreadNotifications } from './repository.js';
@@ -20,14 +25,14 @@ export async function recordNotifications(context, notifications) {
   }
 }
 
-export async function listNotifications(context, { user, cursor, limit }) {
+export async function listNotifications(context, { userId, language, cursor, limit }) {
   const [page, unreadCount] = await Promise.all([
     readPage(
       { cursor, limit },
-      (range) => readNotifications(context, { userId: user.id, ...range }),
-      (notification) => formatNotification(notification, user.language),
+      (range) => readNotifications(context, { userId, ...range }),
+      (notification) => formatNotification(notification, language),
     ),
-    countUnreadNotifications(context, user.id),
+    countUnreadNotifications(context, userId),
   ]);
   return { ...page, unreadCount };
 }

@@ -1,12 +1,13 @@
 import { executeStatement, queryRows, sql } from '../../../db/sql.js';
 
 /** Moves `token` from any other session. Does nothing if the session has just been deleted. */
-export function upsertPushToken(context, { sessionId, token }) {
+export function upsertPushToken(context, { sessionId, token, language }) {
   return executeStatement(
     context,
-    sql`INSERT INTO push_tokens (token, session_id)
-        SELECT ${token}, id FROM sessions WHERE id = ${sessionId} FOR KEY SHARE
-        ON CONFLICT (token) DO UPDATE SET session_id = excluded.session_id`,
+    sql`INSERT INTO push_tokens (token, language, session_id)
+        SELECT ${token}, ${language}, id FROM sessions WHERE id = ${sessionId} FOR KEY SHARE
+        ON CONFLICT (token) DO UPDATE
+          SET language = excluded.language, session_id = excluded.session_id`,
   );
 }
 
@@ -27,7 +28,7 @@ export function deletePushTokens(context, tokens) {
 export function selectPushTargets(context, userIds) {
   return queryRows(
     context,
-    sql`SELECT token, user_id, language
+    sql`SELECT token, user_id, coalesce(push_tokens.language, users.language) AS language
         FROM users
         JOIN sessions ON sessions.user_id = users.id
         JOIN push_tokens ON push_tokens.session_id = sessions.id

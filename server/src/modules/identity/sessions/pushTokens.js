@@ -5,8 +5,8 @@ export {
   selectPushTargets as listPushTargets,
 } from './pushTokenRepository.js';
 
-export async function setPushToken(context, { sessionId, token }) {
-  await upsertPushToken(context, { sessionId, token });
+export async function setPushToken(context, { sessionId, token, language = null }) {
+  await upsertPushToken(context, { sessionId, token, language });
   await deleteSessionPushTokens(context, { sessionId, keptToken: token });
 }
 

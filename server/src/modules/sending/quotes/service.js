@@ -10,7 +10,12 @@ import { findRecipient } from '../recipients/service.js';
 import { resolveDestination } from './destinations.js';
 import { createQuoteError } from './errors.js';
 import { findSendAud, LOCAL_RATE, priceTransfer } from './pricing.js';
-import { deleteQuotesExpiredBefore, insertQuote, markQuoteUsed, selectQuote } from './repository.js';
+import {
+  deleteQuotesExpiredBefore,
+  insertQuote,
+  markQuoteUsed,
+  selectQuote,
+} from './repository.js';
 import { TRANSFER_RULES } from './rules.js';
 
 export { selectQuote as findQuote } from './repository.js';
@@ -58,7 +63,7 @@ async function priceTypedAmount(context, { payoutCurrency, ...typedAmounts }) {
   const market = { midRate, payoutCurrency };
 
   const { field, sendAud } = resolveSendAud(typedAmounts, market);
-  assertWithinTransferLimits(sendAud, field);
+  assertWithinTransferLimits(sendAud, field, market);
   return priceTransfer({ sendAud, ...market });
 }
 
@@ -67,18 +72,36 @@ function resolveSendAud({ sendAud, receiveAmount }, market) {
 
   const field = 'receiveAmount';
   const amount = parseAmount(receiveAmount, { currency: market.payoutCurrency, field });
-  return { field, sendAud: findSendAud({ receiveAmount: amount, ...market }) };
+  // After rounding, a cent below the minimum can pay as much as the minimum does.
+  const isMinimum = amount.eq(priceTransfer({ sendAud: minimumAud, ...market }).receiveAmount);
+  return {
+    field,
+    sendAud: isMinimum ? minimumAud : findSendAud({ receiveAmount: amount, ...market }),
+  };
 }
 
-function assertWithinTransferLimits(sendAud, field) {
+function assertWithinTransferLimits(sendAud, field, market) {
   if (sendAud.lt(minimumAud)) {
-    const params = { field, minimumAud: formatAmount(minimumAud, 'AUD') };
+    const params = {
+      field,
+      minimumAud: formatAmount(minimumAud, 'AUD'),
+      ...convertLimit(minimumAud, market),
+    };
     throw createQuoteError('transfer_below_minimum', params);
   }
   if (sendAud.gt(maximumAud)) {
-    const params = { field, maximumAud: formatAmount(maximumAud, 'AUD') };
+    const params = {
+      field,
+      maximumAud: formatAmount(maximumAud, 'AUD'),
+      ...convertLimit(maximumAud, market),
+    };
     throw createQuoteError('transfer_above_maximum', params);
   }
+}
+
+function convertLimit(limitAud, { midRate, payoutCurrency }) {
+  const { receiveAmount } = priceTransfer({ sendAud: limitAud, midRate, payoutCurrency });
+  return { payoutCurrency, receiveAmountLimit: formatAmount(receiveAmount, payoutCurrency) };
 }
 
 function findExceededWalletMaximum({ recipient, receiveAmount }) {

@@ -1,6 +1,7 @@
-import { recordActivities } from '../../core/activity/service.js';
+import { listReceivedTransferActivities, recordActivities } from '../../core/activity/service.js';
 import { findUser } from '../../identity/users/service.js';
 import { formatPayee } from '../payees/responses.js';
+import { selectTransfersById } from './repository.js';
 
 export function recordSentActivity(context, transfer) {
   const { recipient, sendAud } = transfer;
@@ -38,4 +39,16 @@ export async function recordReceivedActivity(context, transfer) {
       valueAud: transfer.receiveAmount,
     },
   ]);
+}
+
+/** Each transfer has the `sequence` of its arrival, which a review can delay past later transfers. */
+export async function listReceivedTransfers(context, { userId, ...range }) {
+  const activities = await listReceivedTransferActivities(context, { userId, ...range });
+  const transferIds = activities.map(({ resourceId }) => resourceId);
+  const transfers = await selectTransfersById(context, transferIds);
+
+  return activities.map(({ resourceId, sequence }) => ({
+    ...transfers.find(({ id }) => id === resourceId),
+    sequence,
+  }));
 }

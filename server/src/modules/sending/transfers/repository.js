@@ -83,10 +83,6 @@ export function selectSentTransfers(context, { userId, ...range }) {
   return selectNewestTransfers(context, sql`user_id = ${userId}`, range);
 }
 
-export function selectReceivedTransfers(context, { userId, ...range }) {
-  return selectNewestTransfers(context, sql`to_user_id = ${userId} AND status = 'paid_out'`, range);
-}
-
 export function selectNewestTransfers(context, condition, { beforeSequence, rowLimit }) {
   return queryRows(
     context,

@@ -10,12 +10,11 @@ import { LOCAL_RATE } from '../quotes/pricing.js';
 import { formatQuote } from '../quotes/responses.js';
 import { consumeQuote, createQuote, findQuote } from '../quotes/service.js';
 import { recordLastSend } from '../recipients/service.js';
-import { recordSentActivity } from './activities.js';
+import { listReceivedTransfers, recordSentActivity } from './activities.js';
 import { openTransferCase } from './escalation.js';
 import { assertWithinRollingLimit, findFlagReason, getRecentUsage } from './limits.js';
 import {
   insertTransfer,
-  selectReceivedTransfers,
   selectSentTransfers,
   selectTransfer,
   selectTransferByQuote,
@@ -88,7 +87,7 @@ export async function getTransfer(context, { userId, transferId }) {
 export function listTransfers(context, { userId, direction, cursor, limit }) {
   const [selectTransfers, formatTransfer] =
     direction === 'in'
-      ? [selectReceivedTransfers, formatReceivedTransfer]
+      ? [listReceivedTransfers, formatReceivedTransfer]
       : [selectSentTransfers, formatSentTransfer];
 
   return readPage(

@@ -60,6 +60,9 @@ export function declineUnpricedRequest(context, { operatorId, otcRequestId, reas
       resourceId: otcRequestId,
       details: { asset: base, reason },
     });
+    await recordNotifications(transaction, [
+      { userId, type: 'otc_declined', resourceId: otcRequestId },
+    ]);
     return saveDecision(transaction, request, {
       status: 'declined',
       declinedBy: 'operator',

@@ -4,6 +4,7 @@ import { withTransaction } from '../../../db/transaction.js';
 import { createCommonError } from '../../../errors.js';
 import { parseAmount } from '../../../utils/amounts.js';
 import { openCase } from '../../core/cases/service.js';
+import { recordNotifications } from '../../core/notifications/service.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { assertNotPaused } from '../prices/service.js';
 import { OTC_THRESHOLD_AUD } from '../trades/rules.js';
@@ -97,6 +98,9 @@ export function expireOverdueRequests(context) {
   return withTransaction(context, async (transaction) => {
     for (const request of await expireOtcRequests(transaction)) {
       await closeRequestCase(transaction, request, { status: request.status });
+      await recordNotifications(transaction, [
+        { userId: request.userId, type: 'otc_expired', resourceId: request.id },
+      ]);
     }
   });
 }

@@ -3,7 +3,11 @@ import { MAXIMUM_FUNDING_AUD, MINIMUM_FUNDING_AUD } from '../../funding/fundings
 import { TRANSFER_RULES } from '../../sending/quotes/rules.js';
 import { OTC_RULES } from '../../trading/otc/rules.js';
 import { MAXIMUM_PRICE_AGE_SECONDS, SPREAD_BPS } from '../../trading/prices/rules.js';
-import { MINIMUM_TRADE_AUD, OTC_THRESHOLD_AUD, TRADE_QUOTE_TTL_SECONDS } from '../../trading/trades/rules.js';
+import {
+  MINIMUM_TRADE_AUD,
+  OTC_THRESHOLD_AUD,
+  TRADE_QUOTE_TTL_SECONDS,
+} from '../../trading/trades/rules.js';
 
 export function getPublicConfig(context) {
   return {
@@ -16,6 +20,7 @@ export function getPublicConfig(context) {
       maximumPriceAgeSeconds: MAXIMUM_PRICE_AGE_SECONDS,
     },
     otc: { ...OTC_RULES, thresholdAud: OTC_THRESHOLD_AUD },
+    app: context.config.app,
     legal: context.config.legal,
   };
 }

@@ -16,7 +16,7 @@ export function toStatementRecord(row, language) {
     currencyIn: incoming?.currency,
     amountOut: formatLeg(outgoing),
     currencyOut: outgoing?.currency,
-    valueAud: formatAmount(event.valueAud, 'AUD'),
+    valueAud: (incoming || outgoing) && formatAmount(event.valueAud, 'AUD'),
     feeAud: event.feeAud && formatAmount(event.feeAud, 'AUD'),
     reference: event.reference,
     counterpartyName: event.counterpartyName,

@@ -1,5 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { Router } from 'express';
+import { getRequestLanguage } from '../../../utils/languages.js';
 import { generateStatementCsv, listStatements } from './service.js';
 
 export function createStatementRouter(context, { requireUser }) {
@@ -16,11 +17,16 @@ export function createStatementRouter(context, { requireUser }) {
   return router;
 }
 
-async function sendStatement(context, { user, params }, response) {
-  const financialYear = Number(params.financialYear);
+async function sendStatement(context, request, response) {
+  const financialYear = Number(request.params.financialYear);
+  const statement = {
+    userId: request.user.id,
+    language: getRequestLanguage(request),
+    financialYear,
+  };
   response.attachment(`boab-statement-${financialYear - 1}-${financialYear}.csv`);
   try {
-    await pipeline(generateStatementCsv(context, { user, financialYear }), response);
+    await pipeline(generateStatementCsv(context, statement), response);
   } catch (error) {
     const isClientDisconnected = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
     if (!isClientDisconnected) throw error;

@@ -34,8 +34,7 @@ export async function listStatements(context, userId) {
 }
 
 /** Yields the CSV text in batches, so that memory use does not depend on the number of events. */
-export async function* generateStatementCsv(context, { user, financialYear }) {
-  const { id: userId, language } = user;
+export async function* generateStatementCsv(context, { userId, language, financialYear }) {
   const columns = Object.entries(COLUMN_LABELS).map(([key, label]) => ({
     key,
     header: label[language],
@@ -64,7 +63,7 @@ async function* readEventBatches(context, { userId, financialYear }) {
   }
 }
 
-/** Adds `reference` to each transfer event, and `feeAud` to those of the sender. */
+/** Adds `reference` to each transfer event, and `feeAud` to the sender's unless it was refunded. */
 async function addTransferTerms(context, events) {
   const transferIds = events
     .filter(({ type }) => type === 'transfer')
@@ -74,6 +73,7 @@ async function addTransferTerms(context, events) {
 
   return events.map((event) => {
     const { reference, feeAud } = transfersById.get(event.resourceId) ?? {};
-    return { ...event, reference, feeAud: event.direction === 'out' ? feeAud : undefined };
+    const isFeePaid = event.direction === 'out' && event.status !== 'refunded';
+    return { ...event, reference, feeAud: isFeePaid ? feeAud : undefined };
   });
 }
