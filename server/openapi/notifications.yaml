@@ -51,6 +51,7 @@ schemas:
       - transfer_paid_out
       - transfer_refunded
       - transfer_received
+      - cash_ready
       - kyc_approved
       - kyc_rejected
       - otc_quoted

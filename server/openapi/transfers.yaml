@@ -185,6 +185,12 @@ schemas:
       payoutCurrency: { $ref: './common.yaml#/schemas/Currency' }
       deliveryEstimate: { $ref: './common.yaml#/schemas/DeliveryEstimate' }
       collectionCode: { type: string, nullable: true, description: For cash pickup. }
+      agentNetwork: { type: string, nullable: true, description: Where the cash is collected. }
+      failureCause:
+        description: Why the payout failed.
+        type: string
+        enum: [account_unavailable, recipient_limit, not_collected, other, null]
+        nullable: true
       timeline: { type: array, items: { $ref: '#/schemas/TransferEvent' } }
       createdAt: { type: string, format: date-time }
       updatedAt: { type: string, format: date-time }
@@ -219,6 +225,16 @@ schemas:
             type: string
             nullable: true
             description: The provider’s reason, or the operator’s reason for a refund.
+          providerResponse:
+            description: The last response about the payout, or null before the first request.
+            type: object
+            nullable: true
+            required: [status, detail, receivedAt]
+            properties:
+              status:
+                { type: string, enum: [pending, paid_out, failed, not_found, refused, unanswered] }
+              detail: { type: string, nullable: true }
+              receivedAt: { type: string, format: date-time }
           ageSeconds: { type: integer, description: Time in the current status. }
 
   OperatorTransferList:

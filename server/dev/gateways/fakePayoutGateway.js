@@ -7,6 +7,7 @@ export const ACCOUNT_NAMES = new Map([
 ]);
 
 const FAILURE_REASON = 'The recipient account is closed';
+const AGENT_NETWORK = 'Baraka Cash';
 const NOT_FOUND = {
   status: 'not_found',
   payoutRef: null,
@@ -81,6 +82,18 @@ function createPayout({ payoutId, reference, amount, currency, recipient }, subm
 
 function toPayoutResult({ status, payoutRef, collectionCode }) {
   return status === 'failed'
-    ? { status, payoutRef, failureReason: FAILURE_REASON, collectionCode: null }
-    : { status, payoutRef, failureReason: null, collectionCode };
+    ? {
+        status,
+        payoutRef,
+        failureReason: FAILURE_REASON,
+        failureCause: 'account_unavailable',
+        collectionCode: null,
+      }
+    : {
+        status,
+        payoutRef,
+        failureReason: null,
+        collectionCode,
+        ...(collectionCode && { agentNetwork: AGENT_NETWORK }),
+      };
 }

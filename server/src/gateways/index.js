@@ -28,6 +28,7 @@ export function createGateways(settings) {
       clientSecret: settings.GSMA_CLIENT_SECRET,
       apiKey: settings.GSMA_API_KEY,
       debitAccountId: settings.GSMA_DEBIT_ACCOUNT_ID,
+      agentNetwork: settings.GSMA_AGENT_NETWORK,
       successStatuses: settings.GSMA_SUCCESS_STATUSES,
       failureStatuses: settings.GSMA_FAILURE_STATUSES,
       timeoutMs,

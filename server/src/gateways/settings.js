@@ -18,6 +18,7 @@ export const GATEWAY_SETTINGS = {
   GSMA_CLIENT_SECRET: nonEmptyString({ desc: 'The OAuth 2 client secret' }),
   GSMA_API_KEY: nonEmptyString({ default: undefined }),
   GSMA_DEBIT_ACCOUNT_ID: nonEmptyString({ desc: 'The account that payouts are debited from' }),
+  GSMA_AGENT_NETWORK: nonEmptyString({ default: undefined }),
   GSMA_SUCCESS_STATUSES: stringList({ default: ['completed'] }),
   GSMA_FAILURE_STATUSES: stringList({ default: ['failed'] }),
 

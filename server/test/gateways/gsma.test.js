@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { buildAccountNamePath } from '../../src/gateways/gsma/requests.js';
 import { REPLY_FAULTS } from './mocks/mockServer.js';
 import { buildPayout } from './payoutFixtures.js';
@@ -36,6 +36,20 @@ describe('GSMA adapter', () => {
         internationalTransferInformation: { originCountry: 'AU', receivingCountry: 'KE' },
       },
     });
+  });
+
+  it('names the wallet that the sender chose', async () => {
+    await gateway.submit(buildPayout({ countryCode: 'SN', providerCode: 'wave' }));
+
+    expect(mocks.gsma.listPayouts()[0].walletProvider).toBe('wave');
+  });
+
+  it('gives a collection code the configured agent network', async () => {
+    await setUp({ environment: { GSMA_AGENT_NETWORK: 'Posta' } });
+
+    const result = await gateway.submit(buildPayout({ method: 'cash', providerCode: null }));
+
+    expect(result.agentNetwork).toBe('Posta');
   });
 
   it('identifies an African bank by its BIC', async () => {
@@ -76,6 +90,7 @@ describe('GSMA adapter', () => {
     expect(await gateway.submit(buildPayout())).toMatchObject({
       status: 'failed',
       failureReason: 'Wallet is full',
+      failureCause: 'recipient_limit',
     });
   });
 
@@ -124,6 +139,38 @@ describe('GSMA adapter', () => {
     mocks.gsma.revokeTokens();
 
     expect(await gateway.submit(buildPayout())).toMatchObject({ status: 'paid_out' });
+  });
+
+  it('renews a token that is refused without a JSON body', async () => {
+    mocks.gsma.injectFault('unauthorised_html', /transactions/);
+
+    expect(await gateway.submit(buildPayout())).toMatchObject({ status: 'paid_out' });
+    expect(mocks.gsma.countTokens()).toBe(2);
+  });
+
+  it('keeps a token until shortly before expires_in', async () => {
+    vi.useFakeTimers({ toFake: ['Date'] });
+    onTestFinished(() => vi.useRealTimers());
+    const tokenCounts = [];
+
+    for (const minutes of [0, 50, 5]) {
+      vi.advanceTimersByTime(minutes * 60_000);
+      await gateway.submit(buildPayout());
+      tokenCounts.push(mocks.gsma.countTokens());
+    }
+
+    expect(tokenCounts).toEqual([1, 1, 2]);
+  });
+
+  it('falls back to the response lookup when a request state cannot be read', async () => {
+    await setUp({ isPayoutAsynchronous: true });
+    const payout = buildPayout();
+    mocks.gsma.setOutcome('pending');
+    const { payoutRef } = await gateway.submit(payout);
+    mocks.gsma.setOutcome('paid_out');
+    mocks.gsma.injectFault('server_error', /requeststates/);
+
+    expect(await gateway.getStatus({ ...payout, payoutRef })).toMatchObject({ status: 'paid_out' });
   });
 
   it('throws when the client credentials are refused', async () => {

@@ -67,6 +67,16 @@ describe('a successful payout', () => {
 
     expect((await getTransfer(sender, transfer)).collectionCode).toMatch(/^\d{8}$/);
   });
+
+  it('notifies the sender once that the cash is ready, and says where', async () => {
+    const { sender, transfer } = await createProcessingTransfer({ method: 'cash' });
+    gateways.payout.setOutcome('pending');
+
+    await runJobs();
+
+    expect((await sender.get('/notifications')).body.items).toMatchObject([{ type: 'cash_ready' }]);
+    expect((await getTransfer(sender, transfer)).agentNetwork).toBe('Baraka Cash');
+  });
 });
 
 describe('a failed payout', () => {
@@ -79,6 +89,15 @@ describe('a failed payout', () => {
     const refundedTransfer = await getTransfer(sender, transfer);
     expect(listStatuses(refundedTransfer)).toEqual(['created', 'processing', 'failed', 'refunded']);
     expect(await getWallet(sender, 'AUD')).toMatchObject({ available: '200.00', locked: '0.00' });
+  });
+
+  it('tells the sender the cause', async () => {
+    const { sender, transfer } = await createProcessingTransfer();
+    gateways.payout.setOutcome('failed');
+
+    await runJobs();
+
+    expect((await getTransfer(sender, transfer)).failureCause).toBe('account_unavailable');
   });
 
   it('notifies the sender once, even with two workers', async () => {

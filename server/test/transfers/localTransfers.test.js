@@ -146,6 +146,17 @@ describe('a flagged transfer to another user', () => {
     expect(body.status).toBe('refunded');
     expect(await getAvailableBalance(sender, 'AUD')).toBe('10000.00');
   });
+
+  it('is audited as refunded when its payee has closed their account', async () => {
+    const { sender, payee, transfer } = await sendToPayee('10000');
+    await payee.delete('/me').expect(204);
+
+    await releaseTransfer(transfer);
+
+    const reviewer = await createOperator();
+    const { body } = await reviewer.get('/operator/audit-log').query({ customerId: sender.id });
+    expect(body.items).toMatchObject([{ action: 'transfer_refunded' }]);
+  });
 });
 
 describe('a transfer to an Australian bank account', () => {

@@ -2,6 +2,8 @@
 
 const REJECTION_CATEGORIES = ['validation', 'businessrule', 'identification'];
 const RETRYABLE_CODES = ['duplicaterequest', 'ratelimiterror'];
+const ACCOUNT_CODES = ['identifiererror', 'incorrectstate'];
+const RECIPIENT_LIMIT_CODES = ['maxbalanceexceeded', 'greaterthantransactionmaxvalue'];
 
 export function isDuplicateRequest(error) {
   return error?.errorCode?.toLowerCase() === 'duplicaterequest';
@@ -13,6 +15,19 @@ export function isRejection({ errorCategory, errorCode }) {
     REJECTION_CATEGORIES.includes(errorCategory?.toLowerCase()) &&
     !RETRYABLE_CODES.includes(errorCode?.toLowerCase())
   );
+}
+
+/** Whether an earlier request with the same body must have had the same rejection. */
+export function isPermanentRejection({ errorCategory, errorCode }) {
+  return (
+    errorCategory.toLowerCase() === 'validation' || ACCOUNT_CODES.includes(errorCode?.toLowerCase())
+  );
+}
+
+export function getFailureCause(error) {
+  const code = error?.errorCode?.toLowerCase();
+  if (ACCOUNT_CODES.includes(code)) return 'account_unavailable';
+  return RECIPIENT_LIMIT_CODES.includes(code) ? 'recipient_limit' : null;
 }
 
 export function getRequestStateError(requestState) {

@@ -1,14 +1,25 @@
 import { createResponseError } from '../http.js';
 import { createGsmaClient } from './client.js';
-import { describeError, getRequestStateError, isDuplicateRequest, isRejection } from './errors.js';
-import { buildAccountNamePath, buildTransaction, buildTransactionPath } from './requests.js';
-
-/** Marks a payoutRef that names a request state, because no transaction exists yet. */
-const REQUEST_STATE_PREFIX = 'request:';
+import {
+  describeError,
+  getFailureCause,
+  getRequestStateError,
+  isDuplicateRequest,
+  isPermanentRejection,
+  isRejection,
+} from './errors.js';
+import {
+  buildAccountNamePath,
+  buildRoutingHeaders,
+  buildTransaction,
+  buildTransactionPath,
+} from './requests.js';
+import { formatRequestStateRef, parseRequestStateRef } from './requestStateRefs.js';
 
 /** PayoutGateway over the GSMA Mobile Money API 1.2. `payoutId` is the client correlation ID. */
 export function createGsmaGateway({
   debitAccountId,
+  agentNetwork = null,
   successStatuses,
   failureStatuses,
   ...options
@@ -23,7 +34,10 @@ export function createGsmaGateway({
       return createResult('failed', { payoutRef, failureReason: transactionStatus });
     }
     const status = includesStatus(successStatuses, transactionStatus) ? 'paid_out' : 'pending';
-    return createResult(status, { payoutRef, collectionCode: oneTimeCode || null });
+    return createResult(status, {
+      payoutRef,
+      ...(oneTimeCode && { collectionCode: oneTimeCode, agentNetwork }),
+    });
   }
 
   async function getTransaction(reference) {
@@ -32,15 +46,15 @@ export function createGsmaGateway({
   }
 
   function readRequestState(response) {
-    const { serverCorrelationId, objectReference } = response.body;
+    const { serverCorrelationId, objectReference, pollLimit } = response.body;
     const status = response.body.status?.toLowerCase();
-    const payoutRef = REQUEST_STATE_PREFIX + serverCorrelationId;
+    const payoutRef = formatRequestStateRef({ id: serverCorrelationId, pollCount: pollLimit });
     const error = getRequestStateError(response.body);
 
     if (status === 'pending') return createResult('pending', { payoutRef });
     if (status === 'completed' && objectReference) return getTransaction(objectReference);
     if (status === 'failed' && !isDuplicateRequest(error)) {
-      return createResult('failed', { payoutRef, failureReason: describeError(error) });
+      return createFailure(error);
     }
     throw createResponseError(response, `request state ${status}, error code ${error?.errorCode}`);
   }
@@ -61,36 +75,70 @@ export function createGsmaGateway({
     return readPayout(await client.sendRequest('linked resource read', path));
   }
 
+  /** Polls while the provider allows it, and looks the response up after that or on an error. */
+  async function pollRequestState(payoutId, { id, pollCount }) {
+    if (pollCount === 0) return findByCorrelationId(payoutId);
+    try {
+      return await readPayout(
+        await client.sendRequest('request state read', `/requeststates/${id}`),
+      );
+    } catch (error) {
+      if (!error.responseStatus) throw error;
+      return findByCorrelationId(payoutId);
+    }
+  }
+
+  async function readCreation(response, { payoutId, isResubmission }) {
+    if (response.status !== 400 && response.status !== 404) return readPayout(response);
+
+    const { body: error } = response;
+    if (isRejection(error) && !isResubmission) return createFailure(error);
+
+    const original = await findByCorrelationId(payoutId);
+    if (original.status !== 'not_found') return original;
+    if (isRejection(error) && isPermanentRejection(error)) return createFailure(error);
+    throw Object.assign(createUnexpectedResponseError(response), { isRefusal: isRejection(error) });
+  }
+
   return {
     async submit(payout) {
       const path = buildTransactionPath(payout.recipient);
       const response = await client.sendRequest('transaction creation', path, {
         method: 'POST',
-        headers: { 'X-CorrelationID': payout.payoutId },
+        headers: { 'X-CorrelationID': payout.payoutId, ...buildRoutingHeaders(payout.recipient) },
         json: buildTransaction(payout, debitAccountId),
       });
-      if (response.status !== 400 && response.status !== 404) return readPayout(response);
-
-      if (isRejection(response.body) && !payout.isResubmission) {
-        return createResult('failed', { failureReason: describeError(response.body) });
+      try {
+        return await readCreation(response, payout);
+      } catch (error) {
+        // The payout was sent, even if a lookup after it was not.
+        throw Object.assign(error, { isUnsent: false });
       }
-      const original = await findByCorrelationId(payout.payoutId);
-      if (original.status === 'not_found') throw createUnexpectedResponseError(response);
-      return original;
     },
 
     async getStatus({ payoutId, payoutRef }) {
       if (!payoutRef) return findByCorrelationId(payoutId);
-      if (!payoutRef.startsWith(REQUEST_STATE_PREFIX)) return getTransaction(payoutRef);
+      const requestState = parseRequestStateRef(payoutRef);
+      if (!requestState) return getTransaction(payoutRef);
 
-      const path = `/requeststates/${payoutRef.slice(REQUEST_STATE_PREFIX.length)}`;
-      return readPayout(await client.sendRequest('request state read', path));
+      const result = await pollRequestState(payoutId, requestState);
+      const isTransactionKnown = result.payoutRef && !parseRequestStateRef(result.payoutRef);
+      if (isTransactionKnown || result.status === 'failed') return result;
+
+      // The provider accepted this request, so it stays pending even if the lookup finds nothing.
+      const { id, pollCount } = requestState;
+      const nextRef = formatRequestStateRef({ id, pollCount: pollCount && pollCount - 1 });
+      return createResult('pending', { payoutRef: nextRef });
     },
 
     async findAccountName(account) {
       if (account.method === 'cash') return null;
 
-      const response = await client.sendRequest('account name read', buildAccountNamePath(account));
+      const response = await client.sendRequest(
+        'account name read',
+        buildAccountNamePath(account),
+        { headers: buildRoutingHeaders(account) },
+      );
       if (response.status === 404) return null;
       if (response.status !== 200) throw createUnexpectedResponseError(response);
 
@@ -102,6 +150,11 @@ export function createGsmaGateway({
 
 function createResult(status, details) {
   return { status, payoutRef: null, failureReason: null, collectionCode: null, ...details };
+}
+
+function createFailure(error) {
+  const details = { failureReason: describeError(error), failureCause: getFailureCause(error) };
+  return createResult('failed', details);
 }
 
 function createUnexpectedResponseError(response) {

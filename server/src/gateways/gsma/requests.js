@@ -27,6 +27,15 @@ export function buildTransaction(
   };
 }
 
+/** One number can have a wallet with several providers, so the request names the chosen one. */
+export function buildRoutingHeaders({ method, providerCode }) {
+  if (method !== 'mobile_money') return {};
+  return {
+    'X-Account-Holding-Institution-Identifier-Type': 'organisationid',
+    'X-Account-Holding-Institution-Identifier': providerCode,
+  };
+}
+
 export function buildAccountNamePath(account) {
   const party = buildParty(account);
   const separator = party.length === 1 ? '/' : '@';

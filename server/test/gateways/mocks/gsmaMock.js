@@ -12,6 +12,7 @@ const ERRORS = {
   invalid: { errorCategory: 'validation', errorCode: 'formatError' },
   duplicate: { errorCategory: 'businessRule', errorCode: 'duplicateRequest' },
   notFound: { errorCategory: 'identification', errorCode: 'identifierError' },
+  rateLimit: { errorCategory: 'businessRule', errorCode: 'rateLimitError' },
   closedAccount: {
     errorCategory: 'businessRule',
     errorCode: 'incorrectState',
@@ -26,6 +27,7 @@ export async function startGsmaMock({ isAsynchronous = false } = {}) {
   let outcome = 'paid_out';
   let nextRejection = null;
   let linkPrefix = '';
+  let pollLimit;
 
   function issueToken(request, response) {
     const isAuthorised =
@@ -62,7 +64,10 @@ export async function startGsmaMock({ isAsynchronous = false } = {}) {
       transactionReference: `REF-${payouts.size + 1}`,
       type: request.params.type,
       request: request.body,
+      walletProvider: request.get('X-Account-Holding-Institution-Identifier'),
       status: 'pending',
+      pollLimit,
+      pollCount: 0,
     };
     payouts.set(payoutId, payout);
     settlePayout(payout);
@@ -92,17 +97,34 @@ export async function startGsmaMock({ isAsynchronous = false } = {}) {
     };
   }
 
-  function toLink({ serverCorrelationId, transactionReference }) {
-    const path = isAsynchronous
-      ? `/requeststates/${serverCorrelationId}`
-      : `/transactions/${transactionReference}`;
+  function countPoll({ params }, response, next) {
+    const payout = [...payouts.values()].find(
+      ({ serverCorrelationId }) => serverCorrelationId === params.id,
+    );
+    if (!payout) return next();
+    payout.pollCount += 1;
+    return payout.pollCount > payout.pollLimit
+      ? response.status(400).json(ERRORS.rateLimit)
+      : next();
+  }
+
+  function toLink({ serverCorrelationId, transactionReference, pollCount }) {
+    const isPollLimitReached = pollCount >= pollLimit;
+    const path =
+      isAsynchronous && !isPollLimitReached
+        ? `/requeststates/${serverCorrelationId}`
+        : `/transactions/${transactionReference}`;
     return { link: linkPrefix + path };
   }
 
   const api = Router();
   api.post('/transactions/type/:type', createTransaction);
   api.get('/transactions/:id', createReadHandler('transactionReference', toTransaction));
-  api.get('/requeststates/:id', createReadHandler('serverCorrelationId', toRequestState));
+  api.get(
+    '/requeststates/:id',
+    countPoll,
+    createReadHandler('serverCorrelationId', toRequestState),
+  );
   api.get('/responses/:id', createReadHandler('payoutId', toLink));
   api.get('/accounts/msisdn/:msisdn/accountname', getAccountName);
   api.use((_request, response) => response.status(404).json(ERRORS.notFound));
@@ -121,12 +143,16 @@ export async function startGsmaMock({ isAsynchronous = false } = {}) {
     },
     listPayouts: () => [...payouts.values()],
     listPaidPayouts: () => [...payouts.values()].filter(({ status }) => status === 'paid_out'),
+    countTokens: () => accessTokens.size,
     revokeTokens: () => accessTokens.clear(),
     setOutcome(value) {
       outcome = value;
     },
     rejectNextTransaction(error) {
       nextRejection = error;
+    },
+    setPollLimit(value) {
+      pollLimit = value;
     },
     setLinkPrefix(value) {
       linkPrefix = value;
@@ -157,11 +183,12 @@ function toTransaction({ request, type, transactionReference, status }) {
   };
 }
 
-function toRequestState({ serverCorrelationId, transactionReference, status }) {
+function toRequestState({ serverCorrelationId, transactionReference, status, pollLimit }) {
   return {
     serverCorrelationId,
     status: toProtocolStatus(status),
     notificationMethod: 'polling',
+    pollLimit,
     ...(status === 'paid_out' && { objectReference: transactionReference }),
     ...(status === 'failed' && { error: ERRORS.closedAccount }),
   };

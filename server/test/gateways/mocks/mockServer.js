@@ -9,6 +9,7 @@ const FAULT_HANDLERS = {
   },
   server_error: (_request, response) => response.status(503).json({ message: 'Unavailable' }),
   invalid_json: (_request, response) => response.type('html').send('<h1>Maintenance</h1>'),
+  unauthorised_html: (_request, response) => response.status(401).send('<h1>Unauthorised</h1>'),
   missing_fields: (_request, response) => response.json({}),
   no_response() {},
 };

@@ -12,6 +12,13 @@ const MESSAGES = {
     en: { title: 'Money received', body: "It's in your wallet, ready to use." },
     fr: { title: 'Argent reçu', body: 'Il est disponible dans votre portefeuille.' },
   },
+  cash_ready: {
+    en: { title: 'Cash ready to collect', body: 'Open the transfer to share its collection code.' },
+    fr: {
+      title: 'Espèces prêtes à retirer',
+      body: 'Ouvrez le transfert pour partager son code de retrait.',
+    },
+  },
   kyc_approved: {
     en: { title: "You're verified", body: 'You can now send, trade and earn interest.' },
     fr: {

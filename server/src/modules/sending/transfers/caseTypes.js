@@ -11,5 +11,8 @@ export const transferCaseTypes = {
   // reviewService.js releases or refunds a flagged transfer, and closes its case.
   flagged_transfer: { queue: 'flagged_transfers', loadSubject: getOperatorTransfer },
   stuck_payout: { ...PAYOUT_CASE, openDueCases: escalateOverduePayouts },
+  refused_payout: PAYOUT_CASE,
+  held_payout: { ...PAYOUT_CASE, outcomes: { refunded: resolvePayoutCase } },
   uncollected_cash: PAYOUT_CASE,
+  contradicted_payout: { ...PAYOUT_CASE, outcomes: { handled: null } },
 };

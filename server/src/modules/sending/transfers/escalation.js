@@ -1,8 +1,14 @@
 import { withTransaction } from '../../../db/transaction.js';
 import { closeCases, openCase } from '../../core/cases/service.js';
-import { markOverduePayoutsEscalated } from './payoutRepository.js';
+import { markOverduePayoutsEscalated, updateEscalation } from './payoutRepository.js';
 
-const WAITING_CASE_TYPES = ['flagged_transfer', 'stuck_payout', 'uncollected_cash'];
+const WAITING_CASE_TYPES = [
+  'flagged_transfer',
+  'stuck_payout',
+  'refused_payout',
+  'held_payout',
+  'uncollected_cash',
+];
 
 export function openTransferCase(context, type, { id, userId, sendAud, updatedAt }) {
   const details = { amountAud: sendAud };
@@ -28,4 +34,19 @@ export function escalateOverduePayouts(context) {
       await openTransferCase(transaction, type, transfer);
     }
   });
+}
+
+/** Opens a case of `type` about a processing transfer, unless it already has one. */
+export function escalatePayout(context, { id }, type) {
+  return withTransaction(context, async (transaction) => {
+    const transfer = await updateEscalation(transaction, id, true);
+    if (transfer) await openTransferCase(transaction, type, transfer);
+  });
+}
+
+/** Closes the case of a transfer that is still processing, if that case has one of `types`. */
+export async function deescalatePayout(transaction, { id, isEscalated }, types) {
+  if (!isEscalated) return;
+  const rowCount = await closeCases(transaction, { types, subjectId: id, outcome: 'processing' });
+  if (rowCount > 0) await updateEscalation(transaction, id, false);
 }

@@ -1,4 +1,6 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { advancePayout } from './payouts.js';
+import { WATCH_RESOLVED_PAYOUT_JOB, watchResolvedPayout } from './resolution.js';
 import { ADVANCE_PAYOUT_JOB } from './settlement.js';
 
 export const transferJobs = [
@@ -6,5 +8,13 @@ export const transferJobs = [
     name: ADVANCE_PAYOUT_JOB,
     provider: 'payout',
     run: (context, { subjectId }) => advancePayout(context, subjectId),
+  },
+  {
+    name: WATCH_RESOLVED_PAYOUT_JOB,
+    provider: 'payout',
+    // Together, these keep it going for about three months.
+    maximumDelayMs: 6 * millisecondsInHour,
+    maximumAttemptCount: 400,
+    run: (context, { subjectId }) => watchResolvedPayout(context, subjectId),
   },
 ];

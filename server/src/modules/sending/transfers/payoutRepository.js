@@ -1,6 +1,6 @@
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
-import { queryRow, queryRows, sql } from '../../../db/sql.js';
+import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 import { TRANSFER_COLUMNS } from './repository.js';
 
 const STUCK_AFTER_MINUTES = 15;
@@ -27,6 +27,16 @@ export function markOverduePayoutsEscalated(context) {
   );
 }
 
+/** Returns undefined unless the transfer is processing and `isEscalated` changes it. */
+export function updateEscalation(context, transferId, isEscalated) {
+  return queryRow(
+    context,
+    sql`UPDATE transfers SET is_escalated = ${isEscalated}
+        WHERE id = ${transferId} AND status = 'processing' AND is_escalated <> ${isEscalated}
+        RETURNING ${TRANSFER_COLUMNS}`,
+  );
+}
+
 /** Counts a submission before it is sent. Returns undefined unless the transfer is processing. */
 export function incrementAttemptCount(context, transferId) {
   return queryRow(
@@ -37,16 +47,40 @@ export function incrementAttemptCount(context, transferId) {
   );
 }
 
+/** Takes back the count of a submission that was never sent, unless another has followed it. */
+export function decrementAttemptCount(context, { id, payoutAttemptCount }) {
+  return executeStatement(
+    context,
+    sql`UPDATE transfers SET payout_attempt_count = payout_attempt_count - 1
+        WHERE id = ${id} AND payout_attempt_count = ${payoutAttemptCount}`,
+  );
+}
+
+export function updateProviderResponse(context, transferId, { status, detail = null }) {
+  const response = JSON.stringify({ status, detail, receivedAt: context.clock.now() });
+  return executeStatement(
+    context,
+    sql`UPDATE transfers SET provider_response = ${response} WHERE id = ${transferId}`,
+  );
+}
+
+export function updateCollectionCode(context, transferId, { collectionCode, agentNetwork }) {
+  return executeStatement(
+    context,
+    sql`UPDATE transfers SET collection_code = ${collectionCode}, agent_network = ${agentNetwork}
+        WHERE id = ${transferId}`,
+  );
+}
+
 /**
  * Stores what the provider reported, and returns the transfer. Returns undefined if it has been
  * settled or submitted again since `transfer` was read.
  */
-export function updatePayoutDetails(context, transfer, { payoutRef, collectionCode }) {
+export function updatePayoutDetails(context, transfer, { payoutRef, failureCause }) {
   return queryRow(
     context,
     sql`UPDATE transfers
-        SET payout_ref = coalesce(${payoutRef}, payout_ref),
-            collection_code = coalesce(${collectionCode}, collection_code)
+        SET payout_ref = coalesce(${payoutRef}, payout_ref), failure_cause = ${failureCause}
         WHERE id = ${transfer.id} AND status = 'processing'
           AND payout_attempt_count = ${transfer.payoutAttemptCount}
         RETURNING ${TRANSFER_COLUMNS}`,

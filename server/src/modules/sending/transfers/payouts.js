@@ -1,50 +1,94 @@
 import { formatAmount } from '../../../utils/amounts.js';
+import { recordNotifications } from '../../core/notifications/service.js';
 import { findApprovedIdentity } from '../../identity/kyc/service.js';
-import { withUserLock } from '../../identity/users/service.js';
-import { incrementAttemptCount, updatePayoutDetails } from './payoutRepository.js';
+import { findUser, withUserLock } from '../../identity/users/service.js';
+import { deescalatePayout, escalatePayout } from './escalation.js';
+import {
+  decrementAttemptCount,
+  incrementAttemptCount,
+  updateCollectionCode,
+  updatePayoutDetails,
+  updateProviderResponse,
+} from './payoutRepository.js';
 import { selectTransfer } from './repository.js';
 import { completeTransfer, refundTransfer } from './settlement.js';
 
 // The transfer's ID is the payout ID, so the provider pays it at most once.
 
-/** Submits or polls the payout of a processing transfer, and settles it on a final status. */
+/**
+ * Submits or polls the payout of a processing transfer, and settles it on a final status. A refused
+ * resubmission goes to staff, and is not pending: only their recheck sends it again.
+ */
 export async function advancePayout(context, transferId) {
   const transfer = await selectTransfer(context, transferId);
   if (transfer.status !== 'processing') return { isPending: false };
 
-  const status = await checkPayout(context, transfer);
-  if (status === 'not_found') await submitPayout(context, transferId);
+  try {
+    if ((await checkPayout(context, transfer)) === 'not_found') await sendPayout(context, transfer);
+  } catch (error) {
+    const status = error.isRefusal ? 'refused' : 'unanswered';
+    await updateProviderResponse(context, transferId, { status, detail: error.message });
+    if (!error.isRefusal) throw error;
+
+    await escalatePayout(context, transfer, 'refused_payout');
+    return { isPending: false };
+  }
 
   const latestTransfer = await selectTransfer(context, transferId);
   return { isPending: latestTransfer.status === 'processing' };
+}
+
+/** Reads and stores the provider's status of the payout of `transfer`. */
+export async function readPayoutStatus(context, { id, payoutRef }) {
+  const result = await context.gateways.payout.getStatus({ payoutId: id, payoutRef });
+  await updateProviderResponse(context, id, {
+    status: result.status,
+    detail: result.failureReason,
+  });
+  return result;
 }
 
 /** Applies and returns the provider's status of a processing transfer. It never submits the payout. */
 async function checkPayout(context, transfer) {
   if (transfer.payoutAttemptCount === 0) return 'not_found';
 
-  const { id: payoutId, payoutRef } = transfer;
-  const result = await context.gateways.payout.getStatus({ payoutId, payoutRef });
+  const result = await readPayoutStatus(context, transfer);
   if (result.status !== 'not_found') await applyPayoutResult(context, transfer, result);
   return result.status;
 }
 
-async function submitPayout(context, transferId) {
-  const transfer = await incrementAttemptCount(context, transferId);
-  if (!transfer) return;
+/** Submits a payout that the provider does not have, or holds it while its sender is frozen. */
+async function sendPayout(context, transfer) {
+  const { isFrozen } = await findUser(context, transfer.userId);
+  if (isFrozen) return escalatePayout(context, transfer, 'held_payout');
 
+  const sender = await findApprovedIdentity(context, transfer.userId);
+  const attempt = await incrementAttemptCount(context, transfer.id);
+  if (!attempt) return undefined;
+
+  const result = await submitPayout(context, attempt, sender);
+  const response = { status: result.status, detail: result.failureReason };
+  await updateProviderResponse(context, transfer.id, response);
+  return applyPayoutResult(context, attempt, result);
+}
+
+async function submitPayout(context, transfer, sender) {
   const { name, countryCode, payoutCurrency, method, accountNumber, providerCode } =
     transfer.recipient;
-  const result = await context.gateways.payout.submit({
-    payoutId: transfer.id,
-    isResubmission: transfer.payoutAttemptCount > 1,
-    reference: transfer.reference,
-    amount: formatAmount(transfer.receiveAmount, payoutCurrency),
-    currency: payoutCurrency,
-    recipient: { name, countryCode, method, accountNumber, providerCode },
-    sender: await findApprovedIdentity(context, transfer.userId),
-  });
-  await applyPayoutResult(context, transfer, result);
+  try {
+    return await context.gateways.payout.submit({
+      payoutId: transfer.id,
+      isResubmission: transfer.payoutAttemptCount > 1,
+      reference: transfer.reference,
+      amount: formatAmount(transfer.receiveAmount, payoutCurrency),
+      currency: payoutCurrency,
+      recipient: { name, countryCode, method, accountNumber, providerCode },
+      sender,
+    });
+  } catch (error) {
+    if (error.isUnsent) await decrementAttemptCount(context, transfer);
+    throw error;
+  }
 }
 
 function applyPayoutResult(context, transfer, result) {
@@ -53,9 +97,24 @@ function applyPayoutResult(context, transfer, result) {
     const currentTransfer = await updatePayoutDetails(transaction, transfer, result);
     if (!currentTransfer) return;
 
+    const isCodeNew =
+      result.collectionCode && result.collectionCode !== currentTransfer.collectionCode;
+    if (isCodeNew) await updateCollectionCode(transaction, transfer.id, result);
+
     if (result.status === 'paid_out') await completeTransfer(transaction, currentTransfer);
-    if (result.status === 'failed') {
+    else if (result.status === 'failed')
       await refundTransfer(transaction, currentTransfer, result.failureReason);
-    }
+    else await recordProgress(transaction, currentTransfer, { isCodeNew });
   });
+}
+
+/** The provider has the payout, so it is no longer held or refused. With a code, it is not stuck. */
+async function recordProgress(transaction, transfer, { isCodeNew }) {
+  await deescalatePayout(transaction, transfer, ['held_payout', 'refused_payout']);
+  if (!isCodeNew) return;
+
+  await deescalatePayout(transaction, transfer, ['stuck_payout']);
+  await recordNotifications(transaction, [
+    { userId: transfer.userId, type: 'cash_ready', resourceId: transfer.id },
+  ]);
 }

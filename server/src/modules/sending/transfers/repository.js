@@ -5,7 +5,8 @@ import { transferLifecycle } from './lifecycle.js';
 export const TRANSFER_COLUMNS = sql`
   transfers.id, transfers.sequence, user_id, quote_id, recipient_id, to_user_id, recipient,
   reference, status, timeline, send_aud, fee_aud, rate, receive_amount, flag_reason,
-  failure_reason, payout_ref, collection_code, payout_attempt_count, is_escalated,
+  failure_reason, payout_ref, collection_code, payout_attempt_count, is_escalated, provider_response, failure_cause,
+  agent_network,
   transfers.created_at, updated_at`;
 
 /** Selects transfers with their sender as `customer`. */

@@ -14,6 +14,8 @@ export function formatSentTransfer(transfer) {
     reference: transfer.reference,
     payoutRef: transfer.payoutRef,
     collectionCode: transfer.status === 'refunded' ? null : transfer.collectionCode,
+    agentNetwork: transfer.agentNetwork,
+    failureCause: getFailureCause(transfer),
     timeline: transfer.timeline,
     createdAt: transfer.createdAt,
     updatedAt: transfer.updatedAt,
@@ -38,6 +40,13 @@ export function formatOperatorTransfer(transfer, now) {
     customer: transfer.customer,
     flagReason: transfer.flagReason,
     failureReason: transfer.failureReason,
+    providerResponse: transfer.providerResponse,
     ageSeconds: getSecondsSince(transfer.updatedAt, now),
   };
+}
+
+/** Returns null unless the payout failed, so a refund after a review has no cause. */
+function getFailureCause({ timeline, failureCause, collectionCode }) {
+  if (!timeline.some(({ status }) => status === 'failed')) return null;
+  return failureCause ?? (collectionCode ? 'not_collected' : 'other');
 }

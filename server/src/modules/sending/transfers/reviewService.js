@@ -1,14 +1,22 @@
 import { readPage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
+import { enqueueJob } from '../../../jobs/queue.js';
 import { recordAuditEntry } from '../../core/audit/service.js';
 import { findUser, withUserLocks } from '../../identity/users/service.js';
 import { createTransferError } from './errors.js';
 import { closeTransferCases } from './escalation.js';
 import { advancePayout } from './payouts.js';
 import { selectTransfer } from './repository.js';
+import { resolvePayout } from './resolution.js';
 import { formatOperatorTransfer } from './responses.js';
 import { selectOperatorTransfers } from './reviewRepository.js';
-import { completeTransfer, refundTransfer, releaseFlaggedTransfer } from './settlement.js';
+import {
+  ADVANCE_PAYOUT_JOB,
+  isPayeeClosed,
+  PAYEE_CLOSED_REASON,
+  refundTransfer,
+  releaseFlaggedTransfer,
+} from './settlement.js';
 
 export function listOperatorTransfers(context, { status, userId, cursor, limit }) {
   return readPage(
@@ -22,35 +30,43 @@ export async function getOperatorTransfer(context, transferId) {
   return formatOperatorTransfer(await loadTransfer(context, transferId), context.clock.now());
 }
 
+/** Releases a flagged transfer, or refunds it if its payee has closed their account. */
 export function releaseAfterReview(context, { operatorId, transferId }) {
-  const decision = { operatorId, transferId, outcome: 'released' };
-  return decideTransfer(context, decision, async (transaction, transfer) => {
+  return decideTransfer(context, { operatorId, transferId }, async (transaction, transfer) => {
     assertFlagged(transfer);
     const sender = await findUser(transaction, transfer.userId);
     if (sender.isFrozen) throw createTransferError('sender_frozen');
+    if (await isPayeeClosed(transaction, transfer)) {
+      return refundFlaggedTransfer(transaction, transfer, {
+        operatorId,
+        reason: PAYEE_CLOSED_REASON,
+      });
+    }
 
-    await releaseFlaggedTransfer(transaction, transfer);
+    await closeTransferCases(transaction, transfer, { operatorId, outcome: 'released' });
     await auditTransfer(transaction, transfer, { operatorId, action: 'transfer_released' });
+    return releaseFlaggedTransfer(transaction, transfer);
   });
 }
 
 export function refundAfterReview(context, { operatorId, transferId, reason }) {
-  const decision = { operatorId, transferId, outcome: 'refunded', reason };
-  return decideTransfer(context, decision, async (transaction, transfer) => {
+  return decideTransfer(context, { operatorId, transferId }, (transaction, transfer) => {
     assertFlagged(transfer);
-    await refundTransfer(transaction, transfer, reason);
-    const auditEntry = { operatorId, action: 'transfer_refunded', details: { reason } };
-    await auditTransfer(transaction, transfer, auditEntry);
+    return refundFlaggedTransfer(transaction, transfer, { operatorId, reason });
   });
 }
 
 /** Settles a processing transfer as `paid_out` or `refunded`, on an operator's own finding. */
-export function resolveTransfer(context, decision) {
-  const { operatorId, outcome, reason } = decision;
-  return decideTransfer(context, decision, async (transaction, transfer) => {
-    await resolvePayout(transaction, transfer, decision);
-    const auditEntry = { operatorId, action: 'transfer_resolved', details: { outcome, reason } };
-    await auditTransfer(transaction, transfer, auditEntry);
+export function resolveTransfer(context, { operatorId, transferId, outcome, reason }) {
+  const details = { outcome, reason };
+  return decideTransfer(context, { operatorId, transferId }, async (transaction, transfer) => {
+    await closeTransferCases(transaction, transfer, { operatorId, ...details });
+    await auditTransfer(transaction, transfer, {
+      operatorId,
+      action: 'transfer_resolved',
+      details,
+    });
+    await resolvePayout(transaction, transfer, details);
   });
 }
 
@@ -62,36 +78,36 @@ export async function recheckTransfer(context, { operatorId, transferId }) {
   const transfer = await loadTransfer(context, transferId);
   await auditTransfer(context, transfer, { operatorId, action: 'transfer_rechecked' });
 
-  try {
-    await advancePayout(context, transferId);
-  } catch (error) {
+  const { isPending, error } = await advancePayout(context, transferId).catch((cause) => ({
+    isPending: true,
+    error: cause,
+  }));
+  // A refusal ends the payout's job, and this recheck may have sent the payout again.
+  if (isPending) await enqueueJob(context, ADVANCE_PAYOUT_JOB, { subjectId: transferId });
+  if (error) {
     context.logger.warn({ err: error, transferId }, 'Payout outcome is unknown');
     throw createTransferError('payout_provider_unavailable');
   }
   return getOperatorTransfer(context, transferId);
 }
 
-/** Closes the cases of a transfer and calls `applyDecision(transaction, transfer)`, with its parties locked. */
-async function decideTransfer(context, { transferId, ...decision }, applyDecision) {
+/** Calls `applyDecision(transaction, transfer)` with the parties of the transfer locked. */
+async function decideTransfer(context, { operatorId, transferId }, applyDecision) {
   const { userId, toUserId } = await loadTransfer(context, transferId);
-  if ([userId, toUserId].includes(decision.operatorId)) throw createTransferError('own_transfer');
+  if ([userId, toUserId].includes(operatorId)) throw createTransferError('own_transfer');
 
   return withUserLocks(context, [userId, toUserId], async (transaction) => {
     // Another decision may have committed while this one waited for the locks.
-    const transfer = await loadTransfer(transaction, transferId);
-    const { operatorId, outcome, reason } = decision;
-    await closeTransferCases(transaction, transfer, { operatorId, outcome, reason });
-    await applyDecision(transaction, transfer);
+    await applyDecision(transaction, await loadTransfer(transaction, transferId));
     return getOperatorTransfer(transaction, transferId);
   });
 }
 
-async function resolvePayout(transaction, transfer, { outcome, reason }) {
-  const { status } = transfer;
-  if (status !== 'processing') throw createTransferError('transfer_not_processing', { status });
-
-  if (outcome === 'paid_out') await completeTransfer(transaction, transfer);
-  else await refundTransfer(transaction, transfer, reason);
+async function refundFlaggedTransfer(transaction, transfer, { operatorId, reason }) {
+  await closeTransferCases(transaction, transfer, { operatorId, outcome: 'refunded', reason });
+  const auditEntry = { operatorId, action: 'transfer_refunded', details: { reason } };
+  await auditTransfer(transaction, transfer, auditEntry);
+  return refundTransfer(transaction, transfer, reason);
 }
 
 function assertFlagged({ status }) {

@@ -10,10 +10,11 @@ import { closeTransferCases } from './escalation.js';
 import { transferLifecycle } from './lifecycle.js';
 import { updateTransferStatus } from './repository.js';
 
-// Each function runs in a transaction that has locked the sender and any payee, and returns the
+// Each status change runs in a transaction that has locked the sender and any payee, and returns the
 // transfer in its new status.
 
 export const ADVANCE_PAYOUT_JOB = 'advance_payout';
+export const PAYEE_CLOSED_REASON = 'The payee closed their account';
 
 /** Pays a processing transfer to another user at once, or queues its payout. */
 export async function dispatchTransfer(context, transfer) {
@@ -49,10 +50,14 @@ export async function refundTransfer(context, transfer, failureReason) {
   return changeStatus(context, transfer, statuses, failureReason);
 }
 
+/** A payee can close their account while a transfer to them waits. */
+export async function isPayeeClosed(context, { toUserId }) {
+  return toUserId !== null && !canReceiveMoney(await findUser(context, toUserId));
+}
+
 async function payToWallet(context, transfer) {
-  // The payee can close their account while a flagged transfer waits for review.
-  if (!canReceiveMoney(await findUser(context, transfer.toUserId))) {
-    return refundTransfer(context, transfer, 'The payee closed their account');
+  if (await isPayeeClosed(context, transfer)) {
+    return refundTransfer(context, transfer, PAYEE_CLOSED_REASON);
   }
 
   await recordReceivedActivity(context, transfer);
