@@ -1,21 +1,25 @@
 import { queryRow, queryRows, sql } from '../../src/db/sql.js';
+import { isQueued } from '../../src/jobs/runner.js';
 import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
+import { jobs } from '../../src/modules/jobs.js';
 
-const TABLES = {
-  transfers: sql`transfers`,
-  fundings: sql`fundings`,
-  trades: sql`trades`,
-  vault_moves: sql`vault_moves`,
-};
+// Only a job that moves no money may give up.
+const MONEY_JOB_NAMES = jobs
+  .filter((job) => isQueued(job) && !job.maximumAttemptCount)
+  .map(({ name }) => name);
 
-/** Counts the transfers and fundings that have no final status. */
-export async function countUnsettled(context) {
-  const { count } = await queryRow(
+/** Returns a description of each transfer, funding, hold and money job that has not ended. */
+export async function listOpenWork(context) {
+  const rows = await queryRows(
     context,
-    sql`SELECT (SELECT count(*) FROM transfers WHERE status IN ('processing', 'flagged'))
-             + (SELECT count(*) FROM fundings WHERE status <> 'succeeded') AS count`,
+    sql`SELECT 'Transfer ' || id AS description FROM transfers
+        WHERE status IN ('processing', 'flagged')
+        UNION ALL SELECT 'Funding ' || id FROM fundings WHERE status <> 'succeeded'
+        UNION ALL SELECT 'Hold ' || reference_id FROM holds
+        UNION ALL SELECT concat_ws(' ', 'Job', name, subject_id) FROM queued_jobs
+        WHERE name = ANY (${MONEY_JOB_NAMES})`,
   );
-  return count;
+  return rows.map(({ description }) => description);
 }
 
 export async function getSlowestTransferSeconds(context) {
@@ -28,37 +32,42 @@ export async function getSlowestTransferSeconds(context) {
 }
 
 /** Returns one message for each broken guarantee. */
-export async function findViolations(context, { acknowledgedIds, paidPayouts }) {
+export async function findViolations(context, { acknowledgedIds, paidPayouts, unexpectedExits }) {
+  const openWork = await listOpenWork(context);
+  const differences = await findLedgerDifferences(context);
+  return [
+    ...(await findActionViolations(context, acknowledgedIds)),
+    ...(await findPayoutViolations(context, paidPayouts)),
+    ...openWork.map((description) => `${description} never ended`),
+    ...differences.map((difference) => `Ledger difference: ${JSON.stringify(difference)}`),
+    ...unexpectedExits.map((entryPath) => `${entryPath} exited without being killed`),
+  ];
+}
+
+async function findActionViolations(context, acknowledgedIds) {
   const violations = [];
-  for (const [name, table] of Object.entries(TABLES)) {
-    const storedIds = await selectIds(context, sql`SELECT id FROM ${table}`);
-    for (const id of findMismatchedIds(acknowledgedIds[name], storedIds)) {
-      violations.push(`${name} ${id} was not both acknowledged and stored exactly once`);
+  for (const [table, ids] of Object.entries(acknowledgedIds)) {
+    const storedIds = await selectIds(context, `SELECT id FROM ${table}`);
+    for (const id of findMismatchedIds(ids, storedIds)) {
+      violations.push(`${table} ${id} was not both acknowledged and stored exactly once`);
     }
-  }
-
-  const paidOutIds = await selectIds(
-    context,
-    sql`SELECT id FROM transfers WHERE status = 'paid_out' AND to_user_id IS NULL`,
-  );
-  for (const id of findMismatchedIds(
-    paidPayouts.map(({ payoutId }) => payoutId),
-    paidOutIds,
-  )) {
-    violations.push(`Transfer ${id} was not both paid once by the provider and marked paid_out`);
-  }
-
-  const unsettledCount = await countUnsettled(context);
-  if (unsettledCount > 0) violations.push(`${unsettledCount} transfers or fundings never settled`);
-
-  for (const difference of await findLedgerDifferences(context)) {
-    violations.push(`Ledger difference: ${JSON.stringify(difference)}`);
   }
   return violations;
 }
 
-async function selectIds(context, statement) {
-  return (await queryRows(context, statement)).map((row) => row.id);
+async function findPayoutViolations(context, paidPayouts) {
+  const payoutIds = paidPayouts.map(({ payoutId }) => payoutId);
+  const paidOutIds = await selectIds(
+    context,
+    "SELECT id FROM transfers WHERE status = 'paid_out' AND to_user_id IS NULL",
+  );
+  return findMismatchedIds(payoutIds, paidOutIds).map(
+    (id) => `Transfer ${id} was not both paid once by the provider and marked paid_out`,
+  );
+}
+
+async function selectIds({ pool }, statement) {
+  return (await pool.query(statement)).rows.map((row) => row.id);
 }
 
 /** Returns the IDs that do not occur exactly once in each list. `storedIds` has no duplicates. */

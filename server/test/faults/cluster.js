@@ -1,26 +1,27 @@
-import { executeStatement, sql } from '../../src/db/sql.js';
+import { startDatabaseProxy } from '../support/databaseProxy.js';
 import { startProcess } from '../support/processes.js';
 import { pickRandom } from './random.js';
 
 const API_ENTRY = 'src/server.js';
 const WORKER_ENTRY = 'src/worker.js';
 
-/** Creates two API processes and two workers that share the database of `context`. */
-export function createCluster(context, environment) {
-  const members = [API_ENTRY, API_ENTRY, WORKER_ENTRY, WORKER_ENTRY].map((entryPath, index) => ({
+/** Creates two API processes and two workers, each with its own proxy to the database. */
+export function createCluster(environment) {
+  const members = [API_ENTRY, API_ENTRY, WORKER_ENTRY, WORKER_ENTRY].map((entryPath) => ({
     entryPath,
-    applicationName: `boab_faults_${index}`,
   }));
-  let crashCount = 0;
+  const unexpectedExits = [];
 
   async function startMember(member) {
-    const { entryPath, applicationName } = member;
-    member.process = await startProcess(entryPath, { ...environment, PGAPPNAME: applicationName });
+    member.proxy = await startDatabaseProxy(environment.DATABASE_URL);
+    const settings = { ...environment, DATABASE_URL: member.proxy.databaseUrl };
+    member.process = await startProcess(member.entryPath, settings);
   }
 
   async function killMember(member) {
-    // A process that SIGKILL ended has no exit code, so one that has a code ended by itself.
-    if (Number.isInteger(await member.process?.stop('SIGKILL'))) crashCount += 1;
+    if (member.process?.hasExited()) unexpectedExits.push(member.entryPath);
+    await member.process?.stop('SIGKILL');
+    await member.proxy?.close();
   }
 
   return {
@@ -36,16 +37,14 @@ export function createCluster(context, environment) {
       await killMember(member);
       await startMember(member);
     },
+    dropConnections: () => pickRandom(members).proxy.dropConnections(),
+    hangConnections: () => pickRandom(members).proxy.hangConnections(),
 
-    dropConnections: () =>
-      executeStatement(
-        context,
-        sql`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-            WHERE datname = current_database()
-              AND application_name = ${pickRandom(members).applicationName}`,
-      ),
-
+    /** Returns the entry path of each process that has exited without being killed. */
+    listUnexpectedExits: () => [
+      ...unexpectedExits,
+      ...members.filter((member) => member.process.hasExited()).map(({ entryPath }) => entryPath),
+    ],
     stop: () => Promise.all(members.map(killMember)),
-    getCrashCount: () => crashCount,
   };
 }

@@ -1,9 +1,10 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createApiClient } from '../../dev/apiClient.js';
 import { FAILING_ACCOUNT_NUMBER } from '../../dev/gateways/fakePayoutGateway.js';
 import { createTestUser } from '../standIn/testUsers.js';
 import { KENYAN_RECIPIENT } from '../support/transfers.js';
+import { MONEY_ACTIONS } from './actions.js';
 import { pickRandom } from './random.js';
 
 const CUSTOMER_COUNT = 24;
@@ -11,13 +12,14 @@ const OPENING_BALANCES = { AUD: '20000', ETH: '5' };
 const BUSINESS_RULE_STATUSES = [409, 422];
 const RETRY_DELAY_MS = 50;
 const MAX_ATTEMPT_COUNT = 2000;
+const WEIGHTED_ACTIONS = MONEY_ACTIONS.flatMap((action) => Array(action.weight).fill(action));
 
 /**
  * Creates customers, and `runAction`, which makes one random money action as the app would.
  * `acknowledgedIds` collects, by table, the ID of everything that the API has confirmed.
  */
 export async function createLoad(context, { cluster, mocks }) {
-  const acknowledgedIds = { transfers: [], fundings: [], trades: [], vault_moves: [] };
+  const acknowledgedIds = Object.fromEntries(MONEY_ACTIONS.map(({ table }) => [table, []]));
 
   /** Repeats one request and key until the outcome is known. Returns undefined for a refusal. */
   async function postUntilAnswered({ token }, path, body) {
@@ -31,12 +33,6 @@ export async function createLoad(context, { cluster, mocks }) {
       await sleep(RETRY_DELAY_MS);
     }
     throw new Error(`POST ${path} had no answer in ${MAX_ATTEMPT_COUNT} attempts`);
-  }
-
-  async function moveMoney(table, customer, path, body) {
-    const result = await postUntilAnswered(customer, path, body);
-    if (result) acknowledgedIds[table].push(result.id);
-    return result;
   }
 
   async function createCustomer() {
@@ -53,55 +49,16 @@ export async function createLoad(context, { cluster, mocks }) {
   const operator = await createTestUser(context, { role: 'operator' });
   const customers = await Promise.all(Array.from({ length: CUSTOMER_COUNT }, createCustomer));
 
-  async function sendTransfer(customer, destination) {
-    const fields = { ...destination, sendAud: String(randomInt(10, 40)) };
-    const quote = await postUntilAnswered(customer, '/quotes', fields);
-    if (!quote) return;
-
-    const transfer = await moveMoney('transfers', customer, '/transfers', { quoteId: quote.id });
-    if (transfer?.status !== 'flagged') return;
-    const decision = pickRandom(['release', 'release', 'release', 'refund']);
-    const path = `/operator/transfers/${transfer.id}/${decision}`;
-    await postUntilAnswered(operator, path, { reason: 'Reviewed' });
+  async function runAction() {
+    const { table, run } = pickRandom(WEIGHTED_ACTIONS);
+    const parties = { customer: pickRandom(customers), otherCustomer: pickRandom(customers) };
+    const result = await run({ ...parties, operator, mocks, post: postUntilAnswered });
+    if (result) acknowledgedIds[table].push(result.id);
   }
-
-  async function fundWallet(customer) {
-    const funding = await moveMoney('fundings', customer, '/fundings', { amountAud: '50' });
-    if (funding) mocks.hyperswitch.approvePayment(funding.processorRef);
-  }
-
-  async function tradeAsset(customer) {
-    const fields = {
-      base: 'ETH',
-      quote: 'AUD',
-      side: pickRandom(['buy', 'sell']),
-      quoteAmount: '25',
-    };
-    const quote = await postUntilAnswered(customer, '/trades/quotes', fields);
-    if (quote) await moveMoney('trades', customer, '/trades', { quoteId: quote.id });
-  }
-
-  function moveVaultAsset(customer) {
-    const path = pickRandom(['/vault/deposits', '/vault/withdrawals']);
-    return moveMoney('vault_moves', customer, path, { asset: 'ETH', amount: '0.01' });
-  }
-
-  const sendToRecipient = (customer) =>
-    sendTransfer(customer, { recipientId: pickRandom(customer.recipients).id });
-  const sendToCustomer = (customer) =>
-    sendTransfer(customer, { handle: pickRandom(customers).user.handle });
-  const actions = [
-    sendToRecipient,
-    sendToRecipient,
-    sendToCustomer,
-    fundWallet,
-    tradeAsset,
-    moveVaultAsset,
-  ];
 
   return {
     acknowledgedIds,
     countActions: () => Object.values(acknowledgedIds).reduce((sum, ids) => sum + ids.length, 0),
-    runAction: () => pickRandom(actions)(pickRandom(customers)),
+    runAction,
   };
 }

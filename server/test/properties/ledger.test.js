@@ -6,7 +6,8 @@ import { findLedgerDifferences } from '../../src/modules/core/ledger/verificatio
 import { sumAmounts } from '../../src/utils/amounts.js';
 import { setPrices } from '../support/prices.js';
 import { startTestServer } from '../support/testServer.js';
-import { OPERATION_TYPES, operationArbitrary, PRICES_AUD, runOperation } from './operations.js';
+import { createBalanceModel, PRICES_AUD } from './model.js';
+import { OPERATION_TYPES, operationArbitrary, runOperation } from './operations.js';
 
 const { context, createApprovedUser, createOperator } = await startTestServer();
 
@@ -19,6 +20,15 @@ const NEGATIVE_BALANCES = sql`
   SELECT user_id, account, currency FROM ledger_entries WHERE user_id IS NOT NULL
   GROUP BY user_id, account, currency HAVING sum(amount) < 0`;
 
+async function readBalances(user) {
+  const balances = await selectBalances(context, user.id);
+  return Object.fromEntries(
+    balances
+      .filter(({ amount }) => !amount.eq('0'))
+      .map(({ account, currency, amount }) => [`${account} ${currency}`, amount.toFixed()]),
+  );
+}
+
 /** Returns the unrounded value of everything that `users` hold, at the fixed prices. */
 async function getCombinedValueAud(users) {
   const balances = await Promise.all(users.map((user) => selectBalances(context, user.id)));
@@ -28,7 +38,7 @@ async function getCombinedValueAud(users) {
 }
 
 it(
-  'conserves money through random sequences of operations',
+  'conserves money and matches the model through random sequences of operations',
   { timeout: TEST_TIMEOUT_MS },
   async () => {
     await setPrices(context, PRICES_AUD);
@@ -39,11 +49,17 @@ it(
     const property = fc.asyncProperty(sequences, async (operations) => {
       const createTrader = () => createApprovedUser({ balances: OPENING_BALANCES });
       const users = [await createTrader(), await createTrader()];
+      const model = createBalanceModel(users, OPENING_BALANCES);
 
       for (const operation of operations) {
         const previousValueAud = await getCombinedValueAud(users);
-        if (await runOperation({ ...environment, users }, operation))
+        if (await runOperation({ ...environment, users, model }, operation)) {
           executedTypes.add(operation.type);
+        }
+
+        for (const user of users) {
+          expect(await readBalances(user), operation.type).toEqual(model.getBalances(user));
+        }
 
         // No single operation gains value, so no round trip can.
         const gainAud = (await getCombinedValueAud(users)).minus(previousValueAud);

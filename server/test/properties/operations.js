@@ -1,22 +1,12 @@
 import fc from 'fast-check';
 import { runQueuedJobs } from '../../dev/runJobs.js';
-import { advanceFunding } from '../../src/modules/funding/fundings/settlement.js';
 import { Big, formatAmount } from '../../src/utils/amounts.js';
 import { ASSETS } from '../../src/utils/currencies.js';
 import { createFunding, getFunding } from '../support/fundings.js';
 import { createOtcRequest, quoteOtcRequest } from '../support/otc.js';
 import { requestTradeQuote } from '../support/trades.js';
 import { confirmQuote, createQuote } from '../support/transfers.js';
-
-/** Prices whose ratios have no finite decimal form, so that nearly every trade rounds. */
-export const PRICES_AUD = {
-  BTC: '98765.43',
-  ETH: '4812.37',
-  XRP: '3.2141',
-  BCH: '742.91',
-  USDT: '1.5313',
-  EPT: '0.4231',
-};
+import { predictOtcTrade, predictTrade, predictTransferFee, PRICES_AUD } from './model.js';
 
 const generateAud = (minimum, maximum) =>
   fc
@@ -31,80 +21,97 @@ const convertFromAud = (amountAud, currency) =>
 const assets = fc.constantFrom(...ASSETS);
 const sides = fc.constantFrom('buy', 'sell');
 
+const createVaultOperation = (path, [from, to], maximumAud) => ({
+  fields: fc
+    .record({ asset: fc.constantFrom('ETH', 'USDT'), valueAud: generateAud(1, maximumAud) })
+    .map(({ asset, valueAud }) => ({ asset, amount: convertFromAud(valueAud, asset) })),
+  run: async ({ user }, fields) => isExecuted(await user.post(path, fields)),
+  predict({ model, user }, { asset, amount }) {
+    model.debit(user, { account: from, currency: asset, amount });
+    model.credit(user, { account: to, currency: asset, amount });
+  },
+});
+
 /**
- * Each `run` resolves to whether the server executed the operation, which a rule may refuse. None
- * runs the price job, which would replace PRICES_AUD.
+ * `fields` generates an operation's input. `run` sends it and resolves to whether the server
+ * executed it, which a rule may refuse. `predict` then applies it to the model, from the input
+ * alone. No operation runs the price job, which would replace PRICES_AUD.
  */
 const OPERATIONS = {
   funding: {
-    fields: { amountAud: generateAud(10, 10_000) },
+    fields: fc.record({ amountAud: generateAud(10, 10_000) }),
     async run({ context, user }, { amountAud }) {
       const funding = await createFunding(user, amountAud);
       context.gateways.funding.approvePayment(funding.processorRef);
-      await advanceFunding(context, funding.id);
+      await runQueuedJobs(context);
       return (await getFunding(user, funding.id)).status === 'succeeded';
+    },
+    predict({ model, user }, { amountAud }) {
+      model.credit(user, { currency: 'AUD', amount: amountAud });
     },
   },
 
   transfer: {
-    fields: {
+    fields: fc.record({
       sendAud: generateAud(10, 5000),
       outcome: fc.constantFrom('local', 'paid_out', 'failed'),
-    },
-    async run({ context, user, otherUser }, { sendAud, outcome }) {
+    }),
+    async run({ context, operator, user, otherUser }, { sendAud, outcome }) {
       const handle = outcome === 'local' ? otherUser.handle : undefined;
       const response = await confirmQuote(user, await createQuote(user, { sendAud, handle }));
+      if (response.body.status === 'flagged') {
+        const path = `/operator/transfers/${response.body.id}/release`;
+        await operator.post(path, { reason: 'Reviewed' }).expect(200);
+      }
       if (!handle) context.gateways.payout.setOutcome(outcome);
       await runQueuedJobs(context);
       return isExecuted(response);
     },
+    predict({ model, user, otherUser }, { sendAud, outcome }) {
+      if (outcome === 'failed') return;
+      model.debit(user, { currency: 'AUD', amount: sendAud });
+      if (outcome !== 'local') return;
+      const amount = new Big(sendAud).minus(predictTransferFee(sendAud));
+      model.credit(otherUser, { currency: 'AUD', amount });
+    },
   },
 
   trade: {
-    fields: {
-      base: assets,
-      quote: fc.constantFrom('AUD', 'USDT'),
-      side: sides,
-      valueAud: generateAud(1, 49_000),
-      amountField: fc.constantFrom('baseAmount', 'quoteAmount'),
-    },
-    async run({ user }, { valueAud, amountField, ...order }) {
-      const amount = convertFromAud(
-        valueAud,
-        amountField === 'baseAmount' ? order.base : order.quote,
-      );
-      const response = await requestTradeQuote(user, { ...order, [amountField]: amount });
+    fields: fc
+      .record({
+        base: assets,
+        quote: fc.constantFrom('AUD', 'USDT'),
+        side: sides,
+        valueAud: generateAud(1, 49_000),
+        fixedSide: fc.constantFrom('base', 'quote'),
+      })
+      .map(({ valueAud, fixedSide, ...order }) => ({
+        ...order,
+        [`${fixedSide}Amount`]: convertFromAud(valueAud, order[fixedSide]),
+      })),
+    async run({ user }, order) {
+      const response = await requestTradeQuote(user, order);
       return (
         isExecuted(response) &&
         isExecuted(await user.post('/trades', { quoteId: response.body.id }))
       );
     },
+    predict: ({ model, user }, order) => model.exchange(user, predictTrade(order)),
   },
 
   // The desk quotes the reference price, so rounding alone has to prevent a gain.
   otc: {
-    fields: { base: assets, side: sides, amount: generateAud(50_000, 70_000) },
+    fields: fc.record({ base: assets, side: sides, amount: generateAud(50_000, 70_000) }),
     async run({ operator, user }, order) {
       const request = await createOtcRequest(user, order);
       await quoteOtcRequest(operator, request, { quotedPrice: PRICES_AUD[order.base] });
       return isExecuted(await user.post(`/otc/${request.id}/accept`));
     },
+    predict: ({ model, user }, order) => model.exchange(user, predictOtcTrade(order)),
   },
 
-  vault: {
-    fields: {
-      asset: assets,
-      depositAud: generateAud(1, 70_000),
-      withdrawalAud: generateAud(1, 40_000),
-    },
-    async run({ user }, { asset, depositAud, withdrawalAud }) {
-      const sendMove = (path, valueAud) =>
-        user.post(path, { asset, amount: convertFromAud(valueAud, asset) });
-      const deposit = await sendMove('/vault/deposits', depositAud);
-      const withdrawal = await sendMove('/vault/withdrawals', withdrawalAud);
-      return [deposit, withdrawal].map(isExecuted).includes(true);
-    },
-  },
+  vaultDeposit: createVaultOperation('/vault/deposits', ['available', 'vault'], 50_000),
+  vaultWithdrawal: createVaultOperation('/vault/withdrawals', ['vault', 'available'], 10_000),
 };
 
 export const OPERATION_TYPES = Object.keys(OPERATIONS);
@@ -114,14 +121,17 @@ export const operationArbitrary = fc.oneof(
     fc.record({
       type: fc.constant(type),
       userIndex: fc.constantFrom(0, 1),
-      fields: fc.record(OPERATIONS[type].fields),
+      fields: OPERATIONS[type].fields,
     }),
   ),
 );
 
-export function runOperation({ users, ...environment }, { type, userIndex, fields }) {
-  const parties = { user: users[userIndex], otherUser: users[1 - userIndex] };
-  return OPERATIONS[type].run({ ...environment, ...parties }, fields);
+/** Runs an operation on the server and, unless it is refused, on the model. Returns whether it ran. */
+export async function runOperation({ users, ...shared }, { type, userIndex, fields }) {
+  const environment = { ...shared, user: users[userIndex], otherUser: users[1 - userIndex] };
+  const wasExecuted = await OPERATIONS[type].run(environment, fields);
+  if (wasExecuted) OPERATIONS[type].predict(environment, fields);
+  return wasExecuted;
 }
 
 function isExecuted({ ok, status, text }) {

@@ -1,0 +1,52 @@
+import { randomInt } from 'node:crypto';
+import { pickRandom } from './random.js';
+
+/**
+ * The money actions of the fault run. `run` resolves with the row of `table` that the API has
+ * acknowledged, or with undefined if a rule refused it. It receives `customer`, `otherCustomer`,
+ * `operator`, the provider `mocks`, and `post(user, path, body)`, which retries as the app does.
+ */
+export const MONEY_ACTIONS = [
+  { table: 'transfers', weight: 2, run: sendToRecipient },
+  { table: 'transfers', weight: 1, run: sendToCustomer },
+  { table: 'fundings', weight: 1, run: fundWallet },
+  { table: 'trades', weight: 1, run: tradeAsset },
+  { table: 'vault_moves', weight: 1, run: moveVaultAsset },
+];
+
+function sendToRecipient(environment) {
+  return sendTransfer(environment, { recipientId: pickRandom(environment.customer.recipients).id });
+}
+
+function sendToCustomer(environment) {
+  return sendTransfer(environment, { handle: environment.otherCustomer.user.handle });
+}
+
+async function sendTransfer({ post, customer, operator }, destination) {
+  const fields = { ...destination, sendAud: String(randomInt(10, 40)) };
+  const quote = await post(customer, '/quotes', fields);
+  const transfer = quote && (await post(customer, '/transfers', { quoteId: quote.id }));
+
+  if (transfer?.status === 'flagged') {
+    const decision = pickRandom(['release', 'release', 'release', 'refund']);
+    await post(operator, `/operator/transfers/${transfer.id}/${decision}`, { reason: 'Reviewed' });
+  }
+  return transfer;
+}
+
+async function fundWallet({ post, customer, mocks }) {
+  const funding = await post(customer, '/fundings', { amountAud: '50' });
+  if (funding) mocks.hyperswitch.approvePayment(funding.processorRef);
+  return funding;
+}
+
+async function tradeAsset({ post, customer }) {
+  const order = { base: 'ETH', quote: 'AUD', side: pickRandom(['buy', 'sell']), quoteAmount: '25' };
+  const quote = await post(customer, '/trades/quotes', order);
+  return quote && post(customer, '/trades', { quoteId: quote.id });
+}
+
+function moveVaultAsset({ post, customer }) {
+  const path = pickRandom(['/vault/deposits', '/vault/withdrawals']);
+  return post(customer, path, { asset: 'ETH', amount: '0.01' });
+}
