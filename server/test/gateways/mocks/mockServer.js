@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import express from 'express';
 
+const SLOW_RESPONSE_MS = 500;
+
 const FAULT_HANDLERS = {
   /** The request takes effect, and the connection closes before the response. */
   lost_response(request, response, next) {
@@ -12,6 +14,7 @@ const FAULT_HANDLERS = {
   unauthorised_html: (_request, response) => response.status(401).send('<h1>Unauthorised</h1>'),
   missing_fields: (_request, response) => response.json({}),
   no_response() {},
+  slow_response: (_request, _response, next) => setTimeout(next, SLOW_RESPONSE_MS),
 };
 
 /** The faults that fail a request at once, before it takes effect. */
