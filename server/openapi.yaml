@@ -71,6 +71,8 @@ paths:
   /operator/kyc/{id}/reject: { $ref: './openapi/kyc.yaml#/paths/rejection' }
   /fundings: { $ref: './openapi/fundings.yaml#/paths/fundings' }
   /fundings/{id}: { $ref: './openapi/fundings.yaml#/paths/funding' }
+  /fundings/{id}/cancel: { $ref: './openapi/fundings.yaml#/paths/cancellation' }
+  /card-refunds/{id}: { $ref: './openapi/fundings.yaml#/paths/cardRefund' }
   /checkout-return: { $ref: './openapi/fundings.yaml#/paths/checkoutReturn' }
   /corridors: { $ref: './openapi/corridors.yaml#/paths/corridors' }
   /recipients: { $ref: './openapi/recipients.yaml#/paths/recipients' }

@@ -58,7 +58,9 @@ paths:
       summary: Refund an unapproved customer’s AUD to the cards that funded it
       tags: [closure]
       parameters: [{ $ref: './common.yaml#/parameters/IdempotencyKey' }]
-      requestBody: { $ref: './common.yaml#/requestBodies/Empty' }
+      requestBody:
+        required: false
+        content: { application/json: { schema: { $ref: '#/schemas/ClosingRefundRequest' } } }
       responses:
         '200':
           description: OK
@@ -109,11 +111,16 @@ schemas:
           - contact_support
         description: >-
           What clears the blocker. withdraw_last becomes withdraw once no other blocker remains, and
-          retry_refund follows a refund that the card processor declined.
+          retry_refund follows a refund that the card processor declined. A customer whose
+          verification was rejected may then also withdraw.
       currency: { type: string, nullable: true }
       amount: { $ref: './common.yaml#/schemas/NullableDecimal' }
       valueAud: { $ref: './common.yaml#/schemas/NullableDecimal' }
-      resourceId: { type: string, format: uuid, nullable: true }
+      resourceId:
+        type: string
+        format: uuid
+        nullable: true
+        description: For aud_balance, the closing withdrawal that has just failed.
 
   ClosingWithdrawalRequest:
     type: object
@@ -121,3 +128,12 @@ schemas:
     properties:
       bsb: { type: string, minLength: 1, maxLength: 32 }
       accountNumber: { type: string, minLength: 1, maxLength: 64 }
+      amountAud: { $ref: '#/schemas/ConfirmedBalance' }
+
+  ClosingRefundRequest:
+    type: object
+    properties: { amountAud: { $ref: '#/schemas/ConfirmedBalance' } }
+
+  ConfirmedBalance:
+    allOf: [{ $ref: './common.yaml#/schemas/AudInput' }]
+    description: The balance that the customer saw. Any other is refused with balance_changed.

@@ -18,6 +18,7 @@ paths:
     get:
       operationId: getFunding
       summary: Get a funding
+      description: Reading a pending funding also makes the worker poll the processor at once.
       tags: [fundings]
       parameters: [{ $ref: './common.yaml#/parameters/Id' }]
       responses:
@@ -26,12 +27,39 @@ paths:
           content: { application/json: { schema: { $ref: '#/schemas/Funding' } } }
         default: { $ref: './common.yaml#/responses/Error' }
 
+  cancellation:
+    post:
+      operationId: cancelFunding
+      summary: Cancel a funding whose card has not been submitted
+      description: Returns the ended funding, which has succeeded if it was already paid.
+      tags: [fundings]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      requestBody: { $ref: './common.yaml#/requestBodies/Empty' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Funding' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  cardRefund:
+    get:
+      operationId: getCardRefund
+      summary: Get a card refund
+      tags: [fundings]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/CardRefund' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
   checkoutReturn:
     get:
       operationId: getCheckoutReturnPage
       summary: Get the page that leads from the card checkout back to the app
-      description: The processor appends its own query parameters, which are ignored.
+      description: The worker polls the payment at once. Other query parameters are ignored.
       tags: [fundings]
+      parameters: [{ name: payment_id, in: query, schema: { type: string, maxLength: 64 } }]
       security: []
       responses:
         '200': { description: OK, content: { text/html: { schema: { type: string } } } }
@@ -50,9 +78,12 @@ schemas:
     required:
       - id
       - userId
+      - reference
       - amountAud
       - processorRef
       - status
+      - stage
+      - failureCause
       - failureReason
       - checkoutUrl
       - createdAt
@@ -60,10 +91,31 @@ schemas:
     properties:
       id: { $ref: './common.yaml#/schemas/Id' }
       userId: { $ref: './common.yaml#/schemas/Id' }
+      reference: { type: string, example: BOAB-7K2M-Q9XW }
       amountAud: { $ref: './common.yaml#/schemas/Decimal' }
       processorRef: { type: string, nullable: true }
       status: { type: string, enum: [pending, succeeded, failed] }
+      stage:
+        type: string
+        nullable: true
+        enum: [preparing, awaiting_payment, processing, unconfirmed, under_review, null]
+        description: What a pending funding waits for. It is unconfirmed while the processor is down.
+      failureCause:
+        type: string
+        nullable: true
+        enum: [declined, expired, cancelled, unavailable, reviewed, null]
       failureReason: { type: string, nullable: true, description: The processor’s reason. }
       checkoutUrl: { type: string, nullable: true, description: Null once the funding is settled. }
       createdAt: { type: string, format: date-time }
       updatedAt: { type: string, format: date-time }
+
+  CardRefund:
+    type: object
+    additionalProperties: false
+    required: [id, reference, amountAud, status, createdAt]
+    properties:
+      id: { $ref: './common.yaml#/schemas/Id' }
+      reference: { type: string, description: The reference of the funding that it returns. }
+      amountAud: { $ref: './common.yaml#/schemas/Decimal' }
+      status: { type: string, enum: [pending, succeeded, failed] }
+      createdAt: { type: string, format: date-time }

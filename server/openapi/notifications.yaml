@@ -52,6 +52,9 @@ schemas:
       - transfer_refunded
       - transfer_received
       - cash_ready
+      - funding_credited
+      - funding_failed
+      - card_refund_failed
       - kyc_approved
       - kyc_rejected
       - otc_quoted

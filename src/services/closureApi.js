@@ -16,11 +16,15 @@ const closureApi = api.injectEndpoints({
 
 export const { useGetClosureQuery, useCloseAccountMutation } = closureApi;
 
-/** The money request of each blocker action that takes no input. */
-export const CLOSURE_REQUESTS = {
-  close_vault: { kind: 'request', url: '/me/vault-closure' },
-  forfeit: { kind: 'request', url: '/me/forfeitures' },
-  refund: { kind: 'request', url: '/fundings/refunds' },
+/** Creates the money request of each blocker action that needs no form, from its blockers. */
+export const CLOSURE_REQUEST_CREATORS = {
+  close_vault: () => ({ kind: 'request', url: '/me/vault-closure' }),
+  forfeit: () => ({ kind: 'request', url: '/me/forfeitures' }),
+  refund: ([{ amount }]) => ({
+    kind: 'request',
+    url: '/fundings/refunds',
+    data: { amountAud: amount },
+  }),
 };
 
 /** @param {import('./api').Schemas['ClosingWithdrawalRequest']} data */

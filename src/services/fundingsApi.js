@@ -6,6 +6,14 @@ const fundingsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getFunding: build.query({
       query: (fundingId) => ({ url: `/fundings/${encodeURIComponent(fundingId)}` }),
+      providesTags: ['Ledger'],
+    }),
+    cancelFunding: build.mutation({
+      query: (fundingId) => ({ method: 'POST', url: `/fundings/${fundingId}/cancel` }),
+      invalidatesTags: ['Ledger'],
+    }),
+    getCardRefund: build.query({
+      query: (refundId) => ({ url: `/card-refunds/${encodeURIComponent(refundId)}` }),
     }),
   }),
 });
@@ -17,5 +25,6 @@ export const createFundingRequest = (amountAud) => ({
   data: { amountAud },
 });
 
-export const { useGetFundingQuery } = fundingsApi;
+export const { useGetFundingQuery, useCancelFundingMutation, useGetCardRefundQuery } = fundingsApi;
 export const { useQueryState: useGetFundingState } = fundingsApi.endpoints.getFunding;
+export const { useQueryState: useGetCardRefundState } = fundingsApi.endpoints.getCardRefund;

@@ -1,11 +1,15 @@
 const getTransferRoute = (transferId) => ['TransferDetail', { transferId }];
 const getOtcRoute = (otcRequestId) => ['OtcDetail', { otcRequestId }];
+const getFundingRoute = (fundingId) => ['FundingDetail', { fundingId }];
 const getVerificationRoute = () => ['Verification'];
 
 const ROUTES_BY_TYPE = {
   transfer_paid_out: getTransferRoute,
   transfer_refunded: getTransferRoute,
   transfer_received: getTransferRoute,
+  funding_credited: getFundingRoute,
+  funding_failed: getFundingRoute,
+  card_refund_failed: (refundId) => ['CardRefundDetail', { refundId }],
   kyc_approved: getVerificationRoute,
   kyc_rejected: getVerificationRoute,
   otc_quoted: getOtcRoute,

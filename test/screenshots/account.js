@@ -2,7 +2,6 @@ import { captureQueryStates } from '../browser/captureQueryStates';
 import { createRejectedCardholder, createSaver } from '../browser/closureUsers';
 import { test } from '../browser/fixtures';
 import { buildAudBlocker, buildCardRefund, buildClosure } from '../support/accountFixtures';
-import { buildPage } from '../support/fixtures';
 
 async function confirmAction({ app, t }, action) {
   await app.pressButton(t(`account.actions.${action}.confirm`));
@@ -104,16 +103,30 @@ test('closing with a card refund', async ({ app, server, t, captureScreen }) => 
 test('closing after a declined card refund', async ({ app, server, t, captureScreen }) => {
   // The stand-in server has no route that makes the card processor decline a refund.
   await app.replaceResponse('/me/closure', buildClosure([buildAudBlocker('retry_refund')]));
-  await app.replaceResponse('/activity', buildPage([buildCardRefund('failed')]));
+  await app.replaceResponse('/card-refunds/refund-1', buildCardRefund('failed'));
   const user = await server.createUser({ kycStatus: 'rejected' });
 
   await app.openAs(user, '/close-account');
   await app.getText(t('account.steps.retry_refund.title')).waitFor();
   await captureScreen('account-close-refund-declined');
 
-  await app.openAs(user, '/activity');
-  await app.pressButton(new RegExp(t('common.activity.funding.out')));
+  await app.openAs(user, '/card-refunds/refund-1');
+  await app.getText(t('account.refund.failed.title')).waitFor();
   await captureScreen('account-refund-failed');
+});
+
+test('closing after a failed withdrawal', async ({ app, server, t, captureScreen }) => {
+  const user = await server.createUser({ kycStatus: 'approved', balances: { AUD: '80' } });
+  const operator = await server.createUser({ role: 'operator' });
+  const { id } = await user.post('/me/closing-withdrawal', {
+    bsb: '062000',
+    accountNumber: '123456',
+  });
+  await operator.post(`/operator/transfers/${id}/refund`, { reason: 'Another account holder' });
+
+  await app.openAs(user, '/close-account');
+  await app.getText(t('account.withdrawal.failedTitle')).waitFor();
+  await captureScreen('account-close-withdrawal-failed');
 });
 
 test('closing that needs Support or the OTC desk', async ({ app, server, t, captureScreen }) => {

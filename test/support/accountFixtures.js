@@ -1,4 +1,4 @@
-import { buildActivity } from './fixtures';
+import { NOW } from './fixtures';
 
 const buildBlocker = (type, action, fields) => ({
   type,
@@ -10,7 +10,7 @@ const buildBlocker = (type, action, fields) => ({
   ...fields,
 });
 
-export const buildAudBlocker = (action) => buildBlocker('aud_balance', action);
+export const buildAudBlocker = (action, fields) => buildBlocker('aud_balance', action, fields);
 
 export const BLOCKERS = {
   frozen: buildBlocker('frozen_account', 'contact_support', {
@@ -43,7 +43,12 @@ export const BLOCKERS = {
   funding: buildBlocker('pending_funding', 'wait', { resourceId: 'funding-1' }),
 };
 
-export const buildCardRefund = (status) =>
-  buildActivity({ type: 'funding', status, counterAmount: null });
+export const buildCardRefund = (status) => ({
+  id: 'refund-1',
+  reference: 'BOAB-7K2M-Q9XW',
+  amountAud: '50.00',
+  status,
+  createdAt: NOW,
+});
 
 export const buildClosure = (blockers) => ({ canClose: blockers.length === 0, blockers });

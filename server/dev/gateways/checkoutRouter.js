@@ -5,12 +5,16 @@ export function getCheckoutPath(processorRef) {
   return `/dev/checkout/${processorRef}`;
 }
 
+function redirectToMerchant({ params }, response, { returnUrl }) {
+  response.redirect(303, `${returnUrl}?payment_id=${params.processorRef}`);
+}
+
 /** Serves the fake processor's hosted checkout. A POST without `declineCode` approves the payment. */
 export function createCheckoutRouter({ findPayment, approvePayment, declinePayment }) {
-  function loadPendingPayment(request, response, next) {
+  function loadUnpaidPayment(request, response, next) {
     const payment = findPayment(request.params.processorRef);
     if (!payment) return response.status(404).send(renderExpiredPage());
-    if (payment.status !== 'pending') return response.redirect(303, payment.returnUrl);
+    if (payment.status !== 'unpaid') return redirectToMerchant(request, response, payment);
 
     response.locals.payment = payment;
     return next();
@@ -26,13 +30,13 @@ export function createCheckoutRouter({ findPayment, approvePayment, declinePayme
     if (failureReason) declinePayment(processorRef, failureReason);
     else approvePayment(processorRef);
 
-    response.redirect(303, response.locals.payment.returnUrl);
+    redirectToMerchant(request, response, response.locals.payment);
   }
 
   const router = express.Router();
   router
     .route(getCheckoutPath(':processorRef'))
-    .get(loadPendingPayment, showCheckout)
-    .post(loadPendingPayment, express.urlencoded(), submitCheckout);
+    .get(loadUnpaidPayment, showCheckout)
+    .post(loadUnpaidPayment, express.urlencoded(), submitCheckout);
   return router;
 }

@@ -1,6 +1,8 @@
 import { Big } from '../../src/utils/amounts.js';
 import { createCheckoutRouter, getCheckoutPath } from './checkoutRouter.js';
 
+const UNPAID_RESULT = { status: 'unpaid', receivedAud: null, failureReason: null };
+
 export function createFakeFundingGateway() {
   const payments = new Map();
   const refunds = new Map();
@@ -13,15 +15,15 @@ export function createFakeFundingGateway() {
 
   function completePayment(processorRef, result) {
     const payment = payments.get(processorRef);
-    if (payment?.status === 'pending') Object.assign(payment, result);
+    if (payment) Object.assign(payment, { receivedAud: null, failureReason: null, ...result });
   }
 
-  function approvePayment(processorRef) {
-    completePayment(processorRef, { status: 'succeeded' });
+  function approvePayment(processorRef, receivedAud = payments.get(processorRef)?.amountAud) {
+    completePayment(processorRef, { status: 'succeeded', receivedAud });
   }
 
-  function declinePayment(processorRef, failureReason) {
-    completePayment(processorRef, { status: 'failed', failureReason });
+  function declinePayment(processorRef, failureReason = null) {
+    completePayment(processorRef, { status: 'declined', failureReason });
   }
 
   function isRefundable({ processorRef, amountAud }) {
@@ -32,7 +34,17 @@ export function createFakeFundingGateway() {
     const totalAud = [...refunds.values()]
       .filter((refund) => refund.processorRef === processorRef && refund.status !== 'failed')
       .reduce((sum, refund) => sum.plus(refund.amountAud), new Big(amountAud));
-    return payment.status === 'succeeded' && totalAud.lte(payment.amountAud);
+    return payment.status === 'succeeded' && totalAud.lte(payment.receivedAud);
+  }
+
+  async function findRefund({ refundId }) {
+    assertAvailable();
+    if (refundOutcome === 'timeout') throw new Error(`Refund ${refundId} timed out`);
+
+    const refund = refunds.get(refundId);
+    if (!refund) return null;
+    if (refund.status === 'pending') refund.status = refundOutcome;
+    return { status: refund.status, summary: refund.status };
   }
 
   return {
@@ -40,34 +52,30 @@ export function createFakeFundingGateway() {
       assertAvailable();
       const processorRef = `pay_${fundingId}`;
       if (!payments.has(processorRef)) {
-        payments.set(processorRef, {
-          amountAud,
-          returnUrl,
-          status: 'pending',
-          failureReason: null,
-        });
+        payments.set(processorRef, { amountAud, returnUrl, ...UNPAID_RESULT });
       }
       const checkoutUrl = new URL(getCheckoutPath(processorRef), returnUrl).href;
-      return { processorRef, status: payments.get(processorRef).status, checkoutUrl };
+      return { processorRef, checkoutUrl };
     },
 
     async getStatus({ processorRef, amountAud }) {
       assertAvailable();
-      const payment = payments.get(processorRef);
       // A checkout from before a restart can no longer be paid.
-      if (!payment) return { status: 'failed', failureReason: null };
-
-      if (payment.status === 'succeeded' && !new Big(amountAud).eq(payment.amountAud)) {
-        throw new Error(
-          `Payment ${processorRef} took AUD ${payment.amountAud}, expected AUD ${amountAud}`,
-        );
-      }
-      return { status: payment.status, failureReason: payment.failureReason };
+      const payment = payments.get(processorRef) ?? { ...UNPAID_RESULT, status: 'cancelled' };
+      const { status, receivedAud, failureReason } = payment;
+      const isMismatched = receivedAud !== null && !new Big(receivedAud).eq(amountAud);
+      return {
+        status: isMismatched ? 'mismatched' : status,
+        receivedAud,
+        failureReason,
+        summary: receivedAud ? `${status}: AUD ${receivedAud}` : status,
+      };
     },
 
     async cancel({ processorRef }) {
       assertAvailable();
-      declinePayment(processorRef, null);
+      const payment = payments.get(processorRef);
+      if (payment?.status === 'unpaid') payment.status = 'cancelled';
     },
 
     async refund({ refundId, processorRef, amountAud }) {
@@ -76,13 +84,10 @@ export function createFakeFundingGateway() {
         const status = isRefundable({ processorRef, amountAud }) ? 'pending' : 'failed';
         refunds.set(refundId, { refundId, processorRef, amountAud, status });
       }
-      if (refundOutcome === 'timeout') throw new Error(`Refund ${refundId} timed out`);
-
-      const refund = refunds.get(refundId);
-      if (refund.status === 'pending') refund.status = refundOutcome;
-      return { status: refund.status };
+      return findRefund({ refundId });
     },
 
+    findRefund,
     checkoutRouter: createCheckoutRouter({
       findPayment: (processorRef) => payments.get(processorRef),
       approvePayment,
@@ -90,6 +95,7 @@ export function createFakeFundingGateway() {
     }),
     approvePayment,
     declinePayment,
+    challengePayment: (processorRef) => completePayment(processorRef, { status: 'processing' }),
     listRefunds: () => [...refunds.values()],
     setRefundOutcome(outcome) {
       refundOutcome = outcome;

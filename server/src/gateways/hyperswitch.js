@@ -6,9 +6,21 @@ const CURRENCY = 'AUD';
 const ID_LENGTH = 30;
 const DUPLICATE_ID_CODE = 'HE_01';
 const NOT_CANCELLABLE_CODE = 'IR_16';
-const REFUND_TOO_LARGE_CODE = 'IR_13';
-const FAILED_PAYMENT_STATUSES = ['failed', 'cancelled', 'cancelled_post_capture', 'expired'];
+// The payment is too old, has too many refunds, is smaller than the refund, or is not refundable.
+const REFUND_REFUSAL_CODES = ['IR_05', 'IR_12', 'IR_13', 'IR_14'];
 const FINAL_REFUND_STATUSES = ['succeeded', 'failed'];
+
+/** Every other status of a payment is `processing`. */
+const PAYMENT_STATUSES = {
+  requires_payment_method: 'unpaid',
+  requires_confirmation: 'unpaid',
+  succeeded: 'succeeded',
+  partially_captured: 'mismatched',
+  failed: 'declined',
+  cancelled: 'cancelled',
+  cancelled_post_capture: 'cancelled',
+  expired: 'cancelled',
+};
 
 /** FundingGateway over the Hyperswitch v1 API. */
 export function createHyperswitchGateway({ baseUrl, apiKey, profileId, timeoutMs }) {
@@ -26,11 +38,19 @@ export function createHyperswitchGateway({ baseUrl, apiKey, profileId, timeoutMs
     return readResource(await sendRequest('GET', `/payments/${processorRef}?force_sync=true`));
   }
 
-  async function getExistingCheckout(processorRef, amountAud) {
+  async function getExistingCheckout(processorRef) {
     const payment = await getPayment(processorRef);
     // Only the creation response carries the link, so it is rebuilt in Hyperswitch's format.
     const checkoutUrl = joinUrl(baseUrl, `/payment_link/${payment.merchant_id}/${processorRef}`);
-    return { processorRef, status: toFundingStatus(payment, amountAud), checkoutUrl };
+    return { processorRef, checkoutUrl };
+  }
+
+  async function findRefund({ refundId }) {
+    const response = await sendRequest(
+      'GET',
+      `/refunds/${deriveId('ref', refundId)}?force_sync=true`,
+    );
+    return response.status === 404 ? null : toRefundResult(response);
   }
 
   return {
@@ -41,24 +61,20 @@ export function createHyperswitchGateway({ baseUrl, apiKey, profileId, timeoutMs
         amount: toCents(amountAud),
         currency: CURRENCY,
         capture_method: 'automatic',
+        authentication_type: 'three_ds',
         payment_link: true,
         return_url: returnUrl,
         profile_id: profileId,
       });
-      if (hasErrorCode(response, DUPLICATE_ID_CODE)) {
-        return getExistingCheckout(processorRef, amountAud);
-      }
-      const payment = readResource(response);
-      const checkoutUrl = payment.payment_link?.link;
+      if (hasErrorCode(response, DUPLICATE_ID_CODE)) return getExistingCheckout(processorRef);
+
+      const checkoutUrl = readResource(response).payment_link?.link;
       if (!checkoutUrl) throw createResponseError(response, 'payment_link.link is missing');
-      return { processorRef, status: toFundingStatus(payment, amountAud), checkoutUrl };
+      return { processorRef, checkoutUrl };
     },
 
     async getStatus({ processorRef, amountAud }) {
-      const payment = await getPayment(processorRef);
-      const status = toFundingStatus(payment, amountAud);
-      const errorMessage = payment.error_message ?? payment.unified_message ?? null;
-      return { status, failureReason: status === 'failed' ? errorMessage : null };
+      return toPaymentResult(await getPayment(processorRef), amountAud);
     },
 
     async cancel({ processorRef }) {
@@ -69,24 +85,27 @@ export function createHyperswitchGateway({ baseUrl, apiKey, profileId, timeoutMs
     },
 
     async refund({ refundId, processorRef, amountAud }) {
-      const refundRef = deriveId('ref', refundId);
       // The read comes first: repeating a full refund can be refused as exceeding the payment.
-      const existing = await sendRequest('GET', `/refunds/${refundRef}?force_sync=true`);
-      if (existing.status !== 404) return toRefundResult(existing);
+      const existing = await findRefund({ refundId });
+      if (existing) return existing;
 
       const created = await sendRequest('POST', '/refunds', {
-        refund_id: refundRef,
+        refund_id: deriveId('ref', refundId),
         payment_id: processorRef,
         amount: toCents(amountAud),
       });
-      if (created.status !== 400) return toRefundResult(created);
+      if (![400, 422].includes(created.status)) return toRefundResult(created);
 
       // A concurrent call with the same refundId may have caused the refusal.
-      const concurrent = await sendRequest('GET', `/refunds/${refundRef}`);
-      const isRefused = concurrent.status === 404 && hasErrorCode(created, REFUND_TOO_LARGE_CODE);
-      if (isRefused) return { status: 'failed' };
-      return toRefundResult(concurrent.status === 404 ? created : concurrent);
+      const concurrent = await findRefund({ refundId });
+      if (concurrent) return concurrent;
+
+      const { code, message } = created.body.error ?? {};
+      if (!REFUND_REFUSAL_CODES.includes(code)) return toRefundResult(created);
+      return { status: 'failed', summary: `${code}: ${message}` };
     },
+
+    findRefund,
   };
 }
 
@@ -97,6 +116,10 @@ function deriveId(prefix, uuid) {
 
 function toCents(amountAud) {
   return new Big(amountAud).times('100').toNumber();
+}
+
+function formatCents(cents) {
+  return new Big(String(cents)).div('100').toFixed(2);
 }
 
 function hasErrorCode(response, code) {
@@ -110,20 +133,35 @@ function readResource(response) {
   return body;
 }
 
-function toFundingStatus(payment, amountAud) {
-  if (FAILED_PAYMENT_STATUSES.includes(payment.status)) return 'failed';
-  if (payment.status !== 'succeeded' && payment.status !== 'partially_captured') return 'pending';
+function toPaymentResult(payment, amountAud) {
+  const status = PAYMENT_STATUSES[payment.status] ?? 'processing';
+  if (status === 'succeeded' || status === 'mismatched') return toPaidResult(payment, amountAud);
 
-  const receivedCents = payment.amount_received ?? payment.amount;
-  const isExactAmount = payment.currency === CURRENCY && receivedCents === toCents(amountAud);
-  if (payment.status === 'succeeded' && isExactAmount) return 'succeeded';
-  throw new Error(
-    `Hyperswitch payment ${payment.payment_id} is ${payment.status} for ${receivedCents} ` +
-      `${payment.currency} cents, expected AUD ${amountAud}`,
-  );
+  const errorMessage = payment.error_message ?? payment.unified_message ?? null;
+  return {
+    status,
+    receivedAud: null,
+    failureReason: status === 'declined' ? errorMessage : null,
+    summary: [payment.status, errorMessage].filter(Boolean).join(': '),
+  };
+}
+
+function toPaidResult(payment, amountAud) {
+  const receivedAmount = formatCents(payment.amount_received ?? payment.amount);
+  const receivedAud = payment.currency === CURRENCY ? receivedAmount : null;
+  const isExactAmount = receivedAud !== null && new Big(receivedAud).eq(amountAud);
+  return {
+    status: payment.status === 'succeeded' && isExactAmount ? 'succeeded' : 'mismatched',
+    receivedAud,
+    failureReason: null,
+    summary: `${payment.status}: ${payment.currency} ${receivedAmount}`,
+  };
 }
 
 function toRefundResult(response) {
-  const { status } = readResource(response);
-  return { status: FINAL_REFUND_STATUSES.includes(status) ? status : 'pending' };
+  const { status, error_message: errorMessage } = readResource(response);
+  return {
+    status: FINAL_REFUND_STATUSES.includes(status) ? status : 'pending',
+    summary: [status, errorMessage].filter(Boolean).join(': '),
+  };
 }

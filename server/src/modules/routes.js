@@ -1,6 +1,7 @@
 import { createActivityRouter } from './core/activity/routes.js';
 import { createNotificationRouter } from './core/notifications/routes.js';
 import { createFundingRouter } from './funding/fundings/routes.js';
+import { createRefundRouter } from './funding/refunds/routes.js';
 import { createKycRouter } from './identity/kyc/routes.js';
 import { createMoneyActionRouter } from './identity/moneyActions/routes.js';
 import { createPasswordRouter } from './identity/passwords/routes.js';
@@ -36,6 +37,7 @@ const ROUTER_FACTORIES = [
   createActivityRouter,
   createWalletRouter,
   createFundingRouter,
+  createRefundRouter,
   createMoneyActionRouter,
   createHealthRouter,
   createSessionRouter,

@@ -2,9 +2,14 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { runQueuedJobs } from '../../dev/runJobs.js';
 import { executeStatement, sql } from '../../src/db/sql.js';
 import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
-import { advanceRefund, listRefunds } from '../../src/modules/funding/refunds/service.js';
+import { listRefunds } from '../../src/modules/funding/refunds/service.js';
+import { advanceRefund } from '../../src/modules/funding/refunds/settlement.js';
 import { freezeAccount } from '../support/accounts.js';
-import { createCardFundedUser, listBlockers } from '../support/closure.js';
+import {
+  createCardFundedUser,
+  listBlockers,
+  requestClosingWithdrawal,
+} from '../support/closure.js';
 import { createFunding } from '../support/fundings.js';
 import { startTestServer } from '../support/testServer.js';
 import { sendTransfer } from '../support/transfers.js';
@@ -121,6 +126,14 @@ describe('POST /fundings/refunds', () => {
     expect((await requestRefund(user).expect(422)).body.code).toBe(expectedCode);
   });
 
+  it('refuses another amount than the one confirmed', async () => {
+    const user = await createCardFundedUser(testServer, ['50']);
+
+    const { body } = await user.post('/fundings/refunds', { amountAud: '20.00' }).expect(409);
+
+    expect(body.code).toBe('balance_changed');
+  });
+
   it('refuses a frozen account', async () => {
     const user = await createCardFundedUser(testServer, ['50']);
     await freezeAccount(context, user);
@@ -150,6 +163,49 @@ describe.each(['pending', 'timeout'])('a refund with the outcome %s', (outcome) 
 
     expect(listProcessorRefunds(user)).toMatchObject([{ status: 'succeeded' }]);
     expect(await getWallet(user, 'AUD')).toMatchObject({ available: '0.00', locked: '0.00' });
+  });
+});
+
+describe('a declined refund', () => {
+  it('notifies the customer, who can open it', async () => {
+    const user = await refundWithOutcome('failed');
+
+    const [{ type, resourceId }] = (await user.get('/notifications')).body.items;
+
+    expect(type).toBe('card_refund_failed');
+    const { body } = await user.get(`/card-refunds/${resourceId}`).expect(200);
+    expect(body).toMatchObject({ status: 'failed', amountAud: '50.00' });
+  });
+
+  it('is no longer reported once a later refund has succeeded', async () => {
+    const user = await refundWithOutcome('failed');
+    expect(await listBlockers(user)).toMatchObject([{ action: 'retry_refund' }]);
+    gateways.funding.setRefundOutcome('succeeded');
+    await requestRefund(user).expect(200);
+
+    gateways.funding.approvePayment((await createFunding(user, '80')).processorRef);
+    await runJobs();
+
+    expect(await listBlockers(user)).toMatchObject([{ action: 'refund' }]);
+  });
+
+  it('lets a rejected customer withdraw to a bank, after a review', async () => {
+    const user = await refundWithOutcome('failed');
+    const operator = await testServer.createOperator();
+
+    const { body: transfer } = await requestClosingWithdrawal(user).expect(201);
+    await operator.post(`/operator/transfers/${transfer.id}/release`).expect(200);
+    await runJobs();
+
+    expect(transfer).toMatchObject({ status: 'flagged', recipient: { name: 'Jordan Taylor' } });
+    expect(await listBlockers(user)).toEqual([]);
+  });
+
+  it('does not let a customer without an identity withdraw', async () => {
+    const user = await refundWithOutcome('failed');
+    await setKycStatus(user, 'none');
+
+    expect((await requestClosingWithdrawal(user)).body.code).toBe('kyc_required');
   });
 });
 

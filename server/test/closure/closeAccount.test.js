@@ -3,7 +3,7 @@ import { TEST_PASSWORD } from '../../dev/testLogins.js';
 import { queryRows, sql } from '../../src/db/sql.js';
 import { selectBalances } from '../../src/modules/core/ledger/repository.js';
 import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
-import { selectApprovedIdentity } from '../../src/modules/identity/kyc/repository.js';
+import { selectIdentity } from '../../src/modules/identity/kyc/repository.js';
 import { sumAmounts } from '../../src/utils/amounts.js';
 import { createCardFundedUser, requestClosingWithdrawal } from '../support/closure.js';
 import { startTestServer } from '../support/testServer.js';
@@ -152,7 +152,7 @@ describe('DELETE /me', () => {
 
     await user.delete('/me').expect(204);
 
-    expect(await selectApprovedIdentity(context, user.id)).toMatchObject({
+    expect(await selectIdentity(context, user.id)).toMatchObject({
       legalName: 'Amina Okello',
     });
   });

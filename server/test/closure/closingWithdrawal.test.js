@@ -41,6 +41,28 @@ describe('POST /me/closing-withdrawal', () => {
     expect(body.params.field).toBe(field);
   });
 
+  it('refuses another amount than the one confirmed', async () => {
+    const user = await createApprovedUser({ balances: { AUD: '25' } });
+
+    const { body } = await requestClosingWithdrawal(user, { amountAud: '5.00' }).expect(409);
+
+    expect(body).toMatchObject({ code: 'balance_changed', params: { balanceAud: '25.00' } });
+  });
+
+  it('is named by the AUD blocker once it has failed', async () => {
+    const user = await createApprovedUser({ balances: { AUD: '25' } });
+    const { body: transfer } = await requestClosingWithdrawal(user, { amountAud: '25' }).expect(
+      201,
+    );
+    const operator = await createOperator();
+
+    await operator.post(`/operator/transfers/${transfer.id}/refund`, { reason: 'Another holder' });
+
+    expect(await listBlockers(user)).toMatchObject([
+      { action: 'withdraw', resourceId: transfer.id },
+    ]);
+  });
+
   it('names the interest left after withdrawing from the vault and selling all', async () => {
     const user = await createApprovedUser({ balances: { ETH: '1' } });
     await depositToVault(user, '1');

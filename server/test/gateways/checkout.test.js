@@ -25,7 +25,10 @@ describe('fake checkout page', () => {
   });
 
   it('approves the payment and redirects to returnUrl', async () => {
-    await client.post(checkoutPath).expect(303).expect('Location', RETURN_URL);
+    await client
+      .post(checkoutPath)
+      .expect(303)
+      .expect('Location', `${RETURN_URL}?payment_id=${payment.processorRef}`);
 
     expect(await gateway.getStatus(payment)).toMatchObject({ status: 'succeeded' });
   });
@@ -33,8 +36,8 @@ describe('fake checkout page', () => {
   it('declines the payment with the chosen reason', async () => {
     await client.post(checkoutPath).type('form').send({ declineCode: 'expired_card' });
 
-    expect(await gateway.getStatus(payment)).toEqual({
-      status: 'failed',
+    expect(await gateway.getStatus(payment)).toMatchObject({
+      status: 'declined',
       failureReason: 'Card expired',
     });
   });
@@ -44,7 +47,7 @@ describe('fake checkout page', () => {
 
     await client.post(checkoutPath);
 
-    expect(await gateway.getStatus(payment)).toMatchObject({ status: 'failed' });
+    expect(await gateway.getStatus(payment)).toMatchObject({ status: 'cancelled' });
   });
 
   it('answers 404 for an unknown payment', async () => {

@@ -45,10 +45,9 @@ describe.each([
 ])('FundingGateway contract: %s', (_name, setUp) => {
   beforeEach(() => setUp());
 
-  it('creates a pending payment with a checkout URL', async () => {
+  it('creates a payment with a checkout URL', async () => {
     expect(await gateway.create(FUNDING)).toEqual({
       processorRef: expect.any(String),
-      status: 'pending',
       checkoutUrl: expect.stringMatching(/^http:\/\//),
     });
   });
@@ -66,42 +65,58 @@ describe.each([
     expect(second.processorRef).not.toBe(first.processorRef);
   });
 
-  it('reports an unpaid checkout as pending', async () => {
+  it('reports a new checkout as unpaid', async () => {
     const payment = await createPayment();
 
-    expect(await gateway.getStatus(payment)).toEqual({ status: 'pending', failureReason: null });
+    expect(await gateway.getStatus(payment)).toMatchObject({ status: 'unpaid', receivedAud: null });
+  });
+
+  it("reports a payment in the bank's challenge as processing", async () => {
+    const payment = await createPayment();
+    processor.challengePayment(payment.processorRef);
+
+    expect(await gateway.getStatus(payment)).toMatchObject({ status: 'processing' });
   });
 
   it('reports an approved payment as succeeded', async () => {
     const payment = await createApprovedPayment();
 
-    expect(await gateway.getStatus(payment)).toEqual({ status: 'succeeded', failureReason: null });
+    expect(await gateway.getStatus(payment)).toEqual({
+      status: 'succeeded',
+      receivedAud: '100.10',
+      failureReason: null,
+      summary: 'succeeded: AUD 100.10',
+    });
   });
 
   it("reports a declined payment with the processor's reason", async () => {
     const payment = await createPayment();
     processor.declinePayment(payment.processorRef, 'Card expired');
 
-    expect(await gateway.getStatus(payment)).toEqual({
-      status: 'failed',
+    expect(await gateway.getStatus(payment)).toMatchObject({
+      status: 'declined',
       failureReason: 'Card expired',
     });
   });
 
-  it('throws when the amount taken differs from amountAud', async () => {
+  it('reports a mismatch when the amount taken differs from amountAud', async () => {
     const payment = await createApprovedPayment();
 
-    await expect(gateway.getStatus({ ...payment, amountAud: '500' })).rejects.toThrow(
-      'expected AUD 500',
-    );
+    expect(await gateway.getStatus({ ...payment, amountAud: '500' })).toMatchObject({
+      status: 'mismatched',
+      receivedAud: '100.10',
+    });
   });
 
-  it('fails a cancelled checkout without a reason', async () => {
+  it('cancels an unpaid checkout', async () => {
     const payment = await createPayment();
 
     await gateway.cancel(payment);
 
-    expect(await gateway.getStatus(payment)).toEqual({ status: 'failed', failureReason: null });
+    expect(await gateway.getStatus(payment)).toMatchObject({
+      status: 'cancelled',
+      failureReason: null,
+    });
   });
 
   it('leaves a succeeded payment unchanged on cancel', async () => {
@@ -115,7 +130,7 @@ describe.each([
   it('refunds part of a payment', async () => {
     const refund = { ...(await buildFullRefund()), amountAud: '4.20' };
 
-    expect(await gateway.refund(refund)).toEqual({ status: 'succeeded' });
+    expect(await gateway.refund(refund)).toMatchObject({ status: 'succeeded' });
   });
 
   it('refunds once for a repeated refundId', async () => {
@@ -123,24 +138,28 @@ describe.each([
 
     const results = await Promise.all([gateway.refund(refund), gateway.refund(refund)]);
 
-    expect(results).toEqual([{ status: 'succeeded' }, { status: 'succeeded' }]);
+    expect(results).toMatchObject([{ status: 'succeeded' }, { status: 'succeeded' }]);
     expect(processor.listRefunds()).toHaveLength(1);
+  });
+
+  it('finds no refund that was never submitted', async () => {
+    expect(await gateway.findRefund({ refundId: randomUUID() })).toBeNull();
   });
 
   it('fails a refund above the amount paid', async () => {
     const refund = { ...(await buildFullRefund()), amountAud: '100.11' };
 
-    expect(await gateway.refund(refund)).toEqual({ status: 'failed' });
+    expect(await gateway.refund(refund)).toMatchObject({ status: 'failed' });
   });
 
   it('reports the outcome of a pending refund on a later call', async () => {
     const refund = await buildFullRefund();
     processor.setRefundOutcome('pending');
-    expect(await gateway.refund(refund)).toEqual({ status: 'pending' });
+    expect(await gateway.refund(refund)).toMatchObject({ status: 'pending' });
 
     processor.setRefundOutcome('succeeded');
 
-    expect(await gateway.refund(refund)).toEqual({ status: 'succeeded' });
+    expect(await gateway.refund(refund)).toMatchObject({ status: 'succeeded' });
   });
 });
 
@@ -151,6 +170,12 @@ describe('Hyperswitch adapter', () => {
     await createPayment();
 
     expect(processor.listPayments()).toMatchObject([{ amount: 10010, currency: 'AUD' }]);
+  });
+
+  it('asks for 3-D Secure', async () => {
+    await createPayment();
+
+    expect(processor.listPayments()).toMatchObject([{ authentication_type: 'three_ds' }]);
   });
 
   it('recovers the payment after a lost creation response', async () => {
@@ -167,28 +192,46 @@ describe('Hyperswitch adapter', () => {
     processor.injectFault('lost_response', /^POST \/refunds/);
     await expect(gateway.refund(refund)).rejects.toThrow();
 
-    expect(await gateway.refund(refund)).toEqual({ status: 'succeeded' });
+    expect(await gateway.refund(refund)).toMatchObject({ status: 'succeeded' });
     expect(processor.listRefunds()).toHaveLength(1);
   });
 
   it.each(['processing', 'requires_customer_action', 'review'])(
-    'reports %s as pending',
+    'reports %s as processing',
     async (status) => {
       const payment = await createPayment();
       processor.completePayment(payment.processorRef, { status });
 
-      expect(await gateway.getStatus(payment)).toMatchObject({ status: 'pending' });
+      expect(await gateway.getStatus(payment)).toMatchObject({ status: 'processing' });
     },
   );
 
   it.each([
-    { status: 'succeeded', currency: 'NZD' },
-    { status: 'partially_captured', amount_received: 5000 },
-  ])('throws for a payment of %j', async (changes) => {
+    [{ status: 'succeeded', currency: 'NZD' }, null],
+    [{ status: 'partially_captured', amount_received: 5000 }, '50.00'],
+  ])('reports a mismatch for a payment of %j', async (changes, receivedAud) => {
     const payment = await createPayment();
     processor.completePayment(payment.processorRef, changes);
 
-    await expect(gateway.getStatus(payment)).rejects.toThrow('expected AUD 100.10');
+    expect(await gateway.getStatus(payment)).toMatchObject({ status: 'mismatched', receivedAud });
+  });
+
+  it.each([
+    [422, 'IR_05'],
+    [400, 'IR_12'],
+    [400, 'IR_14'],
+  ])('fails a refund that is refused with HTTP %i and %s', async (status, code) => {
+    const refund = await buildFullRefund();
+    processor.refuseRefunds(status, code);
+
+    expect(await gateway.refund(refund)).toMatchObject({ status: 'failed' });
+  });
+
+  it('throws when a refund is refused with an unknown code', async () => {
+    const refund = await buildFullRefund();
+    processor.refuseRefunds(400, 'HE_03');
+
+    await expect(gateway.refund(refund)).rejects.toThrow('error code HE_03');
   });
 
   it.each(REPLY_FAULTS)('throws on %s', async (fault) => {

@@ -2,13 +2,21 @@ import express from 'express';
 import { BASELINE_MID_RATES } from '../../dev/gateways/marketData.js';
 import { runAllJobs } from '../../dev/runJobs.js';
 import { toSinglePage } from '../../src/db/paging.js';
+import { createCommonError } from '../../src/errors.js';
 import { handleError } from '../../src/middleware/errorHandler.js';
 import { createRequestLogger } from '../../src/middleware/requestLogger.js';
+import { ensureCheckout } from '../../src/modules/funding/fundings/checkout.js';
+import { findFunding } from '../../src/modules/funding/fundings/service.js';
 import { EXCHANGE_ASSETS } from '../../src/modules/trading/prices/rules.js';
 import { createTestUser } from './testUsers.js';
 import { assertPositiveDecimal, assertValidField, assertValidUser } from './validation.js';
 
 const PAYOUT_OUTCOMES = ['paid_out', 'failed', 'pending', 'timeout'];
+const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+const FUNDING_OUTCOMES = {
+  succeeded: (gateway, processorRef) => gateway.approvePayment(processorRef),
+  failed: (gateway, processorRef) => gateway.declinePayment(processorRef, 'Card declined'),
+};
 
 /** Creates the `/test` routes of the stand-in server. */
 export function createControlRouter(context) {
@@ -46,6 +54,17 @@ export function createControlRouter(context) {
     assertPositiveDecimal('midRate', midRate);
     gateways.rate.setCurrencyRate(currency, String(midRate));
     response.json({ currency, midRate });
+  });
+
+  router.put('/test/fundings/:id', async ({ params, body: { outcome } = {} }, response) => {
+    assertValidField('id', UUID_PATTERN.test(params.id));
+    assertValidField('outcome', Object.hasOwn(FUNDING_OUTCOMES, outcome));
+    const funding = await findFunding(context, params.id);
+    if (!funding) throw createCommonError('not_found');
+
+    const { processorRef } = await ensureCheckout(context, funding);
+    FUNDING_OUTCOMES[outcome](gateways.funding, processorRef);
+    response.json({ outcome });
   });
 
   router.post('/test/jobs', async (_request, response) => {

@@ -1,11 +1,27 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, it, vi } from 'vitest';
+import { getFunding, startCheckout } from '../support/fundings.js';
 import { startTestServer } from '../support/testServer.js';
 import { getTransfer, sendTransfer } from '../support/transfers.js';
 import { getAvailableBalance } from '../support/wallets.js';
 
 const { anonymousClient, createClient, createUser, createApprovedUser, gateways } =
   await startTestServer();
+
+describe('PUT /test/fundings/{id}', () => {
+  it.each([
+    ['succeeded', '200.00'],
+    ['failed', '0.00'],
+  ])('makes the processor report %s', async (outcome, expectedAud) => {
+    const { user, id } = await startCheckout({ createUser });
+
+    await anonymousClient.put(`/test/fundings/${id}`, { outcome }).expect(200);
+    await anonymousClient.post('/test/jobs').expect(200);
+
+    expect((await getFunding(user, id)).status).not.toBe('pending');
+    expect(await getAvailableBalance(user, 'AUD')).toBe(expectedAud);
+  });
+});
 
 describe('the stand-in server', () => {
   it('creates a signed-in user with a KYC status and balances', async () => {

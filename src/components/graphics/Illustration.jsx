@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { TONES } from '../tones';
 
 const CENTERS = {
+  neutral: { className: 'bg-surface', color: 'textSecondary' },
   positive: { className: 'bg-primary', color: 'onPrimary' },
   warning: { className: 'bg-surface', color: 'warning' },
   negative: { className: 'bg-surface', color: 'negative' },

@@ -8,6 +8,7 @@ import { Illustration } from '../graphics/Illustration';
 const RESULTS = {
   positive: { icon: 'checkmark', haptic: 'success' },
   warning: { icon: 'time-outline', haptic: 'warning' },
+  neutral: { icon: 'close', haptic: 'warning' },
   negative: { icon: 'close', haptic: 'error' },
 };
 

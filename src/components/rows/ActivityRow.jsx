@@ -17,10 +17,10 @@ const ICONS = {
 
 const DETAIL_ROUTES = {
   transfer: ({ resourceId }) => ['TransferDetail', { transferId: resourceId }],
-  funding: (activity) =>
-    activity.direction === 'in'
-      ? ['FundingDetail', { fundingId: activity.resourceId }]
-      : ['CardRefundDetail', { activity }],
+  funding: ({ direction, resourceId }) =>
+    direction === 'in'
+      ? ['FundingDetail', { fundingId: resourceId }]
+      : ['CardRefundDetail', { refundId: resourceId }],
   trade: ({ resourceId }) => ['TradeDetail', { tradeId: resourceId }],
   vault: ({ resourceId }) => ['VaultMoveDetail', { moveId: resourceId }],
   interest: ({ resourceId }) => ['InterestPaymentDetail', { paymentId: resourceId }],

@@ -28,6 +28,7 @@ function findRoute({ type, action, currency, resourceId }) {
   if (type === 'open_otc_request') return ['OtcDetail', { otcRequestId: resourceId }];
   if (type === 'open_transfer') return ['TransferDetail', { transferId: resourceId }];
   if (type === 'pending_funding') return ['FundingDetail', { fundingId: resourceId }];
+  if (type === 'pending_refund') return ['CardRefundDetail', { refundId: resourceId }];
   return null;
 }
 

@@ -1,14 +1,20 @@
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
 import { Card } from '../../components/layout/Card';
 import { DetailHeader } from '../../components/layout/DetailHeader';
-import { DetailRow } from '../../components/rows/DetailRow';
+import { CopyableDetailRow, DetailRow } from '../../components/rows/DetailRow';
 import { IconCircle } from '../../components/graphics/IconCircle';
 import { Screen } from '../../components/layout/Screen';
+import { QueryState } from '../../components/feedback/QueryState';
+import { DetailSkeleton } from '../../components/feedback/Skeleton';
 import { StatusBadge } from '../../components/feedback/StatusBadge';
 import { SupportButton } from '../../components/buttons/SupportButton';
 import { Timeline } from '../../components/rows/Timeline';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useLiveCardRefund } from './useLiveCardRefund';
+import { usePollingOptions } from '../../hooks/usePollingOptions';
+import { useGetCardRefundQuery, useGetCardRefundState } from '../../services/fundingsApi';
+
+const POLLING_INTERVAL_MS = 5000;
 
 const STATUS_APPEARANCES = {
   pending: { tone: 'warning', state: 'current' },
@@ -16,10 +22,9 @@ const STATUS_APPEARANCES = {
   failed: { tone: 'negative', state: 'failed' },
 };
 
-export function CardRefundDetailScreen({ route }) {
+function CardRefundDetail({ refund: { amountAud, status, reference, createdAt } }) {
   const { t } = useTranslation();
   const { formatAud, formatRelativeDateTime } = useFormatters();
-  const { amount, status, createdAt } = useLiveCardRefund(route.params.activity);
   const { tone, state } = STATUS_APPEARANCES[status] ?? {};
 
   const steps = [
@@ -36,10 +41,10 @@ export function CardRefundDetailScreen({ route }) {
   ];
 
   return (
-    <Screen title={t('account.refund.title')} headerAction={<SupportButton />}>
+    <>
       <DetailHeader
         icon={<IconCircle icon="card-outline" tone={tone} size={64} />}
-        amount={formatAud(amount)}
+        amount={formatAud(amountAud)}
         caption={t('account.refund.caption')}
         badge={<StatusBadge tone={tone} label={t(`account.refund.${status}.badge`)} />}
       />
@@ -47,7 +52,38 @@ export function CardRefundDetailScreen({ route }) {
       <Card padding="detailRows">
         <DetailRow label={t('account.refund.source')} value={t('account.blockers.aud_balance')} />
         <DetailRow label={t('account.withdrawal.fee')} value={t('account.withdrawal.free')} />
+        <CopyableDetailRow label={t('funding.reference')} value={reference} />
       </Card>
+    </>
+  );
+}
+
+export function CardRefundDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { refundId } = route.params;
+  const status = useGetCardRefundState(refundId).currentData?.status;
+  const pollingOptions = usePollingOptions(POLLING_INTERVAL_MS, {
+    isEnabled: status === 'pending',
+  });
+  const query = useGetCardRefundQuery(refundId, pollingOptions);
+
+  const optionsButton = (
+    <Button
+      label={t('account.refund.failed.action')}
+      onPress={() => navigation.navigate('CloseAccount')}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('account.refund.title')}
+      refreshQuery={query}
+      headerAction={<SupportButton />}
+      footer={status === 'failed' ? optionsButton : null}
+    >
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {(refund) => <CardRefundDetail refund={refund} />}
+      </QueryState>
     </Screen>
   );
 }

@@ -50,7 +50,10 @@ function WithdrawalSummary({ amountAud }) {
         value={t('account.withdrawal.free')}
         valueColor="positive"
       />
-      <DetailRow label={t('account.withdrawal.holder')} value={legalName} />
+      <DetailRow
+        label={t('account.withdrawal.holder')}
+        value={legalName ?? t('account.withdrawal.ownName')}
+      />
     </Card>
   );
 }
@@ -63,12 +66,15 @@ export function ClosingWithdrawalScreen({ navigation }) {
   const { submit, isSubmitting, disabledReason } = useMoneyAction();
 
   const submitForm = form.handleSubmit((bankAccount) =>
-    submit(createClosingWithdrawalRequest(bankAccount), {
-      promptMessage: t('account.withdrawal.submit'),
-      navigate: (transfer) =>
-        navigation.replace('ClosureStepResult', { action: 'withdraw', transfer }),
-      onError: showApiError,
-    }),
+    submit(
+      createClosingWithdrawalRequest({ ...bankAccount, amountAud: balancesQuery.currentData.AUD }),
+      {
+        promptMessage: t('account.withdrawal.submit'),
+        navigate: (transfer) =>
+          navigation.replace('ClosureStepResult', { action: 'withdraw', transfer }),
+        onError: showApiError,
+      },
+    ),
   );
 
   const footer = (

@@ -5,20 +5,30 @@ import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { Card } from '../../components/layout/Card';
 import { Divider } from '../../components/layout/Divider';
+import { Notice } from '../../components/feedback/Notice';
 import { FooterHint } from '../../components/forms/FooterHint';
 import { Text } from '../../components/text/Text';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useMoneyDisabledReason } from '../../hooks/useMoneyAction';
 import { BlockerList } from './BlockerList';
 import { ClearBlockersButton } from './ClearBlockersButton';
 import { LargeSaleNotice } from './LargeSaleNotice';
 
-function WithdrawButton({ variant }) {
+function WithdrawButton({ blockers: [{ resourceId: failedTransferId }], variant }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const disabledReason = useMoneyDisabledReason();
 
   return (
     <>
+      {failedTransferId ? (
+        <Notice
+          tone="negative"
+          title={t('account.withdrawal.failedTitle')}
+          message={t('account.withdrawal.failedMessage')}
+          onPress={() => navigation.navigate('TransferDetail', { transferId: failedTransferId })}
+        />
+      ) : null}
       <FooterHint message={disabledReason} />
       <Button
         isCompact
@@ -48,16 +58,22 @@ function ContactSupportButton({ variant }) {
 function RetryRefundButtons(props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { kycStatus } = useCurrentUser();
+
   return (
     <>
       <ClearBlockersButton {...props} action="refund" />
-      <Button
-        isCompact
-        variant="muted"
-        icon="shield-checkmark-outline"
-        label={t('account.close.verifyIdentity')}
-        onPress={() => navigation.navigate('Verification')}
-      />
+      {kycStatus === 'rejected' ? (
+        <WithdrawButton {...props} variant="muted" />
+      ) : (
+        <Button
+          isCompact
+          variant="muted"
+          icon="shield-checkmark-outline"
+          label={t('account.close.verifyIdentity')}
+          onPress={() => navigation.navigate('Verification')}
+        />
+      )}
     </>
   );
 }

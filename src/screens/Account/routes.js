@@ -7,5 +7,5 @@ export const accountRoutes = [
   { name: 'CloseAccount', component: CloseAccountScreen, path: 'close-account' },
   { name: 'ClosingWithdrawal', component: ClosingWithdrawalScreen },
   { name: 'ClosureStepResult', component: ClosureStepResultScreen },
-  { name: 'CardRefundDetail', component: CardRefundDetailScreen },
+  { name: 'CardRefundDetail', component: CardRefundDetailScreen, path: 'card-refunds/:refundId' },
 ];

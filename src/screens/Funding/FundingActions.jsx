@@ -1,16 +1,54 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { Button } from '../../components/buttons/Button';
+import { Notice } from '../../components/feedback/Notice';
 import { FooterHint } from '../../components/forms/FooterHint';
-import { useMoneyDisabledReason } from '../../hooks/useMoneyAction';
+import { selectIsOnline } from '../../features/networkSlice';
+import { useSubmit } from '../../hooks/useSubmit';
+import { useCancelFundingMutation } from '../../services/fundingsApi';
 import { useOpenCheckout } from './useOpenCheckout';
 
-/** Reopens the checkout of a pending funding, or starts another for the amount of a settled one. */
-export function FundingActions({ funding: { status, amountAud, checkoutUrl }, returnTo }) {
+const PAYABLE_STAGES = ['awaiting_payment', 'processing'];
+const CANCELLABLE_STAGES = ['preparing', 'awaiting_payment'];
+
+function CheckoutActions({ funding: { id, stage, checkoutUrl } }) {
+  const { t } = useTranslation();
+  const isOnline = useSelector(selectIsOnline);
+  const openCheckout = useOpenCheckout();
+  const [cancelFunding] = useCancelFundingMutation();
+  const { submit, isSubmitting, errorMessage } = useSubmit();
+
+  return (
+    <>
+      <Notice tone="negative" message={errorMessage} />
+      <FooterHint message={isOnline ? null : t('common.offline')} />
+      {PAYABLE_STAGES.includes(stage) ? (
+        <Button
+          icon="open-outline"
+          label={t('funding.pending.action')}
+          isDisabled={!isOnline || isSubmitting}
+          onPress={() => openCheckout(checkoutUrl)}
+        />
+      ) : null}
+      {CANCELLABLE_STAGES.includes(stage) ? (
+        <Button
+          variant="secondary"
+          label={t('funding.pending.cancel')}
+          isDisabled={!isOnline}
+          isLoading={isSubmitting}
+          onPress={() => submit(() => cancelFunding(id))}
+        />
+      ) : null}
+    </>
+  );
+}
+
+/** Pays or cancels a pending funding, or starts another for the amount of a settled one. */
+export function FundingActions({ funding, returnTo }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openCheckout = useOpenCheckout();
-  const disabledReason = useMoneyDisabledReason();
+  const { status, stage, amountAud } = funding;
 
   if (status !== 'pending') {
     return (
@@ -20,17 +58,15 @@ export function FundingActions({ funding: { status, amountAud, checkoutUrl }, re
       />
     );
   }
-
-  const blockingReason = disabledReason ?? (checkoutUrl ? null : t('funding.pending.preparing'));
+  if ([...PAYABLE_STAGES, ...CANCELLABLE_STAGES].includes(stage)) {
+    return <CheckoutActions funding={funding} />;
+  }
   return (
-    <>
-      <FooterHint message={blockingReason} />
-      <Button
-        icon="open-outline"
-        label={t('funding.pending.action')}
-        isDisabled={blockingReason !== null}
-        onPress={() => openCheckout(checkoutUrl)}
-      />
-    </>
+    <Button
+      variant="secondary"
+      icon="headset-outline"
+      label={t('funding.pending.support')}
+      onPress={() => navigation.navigate('Support')}
+    />
   );
 }

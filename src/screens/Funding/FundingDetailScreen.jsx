@@ -7,15 +7,29 @@ import { DetailSkeleton } from '../../components/feedback/Skeleton';
 import { StatusBadge } from '../../components/feedback/StatusBadge';
 import { SupportButton } from '../../components/buttons/SupportButton';
 import { useFormatters } from '../../hooks/useFormatters';
+import { describeFunding } from './describeFunding';
 import { FundingActions } from './FundingActions';
-import { STATUS_TONES } from './fundingStatus';
 import { FundingSummary } from './FundingSummary';
 import { FundingTimeline } from './FundingTimeline';
 import { useLiveFundingQuery } from './useLiveFundingQuery';
 
-export function FundingDetailScreen({ route }) {
+function FundingHeader({ funding }) {
   const { t } = useTranslation();
   const { formatAud } = useFormatters();
+  const { tone, label } = describeFunding(t, funding);
+
+  return (
+    <DetailHeader
+      icon={<IconCircle icon="card-outline" tone={tone} size={64} />}
+      amount={formatAud(funding.amountAud)}
+      caption={t('funding.detail.caption')}
+      badge={<StatusBadge tone={tone} label={label} />}
+    />
+  );
+}
+
+export function FundingDetailScreen({ route }) {
+  const { t } = useTranslation();
   const query = useLiveFundingQuery(route.params.fundingId);
   const funding = query.currentData;
 
@@ -27,16 +41,9 @@ export function FundingDetailScreen({ route }) {
       footer={funding ? <FundingActions funding={funding} /> : null}
     >
       <QueryState query={query} skeleton={<DetailSkeleton />}>
-        {({ status, amountAud }) => (
+        {() => (
           <>
-            <DetailHeader
-              icon={<IconCircle icon="card-outline" tone={STATUS_TONES[status]} size={64} />}
-              amount={formatAud(amountAud)}
-              caption={t('funding.detail.caption')}
-              badge={
-                <StatusBadge tone={STATUS_TONES[status]} label={t(`funding.${status}.label`)} />
-              }
-            />
+            <FundingHeader funding={funding} />
             <FundingTimeline funding={funding} />
             <FundingSummary funding={funding} />
           </>

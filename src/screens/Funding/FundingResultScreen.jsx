@@ -9,9 +9,8 @@ import { ResultHeader } from '../../components/layout/ResultHeader';
 import { Screen } from '../../components/layout/Screen';
 import { DetailSkeleton } from '../../components/feedback/Skeleton';
 import { api } from '../../services/api';
-import { describeFailure } from './describeFailure';
+import { describeFunding } from './describeFunding';
 import { FundingActions } from './FundingActions';
-import { STATUS_TONES } from './fundingStatus';
 import { FundingSummary } from './FundingSummary';
 import { useLiveFundingQuery } from './useLiveFundingQuery';
 
@@ -31,9 +30,21 @@ function FinishButton({ returnTo }) {
   );
 }
 
+function FundingResult({ funding }) {
+  const { t } = useTranslation();
+  const { tone, title, message, declineReason } = describeFunding(t, funding);
+
+  return (
+    <>
+      <ResultHeader key={funding.status} tone={tone} title={title} message={message} />
+      <Notice tone="negative" title={t('funding.failed.reason')} message={declineReason} />
+      <FundingSummary funding={funding} />
+    </>
+  );
+}
+
 export function FundingResultScreen({ route }) {
   const { fundingId, returnTo } = route.params;
-  const { t } = useTranslation();
   const dispatch = useDispatch();
   const query = useLiveFundingQuery(fundingId);
   const funding = query.currentData;
@@ -52,24 +63,7 @@ export function FundingResultScreen({ route }) {
   return (
     <Screen variant="result" footer={funding ? actions : null}>
       <QueryState query={query} skeleton={<DetailSkeleton />}>
-        {({ status, amountAud }) => (
-          <>
-            <ResultHeader
-              key={status}
-              tone={STATUS_TONES[status]}
-              title={t(`funding.${status}.title`)}
-              message={t(`funding.${status}.message`, { amountAud })}
-            />
-            {status === 'failed' ? (
-              <Notice
-                tone="negative"
-                title={t('funding.failed.reason')}
-                message={describeFailure(t, funding)}
-              />
-            ) : null}
-            <FundingSummary funding={funding} />
-          </>
-        )}
+        {() => <FundingResult funding={funding} />}
       </QueryState>
     </Screen>
   );

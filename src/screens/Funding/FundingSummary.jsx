@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layout/Card';
-import { DetailRow } from '../../components/rows/DetailRow';
+import { CopyableDetailRow, DetailRow } from '../../components/rows/DetailRow';
 import { useFormatters } from '../../hooks/useFormatters';
 
 export function FundingSummary({ funding }) {
@@ -12,6 +12,7 @@ export function FundingSummary({ funding }) {
       <DetailRow label={t('funding.amount')} value={formatAud(funding.amountAud)} />
       <DetailRow label={t('funding.method')} value={t('funding.card')} />
       <DetailRow label={t('funding.fee')} value={t('funding.noFee')} />
+      <CopyableDetailRow label={t('funding.reference')} value={funding.reference} />
     </Card>
   );
 }

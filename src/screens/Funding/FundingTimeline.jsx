@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Timeline } from '../../components/rows/Timeline';
 import { useFormatters } from '../../hooks/useFormatters';
-import { describeFailure } from './describeFailure';
+import { describeFunding } from './describeFunding';
 
 const STEP_STATES = { pending: 'current', succeeded: 'completed', failed: 'failed' };
 
@@ -9,11 +9,9 @@ export function FundingTimeline({ funding }) {
   const { t } = useTranslation();
   const { formatRelativeDateTime } = useFormatters();
   const { status, createdAt, updatedAt } = funding;
-  const captions = {
-    pending: t('funding.detail.pendingCaption'),
-    succeeded: formatRelativeDateTime(updatedAt),
-    failed: describeFailure(t, funding),
-  };
+  const { title, message, declineReason } = describeFunding(t, funding);
+  const caption =
+    status === 'succeeded' ? formatRelativeDateTime(updatedAt) : (declineReason ?? message);
 
   const steps = [
     {
@@ -21,7 +19,7 @@ export function FundingTimeline({ funding }) {
       caption: formatRelativeDateTime(createdAt),
       state: 'completed',
     },
-    { title: t(`funding.${status}.title`), caption: captions[status], state: STEP_STATES[status] },
+    { title, caption, state: STEP_STATES[status] },
   ];
   return <Timeline steps={steps} />;
 }

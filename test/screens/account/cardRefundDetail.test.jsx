@@ -1,14 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { buildCardRefund } from '../../support/accountFixtures';
-import { buildHome, buildPage } from '../../support/fixtures';
+import { buildActivity, buildHome } from '../../support/fixtures';
 import { advanceTime, createTestApp, pressButton } from '../../support/testApp';
 
+const REFUND_URL = '/card-refunds/refund-1';
+
 const setRefundStatus = (app, status) =>
-  app.api.onGet('/activity').reply(200, buildPage([buildCardRefund(status)]));
+  app.api.onGet(REFUND_URL).reply(200, buildCardRefund(status));
 
 async function openRefund(status) {
   const app = createTestApp();
-  app.api.onGet('/home').reply(200, buildHome({ recentActivity: [buildCardRefund(status)] }));
+  const activity = buildActivity({ type: 'funding', resourceId: 'refund-1', status });
+  app.api.onGet('/home').reply(200, buildHome({ recentActivity: [activity] }));
   setRefundStatus(app, status);
   await app.open('Home');
   await pressButton(/Card refund/);
@@ -40,6 +43,6 @@ describe('Card refund detail', () => {
 
     await advanceTime(30_000);
 
-    expect(app.listRequests('get', '/activity')).toEqual([]);
+    expect(app.listRequests('get', REFUND_URL)).toHaveLength(1);
   });
 });

@@ -33,13 +33,13 @@ describe('Closing withdrawal', () => {
     expect(screen.getByText('Amina Okello')).toBeOnTheScreen();
   });
 
-  it('sends the bank account as typed', async () => {
+  it('sends the bank account as typed, with the amount shown', async () => {
     const app = await openWithdrawal();
 
     await submitBankAccount();
 
     expect(app.listRequests('post', WITHDRAWAL_URL)).toMatchObject([
-      { body: { bsb: '062-000', accountNumber: '00 123 456' } },
+      { body: { bsb: '062-000', accountNumber: '00 123 456', amountAud: '4.20' } },
     ]);
   });
 
@@ -69,6 +69,16 @@ describe('Closing withdrawal', () => {
     await pressButton('Continue');
 
     expect(screen.getByText('Wait for payments to finish')).toBeOnTheScreen();
+  });
+
+  it('says so on the list of blockers once it has failed', async () => {
+    const app = createTestApp();
+    const blocker = buildAudBlocker('withdraw', { resourceId: 'transfer-1' });
+    app.api.onGet('/me/closure').reply(200, buildClosure([blocker]));
+
+    await app.open('CloseAccount');
+
+    expect(screen.getByText("Your last withdrawal didn't go through")).toBeOnTheScreen();
   });
 
   it('requires both fields', async () => {

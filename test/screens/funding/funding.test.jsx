@@ -14,7 +14,10 @@ const PENDING_FUNDING = {
   userId: 'user-1',
   amountAud: '200.00',
   processorRef: 'pay_1',
+  reference: 'BOAB-7K2M-Q9XW',
   status: 'pending',
+  stage: 'awaiting_payment',
+  failureCause: null,
   failureReason: null,
   checkoutUrl: 'https://checkout.boab.test/pay_1',
   createdAt: NOW,
@@ -45,7 +48,7 @@ async function startPayment() {
 }
 
 async function settleFunding(app, changes) {
-  setFunding(app, { checkoutUrl: null, ...changes });
+  setFunding(app, { stage: null, checkoutUrl: null, ...changes });
   await advanceTime(2000);
   await flushUpdates();
 }
@@ -81,7 +84,7 @@ describe('the amount', () => {
 
   it.each([
     ['4.20', '10.00'],
-    ['60000', '10000.00'],
+    ['60000', '10,000.00'],
     ['1e3', ''],
   ])('parameter %j starts the field at %j', async (amountAud, expectedText) => {
     await openForm({ amountAud });
@@ -163,14 +166,29 @@ describe('the payment', () => {
   });
 
   it.each([
-    ['Do not honour', 'Do not honour'],
-    [null, "The payment wasn't completed in time."],
-  ])('explains a failure with the reason %j', async (failureReason, expectedText) => {
+    [
+      { status: 'failed', failureCause: 'declined', failureReason: 'Do not honour' },
+      /Do not honour/,
+    ],
+    [{ status: 'failed', failureCause: 'expired' }, /wasn't completed in time/],
+    [{ status: 'failed', failureCause: 'unavailable' }, /couldn't reach our card processor/],
+    [{ stage: 'unconfirmed' }, /If you've paid, don't pay again/],
+  ])('explains %j', async (changes, expectedText) => {
     const app = await startPayment();
 
-    await settleFunding(app, { status: 'failed', failureReason });
+    await settleFunding(app, changes);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows as cancelled even if the response to cancelling is lost', async () => {
+    const app = await startPayment();
+    app.api.onPost(`${FUNDING_URL}/cancel`).timeout();
+    setFunding(app, { status: 'failed', stage: null, failureCause: 'cancelled' });
+
+    await pressButton('Cancel top-up');
+
+    expect(await screen.findByText('Top-up cancelled')).toBeOnTheScreen();
   });
 
   it('can be tried again with the same amount', async () => {
@@ -187,7 +205,10 @@ describe('the detail', () => {
   it.each([
     [{ status: 'pending' }, /^Payment pending.*in progress$/],
     [{ status: 'succeeded' }, /^Wallet credited.*done$/],
-    [{ status: 'failed', failureReason: 'Card expired' }, /^Payment failed, Card expired/],
+    [
+      { status: 'failed', stage: null, failureCause: 'declined', failureReason: 'Card expired' },
+      /^Payment failed, Card expired/,
+    ],
   ])('has the timeline step for %j', async (changes, expectedLabel) => {
     const app = createFundingApp();
     setFunding(app, changes);

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { signedInRoutes } from '../../../src/navigation/signedInRoutes';
 import { authRoutes } from '../../../src/screens/Auth/routes';
-import { buildCardRefund } from '../../support/accountFixtures';
 import { buildActivity } from '../../support/fixtures';
 import { buildTrade } from '../../support/marketFixtures';
 import { buildOtcRequest, toOperatorRequest } from '../../support/otcFixtures';
@@ -11,7 +10,6 @@ import { buildVaultMove } from '../../support/vaultFixtures';
 
 /** The params that the routes without a deep link require. */
 const REQUIRED_PARAMS = {
-  CardRefundDetail: { activity: buildCardRefund('succeeded') },
   ClosureStepResult: { action: 'refund' },
   ForfeitureDetail: { activity: buildActivity({ type: 'forfeiture', currency: 'BTC' }) },
   ForgotPassword: { email: '' },

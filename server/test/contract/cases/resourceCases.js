@@ -1,8 +1,16 @@
+import { listRefunds, refundToCards } from '../../../src/modules/funding/refunds/service.js';
+import { withUserLock } from '../../../src/modules/identity/users/service.js';
+import { Big } from '../../../src/utils/amounts.js';
 import { createFunding } from '../../support/fundings.js';
 import { createOtcRequest, quoteOtcRequest } from '../../support/otc.js';
 import { START_TIME } from '../../support/testServer.js';
 import { createTradeQuote, placeTrade } from '../../support/trades.js';
-import { createQuote, createRecipient, KENYAN_RECIPIENT, sendTransfer } from '../../support/transfers.js';
+import {
+  createQuote,
+  createRecipient,
+  KENYAN_RECIPIENT,
+  sendTransfer,
+} from '../../support/transfers.js';
 import { depositToVault } from '../../support/vault.js';
 
 /** Returns a `buildInput` that puts the ID of a new resource in the path. */
@@ -19,6 +27,15 @@ async function createInterestPayment(user, { clock, runJobs }) {
   return (await user.get('/vault/interest-payments')).body.items[0];
 }
 
+async function createCardRefund(user, { context, gateways, runJobs }) {
+  gateways.funding.approvePayment((await createFunding(user, '10')).processorRef);
+  await runJobs();
+  await withUserLock(context, user.id, (transaction) =>
+    refundToCards(transaction, { userId: user.id, amountAud: new Big('10') }),
+  );
+  return (await listRefunds(context, user.id))[0];
+}
+
 async function createQuotedOtcRequest(user, server) {
   return quoteOtcRequest(await server.createOperator(), await createOtcRequest(user));
 }
@@ -32,6 +49,8 @@ export const resourceCases = [
   { name: 'PATCH /recipients/{id}', buildInput: withRecipient({ name: 'Joy' }) },
   { name: 'DELETE /recipients/{id}', buildInput: withRecipient() },
   { name: 'GET /fundings/{id}', buildInput: withResource((user) => createFunding(user)) },
+  { name: 'POST /fundings/{id}/cancel', buildInput: withResource((user) => createFunding(user)) },
+  { name: 'GET /card-refunds/{id}', buildInput: withResource(createCardRefund) },
   {
     name: 'GET /transfers/{id}',
     buildInput: withResource((user) => sendTransfer(user, { sendAud: '100' })),

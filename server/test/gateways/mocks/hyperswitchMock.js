@@ -3,11 +3,13 @@ import { startMockServer } from './mockServer.js';
 
 const API_KEY = 'hyperswitch-test-key';
 const MERCHANT_ID = 'merchant_boab';
+const CANCELLABLE_STATUSES = ['requires_payment_method', 'requires_customer_action'];
 
 export async function startHyperswitchMock() {
   const payments = new Map();
   const refunds = new Map();
   let refundStatus = 'succeeded';
+  let refundRefusal;
 
   function createPayment({ body }, response) {
     const isValid =
@@ -34,7 +36,7 @@ export async function startHyperswitchMock() {
   function cancelPayment({ params }, response) {
     const payment = payments.get(params.id);
     if (!payment) return sendError(response, 404, 'HE_02');
-    if (payment.status !== 'requires_payment_method') return sendError(response, 400, 'IR_16');
+    if (!CANCELLABLE_STATUSES.includes(payment.status)) return sendError(response, 400, 'IR_16');
 
     payment.status = 'cancelled';
     return response.json(payment);
@@ -43,6 +45,7 @@ export async function startHyperswitchMock() {
   function createRefund({ body }, response) {
     const payment = payments.get(body.payment_id);
     if (!payment) return sendError(response, 404, 'HE_02');
+    if (refundRefusal) return sendError(response, refundRefusal.status, refundRefusal.code);
 
     const totalCents = [...refunds.values()]
       .filter((refund) => refund.payment_id === body.payment_id && refund.status !== 'failed')
@@ -61,8 +64,7 @@ export async function startHyperswitchMock() {
   }
 
   function completePayment(paymentId, changes) {
-    const payment = payments.get(paymentId);
-    if (payment.status === 'requires_payment_method') Object.assign(payment, changes);
+    Object.assign(payments.get(paymentId), changes);
   }
 
   const router = Router();
@@ -90,6 +92,12 @@ export async function startHyperswitchMock() {
     },
     declinePayment(paymentId, failureReason) {
       completePayment(paymentId, { status: 'failed', error_message: failureReason });
+    },
+    challengePayment(paymentId) {
+      completePayment(paymentId, { status: 'requires_customer_action' });
+    },
+    refuseRefunds(status, code) {
+      refundRefusal = { status, code };
     },
     setRefundOutcome(status) {
       refundStatus = status;

@@ -1,6 +1,12 @@
 import { PayoutCaseDetails } from '../Transfers/PayoutCaseDetails';
+import { CardCaseDetails } from './CardCaseDetails';
 
 const PAYOUT_CASE = { Details: PayoutCaseDetails, destructiveOutcomes: ['refunded'] };
+const CARD_CASE = {
+  Details: CardCaseDetails,
+  icon: 'card-outline',
+  destructiveOutcomes: ['failed', 'returned_to_wallet'],
+};
 
 /**
  * Each type has an `icon`, and its text in `cases.types`. `Details` shows `staffCase.subject`.
@@ -20,6 +26,12 @@ const CASE_TYPES = {
   held_payout: { ...PAYOUT_CASE, icon: 'snow-outline' },
   uncollected_cash: { ...PAYOUT_CASE, icon: 'cash-outline' },
   contradicted_payout: { ...PAYOUT_CASE, icon: 'warning-outline' },
+  unanswered_funding: CARD_CASE,
+  mismatched_funding: CARD_CASE,
+  late_funding: CARD_CASE,
+  contradicted_funding: { ...CARD_CASE, icon: 'warning-outline' },
+  unanswered_card_refund: CARD_CASE,
+  contradicted_card_refund: { ...CARD_CASE, icon: 'warning-outline' },
   otc_request: { icon: 'briefcase-outline', getRoute: () => ['OperatorOtcQueue'] },
 };
 

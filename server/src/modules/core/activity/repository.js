@@ -25,6 +25,14 @@ export function updateActivityStatus(context, { resourceId, direction, status })
   );
 }
 
+export function updateActivityAmount(context, { resourceId, amountAud }) {
+  return executeStatement(
+    context,
+    sql`UPDATE activities SET amount = ${amountAud}, value_aud = ${amountAud}
+        WHERE resource_id = ${resourceId}`,
+  );
+}
+
 export function selectActivities(context, { userId, type, beforeSequence, rowLimit }) {
   return queryRows(
     context,

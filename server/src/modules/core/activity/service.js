@@ -7,6 +7,7 @@ export {
   selectFirstActivity as findFirstActivity,
   selectReceivedTransferActivities as listReceivedTransferActivities,
   selectResourceActivities as listResourceActivities,
+  updateActivityAmount,
   updateActivityStatus,
 } from './repository.js';
 

@@ -19,6 +19,18 @@ const MESSAGES = {
       body: 'Ouvrez le transfert pour partager son code de retrait.',
     },
   },
+  funding_credited: {
+    en: { title: 'Top-up credited', body: "Your card payment went through. It's in your wallet." },
+    fr: { title: 'Recharge créditée', body: 'Votre paiement par carte a abouti.' },
+  },
+  funding_failed: {
+    en: { title: "Top-up didn't go through", body: 'See what happened to your card payment.' },
+    fr: { title: 'Échec de la recharge', body: 'Votre paiement par carte n’a pas abouti.' },
+  },
+  card_refund_failed: {
+    en: { title: 'Card refund declined', body: 'The money is back in your wallet.' },
+    fr: { title: 'Remboursement refusé', body: 'L’argent est revenu dans votre portefeuille.' },
+  },
   kyc_approved: {
     en: { title: "You're verified", body: 'You can now send, trade and earn interest.' },
     fr: {

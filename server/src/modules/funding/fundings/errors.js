@@ -6,6 +6,22 @@ export const createFundingError = defineErrors({
     field: 'amountAud',
     message: 'Enter an amount from AUD {minimumAud} to AUD {maximumAud}.',
   },
+  too_many_pending_fundings: {
+    status: 409,
+    message: 'You have {maximumCount} unfinished card payments. Finish or cancel one in Activity.',
+  },
+  too_many_declined_fundings: {
+    status: 422,
+    message: 'Too many card payments were declined. Try again in {hourCount} hours.',
+  },
+  funding_not_cancellable: {
+    status: 409,
+    message: "This payment has reached your bank, so it can't be cancelled.",
+  },
+  funding_not_in_aud: {
+    status: 422,
+    message: "This payment wasn't in AUD. Refund it at the card processor, and mark it as failed.",
+  },
   checkout_unavailable: {
     status: 503,
     message: 'Card payments are unavailable right now. Try again soon.',

@@ -1,20 +1,39 @@
 import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 
-const COLUMNS = sql`id, sequence, user_id, amount_aud, status, return_url, processor_ref,
-  checkout_url, failure_reason, created_at, updated_at`;
+const COLUMNS = sql`id, sequence, user_id, reference, amount_aud, status, stage, return_url,
+  processor_ref, checkout_url, processor_response, failure_cause, failure_reason,
+  is_resolved_by_staff, created_at, updated_at`;
 
-export function insertFunding(context, { userId, amountAud, returnUrl }) {
+/** Returns undefined if `reference` is in use. */
+export function insertFunding(context, { userId, reference, amountAud, returnUrl }) {
   const now = context.clock.now();
   return queryRow(
     context,
-    sql`INSERT INTO fundings (user_id, amount_aud, return_url, created_at, updated_at)
-        VALUES (${userId}, ${amountAud}, ${returnUrl}, ${now}, ${now})
+    sql`INSERT INTO fundings (user_id, reference, amount_aud, return_url, created_at, updated_at)
+        VALUES (${userId}, ${reference}, ${amountAud}, ${returnUrl}, ${now}, ${now})
+        ON CONFLICT (reference) DO NOTHING
         RETURNING ${COLUMNS}`,
   );
 }
 
 export function selectFunding(context, fundingId) {
   return queryRow(context, sql`SELECT ${COLUMNS} FROM fundings WHERE id = ${fundingId}`);
+}
+
+export function selectFundingByProcessorRef(context, processorRef) {
+  return queryRow(
+    context,
+    sql`SELECT ${COLUMNS} FROM fundings WHERE processor_ref = ${processorRef}`,
+  );
+}
+
+/** Returns `{ id, reference }` of each funding. The lateral join keeps it an index lookup. */
+export function selectFundingReferences(context, fundingIds) {
+  return queryRows(
+    context,
+    sql`SELECT funding.* FROM unnest(${fundingIds}::uuid[]) AS requested (id), LATERAL (
+          SELECT id, reference FROM fundings WHERE id = requested.id LIMIT 1) AS funding`,
+  );
 }
 
 /** Returns the user's fundings that have `status`, oldest first. */
@@ -26,19 +45,57 @@ export function selectFundings(context, { userId, status }) {
   );
 }
 
-export function updateCheckout(context, { fundingId, processorRef, checkoutUrl }) {
+/** Returns `{ pendingCount, declinedCount }`, counting the declines after `windowStart`. */
+export function selectAttemptCounts(context, { userId, windowStart }) {
   return queryRow(
     context,
-    sql`UPDATE fundings SET processor_ref = ${processorRef}, checkout_url = ${checkoutUrl}
+    sql`SELECT (SELECT count(*) FROM fundings
+                WHERE user_id = ${userId} AND status = 'pending') AS pending_count,
+               (SELECT count(*) FROM fundings
+                WHERE user_id = ${userId} AND failure_cause = 'declined'
+                  AND updated_at > ${windowStart}) AS declined_count`,
+  );
+}
+
+/** Stores the first checkout of a pending funding, and ignores any later one. */
+export function updateCheckout(context, { fundingId, processorRef, checkoutUrl }) {
+  return executeStatement(
+    context,
+    sql`UPDATE fundings
+        SET processor_ref = ${processorRef}, checkout_url = ${checkoutUrl}, stage = 'awaiting_payment'
+        WHERE id = ${fundingId} AND status = 'pending' AND processor_ref IS NULL`,
+  );
+}
+
+export function updateStage(context, { fundingId, stage }) {
+  return executeStatement(
+    context,
+    sql`UPDATE fundings SET stage = ${stage} WHERE id = ${fundingId}`,
+  );
+}
+
+export function updateProcessorResponse(context, fundingId, result) {
+  const response = JSON.stringify({ ...result, receivedAt: context.clock.now() });
+  return executeStatement(
+    context,
+    sql`UPDATE fundings SET processor_response = ${response} WHERE id = ${fundingId}`,
+  );
+}
+
+/** Records an operator's decision, and the amount that it accepts. */
+export function updateStaffResolution(context, { fundingId, amountAud }) {
+  return queryRow(
+    context,
+    sql`UPDATE fundings SET is_resolved_by_staff = true, amount_aud = ${amountAud}
         WHERE id = ${fundingId} RETURNING ${COLUMNS}`,
   );
 }
 
-export function updateFundingStatus(context, { fundingId, status, failureReason }) {
+export function updateFundingStatus(context, { fundingId, status, failureCause, failureReason }) {
   return executeStatement(
     context,
     sql`UPDATE fundings
-        SET status = ${status}, failure_reason = ${failureReason},
+        SET status = ${status}, failure_cause = ${failureCause}, failure_reason = ${failureReason},
             updated_at = ${context.clock.now()}
         WHERE id = ${fundingId}`,
   );

@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { readAttempt } from '../../core/idempotency/attempt.js';
 import { RETURN_PAGE_PATH, sendReturnPage } from './returnPage.js';
-import { getFunding, startFunding } from './service.js';
+import { cancelFunding, getFunding, recordCheckoutReturn, startFunding } from './service.js';
 
 export function createFundingRouter(context, { allowAnyone, requireUser }) {
   const router = Router();
@@ -16,7 +16,14 @@ export function createFundingRouter(context, { allowAnyone, requireUser }) {
     response.json(await getFunding(context, { userId: user.id, fundingId: params.id }));
   });
 
-  router.get(RETURN_PAGE_PATH, allowAnyone, sendReturnPage);
+  router.post('/fundings/:id/cancel', requireUser, async ({ user, params }, response) => {
+    response.json(await cancelFunding(context, { userId: user.id, fundingId: params.id }));
+  });
+
+  router.get(RETURN_PAGE_PATH, allowAnyone, async (request, response) => {
+    await recordCheckoutReturn(context, request.query.payment_id);
+    sendReturnPage(request, response);
+  });
 
   return router;
 }

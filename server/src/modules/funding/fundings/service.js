@@ -1,16 +1,37 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import { subHours } from 'date-fns/subHours';
 import { createCommonError } from '../../../errors.js';
 import { enqueueJob } from '../../../jobs/queue.js';
-import { Big, formatAmount } from '../../../utils/amounts.js';
+import { Big } from '../../../utils/amounts.js';
+import { insertWithUniqueReference } from '../../../utils/references.js';
 import { recordActivities } from '../../core/activity/service.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
+import { cancelUnpaidPayment, openCheckout } from './checkout.js';
 import { createFundingError } from './errors.js';
-import { insertFunding, selectFunding, updateCheckout } from './repository.js';
+import { ADVANCE_FUNDING_JOB, CHECK_FUNDING_JOB } from './jobNames.js';
+import { applyPaymentResult } from './polling.js';
+import {
+  insertFunding,
+  selectAttemptCounts,
+  selectFunding,
+  selectFundingByProcessorRef,
+} from './repository.js';
 import { formatFunding } from './responses.js';
-import { MAXIMUM_FUNDING_AUD, MINIMUM_FUNDING_AUD } from './rules.js';
+import {
+  CHECKOUT_CREATION_TIMEOUT_SECONDS,
+  DECLINE_WINDOW_HOURS,
+  MAXIMUM_DECLINED_COUNT,
+  MAXIMUM_FUNDING_AUD,
+  MAXIMUM_PENDING_COUNT,
+  MINIMUM_FUNDING_AUD,
+} from './rules.js';
+import { failFunding, withPendingFunding } from './settlement.js';
 
-export { selectFunding as findFunding, selectFundings as listFundings } from './repository.js';
-
-export const ADVANCE_FUNDING_JOB = 'advance_funding';
+export {
+  selectFunding as findFunding,
+  selectFundingReferences as listFundingReferences,
+  selectFundings as listFundings,
+} from './repository.js';
 
 /** Commits the funding before the processor is called, so that no payment can lack its record. */
 export async function startFunding(context, attempt, { amountAud, returnUrl }) {
@@ -23,16 +44,15 @@ export async function startFunding(context, attempt, { amountAud, returnUrl }) {
   return { ...funding, ...(await openCheckout(context, funding.id)) };
 }
 
-export async function createFunding(context, { userId, amountAud, returnUrl }) {
-  if (amountAud.lt(MINIMUM_FUNDING_AUD) || amountAud.gt(MAXIMUM_FUNDING_AUD)) {
-    throw createFundingError('funding_amount_out_of_range', {
-      minimumAud: MINIMUM_FUNDING_AUD,
-      maximumAud: MAXIMUM_FUNDING_AUD,
-    });
-  }
+/** Call `openCheckout` once the transaction has committed. */
+export async function createFunding(transaction, { userId, amountAud, returnUrl }) {
+  assertAmountInRange(amountAud);
+  await assertWithinAttemptLimits(transaction, userId);
 
-  const funding = await insertFunding(context, { userId, amountAud, returnUrl });
-  await recordActivities(context, [
+  const funding = await insertWithUniqueReference((reference) =>
+    insertFunding(transaction, { userId, reference, amountAud, returnUrl }),
+  );
+  await recordActivities(transaction, [
     {
       userId,
       type: 'funding',
@@ -44,36 +64,77 @@ export async function createFunding(context, { userId, amountAud, returnUrl }) {
       valueAud: amountAud,
     },
   ]);
-  await enqueueJob(context, ADVANCE_FUNDING_JOB, { subjectId: funding.id });
+  // `openCheckout` makes the job due, so the worker creates the checkout only if the API could not.
+  const dueAt = addSeconds(funding.createdAt, CHECKOUT_CREATION_TIMEOUT_SECONDS);
+  await enqueueJob(transaction, ADVANCE_FUNDING_JOB, { subjectId: funding.id, dueAt });
   return formatFunding(funding);
 }
 
 export async function getFunding(context, { userId, fundingId }) {
-  const funding = await selectFunding(context, fundingId);
-  if (funding?.userId !== userId) throw createCommonError('not_found');
+  const funding = await loadOwnFunding(context, { userId, fundingId });
+  await requestCheck(context, funding);
   return formatFunding(funding);
 }
 
-/** Returns `{ processorRef, checkoutUrl }` of a committed funding. */
-export async function openCheckout(context, fundingId) {
-  const funding = await selectFunding(context, fundingId);
-  try {
-    const { processorRef, checkoutUrl } = await ensureCheckout(context, funding);
-    return { processorRef, checkoutUrl };
-  } catch (error) {
-    context.logger.warn({ err: error, fundingId }, 'Failed to create the checkout');
-    throw createFundingError('checkout_unavailable');
-  }
+/** Anyone can send `processorRef`, so it only prompts a poll of the processor. */
+export async function recordCheckoutReturn(context, processorRef) {
+  await requestCheck(context, await selectFundingByProcessorRef(context, processorRef));
 }
 
-/** Returns `funding` with its checkout, first creating the processor's payment if it has none. */
-export async function ensureCheckout(context, funding) {
-  if (funding.processorRef) return funding;
+/** Returns the ended funding, which has succeeded if the customer had already paid. */
+export async function cancelFunding(context, { userId, fundingId }) {
+  const funding = await loadOwnFunding(context, { userId, fundingId });
+  if (funding.status === 'pending') await cancelCheckout(context, funding);
 
-  const { processorRef, checkoutUrl } = await context.gateways.funding.create({
-    fundingId: funding.id,
-    amountAud: formatAmount(funding.amountAud, 'AUD'),
-    returnUrl: funding.returnUrl,
+  const latestFunding = await selectFunding(context, fundingId);
+  if (latestFunding.status === 'pending') throw createFundingError('funding_not_cancellable');
+  return formatFunding(latestFunding);
+}
+
+async function cancelCheckout(context, funding) {
+  if (!funding.processorRef) {
+    return withPendingFunding(context, funding, (transaction, lockedFunding) =>
+      failFunding(transaction, lockedFunding, { failureCause: 'cancelled' }),
+    );
+  }
+
+  const result = await cancelUnpaidPayment(context, funding).catch((error) => {
+    context.logger.warn({ err: error, fundingId: funding.id }, 'Failed to cancel the checkout');
+    throw createFundingError('checkout_unavailable');
   });
-  return updateCheckout(context, { fundingId: funding.id, processorRef, checkoutUrl });
+  return applyPaymentResult(context, funding, result);
+}
+
+async function requestCheck(context, funding) {
+  if (funding?.status !== 'pending') return;
+  await enqueueJob(context, CHECK_FUNDING_JOB, { subjectId: funding.id });
+}
+
+async function loadOwnFunding(context, { userId, fundingId }) {
+  const funding = await selectFunding(context, fundingId);
+  if (funding?.userId !== userId) throw createCommonError('not_found');
+  return funding;
+}
+
+function assertAmountInRange(amountAud) {
+  if (amountAud.gte(MINIMUM_FUNDING_AUD) && amountAud.lte(MAXIMUM_FUNDING_AUD)) return;
+  throw createFundingError('funding_amount_out_of_range', {
+    minimumAud: MINIMUM_FUNDING_AUD,
+    maximumAud: MAXIMUM_FUNDING_AUD,
+  });
+}
+
+async function assertWithinAttemptLimits(context, userId) {
+  const windowStart = subHours(context.clock.now(), DECLINE_WINDOW_HOURS);
+  const { pendingCount, declinedCount } = await selectAttemptCounts(context, {
+    userId,
+    windowStart,
+  });
+
+  if (declinedCount >= MAXIMUM_DECLINED_COUNT) {
+    throw createFundingError('too_many_declined_fundings', { hourCount: DECLINE_WINDOW_HOURS });
+  }
+  if (pendingCount >= MAXIMUM_PENDING_COUNT) {
+    throw createFundingError('too_many_pending_fundings', { maximumCount: MAXIMUM_PENDING_COUNT });
+  }
 }

@@ -1,59 +1,66 @@
-import { addMinutes } from 'date-fns/addMinutes';
+import { enqueueJob } from '../../../jobs/queue.js';
 import { formatAmount } from '../../../utils/amounts.js';
-import { isExpired } from '../../../utils/dates.js';
 import { updateActivityStatus } from '../../core/activity/service.js';
+import { closeCases, openCase } from '../../core/cases/service.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { postToLedger } from '../../core/ledger/postings.js';
+import { recordNotifications } from '../../core/notifications/service.js';
 import { withUserLock } from '../../identity/users/service.js';
+import { RECHECK_FUNDING_JOB } from './jobNames.js';
 import { fundingLifecycle } from './lifecycle.js';
 import { selectFunding, updateFundingStatus } from './repository.js';
-import { CHECKOUT_TTL_MINUTES } from './rules.js';
-import { ensureCheckout } from './service.js';
 
-/** Reads the processor's status of a funding, and settles it if the payment has ended. */
-export async function advanceFunding(context, fundingId) {
-  const funding = await selectFunding(context, fundingId);
-  if (!fundingLifecycle.isOpen(funding.status)) return { isPending: false };
+const WAITING_CASE_TYPES = ['unanswered_funding', 'mismatched_funding', 'late_funding'];
 
-  const outcome = await readOutcome(context, await ensureCheckout(context, funding));
-  const isPending = outcome.status === 'pending';
-  if (!isPending) await settleFunding(context, funding, outcome);
-  return { isPending };
-}
-
-// The status is read after the cancellation, because the customer may have paid just before it.
-async function readOutcome({ gateways, clock }, { processorRef, amountAud, createdAt }) {
-  const readStatus = () =>
-    gateways.funding.getStatus({ processorRef, amountAud: formatAmount(amountAud, 'AUD') });
-
-  const outcome = await readStatus();
-  const isAbandoned = isExpired(addMinutes(createdAt, CHECKOUT_TTL_MINUTES), clock.now());
-  if (outcome.status !== 'pending' || !isAbandoned) return outcome;
-
-  await gateways.funding.cancel({ processorRef });
-  return readStatus();
-}
-
-function settleFunding(context, { id: fundingId, userId, amountAud }, { status, failureReason }) {
+/** Calls `action(transaction, funding)` under the user's lock, if the funding is still pending. */
+export function withPendingFunding(context, { id, userId }, action) {
   return withUserLock(context, userId, async (transaction) => {
-    const funding = await selectFunding(transaction, fundingId);
-    if (!fundingLifecycle.isOpen(funding.status)) return;
-    fundingLifecycle.assertTransition(funding.status, status);
-
-    await updateFundingStatus(transaction, { fundingId, status, failureReason });
-    await updateActivityStatus(transaction, { resourceId: fundingId, direction: 'in', status });
-    if (status === 'succeeded') await creditWallet(transaction, { fundingId, userId, amountAud });
+    const funding = await selectFunding(transaction, id);
+    if (funding.status === 'pending') await action(transaction, funding);
   });
 }
 
-function creditWallet(context, { fundingId, userId, amountAud }) {
+export async function creditFunding(transaction, funding) {
+  const { id, userId, amountAud, status, stage } = funding;
+  await changeStatus(transaction, funding, { status: 'succeeded' });
+
   const movement = {
     from: PLATFORM_ACCOUNTS.funding,
     to: getAvailableAccount(userId),
     currency: 'AUD',
     amount: amountAud,
   };
-  return postToLedger(context, [
-    { type: 'funding', referenceId: fundingId, movements: [movement] },
-  ]);
+  await postToLedger(transaction, [{ type: 'funding', referenceId: id, movements: [movement] }]);
+
+  const isLate = status === 'failed' || ['unconfirmed', 'under_review'].includes(stage);
+  if (isLate) await notifyCustomer(transaction, 'funding_credited', funding);
+}
+
+export async function failFunding(transaction, funding, { failureCause, failureReason }) {
+  await changeStatus(transaction, funding, { status: 'failed', failureCause, failureReason });
+
+  if (funding.stage === 'under_review')
+    await notifyCustomer(transaction, 'funding_failed', funding);
+  if (funding.processorRef) {
+    await enqueueJob(transaction, RECHECK_FUNDING_JOB, { subjectId: funding.id });
+  }
+}
+
+export function openFundingCase(transaction, type, { id, userId, amountAud }) {
+  const details = { amountAud: formatAmount(amountAud, 'AUD') };
+  return openCase(transaction, { type, subjectId: id, customerId: userId, details });
+}
+
+async function changeStatus(transaction, { id, status: previousStatus }, changes) {
+  const { status } = changes;
+  fundingLifecycle.assertTransition(previousStatus, status);
+
+  await updateFundingStatus(transaction, { fundingId: id, ...changes });
+  await updateActivityStatus(transaction, { resourceId: id, direction: 'in', status });
+  const outcome = status === 'succeeded' ? 'credited' : 'failed';
+  await closeCases(transaction, { types: WAITING_CASE_TYPES, subjectId: id, outcome });
+}
+
+function notifyCustomer(transaction, type, { id, userId }) {
+  return recordNotifications(transaction, [{ userId, type, resourceId: id }]);
 }

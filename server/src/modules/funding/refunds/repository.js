@@ -1,6 +1,7 @@
 import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 
-const COLUMNS = sql`id, user_id, funding_id, amount_aud, status`;
+const COLUMNS = sql`id, user_id, funding_id, amount_aud, status, processor_response,
+  created_at, updated_at`;
 
 export function insertRefund(context, { userId, fundingId, amountAud }) {
   const now = context.clock.now();
@@ -29,5 +30,13 @@ export function updateRefundStatus(context, { refundId, status }) {
     context,
     sql`UPDATE card_refunds SET status = ${status}, updated_at = ${context.clock.now()}
         WHERE id = ${refundId}`,
+  );
+}
+
+export function updateProcessorResponse(context, refundId, result) {
+  const response = JSON.stringify({ ...result, receivedAt: context.clock.now() });
+  return executeStatement(
+    context,
+    sql`UPDATE card_refunds SET processor_response = ${response} WHERE id = ${refundId}`,
   );
 }

@@ -1,17 +1,22 @@
+import { createCommonError } from '../../../errors.js';
 import { enqueueJob } from '../../../jobs/queue.js';
-import { formatAmount, ZERO } from '../../../utils/amounts.js';
-import { recordActivities, updateActivityStatus } from '../../core/activity/service.js';
-import { PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
-import { createHold, releaseHold, settleHold } from '../../core/ledger/holds.js';
-import { withUserLock } from '../../identity/users/service.js';
+import { ZERO } from '../../../utils/amounts.js';
+import { recordActivities } from '../../core/activity/service.js';
+import { createHold } from '../../core/ledger/holds.js';
 import { findFunding, listFundings } from '../fundings/service.js';
 import { createRefundError } from './errors.js';
-import { refundLifecycle } from './lifecycle.js';
-import { insertRefund, selectRefund, selectRefunds, updateRefundStatus } from './repository.js';
+import { insertRefund, selectRefund, selectRefunds } from './repository.js';
+import { formatRefund } from './responses.js';
 
 export { selectRefunds as listRefunds } from './repository.js';
 
 export const ADVANCE_REFUND_JOB = 'advance_card_refund';
+
+export async function getRefund(context, { userId, refundId }) {
+  const refund = await selectRefund(context, refundId);
+  if (refund?.userId !== userId) throw createCommonError('not_found');
+  return formatRefund(refund, await findFunding(context, refund.fundingId));
+}
 
 /** Returns the user's credited fundings without a pending or completed refund, newest first. */
 export async function listRefundableFundings(context, userId) {
@@ -21,6 +26,13 @@ export async function listRefundableFundings(context, userId) {
     .filter(({ status }) => status !== 'failed')
     .map(({ fundingId }) => fundingId);
   return fundings.filter(({ id }) => !refundedIds.includes(id)).reverse();
+}
+
+/** Whether the refund of a funding has failed, and has not been repeated since. */
+export async function hasDeclinedRefund(context, userId) {
+  const fundingIds = (await listRefundableFundings(context, userId)).map(({ id }) => id);
+  const refunds = await selectRefunds(context, userId);
+  return refunds.some(({ fundingId }) => fundingIds.includes(fundingId));
 }
 
 /** Divides `amountAud` between the user's fundings, holds it, and queues each refund. */
@@ -37,24 +49,6 @@ export async function refundToCards(transaction, { userId, amountAud }) {
   }
 }
 
-/** Submits or polls a refund, and settles it on a final status. The gateway deduplicates on its ID. */
-export async function advanceRefund(context, refundId) {
-  const refund = await selectRefund(context, refundId);
-  if (!refundLifecycle.isOpen(refund.status)) return { isPending: false };
-
-  const { processorRef } = await findFunding(context, refund.fundingId);
-  const amountAud = formatAmount(refund.amountAud, 'AUD');
-  const { status } = await context.gateways.funding.refund({ refundId, processorRef, amountAud });
-
-  const isPending = status === 'pending';
-  if (!isPending) {
-    await withUserLock(context, refund.userId, (transaction) =>
-      settleRefund(transaction, { refundId, status }),
-    );
-  }
-  return { isPending };
-}
-
 async function openRefund(transaction, { userId, fundingId, amountAud }) {
   const { id, status } = await insertRefund(transaction, { userId, fundingId, amountAud });
   const funds = { userId, currency: 'AUD', amount: amountAud };
@@ -64,18 +58,4 @@ async function openRefund(transaction, { userId, fundingId, amountAud }) {
     { type: 'funding', direction: 'out', resourceId: id, status, ...funds, valueAud: amountAud },
   ]);
   await enqueueJob(transaction, ADVANCE_REFUND_JOB, { subjectId: id });
-}
-
-async function settleRefund(transaction, { refundId, status }) {
-  const refund = await selectRefund(transaction, refundId);
-  if (!refundLifecycle.isOpen(refund.status)) return;
-  refundLifecycle.assertTransition(refund.status, status);
-
-  const hold = { type: `card_refund_${status}`, referenceId: refundId };
-  const payments = [{ to: PLATFORM_ACCOUNTS.funding, amount: refund.amountAud }];
-  if (status === 'succeeded') await settleHold(transaction, { ...hold, payments });
-  else await releaseHold(transaction, hold);
-
-  await updateRefundStatus(transaction, { refundId, status });
-  await updateActivityStatus(transaction, { resourceId: refundId, direction: 'out', status });
 }

@@ -35,12 +35,12 @@ export function selectLatestSubmission(context, userId) {
   );
 }
 
-/** Returns `{ legalName, dob, address }` of the user's approved submission. */
-export function selectApprovedIdentity(context, userId) {
+/** Returns `{ legalName, dob, address }` of the user's latest submission. */
+export function selectIdentity(context, userId) {
   return queryRow(
     context,
     sql`SELECT legal_name, dob, address FROM kyc_submissions
-        WHERE user_id = ${userId} AND status = 'approved'`,
+        WHERE user_id = ${userId} ORDER BY sequence DESC LIMIT 1`,
   );
 }
 

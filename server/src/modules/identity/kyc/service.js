@@ -7,7 +7,7 @@ import { normalizeIdentity } from './identity.js';
 import { insertSubmission, selectLatestSubmission } from './repository.js';
 
 export {
-  selectApprovedIdentity as findApprovedIdentity,
+  selectIdentity as findIdentity,
   selectLatestSubmission as findLatestSubmission,
 } from './repository.js';
 

@@ -1,3 +1,5 @@
+import { fundingCaseTypes } from '../../funding/fundings/caseTypes.js';
+import { refundCaseTypes } from '../../funding/refunds/caseTypes.js';
 import { kycCaseTypes } from '../../identity/kyc/caseTypes.js';
 import { transferCaseTypes } from '../../sending/transfers/caseTypes.js';
 import { otcCaseTypes } from '../../trading/otc/caseTypes.js';
@@ -6,6 +8,8 @@ import { otcCaseTypes } from '../../trading/otc/caseTypes.js';
 export const CASE_TYPES = {
   ...kycCaseTypes,
   ...transferCaseTypes,
+  ...fundingCaseTypes,
+  ...refundCaseTypes,
   ...otcCaseTypes,
 };
 

@@ -1,6 +1,6 @@
 import { formatAmount } from '../../../utils/amounts.js';
 import { recordNotifications } from '../../core/notifications/service.js';
-import { findApprovedIdentity } from '../../identity/kyc/service.js';
+import { findIdentity } from '../../identity/kyc/service.js';
 import { findUser, withUserLock } from '../../identity/users/service.js';
 import { deescalatePayout, escalatePayout } from './escalation.js';
 import {
@@ -62,7 +62,7 @@ async function sendPayout(context, transfer) {
   const { isFrozen } = await findUser(context, transfer.userId);
   if (isFrozen) return escalatePayout(context, transfer, 'held_payout');
 
-  const sender = await findApprovedIdentity(context, transfer.userId);
+  const sender = await findIdentity(context, transfer.userId);
   const attempt = await incrementAttemptCount(context, transfer.id);
   if (!attempt) return undefined;
 

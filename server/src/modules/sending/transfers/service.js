@@ -63,16 +63,24 @@ export async function createTransfer(transaction, { userId, quoteId }) {
  * Sends `sendAud` to the user's own Australian bank account, with no fee or limit. It is always
  * flagged, so that an operator checks the account holder. `recipient` is a normalised account.
  */
-export function createClosingWithdrawal(context, { user, recipient, sendAud }) {
+export function createClosingWithdrawal(context, { userId, recipient, sendAud }) {
   const quote = {
-    userId: user.id,
-    recipient: createRecipientSnapshot({ ...recipient, name: user.legalName }),
+    userId,
+    recipient: createRecipientSnapshot(recipient),
     sendAud,
     feeAud: ZERO,
     rate: LOCAL_RATE,
     receiveAmount: sendAud,
   };
   return openTransfer(context, { quote, flagReason: 'closing_withdrawal' });
+}
+
+/** Returns the user's latest transfer if it is a closing withdrawal that was refunded. */
+export async function findFailedClosingWithdrawal(context, userId) {
+  const range = { beforeSequence: Number.MAX_SAFE_INTEGER, rowLimit: 1 };
+  const [transfer] = await selectSentTransfers(context, { userId, ...range });
+  const isFailed = transfer?.flagReason === 'closing_withdrawal' && transfer.status === 'refunded';
+  return isFailed ? transfer : undefined;
 }
 
 export async function getTransfer(context, { userId, transferId }) {

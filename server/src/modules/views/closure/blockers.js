@@ -2,9 +2,13 @@ import { ZERO } from '../../../utils/amounts.js';
 import { ASSETS } from '../../../utils/currencies.js';
 import { findBalance, listBalances } from '../../core/ledger/balances.js';
 import { listFundings } from '../../funding/fundings/service.js';
-import { listRefundableFundings, listRefunds } from '../../funding/refunds/service.js';
+import {
+  hasDeclinedRefund,
+  listRefundableFundings,
+  listRefunds,
+} from '../../funding/refunds/service.js';
 import { listUnpaidInterest } from '../../saving/vault/interestService.js';
-import { listOpenTransfers } from '../../sending/transfers/service.js';
+import { findFailedClosingWithdrawal, listOpenTransfers } from '../../sending/transfers/service.js';
 import { listOpenOtcRequests } from '../../trading/otc/service.js';
 import { getPricesAud } from '../../trading/prices/service.js';
 import { getValueAud } from '../../trading/prices/valuation.js';
@@ -29,7 +33,8 @@ export async function listBlockers(context, user) {
   const [audFunds] = listFunds(balances, 'available', ['AUD']);
   if (audFunds) {
     const action = await chooseAudAction(context, user, blockers);
-    blockers.push({ type: 'aud_balance', action, ...audFunds });
+    const failedWithdrawal = await findFailedClosingWithdrawal(context, user.id);
+    blockers.push({ type: 'aud_balance', action, ...audFunds, resourceId: failedWithdrawal?.id });
   }
   return blockers.map((blocker) => ({ ...blocker, valueAud: findValueAud(pricesAud, blocker) }));
 }
@@ -103,6 +108,5 @@ async function chooseAudAction(context, { id: userId, kycStatus }, otherBlockers
 
   if ((await listRefundableFundings(context, userId)).length === 0) return 'contact_support';
 
-  const refunds = await listRefunds(context, userId);
-  return refunds.some(({ status }) => status === 'failed') ? 'retry_refund' : 'refund';
+  return (await hasDeclinedRefund(context, userId)) ? 'retry_refund' : 'refund';
 }

@@ -16,6 +16,10 @@ const LIST_FORMAT = new Intl.ListFormat('en-AU');
 
 export const createClosureError = defineErrors({
   closure_blocked: { status: 409, message: 'First clear {summary} in Close account.' },
+  balance_changed: {
+    status: 409,
+    message: 'Your balance is now AUD {balanceAud}. Check the amount, then confirm again.',
+  },
   no_aud_balance: { status: 422, message: 'Your AUD wallet is already empty.' },
   nothing_to_forfeit: { status: 422, message: 'None of your holdings is worth under one cent.' },
   closing_withdrawal_required: {

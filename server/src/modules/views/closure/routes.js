@@ -1,6 +1,13 @@
 import { Router } from 'express';
 import { readAttempt } from '../../core/idempotency/attempt.js';
-import { closeAccount, closeVault, forfeitHoldings, getClosure, refundClosingBalance, withdrawClosingBalance } from './service.js';
+import {
+  closeAccount,
+  closeVault,
+  forfeitHoldings,
+  getClosure,
+  refundClosingBalance,
+  withdrawClosingBalance,
+} from './service.js';
 
 export function createClosureRouter(context, { requireUser }) {
   const router = Router();
@@ -28,7 +35,7 @@ export function createClosureRouter(context, { requireUser }) {
   });
 
   router.post('/fundings/refunds', requireUser, async (request, response) => {
-    response.json(await refundClosingBalance(context, readAttempt(request)));
+    response.json(await refundClosingBalance(context, readAttempt(request), request.body));
   });
 
   return router;

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { ZERO } from '../../../utils/amounts.js';
+import { formatAmount, ZERO } from '../../../utils/amounts.js';
 import { recordActivities } from '../../core/activity/service.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { getBalance } from '../../core/ledger/balances.js';
 import { postToLedger } from '../../core/ledger/postings.js';
-import { refundToCards } from '../../funding/refunds/service.js';
-import { withdrawVerification } from '../../identity/kyc/service.js';
+import { hasDeclinedRefund, refundToCards } from '../../funding/refunds/service.js';
+import { findIdentity, withdrawVerification } from '../../identity/kyc/service.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { endUserSessions } from '../../identity/sessions/service.js';
+import { assertCanMoveMoney } from '../../identity/users/guards.js';
 import { closeUser, withUserLock } from '../../identity/users/service.js';
 import { emptyVault } from '../../saving/vault/service.js';
 import { normalizeAccount } from '../../sending/recipients/accounts.js';
@@ -33,25 +34,42 @@ export async function closeAccount(context, userId) {
 }
 
 /** Sends the whole AUD balance to the user's bank account, once it is the only blocker. */
-export function withdrawClosingBalance(context, attempt, bankAccount) {
-  return runMoneyAction(context, attempt, async (transaction, user) => {
-    const recipient = normalizeOwnBankAccount(bankAccount);
-    const blockers = await listBlockers(transaction, user);
-    const audBlocker = blockers.find(({ type }) => type === 'aud_balance');
-    assertNoBlockers(blockers.filter((blocker) => blocker !== audBlocker));
-    if (!audBlocker) throw createClosureError('no_aud_balance');
+export function withdrawClosingBalance(context, attempt, { amountAud, ...bankAccount }) {
+  return runMoneyAction(
+    context,
+    { ...attempt, isKycRequired: false },
+    async (transaction, user) => {
+      // A customer who can neither be verified nor refunded has no other way to get their money.
+      const isLastResort =
+        user.kycStatus === 'rejected' && (await hasDeclinedRefund(transaction, user.id));
+      assertCanMoveMoney(user, { isKycRequired: !isLastResort });
 
-    return createClosingWithdrawal(transaction, { user, recipient, sendAud: audBlocker.amount });
-  });
+      const account = normalizeOwnBankAccount(bankAccount);
+      const blockers = await listBlockers(transaction, user);
+      const audBlocker = blockers.find(({ type }) => type === 'aud_balance');
+      assertNoBlockers(blockers.filter((blocker) => blocker !== audBlocker));
+      if (!audBlocker) throw createClosureError('no_aud_balance');
+      assertConfirmedAmount(audBlocker.amount, amountAud);
+
+      const { legalName } = await findIdentity(transaction, user.id);
+      const recipient = { ...account, name: legalName };
+      return createClosingWithdrawal(transaction, {
+        userId: user.id,
+        recipient,
+        sendAud: audBlocker.amount,
+      });
+    },
+  );
 }
 
 /** Returns the AUD balance of an unverified user to the cards that paid it in. */
-export function refundClosingBalance(context, attempt) {
+export function refundClosingBalance(context, attempt, { amountAud: confirmedAud } = {}) {
   return runClosureStep(context, attempt, async (transaction, { id: userId, kycStatus }) => {
     if (kycStatus === 'approved') throw createClosureError('closing_withdrawal_required');
 
     const amountAud = await getBalance(transaction, getAvailableAccount(userId), 'AUD');
     if (amountAud.eq(ZERO)) throw createClosureError('no_aud_balance');
+    assertConfirmedAmount(amountAud, confirmedAud);
     await refundToCards(transaction, { userId, amountAud });
   });
 }
@@ -101,6 +119,11 @@ async function forfeitHolding(context, userId, { currency, amount, valueAud }) {
 
 function assertNoBlockers(blockers) {
   if (blockers.length > 0) throw createBlockedError(blockers.map(formatBlocker));
+}
+
+function assertConfirmedAmount(balanceAud, confirmedAud) {
+  if (confirmedAud === undefined || balanceAud.eq(confirmedAud)) return;
+  throw createClosureError('balance_changed', { balanceAud: formatAmount(balanceAud, 'AUD') });
 }
 
 function normalizeOwnBankAccount({ bsb, accountNumber }) {

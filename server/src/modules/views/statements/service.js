@@ -2,6 +2,7 @@ import { stringify } from 'csv-stringify/sync';
 import { toSinglePage } from '../../../db/paging.js';
 import { addCalendarDays, getStartOfSydneyDate } from '../../../utils/dates.js';
 import { findFirstActivity, listEventsByTime } from '../../core/activity/service.js';
+import { listFundingReferences } from '../../funding/fundings/service.js';
 import { listTransferTerms } from '../../sending/transfers/service.js';
 import { getFinancialYear, getFinancialYearDates } from './financialYears.js';
 import { COLUMN_LABELS } from './labels.js';
@@ -57,22 +58,24 @@ async function* readEventBatches(context, { userId, financialYear }) {
   let after = { occurredAt: getStartOfSydneyDate(startDate), sequence: 0, isRefund: false };
   while (true) {
     const events = await listEventsByTime(context, { userId, after, before, rowLimit });
-    yield addTransferTerms(context, events);
+    yield addReferences(context, events);
     if (events.length < rowLimit) return;
     after = events.at(-1);
   }
 }
 
-/** Adds `reference` to each transfer event, and `feeAud` to the sender's unless it was refunded. */
-async function addTransferTerms(context, events) {
-  const transferIds = events
-    .filter(({ type }) => type === 'transfer')
-    .map((event) => event.resourceId);
-  const transfers = await listTransferTerms(context, transferIds);
-  const transfersById = new Map(transfers.map((transfer) => [transfer.id, transfer]));
+/** Adds `reference` to each transfer and top-up, and `feeAud` to a sent transfer that was not refunded. */
+async function addReferences(context, events) {
+  const listIds = (type) =>
+    events.filter((event) => event.type === type).map(({ resourceId }) => resourceId);
+  const resources = [
+    ...(await listTransferTerms(context, listIds('transfer'))),
+    ...(await listFundingReferences(context, listIds('funding'))),
+  ];
+  const resourcesById = new Map(resources.map((resource) => [resource.id, resource]));
 
   return events.map((event) => {
-    const { reference, feeAud } = transfersById.get(event.resourceId) ?? {};
+    const { reference, feeAud } = resourcesById.get(event.resourceId) ?? {};
     const isFeePaid = event.direction === 'out' && event.status !== 'refunded';
     return { ...event, reference, feeAud: isFeePaid ? feeAud : undefined };
   });

@@ -1,0 +1,72 @@
+import { enqueueJob } from '../../../jobs/queue.js';
+import { Big } from '../../../utils/amounts.js';
+import { updateActivityAmount } from '../../core/activity/service.js';
+import { createUserError } from '../../identity/users/errors.js';
+import { findUser, withUserLock } from '../../identity/users/service.js';
+import { readPayment } from './checkout.js';
+import { createFundingError } from './errors.js';
+import { RECHECK_FUNDING_JOB } from './jobNames.js';
+import { scheduleRecheck } from './rechecks.js';
+import { selectFunding, updateProcessorResponse, updateStaffResolution } from './repository.js';
+import { formatOperatorFunding } from './responses.js';
+import { creditFunding, failFunding, openFundingCase } from './settlement.js';
+
+const PAID_STATUSES = ['succeeded', 'mismatched'];
+const UNPAID_STATUSES = ['declined', 'cancelled'];
+
+export async function getOperatorFunding(context, fundingId) {
+  return formatOperatorFunding(await selectFunding(context, fundingId));
+}
+
+/** Credits what the processor took, or without an answer from it, what the customer asked for. */
+export async function resolveAsCredited(transaction, { subjectId: fundingId }) {
+  const funding = await selectFunding(transaction, fundingId);
+  const { closedAt } = await findUser(transaction, funding.userId);
+  if (closedAt) throw createUserError('account_closed');
+
+  const { status, receivedAud } = funding.processorResponse ?? {};
+  if (status === 'mismatched' && !receivedAud) throw createFundingError('funding_not_in_aud');
+
+  const amountAud = receivedAud ? new Big(receivedAud) : funding.amountAud;
+  await updateActivityAmount(transaction, { resourceId: fundingId, amountAud });
+  await creditFunding(
+    transaction,
+    await updateStaffResolution(transaction, { fundingId, amountAud }),
+  );
+  await enqueueJob(transaction, RECHECK_FUNDING_JOB, { subjectId: fundingId });
+}
+
+export async function resolveAsFailed(transaction, { subjectId: fundingId }) {
+  const { amountAud } = await selectFunding(transaction, fundingId);
+  const funding = await updateStaffResolution(transaction, { fundingId, amountAud });
+  if (funding.status === 'pending')
+    await failFunding(transaction, funding, { failureCause: 'reviewed' });
+}
+
+/** Reads the payment of a failed or staff-resolved funding, in case it has changed since. */
+export async function recheckFunding(context, fundingId) {
+  const storedFunding = await selectFunding(context, fundingId);
+  if (storedFunding.status === 'succeeded' && !storedFunding.isResolvedByStaff) return;
+
+  const result = await readPayment(context, storedFunding);
+  await withUserLock(context, storedFunding.userId, async (transaction, user) => {
+    const funding = await selectFunding(transaction, fundingId);
+    await scheduleRecheck(transaction, RECHECK_FUNDING_JOB, funding);
+    if (result.status === funding.processorResponse?.status) return;
+
+    await updateProcessorResponse(transaction, fundingId, result);
+    await applyLateResult(transaction, { user, funding, status: result.status });
+  });
+}
+
+async function applyLateResult(transaction, { user, funding, status }) {
+  if (funding.status === 'succeeded' && UNPAID_STATUSES.includes(status)) {
+    await openFundingCase(transaction, 'contradicted_funding', funding);
+  }
+  if (funding.status === 'failed' && PAID_STATUSES.includes(status)) {
+    // Staff may already have returned the money of a funding that they resolved.
+    const needsStaff = status === 'mismatched' || funding.isResolvedByStaff || user.closedAt;
+    if (needsStaff) await openFundingCase(transaction, 'late_funding', funding);
+    else await creditFunding(transaction, funding);
+  }
+}

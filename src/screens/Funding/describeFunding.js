@@ -1,0 +1,37 @@
+// Each acquirer words its reasons differently, and always in English.
+const REASON_PATTERNS = {
+  insufficientFunds: /insufficient.funds|not enough (balance|funds)/i,
+  expiredCard: /card.*expired|expired.card/i,
+  incorrectSecurityCode: /security code|cvc|cvv/i,
+};
+
+const STATUS_TONES = { pending: 'warning', succeeded: 'positive', failed: 'negative' };
+const UNPAID_CAUSES = ['cancelled', 'expired'];
+
+/**
+ * Returns `{ tone, label, title, message, declineReason }`. The text of a stage or a failure's cause
+ * replaces that of the status.
+ *
+ * @param {import('../../services/fundingsApi').Funding} funding
+ */
+export function describeFunding(t, { status, stage, failureCause, failureReason, amountAud }) {
+  const detailKey = stage ? `funding.stages.${stage}` : `funding.causes.${failureCause}`;
+  const getText = (name) => t([`${detailKey}.${name}`, `funding.${status}.${name}`], { amountAud });
+
+  return {
+    tone: UNPAID_CAUSES.includes(failureCause) ? 'neutral' : STATUS_TONES[status],
+    label: getText('label'),
+    title: getText('title'),
+    message: getText('message'),
+    declineReason: failureCause === 'declined' ? describeDecline(t, failureReason) : null,
+  };
+}
+
+/** Translates a common `failureReason`, and quotes any other. */
+function describeDecline(t, failureReason) {
+  if (!failureReason) return t('funding.reasons.unknown');
+  const key = Object.keys(REASON_PATTERNS).find((name) =>
+    REASON_PATTERNS[name].test(failureReason),
+  );
+  return t(`funding.reasons.${key ?? 'other'}`, { failureReason });
+}

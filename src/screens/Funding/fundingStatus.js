@@ -1,1 +1,0 @@
-export const STATUS_TONES = { pending: 'warning', succeeded: 'positive', failed: 'negative' };
