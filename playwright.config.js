@@ -3,6 +3,11 @@ const which = require('which');
 
 const APP_PORT = Number(process.env.APP_PORT ?? 8090);
 const APP_URL = `http://localhost:${APP_PORT}`;
+// The headless shell opens a page without a browser window, which saves seconds in each test.
+const CHROMIUM_PATH =
+  process.env.CHROMIUM_PATH ??
+  which.sync('chromium-headless-shell', { nothrow: true }) ??
+  which.sync('chromium');
 
 function createProject(name, { testDir, language, viewport }) {
   return { name, testDir, use: { language, locale: `${language}-AU`, viewport } };
@@ -18,13 +23,15 @@ module.exports = defineConfig({
   workers: 2,
   forbidOnly: true,
   reporter: 'list',
+  // Node loads the server's ES modules as they are.
+  build: { external: ['**/server/{dev,src,test}/**'] },
   globalSetup: ['./server/test/support/templateDatabase.js', './test/browser/buildBundle.js'],
   use: {
     baseURL: APP_URL,
     actionTimeout: 30_000,
     timezoneId: 'Australia/Sydney',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath: CHROMIUM_PATH },
   },
   projects: [
     createProject('journeys', { testDir: 'test/journeys', ...STANDARD_PHONE }),

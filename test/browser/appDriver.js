@@ -10,6 +10,8 @@ const SERVER_ERROR = {
 export async function createAppDriver({ page, apiUrl }) {
   const apiPort = new URL(apiUrl).port;
   await page.addInitScript((port) => (window.BOAB_API_PORT = port), apiPort);
+  // React creates a debugger task for each element if it can, which slows every render.
+  await page.addInitScript(() => delete console.createTask);
   // Disconnects Metro's sockets, so that a saved file cannot reload the page during a test.
   await page.routeWebSocket(/\/(hot|message)/, () => {});
 

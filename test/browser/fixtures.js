@@ -4,7 +4,7 @@ import { findAccessibilityViolations } from './accessibility';
 import { createAppDriver } from './appDriver';
 import { captureScreen } from './captureScreen';
 import { createServerClient } from './serverClient';
-import { startStandInProcess } from './standInProcess';
+import { startStandIn } from './standIn';
 
 const THIRD_PARTY_ERRORS = [
   // Chromium logs this for every 4xx, 5xx or offline request, which the tests cause on purpose.
@@ -25,18 +25,21 @@ function collectConsoleErrors(page) {
   return errors;
 }
 
+// eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+async function provideServer({}, provide) {
+  const standIn = await startStandIn();
+  await provide(createServerClient(standIn));
+  await standIn.stop();
+}
+
 /** Each test gets its own stand-in server, and fails on a console error or an axe violation. */
 export const test = baseTest.extend({
   language: ['en', { option: true }],
 
   t: ({ language }, provide) => provide(createTranslator(language).t),
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-  async server({}, provide) {
-    const standIn = await startStandInProcess();
-    await provide(createServerClient(standIn));
-    await standIn.stop();
-  },
+  // An automatic fixture outlives the page, whose open connections would delay `stop`.
+  server: [provideServer, { auto: true }],
 
   async app({ page, server }, provide) {
     const consoleErrors = collectConsoleErrors(page);
