@@ -31,7 +31,8 @@ module.exports = defineConfig({
     actionTimeout: 30_000,
     timezoneId: 'Australia/Sydney',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: CHROMIUM_PATH },
+    // The headless shell hints fonts by default, which spaces letters unlike a phone.
+    launchOptions: { executablePath: CHROMIUM_PATH, args: ['--font-render-hinting=none'] },
   },
   projects: [
     createProject('journeys', { testDir: 'test/journeys', ...STANDARD_PHONE }),
