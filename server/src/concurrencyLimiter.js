@@ -2,6 +2,8 @@ import { UnavailableError } from './errors.js';
 
 const MAXIMUM_WAITING_COUNT = 256;
 const WAIT_TIMEOUT_MS = 15_000;
+const THROTTLE_WAITING_COUNT = 16;
+const THROTTLE_DELAY_MS = 50;
 
 /**
  * Creates `runLimited(key, action)`, which runs at most `concurrency` actions of one key at once in
@@ -30,7 +32,10 @@ export function createConcurrencyLimiter(concurrency) {
     try {
       return await action();
     } finally {
-      releaseSlot(key);
+      // A long queue drains slowly, because at full speed it would occupy the event loop.
+      const isThrottled = statesByKey.get(key).waiters.size >= THROTTLE_WAITING_COUNT;
+      if (isThrottled) setTimeout(releaseSlot, THROTTLE_DELAY_MS, key);
+      else releaseSlot(key);
     }
   };
 }

@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createConcurrencyLimiter } from '../../src/concurrencyLimiter.js';
 import { UnavailableError } from '../../src/errors.js';
 
@@ -8,6 +8,14 @@ async function createBusyLimiter() {
   const release = await new Promise((onStart) => runLimited('busy', () => new Promise(onStart)));
   return { runLimited, release };
 }
+
+beforeEach(() => {
+  vi.useFakeTimers();
+});
+
+afterEach(() => {
+  vi.useRealTimers();
+});
 
 describe('the concurrency limiter', () => {
   it('runs another key at once, and the waiting actions in order', async () => {
@@ -22,17 +30,25 @@ describe('the concurrency limiter', () => {
     expect(names).toEqual(['other', 'first', 'second']);
   });
 
-  it('refuses an action when 256 are waiting', async () => {
+  it('pauses between the actions of a long queue', async () => {
     const { runLimited, release } = await createBusyLimiter();
-    onTestFinished(release);
+    const action = vi.fn();
+    for (let index = 0; index < 100; index += 1) runLimited('busy', action);
+
+    release();
+    await vi.advanceTimersByTimeAsync(100);
+
+    expect(action).toHaveBeenCalledTimes(2);
+  });
+
+  it('refuses an action when 256 are waiting', async () => {
+    const { runLimited } = await createBusyLimiter();
     for (let index = 0; index < 256; index += 1) runLimited('busy', () => {});
 
     await expect(runLimited('busy', () => {})).rejects.toThrow(UnavailableError);
   });
 
   it('ends a wait of 15 seconds, and gives the slot to a later action', async () => {
-    vi.useFakeTimers();
-    onTestFinished(() => vi.useRealTimers());
     const { runLimited, release } = await createBusyLimiter();
     const result = runLimited('busy', () => {});
 
