@@ -33,6 +33,7 @@ tags:
   - { name: prices, description: Asset prices }
   - { name: holdings, description: Asset holdings }
   - { name: trades, description: Buying and selling assets }
+  - { name: orders, description: Limit and stop-loss orders }
   - { name: otc, description: Negotiated large trades }
   - { name: vault, description: Interest on assets }
   - { name: activity, description: Account history }
@@ -96,6 +97,9 @@ paths:
   /trades/quotes: { $ref: './openapi/trades.yaml#/paths/tradeQuotes' }
   /trades: { $ref: './openapi/trades.yaml#/paths/trades' }
   /trades/{id}: { $ref: './openapi/trades.yaml#/paths/trade' }
+  /orders: { $ref: './openapi/orders.yaml#/paths/orders' }
+  /orders/{id}: { $ref: './openapi/orders.yaml#/paths/order' }
+  /orders/{id}/cancel: { $ref: './openapi/orders.yaml#/paths/cancellation' }
   /otc: { $ref: './openapi/otc.yaml#/paths/otcRequests' }
   /otc/{id}: { $ref: './openapi/otc.yaml#/paths/otcRequest' }
   /otc/{id}/accept: { $ref: './openapi/otc.yaml#/paths/acceptance' }

@@ -94,6 +94,7 @@ schemas:
           - open_transfer
           - pending_funding
           - pending_refund
+          - open_order
           - open_otc_request
           - frozen_account
       action:
@@ -106,6 +107,7 @@ schemas:
           - sell
           - forfeit
           - close_vault
+          - cancel_order
           - decline_otc
           - wait
           - contact_support

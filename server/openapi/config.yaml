@@ -15,11 +15,12 @@ schemas:
   Config:
     type: object
     additionalProperties: false
-    required: [transfers, fundings, trades, otc, app, legal]
+    required: [transfers, fundings, trades, orders, otc, app, legal]
     properties:
       transfers: { $ref: '#/schemas/TransferConfig' }
       fundings: { $ref: '#/schemas/FundingConfig' }
       trades: { $ref: '#/schemas/TradeConfig' }
+      orders: { $ref: '#/schemas/OrderConfig' }
       otc: { $ref: '#/schemas/OtcConfig' }
       app: { $ref: '#/schemas/AppConfig' }
       legal: { $ref: '#/schemas/LegalConfig' }
@@ -63,6 +64,14 @@ schemas:
       spreadBps: { type: object, description: By asset., additionalProperties: { type: integer } }
       quoteTtlSeconds: { type: integer }
       maximumPriceAgeSeconds: { type: integer }
+
+  OrderConfig:
+    type: object
+    additionalProperties: false
+    required: [ttlDays, maximumOpenCount]
+    properties:
+      ttlDays: { type: integer }
+      maximumOpenCount: { type: integer }
 
   OtcConfig:
     type: object

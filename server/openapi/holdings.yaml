@@ -2,7 +2,7 @@ paths:
   holdings:
     get:
       operationId: listHoldings
-      summary: List the assets in the wallet with their value and gain
+      summary: List the assets in the wallet and in open orders, with their value and gain
       tags: [holdings]
       responses:
         '200':

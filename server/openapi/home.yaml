@@ -18,6 +18,7 @@ schemas:
       - user
       - audAvailable
       - audLocked
+      - audInOrders
       - totalValueAud
       - recentRecipients
       - recentActivity
@@ -26,9 +27,12 @@ schemas:
       user: { $ref: './users.yaml#/schemas/User' }
       audAvailable: { $ref: './common.yaml#/schemas/Decimal' }
       audLocked: { $ref: './common.yaml#/schemas/Decimal' }
+      audInOrders:
+        allOf: [{ $ref: './common.yaml#/schemas/Decimal' }]
+        description: The part of audLocked that open orders hold.
       totalValueAud:
         allOf: [{ $ref: './common.yaml#/schemas/Decimal' }]
-        description: Available AUD plus the holdings and the vault at the latest prices.
+        description: Available AUD plus the holdings, open orders and the vault at the latest prices.
       recentRecipients: { type: array, items: { $ref: './recipients.yaml#/schemas/Recipient' } }
       recentActivity:
         type: array

@@ -60,6 +60,8 @@ schemas:
       - otc_quoted
       - otc_declined
       - otc_expired
+      - order_filled
+      - order_expired
       - interest_paid
 
   Notification:

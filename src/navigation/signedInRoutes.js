@@ -4,6 +4,7 @@ import { fundingRoutes } from '../screens/Funding/routes';
 import { marketsRoutes } from '../screens/Markets/routes';
 import { notificationsRoutes } from '../screens/Notifications/routes';
 import { operatorRoutes } from '../screens/Operator/routes';
+import { orderRoutes } from '../screens/Orders/routes';
 import { otcRoutes } from '../screens/Otc/routes';
 import { receiveRoutes } from '../screens/Receive/routes';
 import { recipientsRoutes } from '../screens/Recipients/routes';
@@ -31,6 +32,7 @@ export const signedInRoutes = [
   ...marketsRoutes,
   ...notificationsRoutes,
   ...operatorRoutes,
+  ...orderRoutes,
   ...otcRoutes,
   ...receiveRoutes,
   ...recipientsRoutes,

@@ -1,6 +1,7 @@
 const getTransferRoute = (transferId) => ['TransferDetail', { transferId }];
 const getOtcRoute = (otcRequestId) => ['OtcDetail', { otcRequestId }];
 const getFundingRoute = (fundingId) => ['FundingDetail', { fundingId }];
+const getOrderRoute = (orderId) => ['OrderDetail', { orderId }];
 const getVerificationRoute = () => ['Verification'];
 
 const ROUTES_BY_TYPE = {
@@ -15,6 +16,8 @@ const ROUTES_BY_TYPE = {
   otc_quoted: getOtcRoute,
   otc_declined: getOtcRoute,
   otc_expired: getOtcRoute,
+  order_filled: getOrderRoute,
+  order_expired: getOrderRoute,
   interest_paid: (paymentId) => ['InterestPaymentDetail', { paymentId }],
 };
 

@@ -47,6 +47,9 @@ export function createServerClient({ url, databaseUrl }) {
     createOperator: () => createUser({ role: 'operator', legalName: 'Priya Nair' }),
     runJobs: () => client.post('/test/jobs'),
     setClock: (date) => client.put('/test/clock', { now: new Date(date).toISOString() }),
+    setPrice: (asset, aud) => client.put('/test/prices', { asset, aud }),
+    setCurrencyRate: (currency, midRate) =>
+      client.put('/test/currency-rates', { currency, midRate }),
     setPayoutOutcome: (outcome) => client.put('/test/payouts', { outcome }),
     listEmails: async () => (await client.get('/test/emails')).items,
   };

@@ -41,7 +41,7 @@ test('trade ticket', async ({ app, server, t, captureScreen }) => {
   await waitForQuote();
   await captureScreen('trade-ticket-filled');
 
-  await app.selectOption(t('trade.sides.sell'));
+  await app.pressButton(t('trade.switchSide.sell'));
   await app.pressButton(`${t('trade.quoteCurrency.sell')}, AUD`);
   await captureScreen('trade-ticket-pair');
 

@@ -26,6 +26,7 @@ export const SERVER_CONFIG = {
     quoteTtlSeconds: 15,
     maximumPriceAgeSeconds: 60,
   },
+  orders: { ttlDays: 30, maximumOpenCount: 50 },
   otc: {
     thresholdAud: '50000.00',
     maximumPriceDeviationPct: '5',
@@ -87,6 +88,7 @@ export function buildHome(overrides) {
     user: buildUser(),
     audAvailable: '0.00',
     audLocked: '0.00',
+    audInOrders: '0.00',
     totalValueAud: '0.00',
     recentRecipients: [],
     recentActivity: [],

@@ -74,9 +74,29 @@ export function buildTrade(overrides) {
   };
 }
 
+export function buildOrder(overrides) {
+  return {
+    id: 'order-1',
+    userId: 'user-1',
+    base: 'BTC',
+    side: 'buy',
+    type: 'limit',
+    price: '90000',
+    baseAmount: null,
+    quoteAmount: '1000.00',
+    status: 'open',
+    tradeId: null,
+    expiresAt: NOW,
+    createdAt: NOW,
+    updatedAt: NOW,
+    ...overrides,
+  };
+}
+
 /** Answers the market reads for a customer without holdings. */
 export function mockMarket(api) {
   api.onGet('/prices').reply(200, buildPrices());
   api.onGet('/holdings').reply(200, buildHoldings());
   api.onGet('/trades').reply(200, buildPage([]));
+  api.onGet('/orders').reply(200, buildPage([]));
 }

@@ -7,6 +7,7 @@ import { TEST_LOGINS } from '../testLogins.js';
 import { accountSteps } from './accounts.js';
 import { runReplayJobs } from './jobs.js';
 import { marketSteps } from './markets.js';
+import { orderSteps } from './orders.js';
 import { otcSteps } from './otc.js';
 import { createSeedTools } from './tools.js';
 import { transferSteps } from './transfers.js';
@@ -16,7 +17,14 @@ import { vaultSteps } from './vault.js';
  * A step is `{ daysAgo, hour, run }`, in Sydney time, or `{ minutesAgo, run }`. `run` receives the
  * result of `createSeedTools`.
  */
-const STEPS = [...accountSteps, ...transferSteps, ...marketSteps, ...vaultSteps, ...otcSteps];
+const STEPS = [
+  ...accountSteps,
+  ...transferSteps,
+  ...marketSteps,
+  ...orderSteps,
+  ...vaultSteps,
+  ...otcSteps,
+];
 
 /** Replays three months of use through the API, unless the database already has users. */
 export async function seedDatabase(context) {

@@ -9,6 +9,7 @@ import { vaultJobs } from './saving/vault/jobs.js';
 import { currencyRateJobs } from './sending/currencyRates/jobs.js';
 import { quoteJobs } from './sending/quotes/jobs.js';
 import { transferJobs } from './sending/transfers/jobs.js';
+import { orderJobs } from './trading/orders/jobs.js';
 import { otcJobs } from './trading/otc/jobs.js';
 import { priceJobs } from './trading/prices/jobs.js';
 import { tradeJobs } from './trading/trades/jobs.js';
@@ -16,6 +17,7 @@ import { tradeJobs } from './trading/trades/jobs.js';
 /** README.md describes the two kinds of job. */
 export const jobs = [
   ...priceJobs,
+  ...orderJobs,
   ...currencyRateJobs,
   ...fundingJobs,
   ...refundJobs,

@@ -18,6 +18,7 @@ import { createPayeeRouter } from './sending/payees/routes.js';
 import { createRecipientRouter } from './sending/recipients/routes.js';
 import { createTransferRouter } from './sending/transfers/routes.js';
 import { createHoldingRouter } from './trading/holdings/routes.js';
+import { createOrderRouter } from './trading/orders/routes.js';
 import { createOtcRouter } from './trading/otc/routes.js';
 import { createPriceRouter } from './trading/prices/routes.js';
 import { createTradeRouter } from './trading/trades/routes.js';
@@ -50,6 +51,7 @@ const ROUTER_FACTORIES = [
   createRecipientRouter,
   createPayeeRouter,
   createHoldingRouter,
+  createOrderRouter,
   createOtcRouter,
   createVaultRouter,
   createStatementRouter,

@@ -1,9 +1,11 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { startTestServer } from '../support/testServer.js';
-import { createRecipient } from '../support/transfers.js';
+import { requestCaseResolution } from '../support/cases.js';
+import { startIsolatedServer, startTestServer } from '../support/testServer.js';
+import { createQuote, createRecipient } from '../support/transfers.js';
 
-const { gateways, createApprovedUser, runJobs } = await startTestServer();
+const { gateways, createApprovedUser, createOperator, runJobs } = await startTestServer();
 const sender = await createApprovedUser();
+const operator = await createOperator();
 
 // Every test runs on 2026-06-01.
 async function storeRate(midRate, date) {
@@ -14,6 +16,10 @@ async function storeRate(midRate, date) {
 async function requestQuote(recipient) {
   const { id: recipientId } = recipient ?? (await createRecipient(sender));
   return (await sender.post('/quotes', { recipientId, sendAud: '100' })).body;
+}
+
+async function listOpenCases() {
+  return (await operator.get('/operator/cases?queue=stuck_transfers').expect(200)).body.items;
 }
 
 describe('currency rates', () => {
@@ -84,6 +90,33 @@ describe('a move from a rate of 85', () => {
     await storeRate('86');
 
     expect((await requestQuote()).midRate).toBe('86');
+    expect(await listOpenCases()).toEqual([]);
+  });
+
+  it('quotes the new rate once an operator accepts it', async () => {
+    const server = await startIsolatedServer();
+    const staff = await server.createOperator();
+    server.gateways.rate.setCurrencyRate('KES', '100');
+    await server.runJobs();
+    const [rateCase] = (await staff.get('/operator/cases')).body.items;
+
+    await requestCaseResolution(staff, rateCase, 'rate_accepted').expect(200);
+
+    const quote = await createQuote(await server.createApprovedUser(), { sendAud: '100' });
+    expect(quote.midRate).toBe('100');
+  });
+
+  it('does not accept a later rate through the case of an earlier one', async () => {
+    await storeRate('100');
+    const [earlierCase] = await listOpenCases();
+    await storeRate('8500');
+
+    const { body } = await requestCaseResolution(operator, earlierCase, 'rate_accepted');
+
+    expect(body.code).toBe('case_closed');
+    expect(await listOpenCases()).toMatchObject([
+      { details: { midRate: '8500', previousMidRate: '85' } },
+    ]);
   });
 
   it('of exactly 10% is accepted', async () => {

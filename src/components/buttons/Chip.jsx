@@ -2,8 +2,9 @@ import { clsx } from 'clsx';
 import { Pressable } from 'react-native';
 import { Text } from '../text/Text';
 
-/** A preset or filter on the screen background. With `isSelected` defined, it is a radio button. */
-export function Chip({ label, isSelected, className, onPress }) {
+/** A preset or filter. With `isSelected` defined, it is a radio button. */
+export function Chip({ label, isSelected, isOnCard, className, onPress }) {
+  const backgroundClass = isOnCard ? 'bg-surfaceMuted' : 'bg-surface';
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -11,7 +12,7 @@ export function Chip({ label, isSelected, className, onPress }) {
       onPress={() => onPress()}
       className={clsx(
         'min-h-11 min-w-14 items-center justify-center rounded-full px-3 active:opacity-70',
-        isSelected ? 'bg-contrast' : 'bg-surface',
+        isSelected ? 'bg-contrast' : backgroundClass,
         className,
       )}
     >

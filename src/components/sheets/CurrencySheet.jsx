@@ -4,7 +4,7 @@ import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { AssetIcon } from '../graphics/AssetIcon';
 import { OptionSheet } from './OptionSheet';
 
-/** Offers one of `currencies`, each with its entry in `balances`. Other props go to OptionSheet. */
+/** Offers one of `currencies`, each with its entry in any `balances`. Other props go to OptionSheet. */
 export function CurrencySheet({ currencies, balances, ...sheetProps }) {
   const { t } = useTranslation();
   const formatBalance = useBalanceFormatter();
@@ -12,7 +12,8 @@ export function CurrencySheet({ currencies, balances, ...sheetProps }) {
   const options = currencies.map((currency) => ({
     value: currency,
     label: currency === 'AUD' ? t('trade.australianDollars') : ASSETS[currency].name,
-    description: t('trade.available', { amount: formatBalance(balances[currency], currency) }),
+    description:
+      balances && t('trade.available', { amount: formatBalance(balances[currency], currency) }),
     leading: <AssetIcon asset={currency} size={40} />,
   }));
 

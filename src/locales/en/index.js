@@ -9,6 +9,7 @@ export { default as home } from './home.json';
 export { default as markets } from './markets.json';
 export { default as notifications } from './notifications.json';
 export { default as operator } from './operator.json';
+export { default as orders } from './orders.json';
 export { default as otc } from './otc.json';
 export { default as receive } from './receive.json';
 export { default as recipients } from './recipients.json';

@@ -15,6 +15,7 @@ const VALUE_SEPARATOR = ' ≈\u00A0';
 
 const ICONS = {
   frozen_account: 'snow-outline',
+  open_order: 'flag-outline',
   open_otc_request: 'briefcase-outline',
   unpaid_interest: 'sparkles-outline',
   open_transfer: 'paper-plane-outline',
@@ -25,6 +26,7 @@ const ICONS = {
 /** Returns the route name and params of the screen that clears or tracks one blocker, if any. */
 function findRoute({ type, action, currency, resourceId }) {
   if (action === 'sell') return ['TradeTicket', { asset: currency, side: 'sell', isSellAll: true }];
+  if (type === 'open_order') return ['OrderDetail', { orderId: resourceId }];
   if (type === 'open_otc_request') return ['OtcDetail', { otcRequestId: resourceId }];
   if (type === 'open_transfer') return ['TransferDetail', { transferId: resourceId }];
   if (type === 'pending_funding') return ['FundingDetail', { fundingId: resourceId }];

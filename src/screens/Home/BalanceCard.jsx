@@ -27,7 +27,8 @@ function SecondaryAmount({ label, amount }) {
   );
 }
 
-export function BalanceCard({ home: { audAvailable, audLocked, totalValueAud } }) {
+export function BalanceCard({ home: { audAvailable, audLocked, audInOrders, totalValueAud } }) {
+  const audInTransit = new Big(audLocked).minus(audInOrders);
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
@@ -57,10 +58,16 @@ export function BalanceCard({ home: { audAvailable, audLocked, totalValueAud } }
           label={t('home.balance.totalAssets')}
           amount={formatBalance(totalValueAud, 'AUD')}
         />
-        {new Big(audLocked).gt(0) ? (
+        {new Big(audInOrders).gt(0) ? (
+          <SecondaryAmount
+            label={t('home.balance.inOrders')}
+            amount={formatBalance(audInOrders, 'AUD')}
+          />
+        ) : null}
+        {audInTransit.gt(0) ? (
           <SecondaryAmount
             label={t('home.balance.inTransit')}
-            amount={formatBalance(audLocked, 'AUD')}
+            amount={formatBalance(audInTransit, 'AUD')}
           />
         ) : null}
       </View>

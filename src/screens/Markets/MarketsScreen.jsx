@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/buttons/IconButton';
 import { Card } from '../../components/layout/Card';
 import { LinkCard } from '../../components/layout/LinkCard';
 import { QueryState } from '../../components/feedback/QueryState';
@@ -7,6 +8,7 @@ import { ListSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { ASSET_CODES } from '../../constants/currencies';
 import { AssetRow } from './AssetRow';
 import { HoldingsCard } from './HoldingsCard';
+import { OpenOrdersCard } from './OpenOrdersCard';
 import { PriceBanner } from '../../components/trading/PriceBanner';
 import { useMarketPolling } from './useMarketPolling';
 
@@ -27,6 +29,13 @@ export function MarketsScreen({ navigation }) {
     <Screen
       variant="tab"
       title={t('common.tabs.Markets')}
+      headerAction={
+        <IconButton
+          icon="list"
+          label={t('orders.title')}
+          onPress={() => navigation.navigate('Orders')}
+        />
+      }
       banner={<PriceBanner assets={ASSET_CODES} />}
       refreshQuery={marketQuery}
     >
@@ -34,6 +43,7 @@ export function MarketsScreen({ navigation }) {
         {() => (
           <>
             <HoldingsCard />
+            <OpenOrdersCard />
             <Card padding="listRows">
               {ASSET_CODES.map((asset) => (
                 <AssetRow key={asset} asset={asset} />

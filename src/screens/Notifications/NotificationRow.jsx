@@ -18,6 +18,8 @@ const ICONS = {
   otc_quoted: { icon: 'pricetag-outline', tone: 'warning' },
   otc_declined: { icon: 'close', tone: 'negative' },
   otc_expired: { icon: 'time-outline', tone: 'warning' },
+  order_filled: { icon: 'flag-outline', tone: 'positive' },
+  order_expired: { icon: 'time-outline', tone: 'warning' },
   interest_paid: { icon: 'sparkles-outline', tone: 'positive' },
 };
 

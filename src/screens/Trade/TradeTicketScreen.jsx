@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Screen } from '../../components/layout/Screen';
@@ -6,7 +7,10 @@ import { useResultNavigation } from '../../hooks/useResultNavigation';
 import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
 import { getTicketTitle } from './getTicketTitle';
 import { createSelection } from '../../utils/tradeOrder';
+import { OrderTicket } from './OrderTicket';
 import { TradeTicket } from './TradeTicket';
+
+const TICKETS = { now: TradeTicket, price: OrderTicket };
 
 function TicketSkeleton() {
   return (
@@ -26,8 +30,17 @@ export function TradeTicketScreen({ navigation, route }) {
   const balancesQuery = useGetAvailableBalancesQuery();
   const balances = balancesQuery.currentData;
 
-  const selection = createSelection({ base: route.params.asset, side: route.params.side });
-  const isSellAll = route.params.isSellAll === true;
+  const [{ mode, selection, isSellAll }, setTicket] = useState({
+    mode: Object.hasOwn(TICKETS, route.params.mode) ? route.params.mode : 'now',
+    selection: createSelection({ base: route.params.asset, side: route.params.side }),
+    isSellAll: route.params.isSellAll === true,
+  });
+  const modes = {
+    names: Object.keys(TICKETS),
+    current: mode,
+    onChange: (newMode, { base, side }) =>
+      setTicket({ mode: newMode, selection: createSelection({ base, side }) }),
+  };
 
   function showTradeResult(trade) {
     // "Sell all" is a step of closing the account, so its result returns to that screen.
@@ -42,8 +55,11 @@ export function TradeTicketScreen({ navigation, route }) {
       </Screen>
     );
   }
+
+  const Ticket = TICKETS[mode];
   return (
-    <TradeTicket
+    <Ticket
+      modes={modes}
       initialSelection={selection}
       initialAmount={isSellAll ? balances[selection.base] : null}
       balances={balances}

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { signedInRoutes } from '../../../src/navigation/signedInRoutes';
 import { authRoutes } from '../../../src/screens/Auth/routes';
 import { buildActivity } from '../../support/fixtures';
-import { buildTrade } from '../../support/marketFixtures';
+import { buildOrder, buildTrade } from '../../support/marketFixtures';
 import { buildOtcRequest, toOperatorRequest } from '../../support/otcFixtures';
 import { buildTransfer } from '../../support/sendFixtures';
 import { createTestApp } from '../../support/testApp';
@@ -18,9 +18,9 @@ const REQUIRED_PARAMS = {
     asset: 'ETH',
     currentAprPct: '4',
     businessDate: '2027-01-10',
-    startDate: '2027-01-10',
   },
   OperatorOtcQuote: { request: toOperatorRequest(buildOtcRequest()) },
+  OrderResult: { order: buildOrder() },
   ResetPassword: { email: 'amina@boab.test' },
   SendConfirm: { quoteRequest: { recipientId: 'recipient-1', sendAud: '100' } },
   TradeResult: { trade: buildTrade() },

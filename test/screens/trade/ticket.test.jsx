@@ -76,7 +76,7 @@ describe('Trade ticket amount', () => {
   });
 
   it.each([
-    ['side', () => pressControl('radio', 'Sell')],
+    ['side', () => pressButton('Sell instead')],
     ['asset', () => pressButton('Asset, BTC').then(() => pressControl('radio', /Ethereum/))],
   ])('resets the amount and the quote after Max when the %s changes', async (_name, change) => {
     await app.openTicket();

@@ -1,6 +1,7 @@
 import { TEST_PASSWORD } from '../../../dev/testLogins.js';
 import { createCardFundedUser } from '../../support/closure.js';
 import { buildKycRequest } from '../../support/kyc.js';
+import { LIMIT_BUY } from '../../support/orders.js';
 import { OTC_ORDER } from '../../support/otc.js';
 import { NEW_PASSWORD } from '../../support/passwords.js';
 import { KENYAN_RECIPIENT } from '../../support/transfers.js';
@@ -32,6 +33,8 @@ export const accountCases = [
   { name: 'GET /prices/{asset}/history', buildInput: () => ({ path: { asset: 'BTC' } }) },
   { name: 'GET /holdings' },
   { name: 'GET /trades' },
+  { name: 'GET /orders' },
+  { name: 'POST /orders', buildInput: () => ({ body: LIMIT_BUY }) },
   { name: 'GET /otc' },
   { name: 'GET /vault' },
   { name: 'GET /vault/interest-payments' },

@@ -2,6 +2,7 @@ import { listRefunds, refundToCards } from '../../../src/modules/funding/refunds
 import { withUserLock } from '../../../src/modules/identity/users/service.js';
 import { Big } from '../../../src/utils/amounts.js';
 import { createFunding } from '../../support/fundings.js';
+import { placeOrder } from '../../support/orders.js';
 import { createOtcRequest, quoteOtcRequest } from '../../support/otc.js';
 import { START_TIME } from '../../support/testServer.js';
 import { createTradeQuote, placeTrade } from '../../support/trades.js';
@@ -59,6 +60,8 @@ export const resourceCases = [
     name: 'GET /trades/{id}',
     buildInput: withResource((user) => placeTrade(user, { quoteAmount: '100' })),
   },
+  { name: 'GET /orders/{id}', buildInput: withResource((user) => placeOrder(user)) },
+  { name: 'POST /orders/{id}/cancel', buildInput: withResource((user) => placeOrder(user)) },
   { name: 'GET /otc/{id}', buildInput: withResource(createQuotedOtcRequest) },
   { name: 'POST /otc/{id}/accept', buildInput: withResource(createQuotedOtcRequest) },
   { name: 'POST /otc/{id}/decline', buildInput: withResource(createQuotedOtcRequest) },

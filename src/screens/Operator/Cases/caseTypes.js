@@ -1,3 +1,4 @@
+import { RateJumpDetails } from '../Rates/RateJumpDetails';
 import { PayoutCaseDetails } from '../Transfers/PayoutCaseDetails';
 import { CardCaseDetails } from './CardCaseDetails';
 
@@ -32,6 +33,11 @@ const CASE_TYPES = {
   contradicted_funding: { ...CARD_CASE, icon: 'warning-outline' },
   unanswered_card_refund: CARD_CASE,
   contradicted_card_refund: { ...CARD_CASE, icon: 'warning-outline' },
+  rate_jump: {
+    icon: 'pulse-outline',
+    Details: RateJumpDetails,
+    destructiveOutcomes: ['rate_accepted'],
+  },
   otc_request: { icon: 'briefcase-outline', getRoute: () => ['OperatorOtcQueue'] },
 };
 

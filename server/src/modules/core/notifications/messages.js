@@ -63,6 +63,14 @@ const MESSAGES = {
       body: 'Rien n’a été échangé. Vous pouvez refaire une demande.',
     },
   },
+  order_filled: {
+    en: { title: 'Your order filled', body: 'The trade has settled in your wallet.' },
+    fr: { title: 'Votre ordre est exécuté', body: 'Votre portefeuille est à jour.' },
+  },
+  order_expired: {
+    en: { title: 'Your order expired', body: 'What it held is back in your wallet.' },
+    fr: { title: 'Votre ordre a expiré', body: 'Les fonds réservés sont de nouveau disponibles.' },
+  },
   interest_paid: {
     en: { title: 'Interest paid', body: "It's been added to your vault." },
     fr: { title: 'Intérêts versés', body: 'Ils ont été ajoutés à votre coffre.' },

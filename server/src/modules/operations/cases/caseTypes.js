@@ -1,6 +1,7 @@
 import { fundingCaseTypes } from '../../funding/fundings/caseTypes.js';
 import { refundCaseTypes } from '../../funding/refunds/caseTypes.js';
 import { kycCaseTypes } from '../../identity/kyc/caseTypes.js';
+import { currencyRateCaseTypes } from '../../sending/currencyRates/caseTypes.js';
 import { transferCaseTypes } from '../../sending/transfers/caseTypes.js';
 import { otcCaseTypes } from '../../trading/otc/caseTypes.js';
 
@@ -10,6 +11,7 @@ export const CASE_TYPES = {
   ...transferCaseTypes,
   ...fundingCaseTypes,
   ...refundCaseTypes,
+  ...currencyRateCaseTypes,
   ...otcCaseTypes,
 };
 

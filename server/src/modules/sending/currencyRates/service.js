@@ -1,6 +1,7 @@
 import { withTransaction } from '../../../db/transaction.js';
 import { Big, isWithinPercent } from '../../../utils/amounts.js';
 import { addCalendarDays, getSydneyDate } from '../../../utils/dates.js';
+import { closeCases, openCase } from '../../core/cases/service.js';
 import { createCurrencyRateError } from './errors.js';
 import { lockRates, selectRate, updateUnconfirmedRate, upsertRate } from './repository.js';
 
@@ -37,11 +38,35 @@ export async function getMidRate(context, currency) {
   return refreshedMidRate;
 }
 
+export async function acceptUnconfirmedRate(transaction, { subjectId: currency }) {
+  const { unconfirmedMidRate, unconfirmedDate } = await selectRate(transaction, currency);
+  await upsertRate(transaction, { currency, midRate: unconfirmedMidRate, date: unconfirmedDate });
+}
+
 async function storeRate(transaction, rate, storedRate) {
-  const isPlausible =
-    !storedRate || isWithinPercent(new Big(rate.midRate), storedRate.midRate, MAXIMUM_MOVE_PCT);
+  const midRate = new Big(rate.midRate);
+  const isPlausible = !storedRate || isWithinPercent(midRate, storedRate.midRate, MAXIMUM_MOVE_PCT);
+  const caseKey = { types: ['rate_jump'], subjectId: rate.currency };
+
+  // Each reported rate has its own case, so an operator accepts only the one that they saw.
+  if (storedRate?.unconfirmedMidRate && !storedRate.unconfirmedMidRate.eq(midRate)) {
+    await closeCases(transaction, {
+      ...caseKey,
+      outcome: isPlausible ? 'moved_back' : 'superseded',
+    });
+  }
   if (isPlausible) await upsertRate(transaction, rate);
-  else await updateUnconfirmedRate(transaction, rate);
+  else await pauseCurrency(transaction, rate, storedRate);
+}
+
+async function pauseCurrency(transaction, rate, storedRate) {
+  const { currency, midRate } = rate;
+  await updateUnconfirmedRate(transaction, rate);
+  await openCase(transaction, {
+    type: 'rate_jump',
+    subjectId: currency,
+    details: { currency, midRate, previousMidRate: storedRate.midRate },
+  });
 }
 
 /** Throws `rate_paused` while a move of `currency` is unconfirmed. */

@@ -34,7 +34,9 @@ export async function increaseCostBasis(context, { userId, asset, amount, priceA
 }
 
 function buildHolding({ asset, aud, history }, { balances, costBases }) {
-  const { amount } = findBalance(balances, 'available', asset);
+  // Only an open order locks an asset, and its units are still the user's.
+  const { amount: lockedAmount } = findBalance(balances, 'locked', asset);
+  const amount = findBalance(balances, 'available', asset).amount.plus(lockedAmount);
   return {
     asset,
     amount,

@@ -26,6 +26,12 @@ export async function getFreshPriceAud(context, currency) {
   return price.aud;
 }
 
+/** Returns `{ asset, aud }` of each asset that can trade now. */
+export async function listTradablePrices(context) {
+  const prices = await selectPrices(context);
+  return prices.filter((price) => !price.isPaused && !isStale(context, price));
+}
+
 /** Throws `price_unconfirmed` while a sharp move of `currency` awaits confirmation. */
 export async function assertNotPaused(context, currency) {
   assertConfirmed(await selectPrice(context, currency));

@@ -14,13 +14,16 @@ export async function assertTradeSize(context, { userId, terms }) {
   }
 }
 
-/** Throws `otc_required` if `terms` and the user's recent trades like it reach the OTC threshold. */
+/**
+ * Throws `otc_required` if `terms` and the user's recent trades like it reach the OTC threshold.
+ * Without recent trades it passes, so that an order still fills after a rise takes it over.
+ */
 export async function assertWithinOtcWindow(context, { userId, terms }) {
   const { base, side, valueAud } = terms;
   const since = subSeconds(context.clock.now(), OTC_WINDOW_SECONDS);
   const recentValueAud = await sumTradeValuesAud(context, { userId, base, side, since });
 
-  if (recentValueAud.plus(valueAud).gte(OTC_THRESHOLD_AUD)) {
+  if (recentValueAud.gt(ZERO) && recentValueAud.plus(valueAud).gte(OTC_THRESHOLD_AUD)) {
     throw createOtcRequiredError(terms, { recentValueAud: formatAmount(recentValueAud, 'AUD') });
   }
 }

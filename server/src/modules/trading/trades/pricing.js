@@ -5,18 +5,23 @@ import { AUD_PRICE } from '../prices/service.js';
 const PRICE_DECIMALS = 8;
 const BPS_PER_UNIT = '10000';
 
-/** Prices an order, which has `baseAmount` or `quoteAmount`, at the reference price and spread. */
-export function calculateMarketTerms({ basePriceAud, quotePriceAud, ...order }) {
-  const spreadBps = SPREAD_BPS[order.base];
+/** Returns the `price` of one unit for `side`, and the `midPrice` and `spread` that make it. */
+export function calculateMarketPrice({ base, side, basePriceAud, quotePriceAud }) {
   const midPrice = basePriceAud.div(quotePriceAud);
-  const spread = midPrice.times(String(spreadBps)).div(BPS_PER_UNIT);
+  const spread = midPrice.times(String(SPREAD_BPS[base])).div(BPS_PER_UNIT);
   const price =
-    order.side === 'buy'
+    side === 'buy'
       ? midPrice.plus(spread).round(PRICE_DECIMALS, Big.roundUp)
       : midPrice.minus(spread).round(PRICE_DECIMALS, Big.roundDown);
+  return { price, midPrice, spread };
+}
 
+/** Prices an order, which has `baseAmount` or `quoteAmount`, at the reference price and spread. */
+export function calculateMarketTerms({ basePriceAud, ...order }) {
+  const { price, midPrice, spread } = calculateMarketPrice({ ...order, basePriceAud });
   const referencePrice = midPrice.round(PRICE_DECIMALS);
-  return calculateTerms({ ...order, price, referencePrice, quotePriceAud, spreadBps }, spread);
+  const spreadBps = SPREAD_BPS[order.base];
+  return calculateTerms({ ...order, price, referencePrice, spreadBps }, spread);
 }
 
 /** Prices an AUD trade at an agreed `price`. A price better than `referencePrice` has no spread. */

@@ -9,6 +9,7 @@ import {
 } from '../../funding/refunds/service.js';
 import { listUnpaidInterest } from '../../saving/vault/interestService.js';
 import { findFailedClosingWithdrawal, listOpenTransfers } from '../../sending/transfers/service.js';
+import { listOrderFunds } from '../../trading/orders/service.js';
 import { listOpenOtcRequests } from '../../trading/otc/service.js';
 import { getPricesAud } from '../../trading/prices/service.js';
 import { getValueAud } from '../../trading/prices/valuation.js';
@@ -24,6 +25,7 @@ export async function listBlockers(context, user) {
 
   const blockers = [
     ...(user.isFrozen ? [{ type: 'frozen_account', action: 'contact_support' }] : []),
+    ...(await listOrderBlockers(context, user.id)),
     ...(await listOtcBlockers(context, user.id)),
     ...(await listVaultBlockers(context, user.id, balances)),
     ...listAssetBlockers(user, balances, pricesAud),
@@ -37,6 +39,15 @@ export async function listBlockers(context, user) {
     blockers.push({ type: 'aud_balance', action, ...audFunds, resourceId: failedWithdrawal?.id });
   }
   return blockers.map((blocker) => ({ ...blocker, valueAud: findValueAud(pricesAud, blocker) }));
+}
+
+async function listOrderBlockers(context, userId) {
+  return (await listOrderFunds(context, userId)).map(({ orderId, ...funds }) => ({
+    type: 'open_order',
+    action: 'cancel_order',
+    resourceId: orderId,
+    ...funds,
+  }));
 }
 
 async function listOtcBlockers(context, userId) {

@@ -2,6 +2,7 @@ import { defineErrors } from '../../../errors.js';
 
 const BLOCKER_DESCRIPTIONS = {
   frozen_account: () => 'the hold on your account',
+  open_order: () => 'an open order',
   open_otc_request: () => 'an open OTC request',
   vault_balance: ({ currency }) => `the ${currency} in your vault`,
   unpaid_interest: ({ currency }) => `unpaid ${currency} interest`,

@@ -1,6 +1,7 @@
 import { Big } from '../../../utils/amounts.js';
 import { MAXIMUM_FUNDING_AUD, MINIMUM_FUNDING_AUD } from '../../funding/fundings/rules.js';
 import { TRANSFER_RULES } from '../../sending/quotes/rules.js';
+import { ORDER_RULES } from '../../trading/orders/rules.js';
 import { OTC_RULES } from '../../trading/otc/rules.js';
 import { MAXIMUM_PRICE_AGE_SECONDS, SPREAD_BPS } from '../../trading/prices/rules.js';
 import {
@@ -19,6 +20,7 @@ export function getPublicConfig(context) {
       quoteTtlSeconds: TRADE_QUOTE_TTL_SECONDS,
       maximumPriceAgeSeconds: MAXIMUM_PRICE_AGE_SECONDS,
     },
+    orders: ORDER_RULES,
     otc: { ...OTC_RULES, thresholdAud: OTC_THRESHOLD_AUD },
     app: context.config.app,
     legal: context.config.legal,

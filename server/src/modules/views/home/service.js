@@ -1,10 +1,11 @@
-import { formatAmount, sumAmounts } from '../../../utils/amounts.js';
+import { formatAmount, sumAmounts, ZERO } from '../../../utils/amounts.js';
 import { listActivity } from '../../core/activity/service.js';
 import { findBalance, listBalances } from '../../core/ledger/balances.js';
 import { countUnreadNotifications } from '../../core/notifications/service.js';
 import { formatUser } from '../../identity/users/responses.js';
 import { formatRecipient } from '../../sending/recipients/responses.js';
 import { listRecentRecipients } from '../../sending/recipients/service.js';
+import { listOrderFunds } from '../../trading/orders/service.js';
 import { getPricesAud } from '../../trading/prices/service.js';
 import { getValueAud } from '../../trading/prices/valuation.js';
 
@@ -22,19 +23,27 @@ export async function getHome(context, user) {
       countUnreadNotifications(context, userId),
     ]);
 
+  const orderFunds = balances.some(isLocked) ? await listOrderFunds(context, userId) : [];
+  const audInOrders = orderFunds.filter(({ currency }) => currency === 'AUD');
+
   return {
     user: formatUser(user),
     audAvailable: formatAmount(findBalance(balances, 'available', 'AUD').amount, 'AUD'),
     audLocked: formatAmount(findBalance(balances, 'locked', 'AUD').amount, 'AUD'),
-    totalValueAud: formatAmount(getTotalValueAud(balances, pricesAud), 'AUD'),
+    audInOrders: formatAmount(sumAmounts(audInOrders.map(({ amount }) => amount)), 'AUD'),
+    totalValueAud: formatAmount(getTotalValueAud({ balances, orderFunds, pricesAud }), 'AUD'),
     recentRecipients: recipients.map(formatRecipient),
     recentActivity: activityPage.items,
     unreadNotificationCount,
   };
 }
 
-// Locked AUD belongs to a transfer or refund in progress, so it is not one of the user's assets.
-function getTotalValueAud(balances, pricesAud) {
-  const ownedBalances = balances.filter(({ account }) => account !== 'locked');
-  return sumAmounts(ownedBalances.map((balance) => getValueAud(pricesAud, balance)));
+function isLocked({ account, amount }) {
+  return account === 'locked' && amount.gt(ZERO);
+}
+
+// What a transfer or refund has locked is on its way out, whereas an order's funds are still assets.
+function getTotalValueAud({ balances, orderFunds, pricesAud }) {
+  const ownedFunds = [...balances.filter((balance) => !isLocked(balance)), ...orderFunds];
+  return sumAmounts(ownedFunds.map((funds) => getValueAud(pricesAud, funds)));
 }

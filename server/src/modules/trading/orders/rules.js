@@ -1,0 +1,1 @@
+export const ORDER_RULES = { ttlDays: 30, maximumOpenCount: 50 };

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip } from '../../components/buttons/Chip';
+import { AmountInput } from '../../components/forms/AmountInput';
+import { useFormatters } from '../../hooks/useFormatters';
+import { addPercent } from '../../utils/orders';
+import { calculateChange } from '../../utils/priceChange';
+
+const PRESET_CHANGES_PCT = [1, 3, 5, 10];
+const PRESET_SIGNIFICANT_DIGITS = 5;
+
+function useDistanceMessage({ selection: { side }, price, marketPrice }) {
+  const { t } = useTranslation();
+  const { formatPercent, formatPrice } = useFormatters();
+  if (!marketPrice) return null;
+
+  const params = { price: formatPrice(marketPrice) };
+  if (!price.value) return t(`orders.market.${side}.now`, params);
+
+  const { changePct } = calculateChange(marketPrice, price.value);
+  const direction = changePct.lt(0) ? 'below' : 'above';
+  return t(`orders.market.${side}.${direction}`, {
+    ...params,
+    distance: formatPercent(changePct.abs()),
+  });
+}
+
+/** The order's price, its distance from the market, and presets on the side where it would wait. */
+export function OrderPriceField({ form }) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const { kind, price, marketPrice, setField } = form;
+  const changesPct = PRESET_CHANGES_PCT.map((pct) => (kind === 'limitSale' ? pct : -pct));
+
+  function selectPreset(changePct) {
+    const presetPrice = addPercent(marketPrice, changePct).prec(PRESET_SIGNIFICANT_DIGITS);
+    setField('price', presetPrice.toFixed());
+  }
+
+  return (
+    <View className="gap-3">
+      <AmountInput
+        amount={price}
+        label={t(`orders.priceLabels.${kind}`)}
+        hint={useDistanceMessage(form)}
+      />
+      {marketPrice ? (
+        <View className="flex-row flex-wrap gap-1.5">
+          {changesPct.map((changePct) => (
+            <Chip
+              key={changePct}
+              isOnCard
+              label={formatPercent(changePct, { decimals: 0, isSigned: true })}
+              onPress={() => selectPreset(changePct)}
+              className="grow"
+            />
+          ))}
+        </View>
+      ) : null}
+    </View>
+  );
+}

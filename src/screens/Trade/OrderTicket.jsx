@@ -1,0 +1,87 @@
+import { addDays } from 'date-fns/addDays';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BalancePresets } from '../../components/buttons/BalancePresets';
+import { Chip } from '../../components/buttons/Chip';
+import { Notice } from '../../components/feedback/Notice';
+import { AmountInput } from '../../components/forms/AmountInput';
+import { Card } from '../../components/layout/Card';
+import { Divider } from '../../components/layout/Divider';
+import { Footnote } from '../../components/text/Footnote';
+import { OrderTerms } from '../../components/trading/OrderTerms';
+import { useBalanceFormatter } from '../../hooks/useBalanceMask';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useGetConfigQuery } from '../../services/configApi';
+import { getHeldFunds, getOrderKind } from '../../utils/orders';
+import { OrderFooter } from './OrderFooter';
+import { OrderPriceField } from './OrderPriceField';
+import { TicketFrame } from './TicketFrame';
+import { useOrderForm } from './useOrderForm';
+
+const SALE_TYPES = ['limit', 'stop'];
+
+function SaleTypeSelector({ form: { type, changeType } }) {
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={t('orders.type')} className="flex-row flex-wrap gap-2">
+      {SALE_TYPES.map((saleType) => (
+        <Chip
+          key={saleType}
+          isOnCard
+          label={t(`orders.kinds.${getOrderKind({ side: 'sell', type: saleType })}`)}
+          isSelected={saleType === type}
+          onPress={() => saleType !== type && changeType(saleType)}
+          className="grow"
+        />
+      ))}
+    </View>
+  );
+}
+
+export function OrderTicket({ initialSelection, balances, modes }) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const formatBalance = useBalanceFormatter();
+  const { data: config } = useGetConfigQuery();
+  const [openedAt] = useState(() => new Date());
+  const form = useOrderForm(initialSelection);
+  const { selection, kind, amount, order } = form;
+  const isSale = selection.side === 'sell';
+  const balance = balances[amount.currency];
+
+  return (
+    <TicketFrame
+      selection={selection}
+      modes={modes}
+      onSideChange={form.changeSide}
+      footer={<OrderFooter form={form} balances={balances} config={config} />}
+    >
+      <Card className="gap-3.5">
+        {isSale ? <SaleTypeSelector form={form} /> : null}
+        <OrderPriceField form={form} />
+        <Divider />
+        <AmountInput
+          amount={amount}
+          label={t(`orders.amountLabels.${selection.side}`)}
+          hint={t('trade.available', { amount: formatBalance(balance, amount.currency) })}
+        />
+      </Card>
+      {isSale ? (
+        <BalancePresets balance={balance} onSelect={(value) => form.setField('amount', value)} />
+      ) : null}
+      {kind === 'stopLoss' ? <Notice message={t('orders.stopWarning')} /> : null}
+      <OrderTerms
+        base={selection.base}
+        kind={kind}
+        order={order}
+        expiresAt={config && addDays(openedAt, config.orders.ttlDays).toISOString()}
+      />
+      <Footnote>
+        {order
+          ? t('orders.setAside', { amount: formatAmount(...getHeldFunds(order)) })
+          : t('orders.setAsideFunds')}
+      </Footnote>
+    </TicketFrame>
+  );
+}

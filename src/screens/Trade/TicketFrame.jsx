@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { SegmentedControl } from '../../components/buttons/SegmentedControl';
+import { TextButton } from '../../components/buttons/TextButton';
+import { Screen } from '../../components/layout/Screen';
+import { CustodyNotice } from '../../components/trading/CustodyNotice';
+import { PriceBanner } from '../../components/trading/PriceBanner';
+import { usePricePolling } from '../../hooks/usePrices';
+import { useIsScreenSubmitting } from '../../hooks/useSubmit';
+import { getTicketTitle } from './getTicketTitle';
+
+/** The screen that every mode of the ticket shares. `modes` is `{ names, current, onChange }`. */
+export function TicketFrame({ selection, modes, onSideChange, footer, children }) {
+  const { t } = useTranslation();
+  const isSubmitting = useIsScreenSubmitting();
+  const otherSide = selection.side === 'buy' ? 'sell' : 'buy';
+  usePricePolling();
+
+  return (
+    <Screen
+      title={getTicketTitle(t, selection)}
+      headerAction={
+        <TextButton
+          label={t(`trade.sides.${otherSide}`)}
+          aria-label={t(`trade.switchSide.${otherSide}`)}
+          onPress={() => !isSubmitting && onSideChange(otherSide)}
+        />
+      }
+      banner={<PriceBanner assets={[selection.base, selection.quote]} />}
+      footer={footer}
+    >
+      <SegmentedControl
+        label={t('trade.mode')}
+        options={modes.names.map((value) => ({ value, label: t(`trade.modes.${value}`) }))}
+        value={modes.current}
+        onChange={(mode) => !isSubmitting && modes.onChange(mode, selection)}
+      />
+      {selection.side === 'buy' ? <CustodyNotice /> : null}
+      {children}
+    </Screen>
+  );
+}
