@@ -1,7 +1,7 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { sessionEnded } from './sessionSlice';
 
-const initialState = { request: null, status: 'idle', isRestored: false, refusal: null };
+const initialState = { request: null, status: 'idle', refusal: null };
 
 /**
  * The one money action whose outcome is not yet known. `status` is:
@@ -24,7 +24,6 @@ export const moneyActionSlice = createSlice({
       ...initialState,
       request,
       status: 'checking',
-      isRestored: true,
     }),
     moneyActionStatusChanged(state, { payload: status }) {
       state.status = status;

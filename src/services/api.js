@@ -52,3 +52,8 @@ export function dispatchOnSuccess(createAction) {
     if (result) dispatch(createAction(result.data));
   };
 }
+
+/** A 404 is a success too: another phone, or a request whose response was lost, has deleted it. */
+export function buildDeletion(url) {
+  return { method: 'DELETE', url, validateStatus: (status) => status < 300 || status === 404 };
+}

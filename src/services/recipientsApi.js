@@ -1,4 +1,4 @@
-import { api } from './api';
+import { api, buildDeletion } from './api';
 
 /** @typedef {import('./api').Schemas['Recipient']} Recipient */
 
@@ -24,12 +24,7 @@ const recipientsApi = api.injectEndpoints({
       invalidatesTags: ['Recipients'],
     }),
     deleteRecipient: build.mutation({
-      query: (recipientId) => ({
-        method: 'DELETE',
-        url: getRecipientUrl(recipientId),
-        // A 404 means that another phone, or a request whose response was lost, has deleted it.
-        validateStatus: (status) => status === 204 || status === 404,
-      }),
+      query: (recipientId) => buildDeletion(getRecipientUrl(recipientId)),
       invalidatesTags: ['Recipients'],
     }),
   }),

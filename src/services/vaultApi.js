@@ -1,4 +1,4 @@
-import { api, definePagedQuery } from './api';
+import { api, buildDeletion, definePagedQuery } from './api';
 
 /**
  * @typedef {import('./api').Schemas['VaultPositionList']} Vault
@@ -23,10 +23,8 @@ const vaultApi = api.injectEndpoints({
       providesTags: ['Operator'],
     }),
     deleteInterestRate: build.mutation({
-      query: ({ asset, effectiveFrom }) => ({
-        method: 'DELETE',
-        url: `/operator/interest-rates/${asset}/${effectiveFrom}`,
-      }),
+      query: ({ asset, effectiveFrom }) =>
+        buildDeletion(`/operator/interest-rates/${asset}/${effectiveFrom}`),
       invalidatesTags: ['Operator'],
     }),
     setInterestRate: build.mutation({

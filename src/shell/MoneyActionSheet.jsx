@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -25,7 +25,8 @@ const POLLED_THUNKS = {
 export function MoneyActionSheet() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { request, status, isRestored, refusal } = useSelector(selectMoneyAction);
+  const { request, status, refusal } = useSelector(selectMoneyAction);
+  const [requestAtMount] = useState(request);
 
   const isCancelledByUser = status === 'cancelling' && !refusal;
   const createPolledThunk = POLLED_THUNKS[status];
@@ -35,8 +36,8 @@ export function MoneyActionSheet() {
     if (!outcome) return;
     if (isCancelledByUser) {
       showSuccessToast(t(`shell.moneyAction.${outcome.data ? 'notCancelled' : 'cancelled'}`));
-    } else if (isRestored) {
-      // After a restart, the screen that submitted the action no longer exists to show its outcome.
+    } else if (request === requestAtMount) {
+      // After a restart or a recreated activity, the screen that would show the outcome is gone.
       if (outcome.error) showErrorToast(getErrorMessage(t, outcome.error));
       else showSuccessToast(t(`shell.moneyAction.${request.kind}.confirmed`));
     }

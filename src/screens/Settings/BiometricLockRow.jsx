@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { preferencesChanged, selectIsAppLockEnabled } from '../../features/preferencesSlice';
-import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { useAuthentication } from '../../hooks/useAuthentication';
 import { showErrorToast } from '../../utils/toasts';
 import { SwitchRow } from './SettingsRow';
 
 export function BiometricLockRow() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { authenticate } = useDeviceServices();
+  const authenticate = useAuthentication();
   const isOn = useSelector(selectIsAppLockEnabled);
 
   async function changeLock(isAppLockEnabled) {
     const promptMessage = isAppLockEnabled ? t('settings.lock.turnOn') : t('settings.lock.turnOff');
-    const result = await authenticate({ promptMessage });
+    const result = await authenticate(promptMessage);
     // The lock has no effect on a phone without a passcode, so there it can only be turned off.
     const isAllowed = result === 'succeeded' || (result === 'noPasscode' && !isAppLockEnabled);
 

@@ -201,6 +201,16 @@ describe('A transfer interrupted by a restart', () => {
     expect(screen.getByText(/We received your transfer/)).toBeOnTheScreen();
   });
 
+  it('is confirmed after Android has recreated the activity', async () => {
+    const app = await confirmWithTimeout('unavailable');
+    screen.unmount();
+    mockLookup(app, 'committed');
+
+    await app.remount();
+
+    expect(screen.getByText(/We received your transfer/)).toBeOnTheScreen();
+  });
+
   it('has its key discarded when the lookup finds it', async () => {
     const app = await confirmWithTimeout('unavailable');
     mockLookup(app, 'committed');
