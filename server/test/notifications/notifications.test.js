@@ -54,6 +54,14 @@ describe('GET /notifications', () => {
     expect((await getPage(user)).items).toMatchObject([{ title: 'Identité vérifiée' }]);
   });
 
+  it('uses the language of the phone that asks', async () => {
+    const user = await createNotifiedUser(['kyc_approved'], { language: 'en' });
+
+    const { body } = await user.get('/notifications').set('Accept-Language', 'fr');
+
+    expect(body.items).toMatchObject([{ title: 'Identité vérifiée' }]);
+  });
+
   it("gives each side of a transfer that side's name and amount", async () => {
     const sender = await createApprovedUser({
       legalName: 'Amina Okello',

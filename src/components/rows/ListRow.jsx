@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { Icon } from '../graphics/Icon';
@@ -27,7 +28,7 @@ function RowLine({ variant, label, labelColor, labelLineLimit, isLabelAmount, va
           variant={isNarrowScreen ? 'caption' : variant}
           weight={variant === 'row' ? 'semibold' : 'normal'}
           color={valueColor}
-          className="ml-auto max-w-full text-right"
+          className={clsx('max-w-full text-right', !isLabelAmount && 'ml-auto')}
         >
           {value}
         </Text>
@@ -38,7 +39,7 @@ function RowLine({ variant, label, labelColor, labelLineLimit, isLabelAmount, va
 
 /**
  * A row of a list or menu. `leading` and `trailing` are elements at its left and right edges. With
- * `isSubtitleAmount`, `valueCaption` moves down rather than making the subtitle wrap.
+ * `isSubtitleAmount`, `valueCaption` moves under it rather than making the subtitle wrap.
  */
 export function ListRow({
   leading,

@@ -39,6 +39,15 @@ async function openNotifications(notifications) {
 const listReadRequests = (app) => app.listRequests('post', '/notifications/read');
 
 describe('Notifications', () => {
+  it('shows one that arrives while it is open', async () => {
+    const app = await openNotifications([]);
+    app.api.onGet('/notifications').reply(200, buildPage([buildNotification({ isRead: true })]));
+
+    await advanceTime(10_500);
+
+    expect(screen.getByText('Transfer paid out')).toBeOnTheScreen();
+  });
+
   it('shows the amount and name of a transfer', async () => {
     await openNotifications([buildNotification()]);
 

@@ -1,8 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildApiError, buildPage } from '../../support/fixtures';
 import { buildPrices } from '../../support/marketFixtures';
 import { buildOtcRequest, buildQuotedRequest, toOperatorRequest } from '../../support/otcFixtures';
-import { createTestApp, pressButton, pressControl, typeText } from '../../support/testApp';
+import {
+  advanceTime,
+  createTestApp,
+  flushUpdates,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../../support/testApp';
 
 let app;
 
@@ -23,6 +30,24 @@ async function enterPrice(text, options) {
 const getReviewButton = () => screen.getByRole('button', { name: 'Review quote' });
 
 describe('the OTC queue', () => {
+  it('shows a request that joins its second page', async () => {
+    const buildRequests = (...ids) => ids.map((id) => toOperatorRequest(buildOtcRequest({ id })));
+    const firstPage = buildPage(buildRequests('1'), { nextCursor: '1' });
+    let secondPage = buildPage(buildRequests('2'));
+    app = createTestApp({ user: { role: 'operator' } });
+    app.api
+      .onGet('/operator/otc')
+      .reply(({ params }) => [200, params.cursor ? secondPage : firstPage]);
+    await app.open('OperatorOtcQueue');
+    fireEvent(screen.getByText('Kofi Mensah'), 'endReached');
+    await flushUpdates();
+
+    secondPage = buildPage(buildRequests('2', '3'));
+    await advanceTime(10_500);
+
+    expect(screen.getAllByText('Kofi Mensah')).toHaveLength(3);
+  });
+
   it('shows how long a request has waited', async () => {
     await openQueue();
 

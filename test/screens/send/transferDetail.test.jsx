@@ -15,6 +15,12 @@ const listTimelineSteps = () =>
   screen.getAllByRole('listitem').map((step) => step.props['aria-label']);
 
 describe('Transfer timeline', () => {
+  it('ends neutrally at a status from a newer server', async () => {
+    await openTransfer({ statuses: ['created', 'recalled'] });
+
+    expect(listTimelineSteps().at(-1)).toMatch(/^Update Boab for details/);
+  });
+
   it.each([
     [
       ['created'],

@@ -72,6 +72,15 @@ describe('the form', () => {
     expect(screen.getByText("We're checking your details")).toBeOnTheScreen();
   });
 
+  it('offers push notifications while the review is pending', async () => {
+    const app = await openFilledForm();
+    await pressButton('Submit for review');
+
+    await pressButton(/notifications/);
+
+    expect(app.device.notifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
   it('shows the pending state when only the response was lost', async () => {
     const app = await openFilledForm();
     acceptSubmissions(app, [500, buildApiError('internal_error')]);
