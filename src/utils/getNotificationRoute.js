@@ -8,6 +8,7 @@ const ROUTES_BY_TYPE = {
   transfer_paid_out: getTransferRoute,
   transfer_refunded: getTransferRoute,
   transfer_received: getTransferRoute,
+  cash_ready: getTransferRoute,
   funding_credited: getFundingRoute,
   funding_failed: getFundingRoute,
   card_refund_failed: (refundId) => ['CardRefundDetail', { refundId }],

@@ -63,4 +63,9 @@ test('cash pickup and its receipt', async ({ app, page, server, t, language, cap
     format: 'A4',
   });
   await receiptPage.close();
+
+  await server.setPayoutOutcome('paid_out');
+  await server.runJobs();
+  await app.getText(t('common.statuses.paid_out')).waitFor();
+  await captureScreen('transfer-detail-cash-collected');
 });

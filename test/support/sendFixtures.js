@@ -88,4 +88,5 @@ export const CASH_PICKUP = {
   recipient: { ...KENYAN_SNAPSHOT, method: 'cash', providerCode: null, providerName: null },
   deliveryEstimate: 'same_day',
   collectionCode: '48217730',
+  agentNetwork: 'Baraka Cash',
 };

@@ -10,6 +10,7 @@ const ICONS = {
   transfer_paid_out: { icon: 'checkmark', tone: 'positive' },
   transfer_refunded: { icon: 'arrow-undo-outline', tone: 'warning' },
   transfer_received: { icon: 'arrow-down', tone: 'positive' },
+  cash_ready: { icon: 'cash-outline', tone: 'positive' },
   funding_credited: { icon: 'card-outline', tone: 'positive' },
   funding_failed: { icon: 'card-outline', tone: 'negative' },
   card_refund_failed: { icon: 'card-outline', tone: 'negative' },

@@ -121,6 +121,27 @@ describe('Transfer detail', () => {
     expect(app.device.shareText).toHaveBeenCalledWith(expect.stringContaining('48217730'));
   });
 
+  it('says where to collect the cash', async () => {
+    await openTransfer(CASH_PICKUP);
+
+    expect(screen.getByText('Collect at any Baraka Cash agent')).toBeOnTheScreen();
+  });
+
+  it('hides the collection code once the cash is collected', async () => {
+    await openTransfer({ ...CASH_PICKUP, ...PAID_OUT });
+
+    expect(screen.getByText('Paid out')).toBeOnTheScreen();
+    expect(screen.queryByText('Collection code')).not.toBeOnTheScreen();
+  });
+
+  it('explains a failed payout, and offers to edit the recipient in place of Send again', async () => {
+    await openTransfer({ ...REFUNDED, failureCause: 'account_unavailable' });
+
+    expect(screen.getByText("The account can't receive money")).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Edit recipient' })).toBeOnTheScreen();
+    expect(screen.queryByText('Send again')).not.toBeOnTheScreen();
+  });
+
   it('hides the collection code after a refund', async () => {
     await openTransfer({ ...CASH_PICKUP, ...REFUNDED });
 

@@ -11,17 +11,24 @@ import { groupDigits } from '../../../utils/groupDigits';
 import { getFirstName } from '../../../utils/names';
 import { getPhase } from '../transferStatus';
 
-/** Renders only for a cash pickup whose code the provider has issued, unless it has failed. */
+/** Renders only for a cash pickup that has its code and is waiting to be collected. */
 export function CollectionCodeCard({ transfer }) {
   const { t } = useTranslation();
   const { shareText } = useDeviceServices();
   const { formatPayout } = useTransferFormatters();
   const copyText = useCopyText();
-  const { collectionCode: code, recipient } = transfer;
-  if (!code || getPhase(transfer) === 'unpaid') return null;
+  const { collectionCode: code, agentNetwork, recipient } = transfer;
+  if (!code || getPhase(transfer) !== 'inProgress') return null;
 
   const shareCode = () =>
-    shareText(t('send.collection.shareMessage', { amount: formatPayout(transfer), code }));
+    shareText(
+      t('send.collection.shareMessage', {
+        amount: formatPayout(transfer),
+        code,
+        agentNetwork,
+        context: agentNetwork ? 'located' : undefined,
+      }),
+    );
 
   return (
     <DarkCard className="gap-1">
@@ -29,6 +36,11 @@ export function CollectionCodeCard({ transfer }) {
         {t('send.collection.title')}
       </Text>
       <AmountText isCentered isNumeric color="primary" text={groupDigits(code)} />
+      <Text variant="row" className="text-center">
+        {t(agentNetwork ? 'send.collection.location' : 'send.collection.locationUnknown', {
+          agentNetwork,
+        })}
+      </Text>
       <Text variant="caption" color="textSecondary" className="mb-3 text-center">
         {t('send.collection.message', { name: getFirstName(recipient.name) })}
       </Text>

@@ -20,12 +20,26 @@ function getQuoteParams({ sender, userId, toUserId, recipient, recipientId, send
   };
 }
 
+/** Returns the `labelKey` and `route` of the step that follows `transfer`, or null. */
+function getNextStep(transfer) {
+  const { status, failureCause, recipientId, sender } = transfer;
+  // A transfer under review can look unsent, and repeating it would pay twice.
+  if (status === 'flagged') return null;
+  if (failureCause) {
+    const route = ['RecipientForm', { recipientId }];
+    return recipientId && { labelKey: 'send.detail.editRecipient', route };
+  }
+
+  const quoteParams = getQuoteParams(transfer);
+  const labelKey = sender ? 'send.detail.sendBack' : 'send.detail.sendAgain';
+  return quoteParams && { labelKey, route: ['SendQuote', quoteParams] };
+}
+
 export function TransferActions({ transfer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { shareReceipt, isSharing } = useReceiptSharing(transfer);
-  // A transfer under review can look unsent, and repeating it would pay twice.
-  const quoteParams = transfer.status === 'flagged' ? null : getQuoteParams(transfer);
+  const nextStep = getNextStep(transfer);
 
   return (
     <ButtonRow>
@@ -36,10 +50,10 @@ export function TransferActions({ transfer }) {
         isLoading={isSharing}
         onPress={shareReceipt}
       />
-      {quoteParams ? (
+      {nextStep ? (
         <Button
-          label={t(transfer.sender ? 'send.detail.sendBack' : 'send.detail.sendAgain')}
-          onPress={() => navigation.navigate('SendQuote', quoteParams)}
+          label={t(nextStep.labelKey)}
+          onPress={() => navigation.navigate(...nextStep.route)}
         />
       ) : null}
     </ButtonRow>

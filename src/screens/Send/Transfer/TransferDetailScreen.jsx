@@ -8,6 +8,7 @@ import { Timeline } from '../../../components/rows/Timeline';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { buildTimelineSteps } from './buildTimelineSteps';
 import { CollectionCodeCard } from './CollectionCodeCard';
+import { FailureNotice } from './FailureNotice';
 import { TransferActions } from './TransferActions';
 import { TransferHeader } from '../TransferHeader';
 import { TransferSummary } from './TransferSummary';
@@ -39,6 +40,7 @@ export function TransferDetailScreen({ route }) {
                 message={t('send.detail.refunded', { sendAud })}
               />
             ) : null}
+            <FailureNotice transfer={transfer} />
             <CollectionCodeCard transfer={transfer} />
             <Timeline steps={buildTimelineSteps(transfer, { t, formatTimestamp })} />
             <TransferSummary transfer={transfer} />

@@ -9,6 +9,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { useTransferFormatters } from '../../../hooks/useTransferFormatters';
 import { getFirstName } from '../../../utils/names';
 import { CollectionCodeCard } from './CollectionCodeCard';
+import { FailureNotice } from './FailureNotice';
 import { getPhase, isSettled } from '../transferStatus';
 import { useLiveTransferQuery } from './useLiveTransferQuery';
 
@@ -54,6 +55,7 @@ export function TransferResultScreen({ navigation, route }) {
           sendAud,
         })}
       />
+      <FailureNotice transfer={transfer} />
       <CollectionCodeCard transfer={transfer} />
       <Card padding="detailRows">
         <CopyableDetailRow label={t('send.labels.reference')} value={reference} />
