@@ -127,6 +127,7 @@ paths:
   /operator/customers/{id}/freeze: { $ref: './openapi/customers.yaml#/paths/freeze' }
   /operator/customers/{id}/unfreeze: { $ref: './openapi/customers.yaml#/paths/unfreeze' }
   /operator/audit-log: { $ref: './openapi/audit.yaml#/paths/auditLog' }
+  /operator/screenings: { $ref: './openapi/screenings.yaml#/paths/screenings' }
   /operator/queues: { $ref: './openapi/cases.yaml#/paths/queues' }
   /operator/cases: { $ref: './openapi/cases.yaml#/paths/cases' }
   /operator/cases/{id}: { $ref: './openapi/cases.yaml#/paths/case' }

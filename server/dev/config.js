@@ -11,6 +11,7 @@ export const devConfig = {
   legal: { austracRegistrationNumber: null, custodianName: null, insuranceStatement: null },
   jobLeaseMs: 30_000,
   trustedProxyCount: 0,
+  isSanctionsListRequired: false,
   isRateLimitEnabled: true,
   userRequestsPerMinute: 600,
   isResponseValidationEnabled: false,

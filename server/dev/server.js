@@ -9,6 +9,7 @@ import { devConfig } from './config.js';
 import { configuredDatabaseUrl as databaseUrl, prepareDatabase } from './database.js';
 import { createDevApp } from './devApp.js';
 import { createDevGateways } from './gateways/index.js';
+import { loadInventedSanctionsList } from './sanctionsList.js';
 import { seedDatabase } from './seed/index.js';
 import { createSettableClock } from './settableClock.js';
 import { TEST_LOGINS, TEST_PASSWORD } from './testLogins.js';
@@ -26,6 +27,7 @@ const context = createContext({
   logger,
 });
 
+await loadInventedSanctionsList(context);
 await seedDatabase(context);
 startJobs(context, { jobs, concurrency: 2 });
 await startHttpServer(createDevApp(context), { port });

@@ -76,6 +76,8 @@ schemas:
       - flagged_transfers
       - stuck_transfers
       - otc
+      - sanctions
+      - frozen_assets
 
   Queue:
     type: object

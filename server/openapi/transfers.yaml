@@ -219,7 +219,8 @@ schemas:
           customer: { $ref: './common.yaml#/schemas/CustomerSummary' }
           flagReason:
             type: string
-            enum: [large_amount, velocity, closing_withdrawal, null]
+            enum:
+              [large_amount, velocity, closing_withdrawal, sanctions, sanctions_list_outdated, null]
             nullable: true
           failureReason:
             type: string

@@ -5,6 +5,7 @@ import { createExpoPushGateway, DISABLED_PUSH_GATEWAY } from './expoPush.js';
 import { createFrankfurterGateway } from './frankfurter.js';
 import { createGsmaGateway } from './gsma/index.js';
 import { createHyperswitchGateway } from './hyperswitch.js';
+import { createSanctionsListGateway } from './sanctionsList.js';
 import { createSmtpGateway } from './smtp.js';
 
 export { GATEWAY_SETTINGS } from './settings.js';
@@ -46,6 +47,9 @@ export function createGateways(settings) {
         timeoutMs,
       }),
     },
+    sanctions: settings.SANCTIONS_LIST_URL
+      ? createSanctionsListGateway({ url: settings.SANCTIONS_LIST_URL })
+      : undefined,
     mail: createSmtpGateway({
       url: settings.SMTP_URL,
       from: settings.MAIL_FROM,

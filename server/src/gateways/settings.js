@@ -30,6 +30,8 @@ export const GATEWAY_SETTINGS = {
   EXCHANGE_ID: str({ choices: EXCHANGE_IDS, desc: 'The ccxt ID of an exchange with AUD markets' }),
   EXCHANGE_API_URL: url({ default: undefined }),
 
+  SANCTIONS_LIST_URL: url({ default: undefined }),
+
   SMTP_URL: smtpUrl({ desc: 'The mail server, such as smtps://user:password@host:465' }),
   SMTP_REQUIRE_TLS: bool({ default: true }),
   MAIL_FROM: mailbox({ desc: 'The sender, such as "Boab <no-reply@example.com>"' }),

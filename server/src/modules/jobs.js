@@ -4,6 +4,7 @@ import { fundingJobs } from './funding/fundings/jobs.js';
 import { refundJobs } from './funding/refunds/jobs.js';
 import { passwordJobs } from './identity/passwords/jobs.js';
 import { pushJobs } from './identity/push/jobs.js';
+import { sanctionsJobs } from './identity/sanctions/jobs.js';
 import { sessionJobs } from './identity/sessions/jobs.js';
 import { vaultJobs } from './saving/vault/jobs.js';
 import { currencyRateJobs } from './sending/currencyRates/jobs.js';
@@ -25,6 +26,7 @@ export const jobs = [
   ...otcJobs,
   ...vaultJobs,
   ...pushJobs,
+  ...sanctionsJobs,
   ...sessionJobs,
   ...passwordJobs,
   ...idempotencyJobs,

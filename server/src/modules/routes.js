@@ -11,6 +11,7 @@ import { createAuditLogRouter } from './operations/auditLog/routes.js';
 import { createCaseRouter } from './operations/cases/routes.js';
 import { createCustomerRouter } from './operations/customers/routes.js';
 import { createOverviewRouter } from './operations/overview/routes.js';
+import { createScreeningRouter } from './operations/screenings/routes.js';
 import { createSearchRouter } from './operations/search/routes.js';
 import { createVaultRouter } from './saving/vault/routes.js';
 import { createCorridorRouter } from './sending/corridors/routes.js';
@@ -56,6 +57,7 @@ const ROUTER_FACTORIES = [
   createVaultRouter,
   createStatementRouter,
   createNotificationRouter,
+  createScreeningRouter,
   createSearchRouter,
   createCustomerRouter,
   createCaseRouter,

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { devConfig } from '../../dev/config.js';
+import { loadInventedSanctionsList } from '../../dev/sanctionsList.js';
 import { systemClock as clock } from '../../src/clock.js';
 import { createContext } from '../../src/context.js';
 import { migrateDatabase } from '../../src/db/migrate.js';
@@ -58,6 +59,7 @@ async function runOnPostgres(postgres, { faultCount, actionCount, settings }) {
 
   try {
     await cluster.start();
+    await loadInventedSanctionsList(context);
     const load = await createLoad(context, { cluster, mocks });
     for (let index = 0; index < faultCount; index += 1) {
       const injectFault = () => FAULTS[index % FAULTS.length]({ cluster, postgres });

@@ -5,6 +5,7 @@ import { createStandInGateways } from '../../dev/gateways/index.js';
 import { publishStartingInterestRates } from '../../dev/interestRates.js';
 import { publishStartingPlatformPrice } from '../../dev/platformPrice.js';
 import { runAllJobs } from '../../dev/runJobs.js';
+import { loadInventedSanctionsList } from '../../dev/sanctionsList.js';
 import { createContext } from '../../src/context.js';
 import { createPool } from '../../src/db/pool.js';
 import { startHttpServer, stopHttpServer } from '../../src/httpServer.js';
@@ -25,6 +26,7 @@ export async function startStandInServer({ databaseUrl, port, poolSize, clock, c
 
   await publishStartingPlatformPrice(context);
   await publishStartingInterestRates(context);
+  await loadInventedSanctionsList(context);
   // The first run stores the fixed prices and rates.
   await runAllJobs(context);
   const app = createDevApp(context, [createControlRouter(context)]);

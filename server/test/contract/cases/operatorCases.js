@@ -25,6 +25,7 @@ export const operatorCases = [
     buildInput: withCase({ text: 'Called the provider' }),
   },
   { name: 'POST /operator/cases/{id}/resolve', buildInput: withCase(REFUND) },
+  { name: 'POST /operator/screenings', buildInput: () => ({ body: { name: 'Grace Wanjiru' } }) },
   { name: 'GET /operator/positions' },
   { name: 'GET /operator/audit-log' },
   { name: 'GET /operator/customers', buildInput: ({ email }) => ({ query: { query: email } }) },

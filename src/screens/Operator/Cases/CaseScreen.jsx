@@ -128,13 +128,15 @@ export function CaseScreen({ route }) {
   const caseQuery = useGetCaseQuery(route.params.caseId, usePollingOptions(POLLING_INTERVAL_MS));
   const staffCase = caseQuery.currentData;
   const selection = useOutcomeSelection();
-  const isOpen = staffCase?.status === 'open';
+  const hasActions =
+    staffCase?.status === 'open' &&
+    (staffCase.outcomes.length > 0 || getCaseType(staffCase.type).getRoute);
 
   return (
     <Screen
       title={t('cases.case')}
       refreshQuery={caseQuery}
-      footer={isOpen ? <CaseActions staffCase={staffCase} selection={selection} /> : null}
+      footer={hasActions ? <CaseActions staffCase={staffCase} selection={selection} /> : null}
     >
       <QueryState query={caseQuery} skeleton={<DetailSkeleton />}>
         {() => <CaseContent key={staffCase.id} caseQuery={caseQuery} selection={selection} />}

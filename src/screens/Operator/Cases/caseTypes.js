@@ -1,4 +1,6 @@
 import { RateJumpDetails } from '../Rates/RateJumpDetails';
+import { ListDetails } from '../Sanctions/ListDetails';
+import { MatchDetails } from '../Sanctions/MatchDetails';
 import { PayoutCaseDetails } from '../Transfers/PayoutCaseDetails';
 import { CardCaseDetails } from './CardCaseDetails';
 
@@ -38,6 +40,13 @@ const CASE_TYPES = {
     Details: RateJumpDetails,
     destructiveOutcomes: ['rate_accepted'],
   },
+  sanctions_match: {
+    icon: 'shield-outline',
+    Details: MatchDetails,
+    destructiveOutcomes: ['confirmed'],
+  },
+  sanctions_list: { icon: 'cloud-offline-outline', Details: ListDetails },
+  frozen_assets: { icon: 'lock-closed-outline', Details: MatchDetails },
   otc_request: { icon: 'briefcase-outline', getRoute: () => ['OperatorOtcQueue'] },
 };
 

@@ -15,6 +15,8 @@ const QUEUES = {
   flagged_transfers: { icon: 'flag-outline', routeName: 'OperatorFlaggedTransfers' },
   stuck_transfers: { icon: 'hourglass-outline' },
   otc: { icon: 'briefcase-outline', routeName: 'OperatorOtcQueue' },
+  sanctions: { icon: 'shield-outline' },
+  frozen_assets: { icon: 'lock-closed-outline' },
 };
 
 const APPEARANCES = {

@@ -1,5 +1,6 @@
 import { getSydneyDate } from '../../../utils/dates.js';
 import { closeCases, openCase } from '../../core/cases/service.js';
+import { screenCustomer } from '../sanctions/service.js';
 import { setKycState, withUserLock } from '../users/service.js';
 import { protectDocument } from './documents.js';
 import { createKycError } from './errors.js';
@@ -28,6 +29,7 @@ export function submitKyc(context, { userId, fields }) {
     const submission = await insertSubmission(transaction, { userId, ...identity, ...document });
     await openVerificationCase(transaction, submission);
     await setKycState(transaction, submission);
+    await screenCustomer(transaction, { id: userId, legalName: submission.legalName });
     return { kycStatus: submission.status, kycRejectReason: null, submission };
   });
 }

@@ -97,3 +97,13 @@ export function updateClosedAt(context, userId) {
         WHERE id = ${userId} AND closed_at IS NULL`,
   );
 }
+
+/** Lists the open accounts that have a legal name, in ID order. */
+export function selectNamedUsers(context, { afterId, rowLimit }) {
+  return queryRows(
+    context,
+    sql`SELECT id, legal_name FROM users
+        WHERE id > ${afterId} AND legal_name IS NOT NULL AND closed_at IS NULL
+        ORDER BY id LIMIT ${rowLimit}`,
+  );
+}

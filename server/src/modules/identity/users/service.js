@@ -13,6 +13,7 @@ import {
 import { formatUser } from './responses.js';
 
 export {
+  selectNamedUsers as listNamedUsers,
   selectOpenUserByEmail as findOpenUserByEmail,
   selectUser as findUser,
   selectUserByIdentifier as findUserByIdentifier,

@@ -4,6 +4,7 @@ import { kycCaseTypes } from '../../identity/kyc/caseTypes.js';
 import { currencyRateCaseTypes } from '../../sending/currencyRates/caseTypes.js';
 import { transferCaseTypes } from '../../sending/transfers/caseTypes.js';
 import { otcCaseTypes } from '../../trading/otc/caseTypes.js';
+import { sanctionsCaseTypes } from '../screenings/caseTypes.js';
 
 /** README.md describes an entry. The console shows the queues in the order of their first type. */
 export const CASE_TYPES = {
@@ -13,6 +14,7 @@ export const CASE_TYPES = {
   ...refundCaseTypes,
   ...currencyRateCaseTypes,
   ...otcCaseTypes,
+  ...sanctionsCaseTypes,
 };
 
 export const QUEUE_NAMES = [...new Set(Object.values(CASE_TYPES).map(({ queue }) => queue))];

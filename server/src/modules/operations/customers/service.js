@@ -3,6 +3,7 @@ import { formatAmount } from '../../../utils/amounts.js';
 import { recordAuditEntry } from '../../core/audit/service.js';
 import { listBalances } from '../../core/ledger/balances.js';
 import { findLatestSubmission } from '../../identity/kyc/service.js';
+import { assertNoConfirmedMatch } from '../../identity/sanctions/reviewService.js';
 import { createUserError } from '../../identity/users/errors.js';
 import { formatUser } from '../../identity/users/responses.js';
 import { findUser, setFrozenState, withUserLock } from '../../identity/users/service.js';
@@ -44,6 +45,7 @@ function changeFrozenState(context, { operatorId, customerId, reason, isFrozen, 
     if (!user) throw createCommonError('not_found');
     if (user.id === operatorId) throw createCustomerError('own_account');
     if (user.closedAt) throw createUserError('account_closed');
+    if (!isFrozen) await assertNoConfirmedMatch(transaction, user.id);
 
     await setFrozenState(transaction, { userId: user.id, isFrozen });
     const details = { reason: reason?.trim() };

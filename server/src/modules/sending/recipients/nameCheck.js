@@ -1,5 +1,6 @@
+import { isSameSpelling } from '../../../utils/names/comparison.js';
 import { normalizeAccount } from './accounts.js';
-import { isSameName, normalizeRecipientName } from './names.js';
+import { normalizeRecipientName } from './names.js';
 
 // This limit and the KYC condition keep the check from serving as a reverse phone directory.
 const NAME_CHECK_LIMIT = { name: 'name_check', points: 60, durationSeconds: 3600 };
@@ -10,7 +11,7 @@ export async function checkRecipientName(context, { user, fields }) {
   const accountName = await findAccountName(context, user, normalizeAccount(fields));
 
   if (!accountName) return { result: 'unavailable', accountName: null };
-  return { result: isSameName(name, accountName) ? 'match' : 'mismatch', accountName };
+  return { result: isSameSpelling(name, accountName) ? 'match' : 'mismatch', accountName };
 }
 
 async function findAccountName(context, user, account) {

@@ -7,6 +7,11 @@ export const createTransferError = defineErrors({
   },
   transfer_not_flagged: { status: 409, message: "This transfer isn't waiting for review." },
   transfer_not_processing: { status: 409, message: "This transfer isn't waiting for its payout." },
+  // A sender can see this too, so it does not name sanctions.
+  transfer_held: {
+    status: 409,
+    message: "This transfer can't be changed until a check is finished.",
+  },
   own_transfer: { status: 422, message: 'Another operator must review your own transfer.' },
   sender_frozen: {
     status: 409,

@@ -45,8 +45,13 @@ export function escalatePayout(context, { id }, type) {
 }
 
 /** Closes the case of a transfer that is still processing, if that case has one of `types`. */
-export async function deescalatePayout(transaction, { id, isEscalated }, types) {
+export async function deescalatePayout(
+  transaction,
+  { id, isEscalated },
+  types,
+  outcome = 'processing',
+) {
   if (!isEscalated) return;
-  const rowCount = await closeCases(transaction, { types, subjectId: id, outcome: 'processing' });
+  const rowCount = await closeCases(transaction, { types, subjectId: id, outcome });
   if (rowCount > 0) await updateEscalation(transaction, id, false);
 }

@@ -1,6 +1,7 @@
 import { formatAmount } from '../../../utils/amounts.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { findIdentity } from '../../identity/kyc/service.js';
+import { screenPayment } from '../../identity/sanctions/service.js';
 import { findUser, withUserLock } from '../../identity/users/service.js';
 import { deescalatePayout, escalatePayout } from './escalation.js';
 import {
@@ -11,7 +12,7 @@ import {
   updateProviderResponse,
 } from './payoutRepository.js';
 import { selectTransfer } from './repository.js';
-import { completeTransfer, refundTransfer } from './settlement.js';
+import { completeTransfer, flagTransfer, refundTransfer } from './settlement.js';
 
 // The transfer's ID is the payout ID, so the provider pays it at most once.
 
@@ -59,6 +60,8 @@ async function checkPayout(context, transfer) {
 
 /** Submits a payout that the provider does not have, or holds it while its sender is frozen. */
 async function sendPayout(context, transfer) {
+  if (await flagIfSanctioned(context, transfer)) return undefined;
+
   const { isFrozen } = await findUser(context, transfer.userId);
   if (isFrozen) return escalatePayout(context, transfer, 'held_payout');
 
@@ -70,6 +73,19 @@ async function sendPayout(context, transfer) {
   const response = { status: result.status, detail: result.failureReason };
   await updateProviderResponse(context, transfer.id, response);
   return applyPayoutResult(context, attempt, result);
+}
+
+/** The list can change while a payout waits. Returns whether screening stops the payout. */
+function flagIfSanctioned(context, transfer) {
+  return withUserLock(context, transfer.userId, async (transaction) => {
+    const flagReason = await screenPayment(transaction, transfer);
+    if (!flagReason) return false;
+
+    const latestTransfer = await selectTransfer(transaction, transfer.id);
+    if (latestTransfer.status === 'processing')
+      await flagTransfer(transaction, latestTransfer, flagReason);
+    return true;
+  });
 }
 
 async function submitPayout(context, transfer, sender) {

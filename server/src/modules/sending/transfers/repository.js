@@ -35,13 +35,15 @@ export function insertTransfer(context, { quote, reference, statuses, flagReason
 }
 
 /** Moves a transfer through `statuses`. Returns undefined unless its status was `fromStatus`. */
-export function updateTransferStatus(context, { transferId, fromStatus, statuses, failureReason }) {
+export function updateTransferStatus(context, { transferId, fromStatus, statuses, ...reasons }) {
+  const { failureReason, flagReason } = reasons;
   const now = context.clock.now();
   return queryRow(
     context,
     sql`UPDATE transfers
         SET status = ${statuses.at(-1)}, timeline = timeline || ${toTimelineJson(statuses, now)},
-            failure_reason = ${failureReason}, updated_at = ${now}
+            failure_reason = ${failureReason}, flag_reason = coalesce(${flagReason}, flag_reason),
+            updated_at = ${now}
         WHERE id = ${transferId} AND status = ${fromStatus}
         RETURNING ${TRANSFER_COLUMNS}`,
   );

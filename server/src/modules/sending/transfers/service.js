@@ -4,6 +4,7 @@ import { ZERO } from '../../../utils/amounts.js';
 import { insertWithUniqueReference } from '../../../utils/references.js';
 import { createHold } from '../../core/ledger/holds.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
+import { screenPayment } from '../../identity/sanctions/service.js';
 import { assertPayeeAvailable } from '../payees/service.js';
 import { createRecipientSnapshot } from '../quotes/destinations.js';
 import { LOCAL_RATE } from '../quotes/pricing.js';
@@ -105,7 +106,10 @@ export function listTransfers(context, { userId, direction, cursor, limit }) {
   );
 }
 
-async function openTransfer(transaction, { quote, flagReason }) {
+/** Every transfer starts here, so each is screened. A sanctions match outranks `ruleFlagReason`. */
+async function openTransfer(transaction, { quote, flagReason: ruleFlagReason }) {
+  const flagReason =
+    (await screenPayment(transaction, { ...quote, flagReason: ruleFlagReason })) ?? ruleFlagReason;
   const statuses = ['created', flagReason ? 'flagged' : 'processing'];
   const transfer = await insertReferencedTransfer(transaction, { quote, statuses, flagReason });
   const { id: referenceId, userId, sendAud: amount } = transfer;

@@ -3,10 +3,12 @@ import { updateActivityStatus } from '../../core/activity/service.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { releaseHold, settleHold } from '../../core/ledger/holds.js';
 import { recordNotifications } from '../../core/notifications/service.js';
+import { isHeldForSanctions } from '../../identity/sanctions/service.js';
 import { findUser } from '../../identity/users/service.js';
 import { canReceiveMoney } from '../payees/service.js';
 import { recordReceivedActivity } from './activities.js';
-import { closeTransferCases } from './escalation.js';
+import { createTransferError } from './errors.js';
+import { closeTransferCases, deescalatePayout, openTransferCase } from './escalation.js';
 import { transferLifecycle } from './lifecycle.js';
 import { updateTransferStatus } from './repository.js';
 
@@ -24,7 +26,21 @@ export async function dispatchTransfer(context, transfer) {
   return transfer;
 }
 
+/** Takes a processing transfer that the provider does not have back to review. */
+export async function flagTransfer(context, transfer, flagReason) {
+  await deescalatePayout(
+    context,
+    transfer,
+    ['stuck_payout', 'held_payout', 'refused_payout'],
+    'flagged',
+  );
+  const flaggedTransfer = await changeStatus(context, transfer, ['flagged'], { flagReason });
+  await openTransferCase(context, 'flagged_transfer', flaggedTransfer);
+  return flaggedTransfer;
+}
+
 export async function releaseFlaggedTransfer(context, transfer) {
+  await assertNotHeld(context, transfer);
   return dispatchTransfer(context, await changeStatus(context, transfer, ['processing']));
 }
 
@@ -43,16 +59,24 @@ export async function completeTransfer(context, transfer) {
 
 /** Returns the whole amount, fee included. A processing transfer is first recorded as failed. */
 export async function refundTransfer(context, transfer, failureReason) {
+  // A payout that fails at the provider comes back regardless, to a wallet that can be frozen.
+  const isUnsent = transfer.status === 'flagged' || transfer.payoutAttemptCount === 0;
+  if (isUnsent) await assertNotHeld(context, transfer);
+
   await releaseHold(context, { type: 'transfer_refunded', referenceId: transfer.id });
   await notifyUser(context, transfer.userId, 'transfer_refunded', transfer);
 
   const statuses = transfer.status === 'processing' ? ['failed', 'refunded'] : ['refunded'];
-  return changeStatus(context, transfer, statuses, failureReason);
+  return changeStatus(context, transfer, statuses, { failureReason });
 }
 
 /** A payee can close their account while a transfer to them waits. */
 export async function isPayeeClosed(context, { toUserId }) {
   return toUserId !== null && !canReceiveMoney(await findUser(context, toUserId));
+}
+
+async function assertNotHeld(context, transfer) {
+  if (await isHeldForSanctions(context, transfer)) throw createTransferError('transfer_held');
 }
 
 async function payToWallet(context, transfer) {
@@ -65,11 +89,11 @@ async function payToWallet(context, transfer) {
   return completeTransfer(context, transfer);
 }
 
-async function changeStatus(context, { id, status: fromStatus }, statuses, failureReason) {
+async function changeStatus(context, { id, status: fromStatus }, statuses, reasons) {
   const path = [fromStatus, ...statuses];
   statuses.forEach((status, index) => transferLifecycle.assertTransition(path[index], status));
 
-  const change = { transferId: id, fromStatus, statuses, failureReason };
+  const change = { transferId: id, fromStatus, statuses, ...reasons };
   const transfer = await updateTransferStatus(context, change);
   if (!transfer) throw new Error(`Transfer ${id} no longer has status ${fromStatus}`);
 

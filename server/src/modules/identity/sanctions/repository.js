@@ -1,0 +1,38 @@
+import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
+import { matchLifecycle } from './lifecycle.js';
+
+const COLUMNS = sql`id, customer_id, party, screened_name, recipient, listed_name, entry, status`;
+
+/** Returns undefined if this person has matched this entry before, whatever was decided. */
+export function insertMatch(context, { person, entry, listedName }) {
+  const { customerId, party, partyKey, name, recipient } = person;
+  return queryRow(
+    context,
+    sql`INSERT INTO sanctions_matches (customer_id, party, party_key, screened_name, recipient,
+                                       listed_name, entry_reference, entry)
+        VALUES (${customerId}, ${party}, ${partyKey}, ${name}, ${JSON.stringify(recipient)},
+                ${listedName}, ${entry.reference}, ${JSON.stringify(entry)})
+        ON CONFLICT DO NOTHING
+        RETURNING ${COLUMNS}`,
+  );
+}
+
+export function selectMatch(context, matchId) {
+  return queryRow(context, sql`SELECT ${COLUMNS} FROM sanctions_matches WHERE id = ${matchId}`);
+}
+
+/** Lists the open and confirmed matches of `customerIds`. */
+export function selectUnresolvedMatches(context, customerIds) {
+  return queryRows(
+    context,
+    sql`SELECT customer_id, party, party_key, status FROM sanctions_matches
+        WHERE customer_id = ANY (${customerIds}) AND status = ANY (${matchLifecycle.openStatuses})`,
+  );
+}
+
+export function updateMatchStatus(context, { matchId, status }) {
+  return executeStatement(
+    context,
+    sql`UPDATE sanctions_matches SET status = ${status} WHERE id = ${matchId}`,
+  );
+}

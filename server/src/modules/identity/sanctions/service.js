@@ -1,0 +1,102 @@
+import { withTransaction } from '../../../db/transaction.js';
+import { splitWords } from '../../../utils/names/segments.js';
+import { openCase } from '../../core/cases/service.js';
+import { listNamedUsers, listUsers } from '../users/service.js';
+import { lockScreeningCursor, updateScreeningCursor } from './listRepository.js';
+import { getCurrentList } from './listService.js';
+import { insertMatch, selectUnresolvedMatches } from './repository.js';
+
+const CUSTOMER_BATCH_SIZE = 100;
+
+// A `payment` is `{ userId, toUserId, recipient }`, which both a quote and a transfer have.
+
+/** Lists `{ reference, listedName }` of each entry that `name` matches, and stores nothing. */
+export async function screenName(context, name) {
+  const { findMatches } = await getCurrentList(context);
+  return findMatches(name).map(({ entry, listedName }) => ({
+    reference: entry.reference,
+    listedName,
+  }));
+}
+
+/** Opens a case for each new match of a customer's `legalName`. */
+export async function screenCustomer(transaction, customer) {
+  await openMatches(transaction, await getCurrentList(transaction), [describeCustomer(customer)]);
+}
+
+/**
+ * Opens a case for each new match of the sender or the recipient of `payment`. Returns why it must
+ * wait for staff: `sanctions`, `sanctions_list_outdated` or null. An outdated list does not stop a
+ * payment with a `flagReason`, since staff review that one anyway.
+ */
+export async function screenPayment(transaction, payment) {
+  const list = await getCurrentList(transaction);
+  const customers = await listUsers(transaction, listCustomerIds(payment));
+  const recipients = payment.toUserId ? [] : [describeRecipient(payment)];
+  await openMatches(transaction, list, [...customers.map(describeCustomer), ...recipients]);
+
+  if (await isHeldForSanctions(transaction, payment)) return 'sanctions';
+  return list.isOutdated && !payment.flagReason ? 'sanctions_list_outdated' : null;
+}
+
+/** Whether the sender or the recipient of `payment` has an open or confirmed match. */
+export async function isHeldForSanctions(context, payment) {
+  const matches = await selectUnresolvedMatches(context, listCustomerIds(payment));
+  return matches.some(
+    ({ customerId, party, partyKey }) =>
+      party === 'customer' ||
+      (customerId === payment.userId && partyKey === describeRecipient(payment).partyKey),
+  );
+}
+
+/** Screens the customers who have not been screened since the list last changed. */
+export async function screenAllCustomers(context) {
+  let hasMore = true;
+  while (hasMore) hasMore = await withTransaction(context, screenNextCustomers);
+}
+
+export function openMatchCase(transaction, type, { id, customerId, screenedName, listedName }) {
+  const details = { screenedName, listedName };
+  return openCase(transaction, { type, subjectId: id, customerId, details });
+}
+
+async function screenNextCustomers(transaction) {
+  const afterId = await lockScreeningCursor(transaction);
+  if (!afterId) return false;
+
+  const customers = await listNamedUsers(transaction, { afterId, rowLimit: CUSTOMER_BATCH_SIZE });
+  await openMatches(
+    transaction,
+    await getCurrentList(transaction),
+    customers.map(describeCustomer),
+  );
+  await updateScreeningCursor(transaction, customers.at(-1)?.id ?? null);
+  return customers.length > 0;
+}
+
+async function openMatches(transaction, { findMatches }, people) {
+  for (const person of people) {
+    for (const listing of findMatches(person.name)) {
+      const match = await insertMatch(transaction, { person, ...listing });
+      if (match) await openMatchCase(transaction, 'sanctions_match', match);
+    }
+  }
+}
+
+function listCustomerIds({ userId, toUserId }) {
+  return toUserId ? [userId, toUserId] : [userId];
+}
+
+function describeCustomer({ id, legalName }) {
+  return { customerId: id, party: 'customer', partyKey: toNameKey(legalName), name: legalName };
+}
+
+function describeRecipient({ userId, recipient }) {
+  const { name, countryCode, accountNumber } = recipient;
+  const partyKey = [toNameKey(name), countryCode, accountNumber].join(':');
+  return { customerId: userId, party: 'recipient', partyKey, name, recipient };
+}
+
+function toNameKey(name) {
+  return splitWords(name).sort().join(' ');
+}
