@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { runAttempt } from './attempts.js';
 import { claimJobs } from './queue.js';
 
-const QUEUE_POLL_INTERVAL_MS = 100;
+const QUEUE_POLL_INTERVAL_MS = 50;
 const QUEUE_FAILURE_DELAY_MS = 1000;
 const MAXIMUM_PERIODIC_RETRY_DELAY_MS = 60_000;
 
