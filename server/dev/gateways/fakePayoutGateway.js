@@ -39,7 +39,7 @@ export function createFakePayoutGateway({ clock, settlementDelayMs = 0 }) {
 
     if (outcome === 'timeout' || shouldDropNextResponse) {
       shouldDropNextResponse = false;
-      throw new Error(`Request for payout ${payoutId} timed out`);
+      throw new Error('The payout request timed out');
     }
     return payout ? toPayoutResult(payout) : NOT_FOUND;
   }

@@ -1,8 +1,6 @@
 /** Returns the StatusBadge props of a case. */
 export function describeCaseStatus({ status, isOverdue }, t) {
-  if (status === 'closed') {
-    return { label: t('cases.statuses.closed'), tone: 'neutral', icon: 'checkmark-circle' };
-  }
+  if (status === 'closed') return { label: t('cases.statuses.closed'), tone: 'positive' };
   if (isOverdue) return { label: t('cases.statuses.overdue'), tone: 'negative', icon: 'time' };
   return { label: t('cases.statuses.open'), tone: 'warning' };
 }

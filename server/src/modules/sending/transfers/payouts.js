@@ -27,10 +27,7 @@ export async function advancePayout(context, transferId) {
   try {
     if ((await checkPayout(context, transfer)) === 'not_found') await sendPayout(context, transfer);
   } catch (error) {
-    const status = error.isRefusal ? 'refused' : 'unanswered';
-    await updateProviderResponse(context, transferId, { status, detail: error.message });
     if (!error.isRefusal) throw error;
-
     await escalatePayout(context, transfer, 'refused_payout');
     return { isPending: false };
   }
@@ -40,12 +37,19 @@ export async function advancePayout(context, transferId) {
 }
 
 /** Reads and stores the provider's status of the payout of `transfer`. */
-export async function readPayoutStatus(context, { id, payoutRef }) {
-  const result = await context.gateways.payout.getStatus({ payoutId: id, payoutRef });
-  await updateProviderResponse(context, id, {
-    status: result.status,
-    detail: result.failureReason,
+export function readPayoutStatus(context, { id, payoutRef }) {
+  return callProvider(context, id, (gateway) => gateway.getStatus({ payoutId: id, payoutRef }));
+}
+
+/** Returns the result of `sendRequest(payoutGateway)`, and keeps it or its error for staff to see. */
+async function callProvider(context, transferId, sendRequest) {
+  const result = await sendRequest(context.gateways.payout).catch(async (error) => {
+    const status = error.isRefusal ? 'refused' : 'unanswered';
+    await updateProviderResponse(context, transferId, { status, detail: error.message });
+    throw error;
   });
+  const response = { status: result.status, detail: result.failureReason };
+  await updateProviderResponse(context, transferId, response);
   return result;
 }
 
@@ -70,8 +74,6 @@ async function sendPayout(context, transfer) {
   if (!attempt) return undefined;
 
   const result = await submitPayout(context, attempt, sender);
-  const response = { status: result.status, detail: result.failureReason };
-  await updateProviderResponse(context, transfer.id, response);
   return applyPayoutResult(context, attempt, result);
 }
 
@@ -91,16 +93,17 @@ function flagIfSanctioned(context, transfer) {
 async function submitPayout(context, transfer, sender) {
   const { name, countryCode, payoutCurrency, method, accountNumber, providerCode } =
     transfer.recipient;
+  const payout = {
+    payoutId: transfer.id,
+    isResubmission: transfer.payoutAttemptCount > 1,
+    reference: transfer.reference,
+    amount: formatAmount(transfer.receiveAmount, payoutCurrency),
+    currency: payoutCurrency,
+    recipient: { name, countryCode, method, accountNumber, providerCode },
+    sender,
+  };
   try {
-    return await context.gateways.payout.submit({
-      payoutId: transfer.id,
-      isResubmission: transfer.payoutAttemptCount > 1,
-      reference: transfer.reference,
-      amount: formatAmount(transfer.receiveAmount, payoutCurrency),
-      currency: payoutCurrency,
-      recipient: { name, countryCode, method, accountNumber, providerCode },
-      sender,
-    });
+    return await callProvider(context, transfer.id, (gateway) => gateway.submit(payout));
   } catch (error) {
     if (error.isUnsent) await decrementAttemptCount(context, transfer);
     throw error;
