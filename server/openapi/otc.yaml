@@ -114,11 +114,16 @@ paths:
 schemas:
   NewOtcRequest:
     type: object
-    required: [base, side, amount]
+    required: [base, side]
     properties:
       base: { $ref: './common.yaml#/schemas/Asset' }
       side: { $ref: './common.yaml#/schemas/Side' }
-      amount: { $ref: './common.yaml#/schemas/AudInput' }
+      quote:
+        allOf: [{ $ref: './trades.yaml#/schemas/QuoteCurrency' }]
+        description: The currency of amount, of the price and of the settlement. Defaults to AUD.
+      amount: { $ref: './common.yaml#/schemas/AmountInput' }
+      baseAmount: { $ref: './common.yaml#/schemas/AmountInput' }
+    oneOf: [{ required: [amount] }, { required: [baseAmount] }]
 
   OtcQuoteRequest:
     type: object
@@ -133,7 +138,9 @@ schemas:
       - id
       - userId
       - base
+      - quote
       - side
+      - fixedLeg
       - amount
       - status
       - quotedPrice
@@ -149,7 +156,14 @@ schemas:
       userId: { $ref: './common.yaml#/schemas/Id' }
       base: { $ref: './common.yaml#/schemas/Asset' }
       side: { $ref: './common.yaml#/schemas/Side' }
-      amount: { allOf: [{ $ref: './common.yaml#/schemas/Decimal' }], description: In AUD. }
+      quote: { $ref: './trades.yaml#/schemas/QuoteCurrency' }
+      fixedLeg:
+        type: string
+        enum: [base, quote]
+        description: The amount that the customer named. The other is null until there is a price.
+      amount:
+        allOf: [{ $ref: './common.yaml#/schemas/NullableDecimal' }]
+        description: In the quote currency, as are the prices.
       status: { type: string, enum: [requested, quoted, accepted, declined, expired] }
       quotedPrice: { $ref: './common.yaml#/schemas/NullableDecimal' }
       baseAmount: { $ref: './common.yaml#/schemas/NullableDecimal' }

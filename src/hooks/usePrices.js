@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectFreshness, selectHasPrices, selectPrice } from '../features/priceCacheSlice';
@@ -23,6 +24,14 @@ export function usePricePolling() {
 }
 
 export const usePrice = (asset) => useSelector((state) => selectPrice(state, asset));
+
+/** Returns the reference price of `base` in `quote`, or null while either price is unknown. */
+export function usePairPrice({ base, quote }) {
+  const basePriceAud = usePrice(base)?.aud;
+  const quotePrice = usePrice(quote);
+  const quotePriceAud = quote === 'AUD' ? '1' : quotePrice?.aud;
+  return basePriceAud && quotePriceAud ? new Big(basePriceAud).div(quotePriceAud) : null;
+}
 
 /** Describes the oldest cached price among `assets`. */
 export function usePriceFreshness(assets) {

@@ -4,3 +4,8 @@ import { ASSETS } from '../constants/currencies';
 export function describeOtcOrder(t, { side, base }) {
   return t(`otc.order.${side}`, { asset: base, assetName: ASSETS[base].name });
 }
+
+/** Returns the `[amount, currency]` that the customer asked to trade. */
+export function getOtcSize({ fixedLeg, base, baseAmount, quote, amount }) {
+  return fixedLeg === 'base' ? [baseAmount, base] : [amount, quote];
+}

@@ -127,3 +127,19 @@ test('otc query states', async ({ app, server, t, captureScreen }) => {
     await captureQueryStates({ app, t, captureScreen }, { user, ...scene });
   }
 });
+
+test('an OTC sale of a quantity for USDT', async ({ app, server, t, captureScreen }) => {
+  await server.runJobs();
+  const user = await server.createUser({ balances: { BTC: '1.25' } });
+  await app.openAs(user, '/otc/new?side=sell&quote=USDT');
+  await app.pressButton(t('common.max'));
+  await captureScreen('otc-form-quantity');
+
+  const order = { base: 'BTC', quote: 'USDT', side: 'sell', baseAmount: '1.25' };
+  const { id } = await user.post('/otc', order);
+  await user.post('/vault/deposits', { asset: 'BTC', amount: '0.5' });
+  await (await server.createOperator()).post(`/operator/otc/${id}/quote`, { quotedPrice: '66600' });
+  await app.openAs(user, `/otc/${id}`);
+  await app.getButton(new RegExp(t('otc.detail.withdrawFromVault', { amount: '.*' }))).waitFor();
+  await captureScreen('otc-detail-vault-shortfall');
+});

@@ -11,6 +11,7 @@ export const MONEY_ACTIONS = [
   { table: 'transfers', weight: 1, run: sendToCustomer },
   { table: 'fundings', weight: 1, run: fundWallet },
   { table: 'trades', weight: 1, run: tradeAsset },
+  { table: 'orders', weight: 1, run: placeOrder },
   { table: 'vault_moves', weight: 1, run: moveVaultAsset },
 ];
 
@@ -44,6 +45,17 @@ async function tradeAsset({ post, customer }) {
   const order = { base: 'ETH', quote: 'AUD', side: pickRandom(['buy', 'sell']), quoteAmount: '25' };
   const quote = await post(customer, '/trades/quotes', order);
   return quote && post(customer, '/trades', { quoteId: quote.id });
+}
+
+/** Both orders trigger at once, so a cancellation races the workers' fill. */
+async function placeOrder({ post, customer }) {
+  const fields = pickRandom([
+    { side: 'buy', type: 'limit', quoteAmount: '25' },
+    { side: 'sell', type: 'stop', baseAmount: '0.005' },
+  ]);
+  const order = await post(customer, '/orders', { base: 'ETH', price: '6000', ...fields });
+  if (order && pickRandom([true, false])) await post(customer, `/orders/${order.id}/cancel`, {});
+  return order;
 }
 
 function moveVaultAsset({ post, customer }) {

@@ -47,7 +47,11 @@ export async function findViolations(context, { acknowledgedIds, paidPayouts, un
 async function findActionViolations(context, acknowledgedIds) {
   const violations = [];
   for (const [table, ids] of Object.entries(acknowledgedIds)) {
-    const storedIds = await selectIds(context, `SELECT id FROM ${table}`);
+    // No request acknowledges an order's fill. A second fill would be a trade without an order.
+    const storedIds = await selectIds(
+      context,
+      `SELECT id FROM ${table} EXCEPT SELECT trade_id FROM orders WHERE status = 'filled'`,
+    );
     for (const id of findMismatchedIds(ids, storedIds)) {
       violations.push(`${table} ${id} was not both acknowledged and stored exactly once`);
     }

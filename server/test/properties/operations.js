@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { runQueuedJobs } from '../../dev/runJobs.js';
+import { fillTriggeredOrders } from '../../src/modules/trading/orders/execution.js';
 import { Big, formatAmount } from '../../src/utils/amounts.js';
 import { ASSETS } from '../../src/utils/currencies.js';
 import { createFunding, getFunding } from '../support/fundings.js';
+import { requestOrderCancellation } from '../support/orders.js';
 import { createOtcRequest, quoteOtcRequest } from '../support/otc.js';
 import { requestTradeQuote } from '../support/trades.js';
 import { confirmQuote, createQuote } from '../support/transfers.js';
@@ -20,6 +22,12 @@ const convertFromAud = (amountAud, currency) =>
 
 const assets = fc.constantFrom(...ASSETS);
 const sides = fc.constantFrom('buy', 'sell');
+
+const TRIGGERED_ORDERS = [
+  { side: 'buy', type: 'limit', priceRatio: '1.02' },
+  { side: 'sell', type: 'limit', priceRatio: '0.98' },
+  { side: 'sell', type: 'stop', priceRatio: '1.02' },
+];
 
 const createVaultOperation = (path, [from, to], maximumAud) => ({
   fields: fc
@@ -108,6 +116,37 @@ const OPERATIONS = {
       return isExecuted(await user.post(`/otc/${request.id}/accept`));
     },
     predict: ({ model, user }, order) => model.exchange(user, predictOtcTrade(order)),
+  },
+
+  // An order at a price that has triggered fills as a trade does, unless it is cancelled first.
+  order: {
+    fields: fc
+      .record({
+        base: assets,
+        kind: fc.constantFrom(...TRIGGERED_ORDERS),
+        valueAud: generateAud(2, 20_000),
+        isCancelled: fc.boolean(),
+      })
+      .map(({ base, kind: { side, type, priceRatio }, valueAud, isCancelled }) => {
+        const price = new Big(PRICES_AUD[base]).times(priceRatio).toFixed();
+        const amount =
+          side === 'buy'
+            ? { quoteAmount: valueAud }
+            : { baseAmount: convertFromAud(valueAud, base) };
+        return { order: { base, side, type, price, ...amount }, isCancelled };
+      }),
+    async run({ context, user }, { order, isCancelled }) {
+      const response = await user.post('/orders', order);
+      if (!isExecuted(response)) return false;
+
+      if (!isCancelled) await fillTriggeredOrders(context);
+      // This also ends an order that the OTC threshold has kept waiting.
+      return (
+        (await requestOrderCancellation(user, response.body)).body.code === 'order_already_filled'
+      );
+    },
+    predict: ({ model, user }, { order }) =>
+      model.exchange(user, predictTrade({ ...order, quote: 'AUD' })),
   },
 
   vaultDeposit: createVaultOperation('/vault/deposits', ['available', 'vault'], 50_000),

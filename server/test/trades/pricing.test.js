@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { calculateMarketTerms, calculateNegotiatedTerms } from '../../src/modules/trading/trades/pricing.js';
+import {
+  calculateMarketTerms,
+  calculateNegotiatedTerms,
+} from '../../src/modules/trading/trades/pricing.js';
 import { Big } from '../../src/utils/amounts.js';
 
 /** Calls `calculate` with decimal strings in place of Big values, in both directions. */
@@ -70,7 +73,14 @@ describe('calculateMarketTerms', () => {
 });
 
 describe('calculateNegotiatedTerms', () => {
-  const order = { base: 'BTC', side: 'buy', amountAud: '60060', referencePrice: '100000' };
+  const order = {
+    base: 'BTC',
+    quote: 'AUD',
+    quotePriceAud: '1',
+    side: 'buy',
+    quoteAmount: '60060',
+    referencePrice: '100000',
+  };
 
   it('derives the spread from the agreed price', () => {
     expect(callWithStrings(calculateNegotiatedTerms, { ...order, price: '100100' })).toMatchObject({

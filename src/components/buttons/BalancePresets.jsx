@@ -8,16 +8,16 @@ import { Chip } from './Chip';
 const PERCENTAGES = [25, 50, 75];
 
 /**
- * Offers shares of an asset's `balance`, or else `presets` (`{ label, amount }`), and then Max.
+ * Offers shares of `balance`, or else `presets` (`{ label, amount }`), and then Max.
  * `onSelect` receives a decimal string.
  */
-export function BalancePresets({ balance, presets, onSelect }) {
+export function BalancePresets({ balance, presets, decimals = ASSET_DECIMALS, onSelect }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
 
   const shares = PERCENTAGES.map((percentage) => ({
     label: formatPercent(percentage, { decimals: 0 }),
-    amount: new Big(balance).times(percentage).div(100).round(ASSET_DECIMALS, Big.roundDown),
+    amount: new Big(balance).times(percentage).div(100).round(decimals, Big.roundDown),
   }));
   const options = [...(presets ?? shares), { label: t('common.max'), amount: balance }];
 

@@ -1,22 +1,22 @@
 import Big from 'big.js';
 import { useForm } from 'react-hook-form';
 import { useAmountField } from '../../hooks/useAmountField';
-import { usePrice } from '../../hooks/usePrices';
+import { usePairPrice } from '../../hooks/usePrices';
 import { calculateChange } from '../../utils/priceChange';
 
 const PRICE_DECIMALS = 4;
 
 /**
- * Holds a typed AUD `price` of `asset`, for AmountInput. `deviationPct` compares it with the
+ * Holds a typed `price` of `base` in `quote`, for AmountInput. `deviationPct` compares it with the
  * reference price, and is null while either is missing.
  */
-export function usePriceField(asset) {
-  const referencePrice = usePrice(asset)?.aud;
+export function usePriceField({ base, quote }) {
+  const referencePrice = usePairPrice({ base, quote });
   const { control } = useForm({ defaultValues: { price: '' } });
   const price = useAmountField({
     control,
     name: 'price',
-    currency: 'AUD',
+    currency: quote,
     decimals: PRICE_DECIMALS,
   });
 

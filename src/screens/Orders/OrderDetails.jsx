@@ -21,7 +21,7 @@ function OrderPriceRow({ order }) {
 
 function OpenOrderDetails({ order }) {
   const { t } = useTranslation();
-  const { formatAmount, formatPrice } = useFormatters();
+  const { formatAmount, formatMarketPrice } = useFormatters();
   const { base, side, expiresAt } = order;
   const kind = getOrderKind(order);
   const { isFrozen } = useCurrentUser();
@@ -37,7 +37,7 @@ function OpenOrderDetails({ order }) {
         {referencePrice && !isStale ? (
           <DetailRow
             label={t(`orders.detail.marketPrice.${side}`)}
-            value={formatPrice(calculateMarketPrice(referencePrice, side))}
+            value={formatMarketPrice(calculateMarketPrice(referencePrice, side))}
           />
         ) : null}
       </OrderTerms>

@@ -10,7 +10,7 @@ import { DetailSkeleton } from '../../components/feedback/Skeleton';
 import { StatusBadge } from '../../components/feedback/StatusBadge';
 import { SupportButton } from '../../components/buttons/SupportButton';
 import { useFormatters } from '../../hooks/useFormatters';
-import { describeOtcOrder } from '../../utils/describeOtcOrder';
+import { describeOtcOrder, getOtcSize } from '../../utils/describeOtcOrder';
 import { DeclineButton } from './DeclineButton';
 import { describeStatus } from './otcStatus';
 import { OtcTerms } from './OtcTerms';
@@ -23,7 +23,8 @@ import { useLiveOtcRequest } from './useLiveOtcRequest';
 function OtcActions({ request }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { status, tradeId, base, side, amount } = request;
+  const { status, tradeId, base, quote, side, fixedLeg } = request;
+  const [amount] = getOtcSize(request);
 
   if (status === 'requested') return <DeclineButton request={request} />;
   if (status === 'quoted') return <QuoteActions request={request} />;
@@ -40,7 +41,9 @@ function OtcActions({ request }) {
       <FooterHint message={t('otc.detail.noTrade')} />
       <Button
         label={t('otc.detail.requestAgain')}
-        onPress={() => navigation.replace('OtcForm', { base, side, amount })}
+        onPress={() =>
+          navigation.replace('OtcForm', { base, quote, side, [`${fixedLeg}Amount`]: amount })
+        }
       />
     </>
   );
@@ -48,7 +51,7 @@ function OtcActions({ request }) {
 
 export function OtcDetailScreen({ route }) {
   const { t } = useTranslation();
-  const { formatAud } = useFormatters();
+  const { formatAmount } = useFormatters();
   const query = useLiveOtcRequest(route.params.otcRequestId);
   const request = query.currentData;
 
@@ -60,11 +63,11 @@ export function OtcDetailScreen({ route }) {
       footer={request ? <OtcActions request={request} /> : null}
     >
       <QueryState query={query} skeleton={<DetailSkeleton />}>
-        {({ base, amount, status }) => (
+        {({ base, status }) => (
           <>
             <DetailHeader
               icon={<AssetIcon asset={base} size={64} />}
-              amount={formatAud(amount)}
+              amount={formatAmount(...getOtcSize(request))}
               caption={describeOtcOrder(t, request)}
               badge={<StatusBadge {...describeStatus(t, request)} />}
             />

@@ -1,105 +1,107 @@
 import { useNavigation } from '@react-navigation/native';
-import Big from 'big.js';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AmountInput } from '../../components/forms/AmountInput';
-import { AssetIcon } from '../../components/graphics/AssetIcon';
+import { BalancePresets } from '../../components/buttons/BalancePresets';
 import { Button } from '../../components/buttons/Button';
-import { Card } from '../../components/layout/Card';
-import { DetailRow } from '../../components/rows/DetailRow';
+import { Notice } from '../../components/feedback/Notice';
+import { AmountInput } from '../../components/forms/AmountInput';
+import { CurrencyPill } from '../../components/forms/CurrencyPill';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { FooterHint } from '../../components/forms/FooterHint';
-import { Footnote } from '../../components/text/Footnote';
-import { Notice } from '../../components/feedback/Notice';
+import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
-import { SelectField } from '../../components/forms/SelectField';
-import { ASSET_CODES, ASSETS } from '../../constants/currencies';
-import { useAmountField } from '../../hooks/useAmountField';
+import { DetailRow } from '../../components/rows/DetailRow';
+import { Footnote } from '../../components/text/Footnote';
+import { CustodyNotice } from '../../components/trading/CustodyNotice';
+import { PairPicker } from '../../components/trading/PairPicker';
+import { SideSelector } from '../../components/trading/SideSelector';
+import { AUD_DECIMALS } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useCustomerDisabledReason } from '../../hooks/useCustomerDisabledReason';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useFormErrors } from '../../hooks/useFormErrors';
-import { buildOtcCreation } from '../../services/otcApi';
-import { CustodyNotice } from '../../components/trading/CustodyNotice';
-import { createSelection } from '../../utils/tradeOrder';
-import { SideSelector } from '../../components/trading/SideSelector';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
+import { buildOtcCreation } from '../../services/otcApi';
+import { getOtherLeg, getPaidCurrency, getPaidLeg } from '../../utils/tradeOrder';
 import { ReferencePriceRow } from './ReferencePriceRow';
+import { useOtcForm } from './useOtcForm';
 
-const ASSET_OPTIONS = ASSET_CODES.map((asset) => ({
-  value: asset,
-  label: ASSETS[asset].name,
-  leading: <AssetIcon asset={asset} size={28} />,
-}));
-
-/** Replaces missing or invalid route `params`. */
-function useDefaultValues({ amount, ...selection } = {}) {
-  const { formatAmountInput } = useFormatters();
-  const { base, side } = createSelection(selection);
-  return { base, side, amount: typeof amount === 'string' ? formatAmountInput(amount) : '' };
-}
-
-export function OtcForm({ config, balances, params }) {
-  const { thresholdAud } = config.otc;
+function OtcFormFooter({ form: { order, valueAud }, thresholdAud }) {
   const { t } = useTranslation();
-  const formatBalance = useBalanceFormatter();
   const navigation = useNavigation();
-  const customerDisabledReason = useCustomerDisabledReason();
-  const { submit, isSubmitting } = useMoneyAction();
-
-  const form = useForm({ defaultValues: useDefaultValues(params) });
-  const { control, formState } = form;
-  const { showApiError, formErrorMessage } = useFormErrors(form);
-  const { base, side } = useWatch({ control });
-  const amount = useAmountField({ control, name: 'amount', currency: 'AUD' });
-
-  const submitForm = form.handleSubmit(() =>
-    submit(buildOtcCreation({ base, side, amount: amount.value }), {
-      navigate: ({ id }) => navigation.replace('OtcDetail', { otcRequestId: id }),
-      onError: showApiError,
-    }),
-  );
-
-  const isBelowThreshold = new Big(amount.value ?? 0).lt(thresholdAud);
+  const { submit, isSubmitting, errorMessage } = useMoneyAction();
   const disabledReason =
-    customerDisabledReason ??
-    (isBelowThreshold ? t('otc.form.amountRequired', { thresholdAud }) : null);
-  const paymentCurrency = side === 'buy' ? 'AUD' : base;
-  const footer = (
+    useCustomerDisabledReason() ??
+    (valueAud?.lt(thresholdAud) ? t('otc.form.amountRequired', { thresholdAud }) : null);
+
+  const submitRequest = () =>
+    submit(buildOtcCreation(order), {
+      navigate: ({ id }) => navigation.replace('OtcDetail', { otcRequestId: id }),
+    });
+
+  return (
     <>
-      <Notice tone="negative" message={formErrorMessage} />
+      <Notice tone="negative" message={errorMessage} />
       <FooterHint message={disabledReason} />
       <Button
         label={t('otc.form.submit')}
         isDisabled={disabledReason !== null}
         isLoading={isSubmitting}
-        onPress={submitForm}
+        onPress={submitRequest}
       />
     </>
   );
+}
+
+export function OtcForm({ config, balances, params }) {
+  const { thresholdAud } = config.otc;
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const formatBalance = useBalanceFormatter();
+  const form = useOtcForm(params);
+  const { selection, amount, otherAmount, changeSelection } = form;
+  const paidCurrency = getPaidCurrency(selection);
+  const otherCurrency = selection[getOtherLeg(selection.inputLeg)];
 
   return (
-    <Screen title={t('otc.form.title')} footer={footer}>
-      <SideSelector side={side} onChange={(value) => form.setValue('side', value)} />
-      <SelectField control={control} name="base" label={t('trade.asset')} options={ASSET_OPTIONS} />
+    <Screen
+      title={t('otc.form.title')}
+      footer={<OtcFormFooter form={form} thresholdAud={thresholdAud} />}
+    >
+      <SideSelector side={selection.side} onChange={(side) => changeSelection({ side })} />
+      <PairPicker selection={selection} balances={balances} onChange={changeSelection} />
       <Card>
         <AmountInput
           amount={amount}
           label={t('otc.form.amount')}
-          hint={t('otc.form.minimum', { thresholdAud })}
-          errorMessage={formState.errors.amount?.message}
+          hint={
+            otherAmount
+              ? t('otc.form.estimate', { amount: formatAmount(otherAmount, otherCurrency) })
+              : t('otc.form.minimum', { thresholdAud })
+          }
+          trailing={
+            <CurrencyPill
+              currency={amount.currency}
+              icon="swap-vertical"
+              label={t('trade.enterAmountIn', { currency: otherCurrency })}
+              onPress={() => form.switchInputLeg(otherAmount)}
+            />
+          }
         />
       </Card>
+      <BalancePresets
+        balance={balances[paidCurrency]}
+        decimals={paidCurrency === 'AUD' ? AUD_DECIMALS : undefined}
+        onSelect={(value) => form.setAmount(getPaidLeg(selection.side), value)}
+      />
       <Card padding="detailRows">
-        <ReferencePriceRow asset={base} />
+        <ReferencePriceRow pair={selection} />
         <DetailRow
           label={t('otc.form.available')}
-          value={formatBalance(balances[paymentCurrency], paymentCurrency)}
+          value={formatBalance(balances[paidCurrency], paidCurrency)}
         />
       </Card>
-      {side === 'buy' ? <CustodyNotice /> : null}
+      {selection.side === 'buy' ? <CustodyNotice /> : null}
       <Footnote>{t('otc.form.terms')}</Footnote>
-      <DiscardGuard isDirty={Boolean(formState.dirtyFields.amount)} />
+      <DiscardGuard isDirty={form.isDirty} />
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { SupportButton } from '../../components/buttons/SupportButton';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useListOtcRequestsInfiniteQuery, useOtcRequestsState } from '../../services/otcApi';
-import { describeOtcOrder } from '../../utils/describeOtcOrder';
+import { describeOtcOrder, getOtcSize } from '../../utils/describeOtcOrder';
 import { describeStatus, isRequestOpen } from './otcStatus';
 
 const POLLING_INTERVAL_MS = 5000;
@@ -25,8 +25,8 @@ function useLiveRequests() {
 function RequestRow({ request }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAud, formatShortTimestamp } = useFormatters();
-  const { id, base, amount, createdAt } = request;
+  const { formatAmount, formatShortTimestamp } = useFormatters();
+  const { id, base, createdAt } = request;
   const status = describeStatus(t, request);
 
   return (
@@ -35,7 +35,7 @@ function RequestRow({ request }) {
       title={describeOtcOrder(t, request)}
       subtitle={status.label}
       subtitleColor={isRequestOpen(request) ? status.tone : 'textSecondary'}
-      value={formatAud(amount)}
+      value={formatAmount(...getOtcSize(request))}
       valueCaption={formatShortTimestamp(createdAt)}
       onPress={() => navigation.navigate('OtcDetail', { otcRequestId: id })}
     />

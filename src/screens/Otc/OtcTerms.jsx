@@ -11,13 +11,16 @@ import { toTrade } from './toTrade';
 export function OtcTerms({ request }) {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
-  const { base, quotedPrice, status } = request;
+  const { base, quote, quotedPrice, status } = request;
   const isQuote = status === 'quoted';
 
   return (
     <Card padding="detailRows">
-      <DetailRow label={t('otc.detail.price', { asset: base })} value={formatPrice(quotedPrice)} />
-      {isQuote ? <ReferencePriceRow asset={base} /> : null}
+      <DetailRow
+        label={t('otc.detail.price', { asset: base })}
+        value={formatPrice(quotedPrice, quote)}
+      />
+      {isQuote ? <ReferencePriceRow pair={request} /> : null}
       <Divider className="my-1.5" />
       <TradeAmountRows trade={toTrade(request)} isQuote={isQuote} />
     </Card>

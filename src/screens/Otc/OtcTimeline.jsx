@@ -6,12 +6,12 @@ import { describeStatus, isRequestOpen } from './otcStatus';
 export function OtcTimeline({ request }) {
   const { t } = useTranslation();
   const { formatPrice, formatRelativeDateTime } = useFormatters();
-  const { base, status, quotedPrice, createdAt, updatedAt } = request;
+  const { base, quote, status, quotedPrice, createdAt, updatedAt } = request;
 
   function getPricingSteps() {
     if (quotedPrice) {
       const caption = t('otc.timeline.pricedCaption', {
-        price: formatPrice(quotedPrice),
+        price: formatPrice(quotedPrice, quote),
         asset: base,
       });
       return [{ title: t('otc.timeline.priced'), caption, state: 'completed' }];

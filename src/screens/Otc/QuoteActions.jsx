@@ -6,6 +6,7 @@ import { Countdown } from '../../components/feedback/Countdown';
 import { FooterHint } from '../../components/forms/FooterHint';
 import { Notice } from '../../components/feedback/Notice';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
+import { usePausedAssets } from '../../hooks/usePrices';
 import { useResultNavigation } from '../../hooks/useResultNavigation';
 import { buildOtcAcceptance } from '../../services/otcApi';
 import { DeclineButton } from './DeclineButton';
@@ -23,7 +24,10 @@ export function QuoteActions({ request }) {
   } = useMoneyAction();
   const shortfall = useShortfall(request);
   const { id, deadlineMs, quoteExpiresAt, updatedAt: quotedAt } = request;
-  const disabledReason = moneyDisabledReason ?? (shortfall && t('common.insufficientBalance'));
+  const isPaused = usePausedAssets([request.base, request.quote]).length > 0;
+  const disabledReason =
+    moneyDisabledReason ??
+    (isPaused ? t('markets.movePending') : shortfall && t('common.insufficientBalance'));
 
   const acceptQuote = () =>
     submit(buildOtcAcceptance(id), {

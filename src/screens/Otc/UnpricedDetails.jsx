@@ -6,16 +6,16 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useGetConfigQuery } from '../../services/configApi';
 import { ReferencePriceRow } from './ReferencePriceRow';
 
-export function UnpricedDetails({ request: { base, createdAt } }) {
+export function UnpricedDetails({ request }) {
   const { t } = useTranslation();
   const { formatRelativeDateTime } = useFormatters();
   const { data: config } = useGetConfigQuery();
   if (!config) return null;
 
-  const expiresAt = addHours(createdAt, config.otc.requestTtlHours).toISOString();
+  const expiresAt = addHours(request.createdAt, config.otc.requestTtlHours).toISOString();
   return (
     <Card padding="detailRows">
-      <ReferencePriceRow asset={base} />
+      <ReferencePriceRow pair={request} />
       <DetailRow label={t('otc.detail.openUntil')} value={formatRelativeDateTime(expiresAt)} />
     </Card>
   );

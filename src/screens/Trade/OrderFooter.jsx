@@ -36,7 +36,7 @@ function useRestriction({ form: { selection, order }, fillPrice, balances, confi
 
 export function OrderFooter({ form, balances, config }) {
   const { t } = useTranslation();
-  const { formatPrice } = useFormatters();
+  const { formatMarketPrice } = useFormatters();
   const showResult = useResultNavigation();
   const { submit, isSubmitting, errorMessage } = useMoneyAction();
   const { order, marketPrice } = form;
@@ -57,7 +57,7 @@ export function OrderFooter({ form, balances, config }) {
         <Notice
           icon="flash-outline"
           title={t('orders.immediate.title')}
-          message={t('orders.immediate.message', { price: formatPrice(marketPrice) })}
+          message={t('orders.immediate.message', { price: formatMarketPrice(marketPrice) })}
         />
       ) : null}
       <TicketActions

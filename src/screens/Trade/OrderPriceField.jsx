@@ -11,10 +11,10 @@ const PRESET_SIGNIFICANT_DIGITS = 5;
 
 function useDistanceMessage({ selection: { side }, price, marketPrice }) {
   const { t } = useTranslation();
-  const { formatPercent, formatPrice } = useFormatters();
+  const { formatPercent, formatMarketPrice } = useFormatters();
   if (!marketPrice) return null;
 
-  const params = { price: formatPrice(marketPrice) };
+  const params = { price: formatMarketPrice(marketPrice) };
   if (!price.value) return t(`orders.market.${side}.now`, params);
 
   const { changePct } = calculateChange(marketPrice, price.value);

@@ -4,8 +4,8 @@ import { Button } from '../../components/buttons/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 
-/** Replaces Confirm for an `otc_required` error, and carries the AUD value to the OTC form. */
-export function OtcPrompt({ selection: { base, side }, error }) {
+/** Replaces Confirm for an `otc_required` error, and carries the order to the OTC form. */
+export function OtcPrompt({ order, error }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCumulative = error.params.recentValueAud !== undefined;
@@ -22,12 +22,7 @@ export function OtcPrompt({ selection: { base, side }, error }) {
             : getErrorMessage(t, error)
         }
       />
-      <Button
-        label={t('trade.otc.action')}
-        onPress={() =>
-          navigation.navigate('OtcForm', { base, side, amount: error.params.valueAud })
-        }
-      />
+      <Button label={t('trade.otc.action')} onPress={() => navigation.navigate('OtcForm', order)} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layout/Card';
 import { DetailRow } from '../../components/rows/DetailRow';
 import { useFormatters } from '../../hooks/useFormatters';
-import { usePrice } from '../../hooks/usePrices';
+import { usePairPrice, usePrice } from '../../hooks/usePrices';
 import { convertBpsToPercent } from '../../utils/basisPoints';
 
 const SPREAD_COST_DECIMALS = 2;
@@ -32,10 +32,8 @@ export function PriceTerms({ terms: { quote, referencePrice, price, spreadBps, f
 /** The spread and reference price of the selected pair, for a ticket that has no quote yet. */
 export function MarketTerms({ selection: { base, quote } }) {
   const basePrice = usePrice(base);
-  const quotePrice = usePrice(quote);
-  const quotePriceAud = quote === 'AUD' ? '1' : quotePrice?.aud;
-  if (!basePrice || !quotePriceAud) return null;
+  const referencePrice = usePairPrice({ base, quote });
+  if (!referencePrice) return null;
 
-  const referencePrice = new Big(basePrice.aud).div(quotePriceAud);
   return <PriceTerms terms={{ quote, referencePrice, spreadBps: basePrice.spreadBps }} />;
 }

@@ -3,11 +3,11 @@ import { AmountCard } from './AmountCard';
 import { AmountPresets } from './AmountPresets';
 import { ConfirmFooter } from './ConfirmFooter';
 import { OtcPrompt } from './OtcPrompt';
-import { PairPicker } from './PairPicker';
+import { PairPicker } from '../../components/trading/PairPicker';
 import { MarketTerms, PriceTerms } from './PriceTerms';
 import { TicketFrame } from './TicketFrame';
 import { useTradeConfirmation } from './useTradeConfirmation';
-import { useTradeForm } from './useTradeForm';
+import { useTradeForm } from '../../hooks/useTradeForm';
 import { useTradeQuote } from './useTradeQuote';
 
 export function TradeTicket({ initialSelection, initialAmount, balances, modes, onTraded }) {
@@ -22,7 +22,7 @@ export function TradeTicket({ initialSelection, initialAmount, balances, modes, 
 
   const footer =
     error?.code === 'otc_required' ? (
-      <OtcPrompt selection={selection} error={error} />
+      <OtcPrompt order={order} error={error} />
     ) : (
       <ConfirmFooter
         form={form}

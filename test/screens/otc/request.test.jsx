@@ -13,7 +13,7 @@ import {
 let app;
 
 beforeEach(() => {
-  app = createTestApp();
+  app = createTestApp({ balances: { BTC: '1.00000001' } });
   mockMarket(app.api);
   app.api.onPost('/otc').reply(201, buildOtcRequest());
   app.api.onGet('/otc/otc-1').reply(200, buildOtcRequest());
@@ -26,34 +26,45 @@ describe('the OTC form', () => {
   it('sends the chosen asset, side and amount, and opens the request', async () => {
     await app.open('OtcForm');
     await pressControl('radio', 'Sell');
-    await pressButton('Asset, Bitcoin');
+    await pressButton('Asset, BTC');
     await pressControl('radio', /Ethereum/);
+    await pressButton('Enter the amount in AUD');
     await typeText('Trade size', '$50,000');
 
     await pressButton('Request a quote');
 
-    expect(listBodies()).toEqual([{ base: 'ETH', side: 'sell', amount: '50000' }]);
+    expect(listBodies()).toEqual([{ base: 'ETH', quote: 'AUD', side: 'sell', amount: '50000' }]);
     expect(screen.getByText('Awaiting a quote')).toBeOnTheScreen();
   });
 
-  it('carries over the order from the trade ticket', async () => {
-    const order = { base: 'XRP', side: 'sell', amount: '60000.25' };
-    await app.open('OtcForm', order);
+  it('asks to sell the exact holding with Max', async () => {
+    await app.open('OtcForm', { side: 'sell' });
+    await pressButton('Max');
 
     await pressButton('Request a quote');
 
-    expect(listBodies()).toEqual([order]);
+    expect(listBodies()).toEqual([
+      { base: 'BTC', quote: 'AUD', side: 'sell', baseAmount: '1.00000001' },
+    ]);
+  });
+
+  it('keeps an order from the trade ticket in USDT, and values it in AUD', async () => {
+    await app.open('OtcForm', { base: 'XRP', quote: 'USDT', side: 'buy', quoteAmount: '40000' });
+
+    await pressButton('Request a quote');
+
+    expect(listBodies()).toEqual([{ base: 'XRP', quote: 'USDT', side: 'buy', amount: '40000' }]);
   });
 
   it('is disabled below the threshold', async () => {
-    await app.open('OtcForm', { amount: '49999.99' });
+    await app.open('OtcForm', { quoteAmount: '49999.99' });
 
     expect(getSubmitButton()).toBeDisabled();
     expect(screen.getByText('Enter $50,000.00 or more')).toBeOnTheScreen();
   });
 
   it('is disabled while offline', async () => {
-    await app.open('OtcForm', { amount: '60000' });
+    await app.open('OtcForm', { quoteAmount: '60000' });
 
     await app.setOnline(false);
 
@@ -63,7 +74,7 @@ describe('the OTC form', () => {
   it('opens the stored request after a lost response', async () => {
     app.api.onPost('/otc').timeout();
     app.api.onGet(/^\/idempotency-keys\//).reply(200, { statusCode: 201, body: buildOtcRequest() });
-    await app.open('OtcForm', { amount: '60000' });
+    await app.open('OtcForm', { quoteAmount: '60000' });
 
     await pressButton('Request a quote');
 
@@ -72,7 +83,7 @@ describe('the OTC form', () => {
 
   it('shows a refusal and keeps the amount', async () => {
     app.api.onPost('/otc').reply(429, buildApiError('rate_limited'));
-    await app.open('OtcForm', { amount: '60000' });
+    await app.open('OtcForm', { quoteAmount: '60000' });
 
     await pressButton('Request a quote');
 

@@ -31,11 +31,11 @@ const ACTIONS = {
   interest_rate_deleted: { resource: 'interestRate', icon: 'trash-outline', tone: 'negative' },
 };
 
-function formatDetails({ asset, aud, quotedPrice, aprPct, effectiveFrom }, formatters) {
+function formatDetails({ asset, quote, aud, quotedPrice, aprPct, effectiveFrom }, formatters) {
   const price = aud ?? quotedPrice;
   return {
     asset,
-    price: price && formatters.formatPrice(price),
+    price: price && formatters.formatPrice(price, quote),
     apr: aprPct && formatters.formatPercent(aprPct),
     date: effectiveFrom && formatters.formatDate(effectiveFrom),
   };

@@ -5,7 +5,7 @@ import { ListRow } from '../../../components/rows/ListRow';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useListOtcQueueInfiniteQuery } from '../../../services/otcApi';
-import { describeOtcOrder } from '../../../utils/describeOtcOrder';
+import { describeOtcOrder, getOtcSize } from '../../../utils/describeOtcOrder';
 import { getCustomerName } from '../getCustomerName';
 import { POLLING_INTERVAL_MS } from '../polling';
 import { QueueScreen } from '../QueueScreen';
@@ -13,10 +13,10 @@ import { QueueScreen } from '../QueueScreen';
 function QueueRow({ request }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAud, formatDuration, formatPrice } = useFormatters();
-  const { base, amount, customer, quotedPrice, ageSeconds } = request;
+  const { formatAmount, formatDuration, formatPrice } = useFormatters();
+  const { base, quote, customer, quotedPrice, ageSeconds } = request;
   const status = quotedPrice
-    ? t('otc.desk.quotedAt', { price: formatPrice(quotedPrice) })
+    ? t('otc.desk.quotedAt', { price: formatPrice(quotedPrice, quote) })
     : formatDuration(ageSeconds);
 
   return (
@@ -24,7 +24,7 @@ function QueueRow({ request }) {
       leading={<AssetIcon asset={base} />}
       title={getCustomerName(customer)}
       subtitle={describeOtcOrder(t, request)}
-      value={formatAud(amount)}
+      value={formatAmount(...getOtcSize(request))}
       valueCaption={status}
       valueCaptionColor={quotedPrice ? 'positive' : 'warning'}
       onPress={quotedPrice ? undefined : () => navigation.navigate('OperatorOtcQuote', { request })}

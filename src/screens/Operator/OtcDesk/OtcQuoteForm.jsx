@@ -23,6 +23,7 @@ import {
   useDeclineUnpricedRequestMutation,
   useQuoteOtcRequestMutation,
 } from '../../../services/otcApi';
+import { getOtcSize } from '../../../utils/describeOtcOrder';
 import { CustomerRow } from '../CustomerRow';
 import { getCustomerName } from '../getCustomerName';
 import { useDecisionDisabledReason } from '../useDecisionDisabledReason';
@@ -45,7 +46,7 @@ function ExpirySelector({ maximumSeconds, ...controlProps }) {
   );
 }
 
-function DecisionButtons({ request: { id, base, customer }, form }) {
+function DecisionButtons({ request: { id, base, quote, customer }, form }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDuration, formatPrice } = useFormatters();
@@ -62,7 +63,7 @@ function DecisionButtons({ request: { id, base, customer }, form }) {
     textParams: {
       name: getCustomerName(customer),
       asset: base,
-      price: formatPrice(price.value ?? 0),
+      price: formatPrice(price.value ?? 0, quote),
       duration: formatDuration(expiresInSeconds),
       context: form.lossWarning ? 'loss' : undefined,
     },
@@ -102,9 +103,9 @@ function DecisionButtons({ request: { id, base, customer }, form }) {
 
 export function OtcQuoteForm({ request, rules }) {
   const { t } = useTranslation();
-  const { formatAud, formatPrice } = useFormatters();
+  const { formatAmount, formatPrice } = useFormatters();
   const form = useOtcQuoteForm({ request, rules });
-  const { base, side, amount, customer } = request;
+  const { base, quote, side, customer } = request;
 
   return (
     <Screen
@@ -113,7 +114,7 @@ export function OtcQuoteForm({ request, rules }) {
     >
       <DetailHeader
         icon={<AssetIcon asset={base} size={64} />}
-        amount={formatAud(amount)}
+        amount={formatAmount(...getOtcSize(request))}
         caption={t(`otc.desk.${side}`, { asset: base, assetName: ASSETS[base].name })}
       />
       <Card padding="listRows">
@@ -129,7 +130,10 @@ export function OtcQuoteForm({ request, rules }) {
         {form.referencePrice ? (
           <View className="-mb-2 mt-3 gap-1.5">
             <Divider />
-            <DetailRow label={t('trade.referencePrice')} value={formatPrice(form.referencePrice)} />
+            <DetailRow
+              label={t('trade.referencePrice')}
+              value={formatPrice(form.referencePrice, quote)}
+            />
           </View>
         ) : null}
       </Card>

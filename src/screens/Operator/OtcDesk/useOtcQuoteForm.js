@@ -5,11 +5,11 @@ import { usePriceFreshness } from '../../../hooks/usePrices';
 import { usePriceField } from '../usePriceField';
 
 /** Holds the price and expiry for an OTC `request`, and compares the price with the reference. */
-export function useOtcQuoteForm({ request: { base, side }, rules }) {
+export function useOtcQuoteForm({ request: { base, quote, side }, rules }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
-  const { price, hasPrice, referencePrice, deviationPct } = usePriceField(base);
-  const { isStale } = usePriceFreshness([base]);
+  const { price, hasPrice, referencePrice, deviationPct } = usePriceField({ base, quote });
+  const { isStale } = usePriceFreshness([base, quote]);
   const [expiresInSeconds, setExpiresInSeconds] = useState(rules.maximumQuoteTtlSeconds);
 
   const rangeError = deviationPct?.abs().gt(rules.maximumPriceDeviationPct)

@@ -35,7 +35,10 @@ export function EptPriceScreen() {
   const pricesQuery = usePricePolling();
   const query = combineQueries({ prices: pricesQuery, limits: useGetPlatformPriceLimitsQuery() });
   const limits = query.currentData?.limits;
-  const { price, hasPrice, referencePrice, deviationPct } = usePriceField('EPT');
+  const { price, hasPrice, referencePrice, deviationPct } = usePriceField({
+    base: 'EPT',
+    quote: 'AUD',
+  });
   const [setPlatformPrice] = useSetPlatformPriceMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const rangeError =

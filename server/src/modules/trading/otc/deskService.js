@@ -5,7 +5,8 @@ import { createCommonError } from '../../../errors.js';
 import { Big } from '../../../utils/amounts.js';
 import { recordAuditEntry } from '../../core/audit/service.js';
 import { recordNotifications } from '../../core/notifications/service.js';
-import { getFreshPriceAud, getPricesAud } from '../prices/service.js';
+import { getPairPrices, getPricesAud } from '../prices/service.js';
+import { calculateReferencePrice } from '../trades/pricing.js';
 import { createOtcError } from './errors.js';
 import { assertOpen, changeRequestStatus } from './lifecycle.js';
 import { assertPriceInRange } from './pricing.js';
@@ -25,7 +26,8 @@ export function quoteOtcRequest(context, { operatorId, otcRequestId, ...quote })
   return withTransaction(context, async (transaction) => {
     const request = await lockUnpricedRequest(transaction, otcRequestId);
     const { userId, base } = request;
-    const prices = { quotedPrice, referencePrice: await getFreshPriceAud(transaction, base) };
+    const pairPrices = await getPairPrices(transaction, request);
+    const prices = { quotedPrice, referencePrice: calculateReferencePrice(pairPrices) };
     assertPriceInRange(prices);
 
     await recordAuditEntry(transaction, {
@@ -33,7 +35,7 @@ export function quoteOtcRequest(context, { operatorId, otcRequestId, ...quote })
       action: 'otc_quoted',
       customerId: userId,
       resourceId: otcRequestId,
-      details: { asset: base, ...prices, expiresInSeconds },
+      details: { asset: base, quote: request.quote, ...prices, expiresInSeconds },
     });
     await recordNotifications(transaction, [
       { userId, type: 'otc_quoted', resourceId: otcRequestId },
@@ -43,6 +45,7 @@ export function quoteOtcRequest(context, { operatorId, otcRequestId, ...quote })
     return saveDecision(transaction, request, {
       status: 'quoted',
       ...prices,
+      quotePriceAud: pairPrices.quotePriceAud,
       expiresAt,
       operatorId,
     });

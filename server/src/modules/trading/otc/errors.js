@@ -3,7 +3,6 @@ import { defineErrors } from '../../../errors.js';
 export const createOtcError = defineErrors({
   otc_below_minimum: {
     status: 422,
-    field: 'amount',
     message: 'The OTC desk handles trades of AUD {minimumAud} or more.',
   },
   otc_price_out_of_range: {

@@ -2,19 +2,21 @@ import { queryRow, queryRows, sql } from '../../../db/sql.js';
 import { CUSTOMER_SUMMARY } from '../../identity/users/columns.js';
 
 const COLUMNS = sql`
-  id, sequence, user_id, base, side, amount_aud, status, quoted_price, reference_price, expires_at,
-  declined_by, trade_id, created_at, updated_at`;
+  id, sequence, user_id, base, quote, side, base_amount, quote_amount, status, quoted_price,
+  reference_price, quote_price_aud, expires_at, declined_by, trade_id, created_at, updated_at`;
 const COLUMNS_WITH_CUSTOMER = sql`
   ${COLUMNS}, (SELECT ${CUSTOMER_SUMMARY} FROM users WHERE users.id = user_id) AS customer`;
 const HAS_OPEN_STATUS = sql`status IN ('requested', 'quoted')`;
 
-export function insertOtcRequest(context, { userId, base, side, amountAud, expiresAt }) {
+export function insertOtcRequest(context, { userId, order, valueAud, expiresAt }) {
   const now = context.clock.now();
   return queryRow(
     context,
     sql`INSERT INTO otc_requests
-          (user_id, base, side, amount_aud, expires_at, created_at, updated_at)
-        VALUES (${userId}, ${base}, ${side}, ${amountAud}, ${expiresAt}, ${now}, ${now})
+          (user_id, base, quote, side, base_amount, quote_amount, amount_aud, expires_at,
+           created_at, updated_at)
+        VALUES (${userId}, ${order.base}, ${order.quote}, ${order.side}, ${order.baseAmount},
+                ${order.quoteAmount}, ${valueAud}, ${expiresAt}, ${now}, ${now})
         RETURNING ${COLUMNS}`,
   );
 }
@@ -59,13 +61,15 @@ export function selectOtcQueue(context, { afterSequence, rowLimit }) {
 
 /** Sets `status`, and those of the other `changes` that are defined. */
 export function updateOtcRequest(context, otcRequestId, changes) {
-  const { status, quotedPrice, referencePrice, expiresAt, declinedBy, tradeId } = changes;
+  const { status, quotedPrice, referencePrice, quotePriceAud, expiresAt, declinedBy, tradeId } =
+    changes;
   return queryRow(
     context,
     sql`UPDATE otc_requests
         SET status = ${status},
             quoted_price = coalesce(${quotedPrice}, quoted_price),
             reference_price = coalesce(${referencePrice}, reference_price),
+            quote_price_aud = coalesce(${quotePriceAud}, quote_price_aud),
             expires_at = coalesce(${expiresAt}, expires_at),
             declined_by = coalesce(${declinedBy}, declined_by),
             trade_id = coalesce(${tradeId}, trade_id),

@@ -1,21 +1,25 @@
 import { formatAmount } from '../../../utils/amounts.js';
 import { getSecondsSince, getSecondsUntil } from '../../../utils/dates.js';
+import { calculateReferencePrice } from '../trades/pricing.js';
 import { applyExpiry } from './lifecycle.js';
 import { calculateQuotedTerms } from './pricing.js';
 
-const NO_QUOTE = { quotedPrice: null, baseAmount: null, quoteExpiresAt: null };
-
 export function formatOtcRequest(request, now) {
-  const { id, userId, base, side, declinedBy, tradeId, createdAt } = request;
+  const { id, userId, base, quote, side, quotedPrice, declinedBy, tradeId, createdAt } = request;
   const { status, updatedAt } = applyExpiry(request, now);
+  const { baseAmount, quoteAmount } = quotedPrice ? calculateQuotedTerms(request) : request;
   return {
     id,
     userId,
     base,
+    quote,
     side,
-    amount: formatAmount(request.amountAud, 'AUD'),
+    fixedLeg: request.baseAmount ? 'base' : 'quote',
+    amount: quoteAmount && formatAmount(quoteAmount, quote),
+    baseAmount: baseAmount && formatAmount(baseAmount, base),
     status,
-    ...(request.quotedPrice ? formatQuote(request) : NO_QUOTE),
+    quotedPrice: quotedPrice && quotedPrice.toFixed(),
+    quoteExpiresAt: quotedPrice && request.expiresAt,
     expiresInSeconds: status === 'quoted' ? getSecondsUntil(request.expiresAt, now) : null,
     declinedBy,
     tradeId,
@@ -25,18 +29,12 @@ export function formatOtcRequest(request, now) {
 }
 
 export function formatOperatorOtcRequest(request, { now, pricesAud }) {
+  const prices = { basePriceAud: pricesAud[request.base], quotePriceAud: pricesAud[request.quote] };
+  const hasPrices = prices.basePriceAud && prices.quotePriceAud;
   return {
     ...formatOtcRequest(request, now),
     customer: request.customer,
-    referencePrice: pricesAud[request.base]?.toFixed() ?? null,
+    referencePrice: hasPrices ? calculateReferencePrice(prices).toFixed() : null,
     ageSeconds: getSecondsSince(request.createdAt, now),
-  };
-}
-
-function formatQuote(request) {
-  return {
-    quotedPrice: request.quotedPrice.toFixed(),
-    baseAmount: formatAmount(calculateQuotedTerms(request).baseAmount, request.base),
-    quoteExpiresAt: request.expiresAt,
   };
 }

@@ -2,16 +2,16 @@ import { addHours } from 'date-fns/addHours';
 import { readPage } from '../../../db/paging.js';
 import { withTransaction } from '../../../db/transaction.js';
 import { createCommonError } from '../../../errors.js';
-import { parseAmount } from '../../../utils/amounts.js';
 import { openCase } from '../../core/cases/service.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { assertNotPaused } from '../prices/service.js';
 import { OTC_THRESHOLD_AUD } from '../trades/rules.js';
+import { parseOrder } from '../trades/service.js';
 import { settleTrade } from '../trades/settlement.js';
 import { createOtcError } from './errors.js';
 import { assertOpen, changeRequestStatus, closeRequestCase } from './lifecycle.js';
-import { calculateQuotedTerms } from './pricing.js';
+import { calculateQuotedTerms, estimateValueAud } from './pricing.js';
 import {
   expireOtcRequests,
   insertOtcRequest,
@@ -24,35 +24,28 @@ import { OTC_RULES } from './rules.js';
 
 export { selectOpenOtcRequests as listOpenOtcRequests } from './repository.js';
 
-export function createOtcRequest(context, attempt, { base, side, amount }) {
-  const amountAud = parseAmount(amount, { currency: 'AUD', field: 'amount' });
+// The most that the contract's AudInput holds, which keeps every amount within its column.
+const MAXIMUM_VALUE_AUD = '999999999999.99';
 
-  return runMoneyAction(
-    context,
-    { ...attempt, isCustomerOnly: true },
-    async (transaction, user) => {
-      if (amountAud.lt(OTC_THRESHOLD_AUD)) {
-        throw createOtcError('otc_below_minimum', { minimumAud: OTC_THRESHOLD_AUD });
-      }
+export function createOtcRequest(context, attempt, { quote = 'AUD', amount, ...fields }) {
+  const order = parseOrder({ ...fields, quote, quoteAmount: amount }, 'amount');
+  const { userId } = attempt;
 
-      const now = transaction.clock.now();
-      const expiresAt = addHours(now, OTC_RULES.requestTtlHours);
-      const request = await insertOtcRequest(transaction, {
-        userId: user.id,
-        base,
-        side,
-        amountAud,
-        expiresAt,
-      });
-      await openCase(transaction, {
-        type: 'otc_request',
-        subjectId: request.id,
-        customerId: user.id,
-        dueAt: expiresAt,
-      });
-      return formatOtcRequest(request, now);
-    },
-  );
+  return runMoneyAction(context, { ...attempt, isCustomerOnly: true }, async (transaction) => {
+    const valueAud = await estimateValueAud(transaction, order);
+    assertOtcSize(valueAud, amount ? 'amount' : 'baseAmount');
+
+    const now = transaction.clock.now();
+    const expiresAt = addHours(now, OTC_RULES.requestTtlHours);
+    const request = await insertOtcRequest(transaction, { userId, order, valueAud, expiresAt });
+    await openCase(transaction, {
+      type: 'otc_request',
+      subjectId: request.id,
+      customerId: userId,
+      dueAt: expiresAt,
+    });
+    return formatOtcRequest(request, now);
+  });
 }
 
 export async function getOtcRequest(context, { userId, otcRequestId }) {
@@ -80,6 +73,7 @@ export async function executeOtcQuote(transaction, { userId, otcRequestId }) {
   const request = await lockOpenRequest(transaction, { userId, otcRequestId });
   if (request.status !== 'quoted') throw createOtcError('otc_not_quoted');
   await assertNotPaused(transaction, request.base);
+  await assertNotPaused(transaction, request.quote);
 
   const terms = calculateQuotedTerms(request);
   const trade = await settleTrade(transaction, { userId, terms, isOtc: true });
@@ -103,6 +97,13 @@ export function expireOverdueRequests(context) {
       ]);
     }
   });
+}
+
+function assertOtcSize(valueAud, field) {
+  if (valueAud.lt(OTC_THRESHOLD_AUD)) {
+    throw createOtcError('otc_below_minimum', { field, minimumAud: OTC_THRESHOLD_AUD });
+  }
+  if (valueAud.gt(MAXIMUM_VALUE_AUD)) throw createCommonError('invalid_request', { field });
 }
 
 async function lockOpenRequest(context, { userId, otcRequestId }) {

@@ -26,6 +26,14 @@ export async function getFreshPriceAud(context, currency) {
   return price.aud;
 }
 
+/** Returns the AUD prices of both currencies of a pair, and throws as `getFreshPriceAud` does. */
+export async function getPairPrices(context, { base, quote }) {
+  return {
+    basePriceAud: await getFreshPriceAud(context, base),
+    quotePriceAud: await getFreshPriceAud(context, quote),
+  };
+}
+
 /** Returns `{ asset, aud }` of each asset that can trade now. */
 export async function listTradablePrices(context) {
   const prices = await selectPrices(context);

@@ -1,11 +1,10 @@
 import { Big, roundDown, roundHalfUp, roundUp, ZERO } from '../../../utils/amounts.js';
 import { SPREAD_BPS } from '../prices/rules.js';
-import { AUD_PRICE } from '../prices/service.js';
 
 const PRICE_DECIMALS = 8;
 const BPS_PER_UNIT = '10000';
 
-/** Returns the `price` of one unit for `side`, and the `midPrice` and `spread` that make it. */
+/** Returns the `price` of one unit for `side`, and the `spread` that it includes. */
 export function calculateMarketPrice({ base, side, basePriceAud, quotePriceAud }) {
   const midPrice = basePriceAud.div(quotePriceAud);
   const spread = midPrice.times(String(SPREAD_BPS[base])).div(BPS_PER_UNIT);
@@ -13,25 +12,28 @@ export function calculateMarketPrice({ base, side, basePriceAud, quotePriceAud }
     side === 'buy'
       ? midPrice.plus(spread).round(PRICE_DECIMALS, Big.roundUp)
       : midPrice.minus(spread).round(PRICE_DECIMALS, Big.roundDown);
-  return { price, midPrice, spread };
+  return { price, spread };
 }
 
 /** Prices an order, which has `baseAmount` or `quoteAmount`, at the reference price and spread. */
 export function calculateMarketTerms({ basePriceAud, ...order }) {
-  const { price, midPrice, spread } = calculateMarketPrice({ ...order, basePriceAud });
-  const referencePrice = midPrice.round(PRICE_DECIMALS);
+  const { price, spread } = calculateMarketPrice({ ...order, basePriceAud });
+  const referencePrice = calculateReferencePrice({ ...order, basePriceAud });
   const spreadBps = SPREAD_BPS[order.base];
   return calculateTerms({ ...order, price, referencePrice, spreadBps }, spread);
 }
 
-/** Prices an AUD trade at an agreed `price`. A price better than `referencePrice` has no spread. */
-export function calculateNegotiatedTerms({ base, side, amountAud, price, referencePrice }) {
+/** Prices an order at an agreed `price`. A price better than `referencePrice` has no spread. */
+export function calculateNegotiatedTerms(pricedOrder) {
+  const { side, price, referencePrice } = pricedOrder;
   const difference = side === 'buy' ? price.minus(referencePrice) : referencePrice.minus(price);
   const spread = difference.gt(ZERO) ? difference : ZERO;
   const spreadBps = spread.times(BPS_PER_UNIT).div(referencePrice).round().toNumber();
+  return calculateTerms({ ...pricedOrder, spreadBps }, spread);
+}
 
-  const order = { base, quote: 'AUD', side, quoteAmount: amountAud, quotePriceAud: AUD_PRICE };
-  return calculateTerms({ ...order, price, referencePrice, spreadBps }, spread);
+export function calculateReferencePrice({ basePriceAud, quotePriceAud }) {
+  return basePriceAud.div(quotePriceAud).round(PRICE_DECIMALS);
 }
 
 function calculateTerms(pricedOrder, spread) {

@@ -7,10 +7,10 @@ import { isExpired } from '../../../utils/dates.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { assertCanMoveMoney } from '../../identity/users/guards.js';
 import { withUserLock } from '../../identity/users/service.js';
-import { getFreshPriceAud } from '../prices/service.js';
+import { getPairPrices } from '../prices/service.js';
 import { createTradeError } from './errors.js';
 import { assertTradeSize, assertWithinOtcWindow } from './limits.js';
-import { calculateMarketTerms } from './pricing.js';
+import { calculateMarketTerms, calculateReferencePrice } from './pricing.js';
 import {
   closeOpenTradeQuote,
   deleteTradeQuotesExpiredBefore,
@@ -70,28 +70,24 @@ export function pruneTradeQuotes(context) {
   return deleteTradeQuotesExpiredBefore(context, retentionStart);
 }
 
-function parseOrder({ base, quote, side, baseAmount, quoteAmount }) {
+/** `quoteField` is the name that the request gives to `quoteAmount`. */
+export function parseOrder(
+  { base, quote, side, baseAmount, quoteAmount },
+  quoteField = 'quoteAmount',
+) {
   if (base === quote) throw createTradeError('invalid_pair', { base });
   return {
     base,
     quote,
     side,
     baseAmount: baseAmount && parseAmount(baseAmount, { currency: base, field: 'baseAmount' }),
-    quoteAmount: quoteAmount && parseAmount(quoteAmount, { currency: quote, field: 'quoteAmount' }),
-  };
-}
-
-async function getPairPrices(context, { base, quote }) {
-  return {
-    basePriceAud: await getFreshPriceAud(context, base),
-    quotePriceAud: await getFreshPriceAud(context, quote),
+    quoteAmount: quoteAmount && parseAmount(quoteAmount, { currency: quote, field: quoteField }),
   };
 }
 
 /** A stale or unconfirmed price also blocks a quote that is still firm. */
 async function assertMarketUnmoved(context, terms) {
-  const { basePriceAud, quotePriceAud } = await getPairPrices(context, terms);
-  const referencePrice = basePriceAud.div(quotePriceAud);
+  const referencePrice = calculateReferencePrice(await getPairPrices(context, terms));
   if (!isWithinPercent(referencePrice, terms.referencePrice, MAXIMUM_QUOTE_DRIFT_PCT)) {
     throw createTradeError('price_moved');
   }

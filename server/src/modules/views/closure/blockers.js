@@ -54,8 +54,8 @@ async function listOtcBlockers(context, userId) {
   return (await listOpenOtcRequests(context, userId)).map((request) => ({
     type: 'open_otc_request',
     action: 'decline_otc',
-    currency: 'AUD',
-    amount: request.amountAud,
+    currency: request.baseAmount ? request.base : request.quote,
+    amount: request.baseAmount ?? request.quoteAmount,
     resourceId: request.id,
   }));
 }

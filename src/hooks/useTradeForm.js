@@ -1,18 +1,20 @@
 import Big from 'big.js';
 import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useAmountField } from '../../hooks/useAmountField';
-import { useFormatters } from '../../hooks/useFormatters';
-import { buildOrder, createSelection, getOtherLeg } from '../../utils/tradeOrder';
+import { useAmountField } from './useAmountField';
+import { useFormatters } from './useFormatters';
+import { buildOrder, createSelection, getOtherLeg } from '../utils/tradeOrder';
 
-/** Holds the ticket's selection and amount, and derives the order from them. */
+/** Holds the selection and amount of a ticket or an OTC request, and derives the order from them. */
 export function useTradeForm({ initialSelection, initialAmount }) {
   const { formatAmountInput } = useFormatters();
   const toInputText = (value) => (value ? formatAmountInput(new Big(value).toFixed()) : '');
 
   const [selection, setSelection] = useState(initialSelection);
   const [lastSwitch, setLastSwitch] = useState(null);
-  const { control, setValue } = useForm({ defaultValues: { amount: toInputText(initialAmount) } });
+  const { control, formState, setValue } = useForm({
+    defaultValues: { amount: toInputText(initialAmount) },
+  });
   const amount = useAmountField({
     control,
     name: 'amount',
@@ -41,5 +43,13 @@ export function useTradeForm({ initialSelection, initialAmount }) {
     if (!isUnedited) setLastSwitch({ text: toInputText(value), previousValue: amount.value });
   }
 
-  return { selection, amount, order, changeSelection, setAmount, switchInputLeg };
+  return {
+    selection,
+    amount,
+    order,
+    isDirty: formState.isDirty,
+    changeSelection,
+    setAmount,
+    switchInputLeg,
+  };
 }

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { AssetIcon } from '../../components/graphics/AssetIcon';
-import { ButtonRow } from '../../components/buttons/ButtonRow';
-import { CurrencySheet } from '../../components/sheets/CurrencySheet';
-import { Icon } from '../../components/graphics/Icon';
-import { Text } from '../../components/text/Text';
+import { AssetIcon } from '../graphics/AssetIcon';
+import { ButtonRow } from '../buttons/ButtonRow';
+import { CurrencySheet } from '../sheets/CurrencySheet';
+import { Icon } from '../graphics/Icon';
+import { Text } from '../text/Text';
 import { ASSET_CODES } from '../../constants/currencies';
 import { listQuoteCurrencies } from '../../utils/tradeOrder';
 
