@@ -46,6 +46,8 @@ schemas:
       - legalName
       - language
       - isPushEnabled
+      - isEmailConfirmed
+      - isEmailEnabled
       - isFrozen
       - createdAt
     properties:
@@ -60,6 +62,8 @@ schemas:
       legalName: { type: string, nullable: true }
       language: { $ref: './common.yaml#/schemas/Language' }
       isPushEnabled: { type: boolean }
+      isEmailConfirmed: { type: boolean }
+      isEmailEnabled: { type: boolean, description: Security emails are sent regardless. }
       isFrozen: { type: boolean }
       createdAt: { type: string, format: date-time }
 
@@ -69,3 +73,4 @@ schemas:
       handle: { type: string, minLength: 1, maxLength: 64 }
       language: { $ref: './common.yaml#/schemas/Language' }
       isPushEnabled: { type: boolean }
+      isEmailEnabled: { type: boolean }

@@ -58,6 +58,8 @@ export function buildUser(overrides) {
     legalName: 'Amina Okello',
     language: 'en',
     isPushEnabled: true,
+    isEmailConfirmed: true,
+    isEmailEnabled: true,
     isFrozen: false,
     createdAt: NOW,
     ...overrides,

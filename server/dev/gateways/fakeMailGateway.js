@@ -1,13 +1,14 @@
-export function createFakeMailGateway({ onSend } = {}) {
+import { createInboxRouter } from './inboxRouter.js';
+
+export function createFakeMailGateway() {
   const messages = [];
 
   return {
-    async send({ to, subject, text }) {
-      const message = { to, subject, text };
-      messages.push(message);
-      onSend?.(message);
+    async send({ to, subject, text, html }) {
+      messages.push({ to, subject, text, html });
     },
 
     listMessages: () => [...messages],
+    inboxRouter: createInboxRouter(messages),
   };
 }

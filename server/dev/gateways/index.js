@@ -12,7 +12,7 @@ export function createDevGateways({ clock }) {
     funding: createFakeFundingGateway(),
     payout: createFakePayoutGateway({ clock, settlementDelayMs: DEV_SETTLEMENT_DELAY_MS }),
     rate: createSimulatedRateGateway({ clock }),
-    mail: createFakeMailGateway({ onSend: printMessage }),
+    mail: createFakeMailGateway(),
     push: createFakePushGateway(),
   };
 }
@@ -25,8 +25,4 @@ export function createStandInGateways({ clock }) {
     mail: createFakeMailGateway(),
     push: createFakePushGateway(),
   };
-}
-
-function printMessage({ to, subject, text }) {
-  process.stdout.write(`\nEmail to ${to}\nSubject: ${subject}\n\n${text}\n\n`);
 }

@@ -1,4 +1,5 @@
 import { createApp } from '../../src/app.js';
+import { executeStatement, sql } from '../../src/db/sql.js';
 import { createApiClient } from '../apiClient.js';
 import { TEST_PASSWORD } from '../testLogins.js';
 import { runReplayJobs } from './jobs.js';
@@ -14,7 +15,14 @@ export function createSeedTools(context) {
 
   return {
     context,
-    signUp: (login) => startSession('/auth/signup', login),
+    async signUp(login) {
+      const client = await startSession('/auth/signup', login);
+      await executeStatement(
+        context,
+        sql`UPDATE users SET is_email_confirmed = true WHERE email = ${login.email}`,
+      );
+      return client;
+    },
     signIn: (login) => startSession('/auth/login', login),
 
     /** Pays `amountAud` by card into the wallet of `client`. */

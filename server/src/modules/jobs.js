@@ -1,3 +1,4 @@
+import { emailJobs } from './core/emails/jobs.js';
 import { idempotencyJobs } from './core/idempotency/jobs.js';
 import { ledgerJobs } from './core/ledger/jobs.js';
 import { fundingJobs } from './funding/fundings/jobs.js';
@@ -26,6 +27,7 @@ export const jobs = [
   ...otcJobs,
   ...vaultJobs,
   ...pushJobs,
+  ...emailJobs,
   ...sanctionsJobs,
   ...sessionJobs,
   ...passwordJobs,

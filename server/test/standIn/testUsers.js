@@ -77,10 +77,16 @@ function creditBalances(context, userId, { balances = {} }) {
 }
 
 function setAccountState(context, user, attributes) {
-  const { role = user.role, handle = user.handle, isFrozen = false } = attributes;
+  const {
+    role = user.role,
+    handle = user.handle,
+    isFrozen = false,
+    isEmailConfirmed = true,
+  } = attributes;
   return queryRow(
     context,
-    sql`UPDATE users SET role = ${role}, handle = ${parseHandle(handle)}, is_frozen = ${isFrozen}
+    sql`UPDATE users SET role = ${role}, handle = ${parseHandle(handle)}, is_frozen = ${isFrozen},
+                         is_email_confirmed = ${isEmailConfirmed}
         WHERE id = ${user.id}
         RETURNING ${USER_COLUMNS}`,
   );

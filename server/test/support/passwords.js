@@ -1,3 +1,5 @@
+import { listEmailsTo } from './emails.js';
+
 export const NEW_PASSWORD = 'a brand new passphrase';
 /** Has fewer digits than a real code, so it can never match one. */
 export const INCORRECT_CODE = '0000';
@@ -5,7 +7,7 @@ export const INCORRECT_CODE = '0000';
 /** Returns the password requests of `testServer`, as a signed-out client sends them. */
 export function createPasswordClient({ anonymousClient, gateways, runJobs }) {
   const requestReset = (email) => anonymousClient.post('/auth/password-resets', { email });
-  const listEmails = (email) => gateways.mail.listMessages().filter(({ to }) => to === email);
+  const listEmails = (email) => listEmailsTo(gateways, email);
 
   return {
     requestReset,

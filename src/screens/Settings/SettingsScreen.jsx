@@ -7,6 +7,7 @@ import { useAppConfig } from '../../hooks/useAppConfig';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useGetMeQuery } from '../../services/usersApi';
 import { BiometricLockRow } from './BiometricLockRow';
+import { EmailsRow } from './EmailsRow';
 import { LanguageRow } from './LanguageRow';
 import { NotificationsRow } from './NotificationsRow';
 import { ProfileCard } from './ProfileCard';
@@ -62,6 +63,7 @@ export function SettingsScreen({ navigation }) {
       <Section title={t('settings.sections.preferences')}>
         <LanguageRow />
         <NotificationsRow />
+        <EmailsRow />
       </Section>
       <Section title={t('settings.sections.security')}>
         <BiometricLockRow />

@@ -8,14 +8,21 @@ export async function startSmtpMock() {
   let fault = null;
 
   async function receiveMessage(stream, { envelope }, callback) {
-    const { from, subject, text } = await simpleParser(stream);
+    const { from, subject, text, html, attachments } = await simpleParser(stream);
     if (fault === 'no_response') return;
     if (fault === 'server_error') {
       callback(Object.assign(new Error('Transaction failed'), { responseCode: 554 }));
       return;
     }
     for (const { address } of envelope.rcptTo) {
-      messages.push({ from: from.value[0].address, to: address, subject, text: text.trimEnd() });
+      messages.push({
+        from: from.value[0].address,
+        to: address,
+        subject,
+        text: text.trimEnd(),
+        html,
+        attachmentTypes: attachments.map(({ contentType }) => contentType),
+      });
     }
     callback();
   }

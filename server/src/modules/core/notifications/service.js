@@ -2,6 +2,7 @@ import { readPage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
 import { enqueueJob } from '../../../jobs/queue.js';
 import { listResourceActivities } from '../activity/service.js';
+import { hasEmailTemplate, queueEmail } from '../emails/service.js';
 import {
   countUnreadNotifications,
   insertNotifications,
@@ -15,9 +16,21 @@ export { countUnreadNotifications } from './repository.js';
 export const SEND_PUSH_JOB = 'send_push';
 const NOTIFICATIONS_PER_JOB = 100;
 
-/** Notifies users in the app and by push. Each notification is `{ userId, type, resourceId }`. */
-export async function recordNotifications(context, notifications) {
+/**
+ * Notifies users in the app, by push, and by email if the type has an email template. Each event is
+ * `{ userId, type, resourceId, details }`, where the optional `details` is for the email.
+ */
+export async function recordNotifications(context, events) {
+  const notifications = events.map(({ userId, type, resourceId }) => ({
+    userId,
+    type,
+    resourceId,
+  }));
   await insertNotifications(context, notifications);
+
+  for (const event of events) {
+    if (hasEmailTemplate(event.type)) await queueEmail(context, event);
+  }
 
   for (let index = 0; index < notifications.length; index += NOTIFICATIONS_PER_JOB) {
     const payload = { notifications: notifications.slice(index, index + NOTIFICATIONS_PER_JOB) };

@@ -2,6 +2,7 @@ import { enqueueJob } from '../../../jobs/queue.js';
 import { formatAmount } from '../../../utils/amounts.js';
 import { updateActivityStatus } from '../../core/activity/service.js';
 import { closeCases, openCase } from '../../core/cases/service.js';
+import { queueEmail } from '../../core/emails/service.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { postToLedger } from '../../core/ledger/postings.js';
 import { recordNotifications } from '../../core/notifications/service.js';
@@ -33,14 +34,24 @@ export async function creditFunding(transaction, funding) {
   await postToLedger(transaction, [{ type: 'funding', referenceId: id, movements: [movement] }]);
 
   const isLate = status === 'failed' || ['unconfirmed', 'under_review'].includes(stage);
-  if (isLate) await notifyCustomer(transaction, 'funding_credited', funding);
+  const details = {
+    creditAud: amountAud,
+    reference: funding.reference,
+    time: transaction.clock.now(),
+  };
+  const event = { userId, type: 'funding_credited', resourceId: id, details };
+  if (isLate) await recordNotifications(transaction, [event]);
+  else await queueEmail(transaction, event);
 }
 
 export async function failFunding(transaction, funding, { failureCause, failureReason }) {
   await changeStatus(transaction, funding, { status: 'failed', failureCause, failureReason });
 
-  if (funding.stage === 'under_review')
-    await notifyCustomer(transaction, 'funding_failed', funding);
+  if (funding.stage === 'under_review') {
+    await recordNotifications(transaction, [
+      { userId: funding.userId, type: 'funding_failed', resourceId: funding.id },
+    ]);
+  }
   if (funding.processorRef) {
     await enqueueJob(transaction, RECHECK_FUNDING_JOB, { subjectId: funding.id });
   }
@@ -59,8 +70,4 @@ async function changeStatus(transaction, { id, status: previousStatus }, changes
   await updateActivityStatus(transaction, { resourceId: id, direction: 'in', status });
   const outcome = status === 'succeeded' ? 'credited' : 'failed';
   await closeCases(transaction, { types: WAITING_CASE_TYPES, subjectId: id, outcome });
-}
-
-function notifyCustomer(transaction, type, { id, userId }) {
-  return recordNotifications(transaction, [{ userId, type, resourceId: id }]);
 }

@@ -68,7 +68,9 @@ async function decideSubmission(context, decision) {
       reason,
     });
     await setKycState(transaction, { ...submission, status, rejectReason: reason });
-    await recordNotifications(transaction, [{ userId, type: eventType, resourceId: submissionId }]);
+    await recordNotifications(transaction, [
+      { userId, type: eventType, resourceId: submissionId, details: { reason } },
+    ]);
     await recordAuditEntry(transaction, {
       operatorId,
       action: eventType,

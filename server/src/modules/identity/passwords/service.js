@@ -2,6 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { enqueueJob } from '../../../jobs/queue.js';
 import { DIGITS, generateCode } from '../../../utils/randomCodes.js';
 import { normalizeIdentifier } from '../../../utils/text.js';
+import { sendEmail } from '../../core/emails/service.js';
 import { hashPassword, verifyPassword } from '../sessions/passwordHashing.js';
 import { assertStrongPassword } from '../sessions/passwordStrength.js';
 import { endUserSessions, LOGINS_PER_EMAIL } from '../sessions/service.js';
@@ -14,7 +15,6 @@ import {
   selectPasswordReset,
   upsertPasswordReset,
 } from './repository.js';
-import { renderResetEmail } from './resetEmail.js';
 
 export const SEND_RESET_CODE_JOB = 'send_reset_code';
 
@@ -45,7 +45,7 @@ export async function sendResetCode(context, { email }) {
     codeHash: await hashPassword(code),
     expiresAt: addMinutes(context.clock.now(), CODE_TTL_MINUTES),
   });
-  await context.gateways.mail.send(renderResetEmail(user, { code, ttlMinutes: CODE_TTL_MINUTES }));
+  await sendEmail(context, { userId: user.id, type: 'password_reset', to: email, code });
 }
 
 export async function confirmPasswordReset(context, { fields, ipAddress }) {

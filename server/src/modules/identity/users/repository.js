@@ -35,13 +35,17 @@ export function lockUsers(context, userIds) {
   );
 }
 
-export function updatePreferences(context, { userId, handle, language, isPushEnabled }) {
+export function updatePreferences(
+  context,
+  { userId, handle, language, isPushEnabled, isEmailEnabled },
+) {
   return queryRow(
     context,
     sql`UPDATE users
         SET handle = coalesce(${handle}, handle),
             language = coalesce(${language}, language),
-            is_push_enabled = coalesce(${isPushEnabled}, is_push_enabled)
+            is_push_enabled = coalesce(${isPushEnabled}, is_push_enabled),
+            is_email_enabled = coalesce(${isEmailEnabled}, is_email_enabled)
         WHERE id = ${userId}
         RETURNING ${USER_COLUMNS}`,
   );

@@ -11,6 +11,8 @@ export function formatUser(user) {
     legalName: user.legalName,
     language: user.language,
     isPushEnabled: user.isPushEnabled,
+    isEmailConfirmed: user.isEmailConfirmed,
+    isEmailEnabled: user.isEmailEnabled,
     isFrozen: user.isFrozen,
     createdAt: user.createdAt,
   };

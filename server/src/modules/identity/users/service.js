@@ -69,12 +69,9 @@ function withUserSlots([userId, ...otherUserIds], action) {
 }
 
 export async function updateProfile(context, { userId, changes }) {
-  const { language, isPushEnabled } = changes;
   const handle = changes.handle && parseHandle(changes.handle);
   try {
-    return formatUser(
-      await updatePreferences(context, { userId, handle, language, isPushEnabled }),
-    );
+    return formatUser(await updatePreferences(context, { ...changes, userId, handle }));
   } catch (error) {
     throw error.constraint === 'users_handle_unique' ? createUserError('handle_taken') : error;
   }

@@ -45,6 +45,23 @@ export function formatOperatorTransfer(transfer, now) {
   };
 }
 
+/** The values of a receipt or a refund email that is sent at `time`. */
+export function formatEmailDetails(transfer, time) {
+  const { reference, recipient, sendAud, feeAud, rate, receiveAmount } = transfer;
+  const currency = recipient.payoutCurrency;
+  return {
+    reference,
+    time,
+    recipientName: recipient.name,
+    providerName: recipient.providerName,
+    sendAud,
+    feeAud,
+    refundAud: sendAud,
+    rate: currency === 'AUD' ? null : { amount: rate, currency },
+    payout: { amount: receiveAmount, currency },
+  };
+}
+
 /** Returns null unless the payout failed, so a refund after a review has no cause. */
 function getFailureCause({ timeline, failureCause, collectionCode }) {
   if (!timeline.some(({ status }) => status === 'failed')) return null;

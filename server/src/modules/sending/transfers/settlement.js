@@ -11,6 +11,7 @@ import { createTransferError } from './errors.js';
 import { closeTransferCases, deescalatePayout, openTransferCase } from './escalation.js';
 import { transferLifecycle } from './lifecycle.js';
 import { updateTransferStatus } from './repository.js';
+import { formatEmailDetails } from './responses.js';
 
 // Each status change runs in a transaction that has locked the sender and any payee, and returns the
 // transfer in its new status.
@@ -109,5 +110,6 @@ async function changeStatus(context, { id, status: fromStatus }, statuses, reaso
 }
 
 function notifyUser(context, userId, type, transfer) {
-  return recordNotifications(context, [{ userId, type, resourceId: transfer.id }]);
+  const details = formatEmailDetails(transfer, context.clock.now());
+  return recordNotifications(context, [{ userId, type, resourceId: transfer.id, details }]);
 }

@@ -1,0 +1,53 @@
+export const MONEY_TEMPLATES = {
+  transfer_paid_out: {
+    details: [
+      'payout',
+      'recipientName',
+      'providerName',
+      'sendAud',
+      'feeAud',
+      'rate',
+      'reference',
+      'time',
+    ],
+    en: {
+      subject: 'Your transfer receipt',
+      message: 'Your money has arrived.',
+      advice: 'Something not right? Contact support from the app.',
+    },
+    fr: {
+      subject: 'Votre reçu de transfert',
+      message: 'Votre argent est bien arrivé.',
+      advice: 'Un problème\u00A0? Contactez l’assistance depuis l’application.',
+    },
+  },
+  transfer_refunded: {
+    details: ['refundAud', 'recipientName', 'reference', 'time'],
+    en: {
+      subject: 'Your transfer was refunded',
+      message:
+        "The transfer wasn't paid out. The full amount, fee included, is back in your wallet.",
+      advice: 'Open the transfer in the app to see what to do next.',
+    },
+    fr: {
+      subject: 'Votre transfert est remboursé',
+      message:
+        'Le transfert n’a pas été versé. La totalité, frais compris, est revenue dans votre portefeuille.',
+      advice: 'Ouvrez le transfert dans l’application pour connaître la suite.',
+    },
+  },
+  funding_credited: {
+    details: ['creditAud', 'reference', 'time'],
+    en: {
+      subject: 'Your top-up receipt',
+      message: 'Your card payment went through.',
+      advice: "Didn't make this payment? Contact support from the app.",
+    },
+    fr: {
+      subject: 'Votre reçu de recharge',
+      message: 'Votre paiement par carte a abouti.',
+      advice:
+        'Ce paiement ne vient pas de vous\u00A0? Contactez l’assistance depuis l’application.',
+    },
+  },
+};

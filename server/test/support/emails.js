@@ -1,0 +1,9 @@
+export function listEmailsTo(gateways, address) {
+  return gateways.mail.listMessages().filter(({ to }) => to === address);
+}
+
+/** Runs the jobs of `testServer`, and returns every email that `address` has then received. */
+export async function receiveEmails({ gateways, runJobs }, address) {
+  await runJobs();
+  return listEmailsTo(gateways, address);
+}
