@@ -126,6 +126,7 @@ schemas:
       - providerCode
       - providerName
       - lastSendAud
+      - lastReceiveAmount
       - version
       - createdAt
     properties:
@@ -140,6 +141,9 @@ schemas:
       providerCode: { type: string, nullable: true }
       providerName: { type: string, nullable: true }
       lastSendAud: { $ref: './common.yaml#/schemas/NullableDecimal' }
+      lastReceiveAmount:
+        allOf: [{ $ref: './common.yaml#/schemas/NullableDecimal' }]
+        description: The payout amount of the last transfer, if the sender typed that one.
       version: { type: integer, description: Each change increments it. }
       createdAt: { type: string, format: date-time }
 

@@ -130,7 +130,14 @@ schemas:
   TransferRequest:
     type: object
     required: [quoteId]
-    properties: { quoteId: { $ref: './common.yaml#/schemas/Id' } }
+    properties:
+      quoteId: { $ref: './common.yaml#/schemas/Id' }
+      paymentReference: { $ref: '#/schemas/PaymentReference' }
+
+  PaymentReference:
+    description: The sender’s text for the recipient, such as a student number.
+    type: string
+    maxLength: 35
 
   TransferResolution:
     type: object
@@ -173,6 +180,7 @@ schemas:
       direction: { type: string, enum: [out, in] }
       status: { $ref: '#/schemas/TransferStatus' }
       reference: { type: string, pattern: '^BOAB-[A-Z\d]{4}-[A-Z\d]{4}$' }
+      paymentReference: { type: string, nullable: true }
       payoutRef: { type: string, nullable: true }
       recipient: { $ref: './quotes.yaml#/schemas/RecipientSnapshot' }
       sender:
@@ -182,6 +190,9 @@ schemas:
       feeAud: { $ref: './common.yaml#/schemas/Decimal' }
       rate: { $ref: './common.yaml#/schemas/Decimal' }
       receiveAmount: { $ref: './common.yaml#/schemas/Decimal' }
+      typedReceiveAmount:
+        allOf: [{ $ref: './common.yaml#/schemas/NullableDecimal' }]
+        description: The payout amount that the sender typed, or null if they typed the AUD amount.
       payoutCurrency: { $ref: './common.yaml#/schemas/Currency' }
       deliveryEstimate: { $ref: './common.yaml#/schemas/DeliveryEstimate' }
       collectionCode: { type: string, nullable: true, description: For cash pickup. }

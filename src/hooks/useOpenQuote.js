@@ -4,6 +4,7 @@ const NO_DESTINATION = {
   recipientId: undefined,
   handle: undefined,
   payeeId: undefined,
+  paymentReference: undefined,
   expectedName: undefined,
   expectedAccountNumber: undefined,
 };

@@ -15,7 +15,10 @@ const transfersApi = api.injectEndpoints({
 export const { useGetTransferQuery, useListTransfersInfiniteQuery } = transfersApi;
 export const { useQueryState: useGetTransferState } = transfersApi.endpoints.getTransfer;
 
-/** @returns {import('./moneyActions').MoneyRequest} */
-export function createTransferRequest(quoteId) {
-  return { kind: 'transfer', url: '/transfers', data: { quoteId } };
+/**
+ * @param {import('./api').Schemas['TransferRequest']} data
+ * @returns {import('./moneyActions').MoneyRequest}
+ */
+export function createTransferRequest(data) {
+  return { kind: 'transfer', url: '/transfers', data };
 }

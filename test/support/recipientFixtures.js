@@ -53,7 +53,15 @@ export const KENYAN_ACCOUNT = {
 };
 
 function buildRecipient(id, account) {
-  return { id, userId: 'user-1', ...account, lastSendAud: null, version: 1, createdAt: NOW };
+  return {
+    id,
+    userId: 'user-1',
+    ...account,
+    lastSendAud: null,
+    lastReceiveAmount: null,
+    version: 1,
+    createdAt: NOW,
+  };
 }
 
 export const KENYAN_RECIPIENT = buildRecipient('recipient-1', KENYAN_ACCOUNT);

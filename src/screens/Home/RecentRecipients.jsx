@@ -37,21 +37,25 @@ export function RecentRecipients({ recipients }) {
         className="-mx-5 grow-0"
         contentContainerClassName="px-3"
       >
-        {recipients.map(({ id, name, countryCode, lastSendAud }) => (
-          <RecipientButton
-            key={id}
-            label={t('home.sendAgain.sendTo', { name })}
-            caption={getFirstName(name)}
-            onPress={() =>
-              navigation.navigate('SendQuote', {
-                recipientId: id,
-                sendAud: lastSendAud ?? undefined,
-              })
-            }
-          >
-            <Avatar variant="surface" size={52} name={name} countryCode={countryCode} />
-          </RecipientButton>
-        ))}
+        {recipients.map(
+          ({ id, name, countryCode, payoutCurrency, lastSendAud, lastReceiveAmount }) => (
+            <RecipientButton
+              key={id}
+              label={t('home.sendAgain.sendTo', { name })}
+              caption={getFirstName(name)}
+              onPress={() =>
+                navigation.navigate('SendQuote', {
+                  recipientId: id,
+                  sendAud: lastSendAud ?? undefined,
+                  receiveAmount: lastReceiveAmount ?? undefined,
+                  payoutCurrency,
+                })
+              }
+            >
+              <Avatar variant="surface" size={52} name={name} countryCode={countryCode} />
+            </RecipientButton>
+          ),
+        )}
         <RecipientButton
           label={t('home.sendAgain.newRecipient')}
           caption={t('home.sendAgain.new')}

@@ -5,14 +5,14 @@ export function buildTransactionPath({ countryCode }) {
 }
 
 export function buildTransaction(
-  { reference, amount, currency, recipient, sender },
+  { reference, paymentReference, amount, currency, recipient, sender },
   debitAccountId,
 ) {
   return {
     amount,
     currency,
     requestingOrganisationTransactionReference: reference,
-    descriptionText: reference,
+    descriptionText: paymentReference ?? reference,
     debitParty: [{ key: 'accountid', value: debitAccountId }],
     creditParty: buildParty(recipient),
     senderKyc: buildSenderKyc(sender),

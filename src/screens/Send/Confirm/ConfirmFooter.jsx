@@ -9,11 +9,11 @@ import { RequoteNotice } from './RequoteNotice';
 import { RestrictionHint } from '../RestrictionHint';
 import { useQuoteConfirmation } from './useQuoteConfirmation';
 
-export function ConfirmFooter({ quoteQuery, availableAud }) {
+export function ConfirmFooter({ quoteQuery, transferFields, availableAud }) {
   const { t } = useTranslation();
   const { currentData: quote, isError, isFetching, error, refetch } = quoteQuery;
   const { confirmQuote, isExpired, isSubmitting, disabledReason, requote, submitError } =
-    useQuoteConfirmation(quoteQuery);
+    useQuoteConfirmation(quoteQuery, transferFields);
   // During a submission, the balance can already include the debit of this transfer.
   const restriction = isSubmitting ? null : findQuoteRestriction(quote, availableAud);
 

@@ -16,7 +16,7 @@ import { PriceRows } from '../PriceRows';
 import { TransferHeader } from '../TransferHeader';
 import { WalletMaximumNotice } from '../WalletMaximumNotice';
 
-function QuoteSummary({ quote }) {
+function QuoteSummary({ quote, paymentReference }) {
   const { t } = useTranslation();
   const { formatAud, formatPayout, getAccountRow } = useTransferFormatters();
   const { recipient, sendAud, deliveryEstimate } = quote;
@@ -41,6 +41,9 @@ function QuoteSummary({ quote }) {
           label={t('send.labels.country')}
           value={t(`common.countries.${recipient.countryCode}`)}
         />
+        {paymentReference ? (
+          <DetailRow label={t('send.paymentReference.label')} value={paymentReference} />
+        ) : null}
         <DetailRow
           label={t('send.labels.arrives')}
           value={t(`send.estimates.${deliveryEstimate}`)}
@@ -51,10 +54,11 @@ function QuoteSummary({ quote }) {
   );
 }
 
-/** Params: `quoteRequest`, whose cached quote the user has seen on SendQuote. */
+/** Params: `quoteRequest`, whose cached quote the user has seen on SendQuote, and `paymentReference`. */
 export function SendConfirmScreen({ route }) {
   const { t } = useTranslation();
-  const quoteQuery = useQuoteQuery(route.params.quoteRequest);
+  const { quoteRequest, paymentReference } = route.params;
+  const quoteQuery = useQuoteQuery(quoteRequest);
   const query = combineQueries({
     quote: quoteQuery,
     balances: useGetAvailableBalancesQuery(),
@@ -65,11 +69,17 @@ export function SendConfirmScreen({ route }) {
     <Screen
       title={t('send.confirm.title')}
       footer={
-        balances ? <ConfirmFooter quoteQuery={quoteQuery} availableAud={balances.AUD} /> : null
+        balances ? (
+          <ConfirmFooter
+            quoteQuery={quoteQuery}
+            transferFields={{ paymentReference }}
+            availableAud={balances.AUD}
+          />
+        ) : null
       }
     >
       <QueryState query={query} skeleton={<DetailSkeleton />}>
-        {({ quote }) => <QuoteSummary quote={quote} />}
+        {({ quote }) => <QuoteSummary quote={quote} paymentReference={paymentReference} />}
       </QueryState>
     </Screen>
   );

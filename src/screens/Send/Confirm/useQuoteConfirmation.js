@@ -11,10 +11,11 @@ import { showSuccessToast } from '../../../utils/toasts';
 const REQUOTE_CODES = ['quote_expired', 'quote_invalidated'];
 
 /**
- * Provides `confirmQuote`, which submits the quote of `quoteQuery`. An unusable quote is replaced,
- * and its replacement needs its own confirmation. `requote` is then `{ code, previousQuote }`.
+ * Provides `confirmQuote`, which submits the quote of `quoteQuery` with `transferFields`. An unusable
+ * quote is replaced, and its replacement needs its own confirmation. `requote` is then
+ * `{ code, previousQuote }`.
  */
-export function useQuoteConfirmation({ currentData: quote, refetch }) {
+export function useQuoteConfirmation({ currentData: quote, refetch }, transferFields) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showResult = useResultNavigation();
@@ -41,7 +42,7 @@ export function useQuoteConfirmation({ currentData: quote, refetch }) {
 
   function submitQuote() {
     const { id, sendAud, recipient } = quote;
-    submit(createTransferRequest(id), {
+    submit(createTransferRequest({ quoteId: id, ...transferFields }), {
       promptMessage: t('send.confirm.prompt', { sendAud, name: recipient.name }),
       navigate: (transfer) => showResult('TransferResult', { transfer }),
       onError: handleRefusal,

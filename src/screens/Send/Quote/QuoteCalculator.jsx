@@ -3,16 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/layout/Card';
 import { CurrencyPill } from '../../../components/forms/CurrencyPill';
 import { Divider } from '../../../components/layout/Divider';
-import { useBalanceFormatter } from '../../../hooks/useBalanceMask';
 import { useTransferFormatters } from '../../../hooks/useTransferFormatters';
 import { getFirstName } from '../../../utils/names';
 import { PriceRows } from '../PriceRows';
 import { QuoteAmountInput } from './QuoteAmountInput';
 
-export function QuoteCalculator({ draft, recipient, availableAud, autoFocus }) {
+export function QuoteCalculator({ draft, recipient, autoFocus }) {
   const { t } = useTranslation();
   const { formatPayout } = useTransferFormatters();
-  const formatBalance = useBalanceFormatter();
   const { quote, terms, request } = draft;
   // One cent is worth several units of some currencies, so the typed amount can be unreachable.
   const isRoundedUp =
@@ -24,7 +22,6 @@ export function QuoteCalculator({ draft, recipient, availableAud, autoFocus }) {
         draft={draft}
         name="sendAud"
         label={t('send.labels.youSend')}
-        hint={t('send.quote.balance', { balance: formatBalance(availableAud, 'AUD') })}
         trailing={<CurrencyPill currency="AUD" />}
         autoFocus={autoFocus}
       />

@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { FooterHint } from '../../../components/forms/FooterHint';
 import { Notice } from '../../../components/feedback/Notice';
@@ -21,17 +19,11 @@ function DisabledContinue({ reason, children = <FooterHint message={reason} /> }
   );
 }
 
-export function QuoteFooter({ draft, availableAud, limits }) {
+export function QuoteFooter({ draft, availableAud, limits, onContinue }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const disabledReason = useMoneyDisabledReason();
-  const { amount, typedField, request, quote, error, refreshQuote } = draft;
+  const { amount, typedField, quote, error, refreshQuote } = draft;
   const isExpired = useIsExpired(quote?.deadlineMs);
-
-  function openConfirmation() {
-    Keyboard.dismiss();
-    navigation.navigate('SendConfirm', { quoteRequest: request });
-  }
 
   if (disabledReason) return <DisabledContinue reason={disabledReason} />;
   if (amount.errorMessage || error?.params.field === typedField) {
@@ -69,7 +61,7 @@ export function QuoteFooter({ draft, availableAud, limits }) {
   return (
     <>
       <QuoteCountdown quote={quote} />
-      <Button label={t('common.continue')} onPress={openConfirmation} />
+      <Button label={t('common.continue')} onPress={onContinue} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Card } from '../../../components/layout/Card';
 import { Divider } from '../../../components/layout/Divider';
-import { DetailRowsSkeleton, ListSkeleton, Skeleton } from '../../../components/feedback/Skeleton';
+import { ListSkeleton, Skeleton } from '../../../components/feedback/Skeleton';
 
 function AmountSkeleton() {
   return (
@@ -27,7 +27,7 @@ export function QuoteSkeleton() {
         <Divider />
         <AmountSkeleton />
       </Card>
-      <DetailRowsSkeleton rowCount={3} />
+      <ListSkeleton rowCount={2} />
     </>
   );
 }

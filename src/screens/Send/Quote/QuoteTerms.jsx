@@ -1,29 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/layout/Card';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { Text } from '../../../components/text/Text';
 import { isLocalPayout } from '../isLocalPayout';
-import { QuoteRow } from '../QuoteRow';
 
 export function QuoteTerms({ draft: { quote, terms }, recipient, rollingLimitDays }) {
   const { t } = useTranslation();
-  const { formatAud } = useFormatters();
+  if (!terms) return null;
+
+  const arrival = t(`send.quote.arrivals.${terms.deliveryEstimate}`);
+  const cost =
+    quote &&
+    !isLocalPayout(recipient) &&
+    t('send.quote.totalCost', { costAud: quote.totalCostAud });
+  const limit = t('send.quote.remainingLimit', {
+    limitAud: terms.remainingLimitAud,
+    dayCount: rollingLimitDays,
+  });
 
   return (
-    <Card padding="detailRows">
-      <QuoteRow
-        label={t('send.labels.arrives')}
-        value={terms && t(`send.estimates.${terms.deliveryEstimate}`)}
-      />
-      {isLocalPayout(recipient) ? null : (
-        <QuoteRow
-          label={t('send.labels.totalCost')}
-          value={quote && formatAud(quote.totalCostAud)}
-        />
-      )}
-      <QuoteRow
-        label={t('send.labels.remainingLimit', { dayCount: rollingLimitDays })}
-        value={terms && formatAud(terms.remainingLimitAud)}
-      />
-    </Card>
+    <Text variant="caption" color="textSecondary" className="text-center">
+      {`${[arrival, cost].filter(Boolean).join(' · ')}\n${limit}`}
+    </Text>
   );
 }

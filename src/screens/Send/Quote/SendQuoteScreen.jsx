@@ -20,14 +20,22 @@ function isRecipientEdited({ name, accountNumber }, { expectedName, expectedAcco
   return name !== expectedName || accountNumber !== expectedAccountNumber;
 }
 
+/** A payout amount applies only in the currency that it was typed in. */
+function getInitialAmount(recipient, { sendAud = '', receiveAmount, payoutCurrency }) {
+  return receiveAmount && payoutCurrency === recipient.payoutCurrency
+    ? { field: 'receiveAmount', value: String(receiveAmount) }
+    : { field: 'sendAud', value: String(sendAud) };
+}
+
 /**
  * Params: `recipientId` or `handle`, and optionally `sendAud`; a deep link can set all three.
- * Repeating a transfer sets `payeeId` in place of `handle`, or adds the `expectedName` and
+ * `receiveAmount` with its `payoutCurrency` replaces `sendAud`. Repeating a transfer sets its
+ * `paymentReference`, and `payeeId` in place of `handle` or the `expectedName` and
  * `expectedAccountNumber` that the saved recipient had then.
  */
 export function SendQuoteScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { recipientId, handle, payeeId, sendAud = '' } = route.params ?? {};
+  const { recipientId, handle, payeeId } = route.params ?? {};
   const destinationQuery = useDestinationQuery({ recipientId, handle, payeeId });
   const balancesQuery = useGetAvailableBalancesQuery();
   const query = combineQueries({
@@ -76,7 +84,8 @@ export function SendQuoteScreen({ navigation, route }) {
       // Another destination or currency starts a new draft.
       key={`${recipient.id ?? recipient.handle}:${recipient.payoutCurrency}`}
       {...query.currentData}
-      initialSendAud={String(sendAud)}
+      initialAmount={getInitialAmount(recipient, route.params)}
+      initialReference={route.params.paymentReference ?? ''}
       warning={
         isRecipientEdited(recipient, route.params)
           ? t('send.quote.recipientEdited', { name: route.params.expectedName })

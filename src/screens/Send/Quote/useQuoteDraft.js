@@ -13,12 +13,14 @@ const DEBOUNCE_DELAY_MS = 350;
  * `error` belong to the current text only. `terms` is the latest quote for any amount: read only
  * its rate, delivery estimate and remaining limit.
  */
-export function useQuoteDraft({ recipient, payoutDecimals, initialSendAud, minimumAud }) {
+export function useQuoteDraft({ recipient, payoutDecimals, initialAmount, minimumAud }) {
   const { id: recipientId, payoutCurrency } = recipient;
   const handle = recipient.payeeId ?? recipient.handle;
   const { formatAmountInput } = useFormatters();
-  const { control } = useForm({ defaultValues: { amount: formatAmountInput(initialSendAud) } });
-  const [typedField, setTypedField] = useState('sendAud');
+  const { control } = useForm({
+    defaultValues: { amount: formatAmountInput(initialAmount.value) },
+  });
+  const [typedField, setTypedField] = useState(initialAmount.field);
   const units = {
     sendAud: { currency: 'AUD', decimals: AUD_DECIMALS },
     receiveAmount: { currency: payoutCurrency, decimals: payoutDecimals },

@@ -8,13 +8,21 @@ import { useReceiptSharing } from './useReceiptSharing';
  * A handle can pass to someone else, so another user is identified by ID. Returns null for a closing
  * withdrawal, which has neither a saved recipient nor a payee.
  */
-function getQuoteParams({ sender, userId, toUserId, recipient, recipientId, sendAud }) {
+function getQuoteParams(transfer) {
+  const { sender, userId, toUserId, recipient, recipientId } = transfer;
   if (sender) return { payeeId: userId };
-  if (toUserId) return { payeeId: toUserId, sendAud };
+
+  const draft = {
+    sendAud: transfer.sendAud,
+    receiveAmount: transfer.typedReceiveAmount,
+    payoutCurrency: transfer.payoutCurrency,
+    paymentReference: transfer.paymentReference,
+  };
+  if (toUserId) return { payeeId: toUserId, ...draft };
   if (!recipientId) return null;
   return {
     recipientId,
-    sendAud,
+    ...draft,
     expectedName: recipient.name,
     expectedAccountNumber: recipient.accountNumber,
   };

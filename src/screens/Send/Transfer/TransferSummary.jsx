@@ -7,11 +7,14 @@ import { isLocalPayout } from '../isLocalPayout';
 export function TransferSummary({ transfer }) {
   const { t } = useTranslation();
   const { formatAud, formatRate, getAccountRow } = useTransferFormatters();
-  const { reference, sender, recipient, sendAud, feeAud } = transfer;
+  const { reference, paymentReference, sender, recipient, sendAud, feeAud } = transfer;
 
   return (
     <Card padding="detailRows">
       <CopyableDetailRow label={t('send.labels.reference')} value={reference} />
+      {paymentReference ? (
+        <DetailRow label={t('send.paymentReference.label')} value={paymentReference} />
+      ) : null}
       {sender ? null : (
         <>
           <DetailRow label={t('send.labels.youSent')} value={formatAud(sendAud)} />

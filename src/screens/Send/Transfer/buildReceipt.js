@@ -3,9 +3,12 @@ import { isLocalPayout } from '../isLocalPayout';
 import { describeStatus } from '../transferStatus';
 
 function buildDetailRows(transfer, { t, formatters, user }) {
-  const { reference, payoutRef, createdAt, sender, recipient } = transfer;
+  const { reference, paymentReference, payoutRef, createdAt, sender, recipient } = transfer;
   return [
     { label: t('send.labels.reference'), value: reference },
+    ...(paymentReference
+      ? [{ label: t('send.paymentReference.label'), value: paymentReference }]
+      : []),
     ...(payoutRef ? [{ label: t('send.labels.providerReference'), value: payoutRef }] : []),
     { label: t('send.labels.date'), value: formatters.formatZonedDateTime(createdAt) },
     { label: t('send.labels.from'), value: sender ? sender.name : user.legalName },

@@ -2,17 +2,17 @@ import { executeStatement, queryRow, sql } from '../../../db/sql.js';
 
 const COLUMNS = sql`
   id, user_id, recipient_id, recipient_version, to_user_id, recipient, send_aud, fee_aud, rate,
-  receive_amount, expires_at`;
+  receive_amount, typed_receive_amount, expires_at`;
 
 export function insertQuote(context, quote) {
   return queryRow(
     context,
     sql`INSERT INTO quotes (user_id, recipient_id, to_user_id, recipient, send_aud, fee_aud, rate,
-                            receive_amount, expires_at, recipient_version)
+                            receive_amount, expires_at, recipient_version, typed_receive_amount)
         VALUES (${quote.userId}, ${quote.recipientId}, ${quote.toUserId},
                 ${JSON.stringify(quote.recipient)}, ${quote.sendAud}, ${quote.feeAud},
                 ${quote.rate}, ${quote.receiveAmount}, ${quote.expiresAt},
-                ${quote.recipientVersion})
+                ${quote.recipientVersion}, ${quote.typedReceiveAmount})
         RETURNING id`,
   );
 }

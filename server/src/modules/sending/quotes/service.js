@@ -33,7 +33,13 @@ export async function createQuote(context, { user, recipientId, handle, sendAud,
   const price = await priceTypedAmount(context, { sendAud, receiveAmount, payoutCurrency });
 
   const expiresAt = addSeconds(context.clock.now(), quoteTtlSeconds);
-  const quote = { userId: user.id, ...destination, ...price, expiresAt };
+  const quote = {
+    userId: user.id,
+    ...destination,
+    ...price,
+    typedReceiveAmount: receiveAmount,
+    expiresAt,
+  };
   // Pricing can call a gateway, and the recipient may have been edited meanwhile.
   if (quote.recipientId) await assertRecipientUnchanged(context, quote);
 

@@ -1,7 +1,7 @@
 import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 
 const COLUMNS = sql`id, user_id, name, country_code, payout_currency, method, account_number,
-  provider_code, last_send_aud, version, created_at`;
+  provider_code, last_send_aud, last_receive_amount, version, created_at`;
 
 export function insertRecipient(context, recipient) {
   return queryRow(
@@ -47,6 +47,8 @@ export function updateRecipientDetails(context, recipientId, details) {
         SET name = ${details.name}, country_code = ${details.countryCode},
           payout_currency = ${details.payoutCurrency}, method = ${details.method},
           account_number = ${details.accountNumber}, provider_code = ${details.providerCode},
+          last_receive_amount =
+            CASE WHEN payout_currency = ${details.payoutCurrency} THEN last_receive_amount END,
           version = version + 1
         WHERE id = ${recipientId} RETURNING ${COLUMNS}`,
   );
@@ -59,10 +61,12 @@ export function markRecipientDeleted(context, recipientId) {
   );
 }
 
-export function recordLastSend(context, { recipientId, sendAud }) {
+export function recordLastSend(context, { recipientId, sendAud, typedReceiveAmount }) {
   return executeStatement(
     context,
-    sql`UPDATE recipients SET last_send_aud = ${sendAud}, last_sent_at = ${context.clock.now()}
+    sql`UPDATE recipients
+        SET last_send_aud = ${sendAud}, last_receive_amount = ${typedReceiveAmount},
+          last_sent_at = ${context.clock.now()}
         WHERE id = ${recipientId}`,
   );
 }

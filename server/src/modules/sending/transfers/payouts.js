@@ -96,6 +96,7 @@ async function submitPayout(context, transfer, sender) {
   const payout = {
     payoutId: transfer.id,
     isResubmission: transfer.payoutAttemptCount > 1,
+    paymentReference: transfer.paymentReference,
     reference: transfer.reference,
     amount: formatAmount(transfer.receiveAmount, payoutCurrency),
     currency: payoutCurrency,

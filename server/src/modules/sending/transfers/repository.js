@@ -6,7 +6,7 @@ export const TRANSFER_COLUMNS = sql`
   transfers.id, transfers.sequence, user_id, quote_id, recipient_id, to_user_id, recipient,
   reference, status, timeline, send_aud, fee_aud, rate, receive_amount, flag_reason,
   failure_reason, payout_ref, collection_code, payout_attempt_count, is_escalated, provider_response, failure_cause,
-  agent_network,
+  agent_network, typed_receive_amount, payment_reference,
   transfers.created_at, updated_at`;
 
 /** Selects transfers with their sender as `customer`. */
@@ -18,17 +18,22 @@ export const SELECT_TRANSFERS = sql`
  * Inserts a transfer that has passed through `statuses`, on the terms of `quote`. Returns undefined
  * if `reference` is in use.
  */
-export function insertTransfer(context, { quote, reference, statuses, flagReason }) {
+export function insertTransfer(
+  context,
+  { quote, reference, statuses, flagReason, paymentReference },
+) {
   const now = context.clock.now();
   return queryRow(
     context,
     sql`INSERT INTO transfers (user_id, quote_id, recipient_id, to_user_id, recipient, send_aud,
                                fee_aud, rate, receive_amount, reference, status, timeline,
-                               flag_reason, created_at, updated_at)
+                               flag_reason, typed_receive_amount, payment_reference, created_at,
+                               updated_at)
         VALUES (${quote.userId}, ${quote.id}, ${quote.recipientId}, ${quote.toUserId},
                 ${JSON.stringify(quote.recipient)}, ${quote.sendAud}, ${quote.feeAud},
                 ${quote.rate}, ${quote.receiveAmount}, ${reference}, ${statuses.at(-1)},
-                ${toTimelineJson(statuses, now)}, ${flagReason}, ${now}, ${now})
+                ${toTimelineJson(statuses, now)}, ${flagReason}, ${quote.typedReceiveAmount},
+                ${paymentReference}, ${now}, ${now})
         ON CONFLICT (reference) DO NOTHING
         RETURNING ${TRANSFER_COLUMNS}`,
   );

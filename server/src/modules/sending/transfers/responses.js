@@ -1,17 +1,22 @@
+import { formatAmount } from '../../../utils/amounts.js';
 import { getSecondsSince } from '../../../utils/dates.js';
 import { formatPayee } from '../payees/responses.js';
 import { formatTerms } from '../quotes/responses.js';
 
 /** The sender's view. It never includes the flag reason or the failure reason. */
 export function formatSentTransfer(transfer) {
+  const { typedReceiveAmount, recipient } = transfer;
   return {
     id: transfer.id,
     ...formatTerms(transfer),
+    typedReceiveAmount:
+      typedReceiveAmount && formatAmount(typedReceiveAmount, recipient.payoutCurrency),
     quoteId: transfer.quoteId,
     toUserId: transfer.toUserId,
     direction: 'out',
     status: transfer.status,
     reference: transfer.reference,
+    paymentReference: transfer.paymentReference,
     payoutRef: transfer.payoutRef,
     collectionCode: transfer.status === 'refunded' ? null : transfer.collectionCode,
     agentNetwork: transfer.agentNetwork,

@@ -1,0 +1,7 @@
+import { IconCircle } from '../../../components/graphics/IconCircle';
+import { ListRow } from '../../../components/rows/ListRow';
+
+/** A row of the quote's options, which opens a sheet. Other props go to the ListRow. */
+export function OptionRow({ icon, ...rowProps }) {
+  return <ListRow hasChevron leading={<IconCircle icon={icon} size={40} />} {...rowProps} />;
+}
