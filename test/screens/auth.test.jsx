@@ -101,6 +101,7 @@ describe('Sign up', () => {
 
   it.each([
     [{ email: 'amina@boab' }, 'Enter an email address like name@example.com'],
+    [{ email: 'name@example,com.au' }, 'Enter an email address like name@example.com'],
     [{ password: 'too short' }, 'Use at least 10 characters'],
     [{ password: 'x'.repeat(129) }, 'Use at most 128 characters'],
   ])(

@@ -24,7 +24,9 @@ export function selectMatchingTerms(context, { text, afterSequence, rowLimit }) 
               SELECT FROM search_terms AS earlier
               WHERE earlier.result_id = matched.result_id
                 AND earlier.term >= search_key AND earlier.term < matched.term)
-          ORDER BY term, sequence DESC LIMIT ${rowLimit}
-        ) AS page`,
+          ORDER BY term, sequence DESC
+          -- The largest page. Without a constant here, PostgreSQL plans each search anew.
+          LIMIT 101
+        ) AS page LIMIT ${rowLimit}`,
   );
 }
