@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { executeStatement, sql } from '../../src/db/sql.js';
+import { createCardFundedUser } from '../support/closure.js';
 import { submitKyc } from '../support/kyc.js';
 import {
   addListedName,
@@ -42,6 +43,17 @@ describe('a listed customer', () => {
       listedName: 'Zoltan Ferenc Marzipanov',
       entry: { reference: '9001', birthDates: '1968-03-14' },
     });
+  });
+
+  it('cannot take their balance back to a card until the match is cleared', async () => {
+    const user = await createCardFundedUser(server, ['50']);
+    await submitKyc(user, { legalName: LISTED_NAME });
+
+    const { body: refusal } = await user.post('/fundings/refunds');
+    await decideMatch(operator, user, 'cleared');
+
+    expect(refusal.code).toBe('no_refundable_funding');
+    expect((await user.post('/fundings/refunds')).ok).toBe(true);
   });
 
   it('has their own transfers flagged', async () => {

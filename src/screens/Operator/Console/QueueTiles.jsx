@@ -16,7 +16,8 @@ const QUEUES = {
   stuck_transfers: { icon: 'hourglass-outline' },
   otc: { icon: 'briefcase-outline', routeName: 'OperatorOtcQueue' },
   sanctions: { icon: 'shield-outline' },
-  frozen_assets: { icon: 'lock-closed-outline' },
+  // Its cases stay open for months, and need no decision meanwhile.
+  frozen_assets: { icon: 'lock-closed-outline', isLongTerm: true },
 };
 
 const APPEARANCES = {
@@ -84,10 +85,14 @@ function QueueTile({ queue: { name, count, oldestAgeSeconds }, appearance }) {
   );
 }
 
+const isWaiting = ({ name, count }) => count > 0 && !QUEUES[name]?.isLongTerm;
+
 /** Highlights the queue with the oldest item, which is where an operator starts. */
-function getAppearance({ count, oldestAgeSeconds }, queues) {
-  if (count === 0) return APPEARANCES.empty;
-  const hasOlderQueue = queues.some((queue) => queue.oldestAgeSeconds > oldestAgeSeconds);
+function getAppearance(queue, queues) {
+  if (!isWaiting(queue)) return APPEARANCES.empty;
+  const hasOlderQueue = queues
+    .filter(isWaiting)
+    .some((other) => other.oldestAgeSeconds > queue.oldestAgeSeconds);
   return hasOlderQueue ? APPEARANCES.waiting : APPEARANCES.oldest;
 }
 

@@ -4,6 +4,7 @@ import { ZERO } from '../../../utils/amounts.js';
 import { recordActivities } from '../../core/activity/service.js';
 import { createHold } from '../../core/ledger/holds.js';
 import { findFunding, listFundings } from '../fundings/service.js';
+import { hasUnresolvedMatch } from '../../identity/sanctions/service.js';
 import { createRefundError } from './errors.js';
 import { insertRefund, selectRefund, selectRefunds } from './repository.js';
 import { formatRefund } from './responses.js';
@@ -37,6 +38,10 @@ export async function hasDeclinedRefund(context, userId) {
 
 /** Divides `amountAud` between the user's fundings, holds it, and queues each refund. */
 export async function refundToCards(transaction, { userId, amountAud }) {
+  // The error sends the customer to support without naming sanctions.
+  if (await hasUnresolvedMatch(transaction, userId))
+    throw createRefundError('no_refundable_funding');
+
   const fundings = await listRefundableFundings(transaction, userId);
   if (fundings.length === 0) throw createRefundError('no_refundable_funding');
 

@@ -49,6 +49,10 @@ export async function isHeldForSanctions(context, payment) {
   );
 }
 
+export async function hasUnresolvedMatch(context, customerId) {
+  return (await selectUnresolvedMatches(context, [customerId])).length > 0;
+}
+
 /** Screens the customers who have not been screened since the list last changed. */
 export async function screenAllCustomers(context) {
   let hasMore = true;
