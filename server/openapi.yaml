@@ -74,6 +74,7 @@ paths:
   /fundings/{id}: { $ref: './openapi/fundings.yaml#/paths/funding' }
   /fundings/{id}/cancel: { $ref: './openapi/fundings.yaml#/paths/cancellation' }
   /card-refunds/{id}: { $ref: './openapi/fundings.yaml#/paths/cardRefund' }
+  /chargebacks/{id}: { $ref: './openapi/fundings.yaml#/paths/chargeback' }
   /checkout-return: { $ref: './openapi/fundings.yaml#/paths/checkoutReturn' }
   /corridors: { $ref: './openapi/corridors.yaml#/paths/corridors' }
   /recipients: { $ref: './openapi/recipients.yaml#/paths/recipients' }

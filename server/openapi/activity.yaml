@@ -15,7 +15,11 @@ paths:
         default: { $ref: './common.yaml#/responses/Error' }
 
 schemas:
-  ActivityType: { type: string, enum: [transfer, funding, trade, vault, interest, forfeiture] }
+  ActivityType:
+    {
+      type: string,
+      enum: [transfer, funding, trade, vault, interest, forfeiture, chargeback, repayment],
+    }
 
   Activity:
     type: object
@@ -57,7 +61,7 @@ schemas:
       currency: { $ref: './common.yaml#/schemas/Currency' }
       counterAmount:
         allOf: [{ $ref: './common.yaml#/schemas/NullableDecimal' }]
-        description: What the recipient gets, or the quote amount of a trade.
+        description: What the recipient gets, the quote amount of a trade, or a chargeback’s change to the debt.
       counterCurrency: { type: string, nullable: true }
       counterpartyName: { type: string, nullable: true }
       counterpartyCountryCode: { type: string, nullable: true }

@@ -78,6 +78,7 @@ schemas:
       - otc
       - sanctions
       - frozen_assets
+      - chargebacks
 
   Queue:
     type: object

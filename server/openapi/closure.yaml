@@ -95,6 +95,8 @@ schemas:
           - pending_funding
           - pending_refund
           - open_order
+          - open_chargeback
+          - amount_owed
           - open_otc_request
           - frozen_account
       action:
@@ -104,6 +106,7 @@ schemas:
           - withdraw_last
           - refund
           - retry_refund
+          - repay
           - sell
           - forfeit
           - close_vault

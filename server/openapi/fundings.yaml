@@ -53,6 +53,18 @@ paths:
           content: { application/json: { schema: { $ref: '#/schemas/CardRefund' } } }
         default: { $ref: './common.yaml#/responses/Error' }
 
+  chargeback:
+    get:
+      operationId: getChargeback
+      summary: Get a chargeback
+      tags: [fundings]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Chargeback' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
   checkoutReturn:
     get:
       operationId: getCheckoutReturnPage
@@ -80,6 +92,7 @@ schemas:
       - userId
       - reference
       - amountAud
+      - repaidAud
       - processorRef
       - status
       - stage
@@ -93,6 +106,9 @@ schemas:
       userId: { $ref: './common.yaml#/schemas/Id' }
       reference: { type: string, example: BOAB-7K2M-Q9XW }
       amountAud: { $ref: './common.yaml#/schemas/Decimal' }
+      repaidAud:
+        allOf: [{ $ref: './common.yaml#/schemas/NullableDecimal' }]
+        description: What left the wallet at once to repay a debt.
       processorRef: { type: string, nullable: true }
       status: { type: string, enum: [pending, succeeded, failed] }
       stage:
@@ -119,3 +135,27 @@ schemas:
       amountAud: { $ref: './common.yaml#/schemas/Decimal' }
       status: { type: string, enum: [pending, succeeded, failed] }
       createdAt: { type: string, format: date-time }
+
+  Chargeback:
+    type: object
+    additionalProperties: false
+    required: [id, fundingId, reference, amountAud, owedAud, status, createdAt]
+    properties:
+      id: { $ref: './common.yaml#/schemas/Id' }
+      fundingId: { $ref: './common.yaml#/schemas/Id' }
+      reference: { type: string, description: The reference of the disputed funding. }
+      amountAud: { $ref: './common.yaml#/schemas/Decimal' }
+      owedAud:
+        allOf: [{ $ref: './common.yaml#/schemas/Decimal' }]
+        description: What the account owes now, for all of its chargebacks.
+      status: { type: string, enum: [open, lost, won], description: Won undoes the chargeback. }
+      createdAt: { type: string, format: date-time }
+
+  Debt:
+    description: Absent unless the account owes money.
+    type: object
+    additionalProperties: false
+    required: [owedAud, chargebackId]
+    properties:
+      owedAud: { $ref: './common.yaml#/schemas/Decimal' }
+      chargebackId: { $ref: './common.yaml#/schemas/Id' }

@@ -39,3 +39,4 @@ schemas:
         items: { $ref: './activity.yaml#/schemas/Activity' }
         description: The latest 5.
       unreadNotificationCount: { type: integer }
+      debt: { $ref: './fundings.yaml#/schemas/Debt' }

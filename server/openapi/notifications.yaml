@@ -55,6 +55,8 @@ schemas:
       - funding_credited
       - funding_failed
       - card_refund_failed
+      - chargeback_opened
+      - chargeback_reversed
       - kyc_approved
       - kyc_rejected
       - otc_quoted

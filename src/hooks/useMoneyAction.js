@@ -13,13 +13,13 @@ const AUTHENTICATION_OUTCOMES = {
 };
 
 /** Returns the reason that all money actions are disabled, or null. */
-export function useMoneyDisabledReason() {
+export function useMoneyDisabledReason({ isFrozenAllowed = false } = {}) {
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
   const { isFrozen } = useCurrentUser();
 
   if (!isOnline) return t('common.offline');
-  return isFrozen ? t('errors.account_frozen') : null;
+  return isFrozen && !isFrozenAllowed ? t('errors.account_frozen') : null;
 }
 
 /**
@@ -27,10 +27,10 @@ export function useMoneyDisabledReason() {
  * outcome is known. With `options.promptMessage`, the user first passes the biometric or passcode
  * check.
  */
-export function useMoneyAction() {
+export function useMoneyAction({ isFrozenAllowed } = {}) {
   const dispatch = useDispatch();
   const authenticate = useAuthentication();
-  const disabledReason = useMoneyDisabledReason();
+  const disabledReason = useMoneyDisabledReason({ isFrozenAllowed });
   const submission = useSubmit();
 
   async function sendRequest(request, promptMessage) {

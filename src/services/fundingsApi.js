@@ -12,6 +12,10 @@ const fundingsApi = api.injectEndpoints({
       query: (fundingId) => ({ method: 'POST', url: `/fundings/${fundingId}/cancel` }),
       invalidatesTags: ['Ledger'],
     }),
+    getChargeback: build.query({
+      query: (chargebackId) => ({ url: `/chargebacks/${encodeURIComponent(chargebackId)}` }),
+      providesTags: ['Ledger'],
+    }),
     getCardRefund: build.query({
       query: (refundId) => ({ url: `/card-refunds/${encodeURIComponent(refundId)}` }),
     }),
@@ -25,6 +29,11 @@ export const createFundingRequest = (amountAud) => ({
   data: { amountAud },
 });
 
-export const { useGetFundingQuery, useCancelFundingMutation, useGetCardRefundQuery } = fundingsApi;
+export const {
+  useGetFundingQuery,
+  useCancelFundingMutation,
+  useGetCardRefundQuery,
+  useGetChargebackQuery,
+} = fundingsApi;
 export const { useQueryState: useGetFundingState } = fundingsApi.endpoints.getFunding;
 export const { useQueryState: useGetCardRefundState } = fundingsApi.endpoints.getCardRefund;

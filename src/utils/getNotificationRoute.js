@@ -1,5 +1,6 @@
 const getTransferRoute = (transferId) => ['TransferDetail', { transferId }];
 const getOtcRoute = (otcRequestId) => ['OtcDetail', { otcRequestId }];
+const getChargebackRoute = (chargebackId) => ['ChargebackDetail', { chargebackId }];
 const getFundingRoute = (fundingId) => ['FundingDetail', { fundingId }];
 const getOrderRoute = (orderId) => ['OrderDetail', { orderId }];
 const getVerificationRoute = () => ['Verification'];
@@ -11,6 +12,8 @@ const ROUTES_BY_TYPE = {
   cash_ready: getTransferRoute,
   funding_credited: getFundingRoute,
   funding_failed: getFundingRoute,
+  chargeback_opened: getChargebackRoute,
+  chargeback_reversed: getChargebackRoute,
   card_refund_failed: (refundId) => ['CardRefundDetail', { refundId }],
   kyc_approved: getVerificationRoute,
   kyc_rejected: getVerificationRoute,

@@ -51,6 +51,8 @@ export function createServerClient({ url, databaseUrl }) {
     setCurrencyRate: (currency, midRate) =>
       client.put('/test/currency-rates', { currency, midRate }),
     setPayoutOutcome: (outcome) => client.put('/test/payouts', { outcome }),
+    setFundingOutcome: (fundingId, outcome) =>
+      client.put(`/test/fundings/${fundingId}`, { outcome }),
     listEmails: async () => (await client.get('/test/emails')).items,
   };
 }

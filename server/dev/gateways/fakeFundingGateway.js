@@ -6,6 +6,7 @@ const UNPAID_RESULT = { status: 'unpaid', receivedAud: null, failureReason: null
 export function createFakeFundingGateway() {
   const payments = new Map();
   const refunds = new Map();
+  const disputes = new Map();
   let refundOutcome = 'succeeded';
   let isAvailable = true;
 
@@ -88,6 +89,12 @@ export function createFakeFundingGateway() {
     },
 
     findRefund,
+
+    async listDisputes() {
+      assertAvailable();
+      return [...disputes.values()];
+    },
+
     checkoutRouter: createCheckoutRouter({
       findPayment: (processorRef) => payments.get(processorRef),
       approvePayment,
@@ -96,6 +103,17 @@ export function createFakeFundingGateway() {
     approvePayment,
     declinePayment,
     challengePayment: (processorRef) => completePayment(processorRef, { status: 'processing' }),
+    disputePayment(processorRef, status) {
+      const amountAud = payments.get(processorRef)?.receivedAud ?? null;
+      const disputeRef = `dp_${processorRef}`;
+      disputes.set(disputeRef, {
+        disputeRef,
+        processorRef,
+        amountAud,
+        status,
+        reason: 'fraudulent',
+      });
+    },
     listRefunds: () => [...refunds.values()],
     setRefundOutcome(outcome) {
       refundOutcome = outcome;

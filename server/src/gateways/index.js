@@ -4,7 +4,7 @@ import { createExchangeGateway } from './exchange.js';
 import { createExpoPushGateway, DISABLED_PUSH_GATEWAY } from './expoPush.js';
 import { createFrankfurterGateway } from './frankfurter.js';
 import { createGsmaGateway } from './gsma/index.js';
-import { createHyperswitchGateway } from './hyperswitch.js';
+import { createHyperswitchGateway } from './hyperswitch/index.js';
 import { createSanctionsListGateway } from './sanctionsList.js';
 import { createSmtpGateway } from './smtp.js';
 

@@ -1,8 +1,10 @@
 import { emailJobs } from './core/emails/jobs.js';
 import { idempotencyJobs } from './core/idempotency/jobs.js';
 import { ledgerJobs } from './core/ledger/jobs.js';
+import { chargebackJobs } from './funding/chargebacks/jobs.js';
 import { fundingJobs } from './funding/fundings/jobs.js';
 import { refundJobs } from './funding/refunds/jobs.js';
+import { repaymentJobs } from './funding/repayments/jobs.js';
 import { passwordJobs } from './identity/passwords/jobs.js';
 import { pushJobs } from './identity/push/jobs.js';
 import { sanctionsJobs } from './identity/sanctions/jobs.js';
@@ -23,6 +25,8 @@ export const jobs = [
   ...currencyRateJobs,
   ...fundingJobs,
   ...refundJobs,
+  ...chargebackJobs,
+  ...repaymentJobs,
   ...transferJobs,
   ...otcJobs,
   ...vaultJobs,

@@ -1,5 +1,6 @@
 import { createActivityRouter } from './core/activity/routes.js';
 import { createNotificationRouter } from './core/notifications/routes.js';
+import { createChargebackRouter } from './funding/chargebacks/routes.js';
 import { createFundingRouter } from './funding/fundings/routes.js';
 import { createRefundRouter } from './funding/refunds/routes.js';
 import { createKycRouter } from './identity/kyc/routes.js';
@@ -40,6 +41,7 @@ const ROUTER_FACTORIES = [
   createWalletRouter,
   createFundingRouter,
   createRefundRouter,
+  createChargebackRouter,
   createMoneyActionRouter,
   createHealthRouter,
   createSessionRouter,

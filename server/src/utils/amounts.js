@@ -51,3 +51,7 @@ export function parseAmount(text, { currency, field }) {
   }
   return amount;
 }
+
+export function getSmallerAmount(firstAmount, secondAmount) {
+  return firstAmount.lt(secondAmount) ? firstAmount : secondAmount;
+}

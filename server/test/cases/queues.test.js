@@ -28,6 +28,7 @@ describe('operator queues', () => {
       { name: 'otc', count: 1, oldestAgeSeconds: 0 },
       { name: 'sanctions', count: 0, oldestAgeSeconds: null },
       { name: 'frozen_assets', count: 0, oldestAgeSeconds: null },
+      { name: 'chargebacks', count: 0, oldestAgeSeconds: null },
     ]);
   });
 

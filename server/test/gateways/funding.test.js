@@ -254,3 +254,31 @@ describe('Hyperswitch adapter', () => {
     await expect(gateway.create(FUNDING)).rejects.toThrow('timeout');
   });
 });
+
+describe('Hyperswitch disputes', () => {
+  const since = new Date('2026-01-01T00:00:00Z');
+  beforeEach(() => setUpHyperswitch());
+
+  it.each([
+    ['dispute', 'dispute_opened', ['open']],
+    ['dispute', 'dispute_challenged', ['open']],
+    ['dispute', 'dispute_expired', ['lost']],
+    ['dispute', 'dispute_cancelled', ['won']],
+    ['arbitration', 'dispute_won', ['won']],
+    ['pre_dispute', 'dispute_opened', []],
+    ['pre_dispute', 'dispute_accepted', ['lost']],
+  ])('reports a %s that is %s as %j', async (stage, status, expectedStatuses) => {
+    processor.setDispute('pay_1', { dispute_stage: stage, dispute_status: status });
+
+    const disputes = await gateway.listDisputes({ since });
+
+    expect(disputes.map((dispute) => dispute.status)).toEqual(expectedStatuses);
+  });
+
+  it('pages back as far as since', async () => {
+    processor.setDispute('pay_old', { created_at: '2025-12-31T00:00:00.000Z' });
+    for (let index = 0; index < 150; index += 1) processor.setDispute(`pay_${index}`);
+
+    expect(await gateway.listDisputes({ since })).toHaveLength(150);
+  });
+});

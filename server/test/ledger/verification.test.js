@@ -25,6 +25,7 @@ describe('findLedgerDifferences', () => {
     ['balance', sql`UPDATE balances SET amount = 1 WHERE account = 'vault' AND currency = 'BTC'`],
     ['platform_total', sql`DELETE FROM platform_subtotals`],
     ['locked_funds', sql`DELETE FROM holds`],
+    ['debt_total', sql`INSERT INTO debts SELECT id, id, 1 FROM users`],
   ])('reports a %s difference', async (check, corruption) => {
     const context = await createLedgerWithOpenTransfer();
 

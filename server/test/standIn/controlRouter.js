@@ -16,6 +16,12 @@ const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const FUNDING_OUTCOMES = {
   succeeded: (gateway, processorRef) => gateway.approvePayment(processorRef),
   failed: (gateway, processorRef) => gateway.declinePayment(processorRef, 'Card declined'),
+  mismatched: (gateway, processorRef) => gateway.approvePayment(processorRef, '5.00'),
+  charged_back(gateway, processorRef) {
+    gateway.approvePayment(processorRef);
+    gateway.disputePayment(processorRef, 'lost');
+  },
+  dispute_won: (gateway, processorRef) => gateway.disputePayment(processorRef, 'won'),
 };
 
 /** Creates the `/test` routes of the stand-in server. */

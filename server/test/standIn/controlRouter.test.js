@@ -12,6 +12,7 @@ describe('PUT /test/fundings/{id}', () => {
   it.each([
     ['succeeded', '200.00'],
     ['failed', '0.00'],
+    ['charged_back', '0.00'],
   ])('makes the processor report %s', async (outcome, expectedAud) => {
     const { user, id } = await startCheckout({ createUser });
 

@@ -10,10 +10,14 @@ import { ListRow } from './ListRow';
 
 const ICONS = {
   funding: { in: 'card-outline', out: 'card-outline' },
+  chargeback: { in: 'arrow-redo-outline', out: 'arrow-undo-outline' },
+  repayment: { out: 'arrow-undo-outline' },
   vault: { in: 'lock-closed-outline', out: 'lock-open-outline' },
   interest: { in: 'sparkles-outline' },
   forfeiture: { out: 'remove-circle-outline' },
 };
+
+const getChargebackRoute = ({ resourceId }) => ['ChargebackDetail', { chargebackId: resourceId }];
 
 const DETAIL_ROUTES = {
   transfer: ({ resourceId }) => ['TransferDetail', { transferId: resourceId }],
@@ -21,6 +25,8 @@ const DETAIL_ROUTES = {
     direction === 'in'
       ? ['FundingDetail', { fundingId: resourceId }]
       : ['CardRefundDetail', { refundId: resourceId }],
+  chargeback: getChargebackRoute,
+  repayment: getChargebackRoute,
   trade: ({ resourceId }) => ['TradeDetail', { tradeId: resourceId }],
   vault: ({ resourceId }) => ['VaultMoveDetail', { moveId: resourceId }],
   interest: ({ resourceId }) => ['InterestPaymentDetail', { paymentId: resourceId }],
@@ -44,13 +50,17 @@ function ActivityIcon({ activity }) {
 function describeAmount({ type, direction, status, amount, currency }, formatAmount) {
   if (REVERSED_STATUSES.includes(status))
     return { text: formatAmount(amount, currency), color: 'textSecondary' };
-  if (type === 'vault') return { text: formatAmount(amount, currency), color: 'text' };
+  if (type === 'vault' || Number(amount) === 0)
+    return { text: formatAmount(amount, currency), color: 'text' };
   if (direction === 'out') return { text: formatAmount(`-${amount}`, currency), color: 'text' };
   const color = SETTLED_STATUSES.includes(status) ? 'positive' : 'textSecondary';
   return { text: formatAmount(amount, currency, { isSigned: true }), color };
 }
 
-function formatCounterAmount({ currency, counterAmount, counterCurrency, valueAud }, formatAmount) {
+function formatCounterAmount(activity, formatAmount, t) {
+  const { type, direction, currency, counterAmount, counterCurrency, valueAud } = activity;
+  if (type === 'chargeback' && counterAmount)
+    return t(`common.activity.debt.${direction}`, { amount: formatAmount(counterAmount, 'AUD') });
   if (counterAmount && counterCurrency !== currency)
     return formatAmount(counterAmount, counterCurrency);
   return currency === 'AUD' ? null : formatAmount(valueAud, 'AUD');
@@ -91,7 +101,7 @@ export function ActivityRow({ activity, isDateHidden }) {
       value={amount.text}
       valueColor={amount.color}
       valueCaption={
-        REVERSED_STATUSES.includes(status) ? null : formatCounterAmount(activity, formatBalance)
+        REVERSED_STATUSES.includes(status) ? null : formatCounterAmount(activity, formatBalance, t)
       }
       onPress={detailRoute && (() => navigation.navigate(...detailRoute))}
     />

@@ -21,6 +21,8 @@ const ICONS = {
   open_transfer: 'paper-plane-outline',
   pending_funding: 'card-outline',
   pending_refund: 'card-outline',
+  open_chargeback: 'arrow-undo-outline',
+  amount_owed: 'arrow-undo-outline',
 };
 
 /** Returns the route name and params of the screen that clears or tracks one blocker, if any. */
@@ -31,6 +33,8 @@ function findRoute({ type, action, currency, resourceId }) {
   if (type === 'open_transfer') return ['TransferDetail', { transferId: resourceId }];
   if (type === 'pending_funding') return ['FundingDetail', { fundingId: resourceId }];
   if (type === 'pending_refund') return ['CardRefundDetail', { refundId: resourceId }];
+  if (['open_chargeback', 'amount_owed'].includes(type))
+    return ['ChargebackDetail', { chargebackId: resourceId }];
   return null;
 }
 

@@ -16,6 +16,7 @@ import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { createFundingRequest } from '../../services/fundingsApi';
+import { useGetHomeQuery } from '../../services/homeApi';
 import { useOpenCheckout } from './useOpenCheckout';
 
 const PRESET_AMOUNTS_AUD = ['50', '100', '200', '500'];
@@ -26,13 +27,21 @@ function isWithinLimits(amountAud, { minimumAud, maximumAud }) {
   );
 }
 
+function getNewBalance({ balanceAud, amountAud, debt }) {
+  const netAud = new Big(balanceAud).plus(amountAud).minus(debt?.owedAud ?? 0);
+  return netAud.gt(0) ? netAud : '0';
+}
+
 export function FundingForm({ limits, balanceAud, initialAmountAud, returnTo }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmountInput } = useFormatters();
   const formatBalance = useBalanceFormatter();
   const openCheckout = useOpenCheckout();
-  const { submit, isSubmitting, errorMessage, disabledReason } = useMoneyAction();
+  const debt = useGetHomeQuery().currentData?.debt;
+  const { submit, isSubmitting, errorMessage, disabledReason } = useMoneyAction({
+    isFrozenAllowed: Boolean(debt),
+  });
   const { control } = useForm({
     defaultValues: { amountAud: formatAmountInput(initialAmountAud) },
   });
@@ -74,6 +83,7 @@ export function FundingForm({ limits, balanceAud, initialAmountAud, returnTo }) 
           hint={t('funding.form.balance', { balance: formatBalance(balanceAud, 'AUD') })}
         />
       </Card>
+      <Notice message={debt && t('funding.form.debt', debt)} />
       <View className="flex-row flex-wrap gap-2">
         {PRESET_AMOUNTS_AUD.map((presetAud) => (
           <Chip
@@ -89,7 +99,10 @@ export function FundingForm({ limits, balanceAud, initialAmountAud, returnTo }) 
         <DetailRow label={t('funding.fee')} value={t('funding.noFee')} />
         <DetailRow
           label={t('funding.form.newBalance')}
-          value={formatBalance(new Big(balanceAud).plus(isAmountValid ? amount.value : 0), 'AUD')}
+          value={formatBalance(
+            getNewBalance({ balanceAud, amountAud: isAmountValid ? amount.value : 0, debt }),
+            'AUD',
+          )}
         />
       </Card>
       <Notice tone="positive" icon="lock-closed-outline" message={t('funding.form.security')} />

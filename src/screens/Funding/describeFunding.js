@@ -14,7 +14,8 @@ const UNPAID_CAUSES = ['cancelled', 'expired'];
  *
  * @param {import('../../services/fundingsApi').Funding} funding
  */
-export function describeFunding(t, { status, stage, failureCause, failureReason, amountAud }) {
+export function describeFunding(t, funding) {
+  const { status, stage, failureCause, failureReason, amountAud, repaidAud } = funding;
   const detailKey = stage ? `funding.stages.${stage}` : `funding.causes.${failureCause}`;
   const getText = (name) => t([`${detailKey}.${name}`, `funding.${status}.${name}`], { amountAud });
 
@@ -22,7 +23,7 @@ export function describeFunding(t, { status, stage, failureCause, failureReason,
     tone: UNPAID_CAUSES.includes(failureCause) ? 'neutral' : STATUS_TONES[status],
     label: getText('label'),
     title: getText('title'),
-    message: getText('message'),
+    message: repaidAud ? t('funding.succeeded.repaid', { repaidAud }) : getText('message'),
     declineReason: failureCause === 'declined' ? describeDecline(t, failureReason) : null,
   };
 }

@@ -1,3 +1,4 @@
+import { ChargebackDetailScreen } from './ChargebackDetailScreen';
 import { FundingDetailScreen } from './FundingDetailScreen';
 import { FundingResultScreen } from './FundingResultScreen';
 import { FundWalletScreen } from './FundWalletScreen';
@@ -6,4 +7,9 @@ export const fundingRoutes = [
   { name: 'FundWallet', component: FundWalletScreen, path: 'fund' },
   { name: 'FundingResult', component: FundingResultScreen },
   { name: 'FundingDetail', component: FundingDetailScreen, path: 'fundings/:fundingId' },
+  {
+    name: 'ChargebackDetail',
+    component: ChargebackDetailScreen,
+    path: 'chargebacks/:chargebackId',
+  },
 ];

@@ -11,7 +11,7 @@ const VERIFICATION_NOTICES = {
 };
 
 /** Links to whatever the account's role or status calls for. */
-export function AccountNotices() {
+export function AccountNotices({ debt }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role, kycStatus, isFrozen } = useCurrentUser();
@@ -24,6 +24,16 @@ export function AccountNotices() {
           title={t('home.operator.title')}
           subtitle={t('home.operator.message')}
           onPress={() => navigation.navigate('OperatorConsole')}
+        />
+      ) : null}
+      {debt ? (
+        <Notice
+          icon="card-outline"
+          title={t('home.debt.title')}
+          message={t('home.debt.message')}
+          onPress={() =>
+            navigation.navigate('ChargebackDetail', { chargebackId: debt.chargebackId })
+          }
         />
       ) : null}
       {isFrozen ? (

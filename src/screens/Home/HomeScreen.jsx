@@ -59,7 +59,7 @@ function HomeContent({ query }) {
         <>
           <BalanceCard home={home} />
           <Shortcuts />
-          <AccountNotices />
+          <AccountNotices debt={home.debt} />
           <RecentRecipients recipients={home.recentRecipients} />
           <RecentActivity activities={home.recentActivity} />
         </>

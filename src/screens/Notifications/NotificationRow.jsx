@@ -13,6 +13,8 @@ const ICONS = {
   cash_ready: { icon: 'cash-outline', tone: 'positive' },
   funding_credited: { icon: 'card-outline', tone: 'positive' },
   funding_failed: { icon: 'card-outline', tone: 'negative' },
+  chargeback_opened: { icon: 'arrow-undo-outline', tone: 'negative' },
+  chargeback_reversed: { icon: 'arrow-redo-outline', tone: 'positive' },
   card_refund_failed: { icon: 'card-outline', tone: 'negative' },
   kyc_approved: { icon: 'shield-checkmark-outline', tone: 'positive' },
   kyc_rejected: { icon: 'alert-circle-outline', tone: 'negative' },

@@ -218,3 +218,23 @@ describe('the detail', () => {
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 });
+
+it('lets a frozen customer repay a chargeback from Home', async () => {
+  const user = { isFrozen: true };
+  const app = createTestApp({ user });
+  const debt = { owedAud: '150.00', chargebackId: 'chargeback-1' };
+  const home = buildHome({ debt });
+  app.api.onGet('/home').reply(200, { ...home, user: { ...home.user, ...user } });
+  app.api
+    .onGet('/chargebacks/chargeback-1')
+    .reply(200, { ...PENDING_FUNDING, ...debt, status: 'open' });
+  app.api.onPost('/fundings').reply(201, PENDING_FUNDING);
+  setFunding(app);
+  await app.open('Home');
+
+  await pressButton(/amount to repay/);
+  await pressButton('Repay by card');
+  await pressButton('Pay by card');
+
+  expect(app.listRequests('post', '/fundings')).toMatchObject([{ body: { amountAud: '150' } }]);
+});

@@ -37,6 +37,16 @@ async function createCardRefund(user, { context, gateways, runJobs }) {
   return (await listRefunds(context, user.id))[0];
 }
 
+async function createReversedChargeback(user, { gateways, runJobs }) {
+  const { processorRef } = await createFunding(user, '10');
+  gateways.funding.approvePayment(processorRef);
+  for (const status of ['open', 'won']) {
+    gateways.funding.disputePayment(processorRef, status);
+    await runJobs();
+  }
+  return { id: (await user.get('/activity?type=chargeback')).body.items[0].resourceId };
+}
+
 async function createQuotedOtcRequest(user, server) {
   return quoteOtcRequest(await server.createOperator(), await createOtcRequest(user));
 }
@@ -51,6 +61,7 @@ export const resourceCases = [
   { name: 'DELETE /recipients/{id}', buildInput: withRecipient() },
   { name: 'GET /fundings/{id}', buildInput: withResource((user) => createFunding(user)) },
   { name: 'POST /fundings/{id}/cancel', buildInput: withResource((user) => createFunding(user)) },
+  { name: 'GET /chargebacks/{id}', buildInput: withResource(createReversedChargeback) },
   { name: 'GET /card-refunds/{id}', buildInput: withResource(createCardRefund) },
   {
     name: 'GET /transfers/{id}',

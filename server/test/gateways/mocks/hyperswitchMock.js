@@ -8,6 +8,7 @@ const CANCELLABLE_STATUSES = ['requires_payment_method', 'requires_customer_acti
 export async function startHyperswitchMock() {
   const payments = new Map();
   const refunds = new Map();
+  const disputes = new Map();
   let refundStatus = 'succeeded';
   let refundRefusal;
 
@@ -63,6 +64,26 @@ export async function startHyperswitchMock() {
     return sendResource(response, refund);
   }
 
+  function listDisputes({ query: { limit = 10, offset = 0 } }, response) {
+    const newestDisputes = [...disputes.values()].reverse();
+    response.json(newestDisputes.slice(Number(offset), Number(offset) + Number(limit)));
+  }
+
+  /** Creates or replaces the dispute of a payment. */
+  function setDispute(paymentId, fields) {
+    disputes.set(paymentId, {
+      dispute_id: `dp_${paymentId}`,
+      payment_id: paymentId,
+      amount: String(payments.get(paymentId)?.amount ?? 1000),
+      currency: 'AUD',
+      dispute_stage: 'dispute',
+      dispute_status: 'dispute_opened',
+      connector_reason: 'fraudulent',
+      created_at: new Date().toISOString(),
+      ...fields,
+    });
+  }
+
   function completePayment(paymentId, changes) {
     Object.assign(payments.get(paymentId), changes);
   }
@@ -78,6 +99,7 @@ export async function startHyperswitchMock() {
   router.post('/payments/:id/cancel', cancelPayment);
   router.post('/refunds', createRefund);
   router.get('/refunds/:id', getRefund);
+  router.get('/disputes/list', listDisputes);
   const server = await startMockServer(router);
 
   return {
@@ -86,6 +108,7 @@ export async function startHyperswitchMock() {
     listPayments: () => [...payments.values()],
     listRefunds: () => [...refunds.values()],
     completePayment,
+    setDispute,
     approvePayment(paymentId) {
       const { amount } = payments.get(paymentId);
       completePayment(paymentId, { status: 'succeeded', amount_received: amount });

@@ -3,6 +3,7 @@ import { ListDetails } from '../Sanctions/ListDetails';
 import { MatchDetails } from '../Sanctions/MatchDetails';
 import { PayoutCaseDetails } from '../Transfers/PayoutCaseDetails';
 import { CardCaseDetails } from './CardCaseDetails';
+import { ChargebackCaseDetails } from './ChargebackCaseDetails';
 
 const PAYOUT_CASE = { Details: PayoutCaseDetails, destructiveOutcomes: ['refunded'] };
 const CARD_CASE = {
@@ -47,6 +48,7 @@ const CASE_TYPES = {
   },
   sanctions_list: { icon: 'cloud-offline-outline', Details: ListDetails },
   frozen_assets: { icon: 'lock-closed-outline', Details: MatchDetails },
+  chargeback: { Details: ChargebackCaseDetails, icon: 'arrow-undo-outline' },
   otc_request: { icon: 'briefcase-outline', getRoute: () => ['OperatorOtcQueue'] },
 };
 

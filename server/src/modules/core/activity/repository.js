@@ -53,12 +53,14 @@ export function selectReceivedTransferActivities(context, { userId, beforeSequen
   );
 }
 
+/** A chargeback is omitted: it has several events, and none needs to have its whole amount. */
 export function selectResourceActivities(context, { userId, resourceIds }) {
   return queryRows(
     context,
     sql`SELECT activity.* FROM unnest(${resourceIds}::uuid[]) AS resources (id), LATERAL (
           SELECT ${EVENT_COLUMNS} FROM activities
-          WHERE resource_id = resources.id AND user_id = ${userId} LIMIT 1) AS activity`,
+          WHERE resource_id = resources.id AND user_id = ${userId}
+            AND type NOT IN ('chargeback', 'repayment') LIMIT 1) AS activity`,
   );
 }
 

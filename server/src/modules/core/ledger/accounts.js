@@ -4,6 +4,8 @@ export const PLATFORM_ACCOUNTS = {
   funding: { userId: null, name: 'funding' },
   /** AUD paid to recipients through the payout provider. */
   payout: { userId: null, name: 'payout' },
+  /** The negative of what customers owe. */
+  receivable: { userId: null, name: 'receivable' },
   fees: { userId: null, name: 'fees' },
   /** The counterparty of every trade. */
   exchange: { userId: null, name: 'exchange' },

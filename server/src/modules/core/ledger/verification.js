@@ -34,11 +34,19 @@ const LOCKED_BALANCES_THAT_DIFFER_FROM_HOLDS = sql`
   ) AS held USING (user_id, currency)
   WHERE account = 'locked' AND coalesce(held.amount, 0) <> balances.amount`;
 
+const DEBTS_THAT_DIFFER_FROM_ENTRIES = sql`
+  SELECT expected, actual
+  FROM (SELECT coalesce(-sum(amount), 0) AS expected FROM ledger_entries
+        WHERE user_id IS NULL AND account = 'receivable') AS entries,
+       (SELECT coalesce(sum(amount), 0) AS actual FROM debts) AS owed
+  WHERE expected <> actual`;
+
 const CHECKS = {
   posting_sum: UNBALANCED_POSTINGS,
   balance: BALANCES_THAT_DIFFER_FROM_ENTRIES,
   platform_total: PLATFORM_TOTALS_THAT_DIFFER_FROM_ENTRIES,
   locked_funds: LOCKED_BALANCES_THAT_DIFFER_FROM_HOLDS,
+  debt_total: DEBTS_THAT_DIFFER_FROM_ENTRIES,
 };
 
 /** Returns `{ check, expected, actual }` and the identifying columns of every broken invariant. */

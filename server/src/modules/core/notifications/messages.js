@@ -27,6 +27,17 @@ const MESSAGES = {
     en: { title: "Top-up didn't go through", body: 'See what happened to your card payment.' },
     fr: { title: 'Échec de la recharge', body: 'Votre paiement par carte n’a pas abouti.' },
   },
+  chargeback_opened: {
+    en: {
+      title: 'Card payment disputed',
+      body: 'Your bank took back a top-up. See what to do next.',
+    },
+    fr: { title: 'Paiement contesté', body: 'Votre banque a repris une recharge. Voyez la suite.' },
+  },
+  chargeback_reversed: {
+    en: { title: 'Dispute ended', body: 'The disputed top-up counts again.' },
+    fr: { title: 'Contestation terminée', body: 'La recharge contestée est rétablie.' },
+  },
   card_refund_failed: {
     en: { title: 'Card refund declined', body: 'The money is back in your wallet.' },
     fr: { title: 'Remboursement refusé', body: 'L’argent est revenu dans votre portefeuille.' },

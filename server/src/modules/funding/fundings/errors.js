@@ -14,6 +14,11 @@ export const createFundingError = defineErrors({
     status: 422,
     message: 'Too many card payments were declined. Try again in {hourCount} hours.',
   },
+  repayment_too_large: {
+    status: 422,
+    field: 'amountAud',
+    message: 'While your account is frozen, you can add only the AUD {owedAud} that you owe.',
+  },
   funding_not_cancellable: {
     status: 409,
     message: "This payment has reached your bank, so it can't be cancelled.",

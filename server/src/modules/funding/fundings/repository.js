@@ -2,7 +2,7 @@ import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 
 const COLUMNS = sql`id, sequence, user_id, reference, amount_aud, status, stage, return_url,
   processor_ref, checkout_url, processor_response, failure_cause, failure_reason,
-  is_resolved_by_staff, created_at, updated_at`;
+  is_resolved_by_staff, repaid_aud, created_at, updated_at`;
 
 /** Returns undefined if `reference` is in use. */
 export function insertFunding(context, { userId, reference, amountAud, returnUrl }) {
@@ -98,5 +98,12 @@ export function updateFundingStatus(context, { fundingId, status, failureCause, 
         SET status = ${status}, failure_cause = ${failureCause}, failure_reason = ${failureReason},
             updated_at = ${context.clock.now()}
         WHERE id = ${fundingId}`,
+  );
+}
+
+export function updateRepaidAmount(context, { fundingId, repaidAud }) {
+  return executeStatement(
+    context,
+    sql`UPDATE fundings SET repaid_aud = ${repaidAud} WHERE id = ${fundingId}`,
   );
 }

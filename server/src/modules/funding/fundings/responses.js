@@ -7,6 +7,7 @@ export function formatFunding(funding) {
     userId: funding.userId,
     reference: funding.reference,
     amountAud: formatAmount(funding.amountAud, 'AUD'),
+    repaidAud: funding.repaidAud && formatAmount(funding.repaidAud, 'AUD'),
     processorRef: funding.processorRef,
     status: funding.status,
     stage: isPending ? funding.stage : null,

@@ -2,10 +2,12 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { subHours } from 'date-fns/subHours';
 import { createCommonError } from '../../../errors.js';
 import { enqueueJob } from '../../../jobs/queue.js';
-import { Big } from '../../../utils/amounts.js';
+import { Big, formatAmount } from '../../../utils/amounts.js';
 import { insertWithUniqueReference } from '../../../utils/references.js';
 import { recordActivities } from '../../core/activity/service.js';
+import { findDebt } from '../../core/ledger/debts.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
+import { createUserError } from '../../identity/users/errors.js';
 import { cancelUnpaidPayment, openCheckout } from './checkout.js';
 import { createFundingError } from './errors.js';
 import { ADVANCE_FUNDING_JOB, CHECK_FUNDING_JOB } from './jobNames.js';
@@ -29,18 +31,19 @@ import { failFunding, withPendingFunding } from './settlement.js';
 
 export {
   selectFunding as findFunding,
+  selectFundingByProcessorRef as findFundingByProcessorRef,
   selectFundingReferences as listFundingReferences,
   selectFundings as listFundings,
 } from './repository.js';
 
 /** Commits the funding before the processor is called, so that no payment can lack its record. */
 export async function startFunding(context, attempt, { amountAud, returnUrl }) {
-  const funding = await runMoneyAction(
-    context,
-    { ...attempt, isKycRequired: false },
-    (transaction, user) =>
-      createFunding(transaction, { userId: user.id, amountAud: new Big(amountAud), returnUrl }),
-  );
+  const options = { ...attempt, isKycRequired: false, isFrozenAllowed: true };
+  const funding = await runMoneyAction(context, options, async (transaction, user) => {
+    const fields = { userId: user.id, amountAud: new Big(amountAud), returnUrl };
+    if (user.isFrozen) await assertRepayment(transaction, fields);
+    return createFunding(transaction, fields);
+  });
   return { ...funding, ...(await openCheckout(context, funding.id)) };
 }
 
@@ -114,6 +117,15 @@ async function loadOwnFunding(context, { userId, fundingId }) {
   const funding = await selectFunding(context, fundingId);
   if (funding?.userId !== userId) throw createCommonError('not_found');
   return funding;
+}
+
+/** A frozen account can pay in only what it owes, or the minimum if that is more. */
+async function assertRepayment(context, { userId, amountAud }) {
+  const debt = await findDebt(context, userId);
+  if (!debt) throw createUserError('account_frozen');
+  if (amountAud.gt(debt.amount) && amountAud.gt(MINIMUM_FUNDING_AUD)) {
+    throw createFundingError('repayment_too_large', { owedAud: formatAmount(debt.amount, 'AUD') });
+  }
 }
 
 function assertAmountInRange(amountAud) {

@@ -7,9 +7,10 @@ import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accoun
 import { postToLedger } from '../../core/ledger/postings.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { withUserLock } from '../../identity/users/service.js';
+import { collectDebt } from '../repayments/service.js';
 import { RECHECK_FUNDING_JOB } from './jobNames.js';
 import { fundingLifecycle } from './lifecycle.js';
-import { selectFunding, updateFundingStatus } from './repository.js';
+import { selectFunding, updateFundingStatus, updateRepaidAmount } from './repository.js';
 
 const WAITING_CASE_TYPES = ['unanswered_funding', 'mismatched_funding', 'late_funding'];
 
@@ -32,6 +33,9 @@ export async function creditFunding(transaction, funding) {
     amount: amountAud,
   };
   await postToLedger(transaction, [{ type: 'funding', referenceId: id, movements: [movement] }]);
+
+  const repaidAud = await collectDebt(transaction, userId);
+  if (repaidAud) await updateRepaidAmount(transaction, { fundingId: id, repaidAud });
 
   const isLate = status === 'failed' || ['unconfirmed', 'under_review'].includes(stage);
   const details = {

@@ -1,8 +1,9 @@
 import { createCommonError } from '../../../errors.js';
 import { enqueueJob } from '../../../jobs/queue.js';
-import { ZERO } from '../../../utils/amounts.js';
+import { getSmallerAmount, ZERO } from '../../../utils/amounts.js';
 import { recordActivities } from '../../core/activity/service.js';
 import { createHold } from '../../core/ledger/holds.js';
+import { listActiveChargebacks } from '../chargebacks/service.js';
 import { findFunding, listFundings } from '../fundings/service.js';
 import { hasUnresolvedMatch } from '../../identity/sanctions/service.js';
 import { createRefundError } from './errors.js';
@@ -19,14 +20,15 @@ export async function getRefund(context, { userId, refundId }) {
   return formatRefund(refund, await findFunding(context, refund.fundingId));
 }
 
-/** Returns the user's credited fundings without a pending or completed refund, newest first. */
+/** Returns the user's credited fundings that are neither refunded nor charged back, newest first. */
 export async function listRefundableFundings(context, userId) {
   const fundings = await listFundings(context, { userId, status: 'succeeded' });
-  const refunds = await selectRefunds(context, userId);
-  const refundedIds = refunds
-    .filter(({ status }) => status !== 'failed')
-    .map(({ fundingId }) => fundingId);
-  return fundings.filter(({ id }) => !refundedIds.includes(id)).reverse();
+  const refunds = (await selectRefunds(context, userId)).filter(
+    ({ status }) => status !== 'failed',
+  );
+  const chargebacks = await listActiveChargebacks(context, userId);
+  const returnedIds = [...refunds, ...chargebacks].map(({ fundingId }) => fundingId);
+  return fundings.filter(({ id }) => !returnedIds.includes(id)).reverse();
 }
 
 /** Whether the refund of a funding has failed, and has not been repeated since. */
@@ -48,7 +50,7 @@ export async function refundToCards(transaction, { userId, amountAud }) {
   let remainingAud = amountAud;
   for (const funding of fundings) {
     if (remainingAud.eq(ZERO)) return;
-    const refundAud = funding.amountAud.lt(remainingAud) ? funding.amountAud : remainingAud;
+    const refundAud = getSmallerAmount(funding.amountAud, remainingAud);
     await openRefund(transaction, { userId, fundingId: funding.id, amountAud: refundAud });
     remainingAud = remainingAud.minus(refundAud);
   }

@@ -11,15 +11,16 @@ import { withUserLock, withUserLocks } from '../users/service.js';
  * @param {string} attempt.userId
  * @param {string} [attempt.key] The idempotency key. A job omits it if its own row makes it run once.
  * @param {string} [attempt.counterpartyId] Another user whose balance the action changes.
+ * @param {boolean} [attempt.isFrozenAllowed] See `assertCanMoveMoney`.
  * @param {boolean} [attempt.isKycRequired] See `assertCanMoveMoney`.
  * @param {boolean} [attempt.isCustomerOnly] See `assertCanMoveMoney`.
  */
 export function runMoneyAction(context, attempt, action) {
-  const { userId, counterpartyId, isKycRequired, isCustomerOnly } = attempt;
+  const { userId, counterpartyId } = attempt;
 
   return withUserLocks(context, [userId, counterpartyId], (transaction, [user]) =>
     runOncePerKey(transaction, attempt, () => {
-      assertCanMoveMoney(user, { isKycRequired, isCustomerOnly });
+      assertCanMoveMoney(user, attempt);
       return action(transaction, user);
     }),
   );

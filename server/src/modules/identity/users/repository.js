@@ -73,10 +73,19 @@ export function updatePasswordHash(context, { userId, passwordHash }) {
   );
 }
 
-export function updateFrozenState(context, { userId, isFrozen }) {
+/** A freeze with a `cause` can be lifted by `liftFreeze`, unless one without a cause replaces it. */
+export function updateFrozenState(context, { userId, isFrozen, cause }) {
   return executeStatement(
     context,
-    sql`UPDATE users SET is_frozen = ${isFrozen} WHERE id = ${userId}`,
+    sql`UPDATE users SET is_frozen = ${isFrozen}, freeze_cause = ${cause} WHERE id = ${userId}`,
+  );
+}
+
+export function liftFreeze(context, { userId, cause }) {
+  return executeStatement(
+    context,
+    sql`UPDATE users SET is_frozen = false, freeze_cause = NULL
+        WHERE id = ${userId} AND freeze_cause = ${cause}`,
   );
 }
 

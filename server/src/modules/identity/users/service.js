@@ -14,6 +14,7 @@ import { formatUser } from './responses.js';
 
 export {
   selectNamedUsers as listNamedUsers,
+  liftFreeze,
   selectOpenUserByEmail as findOpenUserByEmail,
   selectUser as findUser,
   selectUserByIdentifier as findUserByIdentifier,

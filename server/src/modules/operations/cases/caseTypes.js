@@ -1,3 +1,4 @@
+import { chargebackCaseTypes } from '../../funding/chargebacks/caseTypes.js';
 import { fundingCaseTypes } from '../../funding/fundings/caseTypes.js';
 import { refundCaseTypes } from '../../funding/refunds/caseTypes.js';
 import { kycCaseTypes } from '../../identity/kyc/caseTypes.js';
@@ -15,6 +16,7 @@ export const CASE_TYPES = {
   ...currencyRateCaseTypes,
   ...otcCaseTypes,
   ...sanctionsCaseTypes,
+  ...chargebackCaseTypes,
 };
 
 export const QUEUE_NAMES = [...new Set(Object.values(CASE_TYPES).map(({ queue }) => queue))];

@@ -1,6 +1,8 @@
 import { ZERO } from '../../../utils/amounts.js';
 import { ASSETS } from '../../../utils/currencies.js';
 import { findBalance, listBalances } from '../../core/ledger/balances.js';
+import { findDebt } from '../../core/ledger/debts.js';
+import { listActiveChargebacks } from '../../funding/chargebacks/service.js';
 import { listFundings } from '../../funding/fundings/service.js';
 import {
   hasDeclinedRefund,
@@ -24,6 +26,7 @@ export async function listBlockers(context, user) {
   const balances = await listBalances(context, user.id);
 
   const blockers = [
+    ...(await listDebtBlockers(context, user.id)),
     ...(user.isFrozen ? [{ type: 'frozen_account', action: 'contact_support' }] : []),
     ...(await listOrderBlockers(context, user.id)),
     ...(await listOtcBlockers(context, user.id)),
@@ -48,6 +51,13 @@ async function listOrderBlockers(context, userId) {
     resourceId: orderId,
     ...funds,
   }));
+}
+
+async function listDebtBlockers(context, userId) {
+  const debt = await findDebt(context, userId);
+  if (!debt) return [];
+  const { amount, referenceId: resourceId } = debt;
+  return [{ type: 'amount_owed', action: 'repay', currency: 'AUD', amount, resourceId }];
 }
 
 async function listOtcBlockers(context, userId) {
@@ -81,6 +91,9 @@ async function listPaymentBlockers(context, userId) {
   const transfers = await listOpenTransfers(context, userId);
   const fundings = await listFundings(context, { userId, status: 'pending' });
   const refunds = (await listRefunds(context, userId)).filter(({ status }) => status === 'pending');
+  const chargebacks = (await listActiveChargebacks(context, userId)).filter(
+    ({ status }) => status === 'open',
+  );
   const createBlocker = (type, resourceId, amount) => ({
     type,
     action: 'wait',
@@ -93,6 +106,7 @@ async function listPaymentBlockers(context, userId) {
     ...transfers.map(({ id, sendAud }) => createBlocker('open_transfer', id, sendAud)),
     ...fundings.map(({ id, amountAud }) => createBlocker('pending_funding', id, amountAud)),
     ...refunds.map(({ id, amountAud }) => createBlocker('pending_refund', id, amountAud)),
+    ...chargebacks.map(({ id, amountAud }) => createBlocker('open_chargeback', id, amountAud)),
   ];
 }
 

@@ -10,6 +10,8 @@ const BLOCKER_DESCRIPTIONS = {
   open_transfer: () => 'an open transfer',
   pending_funding: () => 'a pending top-up',
   pending_refund: () => 'a pending card refund',
+  open_chargeback: () => 'a disputed card payment',
+  amount_owed: () => 'the amount that you owe',
   aud_balance: () => 'your AUD balance',
 };
 

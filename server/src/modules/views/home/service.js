@@ -2,6 +2,7 @@ import { formatAmount, sumAmounts, ZERO } from '../../../utils/amounts.js';
 import { listActivity } from '../../core/activity/service.js';
 import { findBalance, listBalances } from '../../core/ledger/balances.js';
 import { countUnreadNotifications } from '../../core/notifications/service.js';
+import { describeDebt } from '../../funding/chargebacks/service.js';
 import { formatUser } from '../../identity/users/responses.js';
 import { formatRecipient } from '../../sending/recipients/responses.js';
 import { listRecentRecipients } from '../../sending/recipients/service.js';
@@ -14,13 +15,14 @@ const RECENT_ACTIVITY_COUNT = 5;
 
 export async function getHome(context, user) {
   const userId = user.id;
-  const [balances, pricesAud, recipients, activityPage, unreadNotificationCount] =
+  const [balances, pricesAud, recipients, activityPage, unreadNotificationCount, debt] =
     await Promise.all([
       listBalances(context, userId),
       getPricesAud(context),
       listRecentRecipients(context, { userId, rowLimit: RECENT_RECIPIENT_COUNT }),
       listActivity(context, { userId, limit: RECENT_ACTIVITY_COUNT }),
       countUnreadNotifications(context, userId),
+      describeDebt(context, userId),
     ]);
 
   const orderFunds = balances.some(isLocked) ? await listOrderFunds(context, userId) : [];
@@ -35,6 +37,7 @@ export async function getHome(context, user) {
     recentRecipients: recipients.map(formatRecipient),
     recentActivity: activityPage.items,
     unreadNotificationCount,
+    debt,
   };
 }
 

@@ -27,6 +27,11 @@ export const TYPE_LABELS = {
     in: { en: 'Card top-up', fr: 'Recharge par carte' },
     out: { en: 'Card refund', fr: 'Remboursement sur carte' },
   },
+  chargeback: {
+    in: { en: 'Chargeback cancelled', fr: 'Contestation annulée' },
+    out: { en: 'Card chargeback', fr: 'Paiement contesté' },
+  },
+  repayment: { out: { en: 'Chargeback repayment', fr: 'Règlement du montant dû' } },
   trade: { in: { en: 'Buy', fr: 'Achat' }, out: { en: 'Sell', fr: 'Vente' } },
   vault: {
     in: { en: 'Vault deposit', fr: 'Dépôt au coffre' },

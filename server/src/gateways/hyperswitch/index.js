@@ -1,26 +1,14 @@
 import { createHash } from 'node:crypto';
-import { Big } from '../utils/amounts.js';
-import { createJsonRequester, createResponseError, joinUrl } from './http.js';
+import { Big } from '../../utils/amounts.js';
+import { createJsonRequester, createResponseError, joinUrl } from '../http.js';
+import { CURRENCY, isChargeback, toDispute, toPaymentResult, toRefundResult } from './results.js';
 
-const CURRENCY = 'AUD';
 const ID_LENGTH = 30;
 const DUPLICATE_ID_CODE = 'HE_01';
 const NOT_CANCELLABLE_CODE = 'IR_16';
 // The payment is too old, has too many refunds, is smaller than the refund, or is not refundable.
 const REFUND_REFUSAL_CODES = ['IR_05', 'IR_12', 'IR_13', 'IR_14'];
-const FINAL_REFUND_STATUSES = ['succeeded', 'failed'];
-
-/** Every other status of a payment is `processing`. */
-const PAYMENT_STATUSES = {
-  requires_payment_method: 'unpaid',
-  requires_confirmation: 'unpaid',
-  succeeded: 'succeeded',
-  partially_captured: 'mismatched',
-  failed: 'declined',
-  cancelled: 'cancelled',
-  cancelled_post_capture: 'cancelled',
-  expired: 'cancelled',
-};
+const DISPUTE_PAGE_SIZE = 100;
 
 /** FundingGateway over the Hyperswitch v1 API. */
 export function createHyperswitchGateway({ baseUrl, apiKey, profileId, timeoutMs }) {
@@ -45,12 +33,21 @@ export function createHyperswitchGateway({ baseUrl, apiKey, profileId, timeoutMs
     return { processorRef, checkoutUrl };
   }
 
+  async function getDisputePage(offset) {
+    const response = await sendRequest(
+      'GET',
+      `/disputes/list?limit=${DISPUTE_PAGE_SIZE}&offset=${offset}`,
+    );
+    if (Array.isArray(response.body)) return response.body;
+    throw createResponseError(response, `error code ${response.body.error?.code}`);
+  }
+
   async function findRefund({ refundId }) {
     const response = await sendRequest(
       'GET',
       `/refunds/${deriveId('ref', refundId)}?force_sync=true`,
     );
-    return response.status === 404 ? null : toRefundResult(response);
+    return response.status === 404 ? null : toRefundResult(readResource(response));
   }
 
   return {
@@ -94,18 +91,29 @@ export function createHyperswitchGateway({ baseUrl, apiKey, profileId, timeoutMs
         payment_id: processorRef,
         amount: toCents(amountAud),
       });
-      if (![400, 422].includes(created.status)) return toRefundResult(created);
+      if (![400, 422].includes(created.status)) return toRefundResult(readResource(created));
 
       // A concurrent call with the same refundId may have caused the refusal.
       const concurrent = await findRefund({ refundId });
       if (concurrent) return concurrent;
 
       const { code, message } = created.body.error ?? {};
-      if (!REFUND_REFUSAL_CODES.includes(code)) return toRefundResult(created);
+      if (!REFUND_REFUSAL_CODES.includes(code)) return toRefundResult(readResource(created));
       return { status: 'failed', summary: `${code}: ${message}` };
     },
 
     findRefund,
+
+    // Hyperswitch lists the newest first.
+    async listDisputes({ since }) {
+      const disputes = [];
+      for (let offset = 0; ; offset += DISPUTE_PAGE_SIZE) {
+        const page = await getDisputePage(offset);
+        const recentDisputes = page.filter((dispute) => new Date(dispute.created_at) >= since);
+        disputes.push(...recentDisputes.filter(isChargeback).map(toDispute));
+        if (recentDisputes.length < DISPUTE_PAGE_SIZE) return disputes;
+      }
+    },
   };
 }
 
@@ -118,10 +126,6 @@ function toCents(amountAud) {
   return new Big(amountAud).times('100').toNumber();
 }
 
-function formatCents(cents) {
-  return new Big(String(cents)).div('100').toFixed(2);
-}
-
 function hasErrorCode(response, code) {
   return response.status === 400 && response.body.error?.code === code;
 }
@@ -131,37 +135,4 @@ function readResource(response) {
   if (status !== 200) throw createResponseError(response, `error code ${body.error?.code}`);
   if (typeof body.status !== 'string') throw createResponseError(response, 'status is missing');
   return body;
-}
-
-function toPaymentResult(payment, amountAud) {
-  const status = PAYMENT_STATUSES[payment.status] ?? 'processing';
-  if (status === 'succeeded' || status === 'mismatched') return toPaidResult(payment, amountAud);
-
-  const errorMessage = payment.error_message ?? payment.unified_message ?? null;
-  return {
-    status,
-    receivedAud: null,
-    failureReason: status === 'declined' ? errorMessage : null,
-    summary: [payment.status, errorMessage].filter(Boolean).join(': '),
-  };
-}
-
-function toPaidResult(payment, amountAud) {
-  const receivedAmount = formatCents(payment.amount_received ?? payment.amount);
-  const receivedAud = payment.currency === CURRENCY ? receivedAmount : null;
-  const isExactAmount = receivedAud !== null && new Big(receivedAud).eq(amountAud);
-  return {
-    status: payment.status === 'succeeded' && isExactAmount ? 'succeeded' : 'mismatched',
-    receivedAud,
-    failureReason: null,
-    summary: `${payment.status}: ${payment.currency} ${receivedAmount}`,
-  };
-}
-
-function toRefundResult(response) {
-  const { status, error_message: errorMessage } = readResource(response);
-  return {
-    status: FINAL_REFUND_STATUSES.includes(status) ? status : 'pending',
-    summary: [status, errorMessage].filter(Boolean).join(': '),
-  };
 }

@@ -1,0 +1,142 @@
+import { subYears } from 'date-fns/subYears';
+import { Big, formatAmount, getSmallerAmount } from '../../../utils/amounts.js';
+import { recordActivities } from '../../core/activity/service.js';
+import { closeCases, openCase } from '../../core/cases/service.js';
+import { PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
+import { chargeUser, reverseCharge } from '../../core/ledger/debts.js';
+import { recordNotifications } from '../../core/notifications/service.js';
+import { liftFreeze, setFrozenState, withUserLock } from '../../identity/users/service.js';
+import { findFundingByProcessorRef } from '../fundings/service.js';
+import { chargebackLifecycle } from './lifecycle.js';
+import {
+  insertChargeback,
+  selectActiveChargebacks,
+  selectChargebacksByDispute,
+  updateChargebackStatus,
+} from './repository.js';
+
+const FREEZE_CAUSE = 'chargeback';
+
+/** Applies the changes to the past year's disputes. The work does not depend on the number of fundings. */
+export async function readDisputes(context) {
+  const since = subYears(context.clock.now(), 1);
+  const disputes = await context.gateways.funding.listDisputes({ since });
+  const chargebacks = await selectChargebacksByDispute(
+    context,
+    disputes.map(({ disputeRef }) => disputeRef),
+  );
+  const chargebacksByRef = new Map(
+    chargebacks.map((chargeback) => [chargeback.disputeRef, chargeback]),
+  );
+
+  for (const dispute of disputes) {
+    if (hasChanged(dispute, chargebacksByRef.get(dispute.disputeRef)))
+      await applyDispute(context, dispute);
+  }
+}
+
+/** A dispute that was won before it was first read has moved no money. */
+function hasChanged({ status }, chargeback) {
+  return chargeback
+    ? chargebackLifecycle.canTransition(chargeback.status, status)
+    : status !== 'won';
+}
+
+async function applyDispute(context, dispute) {
+  const funding = await findFundingByProcessorRef(context, dispute.processorRef);
+  // The wallet has nothing to give back. If the funding is credited later, the next read applies it.
+  if (funding?.status !== 'succeeded') return;
+
+  await withUserLock(context, funding.userId, async (transaction, user) => {
+    const [chargeback] = await selectChargebacksByDispute(transaction, [dispute.disputeRef]);
+    if (!hasChanged(dispute, chargeback)) return;
+
+    if (chargeback) await endDispute(transaction, { user, chargeback, status: dispute.status });
+    else await createChargeback(transaction, { user, funding, dispute });
+  });
+}
+
+async function createChargeback(transaction, { user, funding, dispute }) {
+  const userId = user.id;
+  const amountAud = getSmallerAmount(
+    new Big(dispute.amountAud ?? funding.amountAud),
+    funding.amountAud,
+  );
+  const chargeback = await insertChargeback(transaction, {
+    ...dispute,
+    userId,
+    fundingId: funding.id,
+    amountAud,
+  });
+
+  const amount = await chargeUser(transaction, {
+    type: 'chargeback',
+    referenceId: chargeback.id,
+    userId,
+    to: PLATFORM_ACCOUNTS.funding,
+    amount: amountAud,
+  });
+  await informCustomer(transaction, chargeback, {
+    direction: 'out',
+    amount,
+    type: 'chargeback_opened',
+  });
+  if (!user.isFrozen)
+    await setFrozenState(transaction, { userId, isFrozen: true, cause: FREEZE_CAUSE });
+  await openChargebackCase(transaction, chargeback);
+}
+
+async function endDispute(transaction, { user, chargeback, status }) {
+  const { id, userId, amountAud } = chargeback;
+  await updateChargebackStatus(transaction, { chargebackId: id, status });
+  if (status !== 'won') return;
+
+  const amount = await reverseCharge(transaction, {
+    type: 'chargeback_reversal',
+    referenceId: id,
+    userId,
+    from: PLATFORM_ACCOUNTS.funding,
+    amount: amountAud,
+  });
+  await informCustomer(transaction, chargeback, {
+    direction: 'in',
+    amount,
+    type: 'chargeback_reversed',
+  });
+
+  const otherChargebacks = await selectActiveChargebacks(transaction, userId);
+  if (otherChargebacks.length === 0) await liftFreeze(transaction, { userId, cause: FREEZE_CAUSE });
+
+  // Only staff can pass money on from a closed account.
+  if (user.closedAt) await openChargebackCase(transaction, chargeback);
+  else await closeCases(transaction, { types: ['chargeback'], subjectId: id, outcome: 'won' });
+}
+
+/** `amount` is the change to the wallet. The activity's counter amount is the change to the debt. */
+async function informCustomer(
+  transaction,
+  { id: resourceId, userId, amountAud },
+  { direction, amount, type },
+) {
+  await recordActivities(transaction, [
+    {
+      userId,
+      type: 'chargeback',
+      direction,
+      resourceId,
+      amount,
+      currency: 'AUD',
+      valueAud: amount,
+      ...(amount.lt(amountAud) && {
+        counterAmount: amountAud.minus(amount),
+        counterCurrency: 'AUD',
+      }),
+    },
+  ]);
+  await recordNotifications(transaction, [{ userId, type, resourceId }]);
+}
+
+function openChargebackCase(transaction, { id, userId, amountAud }) {
+  const details = { amountAud: formatAmount(amountAud, 'AUD') };
+  return openCase(transaction, { type: 'chargeback', subjectId: id, customerId: userId, details });
+}

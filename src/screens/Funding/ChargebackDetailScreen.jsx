@@ -1,0 +1,81 @@
+import Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { SupportButton } from '../../components/buttons/SupportButton';
+import { Notice } from '../../components/feedback/Notice';
+import { QueryState } from '../../components/feedback/QueryState';
+import { DetailSkeleton } from '../../components/feedback/Skeleton';
+import { StatusBadge } from '../../components/feedback/StatusBadge';
+import { IconCircle } from '../../components/graphics/IconCircle';
+import { Card } from '../../components/layout/Card';
+import { DetailHeader } from '../../components/layout/DetailHeader';
+import { Screen } from '../../components/layout/Screen';
+import { CopyableDetailRow, DetailRow } from '../../components/rows/DetailRow';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useGetChargebackQuery } from '../../services/fundingsApi';
+
+const STATUS_TONES = { open: 'warning', lost: 'negative', won: 'positive' };
+
+const hasDebt = ({ owedAud }) => new Big(owedAud).gt(0);
+
+function ChargebackDetail({ chargeback }) {
+  const { t } = useTranslation();
+  const { formatAud, formatDateTime } = useFormatters();
+  const { isFrozen } = useCurrentUser();
+  const { amountAud, owedAud, status, reference, createdAt } = chargeback;
+  const tone = STATUS_TONES[status];
+
+  return (
+    <>
+      <DetailHeader
+        icon={<IconCircle icon="arrow-undo-outline" tone={tone} size={64} />}
+        amount={formatAud(amountAud)}
+        caption={t('funding.chargeback.caption')}
+        badge={<StatusBadge tone={tone} label={t(`funding.chargeback.${status}.label`)} />}
+      />
+      <Notice tone="neutral" message={t(`funding.chargeback.${status}.message`)} />
+      {hasDebt(chargeback) ? (
+        <Notice
+          title={t('funding.chargeback.debtTitle', { owedAud })}
+          message={t('funding.chargeback.debtMessage')}
+        />
+      ) : null}
+      {isFrozen ? (
+        <Notice tone="neutral" icon="snow-outline" message={t('funding.chargeback.frozen')} />
+      ) : null}
+      <Card padding="detailRows">
+        <DetailRow label={t('funding.chargeback.createdAt')} value={formatDateTime(createdAt)} />
+        <CopyableDetailRow label={t('funding.reference')} value={reference} />
+      </Card>
+    </>
+  );
+}
+
+export function ChargebackDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useGetChargebackQuery(route.params.chargebackId);
+  const chargeback = query.currentData;
+
+  const footer =
+    chargeback && hasDebt(chargeback) ? (
+      <Button
+        icon="card-outline"
+        label={t('funding.chargeback.repay')}
+        onPress={() => navigation.navigate('FundWallet', { amountAud: chargeback.owedAud })}
+      />
+    ) : null;
+
+  return (
+    <Screen
+      title={t('common.activity.chargeback.out')}
+      refreshQuery={query}
+      headerAction={<SupportButton />}
+      footer={footer}
+    >
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {() => <ChargebackDetail chargeback={chargeback} />}
+      </QueryState>
+    </Screen>
+  );
+}
