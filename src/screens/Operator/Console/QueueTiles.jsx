@@ -18,7 +18,7 @@ const QUEUES = {
   sanctions: { icon: 'shield-outline' },
   // Its cases stay open for months, and need no decision meanwhile.
   frozen_assets: { icon: 'lock-closed-outline', isLongTerm: true },
-  chargebacks: { icon: 'arrow-undo-outline', isLongTerm: true },
+  chargebacks: { icon: 'arrow-undo-outline' },
 };
 
 const APPEARANCES = {
