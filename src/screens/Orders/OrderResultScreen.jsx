@@ -40,7 +40,10 @@ export function OrderResultScreen({ navigation, route }) {
       <OrderTerms base={order.base} kind={kind} order={order} expiresAt={order.expiresAt}>
         <DetailRow label={t('orders.held')} value={formatAmount(...getHeldFunds(order))} />
       </OrderTerms>
-      <PushPermissionCard />
+      <PushPermissionCard
+        title={t('orders.result.push.title')}
+        message={t('orders.result.push.message')}
+      />
     </Screen>
   );
 }

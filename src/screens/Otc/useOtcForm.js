@@ -16,11 +16,10 @@ function getInitialValues(params = {}) {
   };
 }
 
-function estimateOtherAmount({ quote, baseAmount, quoteAmount }, referencePrice) {
+function estimateOtherAmount({ baseAmount, quoteAmount }, referencePrice) {
   if (quoteAmount)
     return new Big(quoteAmount).div(referencePrice).round(ASSET_DECIMALS, Big.roundDown);
-  const decimals = quote === 'AUD' ? AUD_DECIMALS : ASSET_DECIMALS;
-  return referencePrice.times(baseAmount).round(decimals, Big.roundDown);
+  return referencePrice.times(baseAmount).round(AUD_DECIMALS, Big.roundDown);
 }
 
 /** Values the typed amount as the server does. Returns null without the price of its currency. */

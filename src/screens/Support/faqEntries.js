@@ -14,7 +14,7 @@ const ENTRY_IDS_BY_TOPIC = {
     'quote',
   ],
   wallet: ['funding', 'fundingProblem', 'receive', 'withdrawal', 'protection'],
-  assets: ['spread', 'otc', 'custody', 'interest'],
+  assets: ['spread', 'orders', 'otc', 'custody', 'interest'],
   account: ['verification', 'scam', 'lostPhone', 'frozen', 'statement', 'complaint', 'closing'],
 };
 

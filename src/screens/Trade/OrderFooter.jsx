@@ -6,7 +6,6 @@ import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { useResultNavigation } from '../../hooks/useResultNavigation';
 import { buildOrderRequest } from '../../services/ordersApi';
 import { getErrorMessage } from '../../utils/getErrorMessage';
-import { isTriggered } from '../../utils/orders';
 import { ERROR_APPEARANCE, TicketActions, useAccountRestriction } from './TicketActions';
 
 /** Returns the error that the server would give for the size of `order`, or null. */
@@ -21,7 +20,7 @@ function findSizeError({ order, fillPrice, balances, config }) {
 }
 
 /** @returns {import('./TicketActions').Restriction | null} */
-function useRestriction({ form: { selection, order }, fillPrice, balances, config }) {
+function useRestriction({ form: { selection, order, fillPrice }, balances, config }) {
   const { t } = useTranslation();
   const terms = order && { ...order, quote: 'AUD' };
   const accountRestriction = useAccountRestriction({ selection, terms, balances });
@@ -39,10 +38,8 @@ export function OrderFooter({ form, balances, config }) {
   const { formatMarketPrice } = useFormatters();
   const showResult = useResultNavigation();
   const { submit, isSubmitting, errorMessage } = useMoneyAction();
-  const { order, marketPrice } = form;
-  const isImmediate = Boolean(order && marketPrice) && isTriggered(order, marketPrice);
-  const fillPrice = isImmediate ? marketPrice : order?.price;
-  const restriction = useRestriction({ form, fillPrice, balances, config });
+  const { order, marketPrice, isImmediate } = form;
+  const restriction = useRestriction({ form, balances, config });
 
   const placeOrder = () =>
     submit(buildOrderRequest(order), {

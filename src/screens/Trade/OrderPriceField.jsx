@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import { Chip } from '../../components/buttons/Chip';
 import { AmountInput } from '../../components/forms/AmountInput';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { addPercent } from '../../utils/orders';
 import { calculateChange } from '../../utils/priceChange';
 
 const PRESET_CHANGES_PCT = [1, 3, 5, 10];
+const NARROW_PRESET_CHANGES_PCT = [1, 5, 10];
 const PRESET_SIGNIFICANT_DIGITS = 5;
 
 function useDistanceMessage({ selection: { side }, price, marketPrice }) {
@@ -30,7 +32,8 @@ export function OrderPriceField({ form }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const { kind, price, marketPrice, setField } = form;
-  const changesPct = PRESET_CHANGES_PCT.map((pct) => (kind === 'limitSale' ? pct : -pct));
+  const presetsPct = useIsNarrowScreen() ? NARROW_PRESET_CHANGES_PCT : PRESET_CHANGES_PCT;
+  const changesPct = presetsPct.map((pct) => (kind === 'limitSale' ? pct : -pct));
 
   function selectPreset(changePct) {
     const presetPrice = addPercent(marketPrice, changePct).prec(PRESET_SIGNIFICANT_DIGITS);

@@ -46,7 +46,9 @@ export function OrderTicket({ initialSelection, balances, modes }) {
   const { data: config } = useGetConfigQuery();
   const [openedAt] = useState(() => new Date());
   const form = useOrderForm(initialSelection);
-  const { selection, kind, amount, order } = form;
+  const { selection, kind, amount, order, fillPrice } = form;
+  // Only a limit guarantees its price. A stop that has already triggered sells at the market's.
+  const pricedOrder = order && kind === 'stopLoss' ? { ...order, price: fillPrice } : order;
   const isSale = selection.side === 'sell';
   const balance = balances[amount.currency];
 
@@ -59,6 +61,7 @@ export function OrderTicket({ initialSelection, balances, modes }) {
     >
       <Card className="gap-3.5">
         {isSale ? <SaleTypeSelector form={form} /> : null}
+        {kind === 'stopLoss' ? <Notice message={t('orders.stopWarning')} /> : null}
         <OrderPriceField form={form} />
         <Divider />
         <AmountInput
@@ -70,11 +73,10 @@ export function OrderTicket({ initialSelection, balances, modes }) {
       {isSale ? (
         <BalancePresets balance={balance} onSelect={(value) => form.setField('amount', value)} />
       ) : null}
-      {kind === 'stopLoss' ? <Notice message={t('orders.stopWarning')} /> : null}
       <OrderTerms
         base={selection.base}
         kind={kind}
-        order={order}
+        order={pricedOrder}
         expiresAt={config && addDays(openedAt, config.orders.ttlDays).toISOString()}
       />
       <Footnote>

@@ -5,7 +5,7 @@ import { ASSET_DECIMALS } from '../../constants/currencies';
 import { useAmountField } from '../../hooks/useAmountField';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePrice } from '../../hooks/usePrices';
-import { calculateMarketPrice, getOrderKind } from '../../utils/orders';
+import { calculateMarketPrice, getOrderKind, isTriggered } from '../../utils/orders';
 import { createSelection, getPaidCurrency } from '../../utils/tradeOrder';
 
 const isPositive = ({ value }) => value !== null && new Big(value).gt(0);
@@ -30,6 +30,9 @@ export function useOrderForm({ base, side: initialSide }) {
       ? { base, side, type, price: price.value, [`${selection.inputLeg}Amount`]: amount.value }
       : null;
 
+  const marketPrice = referencePrice && calculateMarketPrice(referencePrice, side);
+  const isImmediate = Boolean(order && marketPrice) && isTriggered(order, marketPrice);
+
   function changeSide(newSide) {
     setKind({ side: newSide, type: 'limit' });
     reset();
@@ -48,7 +51,9 @@ export function useOrderForm({ base, side: initialSide }) {
     price,
     amount,
     order,
-    marketPrice: referencePrice && calculateMarketPrice(referencePrice, side),
+    marketPrice,
+    isImmediate,
+    fillPrice: isImmediate ? marketPrice : order?.price,
     changeSide,
     changeType,
     setField: (name, value) => setValue(name, formatAmountInput(value)),

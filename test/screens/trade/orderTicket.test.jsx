@@ -48,6 +48,15 @@ describe('Order ticket', () => {
     ]);
   });
 
+  it('estimates a stop above the market at the market price', async () => {
+    await app.openTicket({ side: 'sell', mode: 'price' });
+    await pressControl('radio', 'Stop-loss');
+    await typeText('Sell if the price falls to', '120000');
+    await typeText('You sell', '0.1');
+
+    expect(screen.getByText('$9,970.00')).toBeOnTheScreen();
+  });
+
   it('says first that an order would fill at once', async () => {
     await fillLimitBuy('100300', '1000');
 

@@ -10,7 +10,6 @@ import { DetailHeader } from '../../../components/layout/DetailHeader';
 import { DiscardGuard } from '../../../components/forms/DiscardGuard';
 import { FooterHint } from '../../../components/forms/FooterHint';
 import { Footnote } from '../../../components/text/Footnote';
-import { Notice } from '../../../components/feedback/Notice';
 import { QueryState } from '../../../components/feedback/QueryState';
 import { Screen } from '../../../components/layout/Screen';
 import { DetailSkeleton } from '../../../components/feedback/Skeleton';
@@ -88,14 +87,13 @@ export function EptPriceScreen() {
                 errorMessage={rangeError}
               />
             </Card>
-            <Notice
-              tone="neutral"
-              message={t('markets.eptPrice.limits', {
+            <Footnote>
+              {t('markets.eptPrice.limits', {
                 ...limits,
                 minimum: formatPrice(limits.minimumAud),
                 maximum: formatPrice(limits.maximumAud),
               })}
-            />
+            </Footnote>
             <Footnote>{t('markets.eptPrice.explanation')}</Footnote>
           </>
         )}
