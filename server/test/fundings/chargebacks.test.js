@@ -74,6 +74,14 @@ describe('a chargeback', () => {
     expect(await listCases(operator, user)).toMatchObject([{ type: 'chargeback', status: 'open' }]);
   });
 
+  it('is emailed to the customer', async () => {
+    const { user } = await createDebtor();
+
+    expect(gateways.mail.listMessages()).toContainEqual(
+      expect.objectContaining({ to: user.email, subject: 'A card payment was disputed' }),
+    );
+  });
+
   it('changes nothing if it was won before it was read', async () => {
     const { user } = await createDebtor('won');
 

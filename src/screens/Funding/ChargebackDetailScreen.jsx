@@ -2,7 +2,6 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { SupportButton } from '../../components/buttons/SupportButton';
-import { Notice } from '../../components/feedback/Notice';
 import { QueryState } from '../../components/feedback/QueryState';
 import { DetailSkeleton } from '../../components/feedback/Skeleton';
 import { StatusBadge } from '../../components/feedback/StatusBadge';
@@ -11,6 +10,7 @@ import { Card } from '../../components/layout/Card';
 import { DetailHeader } from '../../components/layout/DetailHeader';
 import { Screen } from '../../components/layout/Screen';
 import { CopyableDetailRow, DetailRow } from '../../components/rows/DetailRow';
+import { Timeline } from '../../components/rows/Timeline';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetChargebackQuery } from '../../services/fundingsApi';
@@ -19,11 +19,28 @@ const STATUS_TONES = { open: 'warning', lost: 'negative', won: 'positive' };
 
 const hasDebt = ({ owedAud }) => new Big(owedAud).gt(0);
 
+function ChargebackTimeline({ chargeback }) {
+  const { t } = useTranslation();
+  const { isFrozen } = useCurrentUser();
+  const { status, owedAud } = chargeback;
+  const createStep = (name, state) => ({
+    title: t(`funding.chargeback.${name}.title`, { owedAud }),
+    caption: t(`funding.chargeback.${name}.message`),
+    state,
+  });
+
+  const steps = [
+    createStep(status, status === 'won' ? 'completed' : 'failed'),
+    hasDebt(chargeback) && createStep('debt', 'current'),
+    isFrozen && createStep('frozen', hasDebt(chargeback) ? 'upcoming' : 'current'),
+  ];
+  return <Timeline steps={steps.filter(Boolean)} />;
+}
+
 function ChargebackDetail({ chargeback }) {
   const { t } = useTranslation();
   const { formatAud, formatDateTime } = useFormatters();
-  const { isFrozen } = useCurrentUser();
-  const { amountAud, owedAud, status, reference, createdAt } = chargeback;
+  const { amountAud, status, reference, createdAt } = chargeback;
   const tone = STATUS_TONES[status];
 
   return (
@@ -34,16 +51,7 @@ function ChargebackDetail({ chargeback }) {
         caption={t('funding.chargeback.caption')}
         badge={<StatusBadge tone={tone} label={t(`funding.chargeback.${status}.label`)} />}
       />
-      <Notice tone="neutral" message={t(`funding.chargeback.${status}.message`)} />
-      {hasDebt(chargeback) ? (
-        <Notice
-          title={t('funding.chargeback.debtTitle', { owedAud })}
-          message={t('funding.chargeback.debtMessage')}
-        />
-      ) : null}
-      {isFrozen ? (
-        <Notice tone="neutral" icon="snow-outline" message={t('funding.chargeback.frozen')} />
-      ) : null}
+      <ChargebackTimeline chargeback={chargeback} />
       <Card padding="detailRows">
         <DetailRow label={t('funding.chargeback.createdAt')} value={formatDateTime(createdAt)} />
         <CopyableDetailRow label={t('funding.reference')} value={reference} />

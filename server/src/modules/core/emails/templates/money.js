@@ -36,6 +36,21 @@ export const MONEY_TEMPLATES = {
       advice: 'Ouvrez le transfert dans l’application pour connaître la suite.',
     },
   },
+  chargeback_opened: {
+    details: [],
+    en: {
+      subject: 'A card payment was disputed',
+      message:
+        'Your bank took back a top-up, so we have taken it off your account and frozen the account.',
+      advice: 'Open Activity in the app to see the amount and what to do next.',
+    },
+    fr: {
+      subject: 'Un paiement par carte est contesté',
+      message:
+        'Votre banque a repris une recharge. Nous l’avons déduite de votre compte, qui est gelé.',
+      advice: 'Ouvrez Activité dans l’application pour voir le montant et la suite.',
+    },
+  },
   funding_credited: {
     details: ['creditAud', 'reference', 'time'],
     en: {
