@@ -84,6 +84,8 @@ paths:
   /quotes: { $ref: './openapi/quotes.yaml#/paths/quotes' }
   /transfers: { $ref: './openapi/transfers.yaml#/paths/transfers' }
   /transfers/{id}: { $ref: './openapi/transfers.yaml#/paths/transfer' }
+  /transfers/{id}/cancel: { $ref: './openapi/transfers.yaml#/paths/cancellation' }
+  /track/{token}: { $ref: './openapi/transfers.yaml#/paths/tracking' }
   /operator/transfers: { $ref: './openapi/transfers.yaml#/paths/operatorTransfers' }
   /operator/transfers/{id}: { $ref: './openapi/transfers.yaml#/paths/operatorTransfer' }
   /operator/transfers/{id}/release: { $ref: './openapi/transfers.yaml#/paths/release' }

@@ -9,6 +9,7 @@ export const devConfig = {
     playStoreUrl: 'https://play.google.com',
   },
   legal: { austracRegistrationNumber: null, custodianName: null, insuranceStatement: null },
+  typicalReviewHours: 24,
   jobLeaseMs: 30_000,
   trustedProxyCount: 0,
   isSanctionsListRequired: false,

@@ -55,8 +55,19 @@ schemas:
       status:
         type: string
         enum:
-          [created, processing, flagged, paid_out, failed, refunded, pending, succeeded, completed]
-        description: The status of a transfer or funding. Other events are completed.
+          [
+            created,
+            processing,
+            flagged,
+            paid_out,
+            failed,
+            refunded,
+            cancelled,
+            pending,
+            succeeded,
+            completed,
+          ]
+        description: The status of a transfer or funding. An unpaid transfer that its sender ended is cancelled. Other events are completed.
       amount: { allOf: [{ $ref: './common.yaml#/schemas/Decimal' }], description: Unsigned. }
       currency: { $ref: './common.yaml#/schemas/Currency' }
       counterAmount:

@@ -50,6 +50,8 @@ schemas:
     enum:
       - transfer_paid_out
       - transfer_refunded
+      - transfer_failed
+      - transfer_payment_late
       - transfer_received
       - cash_ready
       - funding_credited

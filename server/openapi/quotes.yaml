@@ -27,6 +27,9 @@ schemas:
         }
       sendAud: { $ref: './common.yaml#/schemas/AudInput' }
       receiveAmount: { $ref: './common.yaml#/schemas/AmountInput' }
+      sourceAsset:
+        allOf: [{ $ref: './common.yaml#/schemas/Asset' }]
+        description: The holding whose sale pays for the transfer.
     allOf:
       - { oneOf: [{ required: [recipientId] }, { required: [handle] }] }
       - { oneOf: [{ required: [sendAud] }, { required: [receiveAmount] }] }
@@ -67,6 +70,10 @@ schemas:
       totalCostAud:
         allOf: [{ $ref: './common.yaml#/schemas/Decimal' }]
         description: The fee plus the rate margin.
+      sourceAsset: { type: string, nullable: true }
+      sourceAmount:
+        allOf: [{ $ref: './common.yaml#/schemas/NullableDecimal' }]
+        description: How much of sourceAsset is sold to raise sendAud.
       remainingLimitAud:
         allOf: [{ $ref: './common.yaml#/schemas/Decimal' }]
         description: What is left of the 30-day limit before this transfer.

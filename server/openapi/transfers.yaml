@@ -15,7 +15,7 @@ paths:
         default: { $ref: './common.yaml#/responses/Error' }
     post:
       operationId: createTransfer
-      summary: Confirm a quote and debit the wallet
+      summary: Confirm a quote, and pay for it from the wallet, by card or with its holding
       tags: [transfers]
       parameters: [{ $ref: './common.yaml#/parameters/IdempotencyKey' }]
       requestBody:
@@ -38,6 +38,36 @@ paths:
           description: OK
           content: { application/json: { schema: { $ref: '#/schemas/Transfer' } } }
         default: { $ref: './common.yaml#/responses/Error' }
+
+  cancellation:
+    post:
+      operationId: cancelTransfer
+      summary: Cancel and refund a transfer that is unpaid or under review
+      description: Repeating the request returns the cancelled transfer.
+      tags: [transfers]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      requestBody: { $ref: './common.yaml#/requestBodies/Empty' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Transfer' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  tracking:
+    get:
+      operationId: getTrackingPage
+      summary: Get the page on which a recipient follows a transfer
+      description: Other query parameters, which messaging apps add, are ignored.
+      tags: [transfers]
+      parameters:
+        - { name: token, in: path, required: true, schema: { type: string, maxLength: 64 } }
+        - { name: lang, in: query, schema: { type: string, enum: [en, fr] } }
+      security: []
+      responses:
+        '200': { description: OK, content: { text/html: { schema: { type: string } } } }
+        '404': { description: Unknown token, content: { text/html: { schema: { type: string } } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+      x-eov-allow-unknown-query-parameters: true
 
   operatorTransfers:
     get:
@@ -132,6 +162,10 @@ schemas:
     required: [quoteId]
     properties:
       quoteId: { $ref: './common.yaml#/schemas/Id' }
+      paymentMethod:
+        description: Wallet by default. A card pays what the wallet lacks, and at least AUD 10.
+        type: string
+        enum: [wallet, card]
       paymentReference: { $ref: '#/schemas/PaymentReference' }
 
   PaymentReference:
@@ -202,6 +236,21 @@ schemas:
         type: string
         enum: [account_unavailable, recipient_limit, not_collected, other, null]
         nullable: true
+      trackingUrl: { type: string, nullable: true, description: The page for the recipient. }
+      sourceAsset: { type: string, nullable: true, description: The holding that was sold for it. }
+      sourceAmount: { $ref: './common.yaml#/schemas/NullableDecimal' }
+      tradeId: { type: string, format: uuid, nullable: true }
+      cardAud:
+        allOf: [{ $ref: './common.yaml#/schemas/NullableDecimal' }]
+        description: The part of sendAud that a card pays.
+      fundingId: { type: string, format: uuid, nullable: true }
+      checkoutUrl: { type: string, nullable: true, description: Not in lists. }
+      funding:
+        allOf: [{ $ref: './fundings.yaml#/schemas/Funding' }]
+        description: The card payment, when one transfer is read.
+      typicalReviewHours: { type: integer, description: When one transfer under review is read. }
+      isCancellable: { type: boolean, description: Present when one such transfer is read. }
+      isCancelled: { type: boolean, description: Whether the sender ended it. It is then refunded. }
       timeline: { type: array, items: { $ref: '#/schemas/TransferEvent' } }
       createdAt: { type: string, format: date-time }
       updatedAt: { type: string, format: date-time }
@@ -231,7 +280,15 @@ schemas:
           flagReason:
             type: string
             enum:
-              [large_amount, velocity, closing_withdrawal, sanctions, sanctions_list_outdated, null]
+              [
+                large_amount,
+                velocity,
+                sender_frozen,
+                closing_withdrawal,
+                sanctions,
+                sanctions_list_outdated,
+                null,
+              ]
             nullable: true
           failureReason:
             type: string

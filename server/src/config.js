@@ -43,6 +43,8 @@ export const SERVER_SETTINGS = {
   SHUTDOWN_TIMEOUT_MS: positiveInteger({ default: 25_000 }),
   USER_REQUESTS_PER_MINUTE: positiveInteger({ default: 600 }),
 
+  TYPICAL_REVIEW_HOURS: positiveInteger({ default: 24 }),
+
   MINIMUM_APP_VERSION: appVersion({ default: '1.0.0' }),
   APP_STORE_URL: url({ default: 'https://apps.apple.com/au/iphone/search?term=Boab' }),
   PLAY_STORE_URL: url({ default: 'https://play.google.com/store/apps/details?id=au.com.boab.app' }),
@@ -67,6 +69,7 @@ export function createConfig(settings) {
       custodianName: settings.CUSTODIAN_NAME || null,
       insuranceStatement: settings.INSURANCE_STATEMENT || null,
     },
+    typicalReviewHours: settings.TYPICAL_REVIEW_HOURS,
     jobLeaseMs: settings.JOB_LEASE_MS,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     isSanctionsListRequired: true,

@@ -8,6 +8,8 @@ const getVerificationRoute = () => ['Verification'];
 const ROUTES_BY_TYPE = {
   transfer_paid_out: getTransferRoute,
   transfer_refunded: getTransferRoute,
+  transfer_failed: getTransferRoute,
+  transfer_payment_late: getFundingRoute,
   transfer_received: getTransferRoute,
   cash_ready: getTransferRoute,
   funding_credited: getFundingRoute,

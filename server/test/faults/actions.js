@@ -1,5 +1,8 @@
 import { randomInt } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { pickRandom } from './random.js';
+
+const MAXIMUM_CANCELLATION_DELAY_MS = 1500;
 
 /**
  * The money actions of the fault run. `run` resolves with the row of `table` that the API has
@@ -9,6 +12,8 @@ import { pickRandom } from './random.js';
 export const MONEY_ACTIONS = [
   { table: 'transfers', weight: 2, run: sendToRecipient },
   { table: 'transfers', weight: 1, run: sendToCustomer },
+  { table: 'transfers', weight: 1, run: sendByCard },
+  { table: 'transfers', weight: 1, run: sendFromHolding },
   { table: 'fundings', weight: 1, run: fundWallet },
   { table: 'trades', weight: 1, run: tradeAsset },
   { table: 'orders', weight: 1, run: placeOrder },
@@ -23,8 +28,27 @@ function sendToCustomer(environment) {
   return sendTransfer(environment, { handle: environment.otherCustomer.user.handle });
 }
 
-async function sendTransfer({ post, customer, operator }, destination) {
-  const fields = { ...destination, sendAud: String(randomInt(10, 40)) };
+function sendFromHolding(environment) {
+  const { id: recipientId } = pickRandom(environment.customer.recipients);
+  return sendTransfer(environment, { recipientId, sourceAsset: 'ETH' });
+}
+
+/** The cancellation races the card payment, and also ends a transfer that comes under review. */
+async function sendByCard({ post, customer, mocks }) {
+  const fields = { recipientId: pickRandom(customer.recipients).id, sendAud: '25' };
+  const quote = await post(customer, '/quotes', fields);
+  const transfer =
+    quote && (await post(customer, '/transfers', { quoteId: quote.id, paymentMethod: 'card' }));
+  if (!transfer) return undefined;
+
+  mocks.hyperswitch.approvePayment(transfer.checkoutUrl.split('/').at(-1));
+  await sleep(randomInt(MAXIMUM_CANCELLATION_DELAY_MS));
+  await post(customer, `/transfers/${transfer.id}/cancel`, {});
+  return transfer;
+}
+
+async function sendTransfer({ post, customer, operator }, quoteFields) {
+  const fields = { ...quoteFields, sendAud: String(randomInt(10, 40)) };
   const quote = await post(customer, '/quotes', fields);
   const transfer = quote && (await post(customer, '/transfers', { quoteId: quote.id }));
 

@@ -13,7 +13,7 @@ export async function listOpenWork(context) {
   const rows = await queryRows(
     context,
     sql`SELECT 'Transfer ' || id AS description FROM transfers
-        WHERE status IN ('processing', 'flagged')
+        WHERE status IN ('created', 'processing', 'flagged')
         UNION ALL SELECT 'Funding ' || id FROM fundings WHERE status <> 'succeeded'
         UNION ALL SELECT 'Hold ' || reference_id FROM holds
         UNION ALL SELECT concat_ws(' ', 'Job', name, subject_id) FROM queued_jobs
@@ -47,10 +47,11 @@ export async function findViolations(context, { acknowledgedIds, paidPayouts, un
 async function findActionViolations(context, acknowledgedIds) {
   const violations = [];
   for (const [table, ids] of Object.entries(acknowledgedIds)) {
-    // No request acknowledges an order's fill. A second fill would be a trade without an order.
+    // No request acknowledges an order's fill or a transfer's payment. A second one has no owner.
     const storedIds = await selectIds(
       context,
-      `SELECT id FROM ${table} EXCEPT SELECT trade_id FROM orders WHERE status = 'filled'`,
+      `SELECT id FROM ${table} EXCEPT SELECT trade_id FROM orders WHERE status = 'filled'
+       EXCEPT SELECT unnest(ARRAY[funding_id, trade_id]) FROM transfers`,
     );
     for (const id of findMismatchedIds(ids, storedIds)) {
       violations.push(`${table} ${id} was not both acknowledged and stored exactly once`);

@@ -7,7 +7,12 @@ import { sumAmounts } from '../../src/utils/amounts.js';
 import { setPrices } from '../support/prices.js';
 import { startTestServer } from '../support/testServer.js';
 import { createBalanceModel, PRICES_AUD } from './model.js';
-import { OPERATION_TYPES, operationArbitrary, runOperation } from './operations.js';
+import {
+  getMaximumFundedAud,
+  OPERATION_TYPES,
+  operationArbitrary,
+  runOperation,
+} from './operations.js';
 
 const { context, createApprovedUser, createOperator } = await startTestServer();
 
@@ -63,7 +68,7 @@ it(
 
         // No single operation gains value, so no round trip can.
         const gainAud = (await getCombinedValueAud(users)).minus(previousValueAud);
-        const fundedAud = operation.type === 'funding' ? operation.fields.amountAud : '0';
+        const fundedAud = getMaximumFundedAud(operation);
         expect(gainAud.lte(fundedAud), `${operation.type} gained AUD ${gainAud}`).toBe(true);
       }
 

@@ -53,6 +53,11 @@ export function createBalanceModel(users, openingBalances) {
   };
 }
 
+export function predictCardAud(sendAud, availableAud) {
+  const shortfallAud = new Big(sendAud).minus(availableAud);
+  return shortfallAud.gt(10) ? shortfallAud : new Big(10);
+}
+
 export function predictTransferFee(sendAud) {
   return new Big(sendAud).times('0.01').plus(3).toFixed(2, roundHalfUp);
 }

@@ -19,13 +19,27 @@ export async function createQuote(user, fields) {
   return body;
 }
 
-export function confirmQuote(user, quote) {
-  return user.post('/transfers', { quoteId: quote.id });
+export function confirmQuote(user, quote, fields) {
+  return user.post('/transfers', { quoteId: quote.id, ...fields });
 }
 
 export async function sendTransfer(user, fields) {
   const { body } = await confirmQuote(user, await createQuote(user, fields)).expect(201);
   return body;
+}
+
+export async function sendCardTransfer(user, fields) {
+  const quote = await createQuote(user, fields);
+  return (await confirmQuote(user, quote, { paymentMethod: 'card' }).expect(201)).body;
+}
+
+/** Returns the processor's reference of the card payment of `transfer`. */
+export async function getProcessorRef(user, transfer) {
+  return (await getTransfer(user, transfer)).funding.processorRef;
+}
+
+export function cancelTransfer(user, transfer) {
+  return user.post(`/transfers/${transfer.id}/cancel`);
 }
 
 export async function getTransfer(user, transfer) {

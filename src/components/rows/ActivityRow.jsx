@@ -35,7 +35,7 @@ const DETAIL_ROUTES = {
 
 const UNLABELLED_STATUSES = ['completed', 'succeeded'];
 const SETTLED_STATUSES = [...UNLABELLED_STATUSES, 'paid_out'];
-const REVERSED_STATUSES = ['failed', 'refunded'];
+const REVERSED_STATUSES = ['failed', 'refunded', 'cancelled'];
 const OPEN_STATUSES = ['created', 'processing', 'flagged', 'pending'];
 
 function ActivityIcon({ activity }) {

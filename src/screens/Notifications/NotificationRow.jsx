@@ -9,6 +9,8 @@ import { getNotificationRoute } from '../../utils/getNotificationRoute';
 const ICONS = {
   transfer_paid_out: { icon: 'checkmark', tone: 'positive' },
   transfer_refunded: { icon: 'arrow-undo-outline', tone: 'warning' },
+  transfer_failed: { icon: 'card-outline', tone: 'negative' },
+  transfer_payment_late: { icon: 'wallet-outline', tone: 'warning' },
   transfer_received: { icon: 'arrow-down', tone: 'positive' },
   cash_ready: { icon: 'cash-outline', tone: 'positive' },
   funding_credited: { icon: 'card-outline', tone: 'positive' },

@@ -26,6 +26,12 @@ const SOUND_RULES = [
   [/(.)\1+/g, '$1'],
 ];
 
+/** Returns the first word of `name` that is not a title or a particle, as it is written. */
+export function getFirstName(name) {
+  const words = name.split(' ');
+  return words.find((word) => !OPTIONAL_WORDS.has(splitWords(word).join(''))) ?? words[0];
+}
+
 /**
  * Prepares `text` for compareNames. A set of its words is a bit mask of their indexes.
  *

@@ -1,5 +1,6 @@
 import { TEST_PASSWORD } from '../../../dev/testLogins.js';
 import { createPasswordClient, NEW_PASSWORD } from '../../support/passwords.js';
+import { sendTransfer } from '../../support/transfers.js';
 
 /** The only operations that need no session. */
 export const publicCases = [
@@ -8,6 +9,13 @@ export const publicCases = [
   { name: 'GET /config' },
   { name: 'GET /corridors' },
   { name: 'GET /checkout-return' },
+  {
+    name: 'GET /track/{token}',
+    async buildInput(user) {
+      const { trackingUrl } = await sendTransfer(user, { sendAud: '100' });
+      return { path: { token: trackingUrl.split('/').at(-1) } };
+    },
+  },
   {
     name: 'POST /auth/signup',
     buildInput: (user) => ({ body: { email: `new-${user.email}`, password: NEW_PASSWORD } }),

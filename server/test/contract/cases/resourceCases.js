@@ -10,6 +10,7 @@ import {
   createQuote,
   createRecipient,
   KENYAN_RECIPIENT,
+  sendCardTransfer,
   sendTransfer,
 } from '../../support/transfers.js';
 import { depositToVault } from '../../support/vault.js';
@@ -66,6 +67,10 @@ export const resourceCases = [
   {
     name: 'GET /transfers/{id}',
     buildInput: withResource((user) => sendTransfer(user, { sendAud: '100' })),
+  },
+  {
+    name: 'POST /transfers/{id}/cancel',
+    buildInput: withResource((user) => sendCardTransfer(user, { sendAud: '100' })),
   },
   {
     name: 'GET /trades/{id}',

@@ -38,7 +38,7 @@ export function listDetailRows(names, values, language) {
 }
 
 // Intl.NumberFormat reads a decimal string exactly.
-function formatMoney({ amount, currency }, locale) {
+export function formatMoney({ amount, currency }, locale) {
   const decimals = getDecimals(currency);
   const options = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
   return addCurrencyCode(new Intl.NumberFormat(locale, options).format(amount), currency, locale);

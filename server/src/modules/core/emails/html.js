@@ -3,7 +3,7 @@ import escapeHtml from 'escape-html';
 
 // Mail clients drop style sheets and modern layout, so this uses tables and inline styles.
 
-const LOGO = readFileSync(new URL('logo.png', import.meta.url), 'base64');
+export const LOGO_URL = `data:image/png;base64,${readFileSync(new URL('logo.png', import.meta.url), 'base64')}`;
 const FONT = "font-family:Inter,-apple-system,'Segoe UI',Roboto,Arial,sans-serif";
 const TABLE = 'role="presentation" width="100%" cellpadding="0" cellspacing="0"';
 const CAPTION = 'font-size:14px;line-height:21px;color:#5F6875';
@@ -28,7 +28,7 @@ export function renderHtml({ language, subject, message, code, rows, notes, foot
 <table ${TABLE}><tr><td align="center" style="padding:20px 12px">
 <table ${TABLE} style="max-width:520px;color:#181E25;text-align:left;${FONT}">
 <tr><td style="padding:20px 24px;border-radius:20px 20px 0 0;background:#181E25">
-<img src="data:image/png;base64,${LOGO}" alt="" width="32" height="32" style="vertical-align:middle">
+<img src="${LOGO_URL}" alt="" width="32" height="32" style="vertical-align:middle">
 <span style="padding-left:6px;font-size:22px;font-weight:700;color:#F5F7F8;vertical-align:middle">Boab</span>
 </td></tr>
 <tr><td style="padding:28px 24px;border-radius:0 0 20px 20px;background:#FFFFFF">

@@ -65,6 +65,19 @@ export function insertHold(context, { referenceId, userId, currency, amount }) {
   );
 }
 
+export function upsertHold(context, { referenceId, userId, currency, amount }) {
+  return executeStatement(
+    context,
+    sql`INSERT INTO holds (reference_id, user_id, currency, amount, created_at)
+        VALUES (${referenceId}, ${userId}, ${currency}, ${amount}, ${context.clock.now()})
+        ON CONFLICT (reference_id) DO UPDATE SET amount = holds.amount + excluded.amount`,
+  );
+}
+
+export function selectHold(context, referenceId) {
+  return queryRow(context, sql`SELECT amount FROM holds WHERE reference_id = ${referenceId}`);
+}
+
 /** Returns the deleted hold, or undefined if there was none. */
 export function deleteHold(context, referenceId) {
   return queryRow(

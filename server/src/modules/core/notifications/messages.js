@@ -8,6 +8,20 @@ const MESSAGES = {
     en: { title: 'Transfer refunded', body: 'The full amount is back in your wallet.' },
     fr: { title: 'Transfert remboursé', body: 'La totalité est revenue dans votre portefeuille.' },
   },
+  transfer_failed: {
+    en: { title: 'Transfer not sent', body: "Your card payment didn't go through." },
+    fr: { title: 'Transfert non envoyé', body: 'Votre paiement par carte n’a pas abouti.' },
+  },
+  transfer_payment_late: {
+    en: {
+      title: 'Card payment is in your wallet',
+      body: "It arrived after its transfer had ended, so that transfer wasn't sent.",
+    },
+    fr: {
+      title: 'Paiement versé dans votre portefeuille',
+      body: 'Il est arrivé trop tard : le transfert n’a pas été envoyé.',
+    },
+  },
   transfer_received: {
     en: { title: 'Money received', body: "It's in your wallet, ready to use." },
     fr: { title: 'Argent reçu', body: 'Il est disponible dans votre portefeuille.' },

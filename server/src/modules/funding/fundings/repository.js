@@ -2,15 +2,16 @@ import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 
 const COLUMNS = sql`id, sequence, user_id, reference, amount_aud, status, stage, return_url,
   processor_ref, checkout_url, processor_response, failure_cause, failure_reason,
-  is_resolved_by_staff, repaid_aud, created_at, updated_at`;
+  is_resolved_by_staff, hold_id, repaid_aud, created_at, updated_at`;
 
 /** Returns undefined if `reference` is in use. */
-export function insertFunding(context, { userId, reference, amountAud, returnUrl }) {
+export function insertFunding(context, { userId, reference, amountAud, returnUrl, holdId }) {
   const now = context.clock.now();
   return queryRow(
     context,
-    sql`INSERT INTO fundings (user_id, reference, amount_aud, return_url, created_at, updated_at)
-        VALUES (${userId}, ${reference}, ${amountAud}, ${returnUrl}, ${now}, ${now})
+    sql`INSERT INTO fundings (user_id, reference, amount_aud, return_url, hold_id, created_at,
+                              updated_at)
+        VALUES (${userId}, ${reference}, ${amountAud}, ${returnUrl}, ${holdId}, ${now}, ${now})
         ON CONFLICT (reference) DO NOTHING
         RETURNING ${COLUMNS}`,
   );

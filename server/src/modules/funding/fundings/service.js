@@ -29,6 +29,7 @@ import {
 } from './rules.js';
 import { failFunding, withPendingFunding } from './settlement.js';
 
+export { openCheckout } from './checkout.js';
 export {
   selectFunding as findFunding,
   selectFundingByProcessorRef as findFundingByProcessorRef,
@@ -47,13 +48,16 @@ export async function startFunding(context, attempt, { amountAud, returnUrl }) {
   return { ...funding, ...(await openCheckout(context, funding.id)) };
 }
 
-/** Call `openCheckout` once the transaction has committed. */
-export async function createFunding(transaction, { userId, amountAud, returnUrl }) {
+/**
+ * Call `openCheckout` once the transaction has committed. With `holdId`, the credit joins that hold
+ * and APPLY_CARD_PAYMENT_JOB reports the outcome to its owner.
+ */
+export async function createFunding(transaction, { userId, amountAud, returnUrl, holdId }) {
   assertAmountInRange(amountAud);
   await assertWithinAttemptLimits(transaction, userId);
 
   const funding = await insertWithUniqueReference((reference) =>
-    insertFunding(transaction, { userId, reference, amountAud, returnUrl }),
+    insertFunding(transaction, { userId, reference, amountAud, returnUrl, holdId }),
   );
   await recordActivities(transaction, [
     {

@@ -4,11 +4,12 @@ import { updateActivityStatus } from '../../core/activity/service.js';
 import { closeCases, openCase } from '../../core/cases/service.js';
 import { queueEmail } from '../../core/emails/service.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
+import { increaseHold } from '../../core/ledger/holds.js';
 import { postToLedger } from '../../core/ledger/postings.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { withUserLock } from '../../identity/users/service.js';
 import { collectDebt } from '../repayments/service.js';
-import { RECHECK_FUNDING_JOB } from './jobNames.js';
+import { APPLY_CARD_PAYMENT_JOB, RECHECK_FUNDING_JOB } from './jobNames.js';
 import { fundingLifecycle } from './lifecycle.js';
 import { selectFunding, updateFundingStatus, updateRepaidAmount } from './repository.js';
 
@@ -23,7 +24,7 @@ export function withPendingFunding(context, { id, userId }, action) {
 }
 
 export async function creditFunding(transaction, funding) {
-  const { id, userId, amountAud, status, stage } = funding;
+  const { id, userId, amountAud } = funding;
   await changeStatus(transaction, funding, { status: 'succeeded' });
 
   const movement = {
@@ -34,9 +35,27 @@ export async function creditFunding(transaction, funding) {
   };
   await postToLedger(transaction, [{ type: 'funding', referenceId: id, movements: [movement] }]);
 
+  if (funding.holdId) return reserveCredit(transaction, funding);
+
   const repaidAud = await collectDebt(transaction, userId);
   if (repaidAud) await updateRepaidAmount(transaction, { fundingId: id, repaidAud });
+  return announceCredit(transaction, funding);
+}
 
+/** Locks the credit in the transaction that posts it, so that the customer cannot spend it first. */
+async function reserveCredit(transaction, { holdId, userId, amountAud }) {
+  await increaseHold(transaction, {
+    type: 'funding_reserved',
+    referenceId: holdId,
+    userId,
+    currency: 'AUD',
+    amount: amountAud,
+  });
+  await enqueueJob(transaction, APPLY_CARD_PAYMENT_JOB, { subjectId: holdId });
+}
+
+async function announceCredit(transaction, funding) {
+  const { id, userId, amountAud, status, stage } = funding;
   const isLate = status === 'failed' || ['unconfirmed', 'under_review'].includes(stage);
   const details = {
     creditAud: amountAud,
@@ -51,7 +70,9 @@ export async function creditFunding(transaction, funding) {
 export async function failFunding(transaction, funding, { failureCause, failureReason }) {
   await changeStatus(transaction, funding, { status: 'failed', failureCause, failureReason });
 
-  if (funding.stage === 'under_review') {
+  if (funding.holdId) {
+    await enqueueJob(transaction, APPLY_CARD_PAYMENT_JOB, { subjectId: funding.holdId });
+  } else if (funding.stage === 'under_review') {
     await recordNotifications(transaction, [
       { userId: funding.userId, type: 'funding_failed', resourceId: funding.id },
     ]);

@@ -2,17 +2,19 @@ import { executeStatement, queryRow, sql } from '../../../db/sql.js';
 
 const COLUMNS = sql`
   id, user_id, recipient_id, recipient_version, to_user_id, recipient, send_aud, fee_aud, rate,
-  receive_amount, typed_receive_amount, expires_at`;
+  receive_amount, typed_receive_amount, source_asset, source_price_aud, expires_at`;
 
 export function insertQuote(context, quote) {
   return queryRow(
     context,
     sql`INSERT INTO quotes (user_id, recipient_id, to_user_id, recipient, send_aud, fee_aud, rate,
-                            receive_amount, expires_at, recipient_version, typed_receive_amount)
+                            receive_amount, expires_at, recipient_version, typed_receive_amount,
+                            source_asset, source_price_aud)
         VALUES (${quote.userId}, ${quote.recipientId}, ${quote.toUserId},
                 ${JSON.stringify(quote.recipient)}, ${quote.sendAud}, ${quote.feeAud},
                 ${quote.rate}, ${quote.receiveAmount}, ${quote.expiresAt},
-                ${quote.recipientVersion}, ${quote.typedReceiveAmount})
+                ${quote.recipientVersion}, ${quote.typedReceiveAmount}, ${quote.sourceAsset},
+                ${quote.sourcePriceAud})
         RETURNING id`,
   );
 }

@@ -26,10 +26,17 @@ export function formatTerms({
   };
 }
 
+/** Formats the sale of a holding that pays for a quote or a transfer. */
+export function formatSource({ sourceAsset, sourceAmount }) {
+  if (!sourceAsset) return { sourceAsset: null, sourceAmount: null };
+  return { sourceAsset, sourceAmount: formatAmount(sourceAmount, sourceAsset) };
+}
+
 export function formatQuote(quote, now) {
   return {
     id: quote.id,
     ...formatTerms(quote),
+    ...formatSource(quote),
     convertedAud: formatAmount(quote.convertedAud, 'AUD'),
     midRate: quote.midRate.toFixed(),
     totalCostAud: formatAmount(quote.totalCostAud, 'AUD'),

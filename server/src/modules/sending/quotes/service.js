@@ -4,6 +4,7 @@ import { createCommonError } from '../../../errors.js';
 import { Big, formatAmount, parseAmount } from '../../../utils/amounts.js';
 import { isExpired } from '../../../utils/dates.js';
 import { assertCanMoveMoney } from '../../identity/users/guards.js';
+import { priceSale } from '../../trading/trades/service.js';
 import { findProvider } from '../corridors/service.js';
 import { getMidRate } from '../currencyRates/service.js';
 import { findRecipient } from '../recipients/service.js';
@@ -26,17 +27,26 @@ const { minimumAud, maximumAud, quoteTtlSeconds } = TRANSFER_RULES;
 const RETENTION_HOURS = 24;
 
 /** Prices and stores a quote. A later edit of its recipient invalidates it. */
-export async function createQuote(context, { user, recipientId, handle, sendAud, receiveAmount }) {
-  assertCanMoveMoney(user);
+export async function createQuote(context, { user, recipientId, handle, ...request }) {
+  const { sendAud, receiveAmount, sourceAsset } = request;
+  assertCanMoveMoney(user, { isCustomerOnly: Boolean(sourceAsset) });
   const destination = await resolveDestination(context, { userId: user.id, recipientId, handle });
   const { payoutCurrency } = destination.recipient;
   const price = await priceTypedAmount(context, { sendAud, receiveAmount, payoutCurrency });
+  const sale =
+    sourceAsset &&
+    (await priceSourceSale(context, {
+      userId: user.id,
+      asset: sourceAsset,
+      amountAud: price.sendAud,
+    }));
 
   const expiresAt = addSeconds(context.clock.now(), quoteTtlSeconds);
   const quote = {
     userId: user.id,
     ...destination,
     ...price,
+    ...sale,
     typedReceiveAmount: receiveAmount,
     expiresAt,
   };
@@ -108,6 +118,11 @@ function assertWithinTransferLimits(sendAud, field, market) {
 function convertLimit(limitAud, { midRate, payoutCurrency }) {
   const { receiveAmount } = priceTransfer({ sendAud: limitAud, midRate, payoutCurrency });
   return { payoutCurrency, receiveAmountLimit: formatAmount(receiveAmount, payoutCurrency) };
+}
+
+async function priceSourceSale(context, sale) {
+  const { base, baseAmount, referencePrice } = await priceSale(context, sale);
+  return { sourceAsset: base, sourceAmount: baseAmount, sourcePriceAud: referencePrice };
 }
 
 function findExceededWalletMaximum({ recipient, receiveAmount }) {

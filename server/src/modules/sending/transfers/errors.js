@@ -5,6 +5,12 @@ export const createTransferError = defineErrors({
     status: 422,
     message: 'This is over your 30-day limit. You can send up to AUD {remainingLimitAud} more.',
   },
+  conflicting_payment_method: {
+    status: 422,
+    message: "This quote sells a holding, so it can't also be paid by card.",
+  },
+  debt_outstanding: { status: 409, message: 'Top up your wallet to repay what you owe first.' },
+  transfer_not_cancellable: { status: 409, message: 'This transfer can no longer be cancelled.' },
   transfer_not_flagged: { status: 409, message: "This transfer isn't waiting for review." },
   transfer_not_processing: { status: 409, message: "This transfer isn't waiting for its payout." },
   // A sender can see this too, so it does not name sanctions.

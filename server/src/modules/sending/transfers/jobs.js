@@ -1,9 +1,16 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { APPLY_CARD_PAYMENT_JOB } from '../../funding/fundings/jobNames.js';
+import { applyCardPayment } from './cardPayments.js';
 import { advancePayout } from './payouts.js';
 import { WATCH_RESOLVED_PAYOUT_JOB, watchResolvedPayout } from './resolution.js';
 import { ADVANCE_PAYOUT_JOB } from './settlement.js';
 
 export const transferJobs = [
+  {
+    name: APPLY_CARD_PAYMENT_JOB,
+    provider: 'funding',
+    run: (context, { subjectId }) => applyCardPayment(context, subjectId),
+  },
   {
     name: ADVANCE_PAYOUT_JOB,
     provider: 'payout',

@@ -1,10 +1,15 @@
 import { defineLifecycle } from '../../../utils/lifecycle.js';
 
 export const transferLifecycle = defineLifecycle('a transfer', {
-  created: ['processing', 'flagged'],
+  created: ['processing', 'flagged', 'failed', 'refunded'],
   flagged: ['processing', 'refunded'],
   processing: ['flagged', 'paid_out', 'failed'],
   failed: ['refunded'],
   paid_out: [],
   refunded: [],
 });
+
+// `failed` ends a transfer whose card payment failed. A failed payout is refunded in the same step.
+export const OPEN_STATUSES = ['created', 'flagged', 'processing'];
+
+export const CANCELLABLE_STATUSES = ['created', 'flagged'];

@@ -1,12 +1,13 @@
-import { queryRow, queryRows, sql } from '../../../db/sql.js';
+import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 import { CUSTOMER_SUMMARY } from '../../identity/users/columns.js';
-import { transferLifecycle } from './lifecycle.js';
+import { OPEN_STATUSES } from './lifecycle.js';
 
 export const TRANSFER_COLUMNS = sql`
   transfers.id, transfers.sequence, user_id, quote_id, recipient_id, to_user_id, recipient,
   reference, status, timeline, send_aud, fee_aud, rate, receive_amount, flag_reason,
   failure_reason, payout_ref, collection_code, payout_attempt_count, is_escalated, provider_response, failure_cause,
-  agent_network, typed_receive_amount, payment_reference,
+  agent_network, typed_receive_amount, payment_reference, funding_id, card_aud, trade_id,
+  source_asset, source_amount, is_cancelled, tracking_token,
   transfers.created_at, updated_at`;
 
 /** Selects transfers with their sender as `customer`. */
@@ -18,22 +19,21 @@ export const SELECT_TRANSFERS = sql`
  * Inserts a transfer that has passed through `statuses`, on the terms of `quote`. Returns undefined
  * if `reference` is in use.
  */
-export function insertTransfer(
-  context,
-  { quote, reference, statuses, flagReason, paymentReference },
-) {
+export function insertTransfer(context, { quote, reference, statuses, flagReason, ...fields }) {
+  const { paymentReference, cardAud, trade } = fields;
   const now = context.clock.now();
   return queryRow(
     context,
     sql`INSERT INTO transfers (user_id, quote_id, recipient_id, to_user_id, recipient, send_aud,
                                fee_aud, rate, receive_amount, reference, status, timeline,
-                               flag_reason, typed_receive_amount, payment_reference, created_at,
-                               updated_at)
+                               flag_reason, typed_receive_amount, payment_reference, card_aud,
+                               trade_id, source_asset, source_amount, created_at, updated_at)
         VALUES (${quote.userId}, ${quote.id}, ${quote.recipientId}, ${quote.toUserId},
                 ${JSON.stringify(quote.recipient)}, ${quote.sendAud}, ${quote.feeAud},
                 ${quote.rate}, ${quote.receiveAmount}, ${reference}, ${statuses.at(-1)},
                 ${toTimelineJson(statuses, now)}, ${flagReason}, ${quote.typedReceiveAmount},
-                ${paymentReference}, ${now}, ${now})
+                ${paymentReference}, ${cardAud}, ${trade?.id}, ${trade?.base}, ${trade?.baseAmount},
+                ${now}, ${now})
         ON CONFLICT (reference) DO NOTHING
         RETURNING ${TRANSFER_COLUMNS}`,
   );
@@ -54,6 +54,21 @@ export function updateTransferStatus(context, { transferId, fromStatus, statuses
   );
 }
 
+export function updateFundingId(context, transferId, fundingId) {
+  return queryRow(
+    context,
+    sql`UPDATE transfers SET funding_id = ${fundingId} WHERE id = ${transferId}
+        RETURNING ${TRANSFER_COLUMNS}`,
+  );
+}
+
+export function markTransferCancelled(context, transferId) {
+  return executeStatement(
+    context,
+    sql`UPDATE transfers SET is_cancelled = true WHERE id = ${transferId}`,
+  );
+}
+
 export function selectTransfer(context, transferId) {
   return queryRow(context, sql`${SELECT_TRANSFERS} WHERE transfers.id = ${transferId}`);
 }
@@ -63,6 +78,10 @@ export function selectTransfersById(context, transferIds) {
     context,
     sql`${SELECT_TRANSFERS} WHERE transfers.id = ANY (${transferIds}) ORDER BY transfers.sequence DESC`,
   );
+}
+
+export function selectTransferByToken(context, trackingToken) {
+  return queryRow(context, sql`${SELECT_TRANSFERS} WHERE tracking_token = ${trackingToken}`);
 }
 
 export function selectTransferByQuote(context, quoteId) {
@@ -82,7 +101,7 @@ export function selectOpenTransfers(context, userId) {
   return queryRows(
     context,
     sql`SELECT ${TRANSFER_COLUMNS} FROM transfers
-        WHERE user_id = ${userId} AND status = ANY (${transferLifecycle.openStatuses})
+        WHERE user_id = ${userId} AND status = ANY (${OPEN_STATUSES})
         ORDER BY sequence`,
   );
 }
@@ -104,7 +123,8 @@ export function selectUsage(context, { userId, windowStart, lastHourStart }) {
     context,
     sql`SELECT coalesce(sum(send_aud) FILTER (WHERE status <> 'refunded'), 0) AS sent_aud,
                count(*) FILTER (WHERE created_at > ${lastHourStart}) AS last_hour_count
-        FROM transfers WHERE user_id = ${userId} AND created_at > ${windowStart}`,
+        FROM transfers
+        WHERE user_id = ${userId} AND created_at > ${windowStart} AND status <> 'failed'`,
   );
 }
 

@@ -1,10 +1,28 @@
 import { formatAmount } from '../../../utils/amounts.js';
 import { getSecondsSince } from '../../../utils/dates.js';
 import { formatPayee } from '../payees/responses.js';
-import { formatTerms } from '../quotes/responses.js';
+import { formatSource, formatTerms } from '../quotes/responses.js';
 
-/** The sender's view. It never includes the flag reason or the failure reason. */
-export function formatSentTransfer(transfer) {
+export const TRACKING_PATH = '/track';
+
+/**
+ * The sender's view. It never includes the flag reason or the failure reason, and has a `trackingUrl`
+ * only with `publicUrl`.
+ */
+export function formatSentTransfer(transfer, publicUrl) {
+  const { fundingId, cardAud, tradeId, trackingToken } = transfer;
+  return {
+    ...formatSharedFields(transfer),
+    ...formatSource(transfer),
+    tradeId,
+    fundingId,
+    cardAud: cardAud && formatAmount(cardAud, 'AUD'),
+    trackingUrl: publicUrl ? `${publicUrl}${TRACKING_PATH}/${trackingToken}` : null,
+  };
+}
+
+/** What both the sender and the payee see. */
+function formatSharedFields(transfer) {
   const { typedReceiveAmount, recipient } = transfer;
   return {
     id: transfer.id,
@@ -15,6 +33,7 @@ export function formatSentTransfer(transfer) {
     toUserId: transfer.toUserId,
     direction: 'out',
     status: transfer.status,
+    isCancelled: transfer.isCancelled,
     reference: transfer.reference,
     paymentReference: transfer.paymentReference,
     payoutRef: transfer.payoutRef,
@@ -30,7 +49,7 @@ export function formatSentTransfer(transfer) {
 /** The payee's view. It starts when the money arrived, so it shows nothing of a review. */
 export function formatReceivedTransfer(transfer) {
   return {
-    ...formatSentTransfer(transfer),
+    ...formatSharedFields(transfer),
     quoteId: null,
     direction: 'in',
     sender: formatPayee(transfer.customer),
@@ -68,7 +87,7 @@ export function formatEmailDetails(transfer, time) {
 }
 
 /** Returns null unless the payout failed, so a refund after a review has no cause. */
-function getFailureCause({ timeline, failureCause, collectionCode }) {
-  if (!timeline.some(({ status }) => status === 'failed')) return null;
+function getFailureCause({ status, timeline, failureCause, collectionCode }) {
+  if (status !== 'refunded' || !timeline.some((event) => event.status === 'failed')) return null;
   return failureCause ?? (collectionCode ? 'not_collected' : 'other');
 }

@@ -1,11 +1,13 @@
 import { readPage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
 import { ZERO } from '../../../utils/amounts.js';
+import { getFunding } from '../../funding/fundings/service.js';
 import { createRecipientSnapshot } from '../quotes/destinations.js';
 import { LOCAL_RATE } from '../quotes/pricing.js';
 import { formatQuote } from '../quotes/responses.js';
 import { createQuote } from '../quotes/service.js';
 import { listReceivedTransfers } from './activities.js';
+import { isCancellable } from './cancellation.js';
 import { openTransfer } from './creation.js';
 import { getRecentUsage } from './limits.js';
 import { selectSentTransfers, selectTransfer } from './repository.js';
@@ -48,16 +50,16 @@ export async function findFailedClosingWithdrawal(context, userId) {
   return isFailed ? transfer : undefined;
 }
 
-export async function getTransfer(context, { userId, transferId }) {
+export async function getTransfer(context, { userId, transferId, publicUrl }) {
   const transfer = await selectTransfer(context, transferId);
-  if (transfer?.userId === userId) return formatSentTransfer(transfer);
+  if (transfer?.userId === userId) return describeSentTransfer(context, transfer, publicUrl);
 
   const isReceived = transfer?.toUserId === userId && transfer.status === 'paid_out';
   if (!isReceived) throw createCommonError('not_found');
   return formatReceivedTransfer(transfer);
 }
 
-export function listTransfers(context, { userId, direction, cursor, limit }) {
+export function listTransfers(context, { userId, direction, cursor, limit, publicUrl }) {
   const [selectTransfers, formatTransfer] =
     direction === 'in'
       ? [listReceivedTransfers, formatReceivedTransfer]
@@ -66,6 +68,19 @@ export function listTransfers(context, { userId, direction, cursor, limit }) {
   return readPage(
     { cursor, limit },
     (range) => selectTransfers(context, { userId, ...range }),
-    formatTransfer,
+    (transfer) => formatTransfer(transfer, publicUrl),
   );
+}
+
+/** Adds what a list omits: the card payment, which reading polls, and the terms of a wait. */
+async function describeSentTransfer(context, transfer, publicUrl) {
+  const { userId, fundingId, status } = transfer;
+  const funding = fundingId && (await getFunding(context, { userId, fundingId }));
+
+  return {
+    ...formatSentTransfer(transfer, publicUrl),
+    ...(funding && { funding, checkoutUrl: status === 'created' ? funding.checkoutUrl : null }),
+    ...(status === 'flagged' && { typicalReviewHours: context.config.typicalReviewHours }),
+    ...((await isCancellable(context, transfer)) && { isCancellable: true }),
+  };
 }

@@ -1,7 +1,7 @@
 import { enqueueJob } from '../../../jobs/queue.js';
 import { updateActivityStatus } from '../../core/activity/service.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
-import { releaseHold, settleHold } from '../../core/ledger/holds.js';
+import { releaseHold, releaseHoldIfOpen, settleHold } from '../../core/ledger/holds.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { isHeldForSanctions } from '../../identity/sanctions/service.js';
 import { findUser } from '../../identity/users/service.js';
@@ -19,8 +19,28 @@ import { formatEmailDetails } from './responses.js';
 export const ADVANCE_PAYOUT_JOB = 'advance_payout';
 export const PAYEE_CLOSED_REASON = 'The payee closed their account';
 
+/** Sends a transfer that has just been paid for to review or on its way, as its status says. */
+export async function routeTransfer(context, transfer) {
+  if (transfer.status === 'processing') return dispatchTransfer(context, transfer);
+
+  await openTransferCase(context, 'flagged_transfer', transfer);
+  return transfer;
+}
+
+/** Continues a created transfer whose hold now has the whole amount. */
+export async function continueTransfer(context, transfer, flagReason) {
+  const statuses = [flagReason ? 'flagged' : 'processing'];
+  return routeTransfer(context, await changeStatus(context, transfer, statuses, { flagReason }));
+}
+
+/** Ends a created transfer as `status`, and returns whatever it holds to the wallet. */
+export async function endUnpaidTransfer(context, transfer, status, failureReason) {
+  await releaseHoldIfOpen(context, { type: 'transfer_released', referenceId: transfer.id });
+  return changeStatus(context, transfer, [status], { failureReason });
+}
+
 /** Pays a processing transfer to another user at once, or queues its payout. */
-export async function dispatchTransfer(context, transfer) {
+async function dispatchTransfer(context, transfer) {
   if (transfer.toUserId) return payToWallet(context, transfer);
 
   await enqueueJob(context, ADVANCE_PAYOUT_JOB, { subjectId: transfer.id });
@@ -76,7 +96,7 @@ export async function isPayeeClosed(context, { toUserId }) {
   return toUserId !== null && !canReceiveMoney(await findUser(context, toUserId));
 }
 
-async function assertNotHeld(context, transfer) {
+export async function assertNotHeld(context, transfer) {
   if (await isHeldForSanctions(context, transfer)) throw createTransferError('transfer_held');
 }
 
@@ -101,10 +121,12 @@ async function changeStatus(context, { id, status: fromStatus }, statuses, reaso
   if (fromStatus === 'flagged' || transfer.isEscalated) {
     await closeTransferCases(context, transfer, { outcome: transfer.status });
   }
+  // Nothing was taken for an unpaid transfer, so the activity does not show a refund.
+  const isCancelledUnpaid = fromStatus === 'created' && transfer.isCancelled;
   await updateActivityStatus(context, {
     resourceId: id,
     direction: 'out',
-    status: transfer.status,
+    status: isCancelledUnpaid ? 'cancelled' : transfer.status,
   });
   return transfer;
 }

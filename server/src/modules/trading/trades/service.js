@@ -7,7 +7,7 @@ import { isExpired } from '../../../utils/dates.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { assertCanMoveMoney } from '../../identity/users/guards.js';
 import { withUserLock } from '../../identity/users/service.js';
-import { getPairPrices } from '../prices/service.js';
+import { AUD_PRICE, getFreshPriceAud, getPairPrices } from '../prices/service.js';
 import { createTradeError } from './errors.js';
 import { assertTradeSize, assertWithinOtcWindow } from './limits.js';
 import { calculateMarketTerms, calculateReferencePrice } from './pricing.js';
@@ -45,10 +45,22 @@ export function confirmTradeQuote(context, attempt, { quoteId }) {
   const { userId } = attempt;
   return runMoneyAction(context, { ...attempt, isCustomerOnly: true }, async (transaction) => {
     const terms = await consumeTradeQuote(transaction, { userId, quoteId });
-    await assertMarketUnmoved(transaction, terms);
-    await assertWithinOtcWindow(transaction, { userId, terms });
-    return formatTrade(await settleTrade(transaction, { userId, terms }));
+    return formatTrade(await executeQuotedTerms(transaction, { userId, terms }));
   });
+}
+
+/** Returns the terms that sell just enough of `asset` to raise `amountAud`, and stores nothing. */
+export async function priceSale(context, { userId, asset, amountAud }) {
+  const priceAud = await getFreshPriceAud(context, asset);
+  const terms = calculateSaleTerms({ asset, amountAud, priceAud });
+  await assertTradeSize(context, { userId, terms });
+  await assertWithinOtcWindow(context, { userId, terms });
+  return terms;
+}
+
+/** Executes a sale that `priceSale` priced at the reference price `priceAud`, and returns the trade. */
+export function executeSale(transaction, { userId, ...sale }) {
+  return executeQuotedTerms(transaction, { userId, terms: calculateSaleTerms(sale) });
 }
 
 export async function getTrade(context, { userId, tradeId }) {
@@ -83,6 +95,17 @@ export function parseOrder(
     baseAmount: baseAmount && parseAmount(baseAmount, { currency: base, field: 'baseAmount' }),
     quoteAmount: quoteAmount && parseAmount(quoteAmount, { currency: quote, field: quoteField }),
   };
+}
+
+async function executeQuotedTerms(transaction, { userId, terms }) {
+  await assertMarketUnmoved(transaction, terms);
+  await assertWithinOtcWindow(transaction, { userId, terms });
+  return settleTrade(transaction, { userId, terms });
+}
+
+function calculateSaleTerms({ asset, amountAud, priceAud }) {
+  const order = { base: asset, quote: 'AUD', side: 'sell', quoteAmount: amountAud };
+  return calculateMarketTerms({ ...order, basePriceAud: priceAud, quotePriceAud: AUD_PRICE });
 }
 
 /** A stale or unconfirmed price also blocks a quote that is still firm. */

@@ -42,6 +42,8 @@ export const TYPE_LABELS = {
 };
 
 export const STATUS_LABELS = {
+  created: { en: 'Awaiting payment', fr: 'Paiement attendu' },
+  cancelled: { en: 'Cancelled', fr: 'Annulé' },
   processing: { en: 'On its way', fr: 'En route' },
   flagged: { en: 'Under review', fr: 'En vérification' },
   paid_out: { en: 'Paid out', fr: 'Versé' },

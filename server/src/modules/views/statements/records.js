@@ -1,6 +1,9 @@
 import { formatAmount } from '../../../utils/amounts.js';
 import { STATUS_LABELS, TYPE_LABELS } from './labels.js';
 
+/** An event with one of these has moved no money. */
+export const UNPAID_STATUSES = ['created', 'failed', 'cancelled'];
+
 const REFUND_FIELDS = { type: 'refund', direction: 'in', status: 'completed' };
 
 /** Returns the CSV record of a statement event, with the keys of COLUMN_LABELS. */
@@ -30,7 +33,7 @@ function getLegs({ type, direction, status, amount, currency, counterAmount, cou
   const leg = { amount, currency };
   const counterLeg = { amount: counterAmount, currency: counterCurrency };
 
-  if (status === 'failed') return {};
+  if (UNPAID_STATUSES.includes(status)) return {};
   if (type === 'vault') return { incoming: leg, outgoing: leg };
   if (type === 'trade') {
     return direction === 'in'

@@ -6,7 +6,7 @@ import { listFundingReferences } from '../../funding/fundings/service.js';
 import { listTransferTerms } from '../../sending/transfers/service.js';
 import { getFinancialYear, getFinancialYearDates } from './financialYears.js';
 import { COLUMN_LABELS } from './labels.js';
-import { toStatementRecord } from './records.js';
+import { toStatementRecord, UNPAID_STATUSES } from './records.js';
 
 export const STATEMENT_BATCH_SIZE = 500;
 
@@ -76,7 +76,8 @@ async function addReferences(context, events) {
 
   return events.map((event) => {
     const { reference, feeAud } = resourcesById.get(event.resourceId) ?? {};
-    const isFeePaid = event.direction === 'out' && event.status !== 'refunded';
+    const isFeePaid =
+      event.direction === 'out' && !['refunded', ...UNPAID_STATUSES].includes(event.status);
     return { ...event, reference, feeAud: isFeePaid ? feeAud : undefined };
   });
 }
