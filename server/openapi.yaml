@@ -28,6 +28,9 @@ tags:
   - { name: corridors, description: Destinations and payout providers }
   - { name: recipients, description: Saved recipients }
   - { name: payees, description: Other users as payees }
+  - { name: estimates, description: Rates and amounts without a quote }
+  - { name: schedules, description: Scheduled transfers and recurring buys }
+  - { name: alerts, description: Rate and price alerts }
   - { name: quotes, description: Transfer quotes }
   - { name: transfers, description: Transfers and their review }
   - { name: prices, description: Asset prices }
@@ -81,6 +84,14 @@ paths:
   /recipients/name-checks: { $ref: './openapi/recipients.yaml#/paths/nameChecks' }
   /recipients/{id}: { $ref: './openapi/recipients.yaml#/paths/recipient' }
   /payees/{identifier}: { $ref: './openapi/payees.yaml#/paths/payee' }
+  /estimates: { $ref: './openapi/estimates.yaml#/paths/estimates' }
+  /rates: { $ref: './openapi/estimates.yaml#/paths/rates' }
+  /alerts: { $ref: './openapi/alerts.yaml#/paths/alerts' }
+  /alerts/{id}: { $ref: './openapi/alerts.yaml#/paths/alert' }
+  /schedules: { $ref: './openapi/schedules.yaml#/paths/schedules' }
+  /schedules/{id}: { $ref: './openapi/schedules.yaml#/paths/schedule' }
+  /schedules/{id}/pause: { $ref: './openapi/schedules.yaml#/paths/pause' }
+  /schedules/{id}/resume: { $ref: './openapi/schedules.yaml#/paths/resumption' }
   /quotes: { $ref: './openapi/quotes.yaml#/paths/quotes' }
   /transfers: { $ref: './openapi/transfers.yaml#/paths/transfers' }
   /transfers/{id}: { $ref: './openapi/transfers.yaml#/paths/transfer' }

@@ -22,6 +22,8 @@ schemas:
       - totalValueAud
       - recentRecipients
       - recentActivity
+      - usualCountryCode
+      - nextSchedule
       - unreadNotificationCount
     properties:
       user: { $ref: './users.yaml#/schemas/User' }
@@ -38,5 +40,14 @@ schemas:
         type: array
         items: { $ref: './activity.yaml#/schemas/Activity' }
         description: The latest 5.
+      usualCountryCode:
+        type: string
+        nullable: true
+        description: Where the most of the latest 20 transfers went, or else a recipient’s country.
+      nextSchedule:
+        nullable: true
+        type: object
+        allOf: [{ $ref: './schedules.yaml#/schemas/Schedule' }]
+        description: The schedule that runs next, or a paused one if none is active.
       unreadNotificationCount: { type: integer }
       debt: { $ref: './fundings.yaml#/schemas/Debt' }

@@ -66,6 +66,17 @@ schemas:
       - otc_expired
       - order_filled
       - order_expired
+      - rate_alert_fired
+      - price_alert_fired
+      - recurring_buy_completed
+      - schedule_balance_low
+      - schedule_paused
+      - schedule_skipped_balance
+      - schedule_skipped_limit
+      - schedule_skipped_account
+      - schedule_skipped_recipient
+      - schedule_skipped_rate
+      - schedule_skipped_late
       - interest_paid
 
   Notification:

@@ -1,4 +1,4 @@
-import { BASELINE_MID_RATES, BASELINE_PRICES, formatUtcDate, listWholeHours } from './marketData.js';
+import { BASELINE_MID_RATES, BASELINE_PRICES, formatUtcDate, listUtcDates, listWholeHours } from './marketData.js';
 
 export function createFixedRateGateway({ clock }) {
   const prices = new Map(Object.entries(BASELINE_PRICES));
@@ -18,6 +18,13 @@ export function createFixedRateGateway({ clock }) {
       return [...rates]
         .map(([currency, { midRate, date = today }]) => ({ currency, midRate, date }))
         .filter(({ midRate }) => midRate !== null);
+    },
+
+    async getCurrencyHistory({ sinceDate }) {
+      assertAvailable();
+      return listUtcDates(sinceDate, clock.now()).flatMap((date) =>
+        Object.entries(BASELINE_MID_RATES).map(([currency, midRate]) => ({ currency, midRate, date })),
+      );
     },
 
     async getAssetPrices() {

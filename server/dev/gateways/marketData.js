@@ -1,4 +1,5 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { addCalendarDays } from '../../src/utils/dates.js';
 
 /** Units of each payout currency per AUD. */
 export const BASELINE_MID_RATES = {
@@ -26,6 +27,12 @@ export function listWholeHours(since, until) {
     { length: lastHour - firstHour + 1 },
     (_, index) => new Date((firstHour + index) * millisecondsInHour),
   );
+}
+
+/** Lists every UTC date (YYYY-MM-DD) from `sinceDate` to that of the Date `until`. */
+export function listUtcDates(sinceDate, until) {
+  const dayCount = Math.floor((until - Date.parse(sinceDate)) / millisecondsInDay) + 1;
+  return Array.from({ length: dayCount }, (_, index) => addCalendarDays(sinceDate, index));
 }
 
 export function formatUtcDate(date) {

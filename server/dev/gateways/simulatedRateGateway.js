@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
 import { millisecondsInDay } from 'date-fns/constants';
 import { Big } from '../../src/utils/amounts.js';
-import { BASELINE_MID_RATES, BASELINE_PRICES, formatUtcDate, listWholeHours } from './marketData.js';
+import { BASELINE_MID_RATES, BASELINE_PRICES, formatUtcDate, listUtcDates, listWholeHours } from './marketData.js';
 
 const ASSET_VOLATILITY = { BTC: 0.012, ETH: 0.016, XRP: 0.02, BCH: 0.018, USDT: 0.001 };
 const CURRENCY_VOLATILITY = 0.002;
 const SIGNIFICANT_DIGITS = 7;
+const RATE_SIGNIFICANT_DIGITS = 5;
 
 /** From 20 seconds to 41 days, each three times the previous one. */
 const NOISE_PERIODS_MS = Array.from({ length: 12 }, (_, index) => 20_000 * 3 ** index);
@@ -13,12 +14,11 @@ const NOISE_PERIODS_MS = Array.from({ length: 12 }, (_, index) => 20_000 * 3 ** 
 export function createSimulatedRateGateway({ clock }) {
   return {
     async getCurrencyRates() {
-      const date = formatUtcDate(clock.now());
-      return Object.entries(BASELINE_MID_RATES).map(([currency, baseline]) => {
-        // One seed moves AUD against every currency, which keeps XOF and XAF at parity.
-        const series = { seed: 'AUD', baseline, dailyVolatility: CURRENCY_VOLATILITY };
-        return { currency, midRate: simulateValue(series, new Date(date)), date };
-      });
+      return simulateCurrencyRates(formatUtcDate(clock.now()));
+    },
+
+    async getCurrencyHistory({ sinceDate }) {
+      return listUtcDates(sinceDate, clock.now()).flatMap(simulateCurrencyRates);
     },
 
     async getAssetPrices() {
@@ -56,6 +56,17 @@ export function simulateValue({ seed, baseline, dailyVolatility }, at) {
 export function simulatePrice(asset, at) {
   const baseline = BASELINE_PRICES[asset];
   return simulateValue({ seed: asset, baseline, dailyVolatility: ASSET_VOLATILITY[asset] }, at);
+}
+
+function simulateCurrencyRates(date) {
+  // One factor moves AUD against every currency, which keeps XOF and XAF at parity.
+  const series = { seed: 'AUD', baseline: '1', dailyVolatility: CURRENCY_VOLATILITY };
+  const factor = simulateValue(series, new Date(date));
+  return Object.entries(BASELINE_MID_RATES).map(([currency, baseline]) => ({
+    currency,
+    midRate: new Big(baseline).times(factor).prec(RATE_SIGNIFICANT_DIGITS).toFixed(),
+    date,
+  }));
 }
 
 function interpolateNoise(seed, position) {

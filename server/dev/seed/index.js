@@ -9,6 +9,7 @@ import { runReplayJobs } from './jobs.js';
 import { marketSteps } from './markets.js';
 import { orderSteps } from './orders.js';
 import { otcSteps } from './otc.js';
+import { scheduleSteps } from './schedules.js';
 import { createSeedTools } from './tools.js';
 import { transferSteps } from './transfers.js';
 import { vaultSteps } from './vault.js';
@@ -22,6 +23,7 @@ const STEPS = [
   ...transferSteps,
   ...marketSteps,
   ...orderSteps,
+  ...scheduleSteps,
   ...vaultSteps,
   ...otcSteps,
 ];

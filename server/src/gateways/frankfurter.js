@@ -16,17 +16,21 @@ export function createFrankfurterGateway({ baseUrl, currencies, timeoutMs }) {
     );
   }
 
+  async function readRates(description, ratesUrl) {
+    const response = await requestJson(description, ratesUrl);
+    if (!Array.isArray(response.body)) {
+      throw createResponseError(response, response.body.message ?? 'the body is not an array');
+    }
+    return response.body.filter(isUsableRow).map(({ quote, rate, date }) => ({
+      currency: quote,
+      midRate: toPositiveDecimal(rate),
+      date,
+    }));
+  }
+
   return {
-    async getCurrencyRates() {
-      const response = await requestJson('Frankfurter rates read', url);
-      if (!Array.isArray(response.body)) {
-        throw createResponseError(response, response.body.message ?? 'the body is not an array');
-      }
-      return response.body.filter(isUsableRow).map(({ quote, rate, date }) => ({
-        currency: quote,
-        midRate: toPositiveDecimal(rate),
-        date,
-      }));
-    },
+    getCurrencyRates: () => readRates('Frankfurter rates read', url),
+    getCurrencyHistory: ({ sinceDate }) =>
+      readRates('Frankfurter history read', `${url}&from=${sinceDate}`),
   };
 }

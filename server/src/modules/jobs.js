@@ -17,6 +17,8 @@ import { orderJobs } from './trading/orders/jobs.js';
 import { otcJobs } from './trading/otc/jobs.js';
 import { priceJobs } from './trading/prices/jobs.js';
 import { tradeJobs } from './trading/trades/jobs.js';
+import { alertJobs } from './views/alerts/jobs.js';
+import { scheduleJobs } from './views/schedules/jobs.js';
 
 /** README.md describes the two kinds of job. */
 export const jobs = [
@@ -28,6 +30,8 @@ export const jobs = [
   ...chargebackJobs,
   ...repaymentJobs,
   ...transferJobs,
+  ...scheduleJobs,
+  ...alertJobs,
   ...otcJobs,
   ...vaultJobs,
   ...pushJobs,

@@ -16,6 +16,7 @@ import { createScreeningRouter } from './operations/screenings/routes.js';
 import { createSearchRouter } from './operations/search/routes.js';
 import { createVaultRouter } from './saving/vault/routes.js';
 import { createCorridorRouter } from './sending/corridors/routes.js';
+import { createEstimateRouter } from './sending/estimates/routes.js';
 import { createPayeeRouter } from './sending/payees/routes.js';
 import { createRecipientRouter } from './sending/recipients/routes.js';
 import { createTransferRouter } from './sending/transfers/routes.js';
@@ -24,10 +25,13 @@ import { createOrderRouter } from './trading/orders/routes.js';
 import { createOtcRouter } from './trading/otc/routes.js';
 import { createPriceRouter } from './trading/prices/routes.js';
 import { createTradeRouter } from './trading/trades/routes.js';
+import { createAlertRouter } from './views/alerts/routes.js';
 import { createClosureRouter } from './views/closure/routes.js';
 import { createConfigRouter } from './views/config/routes.js';
 import { createHealthRouter } from './views/health/routes.js';
 import { createHomeRouter } from './views/home/routes.js';
+import { recipientListener } from './views/schedules/recipientListener.js';
+import { createScheduleRouter } from './views/schedules/routes.js';
 import { createStatementRouter } from './views/statements/routes.js';
 import { createWalletRouter } from './views/wallets/routes.js';
 
@@ -51,7 +55,10 @@ const ROUTER_FACTORIES = [
   createKycRouter,
   createClosureRouter,
   createCorridorRouter,
-  createRecipientRouter,
+  createEstimateRouter,
+  (context, guards) => createRecipientRouter(context, guards, recipientListener),
+  createScheduleRouter,
+  createAlertRouter,
   createPayeeRouter,
   createHoldingRouter,
   createOrderRouter,

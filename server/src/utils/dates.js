@@ -1,4 +1,5 @@
 import { tz } from '@date-fns/tz';
+import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
@@ -12,7 +13,12 @@ export function getSydneyDate(instant) {
 
 /** Returns the Date at which the Sydney calendar date `date` (YYYY-MM-DD) starts. */
 export function getStartOfSydneyDate(date) {
-  return new Date(parseISO(date, { in: inSydney }).getTime());
+  return getSydneyInstant(date, '00:00');
+}
+
+/** Returns the Date at which it is `time` (HH:mm) in Sydney on `date` (YYYY-MM-DD). */
+export function getSydneyInstant(date, time) {
+  return new Date(parseISO(`${date}T${time}`, { in: inSydney }).getTime());
 }
 
 /** Returns the calendar date `dayCount` days after `date`; both are YYYY-MM-DD. */
@@ -20,6 +26,11 @@ export function addCalendarDays(date, dayCount) {
   // A date without a time parses as UTC, in which every day has 24 hours.
   const result = new Date(Date.parse(date) + dayCount * millisecondsInDay);
   return result.toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
+/** Returns the same day `monthCount` months after `date`, or the last day of a shorter month. */
+export function addCalendarMonths(date, monthCount) {
+  return getSydneyDate(addMonths(getStartOfSydneyDate(date), monthCount, { in: inSydney }));
 }
 
 export function isExpired(expiresAt, now) {

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { pickRandom } from './random.js';
+import { buildFutureSchedule } from './schedules.js';
 
 const MAXIMUM_CANCELLATION_DELAY_MS = 1500;
 
@@ -17,6 +18,7 @@ export const MONEY_ACTIONS = [
   { table: 'fundings', weight: 1, run: fundWallet },
   { table: 'trades', weight: 1, run: tradeAsset },
   { table: 'orders', weight: 1, run: placeOrder },
+  { table: 'schedules', weight: 1, run: createSchedule },
   { table: 'vault_moves', weight: 1, run: moveVaultAsset },
 ];
 
@@ -80,6 +82,11 @@ async function placeOrder({ post, customer }) {
   const order = await post(customer, '/orders', { base: 'ETH', price: '6000', ...fields });
   if (order && pickRandom([true, false])) await post(customer, `/orders/${order.id}/cancel`, {});
   return order;
+}
+
+function createSchedule({ post, customer }) {
+  const fields = { type: 'transfer', recipientId: customer.recipients[0].id, sendAud: '20' };
+  return post(customer, '/schedules', buildFutureSchedule(fields));
 }
 
 function moveVaultAsset({ post, customer }) {

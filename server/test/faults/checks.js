@@ -2,19 +2,22 @@ import { queryRow, queryRows, sql } from '../../src/db/sql.js';
 import { isQueued } from '../../src/jobs/runner.js';
 import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
 import { jobs } from '../../src/modules/jobs.js';
+import { findScheduleViolations } from './schedules.js';
 
 // Only a job that moves no money may give up.
 const MONEY_JOB_NAMES = jobs
   .filter((job) => isQueued(job) && !job.maximumAttemptCount)
   .map(({ name }) => name);
 
-/** Returns a description of each transfer, funding, hold and money job that has not ended. */
+/** Returns a description of each transfer, funding, due schedule, hold and money job that has not ended. */
 export async function listOpenWork(context) {
   const rows = await queryRows(
     context,
     sql`SELECT 'Transfer ' || id AS description FROM transfers
         WHERE status IN ('created', 'processing', 'flagged')
         UNION ALL SELECT 'Funding ' || id FROM fundings WHERE status <> 'succeeded'
+        UNION ALL SELECT 'Schedule ' || id FROM schedules
+        WHERE next_run_at < created_at + interval '1 hour'
         UNION ALL SELECT 'Hold ' || reference_id FROM holds
         UNION ALL SELECT concat_ws(' ', 'Job', name, subject_id) FROM queued_jobs
         WHERE name = ANY (${MONEY_JOB_NAMES})`,
@@ -32,11 +35,12 @@ export async function getSlowestTransferSeconds(context) {
 }
 
 /** Returns one message for each broken guarantee. */
-export async function findViolations(context, { acknowledgedIds, paidPayouts, unexpectedExits }) {
+export async function findViolations(context, { acknowledgedIds, dueSchedules, paidPayouts, unexpectedExits }) {
   const openWork = await listOpenWork(context);
   const differences = await findLedgerDifferences(context);
   return [
     ...(await findActionViolations(context, acknowledgedIds)),
+    ...(await findScheduleViolations(context, dueSchedules)),
     ...(await findPayoutViolations(context, paidPayouts)),
     ...openWork.map((description) => `${description} never ended`),
     ...differences.map((difference) => `Ledger difference: ${JSON.stringify(difference)}`),
@@ -47,11 +51,12 @@ export async function findViolations(context, { acknowledgedIds, paidPayouts, un
 async function findActionViolations(context, acknowledgedIds) {
   const violations = [];
   for (const [table, ids] of Object.entries(acknowledgedIds)) {
-    // No request acknowledges an order's fill or a transfer's payment. A second one has no owner.
+    // No request acknowledges a fill, an occurrence or a transfer's payment. A second one has no owner.
     const storedIds = await selectIds(
       context,
       `SELECT id FROM ${table} EXCEPT SELECT trade_id FROM orders WHERE status = 'filled'
-       EXCEPT SELECT unnest(ARRAY[funding_id, trade_id]) FROM transfers`,
+       EXCEPT SELECT unnest(ARRAY[funding_id, trade_id]) FROM transfers
+       EXCEPT SELECT resource_id FROM schedule_occurrences`,
     );
     for (const id of findMismatchedIds(ids, storedIds)) {
       violations.push(`${table} ${id} was not both acknowledged and stored exactly once`);

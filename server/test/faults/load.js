@@ -6,8 +6,10 @@ import { createTestUser } from '../standIn/testUsers.js';
 import { KENYAN_RECIPIENT } from '../support/transfers.js';
 import { MONEY_ACTIONS } from './actions.js';
 import { pickRandom } from './random.js';
+import { createDueSchedules } from './schedules.js';
 
 const CUSTOMER_COUNT = 24;
+const SCHEDULING_CUSTOMER_COUNT = 8;
 const OPENING_BALANCES = { AUD: '20000', ETH: '5' };
 const BUSINESS_RULE_STATUSES = [409, 422];
 const RETRY_DELAY_MS = 50;
@@ -47,7 +49,13 @@ export async function createLoad(context, { cluster, mocks }) {
   }
 
   const operator = await createTestUser(context, { role: 'operator' });
-  const customers = await Promise.all(Array.from({ length: CUSTOMER_COUNT }, createCustomer));
+  const createCustomers = (length) => Promise.all(Array.from({ length }, createCustomer));
+  const customers = await createCustomers(CUSTOMER_COUNT);
+  const dueSchedules = await createDueSchedules(context, {
+    customers: await createCustomers(SCHEDULING_CUSTOMER_COUNT),
+    post: postUntilAnswered,
+  });
+  acknowledgedIds.schedules.push(...dueSchedules.map(({ id }) => id));
 
   async function runAction() {
     const { table, run } = pickRandom(WEIGHTED_ACTIONS);
@@ -58,6 +66,7 @@ export async function createLoad(context, { cluster, mocks }) {
 
   return {
     acknowledgedIds,
+    dueSchedules,
     countActions: () => Object.values(acknowledgedIds).reduce((sum, ids) => sum + ids.length, 0),
     runAction,
   };

@@ -99,6 +99,7 @@ async function createReport(context, { load, mocks, cluster }) {
     slowestTransferSeconds: await getSlowestTransferSeconds(context),
     violations: await findViolations(context, {
       acknowledgedIds: load.acknowledgedIds,
+      dueSchedules: load.dueSchedules,
       paidPayouts: mocks.gsma.listPaidPayouts(),
       unexpectedExits: cluster.listUnexpectedExits(),
     }),

@@ -37,6 +37,20 @@ describe.each([
     );
   });
 
+  it('returns the daily rates since a date', async () => {
+    const gateway = await createGateway();
+
+    const rates = await gateway.getCurrencyHistory({ sinceDate: '2026-02-28' });
+
+    expect(rates.filter(({ currency }) => currency === 'KES')).toEqual(
+      ['2026-02-28', '2026-03-01', '2026-03-02'].map((date) => ({
+        currency: 'KES',
+        midRate: DECIMAL_STRING,
+        date,
+      })),
+    );
+  });
+
   it('returns an AUD price for every asset with an exchange feed', async () => {
     const gateway = await createGateway();
 

@@ -23,6 +23,16 @@ function readCounters() {
   return queryRows(context, sql`SELECT key, points FROM rate_limits ORDER BY key`);
 }
 
+it('limits estimates to 120 a minute for each address', async () => {
+  const requestEstimate = (address) =>
+    anonymousClient.get('/estimates?countryCode=KE&sendAud=100').set('X-Forwarded-For', address);
+  await repeatRequest(120, () => requestEstimate('203.0.113.50').expect(200));
+
+  const responses = [await requestEstimate('203.0.113.50'), await requestEstimate('203.0.113.51')];
+
+  expect(responses.map(({ status }) => status)).toEqual([429, 200]);
+});
+
 describe('the sign-in limit', () => {
   it('refuses even the right password after 10 wrong ones', async () => {
     const user = await createUser();

@@ -1,11 +1,14 @@
 import fc from 'fast-check';
 import { runQueuedJobs } from '../../dev/runJobs.js';
+import { executeStatement, sql } from '../../src/db/sql.js';
 import { fillTriggeredOrders } from '../../src/modules/trading/orders/execution.js';
+import { runDueSchedules } from '../../src/modules/views/schedules/occurrences.js';
 import { Big, formatAmount } from '../../src/utils/amounts.js';
 import { ASSETS } from '../../src/utils/currencies.js';
 import { createFunding, getFunding } from '../support/fundings.js';
 import { requestOrderCancellation } from '../support/orders.js';
 import { createOtcRequest, quoteOtcRequest } from '../support/otc.js';
+import { createSchedule, getSchedule, scheduleTransfer, WEEKLY_BUY } from '../support/schedules.js';
 import { requestTradeQuote } from '../support/trades.js';
 import {
   cancelTransfer,
@@ -215,6 +218,30 @@ const OPERATIONS = {
       model.exchange(user, predictTrade({ ...order, quote: 'AUD' })),
   },
 
+  scheduledTransfer: {
+    fields: fc.record({ sendAud: generateAud(10, 5000) }),
+    async run({ context, operator, user }, fields) {
+      const transferId = await runSchedule(context, user, await scheduleTransfer(user, fields));
+      if (!transferId) return false;
+
+      context.gateways.payout.setOutcome('paid_out');
+      await settleTransfer({ context, operator, user }, { id: transferId });
+      return true;
+    },
+    predict: ({ model, user }, { sendAud }) =>
+      model.debit(user, { currency: 'AUD', amount: sendAud }),
+  },
+
+  recurringBuy: {
+    fields: fc.record({ asset: assets, amountAud: generateAud(1, 49_000) }),
+    run: async ({ context, user }, fields) =>
+      runSchedule(context, user, await createSchedule(user, { ...WEEKLY_BUY, ...fields })),
+    predict({ model, user }, { asset, amountAud }) {
+      const order = { base: asset, quote: 'AUD', side: 'buy', quoteAmount: amountAud };
+      model.exchange(user, predictTrade(order));
+    },
+  },
+
   vaultDeposit: createVaultOperation('/vault/deposits', ['available', 'vault'], 50_000),
   vaultWithdrawal: createVaultOperation('/vault/withdrawals', ['vault', 'available'], 10_000),
 };
@@ -251,6 +278,16 @@ async function settleTransfer({ context, operator, user }, transfer) {
 
   await operator.post(`/operator/transfers/${transfer.id}/release`).expect(200);
   await runQueuedJobs(context);
+}
+
+/** Makes `schedule` due without moving the clock. Returns the ID of its transfer or trade, or null. */
+async function runSchedule(context, user, schedule) {
+  await executeStatement(
+    context,
+    sql`UPDATE schedules SET next_run_at = ${context.clock.now()} WHERE id = ${schedule.id}`,
+  );
+  await Promise.all([runDueSchedules(context), runDueSchedules(context)]);
+  return (await getSchedule(user, schedule)).occurrences[0].resourceId;
 }
 
 function isExecuted({ ok, status, text }) {

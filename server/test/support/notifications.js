@@ -4,3 +4,9 @@ import { randomUUID } from 'node:crypto';
 export function buildNotification(user, type = 'transfer_paid_out') {
   return { userId: user.id, type, resourceId: randomUUID() };
 }
+
+/** Returns the types of the user's notifications, newest first. */
+export async function listNotificationTypes(user) {
+  const { body } = await user.get('/notifications').expect(200);
+  return body.items.map(({ type }) => type);
+}

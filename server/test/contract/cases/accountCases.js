@@ -1,4 +1,5 @@
 import { TEST_PASSWORD } from '../../../dev/testLogins.js';
+import { RATE_ALERT } from '../../support/alerts.js';
 import { createCardFundedUser } from '../../support/closure.js';
 import { buildKycRequest } from '../../support/kyc.js';
 import { LIMIT_BUY } from '../../support/orders.js';
@@ -33,6 +34,10 @@ export const accountCases = [
   { name: 'GET /prices/{asset}/history', buildInput: () => ({ path: { asset: 'BTC' } }) },
   { name: 'GET /holdings' },
   { name: 'GET /trades' },
+  { name: 'GET /rates', buildInput: () => ({ query: { countryCode: 'KE' } }) },
+  { name: 'GET /alerts' },
+  { name: 'POST /alerts', buildInput: () => ({ body: RATE_ALERT }) },
+  { name: 'GET /schedules' },
   { name: 'GET /orders' },
   { name: 'POST /orders', buildInput: () => ({ body: LIMIT_BUY }) },
   { name: 'GET /otc' },

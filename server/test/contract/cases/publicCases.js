@@ -8,6 +8,7 @@ export const publicCases = [
   { name: 'GET /ready' },
   { name: 'GET /config' },
   { name: 'GET /corridors' },
+  { name: 'GET /estimates', buildInput: () => ({ query: { countryCode: 'KE', sendAud: '100' } }) },
   { name: 'GET /checkout-return' },
   {
     name: 'GET /track/{token}',

@@ -1,9 +1,11 @@
 import { listRefunds, refundToCards } from '../../../src/modules/funding/refunds/service.js';
 import { withUserLock } from '../../../src/modules/identity/users/service.js';
 import { Big } from '../../../src/utils/amounts.js';
+import { createAlert } from '../../support/alerts.js';
 import { createFunding } from '../../support/fundings.js';
 import { placeOrder } from '../../support/orders.js';
 import { createOtcRequest, quoteOtcRequest } from '../../support/otc.js';
+import { buildTransferSchedule, createSchedule, WEEKLY_BUY } from '../../support/schedules.js';
 import { START_TIME } from '../../support/testServer.js';
 import { createTradeQuote, placeTrade } from '../../support/trades.js';
 import {
@@ -52,6 +54,7 @@ async function createQuotedOtcRequest(user, server) {
   return quoteOtcRequest(await server.createOperator(), await createOtcRequest(user));
 }
 
+const withSchedule = (body) => withResource((user) => createSchedule(user, WEEKLY_BUY), body);
 const withRecipient = (body) => withResource((user) => createRecipient(user), body);
 
 /** Requests that name a resource of the caller, which no other user may read or change. */
@@ -75,6 +78,17 @@ export const resourceCases = [
   {
     name: 'GET /trades/{id}',
     buildInput: withResource((user) => placeTrade(user, { quoteAmount: '100' })),
+  },
+  { name: 'GET /alerts/{id}', buildInput: withResource((user) => createAlert(user)) },
+  { name: 'DELETE /alerts/{id}', buildInput: withResource((user) => createAlert(user)) },
+  { name: 'GET /schedules/{id}', buildInput: withSchedule() },
+  { name: 'PATCH /schedules/{id}', buildInput: withSchedule({ amountAud: '75' }) },
+  { name: 'DELETE /schedules/{id}', buildInput: withSchedule() },
+  { name: 'POST /schedules/{id}/pause', buildInput: withSchedule() },
+  { name: 'POST /schedules/{id}/resume', buildInput: withSchedule() },
+  {
+    name: 'POST /schedules',
+    buildInput: async (user) => ({ body: await buildTransferSchedule(user) }),
   },
   { name: 'GET /orders/{id}', buildInput: withResource((user) => placeOrder(user)) },
   { name: 'POST /orders/{id}/cancel', buildInput: withResource((user) => placeOrder(user)) },

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { BASELINE_MID_RATES, formatUtcDate } from '../../../dev/gateways/marketData.js';
+import { BASELINE_MID_RATES, formatUtcDate, listUtcDates } from '../../../dev/gateways/marketData.js';
 import { startMockServer } from './mockServer.js';
 
 export async function startFrankfurterMock({ clock }) {
@@ -10,14 +10,15 @@ export async function startFrankfurterMock({ clock }) {
     if (query.base !== 'AUD' || quotes.some((quote) => !BASELINE_MID_RATES[quote])) {
       return response.status(422).json({ status: 422, message: 'invalid currency' });
     }
+    const dates = listUtcDates(query.from ?? formatUtcDate(clock.now()), clock.now());
     return response.json(
-      quotes.map((quote) => ({
-        date: formatUtcDate(clock.now()),
+      dates.flatMap((date) => quotes.map((quote) => ({
+        date,
         base: query.base,
         quote,
         rate: Number(BASELINE_MID_RATES[quote]),
         ...rowOverrides.get(quote),
-      })),
+      }))),
     );
   }
 

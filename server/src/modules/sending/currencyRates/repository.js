@@ -6,6 +6,10 @@ export function selectRate(context, currency) {
   return queryRow(context, sql`SELECT ${COLUMNS} FROM currency_rates WHERE currency = ${currency}`);
 }
 
+export function selectRates(context) {
+  return queryRows(context, sql`SELECT ${COLUMNS} FROM currency_rates`);
+}
+
 /** Locks every rate until the transaction ends, so that refreshes and decisions run one at a time. */
 export function lockRates(context) {
   return queryRows(
@@ -14,11 +18,16 @@ export function lockRates(context) {
   );
 }
 
-/** Makes `midRate` the accepted rate of `currency`, which ends a pause. */
+/** Makes `midRate` the accepted rate of `currency`, which ends a pause, and adds it to the history. */
 export function upsertRate(context, { currency, midRate, date }) {
   return executeStatement(
     context,
-    sql`INSERT INTO currency_rates (currency, mid_rate, date)
+    sql`WITH point AS (
+          INSERT INTO currency_rate_history (currency, mid_rate, date)
+          VALUES (${currency}, ${midRate}, ${date})
+          ON CONFLICT (currency, date) DO UPDATE SET mid_rate = excluded.mid_rate
+        )
+        INSERT INTO currency_rates (currency, mid_rate, date)
         VALUES (${currency}, ${midRate}, ${date})
         ON CONFLICT (currency) DO UPDATE
         SET mid_rate = excluded.mid_rate, date = excluded.date,
@@ -31,5 +40,28 @@ export function updateUnconfirmedRate(context, { currency, midRate, date }) {
     context,
     sql`UPDATE currency_rates SET unconfirmed_mid_rate = ${midRate}, unconfirmed_date = ${date}
         WHERE currency = ${currency}`,
+  );
+}
+
+/** Adds the missing points before each accepted rate's date. A later one may be unconfirmed. */
+export function insertPastRates(context, rates) {
+  return executeStatement(
+    context,
+    sql`INSERT INTO currency_rate_history (currency, date, mid_rate)
+        SELECT currency, past.date, past."midRate"
+        FROM json_to_recordset(${JSON.stringify(rates)})
+          AS past (currency text, date date, "midRate" numeric)
+        JOIN currency_rates USING (currency)
+        WHERE past.date < currency_rates.date
+        ORDER BY currency, past.date
+        ON CONFLICT DO NOTHING`,
+  );
+}
+
+export function selectRateHistory(context, { currency, sinceDate }) {
+  return queryRows(
+    context,
+    sql`SELECT date, mid_rate FROM currency_rate_history
+        WHERE currency = ${currency} AND date >= ${sinceDate} ORDER BY date`,
   );
 }

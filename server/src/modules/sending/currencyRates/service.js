@@ -3,7 +3,7 @@ import { Big, isWithinPercent } from '../../../utils/amounts.js';
 import { addCalendarDays, getSydneyDate } from '../../../utils/dates.js';
 import { closeCases, openCase } from '../../core/cases/service.js';
 import { createCurrencyRateError } from './errors.js';
-import { lockRates, selectRate, updateUnconfirmedRate, upsertRate } from './repository.js';
+import { lockRates, selectRate, selectRates, updateUnconfirmedRate, upsertRate } from './repository.js';
 
 // Rates are published on business days, and Easter has none for four days.
 const MAX_RATE_AGE_DAYS = 5;
@@ -36,6 +36,12 @@ export async function getMidRate(context, currency) {
   const refreshedMidRate = await findFreshMidRate(context, currency);
   if (!refreshedMidRate) throw createCurrencyRateError('rate_unavailable', { currency });
   return refreshedMidRate;
+}
+
+/** Returns `{ currency, midRate }` of each stored rate that is fresh and not paused. */
+export async function listUsableMidRates(context) {
+  const rates = await selectRates(context);
+  return rates.filter((rate) => !rate.unconfirmedMidRate && isFresh(context, rate));
 }
 
 export async function acceptUnconfirmedRate(transaction, { subjectId: currency }) {
@@ -74,6 +80,9 @@ async function findFreshMidRate(context, currency) {
   const rate = await selectRate(context, currency);
   if (rate?.unconfirmedMidRate) throw createCurrencyRateError('rate_paused', { currency });
 
-  const earliestDate = addCalendarDays(getSydneyDate(context.clock.now()), -MAX_RATE_AGE_DAYS);
-  return rate?.date >= earliestDate ? rate.midRate : undefined;
+  return rate && isFresh(context, rate) ? rate.midRate : undefined;
+}
+
+function isFresh({ clock }, { date }) {
+  return date >= addCalendarDays(getSydneyDate(clock.now()), -MAX_RATE_AGE_DAYS);
 }

@@ -7,10 +7,15 @@ const ONE_HUNDREDTH = new Big('0.01');
 /** The rate of a transfer that is paid out in AUD. */
 export const LOCAL_RATE = new Big('1');
 
+/** Returns the rate that a customer gets: `midRate` less the margin. */
+export function calculateRate({ midRate, payoutCurrency }) {
+  return midRate.minus(getPercentage(midRate, getMarginPct(payoutCurrency)));
+}
+
 /** Prices sending `sendAud` into `payoutCurrency`, whose market rate is `midRate`. */
 export function priceTransfer({ sendAud, midRate, payoutCurrency }) {
-  const marginPct = payoutCurrency === 'AUD' ? ZERO : rateMarginPct;
-  const rate = midRate.minus(getPercentage(midRate, marginPct));
+  const marginPct = getMarginPct(payoutCurrency);
+  const rate = calculateRate({ midRate, payoutCurrency });
   const feeAud = roundHalfUp(fixedFeeAud.plus(getPercentage(sendAud, feePct)), 'AUD');
   const convertedAud = sendAud.minus(feeAud);
 
@@ -40,6 +45,10 @@ export function findSendAud({ receiveAmount, midRate, payoutCurrency }) {
     else lowCents = middleCents + 1;
   }
   return toAud(lowCents);
+}
+
+function getMarginPct(payoutCurrency) {
+  return payoutCurrency === 'AUD' ? ZERO : rateMarginPct;
 }
 
 function getPercentage(amount, pct) {

@@ -3,24 +3,17 @@ import { getSecondsUntil } from '../../../utils/dates.js';
 import { DELIVERY_ESTIMATES } from './rules.js';
 
 /** Formats the fields that a transfer takes from its quote. */
-export function formatTerms({
-  userId,
+export function formatTerms({   userId,
   recipientId,
   recipient,
-  sendAud,
-  feeAud,
-  rate,
-  receiveAmount,
+  ...amounts
 }) {
   const { payoutCurrency, method } = recipient;
   return {
     userId,
     recipientId,
     recipient,
-    sendAud: formatAmount(sendAud, 'AUD'),
-    feeAud: formatAmount(feeAud, 'AUD'),
-    rate: rate.toFixed(),
-    receiveAmount: formatAmount(receiveAmount, payoutCurrency),
+    ...formatAmounts(amounts, payoutCurrency),
     payoutCurrency,
     deliveryEstimate: DELIVERY_ESTIMATES[method],
   };
@@ -37,12 +30,29 @@ export function formatQuote(quote, now) {
     id: quote.id,
     ...formatTerms(quote),
     ...formatSource(quote),
-    convertedAud: formatAmount(quote.convertedAud, 'AUD'),
-    midRate: quote.midRate.toFixed(),
-    totalCostAud: formatAmount(quote.totalCostAud, 'AUD'),
+    ...formatPrice(quote, quote.recipient.payoutCurrency),
     remainingLimitAud: formatAmount(quote.remainingLimitAud, 'AUD'),
     exceededTypicalMaxAmount: quote.exceededTypicalMaxAmount,
     expiresAt: quote.expiresAt,
     expiresInSeconds: getSecondsUntil(quote.expiresAt, now),
+  };
+}
+
+/** Formats the result of `priceTransfer`. */
+export function formatPrice(price, payoutCurrency) {
+  return {
+    ...formatAmounts(price, payoutCurrency),
+    convertedAud: formatAmount(price.convertedAud, 'AUD'),
+    midRate: price.midRate.toFixed(),
+    totalCostAud: formatAmount(price.totalCostAud, 'AUD'),
+  };
+}
+
+function formatAmounts({ sendAud, feeAud, rate, receiveAmount }, payoutCurrency) {
+  return {
+    sendAud: formatAmount(sendAud, 'AUD'),
+    feeAud: formatAmount(feeAud, 'AUD'),
+    rate: rate.toFixed(),
+    receiveAmount: formatAmount(receiveAmount, payoutCurrency),
   };
 }

@@ -12,7 +12,7 @@ export const TRANSFER_RULES = {
   quoteTtlSeconds: 60,
 };
 
-/** By payout method. */
+/** By payout method, fastest first. */
 export const DELIVERY_ESTIMATES = {
   wallet: 'instant',
   mobile_money: 'minutes',

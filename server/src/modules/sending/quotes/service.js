@@ -74,7 +74,8 @@ export function pruneQuotes(context) {
   return deleteQuotesExpiredBefore(context, subHours(context.clock.now(), RETENTION_HOURS));
 }
 
-async function priceTypedAmount(context, { payoutCurrency, ...typedAmounts }) {
+/** Prices `sendAud` or `receiveAmount`, a decimal string, within the limits of one transfer. */
+export async function priceTypedAmount(context, { payoutCurrency, ...typedAmounts }) {
   const midRate = payoutCurrency === 'AUD' ? LOCAL_RATE : await getMidRate(context, payoutCurrency);
   const market = { midRate, payoutCurrency };
 

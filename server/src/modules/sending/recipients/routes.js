@@ -2,7 +2,8 @@ import { Router } from 'express';
 import { checkRecipientName } from './nameCheck.js';
 import { createRecipient, deleteRecipient, getRecipient, listRecipients, replaceRecipient, updateRecipient } from './service.js';
 
-export function createRecipientRouter(context, { requireUser }) {
+/** `listener` has `onUpdate` and `onDelete`, which take the change's transaction and the recipient. */
+export function createRecipientRouter(context, { requireUser }, listener) {
   const router = Router();
 
   router.get('/recipients', requireUser, async ({ user }, response) => {
@@ -23,16 +24,16 @@ export function createRecipientRouter(context, { requireUser }) {
 
   router.put('/recipients/:id', requireUser, async ({ user, params, body }, response) => {
     const input = { userId: user.id, recipientId: params.id, fields: body };
-    response.json(await replaceRecipient(context, input));
+    response.json(await replaceRecipient(context, input, listener));
   });
 
   router.patch('/recipients/:id', requireUser, async ({ user, params, body }, response) => {
     const input = { userId: user.id, recipientId: params.id, fields: body };
-    response.json(await updateRecipient(context, input));
+    response.json(await updateRecipient(context, input, listener));
   });
 
   router.delete('/recipients/:id', requireUser, async ({ user, params }, response) => {
-    await deleteRecipient(context, { userId: user.id, recipientId: params.id });
+    await deleteRecipient(context, { userId: user.id, recipientId: params.id }, listener);
     response.status(204).end();
   });
 

@@ -54,7 +54,7 @@ export function createRecipient(context, { userId, fields }) {
  * Applies `fields` over the recipient's stored details, and validates the result as a whole. A
  * change is refused if `fields.version` is given and is not the stored version.
  */
-export function updateRecipient(context, { userId, recipientId, fields }) {
+export function updateRecipient(context, { userId, recipientId, fields }, listener) {
   return withUserLock(context, userId, async (transaction) => {
     const recipient = await getRecipient(transaction, { userId, recipientId });
     const details = normalizeDetails({ ...recipient, ...fields });
@@ -62,22 +62,22 @@ export function updateRecipient(context, { userId, recipientId, fields }) {
 
     const { version = recipient.version } = fields;
     if (version !== recipient.version) throw createRecipientError('recipient_changed');
-    return formatRecipient(await updateRecipientDetails(transaction, recipientId, details));
+
+    const updatedRecipient = await updateRecipientDetails(transaction, recipientId, details);
+    await listener.onUpdate(transaction, updatedRecipient);
+    return formatRecipient(updatedRecipient);
   });
 }
 
-export function replaceRecipient(context, { userId, recipientId, fields }) {
-  return updateRecipient(context, {
-    userId,
-    recipientId,
-    fields: { providerCode: null, ...fields },
-  });
+export function replaceRecipient(context, { fields, ...key }, listener) {
+  return updateRecipient(context, { ...key, fields: { providerCode: null, ...fields } }, listener);
 }
 
-export function deleteRecipient(context, { userId, recipientId }) {
+export function deleteRecipient(context, { userId, recipientId }, listener) {
   return withUserLock(context, userId, async (transaction) => {
-    await getRecipient(transaction, { userId, recipientId });
+    const recipient = await getRecipient(transaction, { userId, recipientId });
     await markRecipientDeleted(transaction, recipientId);
+    await listener.onDelete(transaction, recipient);
   });
 }
 

@@ -33,19 +33,17 @@ export async function confirmQuote(context, attempt, request) {
  * Quotes and sends from the wallet for a job, with the rules and errors of a manual send. `request`
  * has `recipientId` or `handle`, and `sendAud` or `receiveAmount` as a decimal string.
  *
- * `claimRun(transaction)` runs first, with the sender locked, and a refusal rolls it back. If it
- * resolves to a falsy value, nothing is sent and the result is undefined.
+ * `runOnce(transaction, createTransfer)` runs with the sender locked, so that the job can check and
+ * record its run in the transfer's transaction.
  */
-export async function sendTransfer(context, { userId, paymentReference, ...request }, claimRun) {
+export async function sendTransfer(context, { userId, paymentReference, ...request }, runOnce) {
   const quote = await createQuote(context, { ...request, user: await findUser(context, userId) });
 
   return runMoneyAction(
     context,
     { userId, counterpartyId: quote.toUserId },
-    async (transaction) => {
-      if (!(await claimRun(transaction))) return undefined;
-      return createTransfer(transaction, { userId, quoteId: quote.id, paymentReference });
-    },
+    (transaction) =>
+      runOnce(transaction, () => createTransfer(transaction, { userId, quoteId: quote.id, paymentReference })),
   );
 }
 

@@ -84,6 +84,19 @@ export function selectTransferByToken(context, trackingToken) {
   return queryRow(context, sql`${SELECT_TRANSFERS} WHERE tracking_token = ${trackingToken}`);
 }
 
+/** Returns the foreign country that the most of the user's latest `rowLimit` transfers went to. */
+export async function selectUsualCountryCode(context, { userId, rowLimit }) {
+  const row = await queryRow(
+    context,
+    sql`SELECT country_code FROM (
+          SELECT recipient->>'countryCode' AS country_code, sequence FROM transfers
+          WHERE user_id = ${userId} ORDER BY sequence DESC LIMIT ${rowLimit}) AS latest
+        WHERE country_code <> 'AU'
+        GROUP BY country_code ORDER BY count(*) DESC, max(sequence) DESC LIMIT 1`,
+  );
+  return row?.countryCode;
+}
+
 export function selectTransferByQuote(context, quoteId) {
   return queryRow(context, sql`${SELECT_TRANSFERS} WHERE quote_id = ${quoteId}`);
 }

@@ -18,6 +18,7 @@ export {
   selectOpenTransfers as listOpenTransfers,
   selectTransfersById as listTransfersById,
   selectTransferTerms as listTransferTerms,
+  selectUsualCountryCode as findUsualCountryCode,
 } from './repository.js';
 
 export async function quoteTransfer(context, { user, ...request }) {

@@ -1,4 +1,4 @@
-import { ApiError } from '../../../errors.js';
+import { processEach } from '../../../jobs/processEach.js';
 import { isExpired } from '../../../utils/dates.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
@@ -17,25 +17,12 @@ export async function fillTriggeredOrders(context) {
     const buyPrice = calculateMarketPrice({ ...market, side: 'buy' }).price;
     const sellPrice = calculateMarketPrice({ ...market, side: 'sell' }).price;
     const orders = await selectTriggeredOrders(context, { base, buyPrice, sellPrice });
-    await processOrders(context, orders, fillOrder);
+    await processEach(context, orders, fillOrder);
   }
 }
 
 export async function expireOverdueOrders(context) {
-  await processOrders(context, await selectOverdueOrders(context), expireOrder);
-}
-
-/** One order's failure does not stop the others. It stays open, so the next run repeats it. */
-async function processOrders(context, orders, processOrder) {
-  for (const order of orders) {
-    try {
-      await processOrder(context, order);
-    } catch (error) {
-      // A refusal, such as `account_frozen` or `price_stale`, is expected.
-      if (error instanceof ApiError) continue;
-      context.logger.error({ err: error, ...order }, 'Failed to process an order');
-    }
-  }
+  await processEach(context, await selectOverdueOrders(context), expireOrder);
 }
 
 /** Reads the order and the price again under the lock, since either can have changed. */

@@ -14,6 +14,8 @@ import { emptyVault } from '../../saving/vault/service.js';
 import { normalizeAccount } from '../../sending/recipients/accounts.js';
 import { createRecipientError } from '../../sending/recipients/errors.js';
 import { createClosingWithdrawal } from '../../sending/transfers/service.js';
+import { deleteOpenAlerts } from '../alerts/service.js';
+import { endSchedulesAtClosure } from '../schedules/service.js';
 import { listBlockers } from './blockers.js';
 import { createBlockedError, createClosureError } from './errors.js';
 import { formatBlocker } from './responses.js';
@@ -28,6 +30,8 @@ export async function closeAccount(context, userId) {
     assertNoBlockers(await listBlockers(transaction, user));
     await closeUser(transaction, userId);
     await withdrawVerification(transaction, user);
+    await endSchedulesAtClosure(transaction, userId);
+    await deleteOpenAlerts(transaction, userId);
     // A push token is deleted with its session.
     await endUserSessions(transaction, { userId, reason: 'account_closed' });
   });

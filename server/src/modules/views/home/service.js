@@ -6,10 +6,13 @@ import { describeDebt } from '../../funding/chargebacks/service.js';
 import { formatUser } from '../../identity/users/responses.js';
 import { formatRecipient } from '../../sending/recipients/responses.js';
 import { listRecentRecipients } from '../../sending/recipients/service.js';
+import { findUsualCountryCode } from '../../sending/transfers/service.js';
 import { listOrderFunds } from '../../trading/orders/service.js';
 import { getPricesAud } from '../../trading/prices/service.js';
 import { getValueAud } from '../../trading/prices/valuation.js';
+import { findNextSchedule } from '../schedules/service.js';
 
+const RECENT_TRANSFER_COUNT = 20;
 const RECENT_RECIPIENT_COUNT = 4;
 const RECENT_ACTIVITY_COUNT = 5;
 
@@ -25,6 +28,11 @@ export async function getHome(context, user) {
       describeDebt(context, userId),
     ]);
 
+  const [usualCountryCode, nextSchedule] = await Promise.all([
+    findUsualCountryCode(context, { userId, rowLimit: RECENT_TRANSFER_COUNT }),
+    findNextSchedule(context, userId),
+  ]);
+
   const orderFunds = balances.some(isLocked) ? await listOrderFunds(context, userId) : [];
   const audInOrders = orderFunds.filter(({ currency }) => currency === 'AUD');
 
@@ -36,9 +44,15 @@ export async function getHome(context, user) {
     totalValueAud: formatAmount(getTotalValueAud({ balances, orderFunds, pricesAud }), 'AUD'),
     recentRecipients: recipients.map(formatRecipient),
     recentActivity: activityPage.items,
+    usualCountryCode: usualCountryCode ?? recipients.find(isAbroad)?.countryCode ?? null,
+    nextSchedule,
     unreadNotificationCount,
     debt,
   };
+}
+
+function isAbroad({ countryCode }) {
+  return countryCode !== 'AU';
 }
 
 function isLocked({ account, amount }) {

@@ -1,0 +1,38 @@
+import { consumeQuote, createQuote, priceTypedAmount } from '../../sending/quotes/service.js';
+import { sendTransfer } from '../../sending/transfers/service.js';
+
+/** Scheduled transfers. types.js describes the keys. */
+export const transferType = {
+  amountFields: ['sendAud', 'receiveAmount'],
+  targetFields: ['recipientId', 'handle'],
+
+  async prepareTerms(context, user, request) {
+    const { amountField, amount, paymentReference } = request;
+    const quote = await createQuote(context, { user, ...toQuoteRequest(request) });
+    const { recipientId, toUserId, recipient } = quote;
+    const currency = amountField === 'sendAud' ? 'AUD' : recipient.payoutCurrency;
+
+    return async (transaction) => {
+      // This refuses a recipient that has been edited or deleted since the quote.
+      await consumeQuote(transaction, { userId: user.id, quoteId: quote.id });
+      return { recipientId, toUserId, recipient, paymentReference, amountField, amount, currency };
+    };
+  },
+
+  async estimateCostAud(context, { amountField, amount, currency }) {
+    if (amountField === 'sendAud') return amount;
+    const request = { receiveAmount: amount.toFixed(), payoutCurrency: currency };
+    return (await priceTypedAmount(context, request)).sendAud;
+  },
+
+  runOccurrence(context, schedule, runOnce) {
+    const { userId, paymentReference } = schedule;
+    const request = { userId, paymentReference, ...toQuoteRequest(schedule) };
+    return sendTransfer(context, request, runOnce);
+  },
+};
+
+// A stored schedule names a payee by ID, which stays theirs when their handle changes.
+function toQuoteRequest({ recipientId, toUserId, handle, amountField, amount }) {
+  return { recipientId, handle: toUserId ?? handle, [amountField]: amount.toFixed() };
+}
