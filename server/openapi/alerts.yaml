@@ -76,4 +76,3 @@ schemas:
     properties:
       items: { type: array, items: { $ref: '#/schemas/Alert' } }
       nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }
-

@@ -6,7 +6,12 @@ paths:
       tags: [estimates]
       security: []
       parameters:
-        - { name: countryCode, in: query, required: true, schema: { $ref: './common.yaml#/schemas/CountryCode' } }
+        - {
+            name: countryCode,
+            in: query,
+            required: true,
+            schema: { $ref: './common.yaml#/schemas/CountryCode' },
+          }
         - { name: sendAud, in: query, schema: { $ref: './common.yaml#/schemas/AudInput' } }
         - { name: receiveAmount, in: query, schema: { $ref: './common.yaml#/schemas/AmountInput' } }
       responses:
@@ -21,7 +26,12 @@ paths:
       summary: Get the rate of a corridor, including the margin, and its last 30 days
       tags: [estimates]
       parameters:
-        - { name: countryCode, in: query, required: true, schema: { $ref: './common.yaml#/schemas/CountryCode' } }
+        - {
+            name: countryCode,
+            in: query,
+            required: true,
+            schema: { $ref: './common.yaml#/schemas/CountryCode' },
+          }
       responses:
         '200':
           description: OK
@@ -32,7 +42,19 @@ schemas:
   Estimate:
     type: object
     additionalProperties: false
-    required: [countryCode, payoutCurrency, sendAud, feeAud, convertedAud, rate, midRate, receiveAmount, totalCostAud, deliveryEstimate]
+    required:
+      [
+        countryCode,
+        payoutCurrency,
+        sendAud,
+        feeAud,
+        convertedAud,
+        rate,
+        midRate,
+        receiveAmount,
+        totalCostAud,
+        deliveryEstimate,
+      ]
     properties:
       countryCode: { $ref: './common.yaml#/schemas/CountryCode' }
       payoutCurrency: { $ref: './common.yaml#/schemas/Currency' }
@@ -69,4 +91,3 @@ schemas:
     properties:
       date: { type: string, format: date }
       rate: { $ref: './common.yaml#/schemas/Decimal' }
-

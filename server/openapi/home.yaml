@@ -23,7 +23,6 @@ schemas:
       - recentRecipients
       - recentActivity
       - usualCountryCode
-      - nextSchedule
       - unreadNotificationCount
     properties:
       user: { $ref: './users.yaml#/schemas/User' }
@@ -45,9 +44,7 @@ schemas:
         nullable: true
         description: Where the most of the latest 20 transfers went, or else a recipient’s country.
       nextSchedule:
-        nullable: true
-        type: object
         allOf: [{ $ref: './schedules.yaml#/schemas/Schedule' }]
-        description: The schedule that runs next, or a paused one if none is active.
+        description: The schedule that runs next, or else a paused one. Absent without either.
       unreadNotificationCount: { type: integer }
       debt: { $ref: './fundings.yaml#/schemas/Debt' }

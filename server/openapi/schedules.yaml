@@ -122,7 +122,26 @@ schemas:
   Schedule:
     type: object
     additionalProperties: false
-    required: [id, userId, type, frequency, startDate, status, statusReason, nextDate, nextRunAt, recipientId, recipient, paymentReference, asset, sendAud, receiveAmount, amountAud, currency, createdAt]
+    required:
+      [
+        id,
+        userId,
+        type,
+        frequency,
+        startDate,
+        status,
+        statusReason,
+        nextDate,
+        nextRunAt,
+        recipientId,
+        paymentReference,
+        asset,
+        sendAud,
+        receiveAmount,
+        amountAud,
+        currency,
+        createdAt,
+      ]
     properties:
       id: { $ref: './common.yaml#/schemas/Id' }
       userId: { $ref: './common.yaml#/schemas/Id' }
@@ -138,9 +157,8 @@ schemas:
       nextRunAt: { type: string, format: date-time, nullable: true }
       recipientId: { type: string, format: uuid, nullable: true }
       recipient:
-        nullable: true
-        type: object
         allOf: [{ $ref: './quotes.yaml#/schemas/RecipientSnapshot' }]
+        description: Absent for a buy.
       paymentReference: { type: string, nullable: true }
       asset: { type: string, nullable: true }
       sendAud: { $ref: './common.yaml#/schemas/NullableDecimal' }
@@ -161,7 +179,8 @@ schemas:
     required: [date, resourceId, skipReason]
     properties:
       date: { type: string, format: date }
-      resourceId: { type: string, format: uuid, nullable: true, description: The transfer or trade. }
+      resourceId:
+        { type: string, format: uuid, nullable: true, description: The transfer or trade. }
       skipReason:
         type: string
         nullable: true
@@ -173,4 +192,3 @@ schemas:
     properties:
       items: { type: array, items: { $ref: '#/schemas/Schedule' } }
       nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }
-

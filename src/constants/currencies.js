@@ -12,3 +12,6 @@ export const ASSETS = {
 };
 
 export const ASSET_CODES = Object.keys(ASSETS);
+
+/** The destination that shows until the user has chosen or used one. */
+export const DEFAULT_COUNTRY_CODE = 'KE';

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { PERSIST, persistReducer, REHYDRATE } from 'redux-persist';
 import { appLockSlice } from '../features/appLockSlice';
+import { estimateSlice } from '../features/estimateSlice';
 import { moneyActionSlice } from '../features/moneyActionSlice';
 import { networkSlice } from '../features/networkSlice';
 import { preferencesSlice } from '../features/preferencesSlice';
@@ -15,6 +16,7 @@ import { createSessionMiddleware } from './createSessionMiddleware';
 const rootReducer = combineSlices(
   api,
   appLockSlice,
+  estimateSlice,
   moneyActionSlice,
   networkSlice,
   preferencesSlice,
@@ -29,7 +31,7 @@ const persistConfig = {
   key: 'boab',
   version: 1,
   storage: AsyncStorage,
-  whitelist: [preferencesSlice.name, priceCacheSlice.name],
+  whitelist: [estimateSlice.name, preferencesSlice.name, priceCacheSlice.name],
   // After its default timeout, redux-persist would overwrite the stored state with the defaults.
   timeout: 0,
 };

@@ -1,4 +1,10 @@
-import { BASELINE_MID_RATES, BASELINE_PRICES, formatUtcDate, listUtcDates, listWholeHours } from './marketData.js';
+import {
+  BASELINE_MID_RATES,
+  BASELINE_PRICES,
+  formatUtcDate,
+  listUtcDates,
+  listWholeHours,
+} from './marketData.js';
 
 export function createFixedRateGateway({ clock }) {
   const prices = new Map(Object.entries(BASELINE_PRICES));
@@ -23,7 +29,11 @@ export function createFixedRateGateway({ clock }) {
     async getCurrencyHistory({ sinceDate }) {
       assertAvailable();
       return listUtcDates(sinceDate, clock.now()).flatMap((date) =>
-        Object.entries(BASELINE_MID_RATES).map(([currency, midRate]) => ({ currency, midRate, date })),
+        Object.entries(BASELINE_MID_RATES).map(([currency, midRate]) => ({
+          currency,
+          midRate,
+          date,
+        })),
       );
     },
 

@@ -1,7 +1,13 @@
 import { createHash } from 'node:crypto';
 import { millisecondsInDay } from 'date-fns/constants';
 import { Big } from '../../src/utils/amounts.js';
-import { BASELINE_MID_RATES, BASELINE_PRICES, formatUtcDate, listUtcDates, listWholeHours } from './marketData.js';
+import {
+  BASELINE_MID_RATES,
+  BASELINE_PRICES,
+  formatUtcDate,
+  listUtcDates,
+  listWholeHours,
+} from './marketData.js';
 
 const ASSET_VOLATILITY = { BTC: 0.012, ETH: 0.016, XRP: 0.02, BCH: 0.018, USDT: 0.001 };
 const CURRENCY_VOLATILITY = 0.002;

@@ -28,6 +28,10 @@ describe('the dev seed', () => {
     },
   );
 
+  it.each(['/schedules', '/alerts'])('gives the customer two entries in %s', async (path) => {
+    expect((await readAs(TEST_LOGINS.customer, path)).items).toHaveLength(2);
+  });
+
   it('leaves the new customer unverified', async () => {
     expect((await readAs(TEST_LOGINS.newCustomer, '/me')).kycStatus).toBe('none');
   });

@@ -35,24 +35,27 @@ describe('an estimate', () => {
 describe('the rates of a corridor', () => {
   async function startRateServer() {
     const server = await startIsolatedServer();
-    const user = await server.createUser();
-    const getRates = async () => (await user.get('/rates?countryCode=KE').expect(200)).body;
+    async function getRates() {
+      const user = await server.createUser();
+      return (await user.get('/rates?countryCode=KE').expect(200)).body;
+    }
     return { ...server, getRates };
   }
 
   it('has only the points that the source published, with the margin', async () => {
-    const { gateways, runJobs, getRates } = await startRateServer();
+    const { gateways, runJobs, getRates, clock } = await startRateServer();
+    clock.freezeAt('2026-08-01T02:00Z');
     vi.spyOn(gateways.rate, 'getCurrencyHistory').mockResolvedValue([
-      { currency: 'KES', midRate: '70', date: '2026-05-01' },
-      { currency: 'KES', midRate: '80', date: '2026-05-29' },
+      { currency: 'KES', midRate: '70', date: '2026-07-01' },
+      { currency: 'KES', midRate: '80', date: '2026-07-29' },
     ]);
 
     await runJobs();
 
     const { history } = await getRates();
     expect(history).toEqual([
-      { date: '2026-05-29', rate: '78.8' },
-      { date: '2026-06-01', rate: '83.725' },
+      { date: '2026-07-29', rate: '78.8' },
+      { date: '2026-08-01', rate: '83.725' },
     ]);
   });
 

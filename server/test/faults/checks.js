@@ -35,7 +35,10 @@ export async function getSlowestTransferSeconds(context) {
 }
 
 /** Returns one message for each broken guarantee. */
-export async function findViolations(context, { acknowledgedIds, dueSchedules, paidPayouts, unexpectedExits }) {
+export async function findViolations(
+  context,
+  { acknowledgedIds, dueSchedules, paidPayouts, unexpectedExits },
+) {
   const openWork = await listOpenWork(context);
   const differences = await findLedgerDifferences(context);
   return [

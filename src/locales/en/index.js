@@ -11,6 +11,7 @@ export { default as notifications } from './notifications.json';
 export { default as operator } from './operator.json';
 export { default as orders } from './orders.json';
 export { default as otc } from './otc.json';
+export { default as rates } from './rates.json';
 export { default as receive } from './receive.json';
 export { default as recipients } from './recipients.json';
 export { default as send } from './send.json';

@@ -1,25 +1,32 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/buttons/Button';
 import { FocusedStatusBar } from '../../components/layout/FocusedStatusBar';
 import { Icon } from '../../components/graphics/Icon';
+import { ThemeProvider } from '../../components/layout/ThemeProvider';
+import { EstimateCalculator } from '../../components/sending/EstimateCalculator';
 import { Text } from '../../components/text/Text';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { LanguagePill } from './LanguagePill';
 import { SessionEndNotice } from './SessionEndNotice';
 import { WelcomeArtwork } from './WelcomeArtwork';
 
+// Keeps the other amount above the keyboard while the first is typed.
+const FOCUSED_FIELD_MARGIN = 240;
 const BENEFIT_ICONS = { instant: 'flash', lowCost: 'pricetag', safe: 'shield-checkmark' };
 
 function Benefits() {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+    <View className="flex-row flex-wrap justify-center gap-x-4 gap-y-1 pt-3">
       {Object.entries(BENEFIT_ICONS).map(([benefit, icon]) => (
         <View key={benefit} className="flex-row items-center gap-1.5">
           <Icon name={icon} size={15} color="primary" />
-          <Text variant="row">{t(`auth.welcome.${benefit}`)}</Text>
+          <Text variant="caption" weight="semibold">
+            {t(`auth.welcome.${benefit}`)}
+          </Text>
         </View>
       ))}
     </View>
@@ -34,27 +41,33 @@ export function WelcomeScreen({ navigation }) {
   return (
     <View className="flex-1 bg-tabBar" style={{ paddingBottom: insets.bottom }}>
       <FocusedStatusBar />
-      <ScrollView
+      <KeyboardAwareScrollView
+        bottomOffset={FOCUSED_FIELD_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        style={{ flex: 1 }}
         alwaysBounceVertical={false}
         contentContainerStyle={{ flexGrow: 1, paddingTop: insets.top }}
       >
-        <View className="z-10 flex-row items-center justify-between px-5 py-3">
+        <View className="flex-row items-center justify-between px-5 py-2">
           <Text variant="title">boab</Text>
           <LanguagePill />
         </View>
-        <View className="grow gap-3 px-5">
-          <WelcomeArtwork />
+        <View className="grow px-5">
           <Text role="heading" variant={headlineVariant}>
             {`${t('auth.welcome.headline')}\n`}
             <Text variant={headlineVariant} color="primary">
               {t('auth.welcome.headlineAccent')}
             </Text>
           </Text>
-          <Text color="textSecondary">{t('auth.welcome.message')}</Text>
+          <WelcomeArtwork />
+          <ThemeProvider className="gap-3">
+            <EstimateCalculator />
+          </ThemeProvider>
           <Benefits />
         </View>
-      </ScrollView>
-      <View className="gap-3 px-5 pb-4 pt-6">
+      </KeyboardAwareScrollView>
+      <View className="gap-2.5 px-5 pb-4 pt-3">
         <SessionEndNotice />
         <Button label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
         <Button

@@ -1,17 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Flag } from '../../components/graphics/Flag';
 import { SelectField } from '../../components/forms/SelectField';
+import { useCorridorOptions } from '../../components/sheets/CorridorSheet';
 
 export function CountryField({ control, corridors, onChange }) {
-  const { t, i18n } = useTranslation();
-  const options = corridors
-    .map(({ countryCode, payoutCurrency }) => ({
-      value: countryCode,
-      label: t(`common.countries.${countryCode}`),
-      description: t('recipients.country.currency', { payoutCurrency }),
-      leading: <Flag countryCode={countryCode} size={28} />,
-    }))
-    .sort((left, right) => left.label.localeCompare(right.label, i18n.language));
+  const { t } = useTranslation();
+  const options = useCorridorOptions(corridors);
 
   return (
     <SelectField

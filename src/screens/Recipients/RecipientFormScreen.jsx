@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { FieldsSkeleton } from '../../components/feedback/FieldsSkeleton';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Screen } from '../../components/layout/Screen';
+import { selectEstimate } from '../../features/estimateSlice';
 import { useGetCorridorsQuery } from '../../services/corridorsApi';
 import { useGetRecipientQuery } from '../../services/recipientsApi';
 import { combineQueries } from '../../utils/combineQueries';
 import { RecipientForm } from './RecipientForm';
 
 export function RecipientFormScreen({ route }) {
-  const { recipientId, countryCode } = route.params ?? {};
+  const estimate = useSelector(selectEstimate);
+  const { recipientId, countryCode = estimate.countryCode } = route.params ?? {};
   const { t } = useTranslation();
   const corridors = useGetCorridorsQuery();
   const recipient = useGetRecipientQuery(recipientId, { skip: !recipientId });

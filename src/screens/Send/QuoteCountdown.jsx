@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Countdown } from '../../components/feedback/Countdown';
-import { isLocalPayout } from './isLocalPayout';
+import { isLocalPayout } from '../../utils/isLocalPayout';
 
 export function QuoteCountdown({ quote }) {
   const { t } = useTranslation();

@@ -1,5 +1,9 @@
 import { Router } from 'express';
-import { BASELINE_MID_RATES, formatUtcDate, listUtcDates } from '../../../dev/gateways/marketData.js';
+import {
+  BASELINE_MID_RATES,
+  formatUtcDate,
+  listUtcDates,
+} from '../../../dev/gateways/marketData.js';
 import { startMockServer } from './mockServer.js';
 
 export async function startFrankfurterMock({ clock }) {
@@ -12,13 +16,15 @@ export async function startFrankfurterMock({ clock }) {
     }
     const dates = listUtcDates(query.from ?? formatUtcDate(clock.now()), clock.now());
     return response.json(
-      dates.flatMap((date) => quotes.map((quote) => ({
-        date,
-        base: query.base,
-        quote,
-        rate: Number(BASELINE_MID_RATES[quote]),
-        ...rowOverrides.get(quote),
-      }))),
+      dates.flatMap((date) =>
+        quotes.map((quote) => ({
+          date,
+          base: query.base,
+          quote,
+          rate: Number(BASELINE_MID_RATES[quote]),
+          ...rowOverrides.get(quote),
+        })),
+      ),
     );
   }
 

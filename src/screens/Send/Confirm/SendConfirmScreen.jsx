@@ -12,7 +12,7 @@ import { useGetAvailableBalancesQuery } from '../../../services/walletsApi';
 import { combineQueries } from '../../../utils/combineQueries';
 import { getFirstName } from '../../../utils/names';
 import { ConfirmFooter } from './ConfirmFooter';
-import { PriceRows } from '../PriceRows';
+import { PriceRows } from '../../../components/sending/PriceRows';
 import { TransferHeader } from '../TransferHeader';
 import { WalletMaximumNotice } from '../WalletMaximumNotice';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useBalanceFormatter } from '../../../hooks/useBalanceMask';
-import { OptionRow } from './OptionRow';
+import { OptionRow } from '../../../components/rows/OptionRow';
 
 export function PaymentRow({ balances }) {
   const { t } = useTranslation();

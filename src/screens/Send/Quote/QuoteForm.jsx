@@ -5,9 +5,10 @@ import { Keyboard } from 'react-native';
 import { Notice } from '../../../components/feedback/Notice';
 import { Card } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
-import { KeyboardAmountRow } from './KeyboardAmountRow';
+import { KeyboardAmountRow } from '../../../components/sending/KeyboardAmountRow';
+import { getDraftSendAud } from '../../../utils/transferAmounts';
 import { PaymentRow } from './PaymentRow';
-import { QuoteCalculator } from './QuoteCalculator';
+import { TransferCalculator } from '../../../components/sending/TransferCalculator';
 import { QuoteFooter } from './QuoteFooter';
 import { QuoteTerms } from './QuoteTerms';
 import { RecipientCard } from './RecipientCard';
@@ -34,9 +35,7 @@ export function QuoteForm({
   const [paymentReference, setPaymentReference] = useState(initialReference);
 
   function changeRecipient() {
-    // The next recipient can have another currency, so the amount carries over in AUD.
-    const sendAud = draft.typedField === 'sendAud' ? draft.amount.value : draft.quote?.sendAud;
-    navigation.setParams({ sendAud: sendAud ?? undefined, receiveAmount: undefined });
+    navigation.setParams({ sendAud: getDraftSendAud(draft), receiveAmount: undefined });
     navigation.navigate('Recipients', { isPicking: true });
   }
 
@@ -65,7 +64,7 @@ export function QuoteForm({
     >
       <RecipientCard recipient={recipient} onChange={changeRecipient} />
       <Notice message={warning} />
-      <QuoteCalculator draft={draft} recipient={recipient} autoFocus={!initialAmount.value} />
+      <TransferCalculator draft={draft} destination={recipient} autoFocus={!initialAmount.value} />
       <WalletMaximumNotice quote={draft.quote} />
       <Card padding="listRows">
         <PaymentRow balances={balances} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components/text/Text';
-import { isLocalPayout } from '../isLocalPayout';
+import { isLocalPayout } from '../../../utils/isLocalPayout';
 
 export function QuoteTerms({ draft: { quote, terms }, recipient, rollingLimitDays }) {
   const { t } = useTranslation();

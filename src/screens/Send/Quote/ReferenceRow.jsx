@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { TextField } from '../../../components/forms/TextField';
 import { Sheet } from '../../../components/sheets/Sheet';
-import { OptionRow } from './OptionRow';
+import { OptionRow } from '../../../components/rows/OptionRow';
 
 // Mirrors PaymentReference in the API contract.
 const MAXIMUM_LENGTH = 35;

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { Button } from '../../../components/buttons/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryState } from '../../../components/feedback/QueryState';
 import { Screen } from '../../../components/layout/Screen';
+import { selectEstimate } from '../../../features/estimateSlice';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useGetConfigQuery } from '../../../services/configApi';
 import { useGetCorridorsQuery } from '../../../services/corridorsApi';
 import { useGetAvailableBalancesQuery } from '../../../services/walletsApi';
 import { combineQueries } from '../../../utils/combineQueries';
 import { getErrorMessage } from '../../../utils/getErrorMessage';
+import { getInitialAmount } from '../../../utils/transferAmounts';
 import { QuoteForm } from './QuoteForm';
 import { QuoteSkeleton } from './QuoteSkeleton';
 import { useDestinationQuery } from './useDestinationQuery';
@@ -20,15 +23,9 @@ function isRecipientEdited({ name, accountNumber }, { expectedName, expectedAcco
   return name !== expectedName || accountNumber !== expectedAccountNumber;
 }
 
-/** A payout amount applies only in the currency that it was typed in. */
-function getInitialAmount(recipient, { sendAud = '', receiveAmount, payoutCurrency }) {
-  return receiveAmount && payoutCurrency === recipient.payoutCurrency
-    ? { field: 'receiveAmount', value: String(receiveAmount) }
-    : { field: 'sendAud', value: String(sendAud) };
-}
-
 /**
  * Params: `recipientId` or `handle`, and optionally `sendAud`; a deep link can set all three.
+ * Without an amount, the calculator's applies.
  * `receiveAmount` with its `payoutCurrency` replaces `sendAud`. Repeating a transfer sets its
  * `paymentReference`, and `payeeId` in place of `handle` or the `expectedName` and
  * `expectedAccountNumber` that the saved recipient had then.
@@ -36,6 +33,7 @@ function getInitialAmount(recipient, { sendAud = '', receiveAmount, payoutCurren
 export function SendQuoteScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { recipientId, handle, payeeId } = route.params ?? {};
+  const estimate = useSelector(selectEstimate);
   const destinationQuery = useDestinationQuery({ recipientId, handle, payeeId });
   const balancesQuery = useGetAvailableBalancesQuery();
   const query = combineQueries({
@@ -79,12 +77,14 @@ export function SendQuoteScreen({ navigation, route }) {
   }
 
   const { recipient } = query.currentData;
+  const hasAmount = route.params.sendAud || route.params.receiveAmount;
+  const amountParams = hasAmount ? route.params : (estimate.amount ?? {});
   return (
     <QuoteForm
       // Another destination or currency starts a new draft.
       key={`${recipient.id ?? recipient.handle}:${recipient.payoutCurrency}`}
       {...query.currentData}
-      initialAmount={getInitialAmount(recipient, route.params)}
+      initialAmount={getInitialAmount(amountParams, recipient)}
       initialReference={route.params.paymentReference ?? ''}
       warning={
         isRecipientEdited(recipient, route.params)

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/layout/Card';
 import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
 import { useTransferFormatters } from '../../../hooks/useTransferFormatters';
-import { isLocalPayout } from '../isLocalPayout';
+import { isLocalPayout } from '../../../utils/isLocalPayout';
 
 export function TransferSummary({ transfer }) {
   const { t } = useTranslation();

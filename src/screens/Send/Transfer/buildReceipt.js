@@ -1,5 +1,5 @@
 import { buildTimelineSteps } from './buildTimelineSteps';
-import { isLocalPayout } from '../isLocalPayout';
+import { isLocalPayout } from '../../../utils/isLocalPayout';
 import { describeStatus } from '../transferStatus';
 
 function buildDetailRows(transfer, { t, formatters, user }) {

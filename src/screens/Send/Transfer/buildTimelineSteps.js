@@ -1,5 +1,5 @@
 import { getFirstName } from '../../../utils/names';
-import { isLocalPayout } from '../isLocalPayout';
+import { isLocalPayout } from '../../../utils/isLocalPayout';
 
 const UPCOMING_STATUSES = {
   created: ['processing', 'paid_out'],

@@ -97,48 +97,84 @@ const MESSAGES = {
     fr: { title: 'Votre ordre a expiré', body: 'Les fonds réservés sont de nouveau disponibles.' },
   },
   rate_alert_fired: {
-    en: { title: "Your rate alert was reached", body: "Open it to see the rate and send." },
-    fr: { title: "Votre alerte de taux est atteinte", body: "Ouvrez-la pour voir le taux et envoyer." },
+    en: { title: 'Your rate alert was reached', body: 'Open it to see the rate and send.' },
+    fr: {
+      title: 'Votre alerte de taux est atteinte',
+      body: 'Ouvrez-la pour voir le taux et envoyer.',
+    },
   },
   price_alert_fired: {
-    en: { title: "Your price alert was reached", body: "Open it to see the price." },
-    fr: { title: "Votre alerte de prix est atteinte", body: "Ouvrez-la pour voir le prix." },
+    en: { title: 'Your price alert was reached', body: 'Open it to see the price.' },
+    fr: { title: 'Votre alerte de prix est atteinte', body: 'Ouvrez-la pour voir le prix.' },
   },
   recurring_buy_completed: {
-    en: { title: "Recurring buy completed", body: "It's in your wallet." },
-    fr: { title: "Achat récurrent effectué", body: "Votre portefeuille est à jour." },
+    en: { title: 'Recurring buy completed', body: "It's in your wallet." },
+    fr: { title: 'Achat récurrent effectué', body: 'Votre portefeuille est à jour.' },
   },
   schedule_balance_low: {
-    en: { title: "Your wallet is short", body: "A scheduled payment is due within a day. Add money, or it will be skipped." },
-    fr: { title: "Votre solde est insuffisant", body: "Un paiement programmé est prévu d’ici un jour. Rechargez, sinon il sera ignoré." },
+    en: {
+      title: 'Your wallet is short',
+      body: 'A scheduled payment is due within a day. Add money, or it will be skipped.',
+    },
+    fr: {
+      title: 'Votre solde est insuffisant',
+      body: 'Un paiement programmé est prévu d’ici un jour. Rechargez, sinon il sera ignoré.',
+    },
   },
   schedule_paused: {
-    en: { title: "Schedule paused", body: "The recipient's account changed. Check it, then resume." },
-    fr: { title: "Programmation suspendue", body: "Le compte du bénéficiaire a changé. Vérifiez-le, puis reprenez." },
+    en: {
+      title: 'Schedule paused',
+      body: "The recipient's account changed. Check it, then resume.",
+    },
+    fr: {
+      title: 'Programmation suspendue',
+      body: 'Le compte du bénéficiaire a changé. Vérifiez-le, puis reprenez.',
+    },
   },
   schedule_skipped_balance: {
-    en: { title: "Scheduled payment skipped", body: "There wasn't enough in your wallet." },
-    fr: { title: "Paiement programmé ignoré", body: "Le solde de votre portefeuille était insuffisant." },
+    en: { title: 'Scheduled payment skipped', body: "There wasn't enough in your wallet." },
+    fr: {
+      title: 'Paiement programmé ignoré',
+      body: 'Le solde de votre portefeuille était insuffisant.',
+    },
   },
   schedule_skipped_limit: {
-    en: { title: "Scheduled payment skipped", body: "The amount was outside your limits." },
-    fr: { title: "Paiement programmé ignoré", body: "Le montant était hors de vos limites." },
+    en: { title: 'Scheduled payment skipped', body: 'The amount was outside your limits.' },
+    fr: { title: 'Paiement programmé ignoré', body: 'Le montant était hors de vos limites.' },
   },
   schedule_skipped_account: {
-    en: { title: "Scheduled payment skipped", body: "Your account can't make payments right now. Contact support." },
-    fr: { title: "Paiement programmé ignoré", body: "Votre compte ne peut pas payer pour le moment. Contactez l’assistance." },
+    en: {
+      title: 'Scheduled payment skipped',
+      body: "Your account can't make payments right now. Contact support.",
+    },
+    fr: {
+      title: 'Paiement programmé ignoré',
+      body: 'Votre compte ne peut pas payer pour le moment. Contactez l’assistance.',
+    },
   },
   schedule_skipped_recipient: {
-    en: { title: "Scheduled payment skipped", body: "The recipient can't receive money on Boab any more." },
-    fr: { title: "Paiement programmé ignoré", body: "Le bénéficiaire ne peut plus recevoir d’argent sur Boab." },
+    en: {
+      title: 'Scheduled payment skipped',
+      body: "The recipient can't receive money on Boab any more.",
+    },
+    fr: {
+      title: 'Paiement programmé ignoré',
+      body: 'Le bénéficiaire ne peut plus recevoir d’argent sur Boab.',
+    },
   },
   schedule_skipped_rate: {
-    en: { title: "Scheduled payment skipped", body: "We didn't have a current exchange rate." },
-    fr: { title: "Paiement programmé ignoré", body: "Nous n’avions pas de taux de change à jour." },
+    en: { title: 'Scheduled payment skipped', body: "We didn't have a current exchange rate." },
+    fr: { title: 'Paiement programmé ignoré', body: 'Nous n’avions pas de taux de change à jour.' },
   },
   schedule_skipped_late: {
-    en: { title: "Scheduled payment skipped", body: "We couldn't make it within 24 hours of its time." },
-    fr: { title: "Paiement programmé ignoré", body: "Nous n’avons pas pu l’effectuer dans les 24\u00A0heures." },
+    en: {
+      title: 'Scheduled payment skipped',
+      body: "We couldn't make it within 24 hours of its time.",
+    },
+    fr: {
+      title: 'Paiement programmé ignoré',
+      body: 'Nous n’avons pas pu l’effectuer dans les 24\u00A0heures.',
+    },
   },
   interest_paid: {
     en: { title: 'Interest paid', body: "It's been added to your vault." },

@@ -3,7 +3,13 @@ import { Big, isWithinPercent } from '../../../utils/amounts.js';
 import { addCalendarDays, getSydneyDate } from '../../../utils/dates.js';
 import { closeCases, openCase } from '../../core/cases/service.js';
 import { createCurrencyRateError } from './errors.js';
-import { lockRates, selectRate, selectRates, updateUnconfirmedRate, upsertRate } from './repository.js';
+import {
+  lockRates,
+  selectRate,
+  selectRates,
+  updateUnconfirmedRate,
+  upsertRate,
+} from './repository.js';
 
 // Rates are published on business days, and Easter has none for four days.
 const MAX_RATE_AGE_DAYS = 5;

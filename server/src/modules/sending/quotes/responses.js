@@ -3,11 +3,7 @@ import { getSecondsUntil } from '../../../utils/dates.js';
 import { DELIVERY_ESTIMATES } from './rules.js';
 
 /** Formats the fields that a transfer takes from its quote. */
-export function formatTerms({   userId,
-  recipientId,
-  recipient,
-  ...amounts
-}) {
+export function formatTerms({ userId, recipientId, recipient, ...amounts }) {
   const { payoutCurrency, method } = recipient;
   return {
     userId,

@@ -1,6 +1,13 @@
 import { Router } from 'express';
 import { checkRecipientName } from './nameCheck.js';
-import { createRecipient, deleteRecipient, getRecipient, listRecipients, replaceRecipient, updateRecipient } from './service.js';
+import {
+  createRecipient,
+  deleteRecipient,
+  getRecipient,
+  listRecipients,
+  replaceRecipient,
+  updateRecipient,
+} from './service.js';
 
 /** `listener` has `onUpdate` and `onDelete`, which take the change's transaction and the recipient. */
 export function createRecipientRouter(context, { requireUser }, listener) {

@@ -39,11 +39,10 @@ export async function confirmQuote(context, attempt, request) {
 export async function sendTransfer(context, { userId, paymentReference, ...request }, runOnce) {
   const quote = await createQuote(context, { ...request, user: await findUser(context, userId) });
 
-  return runMoneyAction(
-    context,
-    { userId, counterpartyId: quote.toUserId },
-    (transaction) =>
-      runOnce(transaction, () => createTransfer(transaction, { userId, quoteId: quote.id, paymentReference })),
+  return runMoneyAction(context, { userId, counterpartyId: quote.toUserId }, (transaction) =>
+    runOnce(transaction, () =>
+      createTransfer(transaction, { userId, quoteId: quote.id, paymentReference }),
+    ),
   );
 }
 

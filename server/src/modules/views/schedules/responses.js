@@ -5,6 +5,7 @@ export function formatSchedule({ toUserId, version, amountField, amount, ...sche
   const { nextRunAt, currency } = schedule;
   return {
     ...schedule,
+    recipient: schedule.recipient ?? undefined,
     sendAud: null,
     receiveAmount: null,
     amountAud: null,

@@ -93,10 +93,10 @@ export async function listOpenSchedules(context, userId) {
   return toSinglePage((await selectOpenSchedules(context, userId)).map(formatSchedule));
 }
 
-/** Returns the schedule that runs next, a paused one if none is active, or null. */
+/** Returns the schedule that runs next, a paused one if none is active, or undefined. */
 export async function findNextSchedule(context, userId) {
   const [schedule] = await selectOpenSchedules(context, userId);
-  return schedule ? formatSchedule(schedule) : null;
+  return schedule && formatSchedule(schedule);
 }
 
 export async function getSchedule(context, key) {

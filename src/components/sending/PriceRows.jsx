@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useTransferFormatters } from '../../hooks/useTransferFormatters';
-import { isLocalPayout } from './isLocalPayout';
+import { isLocalPayout } from '../../utils/isLocalPayout';
 import { QuoteRow } from './QuoteRow';
 
 /** The fee and the rate. `terms` provides the rate. */

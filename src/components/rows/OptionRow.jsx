@@ -1,5 +1,5 @@
-import { IconCircle } from '../../../components/graphics/IconCircle';
-import { ListRow } from '../../../components/rows/ListRow';
+import { IconCircle } from '../graphics/IconCircle';
+import { ListRow } from './ListRow';
 
 /** A row of the quote's options, which opens a sheet. Other props go to the ListRow. */
 export function OptionRow({ icon, ...rowProps }) {

@@ -1,4 +1,4 @@
-import { DetailRow } from '../../components/rows/DetailRow';
+import { DetailRow } from '../rows/DetailRow';
 
 /** A DetailRow that keeps its position, with a dash, until its `value` has been quoted. */
 export function QuoteRow({ label, value }) {

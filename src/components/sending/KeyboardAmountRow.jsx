@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
-import { useTransferFormatters } from '../../../hooks/useTransferFormatters';
-import { getFirstName } from '../../../utils/names';
-import { QuoteRow } from '../QuoteRow';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTransferFormatters } from '../../hooks/useTransferFormatters';
+import { getFirstName } from '../../utils/names';
+import { QuoteRow } from './QuoteRow';
 
 /** Repeats the quoted amount in the footer while the keyboard can cover its field. */
 export function KeyboardAmountRow({ draft: { typedField, quote }, recipient }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { AmountInput } from '../../../components/forms/AmountInput';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { getErrorMessage } from '../../../utils/getErrorMessage';
+import { AmountInput } from '../forms/AmountInput';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getErrorMessage } from '../../utils/getErrorMessage';
 
 /** The amount `name` of `draft`. It shows the quoted amount until the user types in it. */
 export function QuoteAmountInput({ draft, name, ...inputProps }) {
