@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+// It defines hooks, which Jest refuses if a test is the first to load it.
+import '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { NOW } from './fixtures';
 

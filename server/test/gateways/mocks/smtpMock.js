@@ -8,8 +8,10 @@ export async function startSmtpMock() {
   let fault = null;
 
   async function receiveMessage(stream, { envelope }, callback) {
-    const { from, subject, text, html, attachments } = await simpleParser(stream);
-    if (fault === 'no_response') return;
+    const message = await simpleParser(stream).catch(() => null);
+    if (!message || fault === 'no_response') return;
+
+    const { from, subject, text, html, attachments } = message;
     if (fault === 'server_error') {
       callback(Object.assign(new Error('Transaction failed'), { responseCode: 554 }));
       return;
@@ -33,6 +35,8 @@ export async function startSmtpMock() {
     closeTimeout: 1,
     onData: receiveMessage,
   });
+  // A worker that the fault run kills resets its connection in the middle of a message.
+  smtpServer.on('error', () => {});
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 
