@@ -41,6 +41,7 @@ tags:
   - { name: vault, description: Interest on assets }
   - { name: activity, description: Account history }
   - { name: statements, description: Yearly statements }
+  - { name: tax, description: Capital gains and interest income }
   - { name: notifications, description: In-app and push notifications }
   - { name: customers, description: Customer support }
   - { name: audit, description: Operator actions }
@@ -108,6 +109,7 @@ paths:
   /operator/prices/EPT: { $ref: './openapi/prices.yaml#/paths/platformPrice' }
   /operator/prices/EPT/limits: { $ref: './openapi/prices.yaml#/paths/platformPriceLimits' }
   /holdings: { $ref: './openapi/holdings.yaml#/paths/holdings' }
+  /portfolio: { $ref: './openapi/holdings.yaml#/paths/portfolio' }
   /trades/quotes: { $ref: './openapi/trades.yaml#/paths/tradeQuotes' }
   /trades: { $ref: './openapi/trades.yaml#/paths/trades' }
   /trades/{id}: { $ref: './openapi/trades.yaml#/paths/trade' }
@@ -133,6 +135,8 @@ paths:
   /activity: { $ref: './openapi/activity.yaml#/paths/activity' }
   /statements: { $ref: './openapi/statements.yaml#/paths/statements' }
   /statements/{financialYear}: { $ref: './openapi/statements.yaml#/paths/statement' }
+  /capital-gains/{financialYear}: { $ref: './openapi/tax.yaml#/paths/report' }
+  /capital-gains/{financialYear}/csv: { $ref: './openapi/tax.yaml#/paths/csv' }
   /notifications: { $ref: './openapi/notifications.yaml#/paths/notifications' }
   /notifications/read: { $ref: './openapi/notifications.yaml#/paths/read' }
   /me/push-token: { $ref: './openapi/notifications.yaml#/paths/pushToken' }

@@ -22,7 +22,7 @@ paths:
           schema: { $ref: './common.yaml#/schemas/Asset' }
         - name: range
           in: query
-          schema: { type: string, enum: ['1D', '1W', '1M'], default: '1D' }
+          schema: { type: string, enum: ['1D', '1W', '1M', '1Y'], default: '1D' }
       responses:
         '200':
           description: OK
@@ -118,9 +118,18 @@ schemas:
       aud: { $ref: './common.yaml#/schemas/Decimal' }
       fetchedAt: { type: string, format: date-time }
 
+  MeasuredSince:
+    type: string
+    format: date-time
+    nullable: true
+    description: Set if the stored prices start later than the range does.
+
   PricePointList:
     type: object
-    required: [items, nextCursor]
+    required: [items, nextCursor, highAud, lowAud, measuredSince]
     properties:
       items: { type: array, items: { $ref: '#/schemas/PricePoint' } }
+      highAud: { $ref: './common.yaml#/schemas/NullableDecimal' }
+      measuredSince: { $ref: '#/schemas/MeasuredSince' }
+      lowAud: { $ref: './common.yaml#/schemas/NullableDecimal' }
       nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }

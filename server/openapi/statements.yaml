@@ -20,15 +20,18 @@ paths:
         The refund of a transfer is a row of its own, dated when the money came back. A failed or
         pending top-up has no amount or value, and a vault move has the same amount in and out.
       tags: [statements]
-      parameters:
-        - name: financialYear
-          in: path
-          required: true
-          description: The year of its last day, 30 June.
-          schema: { type: integer, minimum: 2000, maximum: 2200 }
+      parameters: [{ $ref: '#/parameters/FinancialYear' }]
       responses:
         '200': { description: OK, content: { text/csv: { schema: { type: string } } } }
         default: { $ref: './common.yaml#/responses/Error' }
+
+parameters:
+  FinancialYear:
+    name: financialYear
+    in: path
+    required: true
+    description: The year of its last day, 30 June.
+    schema: { type: integer, minimum: 2000, maximum: 2200 }
 
 schemas:
   Statement:

@@ -20,6 +20,10 @@ paths:
       tags: [trades]
       parameters:
         - { name: base, in: query, schema: { $ref: './common.yaml#/schemas/Asset' } }
+        - name: asset
+          in: query
+          description: Matches either side of the pair, so a swap is listed under both assets.
+          schema: { $ref: './common.yaml#/schemas/Asset' }
         - { $ref: './common.yaml#/parameters/Cursor' }
         - { $ref: './common.yaml#/parameters/Limit' }
       responses:

@@ -120,25 +120,51 @@ schemas:
   VaultPosition:
     type: object
     additionalProperties: false
-    required: [id, userId, asset, balance, accruedThisMonth, aprPct, valueAud]
+    required:
+      [
+        id,
+        userId,
+        asset,
+        balance,
+        accruedThisMonth,
+        accruedThisMonthAud,
+        aprPct,
+        valueAud,
+        walletAmount,
+        walletYearlyInterestAud,
+      ]
     properties:
       id: { $ref: './common.yaml#/schemas/Id' }
       userId: { $ref: './common.yaml#/schemas/Id' }
       asset: { $ref: './common.yaml#/schemas/Asset' }
       balance: { $ref: './common.yaml#/schemas/Decimal' }
       accruedThisMonth: { $ref: './common.yaml#/schemas/Decimal' }
+      accruedThisMonthAud: { $ref: './common.yaml#/schemas/Decimal' }
       aprPct: { $ref: './common.yaml#/schemas/Decimal' }
       valueAud: { $ref: './common.yaml#/schemas/Decimal' }
+      walletAmount: { $ref: './common.yaml#/schemas/Decimal' }
+      walletYearlyInterestAud: { $ref: './common.yaml#/schemas/Decimal' }
 
   VaultPositionList:
     type: object
-    required: [items, nextCursor, totalValueAud, accruedThisMonthAud, nextPaymentDate]
+    required:
+      [items, nextCursor, totalValueAud, accruedThisMonthAud, nextPaymentDate, monthlyInterest]
     properties:
       items: { type: array, items: { $ref: '#/schemas/VaultPosition' } }
       nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }
       totalValueAud: { $ref: './common.yaml#/schemas/Decimal' }
       accruedThisMonthAud: { $ref: './common.yaml#/schemas/Decimal' }
       nextPaymentDate: { type: string, format: date }
+      monthlyInterest:
+        type: array
+        description: The interest paid for each of the last 12 months that had any, newest first.
+        items:
+          type: object
+          additionalProperties: false
+          required: [month, valueAud]
+          properties:
+            month: { type: string, description: YYYY-MM. }
+            valueAud: { $ref: './common.yaml#/schemas/Decimal' }
 
   VaultMoveRequest:
     type: object

@@ -42,9 +42,12 @@ export function createFixedRateGateway({ clock }) {
       return [...prices].map(([asset, aud]) => ({ asset, aud })).filter(({ aud }) => aud !== null);
     },
 
-    async getAssetHistory({ asset, since }) {
+    async getAssetHistory({ asset, since, stepHours }) {
       assertAvailable();
-      return listWholeHours(since, clock.now()).map((at) => ({ aud: BASELINE_PRICES[asset], at }));
+      return listWholeHours(since, clock.now(), stepHours).map((at) => ({
+        aud: BASELINE_PRICES[asset],
+        at,
+      }));
     },
 
     setAssetPrice(asset, aud) {

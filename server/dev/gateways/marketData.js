@@ -19,14 +19,12 @@ export const BASELINE_MID_RATES = {
 /** AUD per unit of each asset that has an exchange feed. */
 export const BASELINE_PRICES = { BTC: '100000', ETH: '5000', XRP: '3.2', BCH: '750', USDT: '1.5' };
 
-/** Lists every whole UTC hour from `since` to `until`, both inclusive. */
-export function listWholeHours(since, until) {
-  const firstHour = Math.ceil(since / millisecondsInHour);
-  const lastHour = Math.floor(until / millisecondsInHour);
-  return Array.from(
-    { length: lastHour - firstHour + 1 },
-    (_, index) => new Date((firstHour + index) * millisecondsInHour),
-  );
+/** Lists the UTC hours that are multiples of `stepHours`, from `since` to `until`, both inclusive. */
+export function listWholeHours(since, until, stepHours = 1) {
+  const stepMs = stepHours * millisecondsInHour;
+  const firstIndex = Math.ceil(since / stepMs);
+  const length = Math.floor(until / stepMs) - firstIndex + 1;
+  return Array.from({ length }, (_, index) => new Date((firstIndex + index) * stepMs));
 }
 
 /** Lists every UTC date (YYYY-MM-DD) from `sinceDate` to that of the Date `until`. */

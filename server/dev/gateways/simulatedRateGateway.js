@@ -35,8 +35,8 @@ export function createSimulatedRateGateway({ clock }) {
       }));
     },
 
-    async getAssetHistory({ asset, since }) {
-      return listWholeHours(since, clock.now()).map((at) => ({
+    async getAssetHistory({ asset, since, stepHours }) {
+      return listWholeHours(since, clock.now(), stepHours).map((at) => ({
         aud: simulatePrice(asset, at),
         at,
       }));

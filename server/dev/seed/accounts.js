@@ -3,9 +3,9 @@ import { TEST_LOGINS } from '../testLogins.js';
 import { CUSTOMERS } from './customers.js';
 
 export const accountSteps = [
-  { daysAgo: 100, run: createOperator },
+  { daysAgo: 430, run: createOperator },
   { daysAgo: 98, run: (tools) => createApprovedCustomer(tools, CUSTOMERS.kofi) },
-  { daysAgo: 97, run: (tools) => createApprovedCustomer(tools, CUSTOMERS.amina) },
+  { daysAgo: 425, run: (tools) => createApprovedCustomer(tools, CUSTOMERS.amina) },
   { minutesAgo: 190, run: (tools) => createPendingCustomer(tools, CUSTOMERS.fatou) },
   { minutesAgo: 35, run: (tools) => createPendingCustomer(tools, CUSTOMERS.chanda) },
   { minutesAgo: 5, run: ({ signUp }) => signUp(TEST_LOGINS.newCustomer) },

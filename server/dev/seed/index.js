@@ -1,5 +1,8 @@
 import { addHours } from 'date-fns/addHours';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { subMinutes } from 'date-fns/subMinutes';
+import { subMonths } from 'date-fns/subMonths';
 import { queryRow, sql } from '../../src/db/sql.js';
 import { addCalendarDays, getStartOfSydneyDate, getSydneyDate } from '../../src/utils/dates.js';
 import { runAllJobs } from '../runJobs.js';
@@ -15,8 +18,8 @@ import { transferSteps } from './transfers.js';
 import { vaultSteps } from './vault.js';
 
 /**
- * A step is `{ daysAgo, hour, run }`, in Sydney time, or `{ minutesAgo, run }`. `run` receives the
- * result of `createSeedTools`.
+ * A step is `{ daysAgo, hour, run }` in Sydney time, `{ monthsAgo, run }` on a month's 1st, or
+ * `{ minutesAgo, run }`. `run` receives the result of `createSeedTools`.
  */
 const STEPS = [
   ...accountSteps,
@@ -28,7 +31,7 @@ const STEPS = [
   ...otcSteps,
 ];
 
-/** Replays three months of use through the API, unless the database already has users. */
+/** Replays 14 months of use through the API, unless the database already has users. */
 export async function seedDatabase(context) {
   if (await queryRow(context, sql`SELECT FROM users LIMIT 1`)) return assertNotInterrupted(context);
 
@@ -55,7 +58,12 @@ async function assertNotInterrupted(context) {
   }
 }
 
-function getStepTime({ daysAgo, hour = 12, minutesAgo }, now) {
+function getStepTime({ daysAgo, hour = 12, monthsAgo, minutesAgo }, now) {
+  if (monthsAgo !== undefined) {
+    return getStartOfSydneyDate(
+      format(subMonths(parseISO(getSydneyDate(now)), monthsAgo), 'yyyy-MM-01'),
+    );
+  }
   if (minutesAgo !== undefined) return subMinutes(now, minutesAgo);
   return addHours(getStartOfSydneyDate(addCalendarDays(getSydneyDate(now), -daysAgo)), hour);
 }

@@ -15,12 +15,18 @@ const PLATFORM_PRICE_SERIES = {
   dailyVolatility: 0.01,
 };
 
+const HISTORY_DAYS = 425;
+
 const TRADES = [
+  { daysAgo: 420, side: 'buy', base: 'BTC', quote: 'AUD', quoteAmount: '900' },
+  { daysAgo: 300, side: 'buy', base: 'BTC', quote: 'AUD', quoteAmount: '500' },
+  { daysAgo: 240, side: 'sell', base: 'BTC', quote: 'AUD', baseAmount: '0.003' },
   { daysAgo: 94, side: 'buy', base: 'BTC', quote: 'AUD', quoteAmount: '1200' },
   { daysAgo: 71, side: 'buy', base: 'ETH', quote: 'AUD', quoteAmount: '1500' },
   { daysAgo: 44, side: 'buy', base: 'USDT', quote: 'AUD', quoteAmount: '900' },
   { daysAgo: 33, side: 'buy', base: 'EPT', quote: 'AUD', quoteAmount: '150' },
   { daysAgo: 19, side: 'buy', base: 'XRP', quote: 'USDT', quoteAmount: '250' },
+  { daysAgo: 12, side: 'sell', base: 'BTC', quote: 'AUD', baseAmount: '0.008' },
   { daysAgo: 8, side: 'sell', base: 'ETH', quote: 'AUD', baseAmount: '0.05' },
   { daysAgo: 3, side: 'buy', base: 'BTC', quote: 'AUD', quoteAmount: '600' },
 ];
@@ -43,16 +49,19 @@ async function placeTrade({ signIn, fundWallet }, order) {
   await customer.post('/trades', { quoteId });
 }
 
-/** Adds what the hourly back-fill lacks: a month of EPT, and the last day's quarter hours. */
+/** Adds what the back-fill lacks: EPT, the days over a year ago, and the last day's quarter hours. */
 async function seedCharts({ context, signIn }) {
   const now = context.clock.now();
+  const days = listWholeHours(subHours(now, HISTORY_DAYS * 24), now, 24);
   const hours = listWholeHours(subHours(now, 30 * 24), now);
   const quarterHours = eachMinuteOfInterval({ start: subHours(now, 24), end: now }, { step: 15 });
   // Earlier steps recorded the constant starting price, which would show as spikes.
   await executeStatement(context, sql`DELETE FROM price_history WHERE asset = ${PLATFORM_ASSET}`);
   await insertHistory(context, [
     ...hours.map((time) => simulatePoint(PLATFORM_ASSET, time)),
-    ...ASSETS.flatMap((asset) => quarterHours.map((time) => simulatePoint(asset, time))),
+    ...ASSETS.flatMap((asset) =>
+      [...days, ...quarterHours].map((time) => simulatePoint(asset, time)),
+    ),
   ]);
 
   const operator = await signIn(TEST_LOGINS.operator);

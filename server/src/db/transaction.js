@@ -1,5 +1,6 @@
 import { UnavailableError } from '../errors.js';
 import { rethrowDatabaseError } from './outages.js';
+import { executeStatement, sql } from './sql.js';
 
 /**
  * Calls `action` with a context whose statements share one transaction, and commits unless it
@@ -22,4 +23,15 @@ export async function withTransaction({ pool, clock, config, logger }, action) {
     // Releasing with an error closes the connection, which also rolls back.
     client.release(connectionError);
   }
+}
+
+/** Calls `read` with a context whose statements all see the database as of one instant. */
+export function withSnapshot(context, read) {
+  return withTransaction(context, async (transaction) => {
+    await executeStatement(
+      transaction,
+      sql`SET TRANSACTION ISOLATION LEVEL REPEATABLE READ READ ONLY`,
+    );
+    return read(transaction);
+  });
 }

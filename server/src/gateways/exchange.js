@@ -7,6 +7,7 @@ import { toPositiveDecimal } from './decimal.js';
 const MAXIMUM_BOOK_WIDTH_PCT = '2';
 // A halted market can keep its last bid and ask, so only the market list shows the halt.
 const MARKET_LIST_TTL_MS = 60_000;
+const TIMEFRAMES = { 1: '1h', 24: '1d' };
 
 export const EXCHANGE_IDS = ccxt.exchanges;
 
@@ -44,15 +45,15 @@ export function createExchangeGateway({ exchangeId, apiUrl, assets, timeoutMs })
     return Object.fromEntries(symbols.map((symbol, index) => [symbol, results[index].value]));
   }
 
-  async function fetchCandles(symbol, sinceMs) {
+  async function fetchCandles(symbol, { sinceMs, stepHours }) {
     // ccxt sends `since` as `from`, which BTC Markets refuses together with `limit`.
-    const candles = await exchange.fetchOHLCV(symbol, '1h', sinceMs);
+    const candles = await exchange.fetchOHLCV(symbol, TIMEFRAMES[stepHours], sinceMs);
     if (candles.length === 0) return [];
 
     const [lastOpenedAtMs] = candles.at(-1);
-    const nextOpensAtMs = lastOpenedAtMs + millisecondsInHour;
+    const nextOpensAtMs = lastOpenedAtMs + stepHours * millisecondsInHour;
     if (nextOpensAtMs > systemClock.now().getTime()) return candles;
-    return [...candles, ...(await fetchCandles(symbol, nextOpensAtMs))];
+    return [...candles, ...(await fetchCandles(symbol, { sinceMs: nextOpensAtMs, stepHours }))];
   }
 
   return {
@@ -66,11 +67,11 @@ export function createExchangeGateway({ exchangeId, apiUrl, assets, timeoutMs })
       return prices;
     },
 
-    async getAssetHistory({ asset, since }) {
+    async getAssetHistory({ asset, since, stepHours = 1 }) {
       const isTraded = (await listTradedAssets()).includes(asset);
       if (!isTraded || !exchange.has.fetchOHLCV) return [];
 
-      const candles = await fetchCandles(toSymbol(asset), since.getTime());
+      const candles = await fetchCandles(toSymbol(asset), { sinceMs: since.getTime(), stepHours });
       return candles
         .map(([openedAtMs, open]) => ({ aud: toPositiveDecimal(open), at: new Date(openedAtMs) }))
         .filter(({ aud }) => aud !== null);

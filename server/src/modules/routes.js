@@ -33,6 +33,7 @@ import { createHomeRouter } from './views/home/routes.js';
 import { recipientListener } from './views/schedules/recipientListener.js';
 import { createScheduleRouter } from './views/schedules/routes.js';
 import { createStatementRouter } from './views/statements/routes.js';
+import { createTaxRouter } from './views/tax/routes.js';
 import { createWalletRouter } from './views/wallets/routes.js';
 
 // Express tries the routers in order, so the busiest come first.
@@ -65,6 +66,7 @@ const ROUTER_FACTORIES = [
   createOtcRouter,
   createVaultRouter,
   createStatementRouter,
+  createTaxRouter,
   createNotificationRouter,
   createScreeningRouter,
   createSearchRouter,

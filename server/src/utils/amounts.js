@@ -27,6 +27,10 @@ export function sumAmounts(amounts) {
   return amounts.reduce((total, amount) => total.plus(amount), ZERO);
 }
 
+export function sumField(rows, key) {
+  return sumAmounts(rows.map((row) => row[key]));
+}
+
 /** Whether `value` differs from `reference` by at most `tolerancePct` percent of `reference`. */
 export function isWithinPercent(value, reference, tolerancePct) {
   return value.minus(reference).abs().times('100').lte(reference.times(tolerancePct));

@@ -32,6 +32,13 @@ describe('the dev seed', () => {
     expect((await readAs(TEST_LOGINS.customer, path)).items).toHaveLength(2);
   });
 
+  it('gives the customer a portfolio chart for all time', async () => {
+    const { points, measuredSince } = await readAs(TEST_LOGINS.customer, '/portfolio?range=ALL');
+
+    expect(points.length).toBeGreaterThan(100);
+    expect(measuredSince).toBeNull();
+  });
+
   it('leaves the new customer unverified', async () => {
     expect((await readAs(TEST_LOGINS.newCustomer, '/me')).kycStatus).toBe('none');
   });

@@ -71,6 +71,16 @@ describe.each([
     expect(history[0]).toEqual({ aud: DECIMAL_STRING, at: new Date('2026-01-31T05:00:00Z') });
     expect(history.at(-1).at).toEqual(new Date('2026-03-02T04:00:00Z'));
   });
+
+  it('returns a year of daily history', async () => {
+    const gateway = await createGateway();
+    const since = subHours(clock.now(), 365 * 24);
+
+    const history = await gateway.getAssetHistory({ asset: 'BTC', since, stepHours: 24 });
+
+    expect(history).toHaveLength(365);
+    expect(history.at(-1).at).toEqual(new Date('2026-03-02T00:00:00Z'));
+  });
 });
 
 describe('simulated rate gateway', () => {

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { resetPrices, setPrices } from '../support/prices.js';
 import { startTestServer } from '../support/testServer.js';
 import { placeTrade } from '../support/trades.js';
+import { depositToVault } from '../support/vault.js';
 
 const { context, clock, createApprovedUser } = await startTestServer();
 
@@ -48,6 +49,18 @@ describe('GET /holdings', () => {
     });
   });
 
+  it('counts the wallet, the vault and open orders', async () => {
+    const holder = await createApprovedUser({ balances: { ETH: '1' } });
+    await depositToVault(holder, '0.5');
+    const order = { base: 'ETH', side: 'sell', type: 'limit', price: '6000', baseAmount: '0.2' };
+    await holder.post('/orders', order).expect(201);
+
+    expect(await getHoldings(holder)).toMatchObject({
+      totalValueAud: '5000.00',
+      items: [{ walletAmount: '0.30000000', vaultAmount: '0.50000000', orderAmount: '0.20000000' }],
+    });
+  });
+
   it('reports the change in value over 24 hours', async () => {
     const holder = await createApprovedUser({ balances: { BTC: '0.03', ETH: '0.2' } });
     clock.advanceBy({ minutes: 1 });
@@ -59,7 +72,7 @@ describe('GET /holdings', () => {
     });
   });
 
-  it('reports the gain against the average buy price', async () => {
+  it('reports the gain against the cost', async () => {
     await placeTrade(trader, { baseAmount: '0.01' });
     await setPrices(context, { BTC: '110330' });
 

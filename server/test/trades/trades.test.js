@@ -165,6 +165,14 @@ describe('GET /trades', () => {
 
     expect((await trader.get('/trades?base=EPT')).body.items).toEqual([trade]);
   });
+
+  it('lists a swap under both assets', async () => {
+    const purchase = await placeTrade(trader, { base: 'USDT', quoteAmount: '100' });
+    const swap = await placeTrade(trader, { base: 'ETH', quote: 'USDT', quoteAmount: '50' });
+
+    expect((await trader.get('/trades?asset=USDT')).body.items).toEqual([swap, purchase]);
+    expect((await trader.get('/trades?asset=ETH')).body.items).toEqual([swap]);
+  });
 });
 
 describe('GET /trades/{id}', () => {

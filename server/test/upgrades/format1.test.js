@@ -117,6 +117,19 @@ describe('a format 1 database', () => {
     expect((await getVaultPosition(sender)).balance).toBe('1.00471678');
   });
 
+  it('counts its trades and interest in the tax report and the portfolio', async () => {
+    const { sender } = await startUpgradedServer();
+
+    const { body: report } = await sender.get('/capital-gains/2027').expect(200);
+    const { body: portfolio } = await sender.get('/portfolio').expect(200);
+
+    expect(report).toMatchObject({
+      items: [{ asset: 'BTC', costAud: '100.30', proceedsAud: '99.70' }],
+      interestIncomeAud: '6.57',
+    });
+    expect(portfolio).toMatchObject({ realisedGainAud: '-0.60', interestAud: '6.57' });
+  });
+
   it('accepts a stored password', async () => {
     const { anonymousClient } = await startUpgradedServer();
     const credentials = { email: 'sender@boab.test', password: TEST_PASSWORD };

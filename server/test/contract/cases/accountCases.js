@@ -33,6 +33,7 @@ export const accountCases = [
   { name: 'GET /prices' },
   { name: 'GET /prices/{asset}/history', buildInput: () => ({ path: { asset: 'BTC' } }) },
   { name: 'GET /holdings' },
+  { name: 'GET /portfolio' },
   { name: 'GET /trades' },
   { name: 'GET /rates', buildInput: () => ({ query: { countryCode: 'KE' } }) },
   { name: 'GET /alerts' },
@@ -45,10 +46,14 @@ export const accountCases = [
   { name: 'GET /vault/interest-payments' },
   { name: 'GET /activity' },
   { name: 'GET /statements' },
-  {
-    name: 'GET /statements/{financialYear}',
+  ...[
+    '/statements/{financialYear}',
+    '/capital-gains/{financialYear}',
+    '/capital-gains/{financialYear}/csv',
+  ].map((path) => ({
+    name: `GET ${path}`,
     buildInput: () => ({ path: { financialYear: 2026 } }),
-  },
+  })),
   { name: 'GET /notifications' },
   {
     name: 'GET /payees/{identifier}',

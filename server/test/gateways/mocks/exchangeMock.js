@@ -6,6 +6,7 @@ import { startMockServer } from './mockServer.js';
 const HALF_SPREAD_AUD = '0.01';
 const KRAKEN_MAX_CANDLES = 720;
 const BTC_MARKETS_MAX_CANDLES = 1000;
+const BTC_MARKETS_STEP_HOURS = { '1h': 1, '1d': 24 };
 const KRAKEN_PAIRS = {
   XBTAUD: { asset: 'BTC', base: 'XXBT' },
   ETHAUD: { asset: 'ETH', base: 'XETH' },
@@ -49,9 +50,9 @@ function createKrakenRouter({ clock, haltedAssets, getOrderBook }) {
         const { bid, ask } = getOrderBook(asset);
         return { a: [ask], b: [bid], c: [ask], o: bid };
       }),
-    OHLC: ({ pair, since }) =>
+    OHLC: ({ pair, since, interval }) =>
       mapPairs([pair], ({ asset }) =>
-        listWholeHours(new Date(since * 1000), clock.now())
+        listWholeHours(new Date(since * 1000), clock.now(), interval / 60)
           .slice(-KRAKEN_MAX_CANDLES)
           .map((at) => [at / 1000, ...Array(5).fill(BASELINE_PRICES[asset]), '1', 1]),
       ),
@@ -90,7 +91,7 @@ function createBtcMarketsRouter({ clock, haltedAssets, getOrderBook }) {
       return;
     }
     response.json(
-      listWholeHours(new Date(query.from), clock.now())
+      listWholeHours(new Date(query.from), clock.now(), BTC_MARKETS_STEP_HOURS[query.timeWindow])
         .slice(0, BTC_MARKETS_MAX_CANDLES)
         .map((at) => [at, ...Array(4).fill(BASELINE_PRICES[asset]), '1']),
     );

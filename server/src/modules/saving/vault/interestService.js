@@ -5,6 +5,7 @@ import { getVaultAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.j
 import { postToLedger } from '../../core/ledger/postings.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { withUserLocks } from '../../identity/users/service.js';
+import { recordHoldingEvents } from '../../trading/holdings/service.js';
 import { getPricesAud } from '../../trading/prices/service.js';
 import { getValueAud } from '../../trading/prices/valuation.js';
 import { accruePosition, getMonth, getPayableInterest, listClosedDays } from './accrual.js';
@@ -109,6 +110,7 @@ async function payInterest(context, duePayments) {
     })),
   );
   await postToLedger(context, payments.map(toPosting));
+  await recordHoldingEvents(context, payments.map(toHoldingEvent));
   await recordActivities(context, payments.map(toActivity));
   await recordNotifications(context, payments.map(toNotification));
 }
@@ -120,6 +122,10 @@ function toPosting({ id, userId, asset, amount }) {
     referenceId: id,
     movements: [{ ...accounts, currency: asset, amount }],
   };
+}
+
+function toHoldingEvent({ id, userId, asset, amount, valueAud }) {
+  return { userId, asset, type: 'interest', resourceId: id, amount, valueAud };
 }
 
 function toActivity({ id, userId, asset, amount, valueAud }) {

@@ -13,7 +13,15 @@ export async function listVaultPositions(context, userId) {
   return ASSETS.map((asset) => {
     const { id, amount: balance } = findBalance(balances, 'vault', asset);
     const accrual = accruals.find((candidate) => candidate.asset === asset);
-    return { id, userId, asset, balance, accruedInterest: accrual?.accruedInterest ?? ZERO };
+    const walletAmount = findBalance(balances, 'available', asset).amount;
+    return {
+      id,
+      userId,
+      asset,
+      balance,
+      walletAmount,
+      accruedInterest: accrual?.accruedInterest ?? ZERO,
+    };
   });
 }
 

@@ -2,15 +2,26 @@ import { formatAmount } from '../../../utils/amounts.js';
 
 const APR_DECIMALS = 2;
 
-export function formatPosition({ id, userId, asset, balance, accruedInterest, aprPct, valueAud }) {
+export function formatPosition({
+  id,
+  userId,
+  asset,
+  balance,
+  accruedInterest,
+  aprPct,
+  ...position
+}) {
   return {
     id,
     userId,
     asset,
     balance: formatAmount(balance, asset),
     accruedThisMonth: formatAmount(accruedInterest, asset),
+    accruedThisMonthAud: formatAmount(position.accruedAud, 'AUD'),
     aprPct: aprPct.toFixed(APR_DECIMALS),
-    valueAud: formatAmount(valueAud, 'AUD'),
+    valueAud: formatAmount(position.valueAud, 'AUD'),
+    walletAmount: formatAmount(position.walletAmount, asset),
+    walletYearlyInterestAud: formatAmount(position.walletYearlyInterestAud, 'AUD'),
   };
 }
 

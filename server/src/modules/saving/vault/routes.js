@@ -1,10 +1,10 @@
 import { Router } from 'express';
 import { readAttempt } from '../../core/idempotency/attempt.js';
+import { getVault } from './overview.js';
 import { deleteScheduledRate, listInterestRates, setInterestRate } from './rateService.js';
 import {
   depositToVault,
   getInterestPayment,
-  getVault,
   getVaultMove,
   listInterestPayments,
   withdrawFromVault,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { readPage, toSinglePage } from '../../../db/paging.js';
+import { readPage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
-import { formatAmount, parseAmount, sumAmounts, ZERO } from '../../../utils/amounts.js';
+import { parseAmount, ZERO } from '../../../utils/amounts.js';
 import { getSydneyDate } from '../../../utils/dates.js';
 import { recordActivities } from '../../core/activity/service.js';
 import { getAvailableAccount, getVaultAccount } from '../../core/ledger/accounts.js';
@@ -9,34 +9,11 @@ import { postToLedger } from '../../core/ledger/postings.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { getPricesAud } from '../../trading/prices/service.js';
 import { getValueAud } from '../../trading/prices/valuation.js';
-import { getAprPct, getNextPaymentDate } from './accrual.js';
 import { settleDueInterest, settleFinalInterest } from './interestService.js';
 import { startAccrual } from './positionRepository.js';
 import { listVaultPositions } from './positions.js';
-import { selectRatesFrom } from './rateRepository.js';
 import { insertMove, selectMove, selectPayment, selectPayments } from './repository.js';
-import { formatMove, formatPayment, formatPosition } from './responses.js';
-
-export async function getVault(context, userId) {
-  const today = getSydneyDate(context.clock.now());
-  const rates = await selectRatesFrom(context, today);
-  const pricesAud = await getPricesAud(context);
-  const positions = (await listVaultPositions(context, userId)).map(({ asset, ...position }) => ({
-    ...position,
-    asset,
-    aprPct: getAprPct(rates, { asset, date: today }),
-    valueAud: getValueAud(pricesAud, { currency: asset, amount: position.balance }),
-    accruedAud: getValueAud(pricesAud, { currency: asset, amount: position.accruedInterest }),
-  }));
-
-  const formatTotal = (key) => formatAmount(sumAmounts(positions.map((item) => item[key])), 'AUD');
-  return {
-    ...toSinglePage(positions.map(formatPosition)),
-    totalValueAud: formatTotal('valueAud'),
-    accruedThisMonthAud: formatTotal('accruedAud'),
-    nextPaymentDate: getNextPaymentDate(today),
-  };
-}
+import { formatMove, formatPayment } from './responses.js';
 
 export function depositToVault(context, attempt, { asset, amount }) {
   return runMoneyAction(context, { ...attempt, isCustomerOnly: true }, (transaction, user) =>

@@ -1,11 +1,15 @@
 import { Router } from 'express';
-import { listHoldings } from './service.js';
+import { getPortfolio, listHoldings } from './service.js';
 
 export function createHoldingRouter(context, { requireUser }) {
   const router = Router();
 
   router.get('/holdings', requireUser, async ({ user }, response) => {
-    response.json(await listHoldings(context, user.id));
+    response.json(await listHoldings(context, user));
+  });
+
+  router.get('/portfolio', requireUser, async ({ user, query }, response) => {
+    response.json(await getPortfolio(context, { user, range: query.range }));
   });
 
   return router;

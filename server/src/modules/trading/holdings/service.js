@@ -1,24 +1,40 @@
-import { roundDown, ZERO } from '../../../utils/amounts.js';
-import { findBalance, listBalances } from '../../core/ledger/balances.js';
-import { getPricesWithDailyHistory } from '../prices/service.js';
+import { withSnapshot } from '../../../db/transaction.js';
+import { ZERO } from '../../../utils/amounts.js';
+import { measurePerformance } from './performance.js';
+import { listPositions } from './positions.js';
 import { selectCostBases, upsertCostBasis } from './repository.js';
-import { formatHoldingList } from './responses.js';
+import { formatHoldingList, formatPortfolio } from './responses.js';
 
+export {
+  insertEvents as recordHoldingEvents,
+  selectEvents as listHoldingEvents,
+} from './eventRepository.js';
 export { reduceCostBasis } from './repository.js';
 
 const EMPTY_COST_BASIS = { amount: ZERO, averagePriceAud: ZERO };
 
-export async function listHoldings(context, userId) {
-  const [prices, balances, costBases] = await Promise.all([
-    getPricesWithDailyHistory(context),
-    listBalances(context, userId),
-    selectCostBases(context, userId),
-  ]);
+export function listHoldings(context, user) {
+  return withSnapshot(context, async (snapshot) => {
+    const positions = await listPositions(snapshot, user.id);
+    const performance = await measurePerformance(snapshot, { user, positions, range: '1D' });
+    const costBases = await selectCostBases(snapshot, user.id);
 
-  const holdings = prices
-    .map((price) => buildHolding(price, { balances, costBases }))
-    .filter(({ amount }) => amount.gt(ZERO));
-  return formatHoldingList({ holdings, hasTraded: costBases.length > 0 });
+    const holdings = positions
+      .filter(({ amount }) => amount.gt(ZERO))
+      .map((position) => ({
+        ...position,
+        averagePriceAud: findCostBasis(costBases, position.asset)?.averagePriceAud,
+      }));
+    return formatHoldingList({ holdings, performance, hasTraded: costBases.length > 0 });
+  });
+}
+
+export function getPortfolio(context, { user, range }) {
+  return withSnapshot(context, async (snapshot) => {
+    const positions = await listPositions(snapshot, user.id);
+    const performance = await measurePerformance(snapshot, { user, positions, range });
+    return formatPortfolio({ range, positions, performance });
+  });
 }
 
 /** Folds `amount` units bought at `priceAud` into the average buy price. Needs the user's lock. */
@@ -31,20 +47,6 @@ export async function increaseCostBasis(context, { userId, asset, amount, priceA
 
   const averagePriceAud = totalCostAud.div(totalAmount);
   await upsertCostBasis(context, { userId, asset, amount: totalAmount, averagePriceAud });
-}
-
-function buildHolding({ asset, aud, history }, { balances, costBases }) {
-  // Only an open order locks an asset, and its units are still the user's.
-  const { amount: lockedAmount } = findBalance(balances, 'locked', asset);
-  const amount = findBalance(balances, 'available', asset).amount.plus(lockedAmount);
-  return {
-    asset,
-    amount,
-    priceAud: aud,
-    valueAud: roundDown(amount.times(aud), 'AUD'),
-    openingValueAud: roundDown(amount.times(history[0].aud), 'AUD'),
-    averagePriceAud: findCostBasis(costBases, asset)?.averagePriceAud,
-  };
 }
 
 function findCostBasis(costBases, asset) {

@@ -63,24 +63,51 @@ export function selectHistory(context, { assets, since, stepMinutes }) {
   );
 }
 
-/** Returns `{ asset, firstMissingHour }` for each asset whose hourly history has a gap. */
-export function selectHistoryGaps(context, { assets, since }) {
+/** Returns the highest and lowest price of `asset` since the Date `since`, with its current one. */
+export function selectPriceExtremes(context, { asset, since }) {
+  return queryRow(
+    context,
+    sql`SELECT max(aud) AS high_aud, min(aud) AS low_aud FROM (
+          SELECT aud FROM prices WHERE asset = ${asset}
+          UNION ALL SELECT aud FROM price_history
+          WHERE asset = ${asset} AND interval_start BETWEEN ${since} AND ${context.clock.now()}
+        ) AS points`,
+  );
+}
+
+/** Returns `{ asset, time, aud }` for those of the Dates `times` at which a price is stored. */
+export function selectPricesAt(context, { assets, times }) {
   return queryRows(
     context,
-    sql`SELECT expected.asset, min(hour) AS first_missing_hour
+    sql`SELECT asset, interval_start AS time, aud FROM price_history
+        WHERE asset = ANY(${assets}) AND interval_start = ANY(${times}::timestamptz[])`,
+  );
+}
+
+/** Returns `{ asset, firstMissingTime }` for each asset that lacks a price every `stepHours`. */
+export function selectHistoryGaps(context, { assets, since, stepHours }) {
+  return queryRows(
+    context,
+    sql`SELECT expected.asset, min(time) AS first_missing_time
         FROM unnest(${assets}::text[]) AS expected (asset),
-             generate_series(date_bin('1 hour', ${since}::timestamptz, 'epoch') + '1 hour',
-                             ${context.clock.now()}, '1 hour') AS hour
+             make_interval(hours => ${stepHours}) AS step,
+             generate_series(date_bin(step, ${since}::timestamptz, 'epoch') + step,
+                             ${context.clock.now()}, step) AS time
         WHERE NOT EXISTS (
-          SELECT FROM price_history WHERE asset = expected.asset AND interval_start = hour)
+          SELECT FROM price_history WHERE asset = expected.asset AND interval_start = time)
         GROUP BY expected.asset`,
   );
 }
 
-export function deleteHistoryBefore(context, instant) {
+/** Deletes the prices before the Date `instant`, except the first of each UTC day. */
+export function deleteIntradayHistoryBefore(context, instant) {
   return executeStatement(
     context,
-    sql`DELETE FROM price_history WHERE interval_start < ${instant}`,
+    sql`DELETE FROM price_history AS later
+        WHERE interval_start < ${instant} AND interval_start > (
+          SELECT min(interval_start) FROM price_history
+          WHERE asset = later.asset
+            AND interval_start >= date_bin('1 day', later.interval_start, 'epoch'))`,
   );
 }
 

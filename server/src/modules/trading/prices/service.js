@@ -1,10 +1,18 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { subHours } from 'date-fns/subHours';
 import { subSeconds } from 'date-fns/subSeconds';
 import { toSinglePage } from '../../../db/paging.js';
 import { Big } from '../../../utils/amounts.js';
 import { createPriceError } from './errors.js';
 import { deleteUnconfirmedPrices } from './guardRepository.js';
-import { attachHistory, CHART_RANGES, SPARKLINE_RANGE } from './history.js';
-import { insertHistory, selectPrice, selectPrices, upsertPrices } from './repository.js';
+import { attachHistory, CHART_RANGES, getMeasuredSince, SPARKLINE_RANGE } from './history.js';
+import {
+  insertHistory,
+  selectPrice,
+  selectPriceExtremes,
+  selectPrices,
+  upsertPrices,
+} from './repository.js';
 import { formatPrice, formatPricePoint } from './responses.js';
 import { MAXIMUM_PRICE_AGE_SECONDS } from './rules.js';
 
@@ -45,22 +53,28 @@ export async function assertNotPaused(context, currency) {
   assertConfirmed(await selectPrice(context, currency));
 }
 
-/** Returns the latest prices, each with its `history` over the last 24 hours. */
-export async function getPricesWithDailyHistory(context) {
-  return attachHistory(context, await selectPrices(context), SPARKLINE_RANGE);
-}
-
 export async function listPrices(context) {
-  const prices = await getPricesWithDailyHistory(context);
+  const prices = await attachHistory(context, await selectPrices(context), SPARKLINE_RANGE);
   return toSinglePage(prices.map((price) => formatPrice(price, context.clock.now())));
 }
 
 export async function listPriceHistory(context, { asset, range }) {
   const price = await selectPrice(context, asset);
-  if (!price) return toSinglePage([]);
+  if (!price) return { ...toSinglePage([]), highAud: null, lowAud: null, measuredSince: null };
 
-  const [{ history }] = await attachHistory(context, [price], CHART_RANGES[range]);
-  return toSinglePage(history.map(formatPricePoint));
+  const { hours, stepMinutes } = CHART_RANGES[range];
+  const since = subHours(context.clock.now(), hours);
+  const [{ history }] = await attachHistory(context, [price], { hours, stepMinutes });
+  const { highAud, lowAud } = await selectPriceExtremes(context, { asset, since });
+  return {
+    ...toSinglePage(history.map(formatPricePoint)),
+    highAud: highAud.toFixed(),
+    lowAud: lowAud.toFixed(),
+    measuredSince: getMeasuredSince(history[0].fetchedAt, {
+      start: since,
+      stepMs: stepMinutes * millisecondsInMinute,
+    }),
+  };
 }
 
 /** Makes `prices`, each `{ asset, aud, fetchedAt }`, the current ones and adds them to the history. */

@@ -52,12 +52,19 @@ export function selectTrade(context, { userId, tradeId }) {
   );
 }
 
-export function selectTrades(context, { userId, base, beforeSequence, rowLimit }) {
+/** `base` matches the base asset alone, and `asset` either side of the pair. */
+export function selectTrades(context, { userId, base, asset, beforeSequence, rowLimit }) {
+  const selectPage = (condition) => sql`
+    SELECT ${TRADE_COLUMNS} FROM trades
+    WHERE user_id = ${userId} AND sequence < ${beforeSequence} ${condition}
+      ${base ? sql`AND base = ${base}` : sql``}
+    ORDER BY sequence DESC LIMIT ${rowLimit}`;
+  if (!asset) return queryRows(context, selectPage(sql``));
+
   return queryRows(
     context,
-    sql`SELECT ${TRADE_COLUMNS} FROM trades
-        WHERE user_id = ${userId} AND sequence < ${beforeSequence}
-          ${base ? sql`AND base = ${base}` : sql``}
+    sql`(${selectPage(sql`AND base = ${asset}`)})
+        UNION ALL (${selectPage(sql`AND quote = ${asset} AND quote <> 'AUD'`)})
         ORDER BY sequence DESC LIMIT ${rowLimit}`,
   );
 }

@@ -69,10 +69,10 @@ export async function getTrade(context, { userId, tradeId }) {
   return formatTrade(trade);
 }
 
-export function listTrades(context, { userId, base, cursor, limit }) {
+export function listTrades(context, { userId, base, asset, cursor, limit }) {
   return readPage(
     { cursor, limit },
-    (range) => selectTrades(context, { userId, base, ...range }),
+    (range) => selectTrades(context, { userId, base, asset, ...range }),
     formatTrade,
   );
 }

@@ -2,8 +2,10 @@ import { insertWithUniqueReference } from '../../../utils/references.js';
 import { recordActivities } from '../../core/activity/service.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { postToLedger } from '../../core/ledger/postings.js';
-import { increaseCostBasis, reduceCostBasis } from '../holdings/service.js';
+import { increaseCostBasis, recordHoldingEvents, reduceCostBasis } from '../holdings/service.js';
 import { insertTrade } from './repository.js';
+
+const HOLDING_EVENT_TYPES = { buy: 'purchase', sell: 'sale' };
 
 /**
  * Executes `terms` (see pricing.js) against the platform and returns the trade. The caller holds
@@ -15,6 +17,7 @@ export async function settleTrade(context, { userId, terms, isOtc = false }) {
   );
   await postTrade(context, trade);
   await updateCostBases(context, trade);
+  await recordHoldingEvents(context, toHoldingEvents(trade));
   await recordTradeActivity(context, trade);
   return trade;
 }
@@ -35,6 +38,15 @@ async function updateCostBases(context, trade) {
   const { paid, received } = getLegs(trade);
   if (paid.asset !== 'AUD') await reduceCostBasis(context, { userId, ...paid });
   if (received.asset !== 'AUD') await increaseCostBasis(context, { userId, ...received });
+}
+
+function toHoldingEvents(trade) {
+  const { id: resourceId, userId, side, quote, valueAud } = trade;
+  const { paid, received } = getLegs(trade);
+  const type = quote === 'AUD' ? HOLDING_EVENT_TYPES[side] : 'swap';
+  return [{ ...paid, amount: paid.amount.neg() }, received]
+    .filter(({ asset }) => asset !== 'AUD')
+    .map(({ asset, amount }) => ({ userId, asset, type, resourceId, amount, valueAud }));
 }
 
 function recordTradeActivity(context, trade) {

@@ -14,6 +14,7 @@ import { emptyVault } from '../../saving/vault/service.js';
 import { normalizeAccount } from '../../sending/recipients/accounts.js';
 import { createRecipientError } from '../../sending/recipients/errors.js';
 import { createClosingWithdrawal } from '../../sending/transfers/service.js';
+import { recordHoldingEvents } from '../../trading/holdings/service.js';
 import { deleteOpenAlerts } from '../alerts/service.js';
 import { endSchedulesAtClosure } from '../schedules/service.js';
 import { listBlockers } from './blockers.js';
@@ -115,6 +116,9 @@ async function forfeitHolding(context, userId, { currency, amount, valueAud }) {
   const accounts = { from: getAvailableAccount(userId), to: PLATFORM_ACCOUNTS.forfeiture };
   await postToLedger(context, [
     { type: 'forfeiture', referenceId: id, movements: [{ ...accounts, currency, amount }] },
+  ]);
+  await recordHoldingEvents(context, [
+    { userId, asset: currency, type: 'forfeiture', resourceId: id, amount: amount.neg(), valueAud },
   ]);
   await recordActivities(context, [
     { userId, type: 'forfeiture', direction: 'out', resourceId: id, currency, amount, valueAud },

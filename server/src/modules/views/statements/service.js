@@ -1,22 +1,17 @@
-import { stringify } from 'csv-stringify/sync';
 import { toSinglePage } from '../../../db/paging.js';
-import { addCalendarDays, getStartOfSydneyDate } from '../../../utils/dates.js';
+import { translateColumns } from '../../../utils/csv.js';
 import { findFirstActivity, listEventsByTime } from '../../core/activity/service.js';
 import { listFundingReferences } from '../../funding/fundings/service.js';
 import { listTransferTerms } from '../../sending/transfers/service.js';
-import { getFinancialYear, getFinancialYearDates } from './financialYears.js';
+import {
+  getFinancialYear,
+  getFinancialYearDates,
+  getFinancialYearTimes,
+} from './financialYears.js';
 import { COLUMN_LABELS } from './labels.js';
 import { toStatementRecord, UNPAID_STATUSES } from './records.js';
 
 export const STATEMENT_BATCH_SIZE = 500;
-
-const CSV_OPTIONS = {
-  escape_formulas: true,
-  record_delimiter: 'windows',
-  quote_record_delimiter: true,
-  // Some spreadsheets also split at semicolons.
-  quoted_match: ';',
-};
 
 /** Lists every financial year from the current one back to that of the user's first event. */
 export async function listStatements(context, userId) {
@@ -34,31 +29,23 @@ export async function listStatements(context, userId) {
   );
 }
 
-/** Yields the CSV text in batches, so that memory use does not depend on the number of events. */
-export async function* generateStatementCsv(context, { userId, language, financialYear }) {
-  const columns = Object.entries(COLUMN_LABELS).map(([key, label]) => ({
-    key,
-    header: label[language],
-  }));
-  const options = { ...CSV_OPTIONS, columns };
-
-  // Excel reads the file as UTF-8 only if it starts with a byte order mark.
-  yield stringify([], { ...options, header: true, bom: true });
-  for await (const events of readEventBatches(context, { userId, financialYear })) {
-    const records = events.map((event) => toStatementRecord(event, language));
-    yield stringify(records, options);
-  }
+/** Returns the statement for sendCsv. Its memory use does not depend on the number of events. */
+export function createStatementCsv(context, { userId, language, financialYear }) {
+  return {
+    fileName: `boab-statement-${financialYear - 1}-${financialYear}.csv`,
+    columns: translateColumns(COLUMN_LABELS, language),
+    batches: readRecordBatches(context, { userId, language, financialYear }),
+  };
 }
 
-async function* readEventBatches(context, { userId, financialYear }) {
-  const { startDate, endDate } = getFinancialYearDates(financialYear);
-  const before = getStartOfSydneyDate(addCalendarDays(endDate, 1));
+async function* readRecordBatches(context, { userId, language, financialYear }) {
+  const { since, before } = getFinancialYearTimes(financialYear);
   const rowLimit = STATEMENT_BATCH_SIZE;
 
-  let after = { occurredAt: getStartOfSydneyDate(startDate), sequence: 0, isRefund: false };
+  let after = { occurredAt: since, sequence: 0, isRefund: false };
   while (true) {
     const events = await listEventsByTime(context, { userId, after, before, rowLimit });
-    yield addReferences(context, events);
+    yield (await addReferences(context, events)).map((event) => toStatementRecord(event, language));
     if (events.length < rowLimit) return;
     after = events.at(-1);
   }
