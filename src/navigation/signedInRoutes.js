@@ -11,6 +11,7 @@ import { recipientsRoutes } from '../screens/Recipients/routes';
 import { sendRoutes } from '../screens/Send/routes';
 import { settingsRoutes } from '../screens/Settings/routes';
 import { supportRoutes } from '../screens/Support/routes';
+import { taxRoutes } from '../screens/Tax/routes';
 import { tradeRoutes } from '../screens/Trade/routes';
 import { vaultRoutes } from '../screens/Vault/routes';
 import { verificationRoutes } from '../screens/Verification/routes';
@@ -39,6 +40,7 @@ export const signedInRoutes = [
   ...sendRoutes,
   ...settingsRoutes,
   ...supportRoutes,
+  ...taxRoutes,
   ...tradeRoutes,
   ...vaultRoutes,
   ...verificationRoutes,

@@ -3,7 +3,7 @@ import { api } from './api';
 /** @typedef {import('./api').Schemas['Statement']} Statement */
 
 // Decoding a response drops the byte order mark, without which Excel garbles accented letters.
-const restoreByteOrderMark = (csv) => csv.replace(/^\uFEFF?/, '\uFEFF');
+export const restoreByteOrderMark = (csv) => csv.replace(/^\uFEFF?/, '\uFEFF');
 
 const statementsApi = api.injectEndpoints({
   endpoints: (build) => ({

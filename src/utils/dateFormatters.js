@@ -42,6 +42,9 @@ export function createDateFormatters(language, t, todayMs = Date.now()) {
         ? formatTime(isoString)
         : formatRelativeDate(isoString),
     formatDate: (isoString) => formatPattern(isoString, 'd MMMM yyyy'),
+    formatMediumDate: (isoString) => formatPattern(isoString, 'd MMM yyyy'),
+    formatShortDate: (isoString) => formatPattern(isoString, 'd MMM'),
+    formatShortMonth: (isoString) => formatPattern(isoString, 'MMM yyyy'),
     formatDayAndMonth: (isoString) => formatPattern(isoString, 'd MMMM'),
     formatDateTime: (isoString) => formatPattern(isoString, 'd MMM yyyy, HH:mm'),
     formatZonedDateTime: (isoString) => formatPattern(isoString, 'd MMM yyyy, HH:mm (O)'),

@@ -28,8 +28,22 @@ export async function fundByCard(user, amountAud) {
   await fetch(checkoutUrl, { method: 'POST', redirect: 'manual' });
 }
 
-export async function buyBitcoin(user, quoteAmount) {
-  const order = { base: 'BTC', quote: 'AUD', side: 'buy', quoteAmount };
-  const tradeQuote = await user.post('/trades/quotes', order);
+export async function placeTrade(user, order) {
+  const tradeQuote = await user.post('/trades/quotes', { base: 'BTC', quote: 'AUD', ...order });
   return user.post('/trades', { quoteId: tradeQuote.id });
+}
+
+export const buyBitcoin = (user, quoteAmount) => placeTrade(user, { side: 'buy', quoteAmount });
+
+/** Buys 0.1 BTC for AUD 10,030 and 0.1 for 10,531.50, and sells 0.15 for 16,450.50. */
+export async function tradeBitcoinAtAGain(server, user) {
+  for (const [aud, side, baseAmount] of [
+    ['100000', 'buy', '0.1'],
+    ['105000', 'buy', '0.1'],
+    ['110000', 'sell', '0.15'],
+  ]) {
+    await server.setPrice('BTC', aud);
+    await server.runJobs();
+    await placeTrade(user, { side, baseAmount });
+  }
 }

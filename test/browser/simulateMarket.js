@@ -28,24 +28,35 @@ function simulatePrices({ items }) {
   };
 }
 
+function listPastValues(asset, { value, endTimeMs, rangeMs }) {
+  return Array.from({ length: 97 }, (_, index) => {
+    const ageMs = rangeMs * (1 - index / 96);
+    return { value: getPastValue(asset, value, ageMs), time: new Date(endTimeMs - ageMs) };
+  });
+}
+
 function simulateBitcoinHistory({ items }) {
   const { aud, fetchedAt } = items.at(-1);
   const endTimeMs = Date.parse(fetchedAt);
   const rangeMs = Math.ceil((endTimeMs - Date.parse(items[0].fetchedAt)) / HOUR_MS) * HOUR_MS;
+  const points = listPastValues('BTC', { value: aud, endTimeMs, rangeMs });
+  const prices = points.map(({ value }) => Number(value));
   return {
-    items: Array.from({ length: 97 }, (_, index) => {
-      const ageMs = rangeMs * (1 - index / 96);
-      return { aud: getPastValue('BTC', aud, ageMs), fetchedAt: new Date(endTimeMs - ageMs) };
-    }),
+    items: points.map(({ value, time }) => ({ aud: value, fetchedAt: time })),
+    lowAud: String(Math.min(...prices)),
+    highAud: String(Math.max(...prices)),
   };
 }
 
-function simulateHoldings({ items, totalValueAud }) {
-  const openingAud = items.reduce(
-    (sum, { asset, valueAud }) => sum + valueAud * getPriceRatio(asset, 24 * HOUR_MS),
-    0,
-  );
-  return describeChange(openingAud, totalValueAud);
+function simulatePortfolio({ valueAud, points }) {
+  const endTimeMs = Date.parse(points.at(-1).time);
+  const values = listPastValues('ETH', { value: valueAud, endTimeMs, rangeMs: 24 * HOUR_MS });
+  return {
+    points: values.map(({ value, time }) => {
+      const { change24hAud, change24hPct } = describeChange(values[0].value, value);
+      return { time, valueAud: value, gainAud: change24hAud, gainPct: change24hPct };
+    }),
+  };
 }
 
 /** Gives the stand-in server's fixed prices a moving past, so that charts are not flat lines. */
@@ -53,7 +64,7 @@ export async function simulateMarket(page) {
   const simulations = {
     '/prices': simulatePrices,
     '/prices/BTC/history': simulateBitcoinHistory,
-    '/holdings': simulateHoldings,
+    '/portfolio': simulatePortfolio,
   };
   for (const [path, simulateFields] of Object.entries(simulations)) {
     await page.route(

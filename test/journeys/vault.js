@@ -11,12 +11,12 @@ test('a saver deposits, is paid interest and withdraws everything', async ({ app
   await expect(app.getText('+0.00328767 ETH')).toBeVisible();
   await app.pressButton('Deposit ETH');
   await app.pressButton('Done');
-  await expect(app.getText('1 ETH')).toBeVisible();
+  await expect(app.getText('1 ETH · 4.00%')).toBeVisible();
 
   await server.setClock('2026-07-01T09:00+10:00');
   await server.runJobs();
   await app.openAs(saver, '/vault');
-  await expect(app.getText('June')).toBeVisible();
+  await expect(app.getText('June 2026 · $16.43')).toBeVisible();
   await expect(app.getText('+0.0032876 ETH')).toBeVisible();
 
   await app.pressButton('Withdraw');

@@ -11,20 +11,33 @@ test.beforeEach(async ({ server }) => {
 test('markets with holdings', async ({ app, page, server, t, captureScreen }) => {
   const user = await server.createUser({ balances: { AUD: '2000', ETH: '0.88', USDT: '347.23' } });
   await buyBitcoin(user, '1900');
+  await user.post('/vault/deposits', { asset: 'ETH', amount: '0.6' });
+  const order = { base: 'BTC', side: 'buy', type: 'limit', quoteAmount: '50' };
+  for (const price of ['99500', '90000']) await user.post('/orders', { ...order, price });
   await simulateMarket(page);
 
   await app.openAs(user, '/markets');
-  await app.getText(/^ETH \d/).waitFor();
+  await app.getText(t('markets.returns.total')).waitFor();
   await captureScreen('markets-list-filled');
 
+  await app.getText(t('markets.returns.total')).click();
+  await app.getText(/^ETH \d/).waitFor();
+  await captureScreen('markets-portfolio-filled');
+  await app.pressButton(t('common.back'));
+
   await app.pressButton(/^Bitcoin,/);
-  const chart = app.getControl('img', new RegExp(t('markets.periods.1D')));
+  const chart = app.getControl('img', new RegExp(t('markets.periods.1D'))).first();
   await chart.waitFor();
   await captureScreen('markets-asset-filled');
 
+  await app.selectOption(t('markets.ranges.1Y'));
+  await app.getControl('img', new RegExp(t('markets.periods.1Y'))).waitFor();
+  await captureScreen('markets-asset-year');
+  await app.selectOption(t('markets.ranges.1D'));
+
   await chart.hover();
   await page.mouse.down();
-  await chart.hover({ position: { x: 240, y: 108 } });
+  await chart.hover({ position: { x: 180, y: 108 } });
   await captureScreen('markets-asset-scrubbed');
   await page.mouse.up();
 
@@ -51,7 +64,7 @@ test('markets with holdings', async ({ app, page, server, t, captureScreen }) =>
 test('markets without holdings', async ({ app, page, server, t, captureScreen }) => {
   await simulateMarket(page);
   await app.openAs(await server.createUser(), '/markets');
-  await app.getText(t('markets.holdings.empty')).waitFor();
+  await app.getText(t('markets.portfolio.empty')).waitFor();
   await captureScreen('markets-list-empty');
 
   await app.failRequests('/prices/BCH/history');
@@ -64,11 +77,12 @@ test('markets without holdings', async ({ app, page, server, t, captureScreen })
 for (const scene of [
   { name: 'markets-list', path: '/markets' },
   { name: 'markets-asset', path: '/markets/BTC' },
+  { name: 'markets-portfolio', path: '/portfolio', apiPath: '/portfolio' },
   { name: 'operator-ept-price', path: '/operator/ept-price' },
 ]) {
   test(`${scene.name} query states`, async ({ app, server, t, captureScreen }) => {
     const user = await server.createOperator();
-    await captureQueryStates({ app, t, captureScreen }, { ...scene, user, apiPath: '/prices' });
+    await captureQueryStates({ app, t, captureScreen }, { apiPath: '/prices', ...scene, user });
   });
 }
 

@@ -25,8 +25,10 @@ async function createSaver(server) {
 
 test('vault with history', async ({ app, server, t, captureScreen }) => {
   const { saver, move, payment } = await createSaver(server);
+  const operator = await server.createOperator();
+  await operator.post('/operator/interest-rates', { asset: 'BCH', aprPct: '0' });
   await app.openAs(saver, '/vault');
-  await app.getText(t('vault.positions.title')).waitFor();
+  await app.getText(t('vault.summary.title')).waitFor();
   await captureScreen('vault-tab-filled');
 
   await app.pressButton(t('vault.deposit.action'));
@@ -56,7 +58,7 @@ test('vault with history', async ({ app, server, t, captureScreen }) => {
 
 test('vault of a new saver', async ({ app, server, t, captureScreen }) => {
   await app.openAs(await server.createUser({ balances: { BTC: '12.34567891' } }), '/vault');
-  await app.getText(t('vault.positions.title')).waitFor();
+  await app.getText(t('vault.summary.title')).waitFor();
   await captureScreen('vault-tab-empty');
 
   await app.getText('Tether').click();
@@ -69,7 +71,10 @@ test('vault of a new saver', async ({ app, server, t, captureScreen }) => {
   await app.pressButton(t('common.max'));
   await app.pressButton(t('vault.deposit.submit', { asset: 'BTC' }));
   await app.pressButton(t('common.done'));
-  await app.getText(/1.234.567.89/).waitFor();
+  await app
+    .getText(/1.234.567.89/)
+    .first()
+    .waitFor();
   await app.setOnline(false);
   await captureScreen('vault-tab-cached');
 });
@@ -128,6 +133,6 @@ test('vault with large balances', async ({ app, server, t, captureScreen }) => {
   await server.runJobs();
 
   await app.openAs(saver, '/vault');
-  await app.getText(t('vault.positions.title')).waitFor();
+  await app.getText(t('vault.summary.title')).waitFor();
   await captureScreen('vault-tab-large-balances');
 });

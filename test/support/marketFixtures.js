@@ -39,7 +39,12 @@ export function buildHolding(overrides) {
   return {
     asset: 'BTC',
     amount: '0.01912000',
+    walletAmount: '0.01912000',
+    vaultAmount: '0.00000000',
+    orderAmount: '0.00000000',
     valueAud: '1912.00',
+    costAud: '1827.90',
+    realisedGainAud: '0.00',
     allocationPct: '100.00',
     averageBuyPriceAud: '95601.46',
     gainAud: '84.10',
@@ -51,6 +56,27 @@ export function buildHolding(overrides) {
 export function buildHoldings(items = [], overrides) {
   const totals = { totalValueAud: '0.00', change24hAud: '0.00', change24hPct: '0.00' };
   return buildPage(items, { ...totals, hasTraded: items.length > 0, ...overrides });
+}
+
+export function buildPortfolio(overrides) {
+  return {
+    range: '1D',
+    hasHeldAssets: true,
+    valueAud: '6831.68',
+    walletValueAud: '1912.00',
+    vaultValueAud: '4919.68',
+    orderValueAud: '0.00',
+    totalReturnAud: '731.00',
+    realisedGainAud: '18.20',
+    unrealisedGainAud: '700.00',
+    interestAud: '12.80',
+    points: [
+      { time: '2027-01-08T23:00:00.000Z', valueAud: '6800.00', gainAud: '0.00', gainPct: '0.00' },
+      { time: NOW, valueAud: '6831.68', gainAud: '31.68', gainPct: '0.47' },
+    ],
+    measuredSince: null,
+    ...overrides,
+  };
 }
 
 export function buildTradeQuote(overrides) {
@@ -97,6 +123,7 @@ export function buildOrder(overrides) {
 export function mockMarket(api) {
   api.onGet('/prices').reply(200, buildPrices());
   api.onGet('/holdings').reply(200, buildHoldings());
+  api.onGet('/portfolio').reply(200, buildPortfolio({ hasHeldAssets: false, valueAud: '0.00' }));
   api.onGet('/trades').reply(200, buildPage([]));
   api.onGet('/orders').reply(200, buildPage([]));
 }

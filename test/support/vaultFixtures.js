@@ -2,10 +2,15 @@ import { buildPage, NOW } from './fixtures';
 import { mockMarket } from './marketFixtures';
 
 const APR_PCT = { BTC: '2.50', ETH: '4.00', XRP: '2.00', BCH: '1.50', USDT: '6.50', EPT: '8.00' };
-const ETH_POSITION = { balance: '0.88000000', accruedThisMonth: '0.00000009', valueAud: '4400.00' };
+const ETH_POSITION = {
+  balance: '0.88000000',
+  accruedThisMonth: '0.00108400',
+  accruedThisMonthAud: '5.42',
+  valueAud: '4400.00',
+};
 
 /** Builds the response of GET /vault for a customer who has deposited 0.88 ETH. */
-export function buildVault() {
+export function buildVault(overridesByAsset = {}) {
   const positions = Object.entries(APR_PCT).map(([asset, aprPct]) => ({
     id: `position-${asset}`,
     userId: 'user-1',
@@ -13,13 +18,18 @@ export function buildVault() {
     aprPct,
     balance: '0.00000000',
     accruedThisMonth: '0.00000000',
+    accruedThisMonthAud: '0.00',
     valueAud: '0.00',
+    walletAmount: '0.00000000',
+    walletYearlyInterestAud: '0.00',
     ...(asset === 'ETH' && ETH_POSITION),
+    ...overridesByAsset[asset],
   }));
   return buildPage(positions, {
     totalValueAud: '4400.00',
     accruedThisMonthAud: '5.42',
     nextPaymentDate: '2027-02-01',
+    monthlyInterest: [{ month: '2026-12', valueAud: '14.34' }],
   });
 }
 

@@ -1,4 +1,4 @@
-import { abbreviateAmount } from '../../src/screens/Vault/abbreviateAmount';
+import { abbreviateAmount } from '../../src/utils/abbreviateAmount';
 
 describe('abbreviateAmount', () => {
   it.each([

@@ -8,12 +8,17 @@ const SELECTED_APPEARANCES = {
   dark: { className: 'bg-surfaceMuted', color: 'text' },
 };
 
-/** Offers one of two to four short `options`: `{ value, label }`. */
-export function SegmentedControl({ label, options, value, onChange }) {
+/** Offers one of a few short `options`: `{ value, label }`. `isPlain` removes the track. */
+export function SegmentedControl({ label, options, value, isPlain, onChange }) {
   const selectedAppearance = SELECTED_APPEARANCES[useTheme().scheme];
+  const trackClass = isPlain ? 'bg-transparent' : 'bg-surface';
 
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-full bg-surface px-1">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={clsx('flex-row rounded-full px-1', trackClass)}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -27,7 +32,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             <View
               className={clsx(
                 'min-h-10 grow justify-center rounded-full px-2',
-                isSelected ? selectedAppearance.className : 'bg-surface',
+                isSelected ? selectedAppearance.className : trackClass,
               )}
             >
               <Text

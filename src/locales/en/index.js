@@ -18,6 +18,7 @@ export { default as send } from './send.json';
 export { default as settings } from './settings.json';
 export { default as shell } from './shell.json';
 export { default as support } from './support.json';
+export { default as tax } from './tax.json';
 export { default as trade } from './trade.json';
 export { default as vault } from './vault.json';
 export { default as verification } from './verification.json';

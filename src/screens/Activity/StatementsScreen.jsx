@@ -9,6 +9,7 @@ import { Screen } from '../../components/layout/Screen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { ListSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { Text } from '../../components/text/Text';
+import { TaxReportLink } from '../../components/trading/TaxReportLink';
 import { useGetStatementsQuery } from '../../services/statementsApi';
 import { StatementRow } from './StatementRow';
 
@@ -53,6 +54,7 @@ function StatementList({ statements }) {
           <StatementRow key={statement.financialYear} statement={statement} />
         ))}
       </Card>
+      <TaxReportLink />
     </>
   );
 }

@@ -6,35 +6,77 @@ import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { FooterHint } from '../../components/forms/FooterHint';
 import { QueryState } from '../../components/feedback/QueryState';
+import { Card } from '../../components/layout/Card';
+import { Divider } from '../../components/layout/Divider';
+import { SectionHeader } from '../../components/layout/SectionHeader';
+import { DetailRow } from '../../components/rows/DetailRow';
+import { Text } from '../../components/text/Text';
 import { Screen } from '../../components/layout/Screen';
 import { DetailRowsSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { ASSET_CODES, ASSETS } from '../../constants/currencies';
 import { selectPrice } from '../../features/priceCacheSlice';
-import { useTradingDisabledReason } from '../../hooks/usePrices';
+import { useFormatters } from '../../hooks/useFormatters';
+import { usePrice, useTradingDisabledReason } from '../../hooks/usePrices';
+import { convertBpsToPercent } from '../../utils/basisPoints';
+import { DayRange } from './DayRange';
+import { OpenOrdersCard } from './OpenOrdersCard';
 import { PositionCard } from './PositionCard';
 import { PriceBanner } from '../../components/trading/PriceBanner';
 import { PriceHistory } from './PriceHistory';
 import { RecentTrades } from './RecentTrades';
+import { useHolding } from './useHolding';
 import { useMarketPolling } from './useMarketPolling';
+
+/** Returns the reason that the wallet has none of `asset` to sell, or null. */
+function useSaleDisabledReason(asset) {
+  const { t } = useTranslation();
+  const { holding, isLoaded } = useHolding(asset);
+  if (!isLoaded || Number(holding?.walletAmount) > 0) return null;
+
+  if (!holding) return t('markets.nothingToSell.none', { asset });
+  return t(`markets.nothingToSell.${Number(holding.vaultAmount) > 0 ? 'vault' : 'orders'}`, {
+    asset,
+  });
+}
 
 function TradeButtons({ asset }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const disabledReason = useTradingDisabledReason([asset]);
+  const saleDisabledReason = useSaleDisabledReason(asset);
 
   const getButtonProps = (side) => ({
     label: t(`trade.sides.${side}`),
-    isDisabled: Boolean(disabledReason),
+    isDisabled: Boolean(disabledReason || (side === 'sell' && saleDisabledReason)),
     onPress: () => navigation.navigate('TradeTicket', { asset, side }),
   });
 
   return (
     <>
-      <FooterHint message={disabledReason} />
+      <FooterHint message={disabledReason ?? saleDisabledReason} />
       <ButtonRow>
         <Button variant="secondary" {...getButtonProps('sell')} />
         <Button {...getButtonProps('buy')} />
       </ButtonRow>
+    </>
+  );
+}
+
+function AboutAsset({ asset }) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const { spreadBps } = usePrice(asset);
+  return (
+    <>
+      <SectionHeader title={t('markets.about.title', { assetName: ASSETS[asset].name })} />
+      <Card padding="detailRows">
+        <Text className="py-2">{t(`markets.about.${asset}`)}</Text>
+        <Divider className="my-1.5" />
+        <DetailRow
+          label={t('trade.spread')}
+          value={formatPercent(convertBpsToPercent(spreadBps))}
+        />
+      </Card>
     </>
   );
 }
@@ -72,7 +114,10 @@ export function AssetDetailScreen({ navigation, route }) {
             <>
               <PriceHistory asset={asset} />
               <PositionCard asset={asset} />
+              <OpenOrdersCard asset={asset} />
+              <DayRange asset={asset} />
               <RecentTrades asset={asset} />
+              <AboutAsset asset={asset} />
             </>
           ) : (
             <EmptyState

@@ -2,15 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-svg-charts';
+import { getValueExtent } from '../../components/charts/chartGeometry';
 import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { ListRow } from '../../components/rows/ListRow';
 import { Text } from '../../components/text/Text';
 import { ASSETS } from '../../constants/currencies';
+import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePrice } from '../../hooks/usePrices';
 import { useTheme } from '../../hooks/useTheme';
-import { getValueExtent } from './chartGeometry';
+import { abbreviateAmount } from '../../utils/abbreviateAmount';
 import { getChangeColor } from '../../utils/priceChange';
+import { useHolding } from './useHolding';
 
 // Below this width, in points at normal font scale, the sparkline has no column of its own.
 const THREE_COLUMN_MINIMUM_WIDTH = 380;
@@ -27,6 +30,17 @@ function Sparkline({ prices, color, height }) {
       contentInset={SPARKLINE_INSET}
       svg={{ stroke: colors[color], strokeWidth: 1.6, strokeLinejoin: 'round' }}
     />
+  );
+}
+
+/** The amount that the user holds, or else the code. It re-renders without its row. */
+function HeldAmount({ asset }) {
+  const formatBalance = useBalanceFormatter();
+  const { holding } = useHolding(asset);
+  return (
+    <Text variant="caption" color="textSecondary" className="min-w-10">
+      {holding ? formatBalance(abbreviateAmount(holding.amount), asset) : asset}
+    </Text>
   );
 }
 
@@ -47,11 +61,6 @@ export function AssetRow({ asset }) {
     : formatPercent(price.change24hPct, { isSigned: true });
   const color = price.isPaused ? 'warning' : getChangeColor(price.change24hPct);
   const nameCell = <Text variant="row">{name}</Text>;
-  const codeCell = (
-    <Text variant="caption" color="textSecondary" className="min-w-10">
-      {asset}
-    </Text>
-  );
   const priceCell = (
     <Text variant="row" isNumeric>
       {priceText}
@@ -75,7 +84,7 @@ export function AssetRow({ asset }) {
         <View className="flex-1 flex-row items-center gap-1.5">
           <View className="flex-1 gap-0.5">
             {nameCell}
-            {codeCell}
+            <HeldAmount asset={asset} />
           </View>
           <Sparkline prices={price.sparkline} color={color} height={28} />
           <View className="min-w-[102px] items-end gap-0.5">
@@ -90,9 +99,11 @@ export function AssetRow({ asset }) {
             {priceCell}
           </View>
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            {codeCell}
-            <Sparkline prices={price.sparkline} color={color} height={18} />
-            {changeCell}
+            <HeldAmount asset={asset} />
+            <View className="ml-auto flex-row items-center">
+              <Sparkline prices={price.sparkline} color={color} height={18} />
+              {changeCell}
+            </View>
           </View>
         </View>
       )}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/buttons/IconButton';
 import { Card } from '../../components/layout/Card';
@@ -6,16 +7,18 @@ import { QueryState } from '../../components/feedback/QueryState';
 import { Screen } from '../../components/layout/Screen';
 import { ListSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { ASSET_CODES } from '../../constants/currencies';
+import { usePortfolioSubscription } from '../../services/holdingsApi';
 import { AssetRow } from './AssetRow';
-import { HoldingsCard } from './HoldingsCard';
 import { OpenOrdersCard } from './OpenOrdersCard';
 import { PriceBanner } from '../../components/trading/PriceBanner';
-import { useMarketPolling } from './useMarketPolling';
+import { TaxReportLink } from '../../components/trading/TaxReportLink';
+import { PortfolioCard } from './PortfolioCard';
+import { useMarketPolling, usePolledSubscription } from './useMarketPolling';
 
 function MarketsSkeleton() {
   return (
     <>
-      <Skeleton className="h-44 rounded-card" />
+      <Skeleton className="h-72 rounded-card" />
       <ListSkeleton rowCount={ASSET_CODES.length} />
     </>
   );
@@ -23,7 +26,9 @@ function MarketsSkeleton() {
 
 export function MarketsScreen({ navigation }) {
   const { t } = useTranslation();
-  const marketQuery = useMarketPolling();
+  const [range, setRange] = useState('1D');
+  const portfolioQuery = usePolledSubscription(usePortfolioSubscription, range);
+  const marketQuery = useMarketPolling(portfolioQuery);
 
   return (
     <Screen
@@ -42,7 +47,11 @@ export function MarketsScreen({ navigation }) {
       <QueryState query={marketQuery} skeleton={<MarketsSkeleton />}>
         {() => (
           <>
-            <HoldingsCard />
+            <PortfolioCard
+              range={range}
+              onRangeChange={setRange}
+              onRetry={portfolioQuery.refetch}
+            />
             <OpenOrdersCard />
             <Card padding="listRows">
               {ASSET_CODES.map((asset) => (
@@ -55,6 +64,7 @@ export function MarketsScreen({ navigation }) {
               subtitle={t('markets.otc.subtitle')}
               onPress={() => navigation.navigate('OtcRequests')}
             />
+            <TaxReportLink />
           </>
         )}
       </QueryState>

@@ -18,14 +18,14 @@ function selectNearestOrder(state, orders) {
   );
 }
 
-/** Links to the open orders. Renders nothing without any. */
-export function OpenOrdersCard() {
+/** Links to the open orders, or to those in `asset`. Renders nothing without any. */
+export function OpenOrdersCard({ asset }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPrice } = useFormatters();
   const query = useListOpenOrdersQuery(undefined, usePollingOptions(PRICE_POLLING_INTERVAL_MS));
   useRefetchOnFocus(query);
-  const orders = query.data ?? [];
+  const orders = (query.data ?? []).filter(({ base }) => !asset || base === asset);
   const nearestOrder = useSelector((state) => selectNearestOrder(state, orders));
   if (!nearestOrder) return null;
 

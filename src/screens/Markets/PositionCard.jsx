@@ -2,65 +2,85 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { Card } from '../../components/layout/Card';
-import { DetailRow } from '../../components/rows/DetailRow';
 import { Divider } from '../../components/layout/Divider';
 import { ListRow } from '../../components/rows/ListRow';
+import { Statistic } from '../../components/text/Statistic';
 import { ASSETS } from '../../constants/currencies';
-import { useBalanceMask } from '../../hooks/useBalanceMask';
+import { useBalanceFormatter, useBalanceMask } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { usePrice } from '../../hooks/usePrices';
-import { useHoldingsState } from '../../services/holdingsApi';
-import { convertBpsToPercent } from '../../utils/basisPoints';
 import { getChangeColor } from '../../utils/priceChange';
+import { useHolding } from './useHolding';
 
-function getMissingHoldingKey({ currentData, error }) {
-  if (currentData) return 'markets.position.empty';
-  return error ? 'markets.position.unavailable' : 'common.loading';
+function PositionStatistics({ holding }) {
+  const { t } = useTranslation();
+  const { formatNumber, formatMarketPrice } = useFormatters();
+  const maskBalance = useBalanceMask();
+  const formatBalance = useBalanceFormatter();
+  const isNarrowScreen = useIsNarrowScreen();
+  const { walletAmount, vaultAmount, orderAmount, averageBuyPriceAud, costAud, realisedGainAud } =
+    holding;
+  const formatUnits = (amount) => maskBalance(formatNumber(amount));
+
+  const statistics = [
+    ['markets.accounts.wallet', formatUnits(walletAmount)],
+    ['markets.accounts.vault', formatUnits(vaultAmount)],
+    ['markets.accounts.orders', Number(orderAmount) > 0 && formatUnits(orderAmount)],
+    [
+      'markets.position.averageBuyPrice',
+      averageBuyPriceAud && formatMarketPrice(averageBuyPriceAud),
+    ],
+    ['markets.position.cost', costAud && formatBalance(costAud, 'AUD')],
+    [
+      'markets.returns.realisedGainAud',
+      Number(realisedGainAud) !== 0 && formatBalance(realisedGainAud, 'AUD', { isSigned: true }),
+    ],
+  ].filter(([, value]) => value);
+
+  return (
+    <View className={isNarrowScreen ? 'px-3 pb-2' : 'px-4 pb-2'}>
+      <Divider className="mb-1.5" />
+      <View className="flex-row flex-wrap">
+        {statistics.map(([labelKey, value]) => (
+          <Statistic
+            key={labelKey}
+            label={t(labelKey)}
+            value={value}
+            className="min-w-[50%] max-w-full py-1.5 pr-2"
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function getMissingHoldingKey({ isLoaded, isError }) {
+  if (isLoaded) return 'markets.position.empty';
+  return isError ? 'markets.position.unavailable' : 'common.loading';
 }
 
 export function PositionCard({ asset }) {
   const { t } = useTranslation();
-  const { formatAmount, formatAud, formatPercent, formatMarketPrice } = useFormatters();
-  const maskBalance = useBalanceMask();
-  const isNarrowScreen = useIsNarrowScreen();
-  const { spreadBps } = usePrice(asset);
-  const holdingsState = useHoldingsState();
-  const holding = holdingsState.currentData?.items.find((item) => item.asset === asset);
-  const { amount, valueAud, averageBuyPriceAud, gainAud, gainPct } = holding ?? {};
+  const { formatPercent } = useFormatters();
+  const formatBalance = useBalanceFormatter();
+  const { holding, ...status } = useHolding(asset);
+  const { amount, valueAud, gainAud, gainPct } = holding ?? {};
 
   return (
     <Card padding="listRows">
       <ListRow
         leading={<AssetIcon asset={asset} size={40} />}
         title={t('markets.position.title', { asset, assetName: ASSETS[asset].name })}
-        subtitle={
-          holding
-            ? maskBalance(formatAmount(amount, asset))
-            : t(getMissingHoldingKey(holdingsState))
+        subtitle={holding ? formatBalance(amount, asset) : t(getMissingHoldingKey(status))}
+        isSubtitleAmount={Boolean(holding)}
+        value={valueAud && formatBalance(valueAud, 'AUD')}
+        valueCaption={
+          gainAud &&
+          `${formatBalance(gainAud, 'AUD', { isSigned: true })} (${formatPercent(gainPct)})`
         }
-        value={valueAud && maskBalance(formatAud(valueAud))}
+        valueCaptionColor={getChangeColor(gainAud ?? 0)}
       />
-      <View className={isNarrowScreen ? 'px-3 pb-2' : 'px-4 pb-2'}>
-        <Divider className="mb-2" />
-        {averageBuyPriceAud ? (
-          <>
-            <DetailRow
-              label={t('markets.position.gain')}
-              value={`${maskBalance(formatAud(gainAud, { isSigned: true }))} (${formatPercent(gainPct)})`}
-              valueColor={getChangeColor(gainAud)}
-            />
-            <DetailRow
-              label={t('markets.position.averageBuyPrice')}
-              value={formatMarketPrice(averageBuyPriceAud)}
-            />
-          </>
-        ) : null}
-        <DetailRow
-          label={t('trade.spread')}
-          value={formatPercent(convertBpsToPercent(spreadBps))}
-        />
-      </View>
+      {holding ? <PositionStatistics holding={holding} /> : null}
     </Card>
   );
 }

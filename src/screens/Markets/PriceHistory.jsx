@@ -1,24 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AmountText } from '../../components/text/AmountText';
-import { AssetIcon } from '../../components/graphics/AssetIcon';
-import { Card } from '../../components/layout/Card';
-import { IconCircle } from '../../components/graphics/IconCircle';
 import { SegmentedControl } from '../../components/buttons/SegmentedControl';
-import { Skeleton } from '../../components/feedback/Skeleton';
+import { ChartPlaceholder } from '../../components/charts/ChartPlaceholder';
+import { TimeChart } from '../../components/charts/TimeChart';
+import { AssetIcon } from '../../components/graphics/AssetIcon';
+import { AmountText } from '../../components/text/AmountText';
 import { Text } from '../../components/text/Text';
-import { TextButton } from '../../components/buttons/TextButton';
 import { useFormatters } from '../../hooks/useFormatters';
-import { usePollingOptions } from '../../hooks/usePollingOptions';
-import { usePrice, usePriceFreshness } from '../../hooks/usePrices';
-import { useGetPriceHistoryQuery } from '../../services/pricesApi';
-import { ChangeLine } from './ChangeLine';
+import { usePrice } from '../../hooks/usePrices';
 import { calculateChange, getChangeColor } from '../../utils/priceChange';
-import { PriceChart } from './PriceChart';
+import { ChangeLine, useRangePeriod } from './ChangeLine';
+import { usePriceHistory } from './usePriceHistory';
+import { usePriceMarkers } from './usePriceMarkers';
 
-const RANGES = ['1D', '1W', '1M'];
-const HISTORY_POLLING_INTERVAL_MS = 60_000;
+const RANGES = ['1D', '1W', '1M', '1Y'];
+const CHART_HEIGHT = 190;
+// With the extremes above the chart and the time axis under it.
+const PLACEHOLDER_HEIGHT = CHART_HEIGHT + 44;
 const SIGNS = { '-1': '−', 0: '', 1: '+' };
 
 function PriceHeadline({ asset, aud, openingAud, timestamp, period }) {
@@ -43,20 +42,15 @@ function PriceHeadline({ asset, aud, openingAud, timestamp, period }) {
   );
 }
 
-function ChartPlaceholder({ historyQuery: { currentData, error, refetch } }) {
-  const { t } = useTranslation();
-  if (!currentData && !error) return <Skeleton className="mx-5 flex-1 rounded-card" />;
-
-  const errorState = error?.code === 'offline' ? 'offline' : 'failed';
-  const state = currentData ? 'empty' : errorState;
+function Extreme({ label, aud }) {
+  const { formatMarketPrice } = useFormatters();
   return (
-    <Card className="mx-5 grow items-center justify-center gap-2">
-      <IconCircle icon="analytics-outline" />
-      <Text color="textSecondary" className="text-center">
-        {t(`markets.chart.${state}`)}
+    <Text variant="caption" color="textSecondary">
+      {`${label} `}
+      <Text variant="caption" weight="semibold" isNumeric>
+        {formatMarketPrice(aud)}
       </Text>
-      {state === 'failed' ? <TextButton label={t('common.retry')} onPress={refetch} /> : null}
-    </Card>
+    </Text>
   );
 }
 
@@ -67,32 +61,35 @@ export function PriceHistory({ asset }) {
   const [range, setRange] = useState(RANGES[0]);
   const [scrubbedPoint, setScrubbedPoint] = useState(null);
   const { aud, sparkline } = usePrice(asset);
-  const { fetchedAt } = usePriceFreshness([asset]);
-  const historyQuery = useGetPriceHistoryQuery(
-    { asset, range },
-    usePollingOptions(HISTORY_POLLING_INTERVAL_MS),
-  );
+  const { query, points, hasChart, lowAud, highAud } = usePriceHistory(asset, range);
+  const markers = usePriceMarkers(asset);
 
-  const history = historyQuery.currentData?.items ?? [];
-  const points = [...history.filter((point) => point.fetchedAt < fetchedAt), { aud, fetchedAt }];
-  const hasChart = points.length > 1;
-  const openingAud = hasChart ? points[0].aud : sparkline[0];
-  const period = t(`markets.periods.${hasChart ? range : RANGES[0]}`);
+  const openingAud = hasChart ? points[0].value : sparkline[0];
+  const period = useRangePeriod(
+    hasChart ? range : RANGES[0],
+    hasChart ? query.currentData.measuredSince : null,
+  );
 
   return (
     <>
       <PriceHeadline
         asset={asset}
-        aud={scrubbedPoint?.aud ?? aud}
+        aud={scrubbedPoint?.value ?? aud}
         openingAud={openingAud}
-        timestamp={scrubbedPoint && formatRelativeDateTime(scrubbedPoint.fetchedAt)}
+        timestamp={scrubbedPoint && formatRelativeDateTime(scrubbedPoint.time)}
         period={scrubbedPoint ? '' : period}
       />
-      <View className="-mx-5 min-h-[216px]">
-        {hasChart ? (
-          <PriceChart
+      {hasChart ? (
+        <View className="gap-1">
+          <View className="flex-row flex-wrap gap-x-4">
+            <Extreme label={t('markets.chart.low')} aud={lowAud} />
+            <Extreme label={t('markets.chart.high')} aud={highAud} />
+          </View>
+          <TimeChart
+            hasAxes
             points={points}
-            scrubbedPoint={scrubbedPoint}
+            markers={markers}
+            height={CHART_HEIGHT}
             color={getChangeColor(calculateChange(openingAud, aud).changeAud)}
             label={t('markets.chart.label', {
               period,
@@ -101,10 +98,10 @@ export function PriceHistory({ asset }) {
             })}
             onScrub={setScrubbedPoint}
           />
-        ) : (
-          <ChartPlaceholder historyQuery={historyQuery} />
-        )}
-      </View>
+        </View>
+      ) : (
+        <ChartPlaceholder query={query} height={PLACEHOLDER_HEIGHT} />
+      )}
       <SegmentedControl
         label={t('markets.chart.range')}
         options={RANGES.map((value) => ({ value, label: t(`markets.ranges.${value}`) }))}

@@ -20,7 +20,7 @@ const toActivity = (trade) => ({
 
 export function RecentTrades({ asset }) {
   const { t } = useTranslation();
-  const { currentData } = useGetTradesQuery({ base: asset, limit: TRADE_COUNT });
+  const { currentData } = useGetTradesQuery({ asset, limit: TRADE_COUNT });
   if (!currentData?.items.length) return null;
 
   return (

@@ -4,17 +4,17 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useHoldingsSubscription } from '../../services/holdingsApi';
 import { PRICE_POLLING_INTERVAL_MS } from '../../services/pricesApi';
 
-/** Extends usePricePolling to the holdings, which components read with useHoldingsState. */
-export function useMarketPolling() {
-  const pricesQuery = usePricePolling();
-  const holdingsQuery = useHoldingsSubscription(
-    undefined,
-    usePollingOptions(PRICE_POLLING_INTERVAL_MS),
-  );
-  useRefetchOnFocus(holdingsQuery);
+/** Polls with the prices, through the subscription hook `useSubscription`. */
+export function usePolledSubscription(useSubscription, argument) {
+  const query = useSubscription(argument, usePollingOptions(PRICE_POLLING_INTERVAL_MS));
+  useRefetchOnFocus(query);
+  return query;
+}
 
-  return {
-    ...pricesQuery,
-    refetch: () => Promise.all([pricesQuery.refetch(), holdingsQuery.refetch()]),
-  };
+/** Extends usePricePolling to the holdings, which components read with useHolding. */
+export function useMarketPolling(...otherQueries) {
+  const pricesQuery = usePricePolling();
+  const holdingsQuery = usePolledSubscription(useHoldingsSubscription);
+  const queries = [pricesQuery, holdingsQuery, ...otherQueries];
+  return { ...pricesQuery, refetch: () => Promise.all(queries.map((query) => query.refetch())) };
 }

@@ -59,6 +59,11 @@ export function SettingsScreen({ navigation }) {
           title={t('settings.statements')}
           onPress={() => navigation.navigate('Statements')}
         />
+        <SettingsRow
+          icon="calculator-outline"
+          title={t('tax.title')}
+          onPress={() => navigation.navigate('TaxReport')}
+        />
       </Section>
       <Section title={t('settings.sections.preferences')}>
         <LanguageRow />

@@ -1,27 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { IconCircle } from '../../components/graphics/IconCircle';
+import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { ListRow } from '../../components/rows/ListRow';
+import { ASSETS } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
-import { abbreviateAmount } from './abbreviateAmount';
+import { abbreviateAmount } from '../../utils/abbreviateAmount';
 
-export function InterestPaymentRow({
-  payment: { id, asset, amount, valueAud, periodMonth, paidAt },
-}) {
+export function InterestPaymentRow({ payment: { id, asset, amount, valueAud, paidAt } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatMonthName } = useFormatters();
+  const { formatShortDate } = useFormatters();
   const formatBalance = useBalanceFormatter();
 
   return (
     <ListRow
-      leading={<IconCircle icon="sparkles-outline" size={40} />}
-      title={formatMonthName(periodMonth)}
-      subtitle={t('vault.payments.paidOn', { date: formatDate(paidAt) })}
-      value={formatBalance(abbreviateAmount(amount), asset, { isSigned: true })}
+      leading={<AssetIcon asset={asset} size={40} />}
+      title={ASSETS[asset].name}
+      subtitle={t('vault.payments.paidOn', { date: formatShortDate(paidAt) })}
+      value={formatBalance(valueAud, 'AUD', { isSigned: true })}
       valueColor="positive"
-      valueCaption={formatBalance(valueAud, 'AUD')}
+      valueCaption={formatBalance(abbreviateAmount(amount), asset, { isSigned: true })}
       onPress={() => navigation.navigate('InterestPaymentDetail', { paymentId: id })}
     />
   );

@@ -3,63 +3,127 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { Card } from '../../components/layout/Card';
-import { ListRow } from '../../components/rows/ListRow';
 import { SectionHeader } from '../../components/layout/SectionHeader';
-import { Text } from '../../components/text/Text';
+import { ListRow } from '../../components/rows/ListRow';
 import { ASSETS } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
-import { abbreviateAmount } from './abbreviateAmount';
+import { abbreviateAmount } from '../../utils/abbreviateAmount';
 
-const hasBalance = (position) => new Big(position.balance).gt(0);
+const isPositive = (value) => new Big(value).gt(0);
+const compareDescending = (key) => (first, second) => new Big(second[key]).cmp(first[key]);
 
-/** Puts deposited assets first, by value, and then the others, by APR. */
-function comparePositions(first, second) {
-  return (
-    hasBalance(second) - hasBalance(first) ||
-    new Big(second.valueAud).cmp(first.valueAud) ||
-    new Big(second.aprPct).cmp(first.aprPct)
-  );
-}
-
-function PositionRow({ position }) {
-  const { t } = useTranslation();
+function PositionRow({ asset, direction = 'deposit', ...rowProps }) {
   const navigation = useNavigation();
-  const { formatPercent } = useFormatters();
-  const formatBalance = useBalanceFormatter();
-  const { asset, balance, aprPct, accruedThisMonth } = position;
-  const formatShortAmount = (value, options) =>
-    formatBalance(abbreviateAmount(value), asset, options);
-  const hasInterest = new Big(accruedThisMonth).gt(0);
-
   return (
     <ListRow
       leading={<AssetIcon asset={asset} size={40} />}
       title={ASSETS[asset].name}
-      subtitle={hasBalance(position) ? formatShortAmount(balance) : t('vault.positions.empty')}
-      isSubtitleAmount
-      value={t('vault.apr', { rate: formatPercent(aprPct) })}
-      valueColor={new Big(aprPct).gt(0) ? 'positive' : 'textSecondary'}
-      valueCaption={hasInterest ? formatShortAmount(accruedThisMonth, { isSigned: true }) : null}
-      onPress={() => navigation.navigate('VaultMove', { direction: 'deposit', asset })}
+      onPress={() => navigation.navigate('VaultMove', { direction, asset })}
+      {...rowProps}
     />
   );
 }
 
-export function PositionList({ positions }) {
+function EarningRow({ position: { asset, balance, aprPct, valueAud, accruedThisMonthAud } }) {
   const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const formatBalance = useBalanceFormatter();
+  const amount = formatBalance(accruedThisMonthAud, 'AUD', { isSigned: true });
+  return (
+    <PositionRow
+      asset={asset}
+      subtitle={`${formatBalance(abbreviateAmount(balance), asset)} · ${formatPercent(aprPct)}`}
+      isSubtitleAmount
+      value={formatBalance(valueAud, 'AUD')}
+      valueCaption={
+        isPositive(accruedThisMonthAud) ? t('vault.positions.accrued', { amount }) : null
+      }
+      valueCaptionColor="positive"
+    />
+  );
+}
+
+function OfferRow({ position: { asset, aprPct, walletAmount, walletYearlyInterestAud } }) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const formatBalance = useBalanceFormatter();
+
+  function describeWallet() {
+    if (!isPositive(walletAmount)) return t('vault.positions.emptyWallet');
+    if (!isPositive(walletYearlyInterestAud)) {
+      return t('vault.deposit.available', { amount: formatBalance(walletAmount, asset) });
+    }
+    return t('vault.positions.potential', {
+      amount: formatBalance(walletYearlyInterestAud, 'AUD'),
+    });
+  }
+
+  return (
+    <PositionRow
+      asset={asset}
+      subtitle={describeWallet()}
+      value={t('vault.apr', { rate: formatPercent(aprPct) })}
+      valueColor="positive"
+    />
+  );
+}
+
+function ZeroRateRow({ position: { asset, balance, valueAud } }) {
+  const { t } = useTranslation();
+  const formatBalance = useBalanceFormatter();
+  const balanceProps = isPositive(balance) && {
+    direction: 'withdrawal',
+    value: formatBalance(valueAud, 'AUD'),
+    valueCaption: formatBalance(abbreviateAmount(balance), asset),
+  };
+  return <PositionRow asset={asset} subtitle={t('vault.positions.zeroRate')} {...balanceProps} />;
+}
+
+function PositionSection({ title, positions, Row }) {
+  if (positions.length === 0) return null;
   return (
     <>
-      <SectionHeader title={t('vault.positions.title')}>
-        <Text variant="caption" color="textSecondary">
-          {t('vault.positions.terms')}
-        </Text>
-      </SectionHeader>
+      <SectionHeader title={title} />
       <Card padding="listRows">
-        {[...positions].sort(comparePositions).map((position) => (
-          <PositionRow key={position.asset} position={position} />
+        {positions.map((position) => (
+          <Row key={position.asset} position={position} />
         ))}
       </Card>
+    </>
+  );
+}
+
+/** Separates what earns, what could earn, and the assets whose rate is zero. */
+export function PositionList({ positions }) {
+  const { t } = useTranslation();
+  const payingPositions = positions.filter(({ aprPct }) => isPositive(aprPct));
+  const earningPositions = payingPositions
+    .filter(({ balance }) => isPositive(balance))
+    .sort(compareDescending('valueAud'));
+  const offeredPositions = payingPositions
+    .filter(({ balance, walletAmount }) => !isPositive(balance) || isPositive(walletAmount))
+    .sort(compareDescending('aprPct'))
+    .sort(compareDescending('walletYearlyInterestAud'));
+  const offerTitleKey = earningPositions.length > 0 ? 'earnMore' : 'startEarning';
+
+  return (
+    <>
+      <PositionSection
+        title={t('vault.positions.earning')}
+        positions={earningPositions}
+        Row={EarningRow}
+      />
+      <PositionSection
+        title={t(`vault.positions.${offerTitleKey}`)}
+        positions={offeredPositions}
+        Row={OfferRow}
+      />
+      <PositionSection
+        title={t('vault.positions.notEarning')}
+        positions={positions.filter(({ aprPct }) => !isPositive(aprPct))}
+        Row={ZeroRateRow}
+      />
     </>
   );
 }

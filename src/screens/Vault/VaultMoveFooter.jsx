@@ -21,7 +21,7 @@ export function VaultMoveFooter({ form }) {
   const { submit, isSubmitting, disabledReason: moneyDisabledReason } = useMoneyAction();
   const customerDisabledReason = useCustomerDisabledReason();
   const [failure, setFailure] = useState(null);
-  const { direction, asset, move } = form;
+  const { direction, asset, move, isZeroRate } = form;
 
   // A customer who joins the staff can still withdraw.
   const accountRestriction = direction === 'deposit' ? customerDisabledReason : moneyDisabledReason;
@@ -30,7 +30,8 @@ export function VaultMoveFooter({ form }) {
   function submitMove() {
     setFailure(null);
     submit(buildVaultMoveRequest(move), {
-      navigate: (completedMove) => showResult('VaultMoveResult', { move: completedMove }),
+      navigate: (completedMove) =>
+        showResult('VaultMoveResult', { move: completedMove, isZeroRate }),
       onError: (error) => setFailure({ move, message: getErrorMessage(t, error) }),
     });
   }

@@ -6,6 +6,7 @@ import { Card } from '../../components/layout/Card';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { Footnote } from '../../components/text/Footnote';
 import { LinkCard } from '../../components/layout/LinkCard';
+import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { SegmentedControl } from '../../components/buttons/SegmentedControl';
 import { ASSETS } from '../../constants/currencies';
@@ -70,14 +71,22 @@ export function VaultMoveForm({ vault, walletBalances, params }) {
           onSelect={(value) => amount.field.onChange(formatAmountInput(value))}
         />
       ) : null}
-      {!hasBalance && direction === 'deposit' ? <BuyAssetCard asset={asset} /> : null}
-      <ProjectionCard
-        asset={asset}
-        balance={form.newVaultBalance}
-        aprPct={form.aprPct}
-        nextPaymentDate={vault.nextPaymentDate}
-      />
-      <Footnote>{t('vault.form.terms')}</Footnote>
+      {!hasBalance && direction === 'deposit' && !form.isZeroRate ? (
+        <BuyAssetCard asset={asset} />
+      ) : null}
+      {form.isZeroRate ? (
+        <Notice message={t('vault.form.zeroRate', { assetName: ASSETS[asset].name })} />
+      ) : (
+        <>
+          <ProjectionCard
+            asset={asset}
+            balance={form.newVaultBalance}
+            aprPct={form.aprPct}
+            nextPaymentDate={vault.nextPaymentDate}
+          />
+          <Footnote>{t('vault.form.terms')}</Footnote>
+        </>
+      )}
       <DiscardGuard isDirty={amount.field.value !== ''} />
     </Screen>
   );

@@ -6,7 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { VaultMoveSummary } from './VaultMoveSummary';
 
 export function VaultMoveResultScreen({ navigation, route }) {
-  const { move } = route.params;
+  const { move, isZeroRate } = route.params;
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
 
@@ -19,6 +19,7 @@ export function VaultMoveResultScreen({ navigation, route }) {
         badges={[move.asset]}
         title={t(`vault.${move.type}.resultTitle`)}
         message={t(`vault.${move.type}.resultMessage`, {
+          context: isZeroRate ? 'zeroRate' : undefined,
           amount: formatAmount(move.amount, move.asset),
         })}
       />

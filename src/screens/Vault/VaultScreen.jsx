@@ -5,10 +5,13 @@ import { ListScreen } from '../../components/layout/ListScreen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { ListSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { ASSET_CODES } from '../../constants/currencies';
+import { useBalanceFormatter } from '../../hooks/useBalanceMask';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useGetVaultQuery, useListInterestPaymentsInfiniteQuery } from '../../services/vaultApi';
 import { combineQueries } from '../../utils/combineQueries';
 import { InterestPaymentRow } from './InterestPaymentRow';
 import { PositionList } from './PositionList';
+import { VaultInfoButton } from './VaultInfoButton';
 import { VaultSummaryCard } from './VaultSummaryCard';
 
 const renderPayment = (payment) => <InterestPaymentRow payment={payment} />;
@@ -50,17 +53,27 @@ function VaultSkeleton() {
 
 export function VaultScreen() {
   const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  const formatBalance = useBalanceFormatter();
   const paymentsQuery = useListInterestPaymentsInfiniteQuery();
   const combinedQuery = combineQueries({ vault: useGetVaultQuery(), payments: paymentsQuery });
   const { vault, payments } = combinedQuery.currentData ?? {};
+
+  function getMonthTitle({ periodMonth }) {
+    const total = vault.monthlyInterest.find(({ month }) => month === periodMonth);
+    const title = formatMonth(periodMonth);
+    return total ? `${title} · ${formatBalance(total.valueAud, 'AUD')}` : title;
+  }
 
   return (
     <ListScreen
       variant="tab"
       title={t('common.tabs.Vault')}
+      headerAction={<VaultInfoButton />}
       // Pages through the payments, but loads, fails and refreshes together with the vault.
       query={{ ...paymentsQuery, ...combinedQuery, currentData: payments }}
       renderItem={renderPayment}
+      getGroupTitle={getMonthTitle}
       header={vault ? <VaultOverview vault={vault} /> : null}
       emptyState={<NoPaymentsCard />}
       skeleton={<VaultSkeleton />}

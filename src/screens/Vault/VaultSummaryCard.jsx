@@ -5,23 +5,12 @@ import { useSelector } from 'react-redux';
 import { AmountText } from '../../components/text/AmountText';
 import { Button } from '../../components/buttons/Button';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { Statistic } from '../../components/text/Statistic';
 import { Text } from '../../components/text/Text';
 import { selectIsOnline } from '../../features/networkSlice';
 import { useBalanceMask } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
-
-function Statistic({ label, value }) {
-  return (
-    <View accessible>
-      <Text variant="caption" color="onPrimary">
-        {label}
-      </Text>
-      <Text variant="row" color="onPrimary">
-        {value}
-      </Text>
-    </View>
-  );
-}
+import { InterestBars } from './InterestBars';
 
 /** @param {{ vault: import('../../services/vaultApi').Vault }} props */
 export function VaultSummaryCard({ vault }) {
@@ -30,6 +19,10 @@ export function VaultSummaryCard({ vault }) {
   const { formatAud, formatDayAndMonth } = useFormatters();
   const maskBalance = useBalanceMask();
   const isOnline = useSelector(selectIsOnline);
+  const accruedText = maskBalance(formatAud(vault.accruedThisMonthAud));
+  const hasAccruedInterest = vault.items.some(
+    ({ accruedThisMonth }) => Number(accruedThisMonth) > 0,
+  );
 
   const getButtonProps = (direction) => ({
     isCompact: true,
@@ -44,15 +37,22 @@ export function VaultSummaryCard({ vault }) {
         {t('vault.summary.title')}
       </Text>
       <AmountText color="onPrimary" text={maskBalance(formatAud(vault.totalValueAud))} />
-      <View className="mb-4 mt-2.5 flex-row flex-wrap gap-x-6 gap-y-2">
+      <View className="mb-4 mt-2.5 flex-row items-end justify-between gap-3">
         <Statistic
           label={t('vault.summary.accrued')}
-          value={maskBalance(formatAud(vault.accruedThisMonthAud))}
+          value={
+            hasAccruedInterest
+              ? t('vault.summary.payment', {
+                  amount: accruedText,
+                  date: formatDayAndMonth(vault.nextPaymentDate),
+                })
+              : accruedText
+          }
+          labelColor="onPrimary"
+          valueColor="onPrimary"
+          className="shrink"
         />
-        <Statistic
-          label={t('vault.nextPayment')}
-          value={formatDayAndMonth(vault.nextPaymentDate)}
-        />
+        <InterestBars vault={vault} />
       </View>
       <ButtonRow>
         <Button variant="onPrimary" {...getButtonProps('deposit')} />

@@ -48,6 +48,7 @@ export function useVaultMoveForm({ vault, walletBalances, params }) {
     isInsufficient,
     isEmpty: moveAmount.eq(0),
     aprPct: position.aprPct,
+    isZeroRate: new Big(position.aprPct).eq(0),
     newVaultBalance: new Big(position.balance).plus(isInsufficient ? 0 : balanceChange),
     changeSelection: (changes) => reset({ direction, asset, ...changes, amount: '' }),
   };

@@ -3,6 +3,7 @@ import { buildApiError, buildPage } from '../../support/fixtures';
 import {
   buildHolding,
   buildHoldings,
+  buildOrder,
   buildPrices,
   buildTrade,
   mockMarket,
@@ -20,12 +21,14 @@ const OPENING_POINTS = {
   '1W': { aud: '125000', fetchedAt: '2027-01-02T23:00:00.000Z' },
 };
 
+const EXTREMES = { lowAud: '79000', highAud: '99000' };
+
 let app;
 
 function mockHistory() {
   app.api
     .onGet('/prices/BTC/history')
-    .reply(({ params }) => [200, buildPage([OPENING_POINTS[params.range]])]);
+    .reply(({ params }) => [200, buildPage([OPENING_POINTS[params.range]], EXTREMES)]);
 }
 
 const openBitcoin = () => app.open('AssetDetail', { asset: 'BTC' });
@@ -83,7 +86,51 @@ describe('Asset detail', () => {
     expect(screen.getByText('10 Jan 2027, 09:41')).toBeOnTheScreen();
   });
 
+  it('extends the 24-hour range to the latest price', async () => {
+    await openBitcoin();
+
+    expect(
+      screen.getByLabelText('24-hour range: from $79,000.00 to $100,000.00'),
+    ).toBeOnTheScreen();
+  });
+
+  it("marks the asset's orders and average price on the chart, or points to them", async () => {
+    app.api.onGet('/holdings').reply(200, buildHoldings([buildHolding()]));
+    const orders = [
+      buildOrder(),
+      buildOrder({ id: 'order-2', price: '40000' }),
+      buildOrder({ id: 'order-3', base: 'ETH' }),
+    ];
+    app.api.onGet('/orders').reply(200, buildPage(orders));
+
+    await openBitcoin();
+
+    expect(
+      screen.getAllByText(/Limit buy|Your average/).map(({ props }) => props.children),
+    ).toEqual(['Limit buy $90,000.00', 'Your average $95,601.46', '↓ Limit buy $40,000.00']);
+  });
+
+  it.each([
+    [[], 'You have no BTC to sell'],
+    [
+      [buildHolding({ walletAmount: '0', vaultAmount: '1' })],
+      'To sell, withdraw your BTC from the vault',
+    ],
+    [
+      [buildHolding({ walletAmount: '0', orderAmount: '1' })],
+      'To sell, cancel an order that holds your BTC',
+    ],
+  ])('disables Sell with the reason, case %#', async (items, reason) => {
+    app.api.onGet('/holdings').reply(200, buildHoldings(items));
+
+    await openBitcoin();
+
+    expect(screen.getByRole('button', { name: 'Sell' })).toBeDisabled();
+    expect(screen.getByText(reason)).toBeOnTheScreen();
+  });
+
   it('opens the ticket on the chosen side', async () => {
+    app.api.onGet('/holdings').reply(200, buildHoldings([buildHolding()]));
     await openBitcoin();
 
     await pressButton('Sell');
@@ -116,6 +163,6 @@ describe('Asset detail', () => {
 
     await pressButton('See all assets');
 
-    expect(screen.getByText('Your holdings')).toBeOnTheScreen();
+    expect(screen.getByText('Your portfolio')).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildApiError, NOW } from '../../support/fixtures';
-import { buildHolding, buildHoldings, buildPrices, mockMarket } from '../../support/marketFixtures';
+import {
+  buildHolding,
+  buildHoldings,
+  buildPortfolio,
+  buildPrices,
+  mockMarket,
+} from '../../support/marketFixtures';
 import {
   advanceTime,
   createTestApp,
@@ -31,16 +37,44 @@ describe('Markets', () => {
     expect(screen.getByLabelText('XRP, $3.2000, −1.92% in 24 hours')).toBeOnTheScreen();
   });
 
-  it('shows the value and allocation of the holdings', async () => {
+  it('shows the gain in the chosen range', async () => {
+    const point = { time: NOW, valueAud: '6831.68', gainAud: '-3.00', gainPct: '-0.30' };
+    const portfolios = {
+      '1D': buildPortfolio(),
+      ALL: buildPortfolio({ range: 'ALL', points: [point] }),
+    };
+    app.api.onGet('/portfolio').reply(({ params }) => [200, portfolios[params.range]]);
+    await app.open('Markets');
+    expect(screen.getByText('+$31.68 (0.47%) past 24 hours')).toBeOnTheScreen();
+
+    await pressControl('radio', 'All');
+
+    expect(screen.getByText('−$3.00 (−0.30%) all time')).toBeOnTheScreen();
+  });
+
+  it('names the start of a gain that does not cover its range', async () => {
+    app.api
+      .onGet('/portfolio')
+      .reply(200, buildPortfolio({ range: '1Y', measuredSince: '2027-01-02T00:00:00Z' }));
+
+    await app.open('Markets');
+
+    expect(screen.getByText('+$31.68 (0.47%) since 2 Jan')).toBeOnTheScreen();
+  });
+
+  it('opens the parts of the total return, and the allocation', async () => {
     const items = [
       buildHolding({ allocationPct: '28.00' }),
       buildHolding({ asset: 'ETH', allocationPct: '72.00' }),
     ];
-    app.api.onGet('/holdings').reply(200, buildHoldings(items, { totalValueAud: '6831.68' }));
-
+    app.api.onGet('/holdings').reply(200, buildHoldings(items));
+    app.api.onGet('/portfolio').reply(200, buildPortfolio());
     await app.open('Markets');
 
-    expect(screen.getByText('$6,831.68')).toBeOnTheScreen();
+    await pressButton(/Total return/);
+
+    expect(screen.getByText('+$700.00')).toBeOnTheScreen();
+    expect(screen.getByText('+$18.20')).toBeOnTheScreen();
     expect(screen.getByText('ETH 72%')).toBeOnTheScreen();
   });
 
@@ -48,11 +82,13 @@ describe('Markets', () => {
     app.api
       .onGet('/holdings')
       .reply(200, buildHoldings([buildHolding()], { totalValueAud: '1912.00' }));
+    app.api.onGet('/portfolio').reply(200, buildPortfolio());
     await app.open('Home');
     await pressButton(/^Hide balance/);
 
     await pressControl('tab', 'Markets');
-    expect(screen.queryByText('$1,912.00')).not.toBeOnTheScreen();
+    expect(screen.getByText('•••••• (0.47%) past 24 hours')).toBeOnTheScreen();
+    expect(screen.queryByText(/1,912|6,831|0\.01912/)).not.toBeOnTheScreen();
 
     await pressButton(/^Bitcoin,/);
     expect(screen.getByText('•••••• (4.60%)')).toBeOnTheScreen();

@@ -40,7 +40,7 @@ function buildHistoryRows(transfer, { t, formatters }) {
 }
 
 /**
- * Returns the plain text of a receipt, for renderReceiptHtml. It omits the collection code, because
+ * Returns the plain text of a receipt, for renderDocumentHtml. It omits the collection code, because
  * a receipt is also shared with people other than the recipient.
  *
  * @param {import('../../../services/transfersApi').Transfer} transfer

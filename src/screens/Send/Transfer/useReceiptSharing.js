@@ -1,29 +1,21 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppConfig } from '../../../hooks/useAppConfig';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import { useDeviceServices } from '../../../hooks/useDeviceServices';
+import { useFileSharing } from '../../../hooks/useFileSharing';
 import { useTransferFormatters } from '../../../hooks/useTransferFormatters';
-import { showErrorToast } from '../../../utils/toasts';
 import { buildReceipt } from './buildReceipt';
-import { renderReceiptHtml } from './renderReceiptHtml';
 
 export function useReceiptSharing(transfer) {
-  const { t, i18n } = useTranslation();
-  const { sharePdf } = useDeviceServices();
+  const { t } = useTranslation();
   const user = useCurrentUser();
   const appConfig = useAppConfig();
   const formatters = useTransferFormatters();
-  const [isSharing, setIsSharing] = useState(false);
+  const { isSharing, shareDocument } = useFileSharing(t('send.detail.shareFailed'));
 
-  async function shareReceipt() {
+  function shareReceipt() {
     const receipt = buildReceipt(transfer, { t, formatters, user, appConfig });
-    const html = renderReceiptHtml(receipt, i18n.language);
     const fileName = t('send.receipt.fileName', { reference: transfer.reference });
-
-    setIsSharing(true);
-    await sharePdf({ fileName, html }).catch(() => showErrorToast(t('send.detail.shareFailed')));
-    setIsSharing(false);
+    return shareDocument(fileName, receipt);
   }
 
   return { shareReceipt, isSharing };

@@ -1,11 +1,12 @@
 import escapeHtml from 'escape-html';
-import palettes from '../../../constants/colors.json';
-import { LOGO_PATH, LOGO_VIEW_BOX } from '../../../constants/logo';
+import palettes from '../constants/colors.json';
+import { LOGO_PATH, LOGO_VIEW_BOX } from '../constants/logo';
 
 const { light: colors, dark: headerColors } = palettes;
 
 const STYLES = `
-  @page { size: A4; margin: 0; }
+  @page { size: A4; margin: 32px 0; }
+  @page :first { margin-top: 0; }
   * { box-sizing: border-box; margin: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   body { color: ${colors.text}; font: 14px/20px -apple-system, Roboto, Helvetica, Arial, sans-serif; }
@@ -29,6 +30,12 @@ const STYLES = `
   th { padding: 7px 24px 7px 0; color: ${colors.textSecondary}; font-weight: 400; text-align: left;
     width: 45%; }
   td { padding: 7px 0; font-weight: 600; text-align: right; }
+  .listing { break-inside: auto; }
+  .listing h2 { break-after: avoid; }
+  .listing tr { break-inside: avoid; }
+  .listing th, .listing td { width: auto; padding: 6px 0 6px 8px; font-size: 11px; line-height: 15px;
+    font-weight: 400; text-align: right; overflow-wrap: normal; }
+  .listing tr > :first-child { padding-left: 0; text-align: left; }
   footer { color: ${colors.textSecondary}; font-size: 12px; line-height: 18px; white-space: pre-line; }
 `;
 
@@ -43,14 +50,29 @@ function renderSection({ title, rows }) {
   </section>`;
 }
 
+function renderTable({ title, columns, rows }) {
+  const renderCells = (tag, cells) =>
+    `<tr>${cells.map((cell) => `<${tag}>${escapeHtml(cell)}</${tag}>`).join('')}</tr>`;
+  return `<section class="listing">
+    <h2>${escapeHtml(title)}</h2>
+    <table>
+      <thead>${renderCells('th', columns)}</thead>
+      <tbody>${rows.map((cells) => renderCells('td', cells)).join('')}</tbody>
+    </table>
+  </section>`;
+}
+
 function renderStatus({ label, tone }) {
   const style = `color: ${colors[tone]}; background: ${colors[`${tone}Background`]}`;
   return `<p class="status" style="${style}">${escapeHtml(label)}</p>`;
 }
 
-/** Lays out the result of buildReceipt as a self-contained A4 page, and escapes all of its text. */
-export function renderReceiptHtml(receipt, language) {
-  const { title, reference, amount, caption, status, sections, footer } = receipt;
+/**
+ * Lays out a receipt or report as self-contained A4 pages, and escapes all of its text. A section
+ * has `rows` of `{ label, value }`, and a table has `columns` and `rows` of cells.
+ */
+export function renderDocumentHtml(document, language) {
+  const { title, reference, amount, caption, status, sections, tables = [], footer } = document;
   return `<!doctype html>
 <html lang="${language}">
   <head>
@@ -72,9 +94,10 @@ export function renderReceiptHtml(receipt, language) {
           <p class="amount">${escapeHtml(amount)}</p>
           <p class="caption">${escapeHtml(caption)}</p>
         </div>
-        ${renderStatus(status)}
+        ${status ? renderStatus(status) : ''}
       </div>
       ${sections.map(renderSection).join('')}
+      ${tables.map(renderTable).join('')}
     </main>
     <footer>${escapeHtml(footer)}</footer>
   </body>

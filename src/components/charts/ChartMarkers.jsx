@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+import { Text } from '../text/Text';
+import { LABEL_HEIGHT } from './ChartAxes';
+
+/**
+ * Gives each marker a `top`, and an `arrow` if it lies beyond `extent`. `isInline` is set where its
+ * label fits at its line without covering an earlier one.
+ */
+export function placeMarkers(markers, { extent, getTop }) {
+  const placedMarkers = [];
+  for (const marker of markers) {
+    const value = Number(marker.value);
+    const top = getTop(value);
+    const arrow = (value > extent.yMax && '↑') || (value < extent.yMin && '↓') || null;
+    const isCovered = placedMarkers.some(
+      (other) => other.isInline && Math.abs(other.top - top) < LABEL_HEIGHT,
+    );
+    placedMarkers.push({ ...marker, top, arrow, isInline: !arrow && !isCovered });
+  }
+  return placedMarkers;
+}
+
+export function MarkerLabels({ markers }) {
+  return markers
+    .filter(({ isInline }) => isInline)
+    .map(({ id, label, color, top }) => (
+      <View
+        key={id}
+        className="absolute left-0 rounded-full bg-surface px-2 py-px"
+        style={{ top: top - LABEL_HEIGHT / 2 }}
+      >
+        <Text variant="micro" color={color}>
+          {label}
+        </Text>
+      </View>
+    ));
+}
+
+/** Lists the markers whose labels have no room on the chart. */
+export function MarkerLegend({ markers }) {
+  const listedMarkers = markers.filter(({ isInline }) => !isInline);
+  if (listedMarkers.length === 0) return null;
+
+  return (
+    <View className="flex-row flex-wrap gap-1.5 pt-2.5">
+      {listedMarkers.map(({ id, label, color, arrow }) => (
+        <View key={id} className="rounded-full bg-surface px-2 py-0.5">
+          <Text variant="micro" color={color}>
+            {arrow ? `${arrow} ${label}` : label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+import { TaxReportScreen } from './TaxReportScreen';
+
+export const taxRoutes = [{ name: 'TaxReport', component: TaxReportScreen, path: 'tax' }];
