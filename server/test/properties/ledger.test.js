@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { queryRows, sql } from '../../src/db/sql.js';
 import { selectBalances } from '../../src/modules/core/ledger/repository.js';
 import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
+import { listPositions } from '../../src/modules/trading/holdings/positions.js';
 import { sumAmounts } from '../../src/utils/amounts.js';
 import { setPrices } from '../support/prices.js';
 import { startTestServer } from '../support/testServer.js';
@@ -42,6 +43,13 @@ async function getCombinedValueAud(users) {
   );
 }
 
+/** The holding events explain every change of an asset since the opening balance. */
+async function expectHoldingEventsToMatchBalances(user) {
+  for (const { asset, unrecordedAmount } of await listPositions(context, user.id)) {
+    expect(unrecordedAmount.toFixed(), asset).toBe(OPENING_BALANCES[asset] ?? '0');
+  }
+}
+
 it(
   'conserves money and matches the model through random sequences of operations',
   { timeout: TEST_TIMEOUT_MS },
@@ -72,6 +80,7 @@ it(
         expect(gainAud.lte(fundedAud), `${operation.type} gained AUD ${gainAud}`).toBe(true);
       }
 
+      for (const user of users) await expectHoldingEventsToMatchBalances(user);
       expect(await queryRows(context, UNBALANCED_CURRENCIES)).toEqual([]);
       expect(await queryRows(context, NEGATIVE_BALANCES)).toEqual([]);
       expect(await findLedgerDifferences(context)).toEqual([]);

@@ -6,11 +6,13 @@ import { Text } from '../text/Text';
 const SELECTED_APPEARANCES = {
   light: { className: 'bg-contrast', color: 'onContrast' },
   dark: { className: 'bg-surfaceMuted', color: 'text' },
+  plain: { className: 'bg-shimmer', color: 'text' },
 };
 
 /** Offers one of a few short `options`: `{ value, label }`. `isPlain` removes the track. */
 export function SegmentedControl({ label, options, value, isPlain, onChange }) {
-  const selectedAppearance = SELECTED_APPEARANCES[useTheme().scheme];
+  const { scheme } = useTheme();
+  const selectedAppearance = SELECTED_APPEARANCES[isPlain ? 'plain' : scheme];
   const trackClass = isPlain ? 'bg-transparent' : 'bg-surface';
 
   return (

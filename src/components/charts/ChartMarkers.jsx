@@ -1,12 +1,20 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { Text } from '../text/Text';
 import { LABEL_HEIGHT } from './ChartAxes';
 
+/** Whether the last half of `values` keeps further from `value` than the first half does. */
+function isClearerAtEnd(values, value) {
+  const getClearance = (half) => Math.min(...half.map((other) => Math.abs(other - value)));
+  const middleIndex = Math.ceil(values.length / 2);
+  return getClearance(values.slice(middleIndex)) > getClearance(values.slice(0, middleIndex));
+}
+
 /**
  * Gives each marker a `top`, and an `arrow` if it lies beyond `extent`. `isInline` is set where its
- * label fits at its line without covering an earlier one.
+ * label fits at its line without covering an earlier one, and `isAtEnd` picks the label's side.
  */
-export function placeMarkers(markers, { extent, getTop }) {
+export function placeMarkers(markers, { values, extent, getTop }) {
   const placedMarkers = [];
   for (const marker of markers) {
     const value = Number(marker.value);
@@ -15,7 +23,8 @@ export function placeMarkers(markers, { extent, getTop }) {
     const isCovered = placedMarkers.some(
       (other) => other.isInline && Math.abs(other.top - top) < LABEL_HEIGHT,
     );
-    placedMarkers.push({ ...marker, top, arrow, isInline: !arrow && !isCovered });
+    const isAtEnd = isClearerAtEnd(values, value);
+    placedMarkers.push({ ...marker, top, arrow, isAtEnd, isInline: !arrow && !isCovered });
   }
   return placedMarkers;
 }
@@ -23,10 +32,13 @@ export function placeMarkers(markers, { extent, getTop }) {
 export function MarkerLabels({ markers }) {
   return markers
     .filter(({ isInline }) => isInline)
-    .map(({ id, label, color, top }) => (
+    .map(({ id, label, color, top, isAtEnd }) => (
       <View
         key={id}
-        className="absolute left-0 rounded-full bg-surface px-2 py-px"
+        className={clsx(
+          'absolute rounded-full bg-surface px-2 py-px',
+          isAtEnd ? 'right-0' : 'left-0',
+        )}
         style={{ top: top - LABEL_HEIGHT / 2 }}
       >
         <Text variant="micro" color={color}>

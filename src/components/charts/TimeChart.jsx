@@ -100,11 +100,12 @@ export function TimeChart({ points, height, color, label, hasAxes, markers = [],
   const { gesture, scrubbedPoint, onLayout } = useScrubbing({ points, onScrub });
 
   const toNumbers = (items) => items.map(({ value }) => Number(value));
-  const extent = getChartExtent(toNumbers(points), toNumbers(markers));
+  const values = toNumbers(points);
+  const extent = getChartExtent(values, toNumbers(markers));
   const getTop = (value) =>
     height - ((height - CHART_INSET.top) * (value - extent.yMin)) / (extent.yMax - extent.yMin);
   const ticks = listTicks(extent);
-  const placedMarkers = placeMarkers(markers, { extent, getTop });
+  const placedMarkers = placeMarkers(markers, { values, extent, getTop });
 
   return (
     <View>

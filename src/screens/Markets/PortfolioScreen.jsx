@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QueryState } from '../../components/feedback/QueryState';
@@ -14,6 +15,7 @@ import { TaxReportLink } from '../../components/trading/TaxReportLink';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useGetHoldingsQuery, useGetPortfolioQuery } from '../../services/holdingsApi';
+import { useListOpenOrdersQuery } from '../../services/ordersApi';
 import { combineQueries } from '../../utils/combineQueries';
 import { getChangeColor } from '../../utils/priceChange';
 import { Allocation } from './Allocation';
@@ -53,6 +55,9 @@ function ReturnCard({ portfolio }) {
 function ValueCard({ portfolio }) {
   const { t } = useTranslation();
   const formatBalance = useBalanceFormatter();
+  const { data: orders = [] } = useListOpenOrdersQuery();
+  const heldAud = orders.reduce((total, order) => total.plus(order.quoteAmount ?? 0), new Big(0));
+
   return (
     <Card padding="detailRows">
       {Object.entries(VALUE_KEYS).map(([account, key]) => (
@@ -67,6 +72,9 @@ function ValueCard({ portfolio }) {
         label={t('markets.portfolio.total')}
         value={formatBalance(portfolio.valueAud, 'AUD')}
       />
+      {heldAud.gt(0) ? (
+        <DetailRow label={t('markets.portfolio.heldCash')} value={formatBalance(heldAud, 'AUD')} />
+      ) : null}
     </Card>
   );
 }

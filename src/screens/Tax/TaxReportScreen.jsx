@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { Chip } from '../../components/buttons/Chip';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { Notice } from '../../components/feedback/Notice';
 import { QueryState } from '../../components/feedback/QueryState';
 import { ListSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Screen } from '../../components/layout/Screen';
+import { Footnote } from '../../components/text/Footnote';
 import { useGetStatementsQuery } from '../../services/statementsApi';
 import { useGetTaxReportQuery } from '../../services/taxApi';
 import { getCalendarYears } from '../../utils/financialYears';
@@ -92,7 +92,7 @@ function YearReport({ years }) {
       {report ? (
         <>
           <TaxSummaryCard report={report} isCurrent={isCurrent} />
-          <Notice tone="neutral" message={t('tax.disclaimer')} />
+          <Footnote>{t('tax.disclaimer')}</Footnote>
           <TaxExports report={report} />
         </>
       ) : null}

@@ -42,7 +42,9 @@ export function DisposalRow({ disposal }) {
         isSubtitleAmount
         value={formatBalance(gainAud, 'AUD', { isSigned: true })}
         valueColor={getChangeColor(gainAud)}
-        valueCaption={disposal.isHeldOver12Months ? t('tax.totals.longTermGainAud') : null}
+        valueCaption={
+          acquiredDate && t(disposal.isHeldOver12Months ? 'tax.longTerm' : 'tax.shortTerm')
+        }
         onPress={type === 'forfeiture' ? undefined : openTrade}
       />
       <View className={isNarrowScreen ? 'gap-0.5 px-3' : 'gap-0.5 pl-[68px] pr-4'}>
