@@ -2,7 +2,13 @@ const { version } = require('./package.json');
 const { dark: colors } = require('./src/constants/colors.json');
 
 const RELEASE_PROFILES = ['preview', 'production'];
-const RELEASE_VARIABLES = ['API_URL', 'SUPPORT_PHONE', 'SUPPORT_EMAIL'];
+const RELEASE_VARIABLES = [
+  'API_URL',
+  'SUPPORT_PHONE',
+  'SUPPORT_EMAIL',
+  'SUPPORT_HOURS_EN',
+  'SUPPORT_HOURS_FR',
+];
 
 // Libraries declare these for features that the app does not use. DETECT_SCREEN_CAPTURE must stay:
 // without it, expo-screen-capture throws at start-up on Android 14 and later.
@@ -102,6 +108,7 @@ module.exports = () => {
       apiUrl: env.API_URL,
       supportPhone: env.SUPPORT_PHONE,
       supportEmail: env.SUPPORT_EMAIL,
+      supportHours: { en: env.SUPPORT_HOURS_EN, fr: env.SUPPORT_HOURS_FR },
       sentryDsn: env.SENTRY_DSN,
       eas: { projectId: env.EAS_PROJECT_ID },
     },

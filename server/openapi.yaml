@@ -24,6 +24,8 @@ tags:
   - { name: wallets, description: Balances }
   - { name: idempotency, description: Outcomes of money actions }
   - { name: kyc, description: Identity verification }
+  - { name: details, description: The user’s identity and contact details }
+  - { name: help, description: Problem reports and complaints }
   - { name: fundings, description: Card top-ups }
   - { name: corridors, description: Destinations and payout providers }
   - { name: recipients, description: Saved recipients }
@@ -70,6 +72,15 @@ paths:
   /idempotency-keys/{key}/cancel:
     $ref: './openapi/idempotency.yaml#/paths/idempotencyKeyCancellation'
   /kyc: { $ref: './openapi/kyc.yaml#/paths/kyc' }
+  /me/details: { $ref: './openapi/details.yaml#/paths/details' }
+  /me/phone: { $ref: './openapi/details.yaml#/paths/phone' }
+  /me/address: { $ref: './openapi/details.yaml#/paths/address' }
+  /me/name-changes: { $ref: './openapi/details.yaml#/paths/nameChanges' }
+  /account-deletion: { $ref: './openapi/details.yaml#/paths/deletionPage' }
+  /cases: { $ref: './openapi/help.yaml#/paths/cases' }
+  /cases/{id}: { $ref: './openapi/help.yaml#/paths/case' }
+  /cases/{id}/messages: { $ref: './openapi/help.yaml#/paths/messages' }
+  /me/freeze: { $ref: './openapi/help.yaml#/paths/freeze' }
   /operator/kyc: { $ref: './openapi/kyc.yaml#/paths/operatorSubmissions' }
   /operator/kyc/{id}: { $ref: './openapi/kyc.yaml#/paths/operatorSubmission' }
   /operator/kyc/{id}/approve: { $ref: './openapi/kyc.yaml#/paths/approval' }
@@ -150,6 +161,7 @@ paths:
   /operator/cases: { $ref: './openapi/cases.yaml#/paths/cases' }
   /operator/cases/{id}: { $ref: './openapi/cases.yaml#/paths/case' }
   /operator/cases/{id}/notes: { $ref: './openapi/cases.yaml#/paths/notes' }
+  /operator/cases/{id}/replies: { $ref: './openapi/cases.yaml#/paths/replies' }
   /operator/cases/{id}/resolve: { $ref: './openapi/cases.yaml#/paths/resolution' }
   /operator/positions: { $ref: './openapi/overview.yaml#/paths/positions' }
   /health: { $ref: './openapi/health.yaml#/paths/health' }

@@ -1,6 +1,7 @@
 import cors from 'cors';
 import express from 'express';
 import { createApp } from '../src/app.js';
+import { createLegalSamplesRouter } from './legalSamples/router.js';
 
 /** Serves the API behind CORS, for the browser preview, the fake gateways' pages and `routers`. */
 export function createDevApp(context, routers = []) {
@@ -10,6 +11,7 @@ export function createDevApp(context, routers = []) {
     cors({ exposedHeaders: ['Content-Disposition', 'Retry-After'], maxAge: 3600 }),
     context.gateways.funding.checkoutRouter,
     context.gateways.mail.inboxRouter,
+    createLegalSamplesRouter(),
     ...routers,
     createApp(context),
   );

@@ -37,6 +37,7 @@ schemas:
         enum:
           - kyc_approved
           - kyc_rejected
+          - address_corrected
           - transfer_released
           - transfer_refunded
           - transfer_rechecked

@@ -46,7 +46,23 @@ paths:
       parameters: [{ $ref: './common.yaml#/parameters/Id' }]
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/schemas/CaseNoteRequest' } } }
+        content: { application/json: { schema: { $ref: '#/schemas/CaseTextRequest' } } }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Case' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  replies:
+    post:
+      operationId: replyToCase
+      summary: Reply to the customer of a problem report or a complaint
+      tags: [cases]
+      parameters:
+        - { $ref: './common.yaml#/parameters/Id' }
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/schemas/CaseTextRequest' } } }
       responses:
         '200':
           description: OK
@@ -76,6 +92,8 @@ schemas:
       - flagged_transfers
       - stuck_transfers
       - otc
+      - support
+      - complaints
       - sanctions
       - frozen_assets
       - chargebacks
@@ -111,6 +129,7 @@ schemas:
       - ageSeconds
       - dueAt
       - isOverdue
+      - isAnswered
       - closedAt
       - outcome
       - reason
@@ -131,6 +150,7 @@ schemas:
       ageSeconds: { type: integer }
       dueAt: { type: string, format: date-time, nullable: true }
       isOverdue: { type: boolean }
+      isAnswered: { type: boolean, description: Staff wrote the latest message. }
       closedAt: { type: string, format: date-time, nullable: true }
       outcome: { type: string, nullable: true }
       reason: { type: string, nullable: true }
@@ -150,7 +170,7 @@ schemas:
     allOf:
       - { $ref: '#/schemas/CaseSummary' }
       - type: object
-        required: [subject, outcomes, notes]
+        required: [subject, outcomes, notes, messages]
         properties:
           subject:
             description: The subject as it is now, such as an OperatorTransfer.
@@ -161,6 +181,7 @@ schemas:
             type: array
             items: { type: string }
           notes: { type: array, items: { $ref: '#/schemas/CaseNote' } }
+          messages: { type: array, items: { $ref: '#/schemas/CaseMessage' } }
 
   CaseNote:
     type: object
@@ -172,10 +193,23 @@ schemas:
       text: { type: string }
       createdAt: { type: string, format: date-time }
 
-  CaseNoteRequest:
+  CaseMessage:
+    type: object
+    additionalProperties: false
+    required: [id, isFromStaff, text, createdAt]
+    properties:
+      id: { $ref: './common.yaml#/schemas/Id' }
+      isFromStaff: { type: boolean }
+      authorEmail: { type: string, description: Only staff get it. }
+      text: { type: string }
+      createdAt: { type: string, format: date-time }
+
+  CaseText: { type: string, maxLength: 2000, pattern: '\S' }
+
+  CaseTextRequest:
     type: object
     required: [text]
-    properties: { text: { type: string, maxLength: 2000, pattern: '\S' } }
+    properties: { text: { $ref: '#/schemas/CaseText' } }
 
   CaseDecision:
     type: object

@@ -93,11 +93,21 @@ schemas:
       playStoreUrl: { type: string }
 
   LegalConfig:
-    description: Each is null until the deployment sets it.
     type: object
     additionalProperties: false
-    required: [austracRegistrationNumber, custodianName, insuranceStatement]
+    required:
+      [
+        privacyPolicyUrl,
+        termsUrl,
+        termsVersion,
+        austracRegistrationNumber,
+        custodianName,
+        insuranceStatement,
+      ]
     properties:
-      austracRegistrationNumber: { type: string, nullable: true }
-      custodianName: { type: string, nullable: true }
-      insuranceStatement: { type: string, nullable: true }
+      privacyPolicyUrl: { type: string }
+      termsUrl: { type: string }
+      termsVersion: { type: string, description: Sign-up records this version as accepted. }
+      austracRegistrationNumber: { type: string }
+      custodianName: { type: string }
+      insuranceStatement: { type: string }

@@ -61,6 +61,10 @@ schemas:
       - chargeback_reversed
       - kyc_approved
       - kyc_rejected
+      - name_change_approved
+      - name_change_rejected
+      - case_replied
+      - case_closed
       - otc_quoted
       - otc_declined
       - otc_expired

@@ -1,6 +1,6 @@
-import { host, str, url } from 'envalid';
+import { email, host, str, url } from 'envalid';
 import { DEFAULT_DATABASE_TIMEOUT_MS } from './db/pool.js';
-import { createPatternValidator, positiveInteger } from './settingValidators.js';
+import { createPatternValidator, nonEmptyString, positiveInteger } from './settingValidators.js';
 
 const postgresUrl = createPatternValidator(/^postgres(ql)?:\/\/\S+$/, 'a postgres:// URL');
 const wholeNumber = createPatternValidator(/^\d+$/, 'a whole number', Number);
@@ -49,9 +49,13 @@ export const SERVER_SETTINGS = {
   APP_STORE_URL: url({ default: 'https://apps.apple.com/au/iphone/search?term=Boab' }),
   PLAY_STORE_URL: url({ default: 'https://play.google.com/store/apps/details?id=au.com.boab.app' }),
 
-  AUSTRAC_REGISTRATION_NUMBER: str({ default: '' }),
-  CUSTODIAN_NAME: str({ default: '' }),
-  INSURANCE_STATEMENT: str({ default: '' }),
+  SUPPORT_EMAIL: email({ desc: 'Where the deletion page sends requests' }),
+  PRIVACY_POLICY_URL: url({ desc: 'The published privacy policy' }),
+  TERMS_URL: url({ desc: 'The published terms of use' }),
+  TERMS_VERSION: nonEmptyString({ desc: 'The version of both documents, which sign-up records' }),
+  AUSTRAC_REGISTRATION_NUMBER: nonEmptyString({ desc: "The operator's registration number" }),
+  CUSTODIAN_NAME: nonEmptyString({ desc: "Who holds customers' funds" }),
+  INSURANCE_STATEMENT: nonEmptyString({ desc: 'One sentence that says what is insured' }),
 };
 
 /** Returns the `config` of a production context. */
@@ -64,10 +68,14 @@ export function createConfig(settings) {
       appStoreUrl: settings.APP_STORE_URL,
       playStoreUrl: settings.PLAY_STORE_URL,
     },
+    supportEmail: settings.SUPPORT_EMAIL,
     legal: {
-      austracRegistrationNumber: settings.AUSTRAC_REGISTRATION_NUMBER || null,
-      custodianName: settings.CUSTODIAN_NAME || null,
-      insuranceStatement: settings.INSURANCE_STATEMENT || null,
+      privacyPolicyUrl: settings.PRIVACY_POLICY_URL,
+      termsUrl: settings.TERMS_URL,
+      termsVersion: settings.TERMS_VERSION,
+      austracRegistrationNumber: settings.AUSTRAC_REGISTRATION_NUMBER,
+      custodianName: settings.CUSTODIAN_NAME,
+      insuranceStatement: settings.INSURANCE_STATEMENT,
     },
     typicalReviewHours: settings.TYPICAL_REVIEW_HOURS,
     jobLeaseMs: settings.JOB_LEASE_MS,

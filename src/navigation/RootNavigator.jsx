@@ -5,6 +5,7 @@ import palettes from '../constants/colors.json';
 import { selectIsSignedIn } from '../features/sessionSlice';
 import { useTheme } from '../hooks/useTheme';
 import { authRoutes } from '../screens/Auth/routes';
+import { publicSupportRoutes } from '../screens/Support/routes';
 import { PushNotifications } from '../shell/PushNotifications';
 import { getRouteLayout, renderDarkLayout } from './layouts';
 import { signedInRoutes } from './signedInRoutes';
@@ -33,6 +34,7 @@ function renderScreen(route) {
   );
 }
 
+// The `navigationKey` of each group closes a screen that is in both when the session changes.
 export function RootNavigator({ initialState }) {
   const { scheme } = useTheme();
   const isSignedIn = useSelector(selectIsSignedIn);
@@ -42,12 +44,14 @@ export function RootNavigator({ initialState }) {
     <NavigationContainer theme={THEMES[scheme]} linking={linking} initialState={initialState}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {isSignedIn ? (
-          <Stack.Group>
+          <Stack.Group navigationKey="signedIn">
             <Stack.Screen name="Tabs" component={TabNavigator} />
             {signedInRoutes.map(renderScreen)}
           </Stack.Group>
         ) : (
-          <Stack.Group screenLayout={renderDarkLayout}>{authRoutes.map(renderScreen)}</Stack.Group>
+          <Stack.Group navigationKey="signedOut" screenLayout={renderDarkLayout}>
+            {[...authRoutes, ...publicSupportRoutes].map(renderScreen)}
+          </Stack.Group>
         )}
       </Stack.Navigator>
       {isSignedIn ? <PushNotifications /> : null}

@@ -9,7 +9,7 @@ import { baseQuery } from './baseQuery';
  */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Ledger', 'User', 'Recipients', 'Notifications', 'Operator'],
+  tagTypes: ['Ledger', 'User', 'Recipients', 'Notifications', 'Cases', 'Operator'],
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,

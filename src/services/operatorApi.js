@@ -47,6 +47,7 @@ const operatorApi = api.injectEndpoints({
     listCases: defineQueue(build, CASES),
     getCase: defineQuery(build, (id) => ({ url: getItemUrl(CASES, id) })),
     addCaseNote: defineAction(build, CASES, 'notes'),
+    replyToCase: defineAction(build, CASES, 'replies'),
     resolveCase: defineAction(build, CASES, 'resolve'),
 
     listKycSubmissions: defineQueue(build, SUBMISSIONS),
@@ -75,6 +76,7 @@ export const {
   useListCasesInfiniteQuery,
   useGetCaseQuery,
   useAddCaseNoteMutation,
+  useReplyToCaseMutation,
   useResolveCaseMutation,
   useListKycSubmissionsInfiniteQuery,
   useGetKycSubmissionQuery,

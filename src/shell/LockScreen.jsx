@@ -12,7 +12,9 @@ import { appUnlocked } from '../features/appLockSlice';
 import { useAuthentication } from '../hooks/useAuthentication';
 import { useIsAppActive } from '../hooks/useIsAppActive';
 import { signOut } from '../services/signOut';
+import { ButtonRow } from '../components/buttons/ButtonRow';
 import { FullScreenMessage } from './FullScreenMessage';
+import { LockedSupport } from './LockedSupport';
 
 function exitApp() {
   BackHandler.exitApp();
@@ -25,6 +27,7 @@ export function LockScreen() {
   const authenticate = useAuthentication();
   const isAppActive = useIsAppActive();
   const [hasFailed, setHasFailed] = useState(false);
+  const [isSupportVisible, setIsSupportVisible] = useState(false);
   const hasPromptedRef = useRef(false);
 
   function handleAuthentication(result) {
@@ -57,27 +60,38 @@ export function LockScreen() {
   return (
     <ThemeProvider scheme="dark" className="absolute inset-0">
       <StatusBar style="light" />
-      <FullScreenMessage
-        footer={
-          <>
-            {hasFailed ? (
-              <Notice tone="negative" message={t('errors.device_authentication_failed')} />
-            ) : null}
-            <Button icon="finger-print" label={t('shell.lock.unlock')} onPress={requestUnlock} />
-            <Button
-              variant="link"
-              label={t('common.signOut')}
-              onPress={() => dispatch(signOut())}
-            />
-          </>
-        }
-      >
-        <EmptyState
-          illustration={<Logo size={120} />}
-          title={t('shell.lock.title')}
-          message={t('shell.lock.message')}
-        />
-      </FullScreenMessage>
+      {isSupportVisible ? (
+        <LockedSupport onClose={() => setIsSupportVisible(false)} />
+      ) : (
+        <FullScreenMessage
+          footer={
+            <>
+              {hasFailed ? (
+                <Notice tone="negative" message={t('errors.device_authentication_failed')} />
+              ) : null}
+              <Button icon="finger-print" label={t('shell.lock.unlock')} onPress={requestUnlock} />
+              <ButtonRow>
+                <Button
+                  variant="link"
+                  label={t('common.support')}
+                  onPress={() => setIsSupportVisible(true)}
+                />
+                <Button
+                  variant="link"
+                  label={t('common.signOut')}
+                  onPress={() => dispatch(signOut())}
+                />
+              </ButtonRow>
+            </>
+          }
+        >
+          <EmptyState
+            illustration={<Logo size={120} />}
+            title={t('shell.lock.title')}
+            message={t('shell.lock.message')}
+          />
+        </FullScreenMessage>
+      )}
     </ThemeProvider>
   );
 }

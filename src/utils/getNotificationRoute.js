@@ -3,6 +3,8 @@ const getOtcRoute = (otcRequestId) => ['OtcDetail', { otcRequestId }];
 const getChargebackRoute = (chargebackId) => ['ChargebackDetail', { chargebackId }];
 const getFundingRoute = (fundingId) => ['FundingDetail', { fundingId }];
 const getOrderRoute = (orderId) => ['OrderDetail', { orderId }];
+const getCaseRoute = (caseId) => ['CaseDetail', { caseId }];
+const getDetailsRoute = () => ['Details'];
 const getVerificationRoute = () => ['Verification'];
 
 const ROUTES_BY_TYPE = {
@@ -19,6 +21,10 @@ const ROUTES_BY_TYPE = {
   card_refund_failed: (refundId) => ['CardRefundDetail', { refundId }],
   kyc_approved: getVerificationRoute,
   kyc_rejected: getVerificationRoute,
+  name_change_approved: getDetailsRoute,
+  name_change_rejected: getDetailsRoute,
+  case_replied: getCaseRoute,
+  case_closed: getCaseRoute,
   otc_quoted: getOtcRoute,
   otc_declined: getOtcRoute,
   otc_expired: getOtcRoute,

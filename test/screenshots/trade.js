@@ -12,7 +12,7 @@ test('trade ticket', async ({ app, server, t, captureScreen }) => {
   const user = await server.createUser({ balances: { AUD: '2480.50' } });
 
   await app.openAs(user, '/markets/BTC/buy');
-  await app.getText(t('trade.custody')).waitFor();
+  await app.getText(/SAMPLE-000000/).waitFor();
   await captureScreen('trade-ticket-empty');
 
   await typeAmount('1234567.89');

@@ -15,6 +15,7 @@ export function buildCase(overrides) {
     ageSeconds: 1200,
     dueAt: null,
     isOverdue: false,
+    isAnswered: false,
     closedAt: null,
     outcome: null,
     reason: null,
@@ -25,6 +26,7 @@ export function buildCase(overrides) {
     }),
     outcomes: ['paid_out', 'refunded'],
     notes: [],
+    messages: [],
     ...overrides,
   };
 }

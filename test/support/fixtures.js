@@ -5,6 +5,7 @@ export const APP_CONFIG = {
   apiUrl: 'https://api.boab.test',
   supportPhone: '1800 160 401',
   supportEmail: 'help@boab.test',
+  supportHours: { en: 'Every day, 8 am to 8 pm', fr: 'Tous les jours de 8 h à 20 h' },
   version: '1.0.0',
 };
 
@@ -38,7 +39,14 @@ export const SERVER_CONFIG = {
     appStoreUrl: 'https://apps.example.com/boab',
     playStoreUrl: 'https://play.example.com/boab',
   },
-  legal: { austracRegistrationNumber: null, custodianName: null, insuranceStatement: null },
+  legal: {
+    privacyPolicyUrl: 'https://boab.test/privacy',
+    termsUrl: 'https://boab.test/terms',
+    termsVersion: '1',
+    austracRegistrationNumber: 'IND123',
+    custodianName: 'Example Custody',
+    insuranceStatement: 'Insured against theft.',
+  },
 };
 
 export const buildPage = (items, fields) => ({ items, nextCursor: null, ...fields });

@@ -19,7 +19,7 @@ describe('app.config.js', () => {
   it.each(['preview', 'production'])('names the settings that a %s build lacks', (profile) => {
     expect(() =>
       createConfigWith({ EAS_BUILD_PROFILE: profile, SUPPORT_PHONE: '1800 160 401' }),
-    ).toThrow('requires API_URL, SUPPORT_EMAIL');
+    ).toThrow('requires API_URL, SUPPORT_EMAIL, SUPPORT_HOURS_EN, SUPPORT_HOURS_FR');
   });
 
   it('passes the API address to the app', () => {

@@ -3,7 +3,9 @@ import { createNotificationRouter } from './core/notifications/routes.js';
 import { createChargebackRouter } from './funding/chargebacks/routes.js';
 import { createFundingRouter } from './funding/fundings/routes.js';
 import { createRefundRouter } from './funding/refunds/routes.js';
+import { createDetailsRouter } from './identity/details/routes.js';
 import { createKycRouter } from './identity/kyc/routes.js';
+import { createLegalRouter } from './identity/legal/routes.js';
 import { createMoneyActionRouter } from './identity/moneyActions/routes.js';
 import { createPasswordRouter } from './identity/passwords/routes.js';
 import { createSessionRouter } from './identity/sessions/routes.js';
@@ -29,6 +31,7 @@ import { createAlertRouter } from './views/alerts/routes.js';
 import { createClosureRouter } from './views/closure/routes.js';
 import { createConfigRouter } from './views/config/routes.js';
 import { createHealthRouter } from './views/health/routes.js';
+import { createHelpRouter } from './views/help/routes.js';
 import { createHomeRouter } from './views/home/routes.js';
 import { recipientListener } from './views/schedules/recipientListener.js';
 import { createScheduleRouter } from './views/schedules/routes.js';
@@ -54,6 +57,9 @@ const ROUTER_FACTORIES = [
   createUserRouter,
   createConfigRouter,
   createKycRouter,
+  createDetailsRouter,
+  createHelpRouter,
+  createLegalRouter,
   createClosureRouter,
   createCorridorRouter,
   createEstimateRouter,

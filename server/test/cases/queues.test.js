@@ -26,6 +26,8 @@ describe('operator queues', () => {
       { name: 'flagged_transfers', count: 1, oldestAgeSeconds: 16 * 60 },
       { name: 'stuck_transfers', count: 1, oldestAgeSeconds: 15 * 60 },
       { name: 'otc', count: 1, oldestAgeSeconds: 0 },
+      { name: 'support', count: 0, oldestAgeSeconds: null },
+      { name: 'complaints', count: 0, oldestAgeSeconds: null },
       { name: 'sanctions', count: 0, oldestAgeSeconds: null },
       { name: 'frozen_assets', count: 0, oldestAgeSeconds: null },
       { name: 'chargebacks', count: 0, oldestAgeSeconds: null },

@@ -2,9 +2,12 @@ import { expect, it } from 'vitest';
 import { startTestServer } from '../support/testServer.js';
 
 const legal = {
+  privacyPolicyUrl: 'https://example.com/privacy',
+  termsUrl: 'https://example.com/terms',
+  termsVersion: '2027-01',
   austracRegistrationNumber: 'IND100000000-001',
   custodianName: 'Example Custody',
-  insuranceStatement: null,
+  insuranceStatement: 'Assets are insured against theft.',
 };
 const app = {
   minimumVersion: '1.4.0',

@@ -16,3 +16,11 @@ export function requestCaseResolution(operator, staffCase, outcome) {
   const decision = { outcome, reason: 'Confirmed by phone' };
   return operator.post(`/operator/cases/${staffCase.id}/resolve`, decision);
 }
+
+export async function makeComplaint(customer, text = 'The fee was not what I expected.') {
+  return (await customer.post('/cases', { type: 'complaint', text }).expect(201)).body;
+}
+
+export function buildProblemReport(resourceType, { id: resourceId }, text = 'It has not arrived.') {
+  return { type: 'problem_report', resourceType, resourceId, text };
+}

@@ -16,3 +16,11 @@ export async function submitKyc(user, overrides) {
   const { body } = await user.post('/kyc', buildKycRequest(overrides)).expect(201);
   return body.submission;
 }
+
+export const NEW_ADDRESS = {
+  line1: '4 Gum Road',
+  suburb: 'Footscray',
+  state: 'VIC',
+  postcode: '3011',
+};
+export const NAME_CHANGE = { legalName: 'Amina Mwangi', docType: 'licence', docNumber: '12345678' };

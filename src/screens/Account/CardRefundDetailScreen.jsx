@@ -13,6 +13,7 @@ import { Timeline } from '../../components/rows/Timeline';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useGetCardRefundQuery, useGetCardRefundState } from '../../services/fundingsApi';
+import { ReportProblemLink } from '../../components/help/ReportProblemLink';
 
 const POLLING_INTERVAL_MS = 5000;
 
@@ -22,7 +23,7 @@ const STATUS_APPEARANCES = {
   failed: { tone: 'negative', state: 'failed' },
 };
 
-function CardRefundDetail({ refund: { amountAud, status, reference, createdAt } }) {
+function CardRefundDetail({ refund: { id, amountAud, status, reference, createdAt } }) {
   const { t } = useTranslation();
   const { formatAud, formatRelativeDateTime } = useFormatters();
   const { tone, state } = STATUS_APPEARANCES[status] ?? {};
@@ -54,6 +55,7 @@ function CardRefundDetail({ refund: { amountAud, status, reference, createdAt } 
         <DetailRow label={t('account.withdrawal.fee')} value={t('account.withdrawal.free')} />
         <CopyableDetailRow label={t('funding.reference')} value={reference} />
       </Card>
+      <ReportProblemLink resourceType="card_refund" resource={{ id, reference }} />
     </>
   );
 }

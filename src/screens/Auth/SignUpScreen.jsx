@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSignInMutation, useSignUpMutation } from '../../services/authApi';
+import { LegalLinks } from '../../components/legal/LegalLinks';
 import { CredentialsForm, EMPTY_CREDENTIALS } from './CredentialsForm';
 
 export function SignUpScreen({ navigation }) {
@@ -23,6 +24,8 @@ export function SignUpScreen({ navigation }) {
       }}
       onSubmit={(credentials) => signUp({ ...credentials, language: i18n.language })}
       findResult={signIn}
-    />
+    >
+      <LegalLinks message={t('support.documents.signUp')} />
+    </CredentialsForm>
   );
 }

@@ -9,6 +9,7 @@ import { ThemeProvider } from '../../components/layout/ThemeProvider';
 import { EstimateCalculator } from '../../components/sending/EstimateCalculator';
 import { Text } from '../../components/text/Text';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { LegalLinks } from '../../components/legal/LegalLinks';
 import { LanguagePill } from './LanguagePill';
 import { SessionEndNotice } from './SessionEndNotice';
 import { WelcomeArtwork } from './WelcomeArtwork';
@@ -75,6 +76,7 @@ export function WelcomeScreen({ navigation }) {
           label={t('auth.signIn')}
           onPress={() => navigation.navigate('SignIn')}
         />
+        <LegalLinks hasHelp />
       </View>
     </View>
   );

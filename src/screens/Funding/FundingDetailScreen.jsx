@@ -7,6 +7,7 @@ import { DetailSkeleton } from '../../components/feedback/Skeleton';
 import { StatusBadge } from '../../components/feedback/StatusBadge';
 import { SupportButton } from '../../components/buttons/SupportButton';
 import { useFormatters } from '../../hooks/useFormatters';
+import { ReportProblemLink } from '../../components/help/ReportProblemLink';
 import { describeFunding } from './describeFunding';
 import { FundingActions } from './FundingActions';
 import { FundingSummary } from './FundingSummary';
@@ -37,7 +38,7 @@ export function FundingDetailScreen({ route }) {
     <Screen
       title={t('common.activity.funding.in')}
       refreshQuery={query}
-      headerAction={<SupportButton />}
+      headerAction={<SupportButton reference={funding?.reference} />}
       footer={funding ? <FundingActions funding={funding} /> : null}
     >
       <QueryState query={query} skeleton={<DetailSkeleton />}>
@@ -46,6 +47,7 @@ export function FundingDetailScreen({ route }) {
             <FundingHeader funding={funding} />
             <FundingTimeline funding={funding} />
             <FundingSummary funding={funding} />
+            <ReportProblemLink resourceType="funding" resource={funding} />
           </>
         )}
       </QueryState>

@@ -8,6 +8,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useGetMeQuery } from '../../services/usersApi';
 import { BiometricLockRow } from './BiometricLockRow';
 import { EmailsRow } from './EmailsRow';
+import { FreezeAccountRow } from './FreezeAccountRow';
 import { LanguageRow } from './LanguageRow';
 import { NotificationsRow } from './NotificationsRow';
 import { ProfileCard } from './ProfileCard';
@@ -41,6 +42,12 @@ export function SettingsScreen({ navigation }) {
     <Screen title={t('settings.title')} refreshQuery={userQuery}>
       <ProfileCard />
       <Section title={t('settings.sections.account')}>
+        <SettingsRow
+          icon="person-outline"
+          title={t('details.title')}
+          subtitle={t('details.caption')}
+          onPress={() => navigation.navigate('Details')}
+        />
         <SettingsRow
           icon="at-outline"
           title={t('settings.handle.label')}
@@ -77,12 +84,18 @@ export function SettingsScreen({ navigation }) {
           title={t('settings.password.title')}
           onPress={() => navigation.navigate('ChangePassword')}
         />
+        <FreezeAccountRow />
       </Section>
       <Section title={t('settings.sections.help')}>
         <SettingsRow
           icon="headset-outline"
           title={t('common.support')}
           onPress={() => navigation.navigate('Support')}
+        />
+        <SettingsRow
+          icon="chatbubbles-outline"
+          title={t('help.cases.title')}
+          onPress={() => navigation.navigate('Cases')}
         />
         <SettingsRow
           icon="information-circle-outline"

@@ -1,9 +1,11 @@
 import { ChangeHandleScreen } from './ChangeHandleScreen';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
+import { detailsRoutes } from './Details/routes';
 import { SettingsScreen } from './SettingsScreen';
 
 export const settingsRoutes = [
   { name: 'Settings', component: SettingsScreen, path: 'settings' },
   { name: 'ChangeHandle', component: ChangeHandleScreen, path: 'settings/handle' },
   { name: 'ChangePassword', component: ChangePasswordScreen, path: 'settings/password' },
+  ...detailsRoutes,
 ];

@@ -11,12 +11,8 @@ import { ListSkeleton } from '../../components/feedback/Skeleton';
 import { Text } from '../../components/text/Text';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { useGetConfigQuery } from '../../services/configApi';
-
-const LEGAL_ICONS = {
-  austracRegistrationNumber: 'ribbon-outline',
-  custodianName: 'business-outline',
-  insuranceStatement: 'shield-checkmark-outline',
-};
+import { LegalLinks } from '../../components/legal/LegalLinks';
+import { LegalStatements } from './LegalStatements';
 
 const DISCLOSURE_ICONS = { residency: 'home-outline', risk: 'pulse-outline' };
 
@@ -37,29 +33,6 @@ function BrandCard() {
         {t('support.about.version', { version })}
       </Text>
     </DarkCard>
-  );
-}
-
-/** Shows only the statements that the deployment has set. */
-function LegalStatements({ legal }) {
-  const { t } = useTranslation();
-  const keys = Object.keys(LEGAL_ICONS).filter((key) => legal[key]);
-  if (keys.length === 0) return null;
-
-  return (
-    <>
-      <SectionHeader title={t('support.about.legalTitle')} />
-      <Card padding="listRows">
-        {keys.map((key) => (
-          <ListRow
-            key={key}
-            leading={<IconCircle tone="positive" icon={LEGAL_ICONS[key]} />}
-            title={t(`support.about.legal.${key}.title`)}
-            subtitle={t(`support.about.legal.${key}.message`, legal)}
-          />
-        ))}
-      </Card>
-    </>
   );
 }
 
@@ -84,6 +57,7 @@ export function AboutScreen() {
           />
         ))}
       </Card>
+      <LegalLinks />
     </Screen>
   );
 }

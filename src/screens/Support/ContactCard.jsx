@@ -10,6 +10,7 @@ import { Text } from '../../components/text/Text';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { Icon } from '../../components/graphics/Icon';
 
 function useContactChannels(reference) {
   const { t } = useTranslation();
@@ -34,7 +35,8 @@ function useContactChannels(reference) {
 
 /** Needs no server, so it also works offline. `reference` names the transfer in question. */
 export function ContactCard({ reference }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const { supportHours } = useAppConfig();
   const { openUrl } = useDeviceServices();
   const copyText = useCopyText();
   const { phone, email } = useContactChannels(reference);
@@ -55,6 +57,12 @@ export function ContactCard({ reference }) {
           <Text color="textSecondary">
             {reference ? t('support.contact.transferMessage') : t('support.contact.message')}
           </Text>
+          <View className="mt-1 flex-row items-center gap-1.5">
+            <Icon name="time-outline" size={16} color="primary" />
+            <Text variant="caption" weight="medium" className="flex-1">
+              {supportHours[i18n.language]}
+            </Text>
+          </View>
           {reference ? (
             <CopyableDetailRow label={t('send.labels.reference')} value={reference} />
           ) : null}

@@ -1,12 +1,9 @@
 import { Fragment, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { Card } from '../../components/layout/Card';
 import { Divider } from '../../components/layout/Divider';
 import { Icon } from '../../components/graphics/Icon';
-import { Skeleton } from '../../components/feedback/Skeleton';
 import { Text } from '../../components/text/Text';
-
-const SKELETON_WIDTHS = ['w-3/5', 'w-4/5', 'w-1/2', 'w-2/3', 'w-5/6', 'w-3/4'];
 
 function FaqEntry({ entry: { question, answer }, isExpandedByDefault }) {
   const [isExpandedByUser, setIsExpandedByUser] = useState(null);
@@ -42,18 +39,6 @@ export function FaqCard({ entries, isFirstExpanded = false }) {
           {index > 0 ? <Divider className="mx-5" /> : null}
           <FaqEntry entry={entry} isExpandedByDefault={isFirstExpanded && index === 0} />
         </Fragment>
-      ))}
-    </Card>
-  );
-}
-
-export function FaqSkeleton() {
-  return (
-    <Card padding="listRows">
-      {SKELETON_WIDTHS.map((widthClass) => (
-        <View key={widthClass} className="h-[52px] justify-center px-5">
-          <Skeleton className={`h-3.5 rounded-full ${widthClass}`} />
-        </View>
       ))}
     </Card>
   );

@@ -1,13 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/buttons/IconButton';
-import { QueryState } from '../../components/feedback/QueryState';
 import { Screen } from '../../components/layout/Screen';
 import { SearchField } from '../../components/forms/SearchField';
 import { useGetConfigQuery } from '../../services/configApi';
+import { selectIsSignedIn } from '../../features/sessionSlice';
+import { CaseLinks } from './Cases/CaseLinks';
+import { LegalStatements } from './LegalStatements';
 import { ContactCard } from './ContactCard';
 import { Faq } from './Faq';
-import { FaqSkeleton } from './FaqCard';
 
 const MAXIMUM_SEARCH_LENGTH = 200;
 
@@ -16,7 +18,9 @@ const parseReference = (text) => (/^BOAB(-[A-Z\d]{4}){2}$/.test(text) ? text : n
 
 export function SupportScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const isSignedIn = useSelector(selectIsSignedIn);
   const configQuery = useGetConfigQuery();
+  const config = configQuery.data;
   const [inputText, setInputText] = useState('');
   const searchText = inputText.trim();
   const contactCard = <ContactCard reference={parseReference(route.params?.reference)} />;
@@ -41,10 +45,10 @@ export function SupportScreen({ navigation, route }) {
       />
       {/* Search results come first, where the keyboard does not cover them. */}
       {searchText ? null : contactCard}
-      <QueryState isInline query={configQuery} skeleton={<FaqSkeleton />}>
-        {(config) => <Faq config={config} searchText={searchText} />}
-      </QueryState>
+      {isSignedIn && !searchText ? <CaseLinks /> : null}
+      <Faq config={config} searchText={searchText} />
       {searchText ? contactCard : null}
+      {config && !searchText ? <LegalStatements legal={config.legal} /> : null}
     </Screen>
   );
 }

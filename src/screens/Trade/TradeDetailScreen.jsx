@@ -12,6 +12,7 @@ import { SupportButton } from '../../components/buttons/SupportButton';
 import { ASSETS } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetTradeQuery } from '../../services/tradesApi';
+import { ReportProblemLink } from '../../components/help/ReportProblemLink';
 import { PriceTerms } from './PriceTerms';
 import { TradeAmountRows } from '../../components/trading/TradeAmountRows';
 
@@ -37,6 +38,7 @@ function TradeDetail({ trade }) {
         <DetailRow label={t('trade.detail.date')} value={formatDateTime(trade.createdAt)} />
       </Card>
       <PriceTerms terms={trade} />
+      <ReportProblemLink resourceType="trade" resource={trade} />
     </>
   );
 }

@@ -4,8 +4,7 @@ import { DetailRow } from '../../components/rows/DetailRow';
 import { QueryState } from '../../components/feedback/QueryState';
 import { DetailRowsSkeleton } from '../../components/feedback/Skeleton';
 import { useFormatters } from '../../hooks/useFormatters';
-
-const formatLocality = ({ suburb, state, postcode }) => `${suburb} ${state} ${postcode}`;
+import { formatLocality } from '../../utils/addresses';
 
 export function SubmissionSummary({ kycQuery }) {
   const { t } = useTranslation();

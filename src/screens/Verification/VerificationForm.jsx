@@ -6,17 +6,18 @@ import { FormFooter } from '../../components/forms/FormFooter';
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
-import { TextField } from '../../components/forms/TextField';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSubmitKycMutation } from '../../services/kycApi';
-import { AddressFields } from './AddressFields';
+import { AddressFields, EMPTY_ADDRESS } from '../../components/identity/AddressFields';
+import { LegalNameField } from '../../components/identity/LegalNameField';
+import { LegalLinks } from '../../components/legal/LegalLinks';
 import { DateOfBirthField } from './DateOfBirthField';
-import { DocumentFields } from './DocumentFields';
+import { DocumentFields } from '../../components/identity/DocumentFields';
 
 const EMPTY_SUBMISSION = {
   legalName: '',
   dob: '',
-  address: { line1: '', suburb: '', state: '', postcode: '' },
+  address: EMPTY_ADDRESS,
   docType: 'passport',
 };
 
@@ -54,21 +55,11 @@ export function VerificationForm({ previousSubmission = EMPTY_SUBMISSION, notice
         />
       )}
       <SectionHeader title={t('verification.form.personalDetails')} />
-      <TextField
-        control={control}
-        name="legalName"
-        rules={{ required: t('verification.legalName.required') }}
-        label={t('verification.legalName.label')}
-        hint={t('verification.legalName.hint')}
-        autoComplete="name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        maxLength={120}
-        returnKeyType="done"
-      />
+      <LegalNameField control={control} />
       <DateOfBirthField control={control} />
       <AddressFields control={control} setFocus={setFocus} />
       <DocumentFields control={control} onSubmit={submitForm} />
+      <LegalLinks message={t('support.documents.verification')} />
       <DiscardGuard isDirty={formState.isDirty} />
     </Screen>
   );

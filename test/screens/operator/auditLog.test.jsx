@@ -5,6 +5,7 @@ import { createOperatorApp } from '../../support/operatorFixtures';
 import { pressButton } from '../../support/testApp';
 
 const ACTION_CASES = [
+  ['address_corrected', {}, 'Corrected an address'],
   ['kyc_approved', {}, 'Approved an identity'],
   ['kyc_rejected', {}, 'Rejected an identity'],
   ['transfer_released', {}, 'Released a transfer'],

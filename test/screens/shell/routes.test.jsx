@@ -10,6 +10,7 @@ import { buildVaultMove } from '../../support/vaultFixtures';
 
 /** The params that the routes without a deep link require. */
 const REQUIRED_PARAMS = {
+  ChangePhone: { phone: null },
   ClosureStepResult: { action: 'refund' },
   ForfeitureDetail: { activity: buildActivity({ type: 'forfeiture', currency: 'BTC' }) },
   ForgotPassword: { email: '' },
@@ -21,6 +22,7 @@ const REQUIRED_PARAMS = {
   },
   OperatorOtcQuote: { request: toOperatorRequest(buildOtcRequest()) },
   OrderResult: { order: buildOrder() },
+  ReportProblem: { resourceType: 'trade', resourceId: 'trade-1', reference: 'BOAB-7K2M-Q9XW' },
   ResetPassword: { email: 'amina@boab.test' },
   SendConfirm: { quoteRequest: { recipientId: 'recipient-1', sendAud: '100' } },
   TradeResult: { trade: buildTrade() },

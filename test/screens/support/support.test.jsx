@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { SERVER_CONFIG } from '../../support/fixtures';
 import { createTestApp, pressButton, typeText } from '../../support/testApp';
 
@@ -50,7 +50,7 @@ describe('contacting support', () => {
     await pressButton('Email');
 
     expect(app.device.openUrl).toHaveBeenCalledWith(
-      'mailto:help@boab.test?subject=Help%20with%20transfer%20BOAB-7K2M-Q9XW',
+      'mailto:help@boab.test?subject=Help%20with%20BOAB-7K2M-Q9XW',
     );
   });
 
@@ -99,20 +99,53 @@ describe('About', () => {
     expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
   });
 
-  it('makes no claim that the deployment has not set', async () => {
-    await openScreen('About');
-
-    expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
-    expect(screen.queryAllByText(/AUSTRAC|regist|custod|insur/i)).toHaveLength(0);
-  });
-
   it.each([
-    ['austracRegistrationNumber', 'IND123', /registration number .* is IND123/],
-    ['custodianName', 'Example Custody', /Example Custody holds/],
-    ['insuranceStatement', 'Insured against theft.', /^Insured against theft\.$/],
-  ])('shows %s when it is set', async (key, value, expectedText) => {
-    await openScreen('About', { config: { legal: { ...SERVER_CONFIG.legal, [key]: value } } });
+    ['Privacy', 'https://boab.test/privacy'],
+    ['Terms', 'https://boab.test/terms'],
+  ])('links to %s', async (name, expectedUrl) => {
+    const app = await openScreen('About');
 
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    await userEvent.press(screen.getByRole('link', { name }));
+
+    expect(app.device.openUrl).toHaveBeenCalledWith(expectedUrl);
   });
+});
+
+it.each(['About', 'Support'])(
+  '%s shows the registration, custodian and insurance',
+  async (name) => {
+    await openScreen(name);
+
+    expect(screen.getByText(/registration number .* is IND123/)).toBeOnTheScreen();
+    expect(screen.getByText(/Example Custody holds/)).toBeOnTheScreen();
+    expect(screen.getByText('Insured against theft.')).toBeOnTheScreen();
+  },
+);
+
+it('opens from Welcome, and answers without a server', async () => {
+  const app = createTestApp({ user: null });
+  app.api.onGet('/config').networkError();
+  await app.open('Welcome');
+
+  await userEvent.press(screen.getByRole('link', { name: 'Help' }));
+  await pressButton('What does a transfer cost?');
+
+  expect(screen.getByText('Every day, 8 am to 8 pm')).toBeOnTheScreen();
+  expect(
+    screen.getByText(/total cost before you confirm.*Connect to the internet/s),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Your cases')).not.toBeOnTheScreen();
+});
+
+it('opens from the lock screen without unlocking', async () => {
+  const app = createTestApp();
+  app.device.authenticate.mockResolvedValue('cancelled');
+  await app.open('Settings');
+
+  await pressButton('Support');
+  await pressButton('Call');
+  await pressButton('Back');
+
+  expect(app.device.openUrl).toHaveBeenCalledWith('tel:1800160401');
+  expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { TEST_PASSWORD } from '../../../dev/testLogins.js';
 import { RATE_ALERT } from '../../support/alerts.js';
 import { createCardFundedUser } from '../../support/closure.js';
-import { buildKycRequest } from '../../support/kyc.js';
+import { buildKycRequest, NAME_CHANGE, NEW_ADDRESS } from '../../support/kyc.js';
 import { LIMIT_BUY } from '../../support/orders.js';
 import { OTC_ORDER } from '../../support/otc.js';
 import { NEW_PASSWORD } from '../../support/passwords.js';
@@ -27,6 +27,12 @@ export const accountCases = [
   { name: 'GET /home' },
   { name: 'GET /wallets' },
   { name: 'GET /kyc' },
+  { name: 'GET /me/details' },
+  { name: 'PUT /me/phone', buildInput: withBody({ phone: '0491 570 006' }) },
+  { name: 'PUT /me/address', buildInput: withBody({ address: NEW_ADDRESS }) },
+  { name: 'POST /me/name-changes', buildInput: withBody(NAME_CHANGE) },
+  { name: 'POST /me/freeze' },
+  { name: 'GET /cases' },
   { name: 'GET /recipients' },
   { name: 'GET /transfers' },
   { name: 'GET /transfers', buildInput: () => ({ query: { direction: 'in' } }) },

@@ -1,4 +1,4 @@
-import { openStuckPayoutCase } from '../../support/cases.js';
+import { makeComplaint, openStuckPayoutCase } from '../../support/cases.js';
 import { submitKyc } from '../../support/kyc.js';
 import { createOtcRequest } from '../../support/otc.js';
 import { sendTransfer } from '../../support/transfers.js';
@@ -23,6 +23,13 @@ export const operatorCases = [
   {
     name: 'POST /operator/cases/{id}/notes',
     buildInput: withCase({ text: 'Called the provider' }),
+  },
+  {
+    name: 'POST /operator/cases/{id}/replies',
+    async buildInput(_user, server) {
+      const { id } = await makeComplaint(await server.createUser());
+      return { path: { id }, body: { text: 'We are looking into it.' } };
+    },
   },
   { name: 'POST /operator/cases/{id}/resolve', buildInput: withCase(REFUND) },
   { name: 'POST /operator/screenings', buildInput: () => ({ body: { name: 'Grace Wanjiru' } }) },

@@ -10,6 +10,7 @@ export const publicCases = [
   { name: 'GET /corridors' },
   { name: 'GET /estimates', buildInput: () => ({ query: { countryCode: 'KE', sendAud: '100' } }) },
   { name: 'GET /checkout-return' },
+  { name: 'GET /account-deletion' },
   {
     name: 'GET /track/{token}',
     async buildInput(user) {

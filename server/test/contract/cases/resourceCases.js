@@ -2,6 +2,7 @@ import { listRefunds, refundToCards } from '../../../src/modules/funding/refunds
 import { withUserLock } from '../../../src/modules/identity/users/service.js';
 import { Big } from '../../../src/utils/amounts.js';
 import { createAlert } from '../../support/alerts.js';
+import { buildProblemReport, makeComplaint } from '../../support/cases.js';
 import { createFunding } from '../../support/fundings.js';
 import { placeOrder } from '../../support/orders.js';
 import { createOtcRequest, quoteOtcRequest } from '../../support/otc.js';
@@ -59,6 +60,17 @@ const withRecipient = (body) => withResource((user) => createRecipient(user), bo
 
 /** Requests that name a resource of the caller, which no other user may read or change. */
 export const resourceCases = [
+  {
+    name: 'POST /cases',
+    buildInput: async (user) => ({
+      body: buildProblemReport('trade', await placeTrade(user, { quoteAmount: '100' })),
+    }),
+  },
+  { name: 'GET /cases/{id}', buildInput: withResource((user) => makeComplaint(user)) },
+  {
+    name: 'POST /cases/{id}/messages',
+    buildInput: withResource((user) => makeComplaint(user), { text: 'Any news?' }),
+  },
   { name: 'GET /recipients/{id}', buildInput: withRecipient() },
   { name: 'PUT /recipients/{id}', buildInput: withRecipient({ ...KENYAN_RECIPIENT, name: 'Joy' }) },
   { name: 'PATCH /recipients/{id}', buildInput: withRecipient({ name: 'Joy' }) },

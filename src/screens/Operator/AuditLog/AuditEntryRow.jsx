@@ -22,6 +22,7 @@ const ACTIONS = {
   transfer_rechecked: { resource: 'transfer', icon: 'sync-outline' },
   transfer_resolved: { resource: 'transfer', icon: 'checkmark-done-outline' },
   case_resolved: { resource: 'case', icon: 'folder-open-outline' },
+  address_corrected: { resource: 'customer', icon: 'home-outline' },
   account_frozen: { resource: 'customer', icon: 'snow-outline', tone: 'negative' },
   account_unfrozen: { resource: 'customer', icon: 'lock-open-outline', tone: 'positive' },
   otc_quoted: { resource: 'customer', icon: 'briefcase-outline' },

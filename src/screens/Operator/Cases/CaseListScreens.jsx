@@ -19,7 +19,7 @@ function CaseRow({ staffCase }) {
   const { formatAud, formatDuration } = useFormatters();
   const { id, number, type, status, customer, details, ageSeconds, isOverdue } = staffCase;
   const { label, tone } = describeCaseStatus(staffCase, t);
-  const isWaiting = status === 'open' && !isOverdue;
+  const isWaiting = status === 'open' && !isOverdue && !staffCase.isAnswered;
 
   return (
     <ListRow
@@ -28,7 +28,7 @@ function CaseRow({ staffCase }) {
       subtitle={customer ? getCustomerName(customer) : number}
       value={details.amountAud && formatAud(details.amountAud)}
       valueCaption={isWaiting ? formatDuration(ageSeconds) : label}
-      valueCaptionColor={status === 'open' ? tone : 'textSecondary'}
+      valueCaptionColor={isWaiting || isOverdue ? tone : 'textSecondary'}
       onPress={() => navigation.navigate('OperatorCase', { caseId: id })}
     />
   );

@@ -4,6 +4,8 @@ import { MatchDetails } from '../Sanctions/MatchDetails';
 import { PayoutCaseDetails } from '../Transfers/PayoutCaseDetails';
 import { CardCaseDetails } from './CardCaseDetails';
 import { ChargebackCaseDetails } from './ChargebackCaseDetails';
+import { HelpCaseDetails } from './HelpCaseDetails';
+import { NameChangeDetails } from './NameChangeDetails';
 
 const PAYOUT_CASE = { Details: PayoutCaseDetails, destructiveOutcomes: ['refunded'] };
 const CARD_CASE = {
@@ -49,6 +51,14 @@ const CASE_TYPES = {
   sanctions_list: { icon: 'cloud-offline-outline', Details: ListDetails },
   frozen_assets: { icon: 'lock-closed-outline', Details: MatchDetails },
   chargeback: { Details: ChargebackCaseDetails, icon: 'arrow-undo-outline' },
+  problem_report: { icon: 'chatbubble-ellipses-outline', Details: HelpCaseDetails },
+  complaint: { icon: 'megaphone-outline', Details: HelpCaseDetails },
+  self_freeze: { icon: 'snow-outline' },
+  name_change: {
+    icon: 'id-card-outline',
+    Details: NameChangeDetails,
+    destructiveOutcomes: ['name_rejected'],
+  },
   otc_request: { icon: 'briefcase-outline', getRoute: () => ['OperatorOtcQueue'] },
 };
 

@@ -15,6 +15,8 @@ const QUEUES = {
   flagged_transfers: { icon: 'flag-outline', routeName: 'OperatorFlaggedTransfers' },
   stuck_transfers: { icon: 'hourglass-outline' },
   otc: { icon: 'briefcase-outline', routeName: 'OperatorOtcQueue' },
+  support: { icon: 'chatbubbles-outline' },
+  complaints: { icon: 'megaphone-outline' },
   sanctions: { icon: 'shield-outline' },
   // Its cases stay open for months, and need no decision meanwhile.
   frozen_assets: { icon: 'lock-closed-outline', isLongTerm: true },

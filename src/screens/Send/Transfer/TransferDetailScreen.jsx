@@ -6,6 +6,7 @@ import { DetailSkeleton } from '../../../components/feedback/Skeleton';
 import { SupportButton } from '../../../components/buttons/SupportButton';
 import { Timeline } from '../../../components/rows/Timeline';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { ReportProblemLink } from '../../../components/help/ReportProblemLink';
 import { buildTimelineSteps } from './buildTimelineSteps';
 import { CollectionCodeCard } from './CollectionCodeCard';
 import { FailureNotice } from './FailureNotice';
@@ -44,6 +45,7 @@ export function TransferDetailScreen({ route }) {
             <CollectionCodeCard transfer={transfer} />
             <Timeline steps={buildTimelineSteps(transfer, { t, formatTimestamp })} />
             <TransferSummary transfer={transfer} />
+            <ReportProblemLink resourceType="transfer" resource={transfer} />
           </>
         )}
       </QueryState>

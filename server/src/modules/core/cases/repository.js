@@ -2,7 +2,7 @@ import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 
 const COLUMNS = sql`
   id, sequence, number, type, subject_id, customer_id, details, created_at, due_at, closed_at,
-  outcome, reason, closed_by`;
+  outcome, reason, closed_by, is_answered`;
 
 /** Returns undefined if the subject already has an open case of `type`. */
 export function insertCase(context, { type, subjectId, customerId, details = {}, ...dates }) {
@@ -44,11 +44,13 @@ export function selectOpenCases(context, { types, customerId, afterSequence, row
 }
 
 /** Lists open and closed cases, newest first. */
-export function selectNewestCases(context, { customerId, beforeSequence, rowLimit }) {
+export function selectNewestCases(context, { types, customerId, beforeSequence, rowLimit }) {
+  const typeCondition = types ? sql`type = ANY (${types})` : sql`true`;
   return queryRows(
     context,
     sql`SELECT ${COLUMNS} FROM cases
-        WHERE ${getCustomerCondition(customerId)} AND sequence < ${beforeSequence}
+        WHERE ${getCustomerCondition(customerId)} AND ${typeCondition}
+          AND sequence < ${beforeSequence}
         ORDER BY sequence DESC LIMIT ${rowLimit}`,
   );
 }

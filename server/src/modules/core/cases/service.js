@@ -3,6 +3,10 @@ import { createCaseError } from './errors.js';
 import { updateOpenCase } from './repository.js';
 
 export {
+  insertMessage as addCaseMessage,
+  selectMessages as listCaseMessages,
+} from './messageRepository.js';
+export {
   insertCase as openCase,
   insertNote as addCaseNote,
   selectCase as findCase,

@@ -23,6 +23,9 @@ const DETAILS = {
     format: formatAud,
     isTotal: true,
   },
+  caseNumber: { en: 'Case number', fr: 'Numéro de dossier' },
+  dueAt: { en: 'Answer due by', fr: 'Réponse au plus tard le', format: formatTime },
+  reply: { en: 'Our reply', fr: 'Notre réponse', isLongText: true },
   reason: { en: 'Reason', fr: 'Motif', isLongText: true },
   deviceModel: { en: 'Device', fr: 'Appareil' },
 };

@@ -70,6 +70,22 @@ const MESSAGES = {
       body: 'Consultez le motif, puis renvoyez vos informations.',
     },
   },
+  name_change_approved: {
+    en: { title: 'Name updated', body: 'Your account now has your new name.' },
+    fr: { title: 'Nom mis à jour', body: 'Votre compte porte votre nouveau nom.' },
+  },
+  name_change_rejected: {
+    en: { title: "We couldn't change your name", body: 'See why in Your details.' },
+    fr: { title: 'Changement de nom refusé', body: 'Consultez le motif dans vos informations.' },
+  },
+  case_replied: {
+    en: { title: 'Boab replied', body: 'Open your case to read our answer.' },
+    fr: { title: 'Boab vous a répondu', body: 'Ouvrez votre dossier pour lire notre réponse.' },
+  },
+  case_closed: {
+    en: { title: 'Your case is closed', body: 'Open it to see our answer.' },
+    fr: { title: 'Votre dossier est clos', body: 'Ouvrez-le pour revoir notre réponse.' },
+  },
   otc_quoted: {
     en: { title: 'Your OTC quote is ready', body: 'Review it before it expires.' },
     fr: { title: 'Votre offre OTC est prête', body: 'Consultez-la avant son expiration.' },

@@ -19,7 +19,7 @@ export function normalizeIdentity({ legalName, dob, address, docType, docNumber 
   });
 }
 
-function normalizeLegalName(text) {
+export function normalizeLegalName(text) {
   const legalName = normalizeText(text);
   if (!LEGAL_NAME_PATTERN.test(legalName)) throw createKycError('invalid_legal_name');
   return legalName;
@@ -39,7 +39,7 @@ function getAge(dob, today) {
   return isBeforeBirthday ? yearCount - 1 : yearCount;
 }
 
-function normalizeDocNumber(text) {
+export function normalizeDocNumber(text) {
   const docNumber = normalizeIdentifier(text);
   if (!DOC_NUMBER_PATTERN.test(docNumber)) throw createKycError('invalid_doc_number');
   return docNumber;

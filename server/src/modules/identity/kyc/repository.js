@@ -35,12 +35,15 @@ export function selectLatestSubmission(context, userId) {
   );
 }
 
-/** Returns `{ legalName, dob, address }` of the user's latest submission. */
+/** Returns `{ submissionId, legalName, dob, docType, address }`, with the current name and address. */
 export function selectIdentity(context, userId) {
   return queryRow(
     context,
-    sql`SELECT legal_name, dob, address FROM kyc_submissions
-        WHERE user_id = ${userId} ORDER BY sequence DESC LIMIT 1`,
+    sql`SELECT submission.id AS submission_id, users.legal_name, dob, doc_type,
+               coalesce((SELECT address FROM address_changes WHERE submission_id = submission.id
+                         ORDER BY sequence DESC LIMIT 1), submission.address) AS address
+        FROM kyc_submissions AS submission JOIN users ON users.id = user_id
+        WHERE user_id = ${userId} ORDER BY submission.sequence DESC LIMIT 1`,
   );
 }
 

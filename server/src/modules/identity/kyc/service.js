@@ -8,6 +8,10 @@ import { normalizeIdentity } from './identity.js';
 import { insertSubmission, selectLatestSubmission } from './repository.js';
 
 export {
+  insertAddressChange as recordAddressChange,
+  selectAddressHistory as listAddressHistory,
+} from './addressRepository.js';
+export {
   selectIdentity as findIdentity,
   selectLatestSubmission as findLatestSubmission,
 } from './repository.js';

@@ -1,4 +1,5 @@
 import { withTransaction } from '../../../db/transaction.js';
+import { recordTermsAcceptance } from '../legal/service.js';
 import { normalizeEmail } from '../users/identifiers.js';
 import { formatUser } from '../users/responses.js';
 import { createUser, findOpenUserByEmail, withUserLock } from '../users/service.js';
@@ -24,6 +25,7 @@ export async function signUp(context, { credentials, ipAddress }) {
   return withTransaction(context, async (transaction) => {
     const user = await createUser(transaction, { email, passwordHash, language });
     if (!user) throw createAuthError('email_taken');
+    await recordTermsAcceptance(transaction, user.id);
     return startSession(transaction, user);
   });
 }

@@ -14,3 +14,8 @@ export function assertCanMoveMoney(user, options = {}) {
     throw createUserError('kyc_required', { kycStatus: user.kycStatus });
   }
 }
+
+/** A frozen account may be in a stranger's hands, so its details cannot change either. */
+export function assertCanChangeDetails(user, options) {
+  assertCanMoveMoney(user, options);
+}

@@ -99,6 +99,13 @@ export function updateKycState(context, { userId, status, rejectReason, legalNam
   );
 }
 
+export function updateLegalName(context, { userId, legalName }) {
+  return executeStatement(
+    context,
+    sql`UPDATE users SET legal_name = ${legalName} WHERE id = ${userId}`,
+  );
+}
+
 export function selectUsers(context, userIds) {
   return queryRows(context, sql`SELECT ${USER_COLUMNS} FROM users WHERE id = ANY (${userIds})`);
 }

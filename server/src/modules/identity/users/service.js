@@ -22,6 +22,7 @@ export {
   updateClosedAt as closeUser,
   updateFrozenState as setFrozenState,
   updateKycState as setKycState,
+  updateLegalName as setLegalName,
   updatePasswordHash as setPasswordHash,
 } from './repository.js';
 

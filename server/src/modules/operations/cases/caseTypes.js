@@ -1,10 +1,12 @@
 import { chargebackCaseTypes } from '../../funding/chargebacks/caseTypes.js';
 import { fundingCaseTypes } from '../../funding/fundings/caseTypes.js';
 import { refundCaseTypes } from '../../funding/refunds/caseTypes.js';
+import { detailsCaseTypes } from '../../identity/details/caseTypes.js';
 import { kycCaseTypes } from '../../identity/kyc/caseTypes.js';
 import { currencyRateCaseTypes } from '../../sending/currencyRates/caseTypes.js';
 import { transferCaseTypes } from '../../sending/transfers/caseTypes.js';
 import { otcCaseTypes } from '../../trading/otc/caseTypes.js';
+import { helpCaseTypes } from '../../views/help/caseTypes.js';
 import { sanctionsCaseTypes } from '../screenings/caseTypes.js';
 
 /** README.md describes an entry. The console shows the queues in the order of their first type. */
@@ -15,6 +17,8 @@ export const CASE_TYPES = {
   ...refundCaseTypes,
   ...currencyRateCaseTypes,
   ...otcCaseTypes,
+  ...helpCaseTypes,
+  ...detailsCaseTypes,
   ...sanctionsCaseTypes,
   ...chargebackCaseTypes,
 };

@@ -1,4 +1,5 @@
 import { getSecondsSince, isExpired } from '../../../utils/dates.js';
+import { formatMessage } from '../../views/help/responses.js';
 import { CASE_TYPES } from './caseTypes.js';
 
 /** `usersById` has the customer of the case, and the operator who closed it. */
@@ -18,6 +19,7 @@ export function formatCaseSummary(staffCase, { usersById, now }) {
     ageSeconds: getSecondsSince(createdAt, now),
     dueAt,
     isOverdue: !closedAt && dueAt !== null && isExpired(dueAt, now),
+    isAnswered: staffCase.isAnswered,
     closedAt,
     outcome: staffCase.outcome,
     reason: staffCase.reason,
@@ -25,8 +27,8 @@ export function formatCaseSummary(staffCase, { usersById, now }) {
   };
 }
 
-/** `usersById` also has the authors of `notes`. */
-export function formatCase(staffCase, { subject, notes, usersById, now }) {
+/** `usersById` also has the authors of `notes` and `messages`. */
+export function formatCase(staffCase, { subject, notes, messages, usersById, now }) {
   const { outcomes = {} } = CASE_TYPES[staffCase.type];
   return {
     ...formatCaseSummary(staffCase, { usersById, now }),
@@ -35,6 +37,10 @@ export function formatCase(staffCase, { subject, notes, usersById, now }) {
     notes: notes.map(({ authorId, ...note }) => ({
       ...note,
       authorEmail: usersById.get(authorId).email,
+    })),
+    messages: messages.map((message) => ({
+      ...formatMessage(message, staffCase),
+      authorEmail: usersById.get(message.authorId).email,
     })),
   };
 }

@@ -1,5 +1,12 @@
 import { Router } from 'express';
-import { annotateCase, getCase, listCases, listQueues, resolveCase } from './service.js';
+import {
+  annotateCase,
+  getCase,
+  listCases,
+  listQueues,
+  replyToCase,
+  resolveCase,
+} from './service.js';
 
 export function createCaseRouter(context, { requireOperator }) {
   const router = Router();
@@ -22,6 +29,15 @@ export function createCaseRouter(context, { requireOperator }) {
     async ({ user, params, body }, response) => {
       const input = { text: body.text, operatorId: user.id, caseId: params.id };
       response.json(await annotateCase(context, input));
+    },
+  );
+
+  router.post(
+    '/operator/cases/:id/replies',
+    requireOperator,
+    async ({ user, params, body }, response) => {
+      const input = { text: body.text, operatorId: user.id, caseId: params.id };
+      response.json(await replyToCase(context, input));
     },
   );
 

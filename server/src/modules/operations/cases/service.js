@@ -4,6 +4,7 @@ import { getSecondsSince } from '../../../utils/dates.js';
 import {
   addCaseNote,
   findCase,
+  listCaseMessages,
   listCaseNotes,
   listNewestCases,
   listOpenCases,
@@ -11,6 +12,7 @@ import {
   summarizeOpenCases,
 } from '../../core/cases/service.js';
 import { listUsers, withUserLock } from '../../identity/users/service.js';
+import { sendStaffReply } from '../../views/help/messages.js';
 import { CASE_TYPES, listQueueTypes, QUEUE_NAMES } from './caseTypes.js';
 import { formatCase, formatCaseSummary } from './responses.js';
 
@@ -44,14 +46,20 @@ export async function getCase(context, caseId) {
   const { loadSubject } = CASE_TYPES[staffCase.type];
   const subject = loadSubject ? await loadSubject(context, staffCase.subjectId) : null;
   const notes = await listCaseNotes(context, caseId);
-  const authorIds = notes.map(({ authorId }) => authorId);
+  const messages = await listCaseMessages(context, caseId);
+  const authorIds = [...notes, ...messages].map(({ authorId }) => authorId);
   const usersById = await loadUsersById(context, [...listUserIds(staffCase), ...authorIds]);
-  return formatCase(staffCase, { subject, notes, usersById, now: context.clock.now() });
+  return formatCase(staffCase, { subject, notes, messages, usersById, now: context.clock.now() });
 }
 
 export async function annotateCase(context, { operatorId, caseId, text }) {
   await loadCase(context, caseId);
   await addCaseNote(context, { caseId, authorId: operatorId, text: text.trim() });
+  return getCase(context, caseId);
+}
+
+export async function replyToCase(context, { operatorId, caseId, text }) {
+  await sendStaffReply(context, { operatorId, caseId, text: text.trim() });
   return getCase(context, caseId);
 }
 

@@ -10,7 +10,7 @@ import {
   TRADE_QUOTE_TTL_SECONDS,
 } from '../../trading/trades/rules.js';
 
-export function getPublicConfig(context) {
+export function getPublicConfig(context, publicUrl) {
   return {
     transfers: formatRules(TRANSFER_RULES),
     fundings: { minimumAud: MINIMUM_FUNDING_AUD, maximumAud: MAXIMUM_FUNDING_AUD },
@@ -23,7 +23,16 @@ export function getPublicConfig(context) {
     orders: ORDER_RULES,
     otc: { ...OTC_RULES, thresholdAud: OTC_THRESHOLD_AUD },
     app: context.config.app,
-    legal: context.config.legal,
+    legal: formatLegalSettings(context.config.legal, publicUrl),
+  };
+}
+
+/** A relative document URL is resolved against `publicUrl`. */
+function formatLegalSettings(legal, publicUrl) {
+  return {
+    ...legal,
+    privacyPolicyUrl: new URL(legal.privacyPolicyUrl, publicUrl).href,
+    termsUrl: new URL(legal.termsUrl, publicUrl).href,
   };
 }
 

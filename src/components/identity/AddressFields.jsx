@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SectionHeader } from '../../components/layout/SectionHeader';
-import { SelectField } from '../../components/forms/SelectField';
-import { TextField } from '../../components/forms/TextField';
+import { SectionHeader } from '../layout/SectionHeader';
+import { SelectField } from '../forms/SelectField';
+import { TextField } from '../forms/TextField';
 
 const STATE_CODES = ['ACT', 'NSW', 'NT', 'QLD', 'SA', 'TAS', 'VIC', 'WA'];
+
+export const EMPTY_ADDRESS = { line1: '', suburb: '', state: '', postcode: '' };
 
 export function AddressFields({ control, setFocus }) {
   const { t } = useTranslation();

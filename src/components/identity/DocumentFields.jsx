@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SectionHeader } from '../../components/layout/SectionHeader';
-import { SegmentedControl } from '../../components/buttons/SegmentedControl';
-import { TextField } from '../../components/forms/TextField';
+import { SectionHeader } from '../layout/SectionHeader';
+import { SegmentedControl } from '../buttons/SegmentedControl';
+import { TextField } from '../forms/TextField';
 
 const DOC_TYPES = ['passport', 'licence'];
 

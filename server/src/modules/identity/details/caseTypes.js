@@ -1,0 +1,9 @@
+import { approveNameChange, getOperatorNameChange, rejectNameChange } from './nameChanges.js';
+
+export const detailsCaseTypes = {
+  name_change: {
+    queue: 'support',
+    loadSubject: getOperatorNameChange,
+    outcomes: { name_rejected: rejectNameChange, name_approved: approveNameChange },
+  },
+};

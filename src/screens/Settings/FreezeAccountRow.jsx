@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DecisionSheet } from '../../components/sheets/DecisionSheet';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useFreezeOwnAccountMutation } from '../../services/helpApi';
+import { SettingsRow } from './SettingsRow';
+
+export function FreezeAccountRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isFrozen } = useCurrentUser();
+  const [freezeOwnAccount] = useFreezeOwnAccountMutation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  const rowProps = isFrozen
+    ? {
+        title: t('home.frozen.title'),
+        subtitle: t('help.freeze.frozenCaption'),
+        tone: 'negative',
+        onPress: () => navigation.navigate('Support'),
+      }
+    : {
+        title: t('help.freeze.action'),
+        subtitle: t('help.freeze.caption'),
+        onPress: () => setIsSheetVisible(true),
+      };
+
+  return (
+    <>
+      <SettingsRow icon="snow-outline" {...rowProps} />
+      <DecisionSheet
+        isDestructive
+        isVisible={isSheetVisible}
+        textKey="help.freeze"
+        onSubmit={() => freezeOwnAccount()}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { SupportButton } from '../../../components/buttons/SupportButton';
+import { Notice } from '../../../components/feedback/Notice';
+import { QueryState } from '../../../components/feedback/QueryState';
+import { DetailSkeleton } from '../../../components/feedback/Skeleton';
+import { DiscardGuard } from '../../../components/forms/DiscardGuard';
+import { FormFooter } from '../../../components/forms/FormFooter';
+import { CaseTextField } from '../../../components/help/CaseTextField';
+import { MessageBubble } from '../../../components/help/MessageBubble';
+import { Screen } from '../../../components/layout/Screen';
+import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { Footnote } from '../../../components/text/Footnote';
+import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { usePollingOptions } from '../../../hooks/usePollingOptions';
+import { useGetCustomerCaseQuery, useSendCaseMessageMutation } from '../../../services/helpApi';
+import { CaseSummary } from './CaseSummary';
+
+const POLLING_INTERVAL_MS = 15_000;
+
+function Conversation({ helpCase: { type, status, messages }, control }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('help.messages')} />
+      {messages.map((message) => (
+        <MessageBubble
+          key={message.id}
+          message={message}
+          isOwn={!message.isFromStaff}
+          authorName={t(message.isFromStaff ? 'help.staff' : 'help.you')}
+        />
+      ))}
+      {status === 'closed' ? (
+        <Footnote>{t('help.closed')}</Footnote>
+      ) : (
+        <CaseTextField control={control} label={t('help.reply.label')} />
+      )}
+      {type === 'complaint' ? (
+        <Notice
+          tone="positive"
+          icon="shield-checkmark-outline"
+          title={t('help.afca.title')}
+          message={t('help.afca.message')}
+        />
+      ) : null}
+    </>
+  );
+}
+
+export function CaseDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { caseId } = route.params;
+  const query = useGetCustomerCaseQuery(caseId, usePollingOptions(POLLING_INTERVAL_MS));
+  const helpCase = query.currentData;
+  const form = useForm({ defaultValues: { text: '' } });
+  const [sendCaseMessage] = useSendCaseMessageMutation();
+  const { submitForm } = useFormSubmit(form, ({ text }) => sendCaseMessage({ caseId, text }), {
+    onSuccess: () => form.reset(),
+  });
+
+  function renderFooter({ type, status }) {
+    if (status !== 'closed') {
+      return (
+        <FormFooter control={form.control} label={t('help.reply.send')} onSubmit={submitForm} />
+      );
+    }
+    return type === 'complaint' ? null : (
+      <Button
+        variant="secondary"
+        label={t('help.form.complaint.title')}
+        onPress={() => navigation.navigate('Complaint')}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('help.case')}
+      refreshQuery={query}
+      headerAction={<SupportButton reference={helpCase?.subject?.reference} />}
+      footer={helpCase ? renderFooter(helpCase) : null}
+    >
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
+        {() => (
+          <>
+            <CaseSummary helpCase={helpCase} />
+            <Conversation helpCase={helpCase} control={form.control} />
+            <DiscardGuard isDirty={form.formState.isDirty && helpCase.status !== 'closed'} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

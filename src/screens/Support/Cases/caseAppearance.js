@@ -1,0 +1,6 @@
+export const CASE_ICONS = {
+  problem_report: 'chatbubble-ellipses-outline',
+  complaint: 'megaphone-outline',
+};
+
+export const STATUS_TONES = { open: 'warning', answered: 'positive', closed: 'neutral' };

@@ -1,0 +1,3 @@
+export const formatLocality = ({ suburb, state, postcode }) => `${suburb} ${state} ${postcode}`;
+
+export const formatAddress = (address) => `${address.line1}, ${formatLocality(address)}`;
