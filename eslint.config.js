@@ -12,6 +12,7 @@ const PHONE_ONLY_MODULES = {
     '@react-native-community/*',
     '@sentry/*',
     'expo-contacts',
+    'expo-device',
     'expo-file-system',
     'expo-local-authentication',
     'expo-notifications',

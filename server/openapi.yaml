@@ -22,6 +22,7 @@ tags:
   - { name: home, description: The Home screen }
   - { name: config, description: Fees and limits }
   - { name: wallets, description: Balances }
+  - { name: security, description: The email address and two-step sign-in }
   - { name: idempotency, description: Outcomes of money actions }
   - { name: kyc, description: Identity verification }
   - { name: details, description: The user’s identity and contact details }
@@ -54,10 +55,22 @@ tags:
 paths:
   /auth/signup: { $ref: './openapi/auth.yaml#/paths/signup' }
   /auth/login: { $ref: './openapi/auth.yaml#/paths/login' }
+  /auth/login/second-factor: { $ref: './openapi/auth.yaml#/paths/secondStep' }
   /auth/logout: { $ref: './openapi/auth.yaml#/paths/logout' }
   /auth/password-resets: { $ref: './openapi/passwords.yaml#/paths/passwordResets' }
   /auth/password-resets/confirm:
     $ref: './openapi/passwords.yaml#/paths/passwordResetConfirmation'
+  /me/sessions: { $ref: './openapi/auth.yaml#/paths/sessions' }
+  /me/sessions/{id}: { $ref: './openapi/auth.yaml#/paths/session' }
+  /me/email: { $ref: './openapi/security.yaml#/paths/email' }
+  /me/email/codes: { $ref: './openapi/security.yaml#/paths/emailCodes' }
+  /me/email/confirm: { $ref: './openapi/security.yaml#/paths/emailConfirmation' }
+  /me/second-factor: { $ref: './openapi/security.yaml#/paths/secondFactor' }
+  /me/second-factor/setup: { $ref: './openapi/security.yaml#/paths/secondFactorSetup' }
+  /me/second-factor/enable: { $ref: './openapi/security.yaml#/paths/secondFactorActivation' }
+  /me/second-factor/disable: { $ref: './openapi/security.yaml#/paths/secondFactorRemoval' }
+  /me/second-factor/verify: { $ref: './openapi/security.yaml#/paths/secondFactorVerification' }
+  /me/recovery-codes: { $ref: './openapi/security.yaml#/paths/recoveryCodes' }
   /me/password: { $ref: './openapi/passwords.yaml#/paths/password' }
   /me: { $ref: './openapi/users.yaml#/paths/me' }
   /me/closure: { $ref: './openapi/closure.yaml#/paths/closure' }

@@ -63,6 +63,7 @@ export const browserDeviceServices = {
   notifications,
   subscribeToNetwork,
   DatePicker,
+  getDeviceModel: () => 'Browser preview',
   sharePdf: ({ fileName, html }) => downloadFile({ fileName: `${fileName}.html`, content: html }),
   shareCsv: downloadFile,
   shareText: (message) => showSystemDialog({ title: 'Share', message, confirmLabel: 'OK' }),

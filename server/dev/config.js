@@ -21,6 +21,7 @@ export const devConfig = {
   jobLeaseMs: 30_000,
   trustedProxyCount: 0,
   isSanctionsListRequired: false,
+  isStaffSecondFactorRequired: false,
   isRateLimitEnabled: true,
   userRequestsPerMinute: 600,
   isResponseValidationEnabled: false,

@@ -42,14 +42,18 @@ schemas:
   PasswordResetRequest:
     type: object
     required: [email]
-    properties: { email: { $ref: './common.yaml#/schemas/EmailInput' } }
+    properties:
+      email: { $ref: './common.yaml#/schemas/EmailInput' }
+      device: { $ref: './auth.yaml#/schemas/Device' }
 
   PasswordResetConfirmation:
     type: object
     required: [email, code, newPassword]
     properties:
       email: { $ref: './common.yaml#/schemas/EmailInput' }
-      code: { type: string, minLength: 1, maxLength: 32 }
+      code: { $ref: './security.yaml#/schemas/Code' }
+      dob: { type: string, format: date, description: Needed after a `dob_required` error. }
+      device: { $ref: './auth.yaml#/schemas/Device' }
       newPassword: { $ref: './common.yaml#/schemas/NewPassword' }
 
   PasswordChangeRequest:
@@ -58,3 +62,4 @@ schemas:
     properties:
       currentPassword: { $ref: './common.yaml#/schemas/CurrentPassword' }
       newPassword: { $ref: './common.yaml#/schemas/NewPassword' }
+      device: { $ref: './auth.yaml#/schemas/Device' }

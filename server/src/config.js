@@ -81,6 +81,7 @@ export function createConfig(settings) {
     jobLeaseMs: settings.JOB_LEASE_MS,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     isSanctionsListRequired: true,
+    isStaffSecondFactorRequired: true,
     isRateLimitEnabled: true,
     userRequestsPerMinute: settings.USER_REQUESTS_PER_MINUTE,
     isResponseValidationEnabled: false,

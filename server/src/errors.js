@@ -57,6 +57,11 @@ export const createCommonError = defineErrors({
   too_many_decimals: { status: 400, message: '{currency} allows at most {decimals} decimals.' },
   unauthenticated: { status: 401, message: 'Your session has ended. Sign in again.' },
   operator_required: { status: 403, message: 'This is only available to Boab staff.' },
+  operator_frozen: {
+    status: 403,
+    message: 'The console is closed to you while your account is frozen.',
+  },
+  console_locked: { status: 403, message: 'The console needs a code from your authenticator app.' },
   not_found: { status: 404, message: "We couldn't find that." },
   method_not_allowed: { status: 405, message: "That action isn't available." },
   quote_expired: { status: 409, message: 'Quote expired' },

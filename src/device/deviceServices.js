@@ -1,3 +1,4 @@
+import { modelName } from 'expo-device';
 import { notificationAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
@@ -40,6 +41,7 @@ export const deviceServices = {
   notifications,
   subscribeToNetwork,
   DatePicker,
+  getDeviceModel: () => modelName,
   openCheckout,
   openSystemSettings: () => openSettings(),
   /** @param {'success' | 'warning' | 'error'} type */

@@ -9,7 +9,17 @@ import { baseQuery } from './baseQuery';
  */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['Ledger', 'User', 'Recipients', 'Notifications', 'Cases', 'Operator'],
+  tagTypes: [
+    'Ledger',
+    'User',
+    'Recipients',
+    'Notifications',
+    'Cases',
+    'Operator',
+    'SecondFactor',
+    'Devices',
+    'PendingEmail',
+  ],
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
@@ -44,12 +54,13 @@ export function definePagedQuery(build, { url, providesTags, isQueue = false }) 
   });
 }
 
-/** Creates an `onQueryStarted` handler that dispatches `createAction(data)` after a success. */
+/** Creates an `onQueryStarted` handler that dispatches `createAction(data)` after a success, if it is an action. */
 export function dispatchOnSuccess(createAction) {
   return async (_argument, { dispatch, queryFulfilled }) => {
     // The hook that started the request reports its error.
     const result = await queryFulfilled.catch(() => null);
-    if (result) dispatch(createAction(result.data));
+    const action = result && createAction(result.data);
+    if (action) dispatch(action);
   };
 }
 

@@ -1,21 +1,35 @@
 import { sessionStarted } from '../features/sessionSlice';
 import { api, dispatchOnSuccess } from './api';
+import { createDeviceQuery } from './deviceIdentity';
 
 /** @typedef {import('./api').Schemas['Session']} Session */
+
+const sendCredentials = createDeviceQuery('POST', '/auth/login');
+
+/** Resolves to a Session, or to `{ challenge }` if the account needs a second step. */
+async function signIn(credentials, queryApi, options, sendRequest) {
+  const outcome = await sendCredentials(credentials, queryApi, options, sendRequest);
+  const { code, params } = outcome.error ?? {};
+  return code === 'second_factor_required' ? { data: { challenge: params.challenge } } : outcome;
+}
 
 const authApi = api.injectEndpoints({
   endpoints: (build) => ({
     signUp: build.mutation({
-      query: (data) => ({ method: 'POST', url: '/auth/signup', data }),
+      queryFn: createDeviceQuery('POST', '/auth/signup'),
       onQueryStarted: dispatchOnSuccess((session) =>
         sessionStarted({ ...session, isNewAccount: true }),
       ),
     }),
     signIn: build.mutation({
-      query: (data) => ({ method: 'POST', url: '/auth/login', data }),
+      queryFn: signIn,
+      onQueryStarted: dispatchOnSuccess((result) => result.token && sessionStarted(result)),
+    }),
+    completeSignIn: build.mutation({
+      queryFn: createDeviceQuery('POST', '/auth/login/second-factor'),
       onQueryStarted: dispatchOnSuccess(sessionStarted),
     }),
   }),
 });
 
-export const { useSignUpMutation, useSignInMutation } = authApi;
+export const { useSignUpMutation, useSignInMutation, useCompleteSignInMutation } = authApi;

@@ -1,20 +1,16 @@
 import { api } from './api';
-
-/** @typedef {import('./api').Schemas} Schemas */
+import { createDeviceQuery } from './deviceIdentity';
 
 const passwordsApi = api.injectEndpoints({
   endpoints: (build) => ({
     requestPasswordReset: build.mutation({
-      /** @param {Schemas['PasswordResetRequest']} data */
-      query: (data) => ({ method: 'POST', url: '/auth/password-resets', data }),
+      queryFn: createDeviceQuery('POST', '/auth/password-resets'),
     }),
     confirmPasswordReset: build.mutation({
-      /** @param {Schemas['PasswordResetConfirmation']} data */
-      query: (data) => ({ method: 'POST', url: '/auth/password-resets/confirm', data }),
+      queryFn: createDeviceQuery('POST', '/auth/password-resets/confirm'),
     }),
     changePassword: build.mutation({
-      /** @param {Schemas['PasswordChangeRequest']} data */
-      query: (data) => ({ method: 'PUT', url: '/me/password', data }),
+      queryFn: createDeviceQuery('PUT', '/me/password'),
     }),
   }),
 });

@@ -3,6 +3,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { PERSIST, persistReducer, REHYDRATE } from 'redux-persist';
 import { appLockSlice } from '../features/appLockSlice';
 import { estimateSlice } from '../features/estimateSlice';
+import { consoleLockSlice } from '../features/consoleLockSlice';
 import { moneyActionSlice } from '../features/moneyActionSlice';
 import { networkSlice } from '../features/networkSlice';
 import { preferencesSlice } from '../features/preferencesSlice';
@@ -16,6 +17,7 @@ import { createSessionMiddleware } from './createSessionMiddleware';
 const rootReducer = combineSlices(
   api,
   appLockSlice,
+  consoleLockSlice,
   estimateSlice,
   moneyActionSlice,
   networkSlice,

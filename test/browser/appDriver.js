@@ -1,10 +1,10 @@
 import { SESSION_STORAGE_KEY } from '../../src/constants/storageKeys';
 
-const SERVER_ERROR = {
-  status: 500,
+const buildErrorResponse = ({ status = 500, code = 'internal_error' } = {}) => ({
+  status,
   headers: { 'Access-Control-Allow-Origin': '*' },
-  json: { code: 'internal_error', message: '', params: {} },
-};
+  json: { code, message: '', params: {} },
+});
 
 /** Drives the app in `page`. Its locators ignore the screens under the focused one. */
 export async function createAppDriver({ page, apiUrl }) {
@@ -50,7 +50,8 @@ export async function createAppDriver({ page, apiUrl }) {
     setOnline: (isOnline) => page.context().setOffline(!isOnline),
     /** Leaves requests to the API `path` unanswered. */
     suspendRequests: (path) => interceptPath(path, () => {}),
-    failRequests: (path) => interceptPath(path, (route) => route.fulfill(SERVER_ERROR)),
+    failRequests: (path, error) =>
+      interceptPath(path, (route) => route.fulfill(buildErrorResponse(error))),
     replaceResponse: (path, json) => interceptPath(path, (route) => route.fulfill({ json })),
     restoreRequests: () => page.unrouteAll({ behavior: 'ignoreErrors' }),
   };

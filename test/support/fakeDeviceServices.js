@@ -21,6 +21,7 @@ export function createFakeDeviceServices() {
     DatePicker: jest.fn(() => null),
     deleteSharedFiles: jest.fn(),
     getDeviceLanguage: jest.fn(() => 'en'),
+    getDeviceModel: () => 'iPhone 15',
     notifications: {
       getPermission: createAsyncMock('undetermined'),
       requestPermission: createAsyncMock('granted'),

@@ -4,12 +4,18 @@ import { createApiClient } from '../apiClient.js';
 import { TEST_PASSWORD } from '../testLogins.js';
 import { runReplayJobs } from './jobs.js';
 
+const DEVICE = { id: '00000000-0000-4000-8000-000000000000', model: 'iPhone 15' };
+
 /** Creates what a seed step works with. */
 export function createSeedTools(context) {
   const app = createApp({ ...context, config: { ...context.config, isRateLimitEnabled: false } });
 
   async function startSession(path, { email }) {
-    const { token } = await createSeedClient(app).post(path, { email, password: TEST_PASSWORD });
+    const { token } = await createSeedClient(app).post(path, {
+      email,
+      password: TEST_PASSWORD,
+      device: DEVICE,
+    });
     return createSeedClient(app, token);
   }
 

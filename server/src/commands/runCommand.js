@@ -21,3 +21,12 @@ export async function runCommand(command) {
     await pool.end();
   }
 }
+
+/** Calls `command(context, email)` for the npm script `name`, whose one argument is an address. */
+export function runAccountCommand(name, command) {
+  return runCommand((context) => {
+    const emails = process.argv.slice(2);
+    if (emails.length !== 1) throw new Error(`Usage: npm run ${name} -- <email>`);
+    return command(context, emails[0]);
+  });
+}

@@ -11,6 +11,7 @@ await runCommand(async (context) => {
 
   const operator = await findOpenUserByEmail(context, normalizeEmail(email));
   if (operator?.role !== 'operator') throw new Error(`No operator has the email address ${email}`);
+  if (operator.isFrozen) throw new Error(`The operator ${email} is frozen`);
 
   const price = await overridePlatformPrice(context, { operatorId: operator.id, aud });
   console.log(`EPT is now AUD ${price.aud}.`);

@@ -1,12 +1,15 @@
 import { once } from 'node:events';
+import { addHours } from 'date-fns/addHours';
 import { createConcurrencyLimiter } from '../concurrencyLimiter.js';
 import { createCommonError } from '../errors.js';
 import { getSession } from '../modules/identity/sessions/tokens.js';
+import { isExpired } from '../utils/dates.js';
 import { createValidators } from './validation.js';
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 // Well below the pool's size, so that one user's requests cannot take every connection.
 const CONCURRENT_REQUESTS_PER_USER = 4;
+const CONSOLE_ACCESS_HOURS = 12;
 
 /** Returns the middleware that starts every route: its access check, then request validation. */
 export function createGuards(context) {
@@ -25,7 +28,15 @@ export function createGuards(context) {
 
     request.user = session.user;
     request.sessionId = session.id;
+    request.secondFactorVerifiedAt = session.secondFactorVerifiedAt;
     await context.rateLimiter.consumePoint(userLimit, session.user.id);
+    next();
+  }
+
+  function checkConsoleAccess({ user, secondFactorVerifiedAt }, _response, next) {
+    if (user.role !== 'operator') throw createCommonError('operator_required');
+    if (user.isFrozen) throw createCommonError('operator_frozen');
+    if (isConsoleLocked(context, secondFactorVerifiedAt)) throw createCommonError('console_locked');
     next();
   }
 
@@ -42,11 +53,11 @@ export function createGuards(context) {
   return {
     allowAnyone: validators,
     requireUser: [authenticate, limitConcurrency, ...validators],
-    requireOperator: [authenticate, checkOperatorRole, limitConcurrency, ...validators],
+    requireOperator: [authenticate, checkConsoleAccess, limitConcurrency, ...validators],
   };
 }
 
-function checkOperatorRole(request, _response, next) {
-  if (request.user.role !== 'operator') throw createCommonError('operator_required');
-  next();
+function isConsoleLocked({ config, clock }, verifiedAt) {
+  if (!config.isStaffSecondFactorRequired) return false;
+  return !verifiedAt || isExpired(addHours(verifiedAt, CONSOLE_ACCESS_HOURS), clock.now());
 }

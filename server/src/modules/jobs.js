@@ -5,6 +5,7 @@ import { chargebackJobs } from './funding/chargebacks/jobs.js';
 import { fundingJobs } from './funding/fundings/jobs.js';
 import { refundJobs } from './funding/refunds/jobs.js';
 import { repaymentJobs } from './funding/repayments/jobs.js';
+import { emailConfirmationJobs } from './identity/emailConfirmations/jobs.js';
 import { passwordJobs } from './identity/passwords/jobs.js';
 import { pushJobs } from './identity/push/jobs.js';
 import { sanctionsJobs } from './identity/sanctions/jobs.js';
@@ -39,6 +40,7 @@ export const jobs = [
   ...sanctionsJobs,
   ...sessionJobs,
   ...passwordJobs,
+  ...emailConfirmationJobs,
   ...idempotencyJobs,
   ...quoteJobs,
   ...tradeJobs,

@@ -8,6 +8,7 @@ import { createKycRouter } from './identity/kyc/routes.js';
 import { createLegalRouter } from './identity/legal/routes.js';
 import { createMoneyActionRouter } from './identity/moneyActions/routes.js';
 import { createPasswordRouter } from './identity/passwords/routes.js';
+import { createSecurityRouter } from './identity/security/routes.js';
 import { createSessionRouter } from './identity/sessions/routes.js';
 import { createUserRouter } from './identity/users/routes.js';
 import { createAuditLogRouter } from './operations/auditLog/routes.js';
@@ -54,6 +55,7 @@ const ROUTER_FACTORIES = [
   createHealthRouter,
   createSessionRouter,
   createPasswordRouter,
+  createSecurityRouter,
   createUserRouter,
   createConfigRouter,
   createKycRouter,

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { executeStatement, sql } from '../../src/db/sql.js';
 import { runScript } from '../support/processes.js';
+import { enableSecondFactor, logIn } from '../support/security.js';
 import { startIsolatedServer } from '../support/testServer.js';
 
 function runCommand(name, { databaseUrl }, scriptArguments) {
@@ -37,6 +38,30 @@ describe('operator:grant', () => {
     ]);
 
     expect(result).toEqual({ exitCode: 1, output: expect.stringContaining('x@example.com') });
+  });
+});
+
+describe('operator:revoke', () => {
+  it("closes the console to the operator's sessions", async () => {
+    const server = await startIsolatedServer();
+    const operator = await server.createOperator();
+
+    await runCommand('revokeOperator', server, [operator.email]);
+
+    expect((await operator.get('/operator/audit-log')).body.code).toBe('operator_required');
+  });
+});
+
+describe('second-factor:reset', () => {
+  it('signs the user out and lets them in with their password', async () => {
+    const server = await startIsolatedServer();
+    const user = await server.createUser();
+    await enableSecondFactor(server, user);
+
+    await runCommand('resetSecondFactor', server, [user.email]);
+
+    expect((await user.get('/me')).status).toBe(401);
+    expect((await logIn(server, user)).status).toBe(200);
   });
 });
 

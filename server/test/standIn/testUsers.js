@@ -41,7 +41,12 @@ export async function createTestUser(context, attributes = {}) {
 export async function initializeTestUser(context, user, attributes) {
   await setKycStatus(context, user.id, attributes);
   await creditBalances(context, user.id, attributes);
-  return startSession(context, await setAccountState(context, user, attributes));
+  const account = await setAccountState(context, user, attributes);
+  // So an operator's session also opens the console of a production process.
+  return startSession(context, account, {
+    client: {},
+    secondFactorVerifiedAt: context.clock.now(),
+  });
 }
 
 async function setKycStatus(context, userId, { kycStatus = 'none', legalName = 'Jordan Taylor' }) {

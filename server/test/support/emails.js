@@ -7,3 +7,8 @@ export async function receiveEmails({ gateways, runJobs }, address) {
   await runJobs();
   return listEmailsTo(gateways, address);
 }
+
+/** Returns the match of `pattern` in the latest of `emails` that has one. */
+export function findLatestCode(emails, pattern) {
+  return emails.findLast(({ text }) => pattern.test(text)).text.match(pattern)[0];
+}

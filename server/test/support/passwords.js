@@ -1,4 +1,4 @@
-import { listEmailsTo } from './emails.js';
+import { findLatestCode, listEmailsTo } from './emails.js';
 
 export const NEW_PASSWORD = 'a brand new passphrase';
 /** Has fewer digits than a real code, so it can never match one. */
@@ -15,7 +15,7 @@ export function createPasswordClient({ anonymousClient, gateways, runJobs }) {
     async requestCode(email) {
       await requestReset(email).expect(204);
       await runJobs();
-      return listEmails(email).at(-1).text.match(/\d{8}/)[0];
+      return findLatestCode(listEmails(email), /\d{8}/);
     },
     confirmReset: (email, code, newPassword = NEW_PASSWORD) =>
       anonymousClient.post('/auth/password-resets/confirm', { email, code, newPassword }),

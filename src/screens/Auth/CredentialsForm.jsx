@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { EmailField } from '../../components/forms/EmailField';
@@ -23,7 +24,11 @@ export function CredentialsForm({
   children,
 }) {
   const { t } = useTranslation();
-  const { submitForm } = useFormSubmit(form, onSubmit, { findResult });
+  const navigation = useNavigation();
+  const { submitForm } = useFormSubmit(form, onSubmit, {
+    findResult,
+    navigate: ({ challenge }) => challenge && navigation.navigate('SecondStep', { challenge }),
+  });
 
   return (
     <AuthScreen

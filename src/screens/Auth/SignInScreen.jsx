@@ -1,13 +1,15 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../components/buttons/TextButton';
+import { Notice } from '../../components/feedback/Notice';
 import { useSignInMutation } from '../../services/authApi';
 import { CredentialsForm, EMPTY_CREDENTIALS } from './CredentialsForm';
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: EMPTY_CREDENTIALS });
-  const [signIn] = useSignInMutation();
+  const [signIn, { error }] = useSignInMutation();
+  const openReset = () => navigation.navigate('ForgotPassword', { email: form.getValues('email') });
 
   return (
     <CredentialsForm
@@ -24,9 +26,12 @@ export function SignInScreen({ navigation }) {
     >
       <TextButton
         label={t('auth.signInForm.forgotPassword')}
-        onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        onPress={openReset}
         className="-mt-1 self-end"
       />
+      {error?.code === 'rate_limited' ? (
+        <Notice message={t('security.lockout.signIn')} onPress={openReset} />
+      ) : null}
     </CredentialsForm>
   );
 }

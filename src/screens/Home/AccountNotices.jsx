@@ -14,7 +14,7 @@ const VERIFICATION_NOTICES = {
 export function AccountNotices({ debt }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role, kycStatus, isFrozen } = useCurrentUser();
+  const { role, kycStatus, isFrozen, email, isEmailConfirmed } = useCurrentUser();
 
   return (
     <>
@@ -51,6 +51,14 @@ export function AccountNotices({ debt }) {
           title={t(`home.verification.${kycStatus}.title`)}
           message={t(`home.verification.${kycStatus}.message`)}
           onPress={() => navigation.navigate('Verification')}
+        />
+      ) : null}
+      {isEmailConfirmed === false ? (
+        <Notice
+          icon="mail-unread-outline"
+          title={t('security.confirmEmail.title')}
+          message={t('security.confirmEmail.notice', { email })}
+          onPress={() => navigation.navigate('ConfirmEmail')}
         />
       ) : null}
     </>

@@ -84,6 +84,23 @@ export function SettingsScreen({ navigation }) {
           title={t('settings.password.title')}
           onPress={() => navigation.navigate('ChangePassword')}
         />
+        <SettingsRow
+          icon="mail-outline"
+          title={t('security.changeEmail.title')}
+          onPress={() => navigation.navigate('ChangeEmail')}
+        />
+        <SettingsRow
+          icon="shield-half-outline"
+          title={t('security.twoStep.title')}
+          subtitle={t('security.twoStep.hint')}
+          onPress={() => navigation.navigate('TwoStep')}
+        />
+        <SettingsRow
+          icon="phone-portrait-outline"
+          title={t('security.devices.title')}
+          subtitle={t('security.devices.hint')}
+          onPress={() => navigation.navigate('Devices')}
+        />
         <FreezeAccountRow />
       </Section>
       <Section title={t('settings.sections.help')}>

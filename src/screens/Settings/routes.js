@@ -1,6 +1,7 @@
 import { ChangeHandleScreen } from './ChangeHandleScreen';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { detailsRoutes } from './Details/routes';
+import { securityRoutes } from './Security/routes';
 import { SettingsScreen } from './SettingsScreen';
 
 export const settingsRoutes = [
@@ -8,4 +9,5 @@ export const settingsRoutes = [
   { name: 'ChangeHandle', component: ChangeHandleScreen, path: 'settings/handle' },
   { name: 'ChangePassword', component: ChangePasswordScreen, path: 'settings/password' },
   ...detailsRoutes,
+  ...securityRoutes,
 ];

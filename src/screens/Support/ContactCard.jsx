@@ -11,6 +11,7 @@ import { useAppConfig } from '../../hooks/useAppConfig';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { Icon } from '../../components/graphics/Icon';
+import { getPhoneUrl } from '../../utils/getPhoneUrl';
 
 function useContactChannels(reference) {
   const { t } = useTranslation();
@@ -22,7 +23,7 @@ function useContactChannels(reference) {
   return {
     phone: {
       address: supportPhone,
-      url: `tel:${supportPhone.replace(/\(0\)|[^\d+]/g, '')}`,
+      url: getPhoneUrl(supportPhone),
       failureMessage: t('support.contact.callFailed', { supportPhone }),
     },
     email: {

@@ -11,7 +11,7 @@ import { useSubmitKycMutation } from '../../services/kycApi';
 import { AddressFields, EMPTY_ADDRESS } from '../../components/identity/AddressFields';
 import { LegalNameField } from '../../components/identity/LegalNameField';
 import { LegalLinks } from '../../components/legal/LegalLinks';
-import { DateOfBirthField } from './DateOfBirthField';
+import { DateOfBirthField } from '../../components/identity/DateOfBirthField';
 import { DocumentFields } from '../../components/identity/DocumentFields';
 
 const EMPTY_SUBMISSION = {

@@ -63,8 +63,10 @@ describe('Reset password', () => {
   it('signs in with the new password', async () => {
     const app = await openResetPassword();
     const credentials = { email: CONFIRMATION.email, password: CONFIRMATION.newPassword };
-    app.api.onPost(CONFIRMATION_URL, CONFIRMATION).reply(204);
-    app.api.onPost('/auth/login', credentials).reply(200, { token: 'token-2', user: buildUser() });
+    app.api.onPost(CONFIRMATION_URL, expect.objectContaining(CONFIRMATION)).reply(204);
+    app.api
+      .onPost('/auth/login', expect.objectContaining(credentials))
+      .reply(200, { token: 'token-2', user: buildUser() });
 
     await submitConfirmation();
 
@@ -80,6 +82,28 @@ describe('Reset password', () => {
 
     expect(screen.getByText('Password changed')).toBeOnTheScreen();
     expect(screen.getByText('Welcome back')).toBeOnTheScreen();
+  });
+
+  it('continues to the second step of an account that has one', async () => {
+    const app = await openResetPassword();
+    app.api.onPost(CONFIRMATION_URL).reply(204);
+    app.api
+      .onPost('/auth/login')
+      .reply(401, buildApiError('second_factor_required', { challenge: 'challenge-1' }));
+
+    await submitConfirmation();
+
+    expect(screen.getByLabelText('6-digit code from your app')).toBeOnTheScreen();
+  });
+
+  it('asks for the date of birth when the server needs it', async () => {
+    const app = await openResetPassword();
+    app.api.onPost(CONFIRMATION_URL).reply(422, buildApiError('dob_required', { field: 'dob' }));
+
+    await submitConfirmation();
+
+    expect(screen.getByRole('button', { name: /Date of birth/ })).toBeOnTheScreen();
+    expect(screen.getByRole('alert')).toHaveTextContent(/Enter your date of birth/);
   });
 
   it('keeps the new password after an incorrect code', async () => {

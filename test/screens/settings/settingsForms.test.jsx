@@ -55,7 +55,7 @@ describe('Change password', () => {
 
   it('confirms the change and returns to Settings', async () => {
     const app = await openForm('Change password');
-    app.api.onPut('/me/password', PASSWORDS).reply(204);
+    app.api.onPut('/me/password', expect.objectContaining(PASSWORDS)).reply(204);
 
     await submitPasswords(PASSWORDS);
 

@@ -24,6 +24,7 @@ const REQUIRED_PARAMS = {
   OrderResult: { order: buildOrder() },
   ReportProblem: { resourceType: 'trade', resourceId: 'trade-1', reference: 'BOAB-7K2M-Q9XW' },
   ResetPassword: { email: 'amina@boab.test' },
+  SecondStep: { challenge: 'challenge-1' },
   SendConfirm: { quoteRequest: { recipientId: 'recipient-1', sendAud: '100' } },
   TradeResult: { trade: buildTrade() },
   TransferResult: { transfer: buildTransfer() },

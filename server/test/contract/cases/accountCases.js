@@ -5,8 +5,10 @@ import { buildKycRequest, NAME_CHANGE, NEW_ADDRESS } from '../../support/kyc.js'
 import { LIMIT_BUY } from '../../support/orders.js';
 import { OTC_ORDER } from '../../support/otc.js';
 import { NEW_PASSWORD } from '../../support/passwords.js';
+import { PHONE } from '../../support/security.js';
 import { KENYAN_RECIPIENT } from '../../support/transfers.js';
 import { depositToVault } from '../../support/vault.js';
+import { securityCases } from './securityCases.js';
 
 const BANK_RECIPIENT = {
   name: 'Tom Nguyen',
@@ -69,10 +71,15 @@ export const accountCases = [
     },
   },
   { name: 'POST /auth/logout' },
+  ...securityCases,
   { name: 'PATCH /me', buildInput: withBody({ language: 'fr' }) },
   {
     name: 'PUT /me/password',
-    buildInput: withBody({ currentPassword: TEST_PASSWORD, newPassword: NEW_PASSWORD }),
+    buildInput: withBody({
+      currentPassword: TEST_PASSWORD,
+      newPassword: NEW_PASSWORD,
+      device: PHONE,
+    }),
   },
   { name: 'PUT /me/push-token', buildInput: withBody({ token: 'ExponentPushToken[device]' }) },
   { name: 'DELETE /me/push-token' },

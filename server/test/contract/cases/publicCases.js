@@ -1,5 +1,6 @@
 import { TEST_PASSWORD } from '../../../dev/testLogins.js';
 import { createPasswordClient, NEW_PASSWORD } from '../../support/passwords.js';
+import { enableSecondFactor, getChallenge, PHONE } from '../../support/security.js';
 import { sendTransfer } from '../../support/transfers.js';
 
 /** The only operations that need no session. */
@@ -20,18 +21,30 @@ export const publicCases = [
   },
   {
     name: 'POST /auth/signup',
-    buildInput: (user) => ({ body: { email: `new-${user.email}`, password: NEW_PASSWORD } }),
+    buildInput: (user) => ({
+      body: { email: `new-${user.email}`, password: NEW_PASSWORD, device: PHONE },
+    }),
   },
   {
     name: 'POST /auth/login',
-    buildInput: ({ email }) => ({ body: { email, password: TEST_PASSWORD } }),
+    buildInput: ({ email }) => ({ body: { email, password: TEST_PASSWORD, device: PHONE } }),
   },
-  { name: 'POST /auth/password-resets', buildInput: ({ email }) => ({ body: { email } }) },
+  {
+    name: 'POST /auth/login/second-factor',
+    async buildInput(user, server) {
+      const [code] = (await enableSecondFactor(server, user)).recoveryCodes;
+      return { body: { challenge: await getChallenge(server, user), code, device: PHONE } };
+    },
+  },
+  {
+    name: 'POST /auth/password-resets',
+    buildInput: ({ email }) => ({ body: { email, device: PHONE } }),
+  },
   {
     name: 'POST /auth/password-resets/confirm',
     async buildInput({ email }, server) {
       const code = await createPasswordClient(server).requestCode(email);
-      return { body: { email, code, newPassword: NEW_PASSWORD } };
+      return { body: { email, code, newPassword: NEW_PASSWORD, device: PHONE } };
     },
   },
 ];

@@ -7,6 +7,7 @@ import { createFunding } from '../../support/fundings.js';
 import { placeOrder } from '../../support/orders.js';
 import { createOtcRequest, quoteOtcRequest } from '../../support/otc.js';
 import { buildTransferSchedule, createSchedule, WEEKLY_BUY } from '../../support/schedules.js';
+import { listDevices } from '../../support/security.js';
 import { START_TIME } from '../../support/testServer.js';
 import { createTradeQuote, placeTrade } from '../../support/trades.js';
 import {
@@ -70,6 +71,10 @@ export const resourceCases = [
   {
     name: 'POST /cases/{id}/messages',
     buildInput: withResource((user) => makeComplaint(user), { text: 'Any news?' }),
+  },
+  {
+    name: 'DELETE /me/sessions/{id}',
+    buildInput: withResource(async (user) => (await listDevices(user))[0]),
   },
   { name: 'GET /recipients/{id}', buildInput: withRecipient() },
   { name: 'PUT /recipients/{id}', buildInput: withRecipient({ ...KENYAN_RECIPIENT, name: 'Joy' }) },

@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../../components/buttons/TextButton';
+import { Notice } from '../../../components/feedback/Notice';
 import { EmailField } from '../../../components/forms/EmailField';
 import { FormFooter } from '../../../components/forms/FormFooter';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
@@ -10,7 +11,7 @@ import { AuthScreen } from '../AuthScreen';
 export function ForgotPasswordScreen({ navigation, route }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { email: route.params.email } });
-  const [requestReset] = useRequestPasswordResetMutation();
+  const [requestReset, { error }] = useRequestPasswordResetMutation();
 
   const getEmail = () => form.getValues('email').trim();
   const { submitForm } = useFormSubmit(form, () => requestReset({ email: getEmail() }), {
@@ -39,6 +40,9 @@ export function ForgotPasswordScreen({ navigation, route }) {
         onPress={enterExistingCode}
         className="self-end"
       />
+      {error?.code === 'rate_limited' ? (
+        <Notice message={t('security.lockout.reset')} onPress={enterExistingCode} />
+      ) : null}
     </AuthScreen>
   );
 }

@@ -1,36 +1,49 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
+import { CodeField } from '../../../components/forms/CodeField';
+import { DateOfBirthField } from '../../../components/identity/DateOfBirthField';
 import { FormFooter } from '../../../components/forms/FormFooter';
 import { PasswordField } from '../../../components/forms/PasswordField';
-import { TextField } from '../../../components/forms/TextField';
+import { ResendCode } from '../../../components/forms/ResendCode';
 import { selectIsSignedIn } from '../../../features/sessionSlice';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useSignInMutation } from '../../../services/authApi';
-import { useConfirmPasswordResetMutation } from '../../../services/passwordsApi';
+import {
+  useConfirmPasswordResetMutation,
+  useRequestPasswordResetMutation,
+} from '../../../services/passwordsApi';
 import { showSuccessToast } from '../../../utils/toasts';
 import { AuthScreen } from '../AuthScreen';
-import { ResendCode } from './ResendCode';
 
 export function ResetPasswordScreen({ navigation, route }) {
   const { t } = useTranslation();
   const store = useStore();
   const { email, hasCode } = route.params;
-  const form = useForm({ defaultValues: { code: '', newPassword: '' } });
+  const form = useForm({ defaultValues: { code: '', newPassword: '', dob: '' } });
   const [confirmReset] = useConfirmPasswordResetMutation();
+  const [requestReset] = useRequestPasswordResetMutation();
+  const [isDobRequired, setIsDobRequired] = useState(false);
   const [signIn] = useSignInMutation();
 
   // The code has been used, so this form cannot be submitted again.
-  function leaveIfSignedOut() {
-    if (!selectIsSignedIn(store.getState())) navigation.popTo('SignIn');
+  function leaveIfSignedOut({ challenge }) {
+    if (selectIsSignedIn(store.getState())) return;
+    navigation.popTo('SignIn');
+    if (challenge) navigation.navigate('SecondStep', { challenge });
   }
 
   const signInWithNewPassword = ({ newPassword }) => signIn({ email, password: newPassword });
 
   async function resetPassword(values) {
-    const outcome = await confirmReset({ email, ...values });
-    if (!outcome.error) await signInWithNewPassword(values);
-    return outcome;
+    const outcome = await confirmReset({ ...values, email, dob: values.dob || undefined });
+    if (outcome.error?.code === 'dob_required') setIsDobRequired(true);
+    if (outcome.error) return outcome;
+
+    // The reset has succeeded even if the sign-in fails.
+    const { data = {} } = await signInWithNewPassword(values);
+    return { data };
   }
 
   const { submitForm } = useFormSubmit(form, resetPassword, {
@@ -52,13 +65,10 @@ export function ResetPasswordScreen({ navigation, route }) {
         />
       }
     >
-      <TextField
+      <CodeField
         control={form.control}
-        name="code"
         label={t('auth.resetPassword.code')}
         rules={{ required: t('auth.resetPassword.codeRequired') }}
-        inputMode="numeric"
-        autoComplete="one-time-code"
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
@@ -70,7 +80,8 @@ export function ResetPasswordScreen({ navigation, route }) {
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
-      <ResendCode email={email} isCodeOnItsWay={!hasCode} />
+      {isDobRequired ? <DateOfBirthField control={form.control} /> : null}
+      <ResendCode sendCode={() => requestReset({ email })} isCodeOnItsWay={!hasCode} />
     </AuthScreen>
   );
 }

@@ -12,6 +12,16 @@ export const createPasswordError = defineErrors({
     field: 'newPassword',
     message: "That's your current password. Choose a different one.",
   },
+  dob_required: {
+    status: 422,
+    field: 'dob',
+    message: 'Enter your date of birth to show that this account is yours.',
+  },
+  incorrect_dob: {
+    status: 422,
+    field: 'dob',
+    message: "That isn't the date of birth on this account.",
+  },
   invalid_reset_code: {
     status: 422,
     field: 'code',

@@ -33,9 +33,30 @@ export function deletePasswordReset(context, userId) {
   return executeStatement(context, sql`DELETE FROM password_resets WHERE user_id = ${userId}`);
 }
 
-export function deleteExpiredPasswordResets(context) {
+export function insertBackupCode(context, { userId, codeHash, expiresAt }) {
   return executeStatement(
     context,
-    sql`DELETE FROM password_resets WHERE expires_at <= ${context.clock.now()}`,
+    sql`INSERT INTO backup_reset_codes (user_id, code_hash, expires_at)
+        VALUES (${userId}, ${codeHash}, ${expiresAt})`,
   );
+}
+
+/** Returns `{ userId, codeHash }` if the open account with `email` has that unexpired code. */
+export function selectBackupCode(context, { email, codeHash }) {
+  return queryRow(
+    context,
+    sql`SELECT user_id, code_hash FROM backup_reset_codes JOIN users ON users.id = user_id
+        WHERE email = ${email} AND closed_at IS NULL AND code_hash = ${codeHash}
+          AND expires_at > ${context.clock.now()}`,
+  );
+}
+
+export function deleteBackupCodes(context, userId) {
+  return executeStatement(context, sql`DELETE FROM backup_reset_codes WHERE user_id = ${userId}`);
+}
+
+export async function deleteExpiredPasswordResets(context) {
+  const now = context.clock.now();
+  await executeStatement(context, sql`DELETE FROM password_resets WHERE expires_at <= ${now}`);
+  await executeStatement(context, sql`DELETE FROM backup_reset_codes WHERE expires_at <= ${now}`);
 }

@@ -1,21 +1,23 @@
 import { Router } from 'express';
+import { readClient } from '../sessions/clients.js';
 import { changePassword, confirmPasswordReset, requestPasswordReset } from './service.js';
 
 export function createPasswordRouter(context, { allowAnyone, requireUser }) {
   const router = Router();
 
-  router.post('/auth/password-resets', allowAnyone, async ({ body, ip }, response) => {
-    await requestPasswordReset(context, { fields: body, ipAddress: ip });
+  router.post('/auth/password-resets', allowAnyone, async (request, response) => {
+    await requestPasswordReset(context, { fields: request.body, client: readClient(request) });
     response.status(204).end();
   });
 
-  router.post('/auth/password-resets/confirm', allowAnyone, async ({ body, ip }, response) => {
-    await confirmPasswordReset(context, { fields: body, ipAddress: ip });
+  router.post('/auth/password-resets/confirm', allowAnyone, async (request, response) => {
+    await confirmPasswordReset(context, { fields: request.body, client: readClient(request) });
     response.status(204).end();
   });
 
-  router.put('/me/password', requireUser, async ({ user, sessionId, body }, response) => {
-    await changePassword(context, { user, sessionId, fields: body });
+  router.put('/me/password', requireUser, async (request, response) => {
+    const { user, sessionId, body } = request;
+    await changePassword(context, { user, sessionId, fields: body, client: readClient(request) });
     response.status(204).end();
   });
 

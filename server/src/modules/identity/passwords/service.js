@@ -1,77 +1,51 @@
-import { addMinutes } from 'date-fns/addMinutes';
 import { enqueueJob } from '../../../jobs/queue.js';
-import { DIGITS, generateCode } from '../../../utils/randomCodes.js';
-import { normalizeIdentifier } from '../../../utils/text.js';
-import { sendEmail } from '../../core/emails/service.js';
+import { queueEmail } from '../../core/emails/service.js';
+import { findIdentity } from '../kyc/service.js';
+import { getAccountLimitKey, resetKnownClients } from '../sessions/clients.js';
 import { hashPassword, verifyPassword } from '../sessions/passwordHashing.js';
 import { assertStrongPassword } from '../sessions/passwordStrength.js';
 import { endUserSessions, LOGINS_PER_EMAIL } from '../sessions/service.js';
 import { normalizeEmail } from '../users/identifiers.js';
-import { findOpenUserByEmail, setPasswordHash, withUserLock } from '../users/service.js';
+import { findOpenUserByEmail, findUser, setPasswordHash, withUserLock } from '../users/service.js';
 import { createPasswordError } from './errors.js';
-import {
-  deletePasswordReset,
-  incrementAttemptCount,
-  selectPasswordReset,
-  upsertPasswordReset,
-} from './repository.js';
+import { assertCodeUnused, revokeResetCodes, verifyResetCode } from './resetCodes.js';
 
 export const SEND_RESET_CODE_JOB = 'send_reset_code';
-
-const CODE_LENGTH = 8;
-const CODE_TTL_MINUTES = 15;
-const MAXIMUM_ATTEMPT_COUNT = 5;
 
 const RESETS_PER_IP_ADDRESS = { name: 'reset_ip', points: 30, durationSeconds: 900 };
 const RESETS_PER_EMAIL = { name: 'reset_email', points: 5, durationSeconds: 3600 };
 const CONFIRMATIONS_PER_IP_ADDRESS = { name: 'reset_code_ip', points: 50, durationSeconds: 900 };
-const CHANGES_PER_USER = { name: 'password_change', points: 10, durationSeconds: 900 };
+const BIRTH_DATES_PER_USER = { name: 'reset_dob', points: 5, durationSeconds: 86_400 };
+const PASSWORD_CHECKS_PER_USER = { name: 'password_change', points: 10, durationSeconds: 900 };
 
 /** The job looks up the address, so neither the response nor its timing reveals an account. */
-export async function requestPasswordReset(context, { fields, ipAddress }) {
+export async function requestPasswordReset(context, { fields, client }) {
   const email = normalizeEmail(fields.email);
-  await context.rateLimiter.consumePoint(RESETS_PER_IP_ADDRESS, ipAddress);
-  await context.rateLimiter.consumePoint(RESETS_PER_EMAIL, email);
+  await context.rateLimiter.consumePoint(RESETS_PER_IP_ADDRESS, client.ipAddress);
+  const limitKey = await getAccountLimitKey(context, { email, client });
+  await context.rateLimiter.consumePoint(RESETS_PER_EMAIL, limitKey);
   await enqueueJob(context, SEND_RESET_CODE_JOB, { payload: { email } });
 }
 
-export async function sendResetCode(context, { email }) {
-  const user = await findOpenUserByEmail(context, email);
-  if (!user) return;
-
-  const code = generateCode(CODE_LENGTH, DIGITS);
-  await upsertPasswordReset(context, {
-    userId: user.id,
-    codeHash: await hashPassword(code),
-    expiresAt: addMinutes(context.clock.now(), CODE_TTL_MINUTES),
-  });
-  await sendEmail(context, { userId: user.id, type: 'password_reset', to: email, code });
-}
-
-export async function confirmPasswordReset(context, { fields, ipAddress }) {
+export async function confirmPasswordReset(context, { fields, client }) {
   const email = normalizeEmail(fields.email);
-  await context.rateLimiter.consumePoint(CONFIRMATIONS_PER_IP_ADDRESS, ipAddress);
+  await context.rateLimiter.consumePoint(CONFIRMATIONS_PER_IP_ADDRESS, client.ipAddress);
   assertStrongPassword(fields.newPassword, { email, field: 'newPassword' });
 
-  const code = normalizeIdentifier(fields.code);
-  const { userId, codeHash } = await verifyResetCode(context, { email, code });
+  const { userId, codeHash } = await verifyResetCode(context, { email, code: fields.code });
+  await verifyDateOfBirth(context, { userId, dob: fields.dob });
   const passwordHash = await hashPassword(fields.newPassword);
 
-  await withUserLock(context, userId, async (transaction) => {
-    // The code may have been used or replaced while its hash was being checked.
-    const reset = await selectPasswordReset(transaction, userId);
-    if (reset?.codeHash !== codeHash) throw createPasswordError('invalid_reset_code');
-    await replacePassword(transaction, { userId, passwordHash });
+  await withUserLock(context, userId, async (transaction, user) => {
+    await assertCodeUnused(transaction, user, codeHash);
+    await replacePassword(transaction, { userId, passwordHash, client });
   });
-  await context.rateLimiter.resetPoints(LOGINS_PER_EMAIL, email);
+  const limitKey = await getAccountLimitKey(context, { email, client });
+  await context.rateLimiter.resetPoints(LOGINS_PER_EMAIL, limitKey);
 }
 
-export async function changePassword(context, { user, sessionId, fields }) {
-  await context.rateLimiter.consumePoint(CHANGES_PER_USER, user.id);
-
-  const currentHash = await findPasswordHash(context, user.email);
-  const isCorrect = currentHash && (await verifyPassword(currentHash, fields.currentPassword));
-  if (!isCorrect) throw createPasswordError('incorrect_password');
+export async function changePassword(context, { user, sessionId, fields, client }) {
+  const currentHash = await verifyCurrentPassword(context, user, fields.currentPassword);
   if (await verifyPassword(currentHash, fields.newPassword)) {
     throw createPasswordError('unchanged_password');
   }
@@ -79,31 +53,52 @@ export async function changePassword(context, { user, sessionId, fields }) {
   const passwordHash = await hashPassword(fields.newPassword);
 
   await withUserLock(context, user.id, async (transaction) => {
-    // A reset may have committed while the hash was being checked, and must not be overwritten.
-    const latestHash = await findPasswordHash(transaction, user.email);
-    if (latestHash !== currentHash) throw createPasswordError('incorrect_password');
-    await replacePassword(transaction, { userId: user.id, passwordHash, keptSessionId: sessionId });
+    await assertPasswordUnchanged(transaction, user, currentHash);
+    await replacePassword(transaction, {
+      userId: user.id,
+      passwordHash,
+      client,
+      keptSessionId: sessionId,
+    });
   });
 }
 
-async function verifyResetCode(context, { email, code }) {
-  const reset = await incrementAttemptCount(context, {
-    email,
-    maximumAttemptCount: MAXIMUM_ATTEMPT_COUNT,
-  });
-  if (reset && (await verifyPassword(reset.codeHash, code))) return reset;
+/** Returns the stored hash, for `assertPasswordUnchanged`, if `password` is the user's. */
+export async function verifyCurrentPassword(context, user, password) {
+  await context.rateLimiter.consumePoint(PASSWORD_CHECKS_PER_USER, user.id);
+  const passwordHash = await findPasswordHash(context, user.email);
+  const isCorrect = passwordHash && (await verifyPassword(passwordHash, password));
+  if (!isCorrect) throw createPasswordError('incorrect_password');
+  return passwordHash;
+}
 
-  // An address without a code costs one hash too, so the response time does not reveal it.
-  if (!reset) await hashPassword(code);
-  throw createPasswordError('invalid_reset_code');
+/** A reset may have committed while the hash was being checked, before the user was locked. */
+export async function assertPasswordUnchanged(transaction, user, passwordHash) {
+  const latestHash = await findPasswordHash(transaction, user.email);
+  if (latestHash !== passwordHash) throw createPasswordError('incorrect_password');
+}
+
+/** An unconfirmed address can be a stranger's, so its code alone does not open a known identity. */
+async function verifyDateOfBirth(context, { userId, dob }) {
+  const { isEmailConfirmed } = await findUser(context, userId);
+  const identity = await findIdentity(context, userId);
+  if (isEmailConfirmed || !identity) return;
+
+  if (!dob) throw createPasswordError('dob_required');
+  await context.rateLimiter.consumePoint(BIRTH_DATES_PER_USER, userId);
+  if (dob !== identity.dob) throw createPasswordError('incorrect_dob');
 }
 
 async function findPasswordHash(context, email) {
   return (await findOpenUserByEmail(context, email))?.passwordHash;
 }
 
-async function replacePassword(context, { userId, passwordHash, keptSessionId }) {
-  await setPasswordHash(context, { userId, passwordHash });
-  await deletePasswordReset(context, userId);
-  await endUserSessions(context, { userId, keptSessionId, reason: 'password_changed' });
+async function replacePassword(transaction, { userId, passwordHash, client, keptSessionId }) {
+  await setPasswordHash(transaction, { userId, passwordHash });
+  await revokeResetCodes(transaction, userId);
+  await endUserSessions(transaction, { userId, keptSessionId, reason: 'password_changed' });
+  await resetKnownClients(transaction, { userId, client });
+
+  const details = { deviceModel: client.deviceModel, time: transaction.clock.now() };
+  await queueEmail(transaction, { userId, type: 'password_changed', details });
 }

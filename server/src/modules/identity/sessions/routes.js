@@ -1,20 +1,42 @@
 import { Router } from 'express';
+import { readClient } from './clients.js';
+import { listDevices, signOutDevice, signOutDevices } from './devices.js';
 import { removePushToken, setPushToken } from './pushTokens.js';
-import { logIn, logOut, signUp } from './service.js';
+import { completeLogIn, logIn, logOut, signUp } from './service.js';
 
 export function createSessionRouter(context, { allowAnyone, requireUser }) {
   const router = Router();
 
-  router.post('/auth/signup', allowAnyone, async ({ body, ip }, response) => {
-    response.status(201).json(await signUp(context, { credentials: body, ipAddress: ip }));
+  router.post('/auth/signup', allowAnyone, async (request, response) => {
+    response
+      .status(201)
+      .json(await signUp(context, { credentials: request.body, client: readClient(request) }));
   });
 
-  router.post('/auth/login', allowAnyone, async ({ body, ip }, response) => {
-    response.json(await logIn(context, { credentials: body, ipAddress: ip }));
+  router.post('/auth/login', allowAnyone, async (request, response) => {
+    response.json(await logIn(context, { credentials: request.body, client: readClient(request) }));
+  });
+
+  router.post('/auth/login/second-factor', allowAnyone, async (request, response) => {
+    response.json(await completeLogIn(context, { ...request.body, client: readClient(request) }));
   });
 
   router.post('/auth/logout', requireUser, async ({ sessionId }, response) => {
     await logOut(context, sessionId);
+    response.status(204).end();
+  });
+
+  router.get('/me/sessions', requireUser, async ({ user, sessionId }, response) => {
+    response.json(await listDevices(context, { userId: user.id, currentSessionId: sessionId }));
+  });
+
+  router.delete('/me/sessions', requireUser, async ({ user, sessionId }, response) => {
+    await signOutDevices(context, { userId: user.id, keptSessionId: sessionId });
+    response.status(204).end();
+  });
+
+  router.delete('/me/sessions/:id', requireUser, async ({ user, params }, response) => {
+    await signOutDevice(context, { userId: user.id, sessionId: params.id });
     response.status(204).end();
   });
 

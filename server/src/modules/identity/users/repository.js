@@ -51,10 +51,18 @@ export function updatePreferences(
   );
 }
 
-export function updateRole(context, { email, role }) {
+export function updateRole(context, { userId, role }) {
   return queryRow(
     context,
-    sql`UPDATE users SET role = ${role} WHERE email = ${email} AND closed_at IS NULL
+    sql`UPDATE users SET role = ${role} WHERE id = ${userId} RETURNING ${USER_COLUMNS}`,
+  );
+}
+
+export function updateEmail(context, { userId, email, isEmailConfirmed }) {
+  return queryRow(
+    context,
+    sql`UPDATE users SET email = ${email}, is_email_confirmed = ${isEmailConfirmed}
+        WHERE id = ${userId}
         RETURNING ${USER_COLUMNS}`,
   );
 }

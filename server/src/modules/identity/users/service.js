@@ -20,6 +20,7 @@ export {
   selectUserByIdentifier as findUserByIdentifier,
   selectUsers as listUsers,
   updateClosedAt as closeUser,
+  updateEmail as setEmail,
   updateFrozenState as setFrozenState,
   updateKycState as setKycState,
   updateLegalName as setLegalName,
@@ -79,8 +80,20 @@ export async function updateProfile(context, { userId, changes }) {
   }
 }
 
-export async function grantOperatorRole(context, email) {
-  const user = await updateRole(context, { email: normalizeEmail(email), role: 'operator' });
+/** Returns the open account with the typed `email`, for a command. */
+export async function getOpenUser(context, email) {
+  const user = await selectOpenUserByEmail(context, normalizeEmail(email));
   if (!user) throw new Error(`No open account has the email address ${email}`);
   return user;
+}
+
+export async function grantOperatorRole(context, email) {
+  const { id: userId } = await getOpenUser(context, email);
+  return updateRole(context, { userId, role: 'operator' });
+}
+
+export async function revokeOperatorRole(context, email) {
+  const { id: userId, role } = await getOpenUser(context, email);
+  if (role !== 'operator') throw new Error(`${email} is not an operator`);
+  return updateRole(context, { userId, role: 'customer' });
 }

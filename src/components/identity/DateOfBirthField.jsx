@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { DateField } from '../../components/forms/DateField';
+import { DateField } from '../forms/DateField';
 import { toCalendarDate } from '../../utils/calendarDate';
 
 const INITIAL_DATE = '1990-01-01';

@@ -1,27 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '../../../components/text/Text';
-import { TextButton } from '../../../components/buttons/TextButton';
-import { useSecondsRemaining } from '../../../hooks/useDeadline';
-import { useRequestPasswordResetMutation } from '../../../services/passwordsApi';
-import { getErrorMessage } from '../../../utils/getErrorMessage';
-import { showErrorToast, showSuccessToast } from '../../../utils/toasts';
+import { useSecondsRemaining } from '../../hooks/useDeadline';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+import { showErrorToast, showSuccessToast } from '../../utils/toasts';
+import { TextButton } from '../buttons/TextButton';
+import { Text } from '../text/Text';
 
 // A new code invalidates the previous one, which needs time to arrive.
 const RESEND_DELAY_MS = 30_000;
 
 const getResendDeadline = () => Date.now() + RESEND_DELAY_MS;
 
-export function ResendCode({ email, isCodeOnItsWay }) {
+/** Offers to email another code with the mutation `sendCode()`. */
+export function ResendCode({ sendCode, isCodeOnItsWay }) {
   const { t } = useTranslation();
-  const [requestReset] = useRequestPasswordResetMutation();
   const [deadlineMs, setDeadlineMs] = useState(isCodeOnItsWay ? getResendDeadline : 0);
   const seconds = useSecondsRemaining(deadlineMs);
 
   async function resendCode() {
     setDeadlineMs(getResendDeadline());
-    const { error } = await requestReset({ email });
+    const { error } = await sendCode();
     if (error) {
       setDeadlineMs(0);
       showErrorToast(getErrorMessage(t, error));
