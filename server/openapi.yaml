@@ -28,6 +28,8 @@ tags:
   - { name: details, description: The user’s identity and contact details }
   - { name: help, description: Problem reports and complaints }
   - { name: fundings, description: Card top-ups }
+  - { name: bankDeposits, description: Top-ups by bank transfer }
+  - { name: withdrawals, description: Payments to the user’s own bank account }
   - { name: corridors, description: Destinations and payout providers }
   - { name: recipients, description: Saved recipients }
   - { name: payees, description: Other users as payees }
@@ -104,10 +106,16 @@ paths:
   /card-refunds/{id}: { $ref: './openapi/fundings.yaml#/paths/cardRefund' }
   /chargebacks/{id}: { $ref: './openapi/fundings.yaml#/paths/chargeback' }
   /checkout-return: { $ref: './openapi/fundings.yaml#/paths/checkoutReturn' }
+  /deposit-details: { $ref: './openapi/bankDeposits.yaml#/paths/details' }
+  /bank-deposits/{id}: { $ref: './openapi/bankDeposits.yaml#/paths/deposit' }
+  /withdrawals: { $ref: './openapi/withdrawals.yaml#/paths/withdrawals' }
+  /withdrawals/account: { $ref: './openapi/withdrawals.yaml#/paths/account' }
   /corridors: { $ref: './openapi/corridors.yaml#/paths/corridors' }
   /recipients: { $ref: './openapi/recipients.yaml#/paths/recipients' }
   /recipients/name-checks: { $ref: './openapi/recipients.yaml#/paths/nameChecks' }
   /recipients/{id}: { $ref: './openapi/recipients.yaml#/paths/recipient' }
+  /recipients/{id}/transfers: { $ref: './openapi/transfers.yaml#/paths/recipientTransfers' }
+  /recipients/{id}/total: { $ref: './openapi/transfers.yaml#/paths/recipientTotal' }
   /payees/{identifier}: { $ref: './openapi/payees.yaml#/paths/payee' }
   /estimates: { $ref: './openapi/estimates.yaml#/paths/estimates' }
   /rates: { $ref: './openapi/estimates.yaml#/paths/rates' }

@@ -10,6 +10,7 @@ export function createDevApp(context, routers = []) {
   app.use(
     cors({ exposedHeaders: ['Content-Disposition', 'Retry-After'], maxAge: 3600 }),
     context.gateways.funding.checkoutRouter,
+    context.gateways.bank.bankRouter,
     context.gateways.mail.inboxRouter,
     createLegalSamplesRouter(),
     ...routers,

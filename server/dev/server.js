@@ -8,6 +8,7 @@ import { jobs } from '../src/modules/jobs.js';
 import { devConfig } from './config.js';
 import { configuredDatabaseUrl as databaseUrl, prepareDatabase } from './database.js';
 import { createDevApp } from './devApp.js';
+import { BANK_PATH } from './gateways/bankRouter.js';
 import { INBOX_PATH } from './gateways/inboxRouter.js';
 import { createDevGateways } from './gateways/index.js';
 import { loadInventedSanctionsList } from './sanctionsList.js';
@@ -42,6 +43,7 @@ function printBanner() {
   console.log('Boab API and worker are running at:');
   for (const { address } of addresses) console.log(`  http://${address}:${port}`);
   console.log(`Emails appear at http://localhost:${port}${INBOX_PATH}`);
+  console.log(`Make a bank deposit at http://localhost:${port}${BANK_PATH}`);
   console.log(`Test logins (password: ${TEST_PASSWORD}):`);
   for (const { email, description } of Object.values(TEST_LOGINS)) {
     console.log(`  ${email.padEnd(22)}${description}`);

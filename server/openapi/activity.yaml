@@ -6,6 +6,11 @@ paths:
       tags: [activity]
       parameters:
         - { name: type, in: query, schema: { $ref: '#/schemas/ActivityType' } }
+        - name: query
+          in: query
+          description: Keeps the events with this name, reference or amount.
+          allowReserved: true
+          schema: { type: string, maxLength: 100 }
         - { $ref: './common.yaml#/parameters/Cursor' }
         - { $ref: './common.yaml#/parameters/Limit' }
       responses:
@@ -41,6 +46,11 @@ schemas:
     properties:
       id: { $ref: './common.yaml#/schemas/Id' }
       type: { $ref: '#/schemas/ActivityType' }
+      subtype:
+        description: Marks a funding that is a bank deposit, and a transfer that is a withdrawal.
+        type: string
+        enum: [bank_deposit, withdrawal, null]
+        nullable: true
       direction:
         type: string
         enum: [in, out]

@@ -43,6 +43,7 @@ schemas:
           - transfer_rechecked
           - transfer_resolved
           - case_resolved
+          - deposit_assigned
           - account_frozen
           - account_unfrozen
           - otc_quoted

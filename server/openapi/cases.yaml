@@ -96,6 +96,7 @@ schemas:
       - complaints
       - sanctions
       - frozen_assets
+      - bank_deposits
       - chargebacks
 
   Queue:
@@ -216,4 +217,7 @@ schemas:
     required: [outcome, reason]
     properties:
       outcome: { type: string, maxLength: 50, description: One of the case’s outcomes. }
+      customerId:
+        allOf: [{ $ref: './common.yaml#/schemas/Id' }]
+        description: The customer to whom a bank deposit is assigned.
       reason: { $ref: './common.yaml#/schemas/Reason' }

@@ -19,6 +19,11 @@ schemas:
     properties:
       transfers: { $ref: '#/schemas/TransferConfig' }
       fundings: { $ref: '#/schemas/FundingConfig' }
+      bankDeposits:
+        type: object
+        additionalProperties: false
+        required: [isAvailable]
+        properties: { isAvailable: { type: boolean } }
       trades: { $ref: '#/schemas/TradeConfig' }
       orders: { $ref: '#/schemas/OrderConfig' }
       otc: { $ref: '#/schemas/OtcConfig' }

@@ -56,6 +56,8 @@ schemas:
       - cash_ready
       - funding_credited
       - funding_failed
+      - deposit_credited
+      - deposit_reversed
       - card_refund_failed
       - chargeback_opened
       - chargeback_reversed

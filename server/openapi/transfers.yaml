@@ -69,6 +69,33 @@ paths:
         default: { $ref: './common.yaml#/responses/Error' }
       x-eov-allow-unknown-query-parameters: true
 
+  recipientTransfers:
+    get:
+      operationId: listRecipientTransfers
+      summary: List the transfers to a recipient, newest first
+      tags: [transfers]
+      parameters:
+        - { $ref: './common.yaml#/parameters/Id' }
+        - { $ref: './common.yaml#/parameters/Cursor' }
+        - { $ref: './common.yaml#/parameters/Limit' }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/TransferList' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
+  recipientTotal:
+    get:
+      operationId: getRecipientTotal
+      summary: Get this calendar year’s total to a recipient, without refunded transfers
+      tags: [transfers]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/RecipientTotal' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
   operatorTransfers:
     get:
       operationId: listOperatorTransfers
@@ -212,6 +239,7 @@ schemas:
       recipientId: { type: string, format: uuid, nullable: true }
       toUserId: { type: string, format: uuid, nullable: true }
       direction: { type: string, enum: [out, in] }
+      isWithdrawal: { type: boolean, description: It pays the user’s own bank account. }
       status: { $ref: '#/schemas/TransferStatus' }
       reference: { type: string, pattern: '^BOAB-[A-Z\d]{4}-[A-Z\d]{4}$' }
       paymentReference: { type: string, nullable: true }
@@ -270,6 +298,15 @@ schemas:
       items: { type: array, items: { $ref: '#/schemas/Transfer' } }
       nextCursor: { $ref: './common.yaml#/schemas/NextCursor' }
 
+  RecipientTotal:
+    type: object
+    additionalProperties: false
+    required: [year, transferCount, sentAud]
+    properties:
+      year: { type: integer }
+      transferCount: { type: integer }
+      sentAud: { $ref: './common.yaml#/schemas/Decimal' }
+
   OperatorTransfer:
     allOf:
       - { $ref: '#/schemas/Transfer' }
@@ -284,12 +321,21 @@ schemas:
                 large_amount,
                 velocity,
                 sender_frozen,
+                new_withdrawal_account,
                 closing_withdrawal,
                 sanctions,
                 sanctions_list_outdated,
                 null,
               ]
             nullable: true
+          accountHolder:
+            description: For a reviewed withdrawal, the payout provider’s name for the account.
+            type: object
+            nullable: true
+            required: [name, isMatch]
+            properties:
+              name: { type: string }
+              isMatch: { type: boolean, description: It is the customer’s name. }
           failureReason:
             type: string
             nullable: true

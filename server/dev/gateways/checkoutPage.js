@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
+import { renderPage } from './page.js';
 
-const STYLESHEET = readFileSync(new URL('checkoutPage.css', import.meta.url), 'utf8');
 const AUD_FORMAT = new Intl.NumberFormat('en-AU', { style: 'currency', currency: 'AUD' });
 
 export const DECLINE_REASONS = new Map([
@@ -14,7 +13,7 @@ export function renderCheckoutPage({ amountAud }) {
   const declineButtons = [...DECLINE_REASONS].map(
     ([code, reason]) => `<button name="declineCode" value="${code}">${reason}</button>`,
   );
-  return renderPage(`
+  return renderProcessorPage(`
     <h1>Card payment</h1>
     <p class="amount">${amount} <small>AUD</small></p>
     <div class="card" role="img" aria-label="Test card ending in 4242">
@@ -30,26 +29,11 @@ export function renderCheckoutPage({ amountAud }) {
 }
 
 export function renderExpiredPage() {
-  return renderPage(`
+  return renderProcessorPage(`
     <h1>This checkout has expired</h1>
     <p>Go back to the app and start a new payment.</p>`);
 }
 
-function renderPage(content) {
-  return `<!doctype html>
-<html lang="en">
-  <head>
-    <meta charset="utf-8">
-    <meta name="viewport" content="width=device-width, initial-scale=1">
-    <link rel="icon" href="data:,">
-    <title>Test checkout</title>
-    <style>${STYLESHEET}</style>
-  </head>
-  <body>
-    <main>
-      <p class="badge">Test checkout · no card is charged</p>
-      ${content}
-    </main>
-  </body>
-</html>`;
+function renderProcessorPage(content) {
+  return renderPage({ title: 'Test checkout', badge: 'Test checkout · no card is charged', content });
 }

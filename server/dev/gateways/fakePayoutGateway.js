@@ -4,6 +4,8 @@ export const FAILING_ACCOUNT_NUMBER = '+254700000001';
 export const ACCOUNT_NAMES = new Map([
   ['+254700000002', 'Amina Wanjiru'],
   ['+254700000003', 'Joseph Kamau'],
+  ['20000002', 'A Otieno'],
+  ['20000003', 'Joseph Kamau'],
 ]);
 
 const FAILURE_REASON = 'The recipient account is closed';

@@ -1,3 +1,4 @@
+import { createFakeBankGateway } from './fakeBankGateway.js';
 import { createFakeFundingGateway } from './fakeFundingGateway.js';
 import { createFakeMailGateway } from './fakeMailGateway.js';
 import { createFakePayoutGateway } from './fakePayoutGateway.js';
@@ -10,6 +11,7 @@ const DEV_SETTLEMENT_DELAY_MS = 4000;
 export function createDevGateways({ clock }) {
   return {
     funding: createFakeFundingGateway(),
+    bank: createFakeBankGateway({ clock }),
     payout: createFakePayoutGateway({ clock, settlementDelayMs: DEV_SETTLEMENT_DELAY_MS }),
     rate: createSimulatedRateGateway({ clock }),
     mail: createFakeMailGateway(),
@@ -20,6 +22,7 @@ export function createDevGateways({ clock }) {
 export function createStandInGateways({ clock }) {
   return {
     funding: createFakeFundingGateway(),
+    bank: createFakeBankGateway({ clock }),
     payout: createFakePayoutGateway({ clock }),
     rate: createFixedRateGateway({ clock }),
     mail: createFakeMailGateway(),

@@ -8,6 +8,7 @@ import { addCalendarDays, getStartOfSydneyDate, getSydneyDate } from '../../src/
 import { runAllJobs } from '../runJobs.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { accountSteps } from './accounts.js';
+import { bankSteps } from './bank.js';
 import { runReplayJobs } from './jobs.js';
 import { marketSteps } from './markets.js';
 import { orderSteps } from './orders.js';
@@ -24,6 +25,7 @@ import { vaultSteps } from './vault.js';
 const STEPS = [
   ...accountSteps,
   ...transferSteps,
+  ...bankSteps,
   ...marketSteps,
   ...orderSteps,
   ...scheduleSteps,

@@ -1,5 +1,6 @@
 import { PAYOUT_CURRENCIES } from '../modules/sending/corridors/service.js';
 import { EXCHANGE_ASSETS } from '../modules/trading/prices/rules.js';
+import { createBankGateway } from './bank/index.js';
 import { createExchangeGateway } from './exchange.js';
 import { createExpoPushGateway, DISABLED_PUSH_GATEWAY } from './expoPush.js';
 import { createFrankfurterGateway } from './frankfurter.js';
@@ -22,6 +23,17 @@ export function createGateways(settings) {
       profileId: settings.HYPERSWITCH_PROFILE_ID,
       timeoutMs,
     }),
+    bank: settings.BANK_STATEMENT_DIRECTORY
+      ? createBankGateway({
+          directory: settings.BANK_STATEMENT_DIRECTORY,
+          accountDetails: {
+            accountName: settings.BANK_ACCOUNT_NAME,
+            payId: settings.BANK_PAYID,
+            bsb: settings.BANK_BSB,
+            accountNumber: settings.BANK_ACCOUNT_NUMBER,
+          },
+        })
+      : undefined,
     payout: createGsmaGateway({
       baseUrl: settings.GSMA_URL,
       tokenUrl: settings.GSMA_TOKEN_URL,

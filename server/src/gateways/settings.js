@@ -7,6 +7,13 @@ const mailbox = createPatternValidator(/\S@\S/, 'an email address');
 const stringList = createPatternValidator(/\w/, 'a comma-separated list', (value) =>
   value.split(',').map((item) => item.trim()),
 );
+const bsb = createPatternValidator(/^\d{3}-?\d{3}$/, 'a BSB', (value) => value.replace('-', ''));
+const accountNumber = createPatternValidator(/^\d{5,10}$/, '5 to 10 digits');
+
+const REQUIRED_WITH_BANK = {
+  default: undefined,
+  requiredWhen: (settings) => settings.BANK_STATEMENT_DIRECTORY !== undefined,
+};
 
 /** The envalid specification of every setting that createGateways reads. */
 export const GATEWAY_SETTINGS = {
@@ -25,6 +32,12 @@ export const GATEWAY_SETTINGS = {
   HYPERSWITCH_URL: url({ desc: 'The public base URL of the Hyperswitch server' }),
   HYPERSWITCH_API_KEY: nonEmptyString({ desc: "The merchant's secret API key" }),
   HYPERSWITCH_PROFILE_ID: nonEmptyString({ default: undefined }),
+
+  BANK_STATEMENT_DIRECTORY: nonEmptyString({ default: undefined }),
+  BANK_ACCOUNT_NAME: nonEmptyString({ ...REQUIRED_WITH_BANK, desc: "The account holder's name" }),
+  BANK_PAYID: nonEmptyString({ ...REQUIRED_WITH_BANK, desc: "The deposit account's PayID" }),
+  BANK_BSB: bsb({ ...REQUIRED_WITH_BANK, desc: "The deposit account's BSB" }),
+  BANK_ACCOUNT_NUMBER: accountNumber({ ...REQUIRED_WITH_BANK, desc: "The deposit account's number" }),
 
   FRANKFURTER_URL: url({ desc: 'The base URL of the Frankfurter server' }),
   EXCHANGE_ID: str({ choices: EXCHANGE_IDS, desc: 'The ccxt ID of an exchange with AUD markets' }),

@@ -1,6 +1,7 @@
 import { emailJobs } from './core/emails/jobs.js';
 import { idempotencyJobs } from './core/idempotency/jobs.js';
 import { ledgerJobs } from './core/ledger/jobs.js';
+import { bankDepositJobs } from './funding/bankDeposits/jobs.js';
 import { chargebackJobs } from './funding/chargebacks/jobs.js';
 import { fundingJobs } from './funding/fundings/jobs.js';
 import { refundJobs } from './funding/refunds/jobs.js';
@@ -14,6 +15,7 @@ import { vaultJobs } from './saving/vault/jobs.js';
 import { currencyRateJobs } from './sending/currencyRates/jobs.js';
 import { quoteJobs } from './sending/quotes/jobs.js';
 import { transferJobs } from './sending/transfers/jobs.js';
+import { withdrawalJobs } from './sending/withdrawals/jobs.js';
 import { orderJobs } from './trading/orders/jobs.js';
 import { otcJobs } from './trading/otc/jobs.js';
 import { priceJobs } from './trading/prices/jobs.js';
@@ -28,11 +30,13 @@ export const jobs = [
   ...currencyRateJobs,
   ...fundingJobs,
   ...refundJobs,
+  ...bankDepositJobs,
   ...chargebackJobs,
   ...repaymentJobs,
   ...transferJobs,
   ...scheduleJobs,
   ...alertJobs,
+  ...withdrawalJobs,
   ...otcJobs,
   ...vaultJobs,
   ...pushJobs,

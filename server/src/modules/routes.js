@@ -1,5 +1,6 @@
 import { createActivityRouter } from './core/activity/routes.js';
 import { createNotificationRouter } from './core/notifications/routes.js';
+import { createBankDepositRouter } from './funding/bankDeposits/routes.js';
 import { createChargebackRouter } from './funding/chargebacks/routes.js';
 import { createFundingRouter } from './funding/fundings/routes.js';
 import { createRefundRouter } from './funding/refunds/routes.js';
@@ -23,6 +24,7 @@ import { createEstimateRouter } from './sending/estimates/routes.js';
 import { createPayeeRouter } from './sending/payees/routes.js';
 import { createRecipientRouter } from './sending/recipients/routes.js';
 import { createTransferRouter } from './sending/transfers/routes.js';
+import { createWithdrawalRouter } from './sending/withdrawals/routes.js';
 import { createHoldingRouter } from './trading/holdings/routes.js';
 import { createOrderRouter } from './trading/orders/routes.js';
 import { createOtcRouter } from './trading/otc/routes.js';
@@ -63,6 +65,8 @@ const ROUTER_FACTORIES = [
   createHelpRouter,
   createLegalRouter,
   createClosureRouter,
+  createBankDepositRouter,
+  createWithdrawalRouter,
   createCorridorRouter,
   createEstimateRouter,
   (context, guards) => createRecipientRouter(context, guards, recipientListener),

@@ -1,5 +1,8 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { getPaymentReference } from '../../src/modules/funding/bankDeposits/paymentReferences.js';
+import { renderStatement } from '../gateways/mocks/bankMock.js';
+import { BANK_ACCOUNT } from '../support/withdrawals.js';
 import { pickRandom } from './random.js';
 import { buildFutureSchedule } from './schedules.js';
 
@@ -15,6 +18,8 @@ export const MONEY_ACTIONS = [
   { table: 'transfers', weight: 1, run: sendToCustomer },
   { table: 'transfers', weight: 1, run: sendByCard },
   { table: 'transfers', weight: 1, run: sendFromHolding },
+  { table: 'transfers', weight: 1, run: withdrawToBank },
+  { table: 'bank_deposits', weight: 1, run: depositByBank },
   { table: 'fundings', weight: 1, run: fundWallet },
   { table: 'trades', weight: 1, run: tradeAsset },
   { table: 'orders', weight: 1, run: placeOrder },
@@ -53,7 +58,25 @@ async function sendTransfer({ post, customer, operator }, quoteFields) {
   const fields = { ...quoteFields, sendAud: String(randomInt(10, 40)) };
   const quote = await post(customer, '/quotes', fields);
   const transfer = quote && (await post(customer, '/transfers', { quoteId: quote.id }));
+  return reviewIfFlagged({ post, operator }, transfer);
+}
 
+async function withdrawToBank({ post, customer, operator }) {
+  const transfer = await post(customer, '/withdrawals', { ...BANK_ACCOUNT, amountAud: '15' });
+  return reviewIfFlagged({ post, operator }, transfer);
+}
+
+/** The bank reports the credit twice. No request acknowledges it, so its ID is the bank's. */
+async function depositByBank({ customer: { user }, mocks }) {
+  const id = randomUUID();
+  const payer = { payerName: user.legalName, paymentReference: getPaymentReference(user) };
+  const entries = [{ ...payer, amount: '50', bankReference: id }];
+  await mocks.bank.deliverFile(`${id}-054.xml`, renderStatement(entries));
+  await mocks.bank.deliverFile(`${id}-053.xml`, renderStatement(entries, { isEndOfDay: true }));
+  return { id };
+}
+
+async function reviewIfFlagged({ post, operator }, transfer) {
   if (transfer?.status === 'flagged') {
     const decision = pickRandom(['release', 'release', 'release', 'refund']);
     await post(operator, `/operator/transfers/${transfer.id}/${decision}`, { reason: 'Reviewed' });

@@ -9,7 +9,7 @@ const MONEY_JOB_NAMES = jobs
   .filter((job) => isQueued(job) && !job.maximumAttemptCount)
   .map(({ name }) => name);
 
-/** Returns a description of each transfer, funding, due schedule, hold and money job that has not ended. */
+/** Returns a description of each transfer, funding, deposit, due schedule, hold and money job that has not ended. */
 export async function listOpenWork(context) {
   const rows = await queryRows(
     context,
@@ -18,6 +18,7 @@ export async function listOpenWork(context) {
         UNION ALL SELECT 'Funding ' || id FROM fundings WHERE status <> 'succeeded'
         UNION ALL SELECT 'Schedule ' || id FROM schedules
         WHERE next_run_at < created_at + interval '1 hour'
+        UNION ALL SELECT 'Deposit ' || id FROM bank_deposits WHERE status <> 'credited'
         UNION ALL SELECT 'Hold ' || reference_id FROM holds
         UNION ALL SELECT concat_ws(' ', 'Job', name, subject_id) FROM queued_jobs
         WHERE name = ANY (${MONEY_JOB_NAMES})`,
@@ -54,10 +55,11 @@ export async function findViolations(
 async function findActionViolations(context, acknowledgedIds) {
   const violations = [];
   for (const [table, ids] of Object.entries(acknowledgedIds)) {
+    const idColumn = table === 'bank_deposits' ? 'bank_reference::uuid' : 'id';
     // No request acknowledges a fill, an occurrence or a transfer's payment. A second one has no owner.
     const storedIds = await selectIds(
       context,
-      `SELECT id FROM ${table} EXCEPT SELECT trade_id FROM orders WHERE status = 'filled'
+      `SELECT ${idColumn} AS id FROM ${table} EXCEPT SELECT trade_id FROM orders WHERE status = 'filled'
        EXCEPT SELECT unnest(ARRAY[funding_id, trade_id]) FROM transfers
        EXCEPT SELECT resource_id FROM schedule_occurrences`,
     );

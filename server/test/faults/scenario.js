@@ -92,7 +92,9 @@ async function runRound(load, { injectFault, actionCount }) {
 
 async function createReport(context, { load, mocks, cluster }) {
   const deadline = Date.now() + SETTLEMENT_TIMEOUT_MS;
-  while ((await listOpenWork(context)).length > 0 && Date.now() < deadline) await sleep(250);
+  const isBusy = async () =>
+    (await mocks.bank.hasUnreadFiles()) || (await listOpenWork(context)).length > 0;
+  while ((await isBusy()) && Date.now() < deadline) await sleep(250);
 
   return {
     actionCount: load.countActions(),

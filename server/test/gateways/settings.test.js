@@ -15,6 +15,7 @@ describe('gateway settings', () => {
     ['EXCHANGE_ID', 'unknown'],
     ['SMTP_URL', 'mail.example.com'],
     ['GATEWAY_TIMEOUT_MS', '0'],
+    ['BANK_BSB', '0629'],
   ])('refuses %s=%s', async (name, value) => {
     await expect(startAdapters({ environment: { [name]: value } })).rejects.toThrow(name);
   });

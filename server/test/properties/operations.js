@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { runQueuedJobs } from '../../dev/runJobs.js';
 import { executeStatement, sql } from '../../src/db/sql.js';
@@ -5,6 +6,7 @@ import { fillTriggeredOrders } from '../../src/modules/trading/orders/execution.
 import { runDueSchedules } from '../../src/modules/views/schedules/occurrences.js';
 import { Big, formatAmount } from '../../src/utils/amounts.js';
 import { ASSETS } from '../../src/utils/currencies.js';
+import { reportBankEntry } from '../support/bankDeposits.js';
 import { createFunding, getFunding } from '../support/fundings.js';
 import { requestOrderCancellation } from '../support/orders.js';
 import { createOtcRequest, quoteOtcRequest } from '../support/otc.js';
@@ -18,6 +20,7 @@ import {
   getProcessorRef,
   getTransfer,
 } from '../support/transfers.js';
+import { requestWithdrawal } from '../support/withdrawals.js';
 import {
   predictCardAud,
   predictOtcTrade,
@@ -150,6 +153,33 @@ const OPERATIONS = {
       const sale = { base: sourceAsset, quote: 'AUD', side: 'sell', quoteAmount: sendAud };
       model.exchange(user, predictTrade(sale));
       if (outcome === 'paid_out') model.debit(user, { currency: 'AUD', amount: sendAud });
+    },
+  },
+
+  bankDeposit: {
+    getMaximumFundedAud: ({ amountAud }) => amountAud,
+    fields: fc.record({ amountAud: generateAud(1, 50_000), reportCount: fc.constantFrom(1, 2) }),
+    async run({ context, user }, { amountAud, reportCount }) {
+      const entry = { amountAud, bankReference: randomUUID() };
+      for (let index = 0; index < reportCount; index += 1) await reportBankEntry({ context }, user, entry);
+      return true;
+    },
+    predict({ model, user }, { amountAud }) {
+      model.credit(user, { currency: 'AUD', amount: amountAud });
+    },
+  },
+
+  withdrawal: {
+    fields: fc.record({ amountAud: generateAud(1, 30_000), outcome: fc.constantFrom('paid_out', 'failed') }),
+    async run(environment, { amountAud, outcome }) {
+      const { context, user } = environment;
+      const response = await requestWithdrawal(user, { amountAud });
+      context.gateways.payout.setOutcome(outcome);
+      if (response.ok) await settleTransfer(environment, response.body);
+      return isExecuted(response);
+    },
+    predict({ model, user }, { amountAud, outcome }) {
+      if (outcome === 'paid_out') model.debit(user, { currency: 'AUD', amount: amountAud });
     },
   },
 

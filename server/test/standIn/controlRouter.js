@@ -9,7 +9,7 @@ import { ensureCheckout } from '../../src/modules/funding/fundings/checkout.js';
 import { findFunding } from '../../src/modules/funding/fundings/service.js';
 import { EXCHANGE_ASSETS } from '../../src/modules/trading/prices/rules.js';
 import { createTestUser } from './testUsers.js';
-import { assertPositiveDecimal, assertValidField, assertValidUser } from './validation.js';
+import { assertPositiveDecimal, assertValidBankCredit, assertValidField, assertValidUser } from './validation.js';
 
 const PAYOUT_OUTCOMES = ['paid_out', 'failed', 'pending', 'timeout'];
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
@@ -71,6 +71,12 @@ export function createControlRouter(context) {
     const { processorRef } = await ensureCheckout(context, funding);
     FUNDING_OUTCOMES[outcome](gateways.funding, processorRef);
     response.json({ outcome });
+  });
+
+  router.post('/test/bank-credits', ({ body = {} }, response) => {
+    assertValidBankCredit(body);
+    gateways.bank.addEntry({ ...body, amountAud: String(body.amountAud) });
+    response.status(201).json(body);
   });
 
   router.post('/test/jobs', async (_request, response) => {

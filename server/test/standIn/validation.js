@@ -26,3 +26,11 @@ export function assertValidUser({ kycStatus = 'none', role = 'customer', balance
     parseAmount(String(amount), { currency, field });
   }
 }
+
+export function assertValidBankCredit(credit) {
+  assertPositiveDecimal('amountAud', credit.amountAud);
+  parseAmount(String(credit.amountAud), { currency: 'AUD', field: 'amountAud' });
+  for (const field of ['bankReference', 'payerName', 'paymentReference']) {
+    assertValidField(field, typeof (credit[field] ?? '') === 'string');
+  }
+}

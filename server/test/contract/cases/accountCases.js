@@ -8,6 +8,7 @@ import { NEW_PASSWORD } from '../../support/passwords.js';
 import { PHONE } from '../../support/security.js';
 import { KENYAN_RECIPIENT } from '../../support/transfers.js';
 import { depositToVault } from '../../support/vault.js';
+import { BANK_ACCOUNT } from '../../support/withdrawals.js';
 import { securityCases } from './securityCases.js';
 
 const BANK_RECIPIENT = {
@@ -28,6 +29,9 @@ export const accountCases = [
   { name: 'GET /me/closure' },
   { name: 'GET /home' },
   { name: 'GET /wallets' },
+  { name: 'GET /deposit-details' },
+  { name: 'GET /withdrawals/account' },
+  { name: 'POST /withdrawals', buildInput: withBody({ ...BANK_ACCOUNT, amountAud: '100' }) },
   { name: 'GET /kyc' },
   { name: 'GET /me/details' },
   { name: 'PUT /me/phone', buildInput: withBody({ phone: '0491 570 006' }) },

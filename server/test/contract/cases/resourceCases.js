@@ -2,6 +2,7 @@ import { listRefunds, refundToCards } from '../../../src/modules/funding/refunds
 import { withUserLock } from '../../../src/modules/identity/users/service.js';
 import { Big } from '../../../src/utils/amounts.js';
 import { createAlert } from '../../support/alerts.js';
+import { createBankDeposit } from '../../support/bankDeposits.js';
 import { buildProblemReport, makeComplaint } from '../../support/cases.js';
 import { createFunding } from '../../support/fundings.js';
 import { placeOrder } from '../../support/orders.js';
@@ -77,12 +78,15 @@ export const resourceCases = [
     buildInput: withResource(async (user) => (await listDevices(user))[0]),
   },
   { name: 'GET /recipients/{id}', buildInput: withRecipient() },
+  { name: 'GET /recipients/{id}/transfers', buildInput: withRecipient() },
+  { name: 'GET /recipients/{id}/total', buildInput: withRecipient() },
   { name: 'PUT /recipients/{id}', buildInput: withRecipient({ ...KENYAN_RECIPIENT, name: 'Joy' }) },
   { name: 'PATCH /recipients/{id}', buildInput: withRecipient({ name: 'Joy' }) },
   { name: 'DELETE /recipients/{id}', buildInput: withRecipient() },
   { name: 'GET /fundings/{id}', buildInput: withResource((user) => createFunding(user)) },
   { name: 'POST /fundings/{id}/cancel', buildInput: withResource((user) => createFunding(user)) },
   { name: 'GET /chargebacks/{id}', buildInput: withResource(createReversedChargeback) },
+  { name: 'GET /bank-deposits/{id}', buildInput: withResource((user, server) => createBankDeposit(server, user)) },
   { name: 'GET /card-refunds/{id}', buildInput: withResource(createCardRefund) },
   {
     name: 'GET /transfers/{id}',

@@ -1,3 +1,4 @@
+import { startBankMock } from './bankMock.js';
 import { startExchangeMock } from './exchangeMock.js';
 import { startExpoPushMock } from './expoPushMock.js';
 import { startFrankfurterMock } from './frankfurterMock.js';
@@ -8,6 +9,7 @@ import { startSmtpMock } from './smtpMock.js';
 /** Starts every provider's mock. `environment` holds the settings that point the adapters at them. */
 export async function startProviderMocks({ clock, exchangeId, isPayoutAsynchronous }) {
   const mocks = {
+    bank: await startBankMock(),
     exchange: await startExchangeMock({ clock, exchangeId }),
     expoPush: await startExpoPushMock(),
     frankfurter: await startFrankfurterMock({ clock }),

@@ -1,16 +1,17 @@
 import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 
-const EVENT_COLUMNS = sql`
-  type, direction, resource_id, status, amount, currency, counter_amount, counter_currency,
+export const EVENT_COLUMNS = sql`
+  type, subtype, direction, resource_id, status, amount, currency, counter_amount, counter_currency,
   counterparty_name, counterparty_country_code, value_aud, created_at`;
 
 export function insertActivities(context, activities) {
   return executeStatement(
     context,
-    sql`INSERT INTO activities (user_id, ${EVENT_COLUMNS})
+    sql`INSERT INTO activities (user_id, reference, payment_reference, ${EVENT_COLUMNS})
         SELECT *, ${context.clock.now()}::timestamptz
         FROM json_to_recordset(${JSON.stringify(activities)}) AS activity (
-          "userId" uuid, type text, direction text, "resourceId" uuid, status text,
+          "userId" uuid, reference text, "paymentReference" text,
+          type text, subtype text, direction text, "resourceId" uuid, status text,
           amount numeric, currency text, "counterAmount" numeric, "counterCurrency" text,
           "counterpartyName" text, "counterpartyCountryCode" text, "valueAud" numeric)`,
   );
@@ -79,7 +80,7 @@ export function selectEventsByTime(context, { userId, after, before, rowLimit })
   const selectEvents = (timeColumn, isRefund) => sql`
     SELECT ${timeColumn} AS occurred_at, sequence, ${isRefund} AS is_refund, type, direction,
            resource_id, status, amount, currency, counter_amount, counter_currency,
-           counterparty_name, value_aud
+           counterparty_name, value_aud, subtype, reference
     FROM activities
     WHERE user_id = ${userId} AND ${timeColumn} < ${before}
       AND (${timeColumn}, sequence, ${isRefund})

@@ -1,6 +1,7 @@
 import { readPage } from '../../../db/paging.js';
 import { insertActivities, selectActivities } from './repository.js';
 import { formatActivity } from './responses.js';
+import { searchActivities } from './search.js';
 
 export {
   selectEventsByTime as listEventsByTime,
@@ -13,7 +14,8 @@ export {
 
 /**
  * Adds events to their users' feeds. Each has `userId` and the fields of the contract's Activity,
- * with Big amounts. `status` defaults to `completed`, and the counter fields to null.
+ * with Big amounts. `status` defaults to `completed`, and the counter fields to null. The optional
+ * `reference` and `paymentReference` are for search and statements.
  */
 export function recordActivities(context, activities) {
   return insertActivities(
@@ -22,10 +24,11 @@ export function recordActivities(context, activities) {
   );
 }
 
-export function listActivity(context, { userId, type, cursor, limit }) {
+export function listActivity(context, { userId, type, query, cursor, limit }) {
+  const selectRows = query?.trim() ? searchActivities : selectActivities;
   return readPage(
     { cursor, limit },
-    (range) => selectActivities(context, { userId, type, ...range }),
+    (range) => selectRows(context, { userId, type, query, ...range }),
     formatActivity,
   );
 }

@@ -2,6 +2,8 @@
 export const PLATFORM_ACCOUNTS = {
   /** Money collected from, and refunded to, cards. */
   funding: { userId: null, name: 'funding' },
+  /** Money deposited into the platform's bank account. */
+  bank: { userId: null, name: 'bank' },
   /** AUD paid to recipients through the payout provider. */
   payout: { userId: null, name: 'payout' },
   /** The negative of what customers owe. */

@@ -52,6 +52,14 @@ const MESSAGES = {
     en: { title: 'Dispute ended', body: 'The disputed top-up counts again.' },
     fr: { title: 'Contestation terminée', body: 'La recharge contestée est rétablie.' },
   },
+  deposit_credited: {
+    en: { title: 'Bank deposit received', body: "It's in your wallet, ready to use." },
+    fr: { title: 'Virement reçu', body: 'Il est disponible dans votre portefeuille.' },
+  },
+  deposit_reversed: {
+    en: { title: 'Bank deposit reversed', body: 'The bank took it back, so it has left your wallet.' },
+    fr: { title: 'Virement annulé', body: 'La banque l’a repris. Il a quitté votre portefeuille.' },
+  },
   card_refund_failed: {
     en: { title: 'Card refund declined', body: 'The money is back in your wallet.' },
     fr: { title: 'Remboursement refusé', body: 'L’argent est revenu dans votre portefeuille.' },

@@ -28,15 +28,6 @@ export function selectFundingByProcessorRef(context, processorRef) {
   );
 }
 
-/** Returns `{ id, reference }` of each funding. The lateral join keeps it an index lookup. */
-export function selectFundingReferences(context, fundingIds) {
-  return queryRows(
-    context,
-    sql`SELECT funding.* FROM unnest(${fundingIds}::uuid[]) AS requested (id), LATERAL (
-          SELECT id, reference FROM fundings WHERE id = requested.id LIMIT 1) AS funding`,
-  );
-}
-
 /** Returns the user's fundings that have `status`, oldest first. */
 export function selectFundings(context, { userId, status }) {
   return queryRows(

@@ -33,7 +33,7 @@ export { openCheckout } from './checkout.js';
 export {
   selectFunding as findFunding,
   selectFundingByProcessorRef as findFundingByProcessorRef,
-  selectFundingReferences as listFundingReferences,
+  
   selectFundings as listFundings,
 } from './repository.js';
 
@@ -65,6 +65,7 @@ export async function createFunding(transaction, { userId, amountAud, returnUrl,
       type: 'funding',
       direction: 'in',
       resourceId: funding.id,
+      reference: funding.reference,
       status: funding.status,
       amount: amountAud,
       currency: 'AUD',

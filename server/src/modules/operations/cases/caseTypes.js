@@ -1,3 +1,4 @@
+import { bankDepositCaseTypes } from '../../funding/bankDeposits/caseTypes.js';
 import { chargebackCaseTypes } from '../../funding/chargebacks/caseTypes.js';
 import { fundingCaseTypes } from '../../funding/fundings/caseTypes.js';
 import { refundCaseTypes } from '../../funding/refunds/caseTypes.js';
@@ -21,6 +22,7 @@ export const CASE_TYPES = {
   ...detailsCaseTypes,
   ...sanctionsCaseTypes,
   ...chargebackCaseTypes,
+  ...bankDepositCaseTypes,
 };
 
 export const QUEUE_NAMES = [...new Set(Object.values(CASE_TYPES).map(({ queue }) => queue))];

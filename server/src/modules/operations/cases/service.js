@@ -11,7 +11,7 @@ import {
   recordCaseDecision,
   summarizeOpenCases,
 } from '../../core/cases/service.js';
-import { listUsers, withUserLock } from '../../identity/users/service.js';
+import { listUsers, withUserLocks } from '../../identity/users/service.js';
 import { sendStaffReply } from '../../views/help/messages.js';
 import { CASE_TYPES, listQueueTypes, QUEUE_NAMES } from './caseTypes.js';
 import { formatCase, formatCaseSummary } from './responses.js';
@@ -72,7 +72,7 @@ export async function resolveCase(context, { caseId, ...request }) {
   }
 
   const decision = { ...request, reason: request.reason.trim() };
-  await withUserLock(context, staffCase.customerId, async (transaction) => {
+  await withUserLocks(context, [staffCase.customerId, decision.customerId], async (transaction) => {
     await recordCaseDecision(transaction, staffCase, decision);
     await outcomes[decision.outcome]?.(transaction, staffCase, decision);
   });

@@ -1,5 +1,5 @@
 import { subHours } from 'date-fns/subHours';
-import { Big, formatAmount, ZERO } from '../../../utils/amounts.js';
+import { Big, formatAmount } from '../../../utils/amounts.js';
 import { TRANSFER_RULES } from '../quotes/rules.js';
 import { createTransferError } from './errors.js';
 import { selectUsage } from './repository.js';
@@ -18,10 +18,7 @@ export async function getRecentUsage(context, userId) {
     windowStart: subHours(now, rollingLimitDays * 24),
     lastHourStart: subHours(now, 1),
   });
-
-  // A closing withdrawal has no limit, so `sentAud` can exceed it.
-  const remainingLimitAud = sentAud.gt(rollingLimitAud) ? ZERO : rollingLimitAud.minus(sentAud);
-  return { remainingLimitAud, lastHourCount };
+  return { remainingLimitAud: rollingLimitAud.minus(sentAud), lastHourCount };
 }
 
 export function assertWithinRollingLimit(sendAud, { remainingLimitAud }) {
@@ -32,7 +29,11 @@ export function assertWithinRollingLimit(sendAud, { remainingLimitAud }) {
 }
 
 export function findFlagReason(sendAud, { lastHourCount }) {
-  if (sendAud.gte(FLAGGED_AMOUNT_AUD)) return 'large_amount';
+  if (isLargeAmount(sendAud)) return 'large_amount';
   if (lastHourCount + 1 >= FLAGGED_COUNT_PER_HOUR) return 'velocity';
   return null;
+}
+
+export function isLargeAmount(sendAud) {
+  return sendAud.gte(FLAGGED_AMOUNT_AUD);
 }

@@ -8,6 +8,7 @@ export const TRANSFER_COLUMNS = sql`
   failure_reason, payout_ref, collection_code, payout_attempt_count, is_escalated, provider_response, failure_cause,
   agent_network, typed_receive_amount, payment_reference, funding_id, card_aud, trade_id,
   source_asset, source_amount, is_cancelled, tracking_token,
+  quote_id IS NULL AS is_withdrawal, account_holder_name,
   transfers.created_at, updated_at`;
 
 /** Selects transfers with their sender as `customer`. */
@@ -101,12 +102,12 @@ export function selectTransferByQuote(context, quoteId) {
   return queryRow(context, sql`${SELECT_TRANSFERS} WHERE quote_id = ${quoteId}`);
 }
 
-/** Returns `{ id, reference, feeAud }` of each transfer. The lateral join keeps it an index lookup. */
-export function selectTransferTerms(context, transferIds) {
+/** Returns `{ id, feeAud }` of each transfer. The lateral join keeps it an index lookup. */
+export function selectTransferFees(context, transferIds) {
   return queryRows(
     context,
     sql`SELECT terms.* FROM unnest(${transferIds}::uuid[]) AS requested (id), LATERAL (
-          SELECT id, reference, fee_aud FROM transfers WHERE id = requested.id LIMIT 1) AS terms`,
+          SELECT id, fee_aud FROM transfers WHERE id = requested.id LIMIT 1) AS terms`,
   );
 }
 
@@ -123,6 +124,19 @@ export function selectSentTransfers(context, { userId, ...range }) {
   return selectNewestTransfers(context, sql`user_id = ${userId}`, range);
 }
 
+export function selectRecipientTransfers(context, { recipientId, ...range }) {
+  return selectNewestTransfers(context, sql`recipient_id = ${recipientId}`, range);
+}
+
+export function selectRecipientTotal(context, { userId, recipientId, since }) {
+  return queryRow(
+    context,
+    sql`SELECT count(*) AS transfer_count, coalesce(sum(send_aud), 0) AS sent_aud FROM transfers
+        WHERE user_id = ${userId} AND created_at >= ${since} AND recipient_id = ${recipientId}
+          AND status IN ('processing', 'flagged', 'paid_out')`,
+  );
+}
+
 export function selectNewestTransfers(context, condition, { beforeSequence, rowLimit }) {
   return queryRows(
     context,
@@ -131,13 +145,15 @@ export function selectNewestTransfers(context, condition, { beforeSequence, rowL
   );
 }
 
+/** A withdrawal, which has no quote, does not count. */
 export function selectUsage(context, { userId, windowStart, lastHourStart }) {
   return queryRow(
     context,
     sql`SELECT coalesce(sum(send_aud) FILTER (WHERE status <> 'refunded'), 0) AS sent_aud,
                count(*) FILTER (WHERE created_at > ${lastHourStart}) AS last_hour_count
         FROM transfers
-        WHERE user_id = ${userId} AND created_at > ${windowStart} AND status <> 'failed'`,
+        WHERE user_id = ${userId} AND created_at > ${windowStart} AND status <> 'failed'
+          AND quote_id IS NOT NULL`,
   );
 }
 

@@ -1,5 +1,6 @@
 import { formatAmount } from '../../../utils/amounts.js';
 import { getSecondsSince } from '../../../utils/dates.js';
+import { isSameName } from '../../../utils/names/comparison.js';
 import { formatPayee } from '../payees/responses.js';
 import { formatSource, formatTerms } from '../quotes/responses.js';
 
@@ -32,6 +33,7 @@ function formatSharedFields(transfer) {
     quoteId: transfer.quoteId,
     toUserId: transfer.toUserId,
     direction: 'out',
+    isWithdrawal: transfer.isWithdrawal,
     status: transfer.status,
     isCancelled: transfer.isCancelled,
     reference: transfer.reference,
@@ -63,6 +65,7 @@ export function formatOperatorTransfer(transfer, now) {
     ...formatSentTransfer(transfer),
     customer: transfer.customer,
     flagReason: transfer.flagReason,
+    accountHolder: formatAccountHolder(transfer),
     failureReason: transfer.failureReason,
     providerResponse: transfer.providerResponse,
     ageSeconds: getSecondsSince(transfer.updatedAt, now),
@@ -90,4 +93,8 @@ export function formatEmailDetails(transfer, time) {
 function getFailureCause({ status, timeline, failureCause, collectionCode }) {
   if (status !== 'refunded' || !timeline.some((event) => event.status === 'failed')) return null;
   return failureCause ?? (collectionCode ? 'not_collected' : 'other');
+}
+
+function formatAccountHolder({ accountHolderName: name, recipient }) {
+  return name ? { name, isMatch: isSameName(name, recipient.name) } : null;
 }

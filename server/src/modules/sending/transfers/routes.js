@@ -3,6 +3,7 @@ import { readAttempt } from '../../core/idempotency/attempt.js';
 import { RETURN_PAGE_PATH } from '../../funding/fundings/returnPage.js';
 import { cancelTransfer } from './cancellation.js';
 import { TRACKING_PATH } from './responses.js';
+import { getRecipientTotal, listRecipientTransfers } from './recipientHistory.js';
 import {
   getOperatorTransfer,
   listOperatorTransfers,
@@ -50,6 +51,15 @@ export function createTransferRouter(context, { allowAnyone, requireUser, requir
 
   router.get(`${TRACKING_PATH}/:token`, allowAnyone, async (request, response) => {
     sendTrackingPage(request, response, await findTracking(context, request.params.token));
+  });
+
+  router.get('/recipients/:id/transfers', requireUser, async ({ user, params, query }, response) => {
+    const input = { ...query, userId: user.id, recipientId: params.id };
+    response.json(await listRecipientTransfers(context, input));
+  });
+
+  router.get('/recipients/:id/total', requireUser, async ({ user, params }, response) => {
+    response.json(await getRecipientTotal(context, { userId: user.id, recipientId: params.id }));
   });
 
   router.get('/operator/transfers', requireOperator, async ({ query }, response) => {

@@ -1,25 +1,26 @@
 import { readPage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
-import { ZERO } from '../../../utils/amounts.js';
 import { getFunding } from '../../funding/fundings/service.js';
-import { createRecipientSnapshot } from '../quotes/destinations.js';
-import { LOCAL_RATE } from '../quotes/pricing.js';
 import { formatQuote } from '../quotes/responses.js';
 import { createQuote } from '../quotes/service.js';
 import { listReceivedTransfers } from './activities.js';
 import { isCancellable } from './cancellation.js';
-import { openTransfer } from './creation.js';
 import { getRecentUsage } from './limits.js';
 import { selectSentTransfers, selectTransfer } from './repository.js';
 import { formatReceivedTransfer, formatSentTransfer } from './responses.js';
 
-export { confirmQuote, sendTransfer } from './creation.js';
+export { confirmQuote, openTransfer, sendTransfer } from './creation.js';
 export {
   selectOpenTransfers as listOpenTransfers,
   selectTransfersById as listTransfersById,
-  selectTransferTerms as listTransferTerms,
+  selectTransferFees as listTransferFees,
   selectUsualCountryCode as findUsualCountryCode,
 } from './repository.js';
+export {
+  selectLatestUnrefundedWithdrawal as findLatestUnrefundedWithdrawal,
+  selectReleasedWithdrawal as findReleasedWithdrawal,
+  updateAccountHolderName as setAccountHolderName,
+} from './withdrawalRepository.js';
 
 export async function quoteTransfer(context, { user, ...request }) {
   const quote = await createQuote(context, { user, ...request });
@@ -27,27 +28,11 @@ export async function quoteTransfer(context, { user, ...request }) {
   return formatQuote({ ...quote, remainingLimitAud }, context.clock.now());
 }
 
-/**
- * Sends `sendAud` to the user's own Australian bank account, with no fee or limit. It is always
- * flagged, so that an operator checks the account holder. `recipient` is a normalised account.
- */
-export function createClosingWithdrawal(context, { userId, recipient, sendAud }) {
-  const quote = {
-    userId,
-    recipient: createRecipientSnapshot(recipient),
-    sendAud,
-    feeAud: ZERO,
-    rate: LOCAL_RATE,
-    receiveAmount: sendAud,
-  };
-  return openTransfer(context, { quote, flagReason: 'closing_withdrawal' });
-}
-
-/** Returns the user's latest transfer if it is a closing withdrawal that was refunded. */
+/** Returns the user's latest transfer if it is a closing withdrawal that was refunded, but not cancelled. */
 export async function findFailedClosingWithdrawal(context, userId) {
   const range = { beforeSequence: Number.MAX_SAFE_INTEGER, rowLimit: 1 };
   const [transfer] = await selectSentTransfers(context, { userId, ...range });
-  const isFailed = transfer?.flagReason === 'closing_withdrawal' && transfer.status === 'refunded';
+  const isFailed = transfer?.flagReason === 'closing_withdrawal' && transfer.status === 'refunded' && !transfer.isCancelled;
   return isFailed ? transfer : undefined;
 }
 

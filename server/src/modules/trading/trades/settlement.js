@@ -56,6 +56,7 @@ function recordTradeActivity(context, trade) {
       type: 'trade',
       direction: trade.side === 'buy' ? 'in' : 'out',
       resourceId: trade.id,
+      reference: trade.reference,
       amount: trade.baseAmount,
       currency: trade.base,
       counterAmount: trade.quoteAmount,

@@ -5,15 +5,13 @@ import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accoun
 import { getBalance } from '../../core/ledger/balances.js';
 import { postToLedger } from '../../core/ledger/postings.js';
 import { hasDeclinedRefund, refundToCards } from '../../funding/refunds/service.js';
-import { findIdentity, withdrawVerification } from '../../identity/kyc/service.js';
+import { withdrawVerification } from '../../identity/kyc/service.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { endUserSessions } from '../../identity/sessions/service.js';
 import { assertCanMoveMoney } from '../../identity/users/guards.js';
 import { closeUser, withUserLock } from '../../identity/users/service.js';
 import { emptyVault } from '../../saving/vault/service.js';
-import { normalizeAccount } from '../../sending/recipients/accounts.js';
-import { createRecipientError } from '../../sending/recipients/errors.js';
-import { createClosingWithdrawal } from '../../sending/transfers/service.js';
+import { createWithdrawal, normalizeOwnBankAccount } from '../../sending/withdrawals/service.js';
 import { recordHoldingEvents } from '../../trading/holdings/service.js';
 import { deleteOpenAlerts } from '../alerts/service.js';
 import { endSchedulesAtClosure } from '../schedules/service.js';
@@ -56,13 +54,7 @@ export function withdrawClosingBalance(context, attempt, { amountAud, ...bankAcc
       if (!audBlocker) throw createClosureError('no_aud_balance');
       assertConfirmedAmount(audBlocker.amount, amountAud);
 
-      const { legalName } = await findIdentity(transaction, user.id);
-      const recipient = { ...account, name: legalName };
-      return createClosingWithdrawal(transaction, {
-        userId: user.id,
-        recipient,
-        sendAud: audBlocker.amount,
-      });
+      return createWithdrawal(transaction, { userId: user.id, account, sendAud: audBlocker.amount, isClosing: true });
     },
   );
 }
@@ -132,18 +124,4 @@ function assertNoBlockers(blockers) {
 function assertConfirmedAmount(balanceAud, confirmedAud) {
   if (confirmedAud === undefined || balanceAud.eq(confirmedAud)) return;
   throw createClosureError('balance_changed', { balanceAud: formatAmount(balanceAud, 'AUD') });
-}
-
-function normalizeOwnBankAccount({ bsb, accountNumber }) {
-  try {
-    return normalizeAccount({
-      countryCode: 'AU',
-      method: 'bank',
-      providerCode: bsb,
-      accountNumber,
-    });
-  } catch (error) {
-    // A recipient has its BSB in `providerCode`, and this request in `bsb`.
-    throw error.code === 'invalid_bsb' ? createRecipientError(error.code, { field: 'bsb' }) : error;
-  }
 }

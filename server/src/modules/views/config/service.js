@@ -14,6 +14,7 @@ export function getPublicConfig(context, publicUrl) {
   return {
     transfers: formatRules(TRANSFER_RULES),
     fundings: { minimumAud: MINIMUM_FUNDING_AUD, maximumAud: MAXIMUM_FUNDING_AUD },
+    bankDeposits: { isAvailable: Boolean(context.gateways.bank) },
     trades: {
       minimumAud: MINIMUM_TRADE_AUD,
       spreadBps: SPREAD_BPS,

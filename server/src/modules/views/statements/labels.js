@@ -16,7 +16,7 @@ export const COLUMN_LABELS = {
   paidOutCurrency: { en: 'Currency paid out', fr: 'Devise versée' },
 };
 
-/** By event type and direction. */
+/** By event subtype, or else type, and direction. */
 export const TYPE_LABELS = {
   transfer: {
     in: { en: 'Transfer received', fr: 'Transfert reçu' },
@@ -27,6 +27,11 @@ export const TYPE_LABELS = {
     in: { en: 'Card top-up', fr: 'Recharge par carte' },
     out: { en: 'Card refund', fr: 'Remboursement sur carte' },
   },
+  bank_deposit: {
+    in: { en: 'Bank deposit', fr: 'Dépôt par virement' },
+    out: { en: 'Bank deposit reversed', fr: 'Dépôt par virement annulé' },
+  },
+  withdrawal: { out: { en: 'Withdrawal', fr: 'Retrait' } },
   chargeback: {
     in: { en: 'Chargeback cancelled', fr: 'Contestation annulée' },
     out: { en: 'Card chargeback', fr: 'Paiement contesté' },

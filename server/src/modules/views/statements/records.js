@@ -4,7 +4,7 @@ import { STATUS_LABELS, TYPE_LABELS } from './labels.js';
 /** An event with one of these has moved no money. */
 export const UNPAID_STATUSES = ['created', 'failed', 'cancelled'];
 
-const REFUND_FIELDS = { type: 'refund', direction: 'in', status: 'completed' };
+const REFUND_FIELDS = { type: 'refund', subtype: null, direction: 'in', status: 'completed' };
 
 /** Returns the CSV record of a statement event, with the keys of COLUMN_LABELS. */
 export function toStatementRecord(row, language) {
@@ -13,7 +13,7 @@ export function toStatementRecord(row, language) {
   return {
     date: event.date,
     time: event.time,
-    type: TYPE_LABELS[event.type][event.direction][language],
+    type: TYPE_LABELS[event.subtype ?? event.type][event.direction][language],
     status: STATUS_LABELS[event.status][language],
     amountIn: formatLeg(incoming),
     currencyIn: incoming?.currency,

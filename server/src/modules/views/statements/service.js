@@ -1,8 +1,7 @@
 import { toSinglePage } from '../../../db/paging.js';
 import { translateColumns } from '../../../utils/csv.js';
 import { findFirstActivity, listEventsByTime } from '../../core/activity/service.js';
-import { listFundingReferences } from '../../funding/fundings/service.js';
-import { listTransferTerms } from '../../sending/transfers/service.js';
+import { listTransferFees } from '../../sending/transfers/service.js';
 import {
   getFinancialYear,
   getFinancialYearDates,
@@ -45,26 +44,19 @@ async function* readRecordBatches(context, { userId, language, financialYear }) 
   let after = { occurredAt: since, sequence: 0, isRefund: false };
   while (true) {
     const events = await listEventsByTime(context, { userId, after, before, rowLimit });
-    yield (await addReferences(context, events)).map((event) => toStatementRecord(event, language));
+    yield (await addFees(context, events)).map((event) => toStatementRecord(event, language));
     if (events.length < rowLimit) return;
     after = events.at(-1);
   }
 }
 
-/** Adds `reference` to each transfer and top-up, and `feeAud` to a sent transfer that was not refunded. */
-async function addReferences(context, events) {
-  const listIds = (type) =>
-    events.filter((event) => event.type === type).map(({ resourceId }) => resourceId);
-  const resources = [
-    ...(await listTransferTerms(context, listIds('transfer'))),
-    ...(await listFundingReferences(context, listIds('funding'))),
-  ];
-  const resourcesById = new Map(resources.map((resource) => [resource.id, resource]));
+/** Adds `feeAud` to each sent transfer that was paid for and not refunded. */
+async function addFees(context, events) {
+  const transferIds = events
+    .filter((event) => event.type === 'transfer' && event.direction === 'out' && !['refunded', ...UNPAID_STATUSES].includes(event.status))
+    .map(({ resourceId }) => resourceId);
+  const transfers = await listTransferFees(context, transferIds);
+  const feesById = new Map(transfers.map(({ id, feeAud }) => [id, feeAud]));
 
-  return events.map((event) => {
-    const { reference, feeAud } = resourcesById.get(event.resourceId) ?? {};
-    const isFeePaid =
-      event.direction === 'out' && !['refunded', ...UNPAID_STATUSES].includes(event.status);
-    return { ...event, reference, feeAud: isFeePaid ? feeAud : undefined };
-  });
+  return events.map((event) => ({ ...event, feeAud: feesById.get(event.resourceId) }));
 }

@@ -51,6 +51,38 @@ export const MONEY_TEMPLATES = {
       advice: 'Ouvrez Activité dans l’application pour voir le montant et la suite.',
     },
   },
+  deposit_credited: {
+    details: ['creditAud', 'payerName', 'reference', 'time'],
+    en: { subject: 'Your bank deposit has arrived', message: "It's in your wallet, ready to use." },
+    fr: { subject: 'Votre virement est arrivé', message: 'Il est disponible dans votre portefeuille.' },
+  },
+  deposit_reversed: {
+    details: ['debitAud', 'payerName', 'reference', 'time'],
+    en: {
+      subject: 'Your bank deposit was reversed',
+      message: 'The bank took this deposit back, so it has left your wallet.',
+      advice: "Didn't expect this? Ask your bank why, or contact support from the app.",
+    },
+    fr: {
+      subject: 'Votre virement a été annulé',
+      message: 'La banque a repris ce virement. Il a donc quitté votre portefeuille.',
+      advice: 'Pour en connaître la raison, contactez votre banque ou notre assistance.',
+    },
+  },
+  withdrawal_to_new_account: {
+    isSecurity: true,
+    details: ['debitAud', 'bankAccount', 'reference', 'time'],
+    en: {
+      subject: 'A withdrawal to a new bank account',
+      message: "You asked to withdraw to a new account. We check that it's yours before we pay it.",
+      advice: "Wasn't you? Change your password and contact support from the app now.",
+    },
+    fr: {
+      subject: 'Un retrait vers un nouveau compte bancaire',
+      message: 'Vous avez demandé un retrait vers un nouveau compte. Nous vérifions qu’il est à votre nom avant de le verser.',
+      advice: 'Ce n’était pas vous\u00A0? Changez votre mot de passe et contactez l’assistance sans attendre.',
+    },
+  },
   funding_credited: {
     details: ['creditAud', 'reference', 'time'],
     en: {

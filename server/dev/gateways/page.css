@@ -113,3 +113,24 @@ button.primary {
   color: #fff;
   font-weight: 600;
 }
+
+a {
+  color: inherit;
+}
+
+label {
+  display: grid;
+  gap: 4px;
+  color: var(--muted);
+  font-size: 14px;
+  text-align: left;
+}
+
+input {
+  padding: 12px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  background: var(--surface);
+  color: var(--text);
+  font-size: 16px;
+}

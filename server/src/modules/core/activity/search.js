@@ -1,0 +1,37 @@
+import { normalizeIdentifier, normalizeText } from '../../../utils/text.js';
+import { selectMatchingActivities, selectMatchingNames } from './searchRepository.js';
+
+// A number, with any sign, symbol or currency code around it.
+const AMOUNT_PATTERN = /^\D{0,6}?(\d[\d ,.]{0,24})[^\d,.]{0,6}$/;
+const GROUPED_INTEGER = /^\d{1,3}([,.]\d{3})+$/;
+const REFERENCE_PATTERN = /^(?:B[O0]AB)?([A-Z\d]{4})([A-Z\d]{0,4})$/;
+
+/** Returns a range of the activities that have `query` as their name, reference or amount. */
+export async function searchActivities(context, { userId, query, ...filters }) {
+  const text = normalizeText(query);
+  const terms = {
+    names: await selectMatchingNames(context, { userId, words: text.split(' ') }),
+    amounts: parseAmounts(text),
+    ...parseReference(text),
+    paymentReferences: [text],
+  };
+  return selectMatchingActivities(context, { userId, terms, ...filters });
+}
+
+/** Returns each reading of a typed amount: "1.200" is 1.2 or 1200. */
+function parseAmounts(text) {
+  const number = text.match(AMOUNT_PATTERN)?.[1].replace(/ |[,.]+$/g, '');
+  if (!number) return [];
+
+  const decimal = number.replace(/[,.](?=.*[,.])/g, '').replace(',', '.');
+  return GROUPED_INTEGER.test(number) ? [decimal, number.replace(/[,.]/g, '')] : [decimal];
+}
+
+/** A reference is found by its start or its last group, however it is cased or separated. */
+function parseReference(text) {
+  const [, firstGroup, rest] = normalizeIdentifier(text).match(REFERENCE_PATTERN) ?? [];
+  return {
+    referenceStarts: firstGroup ? [`BOAB-${firstGroup}-${rest}`] : [],
+    referenceEnds: firstGroup && !rest ? [firstGroup] : [],
+  };
+}
