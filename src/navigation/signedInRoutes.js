@@ -15,6 +15,7 @@ import { taxRoutes } from '../screens/Tax/routes';
 import { tradeRoutes } from '../screens/Trade/routes';
 import { vaultRoutes } from '../screens/Vault/routes';
 import { verificationRoutes } from '../screens/Verification/routes';
+import { withdrawRoutes } from '../screens/Withdraw/routes';
 
 /**
  * @typedef {object} Route
@@ -44,4 +45,5 @@ export const signedInRoutes = [
   ...tradeRoutes,
   ...vaultRoutes,
   ...verificationRoutes,
+  ...withdrawRoutes,
 ];

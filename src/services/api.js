@@ -33,6 +33,7 @@ function findCachedPage({ getState, endpoint }, { queryArg, pageParam }) {
 
 /**
  * Defines an infinite query over a cursor-paged list. Its argument holds the query parameters.
+ * If `url` is a function, the argument goes to that instead.
  *
  * A refetch reloads every loaded page, so the user keeps their scroll position. A poll costs one
  * request however far they have scrolled, unless a new row has shifted the cursors. Set `isQueue`
@@ -48,7 +49,11 @@ export function definePagedQuery(build, { url, providesTags, isQueue = false }) 
       const isReusable = queryApi.startReason === 'poll' && pageParam !== null && !isQueue;
       const cachedPage = isReusable && findCachedPage(queryApi, { queryArg, pageParam });
       if (cachedPage) return { data: cachedPage };
-      return sendRequest({ url, params: { ...queryArg, cursor: pageParam ?? undefined } });
+
+      const cursor = pageParam ?? undefined;
+      return typeof url === 'function'
+        ? sendRequest({ url: url(queryArg), params: { cursor } })
+        : sendRequest({ url, params: { ...queryArg, cursor } });
     },
     providesTags,
   });

@@ -26,8 +26,3 @@ export const CLOSURE_REQUEST_CREATORS = {
     data: { amountAud: amount },
   }),
 };
-
-/** @param {import('./api').Schemas['ClosingWithdrawalRequest']} data */
-export function createClosingWithdrawalRequest(data) {
-  return { kind: 'transfer', url: '/me/closing-withdrawal', data };
-}

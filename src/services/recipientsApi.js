@@ -1,4 +1,4 @@
-import { api, buildDeletion } from './api';
+import { api, buildDeletion, definePagedQuery } from './api';
 
 /** @typedef {import('./api').Schemas['Recipient']} Recipient */
 
@@ -12,6 +12,14 @@ const recipientsApi = api.injectEndpoints({
     getRecipient: build.query({
       query: (recipientId) => ({ url: getRecipientUrl(recipientId) }),
       providesTags: ['Recipients'],
+    }),
+    getRecipientTotal: build.query({
+      query: (recipientId) => ({ url: `${getRecipientUrl(recipientId)}/total` }),
+      providesTags: ['Ledger'],
+    }),
+    listRecipientTransfers: definePagedQuery(build, {
+      url: (recipientId) => `${getRecipientUrl(recipientId)}/transfers`,
+      providesTags: ['Ledger'],
     }),
     checkRecipientName: build.mutation({
       query: (data) => ({ method: 'POST', url: '/recipients/name-checks', data }),
@@ -39,5 +47,7 @@ export const {
   useDeleteRecipientMutation,
   useGetRecipientQuery,
   useGetRecipientsQuery,
+  useGetRecipientTotalQuery,
+  useListRecipientTransfersInfiniteQuery,
   useSaveRecipientMutation,
 } = recipientsApi;

@@ -2,6 +2,7 @@ const getTransferRoute = (transferId) => ['TransferDetail', { transferId }];
 const getOtcRoute = (otcRequestId) => ['OtcDetail', { otcRequestId }];
 const getChargebackRoute = (chargebackId) => ['ChargebackDetail', { chargebackId }];
 const getFundingRoute = (fundingId) => ['FundingDetail', { fundingId }];
+const getDepositRoute = (depositId) => ['BankDepositDetail', { depositId }];
 const getOrderRoute = (orderId) => ['OrderDetail', { orderId }];
 const getCaseRoute = (caseId) => ['CaseDetail', { caseId }];
 const getDetailsRoute = () => ['Details'];
@@ -16,6 +17,8 @@ const ROUTES_BY_TYPE = {
   cash_ready: getTransferRoute,
   funding_credited: getFundingRoute,
   funding_failed: getFundingRoute,
+  deposit_credited: getDepositRoute,
+  deposit_reversed: getDepositRoute,
   chargeback_opened: getChargebackRoute,
   chargeback_reversed: getChargebackRoute,
   card_refund_failed: (refundId) => ['CardRefundDetail', { refundId }],

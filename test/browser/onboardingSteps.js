@@ -59,7 +59,7 @@ export async function fillKenyanRecipient({ app, t }) {
 export async function addKenyanRecipient({ app, t }) {
   await fillKenyanRecipient({ app, t });
   await app.pressButton(t('recipients.form.save'));
-  await app.getButton(t('recipients.list.edit', { name: 'Grace Wanjiru' })).waitFor();
+  await app.getButton(t('recipients.list.details', { name: 'Grace Wanjiru' })).waitFor();
 }
 
 // A sheet traps the focus until it has faded out, so text typed before then would be lost.

@@ -53,6 +53,7 @@ export function createServerClient({ url, databaseUrl }) {
     setPayoutOutcome: (outcome) => client.put('/test/payouts', { outcome }),
     setFundingOutcome: (fundingId, outcome) =>
       client.put(`/test/fundings/${fundingId}`, { outcome }),
+    addBankCredit: (credit) => client.post('/test/bank-credits', credit),
     listEmails: async () => (await client.get('/test/emails')).items,
   };
 }

@@ -44,7 +44,7 @@ test('a new user signs up, is verified, funds the wallet and sends money to Keny
   });
 
   await test.step('fund the wallet by card', async () => {
-    await app.getButton('Fund Wallet').first().click();
+    await app.pressButton('Fund Wallet');
     await payByCard({ app, page, server, t }, '200');
     await app.pressButton('Done');
   });

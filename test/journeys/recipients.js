@@ -15,6 +15,8 @@ test('acceptance check 11: deleting the only recipient empties the list and keep
   const [recipient] = (await user.get('/recipients')).items;
   await createTransfer(user, { recipientId: recipient.id, sendAud: '100' });
 
+  await app.pressButton('Details of Grace Wanjiru');
+  await expect(app.getText('1 transfer')).toBeVisible();
   await app.pressButton('Edit Grace Wanjiru');
   await app.pressButton('Delete recipient');
   await app.pressButton('Delete');

@@ -50,22 +50,22 @@ test('closing withdrawal', async ({ app, server, t, captureScreen }) => {
   await captureScreen('account-withdrawal-error');
   await app.restoreRequests();
   await app.pressButton(t('common.retry'));
-  await app.getText(t('account.withdrawal.holder')).waitFor();
+  await app.getText(t('withdrawals.holder')).waitFor();
   await captureScreen('account-withdrawal-empty');
 
-  await app.typeText(t('account.withdrawal.bsb'), '062');
-  await app.typeText(t('account.withdrawal.accountNumber'), '00 123 456');
-  await app.pressButton(t('account.withdrawal.submit'));
+  await app.typeText(t('withdrawals.bsb'), '062');
+  await app.typeText(t('withdrawals.accountNumber'), '00 123 456');
+  await app.pressButton(t('withdrawals.submit'));
   await app.authenticate();
   await app.getText(t('errors.invalid_bsb')).waitFor();
   await app.setOnline(false);
   await captureScreen('account-withdrawal-invalid-offline');
 
   await app.setOnline(true);
-  await app.typeText(t('account.withdrawal.bsb'), '062-000');
-  await app.pressButton(t('account.withdrawal.submit'));
+  await app.typeText(t('withdrawals.bsb'), '062-000');
+  await app.pressButton(t('withdrawals.submit'));
   await app.authenticate();
-  await app.getText(t('account.actions.withdraw.resultTitle')).waitFor();
+  await app.getText(t('withdrawals.results.closing.title')).waitFor();
   await captureScreen('account-result-withdrawal');
 
   await app.pressButton(t('common.continue'));

@@ -50,7 +50,15 @@ test('saved recipients', async ({ app, server, t, captureScreen }) => {
   for (const [name, countryCode, method, providerCode, accountNumber] of RECIPIENTS) {
     await user.post('/recipients', { name, countryCode, method, providerCode, accountNumber });
   }
-  const editRecipient = ([name]) => app.pressButton(t('recipients.list.edit', { name }));
+  async function editRecipient([name]) {
+    await app.pressButton(t('recipients.list.details', { name }));
+    await app.pressButton(t('recipients.list.edit', { name }));
+  }
+  async function returnToList() {
+    await app.pressButton(t('common.back'));
+    await app.getText(t('recipients.detail.emptyTitle')).waitFor();
+    await app.pressButton(t('common.back'));
+  }
 
   await app.openAs(user, '/recipients');
   await app.getText('Grace Wanjiru').waitFor();
@@ -63,7 +71,7 @@ test('saved recipients', async ({ app, server, t, captureScreen }) => {
   await editRecipient(RECIPIENTS.at(-2));
   await captureScreen('recipients-form-australia');
 
-  await app.pressButton(t('common.back'));
+  await returnToList();
   await editRecipient(RECIPIENTS.at(-1));
   await app.pressButton(t('recipients.deletion.label'));
   await captureScreen('recipients-form-delete');
@@ -72,7 +80,7 @@ test('saved recipients', async ({ app, server, t, captureScreen }) => {
   await app.setOnline(false);
   await captureScreen('recipients-form-filled-offline');
 
-  await app.pressButton(t('common.back'));
+  await returnToList();
   await captureScreen('recipients-list-filled-offline');
 });
 
@@ -82,7 +90,7 @@ test('recipient with an open transfer', async ({ app, server, t, captureScreen }
   const quote = await user.post('/quotes', { recipientId: id, sendAud: '10000' });
   await user.post('/transfers', { quoteId: quote.id });
 
-  await app.openAs(user, '/recipients');
+  await app.openAs(user, `/recipients/${id}/transfers`);
   await app.pressButton(t('recipients.list.edit', { name }));
   await app.getText(t('recipients.form.openTransfer')).waitFor();
   await captureScreen('recipients-form-open-transfer');

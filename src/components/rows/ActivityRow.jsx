@@ -8,8 +8,11 @@ import { Avatar } from '../graphics/Avatar';
 import { IconCircle } from '../graphics/IconCircle';
 import { ListRow } from './ListRow';
 
+// These tables are by an event's subtype, or else its type.
 const ICONS = {
   funding: { in: 'card-outline', out: 'card-outline' },
+  bank_deposit: { in: 'business-outline', out: 'arrow-undo-outline' },
+  withdrawal: { out: 'business-outline' },
   chargeback: { in: 'arrow-redo-outline', out: 'arrow-undo-outline' },
   repayment: { out: 'arrow-undo-outline' },
   vault: { in: 'lock-closed-outline', out: 'lock-open-outline' },
@@ -17,10 +20,13 @@ const ICONS = {
   forfeiture: { out: 'remove-circle-outline' },
 };
 
+const getTransferRoute = ({ resourceId }) => ['TransferDetail', { transferId: resourceId }];
 const getChargebackRoute = ({ resourceId }) => ['ChargebackDetail', { chargebackId: resourceId }];
 
 const DETAIL_ROUTES = {
-  transfer: ({ resourceId }) => ['TransferDetail', { transferId: resourceId }],
+  transfer: getTransferRoute,
+  withdrawal: getTransferRoute,
+  bank_deposit: ({ resourceId }) => ['BankDepositDetail', { depositId: resourceId }],
   funding: ({ direction, resourceId }) =>
     direction === 'in'
       ? ['FundingDetail', { fundingId: resourceId }]
@@ -38,8 +44,8 @@ const SETTLED_STATUSES = [...UNLABELLED_STATUSES, 'paid_out'];
 const REVERSED_STATUSES = ['failed', 'refunded', 'cancelled'];
 const OPEN_STATUSES = ['created', 'processing', 'flagged', 'pending'];
 
-function ActivityIcon({ activity }) {
-  const { type, direction, currency, counterpartyName, counterpartyCountryCode } = activity;
+function ActivityIcon({ type, activity }) {
+  const { direction, currency, counterpartyName, counterpartyCountryCode } = activity;
   if (type === 'transfer')
     return <Avatar name={counterpartyName} countryCode={counterpartyCountryCode} />;
   if (type === 'trade') return <AssetIcon asset={currency} />;
@@ -78,7 +84,8 @@ export function ActivityRow({ activity, isDateHidden }) {
   const navigation = useNavigation();
   const formatters = useFormatters();
   const formatBalance = useBalanceFormatter();
-  const { type, direction, status, currency, counterpartyName, createdAt } = activity;
+  const { direction, status, currency, counterpartyName, createdAt } = activity;
+  const type = activity.subtype ?? activity.type;
 
   const detailRoute = DETAIL_ROUTES[type]?.(activity);
   const amount = describeAmount(activity, formatBalance);
@@ -88,7 +95,7 @@ export function ActivityRow({ activity, isDateHidden }) {
 
   return (
     <ListRow
-      leading={<ActivityIcon activity={activity} />}
+      leading={<ActivityIcon type={type} activity={activity} />}
       title={
         type === 'transfer'
           ? counterpartyName

@@ -21,7 +21,7 @@ export function DetailRow({ label, value, valueColor, icon }) {
   );
 }
 
-export function CopyableDetailRow({ label, value }) {
+export function CopyableDetailRow({ label, value, copiedText = value }) {
   const { t } = useTranslation();
   const copyText = useCopyText();
 
@@ -29,7 +29,7 @@ export function CopyableDetailRow({ label, value }) {
     <Pressable
       role="button"
       aria-label={t('common.copyValue', { label, value })}
-      onPress={() => copyText(value)}
+      onPress={() => copyText(copiedText)}
       className="min-h-11 justify-center active:opacity-60"
     >
       <DetailRow label={label} value={value} icon="copy-outline" />

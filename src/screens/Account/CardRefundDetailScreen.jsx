@@ -52,7 +52,7 @@ function CardRefundDetail({ refund: { id, amountAud, status, reference, createdA
       <Timeline steps={steps} />
       <Card padding="detailRows">
         <DetailRow label={t('account.refund.source')} value={t('account.blockers.aud_balance')} />
-        <DetailRow label={t('account.withdrawal.fee')} value={t('account.withdrawal.free')} />
+        <DetailRow label={t('funding.fee')} value={t('funding.noFee')} />
         <CopyableDetailRow label={t('funding.reference')} value={reference} />
       </Card>
       <ReportProblemLink resourceType="card_refund" resource={{ id, reference }} />

@@ -1,9 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityRow } from '../../components/rows/ActivityRow';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { SearchField } from '../../components/forms/SearchField';
 import { ListScreen } from '../../components/layout/ListScreen';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetActivityInfiniteQuery } from '../../services/activityApi';
@@ -11,18 +14,57 @@ import { ACTIVITY_FILTERS } from './activityFilters';
 import { FilterChips } from './FilterChips';
 
 const POLLING_INTERVAL_MS = 10_000;
+const SEARCH_DELAY_MS = 250;
+// Mirrors the API contract.
+const MAXIMUM_SEARCH_LENGTH = 100;
 
 const renderActivity = (activity) => <ActivityRow isDateHidden activity={activity} />;
+
+function NoActivity({ filter }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { icon, badges, action } = ACTIVITY_FILTERS[filter];
+
+  return (
+    <EmptyState
+      icon={icon}
+      badges={badges}
+      title={t(`activity.filters.${filter}.emptyTitle`)}
+      message={t(`activity.filters.${filter}.emptyMessage`)}
+    >
+      <Button
+        isCompact
+        label={t(action.labelKey)}
+        onPress={() => navigation.navigate(action.routeName)}
+      />
+    </EmptyState>
+  );
+}
+
+function NoMatches({ onClear }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="search"
+      title={t('activity.search.emptyTitle')}
+      message={t('activity.search.emptyMessage')}
+    >
+      <Button isCompact label={t('activity.search.showAll')} onPress={onClear} />
+    </EmptyState>
+  );
+}
 
 export function ActivityScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
   const [filter, setFilter] = useState('all');
+  const [searchText, setSearchText] = useState('');
+  const query = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const filterParams = filter === 'all' ? {} : { type: filter };
   const activityQuery = useGetActivityInfiniteQuery(
-    filter === 'all' ? {} : { type: filter },
+    query ? { query } : filterParams,
     usePollingOptions(POLLING_INTERVAL_MS),
   );
-  const { icon, badges, action } = ACTIVITY_FILTERS[filter];
 
   const getGroupTitle = useCallback(
     (activity) => formatRelativeDate(activity.createdAt),
@@ -45,20 +87,20 @@ export function ActivityScreen({ navigation }) {
       query={activityQuery}
       renderItem={renderActivity}
       getGroupTitle={getGroupTitle}
-      header={<FilterChips value={filter} onChange={setFilter} />}
-      emptyState={
-        <EmptyState
-          icon={icon}
-          badges={badges}
-          title={t(`activity.filters.${filter}.emptyTitle`)}
-          message={t(`activity.filters.${filter}.emptyMessage`)}
-        >
-          <Button
-            isCompact
-            label={t(action.labelKey)}
-            onPress={() => navigation.navigate(action.routeName)}
+      header={
+        <>
+          <SearchField
+            label={t('activity.search.label')}
+            placeholder={t('activity.search.placeholder')}
+            value={searchText}
+            maxLength={MAXIMUM_SEARCH_LENGTH}
+            onChangeText={setSearchText}
           />
-        </EmptyState>
+          {query ? null : <FilterChips value={filter} onChange={setFilter} />}
+        </>
+      }
+      emptyState={
+        query ? <NoMatches onClear={() => setSearchText('')} /> : <NoActivity filter={filter} />
       }
     />
   );

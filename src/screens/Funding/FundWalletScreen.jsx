@@ -1,21 +1,31 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
+import { SegmentedControl } from '../../components/buttons/SegmentedControl';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Screen } from '../../components/layout/Screen';
 import { DetailRowsSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { useGetConfigQuery } from '../../services/configApi';
 import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
 import { combineQueries } from '../../utils/combineQueries';
+import { BankTransferInstructions } from './BankTransferInstructions';
 import { FundingForm } from './FundingForm';
 
+const METHODS = ['card', 'bank'];
 const AUD_PATTERN = /^\d+(\.\d{1,2})?$/;
 
-/** Returns the fundable amount nearest to the route parameter, or '' if that is not an amount. */
+/** Returns the fundable amount nearest to `amountAud`, or '' without one. */
 function getInitialAmount(amountAud, { minimumAud, maximumAud }) {
-  if (!AUD_PATTERN.test(amountAud)) return '';
+  if (!amountAud) return '';
   const amount = new Big(amountAud);
   if (amount.lt(minimumAud)) return minimumAud;
   return amount.gt(maximumAud) ? maximumAud : amountAud;
+}
+
+/** An amount that one card payment cannot cover starts on the bank transfer. */
+function getMethod({ method, amountAud }, { fundings, bankDeposits }) {
+  if (!bankDeposits?.isAvailable) return 'card';
+  if (METHODS.includes(method)) return method;
+  return amountAud && new Big(amountAud).gt(fundings.maximumAud) ? 'bank' : 'card';
 }
 
 function FundingFormSkeleton() {
@@ -28,9 +38,10 @@ function FundingFormSkeleton() {
   );
 }
 
-export function FundWalletScreen({ route }) {
+export function FundWalletScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { amountAud, returnTo } = route.params ?? {};
+  const { returnTo, ...params } = route.params ?? {};
+  const amountAud = AUD_PATTERN.test(params.amountAud) ? params.amountAud : null;
   const query = combineQueries({
     config: useGetConfigQuery(),
     balances: useGetAvailableBalancesQuery(),
@@ -45,8 +56,21 @@ export function FundWalletScreen({ route }) {
   }
 
   const { config, balances } = query.currentData;
+  const method = getMethod({ ...params, amountAud }, config);
+  const methodSelector = config.bankDeposits?.isAvailable ? (
+    <SegmentedControl
+      label={t('funding.method')}
+      options={METHODS.map((value) => ({ value, label: t(`deposits.methods.${value}`) }))}
+      value={method}
+      onChange={(value) => navigation.setParams({ method: value })}
+    />
+  ) : null;
+
+  if (method === 'bank')
+    return <BankTransferInstructions header={methodSelector} amountAud={amountAud} />;
   return (
     <FundingForm
+      header={methodSelector}
       limits={config.fundings}
       balanceAud={balances.AUD}
       initialAmountAud={getInitialAmount(amountAud, config.fundings)}

@@ -32,7 +32,7 @@ function getNewBalance({ balanceAud, amountAud, debt }) {
   return netAud.gt(0) ? netAud : '0';
 }
 
-export function FundingForm({ limits, balanceAud, initialAmountAud, returnTo }) {
+export function FundingForm({ header, limits, balanceAud, initialAmountAud, returnTo }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmountInput } = useFormatters();
@@ -75,6 +75,7 @@ export function FundingForm({ limits, balanceAud, initialAmountAud, returnTo }) 
 
   return (
     <Screen title={t('funding.form.title')} footer={footer}>
+      {header}
       <Card>
         <AmountInput
           autoFocus

@@ -1,3 +1,4 @@
+import { BankDepositDetailScreen } from './BankDepositDetailScreen';
 import { ChargebackDetailScreen } from './ChargebackDetailScreen';
 import { FundingDetailScreen } from './FundingDetailScreen';
 import { FundingResultScreen } from './FundingResultScreen';
@@ -5,6 +6,7 @@ import { FundWalletScreen } from './FundWalletScreen';
 
 export const fundingRoutes = [
   { name: 'FundWallet', component: FundWalletScreen, path: 'fund' },
+  { name: 'BankDepositDetail', component: BankDepositDetailScreen, path: 'deposits/:depositId' },
   { name: 'FundingResult', component: FundingResultScreen },
   { name: 'FundingDetail', component: FundingDetailScreen, path: 'fundings/:fundingId' },
   {

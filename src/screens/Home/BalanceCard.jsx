@@ -82,9 +82,9 @@ export function BalanceCard({ home: { audAvailable, audLocked, audInOrders, tota
         <Button
           isCompact
           variant="muted"
-          icon={hasButtonIcons ? 'arrow-down' : null}
-          label={t('home.balance.receive')}
-          onPress={() => navigation.navigate('Receive')}
+          icon={hasButtonIcons ? 'arrow-up' : null}
+          label={t('withdrawals.title')}
+          onPress={() => navigation.navigate('Withdraw')}
         />
       </ButtonRow>
     </Card>

@@ -34,7 +34,7 @@ function HomeSkeleton() {
         <Skeleton className="h-3.5 w-36 rounded-full" />
         <Skeleton className="h-11 rounded-full" />
       </Card>
-      <Skeleton className="h-[68px] rounded-2xl" />
+      <Skeleton className="h-[72px] rounded-card" />
       <ListSkeleton rowCount={3} />
     </>
   );

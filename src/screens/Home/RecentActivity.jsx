@@ -29,8 +29,8 @@ export function RecentActivity({ activities }) {
           >
             <Button
               isCompact
-              label={t('common.fundWallet')}
-              onPress={() => navigation.navigate('FundWallet')}
+              label={t('activity.actions.sendMoney')}
+              onPress={() => navigation.navigate('Recipients')}
             />
           </EmptyState>
         </Card>

@@ -15,6 +15,8 @@ const ICONS = {
   cash_ready: { icon: 'cash-outline', tone: 'positive' },
   funding_credited: { icon: 'card-outline', tone: 'positive' },
   funding_failed: { icon: 'card-outline', tone: 'negative' },
+  deposit_credited: { icon: 'business-outline', tone: 'positive' },
+  deposit_reversed: { icon: 'business-outline', tone: 'negative' },
   chargeback_opened: { icon: 'arrow-undo-outline', tone: 'negative' },
   chargeback_reversed: { icon: 'arrow-redo-outline', tone: 'positive' },
   card_refund_failed: { icon: 'card-outline', tone: 'negative' },

@@ -1,6 +1,7 @@
 import { AuditLogScreen } from './AuditLog/AuditLogScreen';
 import { CaseQueueScreen, CustomerCasesScreen } from './Cases/CaseListScreens';
 import { CaseScreen } from './Cases/CaseScreen';
+import { AssignDepositScreen } from './Deposits/AssignDepositScreen';
 import { ConsoleScreen } from './Console/ConsoleScreen';
 import { CustomerScreen } from './Customers/CustomerScreen';
 import { CustomerTransfersScreen } from './Customers/CustomerTransfersScreen';
@@ -19,6 +20,7 @@ export const operatorRoutes = [
   { name: 'OperatorConsole', component: ConsoleScreen, path: 'operator' },
   { name: 'OperatorCaseQueue', component: CaseQueueScreen, path: 'operator/queues/:queue' },
   { name: 'OperatorCase', component: CaseScreen, path: 'operator/cases/:caseId' },
+  { name: 'OperatorAssignDeposit', component: AssignDepositScreen },
   {
     name: 'OperatorCustomerCases',
     component: CustomerCasesScreen,

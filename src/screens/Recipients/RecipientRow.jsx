@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '../../components/graphics/Avatar';
@@ -10,6 +10,7 @@ import { useOpenQuote } from '../../hooks/useOpenQuote';
 export function RecipientRow({ recipient }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isPicking = useRoute().params?.isPicking;
   const accountDescription = useAccountDescription(recipient);
   const openQuote = useOpenQuote();
   const { id: recipientId, name, countryCode } = recipient;
@@ -26,9 +27,9 @@ export function RecipientRow({ recipient }) {
       </View>
       <IconButton
         variant="plain"
-        icon="create-outline"
-        label={t('recipients.list.edit', { name })}
-        onPress={() => navigation.navigate('RecipientForm', { recipientId })}
+        icon="information-circle-outline"
+        label={t('recipients.list.details', { name })}
+        onPress={() => navigation.navigate('RecipientDetail', { recipientId, isPicking })}
       />
     </View>
   );

@@ -1,3 +1,4 @@
+import { RecipientDetailScreen } from './RecipientDetailScreen';
 import { RecipientFormScreen } from './RecipientFormScreen';
 import { RecipientsScreen } from './RecipientsScreen';
 
@@ -12,6 +13,12 @@ export const recipientsRoutes = [
     name: 'RecipientForm',
     component: RecipientFormScreen,
     path: 'recipients/form',
+    isVerificationRequired: true,
+  },
+  {
+    name: 'RecipientDetail',
+    component: RecipientDetailScreen,
+    path: 'recipients/:recipientId/transfers',
     isVerificationRequired: true,
   },
 ];

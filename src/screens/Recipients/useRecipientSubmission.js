@@ -23,8 +23,9 @@ export function useRecipientSubmission({ form, recipientId }) {
   const [nameCheck, setNameCheck] = useState(null);
 
   function leaveForm(recipient) {
-    const isOpenedFromList = navigation.getState().routes.at(-2).name === 'Recipients';
-    if (isOpenedFromList) navigation.popTo('Recipients', undefined, { merge: true });
+    const { name } = navigation.getState().routes.at(-2);
+    if (['Recipients', 'RecipientDetail'].includes(name))
+      navigation.popTo(name, undefined, { merge: true });
     else navigation.replace('SendQuote', { recipientId: recipient.id });
   }
 

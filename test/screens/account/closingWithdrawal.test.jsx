@@ -13,6 +13,7 @@ const TRANSFER = {
 async function openWithdrawal() {
   const app = createTestApp({ balances: { AUD: '4.20' } });
   app.api.onGet('/me/closure').reply(200, buildClosure([buildAudBlocker('withdraw')]));
+  app.api.onGet('/withdrawals/account').reply(200, { account: null });
   app.api.onPost(WITHDRAWAL_URL).reply(201, TRANSFER);
   await app.open('CloseAccount');
   await pressButton('Withdraw to my bank');

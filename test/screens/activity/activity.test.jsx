@@ -6,6 +6,7 @@ import {
   flushUpdates,
   pressButton,
   pressControl,
+  typeText,
 } from '../../support/testApp';
 
 const BITCOIN = { status: 'completed', amount: '0.00000009', currency: 'BTC', counterAmount: null };
@@ -23,6 +24,22 @@ async function scrollToEnd() {
 }
 
 describe('Activity', () => {
+  it('searches on the server, and offers the whole list when nothing matches', async () => {
+    const app = createTestApp();
+    app.api
+      .onGet('/activity')
+      .reply(({ params }) => [200, buildPage(params.query === 'kofi' ? [] : [buildActivity()])]);
+    await app.open('Activity');
+
+    await typeText('Search activity', ' kofi ');
+    await advanceTime(300);
+    await flushUpdates();
+    await pressButton('Show all activity');
+    await advanceTime(300);
+
+    expect(screen.getByText('Grace Wanjiru')).toBeOnTheScreen();
+  });
+
   it('groups events by date', async () => {
     await openActivity([
       buildActivity({ id: '1', createdAt: '2027-01-10T09:00:00+11:00' }),

@@ -84,6 +84,9 @@ describe('Recipients', () => {
 describe('deleting a recipient', () => {
   async function openDeletionSheet() {
     const app = await openList([KENYAN_RECIPIENT]);
+    app.api.onGet(/\/total$/).reply(200, { year: 2027, transferCount: 0, sentAud: '0.00' });
+    app.api.onGet(/\/transfers$/).reply(200, buildPage([]));
+    await pressButton('Details of Grace Wanjiru');
     await pressButton('Edit Grace Wanjiru');
     await pressButton('Delete recipient');
     return app;

@@ -23,6 +23,7 @@ const ACTIONS = {
   transfer_resolved: { resource: 'transfer', icon: 'checkmark-done-outline' },
   case_resolved: { resource: 'case', icon: 'folder-open-outline' },
   address_corrected: { resource: 'customer', icon: 'home-outline' },
+  deposit_assigned: { resource: 'customer', icon: 'business-outline', tone: 'positive' },
   account_frozen: { resource: 'customer', icon: 'snow-outline', tone: 'negative' },
   account_unfrozen: { resource: 'customer', icon: 'lock-open-outline', tone: 'positive' },
   otc_quoted: { resource: 'customer', icon: 'briefcase-outline' },

@@ -104,10 +104,15 @@ function CaseContent({ caseQuery, selection }) {
   );
 }
 
-function CaseActions({ staffCase: { type, subjectId, customer, outcomes }, selection }) {
+function CaseActions({ staffCase: { id, type, subjectId, customer, outcomes }, selection }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getRoute } = getCaseType(type);
+  const { getRoute, outcomeRouteNames = {} } = getCaseType(type);
+
+  function selectOutcome(outcome) {
+    if (outcomeRouteNames[outcome]) navigation.navigate(outcomeRouteNames[outcome], { caseId: id });
+    else selection.selectOutcome(outcome);
+  }
 
   if (getRoute) {
     const openReview = () => navigation.navigate(...getRoute(subjectId));
@@ -118,7 +123,7 @@ function CaseActions({ staffCase: { type, subjectId, customer, outcomes }, selec
       type={type}
       outcomes={outcomes}
       partyIds={[customer?.id]}
-      selection={selection}
+      selection={{ selectOutcome }}
     />
   );
 }

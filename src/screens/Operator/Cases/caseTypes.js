@@ -1,3 +1,4 @@
+import { DepositCaseDetails, StatementCaseDetails } from '../Deposits/DepositCaseDetails';
 import { RateJumpDetails } from '../Rates/RateJumpDetails';
 import { ListDetails } from '../Sanctions/ListDetails';
 import { MatchDetails } from '../Sanctions/MatchDetails';
@@ -8,6 +9,11 @@ import { HelpCaseDetails } from './HelpCaseDetails';
 import { NameChangeDetails } from './NameChangeDetails';
 
 const PAYOUT_CASE = { Details: PayoutCaseDetails, destructiveOutcomes: ['refunded'] };
+const DEPOSIT_CASE = {
+  Details: DepositCaseDetails,
+  icon: 'business-outline',
+  destructiveOutcomes: ['debited', 'dismissed'],
+};
 const CARD_CASE = {
   Details: CardCaseDetails,
   icon: 'card-outline',
@@ -17,6 +23,7 @@ const CARD_CASE = {
 /**
  * Each type has an `icon`, and its text in `cases.types`. `Details` shows `staffCase.subject`.
  * A type that is decided on a screen of its own has `getRoute(subjectId)`.
+ * `outcomeRouteNames` names the screen of each outcome that needs more than a reason.
  */
 const CASE_TYPES = {
   verification: {
@@ -38,6 +45,11 @@ const CASE_TYPES = {
   contradicted_funding: { ...CARD_CASE, icon: 'warning-outline' },
   unanswered_card_refund: CARD_CASE,
   contradicted_card_refund: { ...CARD_CASE, icon: 'warning-outline' },
+  unmatched_deposit: { ...DEPOSIT_CASE, outcomeRouteNames: { assigned: 'OperatorAssignDeposit' } },
+  foreign_deposit: DEPOSIT_CASE,
+  reversed_deposit: { ...DEPOSIT_CASE, icon: 'arrow-undo-outline' },
+  unmatched_reversal: { ...DEPOSIT_CASE, icon: 'arrow-undo-outline' },
+  unreadable_statement: { icon: 'document-outline', Details: StatementCaseDetails },
   rate_jump: {
     icon: 'pulse-outline',
     Details: RateJumpDetails,

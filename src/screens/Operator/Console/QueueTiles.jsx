@@ -19,6 +19,7 @@ const QUEUES = {
   complaints: { icon: 'megaphone-outline' },
   sanctions: { icon: 'shield-outline' },
   // Its cases stay open for months, and need no decision meanwhile.
+  bank_deposits: { icon: 'business-outline' },
   frozen_assets: { icon: 'lock-closed-outline', isLongTerm: true },
   chargebacks: { icon: 'arrow-undo-outline' },
 };

@@ -16,7 +16,7 @@ import { CustomerTransferRow } from '../Transfers/TransferRows';
 
 const SEARCH_DELAY_MS = 250;
 
-function MatchRow({ customer }) {
+function MatchRow({ customer, onSelect }) {
   const { t } = useTranslation();
   const [status] = listAccountStatuses(customer);
   const { matchedText, legalName, email, handle } = customer;
@@ -26,6 +26,7 @@ function MatchRow({ customer }) {
     <CustomerRow
       customer={customer}
       hasChevron={false}
+      {...(onSelect && { onPress: () => onSelect(customer) })}
       subtitle={
         <>
           {`${email}\n`}
@@ -44,7 +45,7 @@ function MatchRow({ customer }) {
   );
 }
 
-function Matches({ pages }) {
+function Matches({ pages, onSelectCustomer }) {
   const { t } = useTranslation();
   const transfers = pages.flatMap((page) => page.transfers ?? []);
   // The sender of several matching transfers can be on several pages.
@@ -74,14 +75,15 @@ function Matches({ pages }) {
       <SectionHeader title={t('operator.search.customers', { count: customers.length })} />
       <Card padding="listRows">
         {customers.map((customer) => (
-          <MatchRow key={customer.id} customer={customer} />
+          <MatchRow key={customer.id} customer={customer} onSelect={onSelectCustomer} />
         ))}
       </Card>
     </>
   );
 }
 
-export function SearchResults({ searchText }) {
+/** A customer's row opens their account, or calls the optional `onSelectCustomer`. */
+export function SearchResults({ searchText, onSelectCustomer }) {
   const { t } = useTranslation();
   const query = useDebouncedValue(searchText, SEARCH_DELAY_MS);
   const searchQuery = useSearchCustomersInfiniteQuery({ query });
@@ -90,7 +92,7 @@ export function SearchResults({ searchText }) {
     <QueryState query={searchQuery} skeleton={<ListSkeleton rowCount={3} />}>
       {({ pages }) => (
         <>
-          <Matches pages={pages} />
+          <Matches pages={pages} onSelectCustomer={onSelectCustomer} />
           {searchQuery.hasNextPage ? (
             <Button
               variant="secondary"

@@ -93,6 +93,22 @@ function FlagNotice({ flagReason }) {
   );
 }
 
+function AccountHolderNotice({ accountHolder }) {
+  const { t } = useTranslation();
+  if (!accountHolder)
+    return <Notice icon="help-circle-outline" message={t('withdrawals.review.unknown')} />;
+
+  const { name, isMatch } = accountHolder;
+  return (
+    <Notice
+      tone={isMatch ? 'positive' : 'negative'}
+      icon={isMatch ? 'checkmark-circle-outline' : 'alert-circle-outline'}
+      title={t('withdrawals.review.holder', { name })}
+      message={t(isMatch ? 'withdrawals.review.match' : 'withdrawals.review.mismatch')}
+    />
+  );
+}
+
 /** @param {{ transfer: import('../../../services/operatorApi').OperatorTransfer }} props */
 export function TransferDetails({ transfer }) {
   const { t } = useTranslation();
@@ -120,6 +136,9 @@ export function TransferDetails({ transfer }) {
         }
       />
       {status === 'flagged' ? <FlagNotice flagReason={flagReason} /> : null}
+      {status === 'flagged' && transfer.isWithdrawal ? (
+        <AccountHolderNotice accountHolder={transfer.accountHolder} />
+      ) : null}
       {status === 'processing' && collectionCode ? (
         <Notice
           tone="positive"

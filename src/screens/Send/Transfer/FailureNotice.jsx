@@ -3,9 +3,14 @@ import { Notice } from '../../../components/feedback/Notice';
 import { getFirstName } from '../../../utils/names';
 
 /** Says why the payout of `transfer` failed and what to do next. It renders only after a failure. */
-export function FailureNotice({ transfer: { failureCause, recipient } }) {
+export function FailureNotice({ transfer: { failureCause, recipient, isWithdrawal } }) {
   const { t } = useTranslation();
   if (!failureCause) return null;
+  if (isWithdrawal) {
+    return (
+      <Notice title={t('withdrawals.failure.title')} message={t('withdrawals.failure.advice')} />
+    );
+  }
 
   const getText = (key) =>
     t([`send.failures.${failureCause}.${key}`, `send.failures.other.${key}`], {

@@ -5,7 +5,7 @@ import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { useReceiptSharing } from './useReceiptSharing';
 
 /**
- * A handle can pass to someone else, so another user is identified by ID. Returns null for a closing
+ * A handle can pass to someone else, so another user is identified by ID. Returns null for a
  * withdrawal, which has neither a saved recipient nor a payee.
  */
 function getQuoteParams(transfer) {
