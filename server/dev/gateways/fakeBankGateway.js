@@ -11,17 +11,17 @@ const ACCOUNT_DETAILS = {
 export function createFakeBankGateway({ clock }) {
   const unreadStatements = new Map();
 
-  function addStatement({ entries = [], failureReason = null }) {
+  function addStatement(entries) {
     const id = randomUUID();
     const name = `camt054-${id.slice(0, 8)}.xml`;
-    unreadStatements.set(id, { id, name, modifiedAt: clock.now(), entries, failureReason });
+    unreadStatements.set(id, { id, name, modifiedAt: clock.now(), entries, failureReason: null });
   }
 
   function addEntry({ amountAud: amount, isReversal = false, ...fields }) {
     const { bankReference = randomUUID(), payerName = null, paymentReference = null } = fields;
     const payments = [{ amount, bankReference: null, payerName, paymentReference }];
     const entry = { bankReference, isReferenceDerived: false, amount, currency: 'AUD', payments };
-    addStatement({ entries: [{ ...entry, isCredit: !isReversal, isReversal }] });
+    addStatement([{ ...entry, isCredit: !isReversal, isReversal }]);
   }
 
   return {
@@ -35,6 +35,5 @@ export function createFakeBankGateway({ clock }) {
 
     bankRouter: createBankRouter({ accountDetails: ACCOUNT_DETAILS, addEntry }),
     addEntry,
-    addUnreadableStatement: (failureReason) => addStatement({ failureReason }),
   };
 }

@@ -11,6 +11,7 @@ const ACTION_CASES = [
   ['transfer_released', {}, 'Released a transfer'],
   ['transfer_refunded', {}, 'Refunded a transfer'],
   ['transfer_rechecked', {}, 'Re-checked a payout'],
+  ['deposit_assigned', {}, 'Assigned a bank deposit'],
   ['account_frozen', {}, 'Froze an account'],
   ['account_unfrozen', {}, 'Unfroze an account'],
   [

@@ -8,7 +8,7 @@ export const TRACKING_PATH = '/track';
 
 /**
  * The sender's view. It never includes the flag reason or the failure reason, and has a `trackingUrl`
- * only with `publicUrl`.
+ * only with `publicUrl`. A withdrawal has no one to share one with.
  */
 export function formatSentTransfer(transfer, publicUrl) {
   const { fundingId, cardAud, tradeId, trackingToken } = transfer;
@@ -18,7 +18,7 @@ export function formatSentTransfer(transfer, publicUrl) {
     tradeId,
     fundingId,
     cardAud: cardAud && formatAmount(cardAud, 'AUD'),
-    trackingUrl: publicUrl ? `${publicUrl}${TRACKING_PATH}/${trackingToken}` : null,
+    trackingUrl: publicUrl && !transfer.isWithdrawal ? `${publicUrl}${TRACKING_PATH}/${trackingToken}` : null,
   };
 }
 

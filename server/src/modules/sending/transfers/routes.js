@@ -53,8 +53,8 @@ export function createTransferRouter(context, { allowAnyone, requireUser, requir
     sendTrackingPage(request, response, await findTracking(context, request.params.token));
   });
 
-  router.get('/recipients/:id/transfers', requireUser, async ({ user, params, query }, response) => {
-    const input = { ...query, userId: user.id, recipientId: params.id };
+  router.get('/recipients/:id/transfers', requireUser, async (request, response) => {
+    const input = { ...request.query, ...readSender(request), recipientId: request.params.id };
     response.json(await listRecipientTransfers(context, input));
   });
 
