@@ -35,5 +35,9 @@ export function renderExpiredPage() {
 }
 
 function renderProcessorPage(content) {
-  return renderPage({ title: 'Test checkout', badge: 'Test checkout · no card is charged', content });
+  return renderPage({
+    title: 'Test checkout',
+    badge: 'Test checkout · no card is charged',
+    content,
+  });
 }

@@ -37,7 +37,10 @@ export const GATEWAY_SETTINGS = {
   BANK_ACCOUNT_NAME: nonEmptyString({ ...REQUIRED_WITH_BANK, desc: "The account holder's name" }),
   BANK_PAYID: nonEmptyString({ ...REQUIRED_WITH_BANK, desc: "The deposit account's PayID" }),
   BANK_BSB: bsb({ ...REQUIRED_WITH_BANK, desc: "The deposit account's BSB" }),
-  BANK_ACCOUNT_NUMBER: accountNumber({ ...REQUIRED_WITH_BANK, desc: "The deposit account's number" }),
+  BANK_ACCOUNT_NUMBER: accountNumber({
+    ...REQUIRED_WITH_BANK,
+    desc: "The deposit account's number",
+  }),
 
   FRANKFURTER_URL: url({ desc: 'The base URL of the Frankfurter server' }),
   EXCHANGE_ID: str({ choices: EXCHANGE_IDS, desc: 'The ccxt ID of an exchange with AUD markets' }),

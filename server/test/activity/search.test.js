@@ -23,7 +23,8 @@ await recordActivities(context, [
   { ...match, userId: (await createUser()).id },
 ]);
 
-const search = async (client, query) => (await client.get('/activity').query(query).expect(200)).body;
+const search = async (client, query) =>
+  (await client.get('/activity').query(query).expect(200)).body;
 
 describe('GET /activity?query', () => {
   it.each([
@@ -44,14 +45,20 @@ describe('GET /activity?query', () => {
     expect((await search(user, { query })).items).toMatchObject([{ resourceId: match.resourceId }]);
   });
 
-  it.each(['aissatou otieno', '1200', 'BOAB-7K2M-CCCC', '%', '1..2,,'])('finds nothing by %s', async (query) => {
-    expect(await search(user, { query })).toEqual({ items: [], nextCursor: null });
-  });
+  it.each(['aissatou otieno', '1200', 'BOAB-7K2M-CCCC', '%', '1..2,,'])(
+    'finds nothing by %s',
+    async (query) => {
+      expect(await search(user, { query })).toEqual({ items: [], nextCursor: null });
+    },
+  );
 
   it('pages through several names, newest first', async () => {
     const sender = await createUser();
     const names = ['Grace Otieno', 'Peter Otieno', 'Kofi Mensah', 'Grace Otieno'];
-    await recordActivities(context, names.map((counterpartyName) => buildActivity(sender, { counterpartyName })));
+    await recordActivities(
+      context,
+      names.map((counterpartyName) => buildActivity(sender, { counterpartyName })),
+    );
 
     const first = await search(sender, { query: 'otieno', limit: 2 });
     const second = await search(sender, { query: 'otieno', limit: 2, cursor: first.nextCursor });

@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { createBankDeposit, getPaymentReference, reportBankEntry } from '../support/bankDeposits.js';
+import {
+  createBankDeposit,
+  getPaymentReference,
+  reportBankEntry,
+} from '../support/bankDeposits.js';
 import { receiveEmails } from '../support/emails.js';
 import { START_TIME, startTestServer } from '../support/testServer.js';
 import { getAvailableBalance } from '../support/wallets.js';
@@ -66,7 +70,12 @@ describe('a bank credit', () => {
   it.each(['OTIENO AMINA', 'MS A W OTIENO'])('accepts the payer %s', async (payerName) => {
     const deposit = await createBankDeposit(server, await createCustomer(), { payerName });
 
-    expect(deposit).toMatchObject({ status: 'credited', amountAud: '100.00', payerName, creditedAt: START_TIME });
+    expect(deposit).toMatchObject({
+      status: 'credited',
+      amountAud: '100.00',
+      payerName,
+      creditedAt: START_TIME,
+    });
   });
 
   it('appears among the top-ups of the activity', async () => {

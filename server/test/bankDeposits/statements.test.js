@@ -64,21 +64,28 @@ describe('statements read by the production adapter', () => {
     expect([await first.getBalance(), await second.getBalance()]).toEqual(['100.00', '100.00']);
   });
 
-  it.each(['before', 'after'])('counts a batch once when its bare total comes %s it', async (order) => {
-    const { entry, getBalance } = await createPayer();
-    const payment = { ...entry, bankReference: null };
-    const batch = buildBatch([payment, payment]);
-    const reports = [{ ...batch, payments: [] }, batch];
+  it.each(['before', 'after'])(
+    'counts a batch once when its bare total comes %s it',
+    async (order) => {
+      const { entry, getBalance } = await createPayer();
+      const payment = { ...entry, bankReference: null };
+      const batch = buildBatch([payment, payment]);
+      const reports = [{ ...batch, payments: [] }, batch];
 
-    for (const report of order === 'before' ? reports : reports.reverse()) await importEntries([report]);
+      for (const report of order === 'before' ? reports : reports.reverse())
+        await importEntries([report]);
 
-    expect(await getBalance()).toBe('200.00');
-    expect(await listCases()).toEqual([]);
-  });
+      expect(await getBalance()).toBe('200.00');
+      expect(await listCases()).toEqual([]);
+    },
+  );
 
   it('ignores a debit, and a credit until it is booked', async () => {
     const { entry, getBalance } = await createPayer();
-    await importEntries([{ ...entry, direction: 'DBIT' }, { ...entry, status: 'PDNG' }]);
+    await importEntries([
+      { ...entry, direction: 'DBIT' },
+      { ...entry, status: 'PDNG' },
+    ]);
     expect(await getBalance()).toBe('0.00');
 
     await importEntries([entry]);
@@ -137,8 +144,8 @@ describe('statements read by the production adapter', () => {
     await importFiles();
     await importFiles();
 
-    expect((await listCases()).filter(({ type }) => type === 'unreadable_statement')).toMatchObject([
-      { details: { fileName: 'broken.xml' } },
-    ]);
+    expect((await listCases()).filter(({ type }) => type === 'unreadable_statement')).toMatchObject(
+      [{ details: { fileName: 'broken.xml' } }],
+    );
   });
 });

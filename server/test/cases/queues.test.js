@@ -31,6 +31,7 @@ describe('operator queues', () => {
       { name: 'sanctions', count: 0, oldestAgeSeconds: null },
       { name: 'frozen_assets', count: 0, oldestAgeSeconds: null },
       { name: 'chargebacks', count: 0, oldestAgeSeconds: null },
+      { name: 'bank_deposits', count: 0, oldestAgeSeconds: null },
     ]);
   });
 

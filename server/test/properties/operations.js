@@ -161,7 +161,8 @@ const OPERATIONS = {
     fields: fc.record({ amountAud: generateAud(1, 50_000), reportCount: fc.constantFrom(1, 2) }),
     async run({ context, user }, { amountAud, reportCount }) {
       const entry = { amountAud, bankReference: randomUUID() };
-      for (let index = 0; index < reportCount; index += 1) await reportBankEntry({ context }, user, entry);
+      for (let index = 0; index < reportCount; index += 1)
+        await reportBankEntry({ context }, user, entry);
       return true;
     },
     predict({ model, user }, { amountAud }) {
@@ -170,7 +171,10 @@ const OPERATIONS = {
   },
 
   withdrawal: {
-    fields: fc.record({ amountAud: generateAud(1, 30_000), outcome: fc.constantFrom('paid_out', 'failed') }),
+    fields: fc.record({
+      amountAud: generateAud(1, 30_000),
+      outcome: fc.constantFrom('paid_out', 'failed'),
+    }),
     async run(environment, { amountAud, outcome }) {
       const { context, user } = environment;
       const response = await requestWithdrawal(user, { amountAud });

@@ -22,7 +22,10 @@ describe("a recipient's history", () => {
     await sendTransfer(user, { recipientId: otherRecipient.id, sendAud: '20' });
     await send('30');
 
-    expect((await read('transfers')).items).toMatchObject([{ sendAud: '30.00' }, { sendAud: '10.00' }]);
+    expect((await read('transfers')).items).toMatchObject([
+      { sendAud: '30.00' },
+      { sendAud: '10.00' },
+    ]);
   });
 
   it("totals Sydney's calendar year, without refunds", async () => {

@@ -9,7 +9,12 @@ import { ensureCheckout } from '../../src/modules/funding/fundings/checkout.js';
 import { findFunding } from '../../src/modules/funding/fundings/service.js';
 import { EXCHANGE_ASSETS } from '../../src/modules/trading/prices/rules.js';
 import { createTestUser } from './testUsers.js';
-import { assertPositiveDecimal, assertValidBankCredit, assertValidField, assertValidUser } from './validation.js';
+import {
+  assertPositiveDecimal,
+  assertValidBankCredit,
+  assertValidField,
+  assertValidUser,
+} from './validation.js';
 
 const PAYOUT_OUTCOMES = ['paid_out', 'failed', 'pending', 'timeout'];
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;

@@ -26,6 +26,8 @@ export async function createBankDeposit(server, user, fields) {
 export async function listDepositCases(operator) {
   const query = { queue: 'bank_deposits', limit: 100 };
   const { body } = await operator.get('/operator/cases').query(query).expect(200);
-  const responses = await Promise.all(body.items.map(({ id }) => operator.get(`/operator/cases/${id}`)));
+  const responses = await Promise.all(
+    body.items.map(({ id }) => operator.get(`/operator/cases/${id}`)),
+  );
   return responses.map((response) => response.body);
 }

@@ -13,7 +13,8 @@ const createCustomer = (attributes) =>
   createApprovedUser({ legalName: 'Amina Otieno', balances: { AUD: '90000' }, ...attributes });
 const withdraw = async (user, fields) => (await requestWithdrawal(user, fields).expect(201)).body;
 const getReview = async ({ id }) => (await operator.get(`/operator/transfers/${id}`)).body;
-const getAccount = async (user) => (await user.get('/withdrawals/account').expect(200)).body.account;
+const getAccount = async (user) =>
+  (await user.get('/withdrawals/account').expect(200)).body.account;
 
 async function withdrawAndRelease(user, fields) {
   const { id } = await withdraw(user, fields);
@@ -49,7 +50,9 @@ describe('POST /withdrawals', () => {
     [{ kycStatus: 'pending' }, 'kyc_required'],
     [{ isFrozen: true }, 'account_frozen'],
   ])('refuses a user with %o', async (attributes, expectedCode) => {
-    expect((await requestWithdrawal(await createCustomer(attributes))).body.code).toBe(expectedCode);
+    expect((await requestWithdrawal(await createCustomer(attributes))).body.code).toBe(
+      expectedCode,
+    );
   });
 
   it('lets only one of two racing withdrawals take the balance', async () => {
@@ -132,6 +135,10 @@ describe('GET /withdrawals/account', () => {
     gateways.payout.setOutcome('failed');
     await withdrawAndRelease(user, { accountNumber: '00654321' });
 
-    expect(await getAccount(user)).toEqual({ bsb: '062000', accountNumber: '00123456', isReviewed: true });
+    expect(await getAccount(user)).toEqual({
+      bsb: '062000',
+      accountNumber: '00123456',
+      isReviewed: true,
+    });
   });
 });

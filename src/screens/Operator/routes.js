@@ -20,7 +20,11 @@ export const operatorRoutes = [
   { name: 'OperatorConsole', component: ConsoleScreen, path: 'operator' },
   { name: 'OperatorCaseQueue', component: CaseQueueScreen, path: 'operator/queues/:queue' },
   { name: 'OperatorCase', component: CaseScreen, path: 'operator/cases/:caseId' },
-  { name: 'OperatorAssignDeposit', component: AssignDepositScreen },
+  {
+    name: 'OperatorAssignDeposit',
+    component: AssignDepositScreen,
+    path: 'operator/cases/:caseId/assignment',
+  },
   {
     name: 'OperatorCustomerCases',
     component: CustomerCasesScreen,

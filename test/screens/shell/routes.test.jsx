@@ -29,6 +29,7 @@ const REQUIRED_PARAMS = {
   TradeResult: { trade: buildTrade() },
   TransferResult: { transfer: buildTransfer() },
   VaultMoveResult: { move: buildVaultMove() },
+  WithdrawalResult: { transfer: buildTransfer() },
 };
 
 /** Returns the params of a link to `path` that names an unknown resource and has no query string. */

@@ -86,7 +86,10 @@ export const resourceCases = [
   { name: 'GET /fundings/{id}', buildInput: withResource((user) => createFunding(user)) },
   { name: 'POST /fundings/{id}/cancel', buildInput: withResource((user) => createFunding(user)) },
   { name: 'GET /chargebacks/{id}', buildInput: withResource(createReversedChargeback) },
-  { name: 'GET /bank-deposits/{id}', buildInput: withResource((user, server) => createBankDeposit(server, user)) },
+  {
+    name: 'GET /bank-deposits/{id}',
+    buildInput: withResource((user, server) => createBankDeposit(server, user)),
+  },
   { name: 'GET /card-refunds/{id}', buildInput: withResource(createCardRefund) },
   {
     name: 'GET /transfers/{id}',

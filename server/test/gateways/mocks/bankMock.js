@@ -51,7 +51,10 @@ function renderEntry(entry, isVersion2) {
   </Ntry>`;
 }
 
-function renderPayment({ amount, currency, bankReference, payerName, paymentReference }, isVersion2) {
+function renderPayment(
+  { amount, currency, bankReference, payerName, paymentReference },
+  isVersion2,
+) {
   const money = `<Amt Ccy="${currency}">${amount}</Amt>`;
   const name = renderText('Nm', payerName);
 

@@ -26,7 +26,12 @@ const DETAILS = {
   caseNumber: { en: 'Case number', fr: 'Numéro de dossier' },
   dueAt: { en: 'Answer due by', fr: 'Réponse au plus tard le', format: formatTime },
   reply: { en: 'Our reply', fr: 'Notre réponse', isLongText: true },
-  debitAud: { en: 'Taken from your wallet', fr: 'Montant débité', format: formatAud, isTotal: true },
+  debitAud: {
+    en: 'Taken from your wallet',
+    fr: 'Montant débité',
+    format: formatAud,
+    isTotal: true,
+  },
   payerName: { en: 'From', fr: 'Émetteur' },
   bankAccount: { en: 'Bank account', fr: 'Compte bancaire' },
   reason: { en: 'Reason', fr: 'Motif', isLongText: true },

@@ -57,7 +57,10 @@ const MESSAGES = {
     fr: { title: 'Virement reçu', body: 'Il est disponible dans votre portefeuille.' },
   },
   deposit_reversed: {
-    en: { title: 'Bank deposit reversed', body: 'The bank took it back, so it has left your wallet.' },
+    en: {
+      title: 'Bank deposit reversed',
+      body: 'The bank took it back, so it has left your wallet.',
+    },
     fr: { title: 'Virement annulé', body: 'La banque l’a repris. Il a quitté votre portefeuille.' },
   },
   card_refund_failed: {

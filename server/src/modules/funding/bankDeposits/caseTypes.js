@@ -17,7 +17,10 @@ const returned = createStatusHandler('returned');
 const dismissed = createStatusHandler('dismissed');
 
 export const bankDepositCaseTypes = {
-  unmatched_deposit: { ...DEPOSIT_CASE, outcomes: { assigned: assignDeposit, returned, dismissed } },
+  unmatched_deposit: {
+    ...DEPOSIT_CASE,
+    outcomes: { assigned: assignDeposit, returned, dismissed },
+  },
   foreign_deposit: { ...DEPOSIT_CASE, outcomes: { returned, dismissed } },
   reversed_deposit: { ...DEPOSIT_CASE, outcomes: { debited: applyReversal, handled: dismissed } },
   unmatched_reversal: { ...DEPOSIT_CASE, outcomes: { handled: dismissed } },

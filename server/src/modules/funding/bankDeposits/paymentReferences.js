@@ -8,7 +8,10 @@ export function getPaymentReference({ walletId }) {
 
 /** Returns the wallet ID of the reference in `text`, or undefined if it has none or several. */
 export function findWalletId(text) {
-  const characters = text.normalize('NFKC').toUpperCase().replace(/[^A-Z\d]/g, '');
+  const characters = text
+    .normalize('NFKC')
+    .toUpperCase()
+    .replace(/[^A-Z\d]/g, '');
   const walletIds = new Set(Array.from(characters.matchAll(REFERENCE_PATTERN), ([, id]) => id));
   return walletIds.size === 1 ? [...walletIds][0] : undefined;
 }

@@ -7,7 +7,10 @@ const COLUMNS = sql`
 
 /** Makes workers record one entry at a time, so that each sees what the others have recorded. */
 export function lockImports(transaction) {
-  return executeStatement(transaction, sql`SELECT pg_advisory_xact_lock(hashtext('bank_deposits'))`);
+  return executeStatement(
+    transaction,
+    sql`SELECT pg_advisory_xact_lock(hashtext('bank_deposits'))`,
+  );
 }
 
 /** Returns undefined if `reference` is in use. */

@@ -9,11 +9,19 @@ import { createDepositError } from './errors.js';
 import { depositLifecycle } from './lifecycle.js';
 import { updateDepositStatus } from './repository.js';
 
-const CASE_TYPES = ['unmatched_deposit', 'foreign_deposit', 'reversed_deposit', 'unmatched_reversal'];
+const CASE_TYPES = [
+  'unmatched_deposit',
+  'foreign_deposit',
+  'reversed_deposit',
+  'unmatched_reversal',
+];
 
 /** `transaction` has locked the user. */
 export async function creditDeposit(transaction, uncreditedDeposit, userId) {
-  const deposit = await changeStatus(transaction, uncreditedDeposit, { status: 'credited', userId });
+  const deposit = await changeStatus(transaction, uncreditedDeposit, {
+    status: 'credited',
+    userId,
+  });
   const accounts = { from: PLATFORM_ACCOUNTS.bank, to: getAvailableAccount(userId) };
 
   await postDeposit(transaction, deposit, { type: 'bank_deposit', accounts });

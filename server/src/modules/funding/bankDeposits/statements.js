@@ -57,7 +57,8 @@ async function recordEntry(transaction, entry) {
 
 function toDeposits({ bankReference: entryReference, currency, isCredit, payments }) {
   const references = payments.map(({ bankReference }) => bankReference);
-  const hasOwnReferences = !references.includes(null) && new Set(references).size === payments.length;
+  const hasOwnReferences =
+    !references.includes(null) && new Set(references).size === payments.length;
   const getReference = (index) => {
     if (hasOwnReferences) return references[index];
     return payments.length === 1 ? entryReference : `${entryReference}/${index + 1}`;

@@ -33,7 +33,6 @@ export { openCheckout } from './checkout.js';
 export {
   selectFunding as findFunding,
   selectFundingByProcessorRef as findFundingByProcessorRef,
-  
   selectFundings as listFundings,
 } from './repository.js';
 

@@ -7,7 +7,11 @@ import { getPricesAud } from '../../trading/prices/service.js';
 import { getValueAud } from '../../trading/prices/valuation.js';
 
 // These record customers' money as it enters and leaves, so none of it is the platform's own.
-const CLEARING_ACCOUNT_NAMES = [PLATFORM_ACCOUNTS.funding.name, PLATFORM_ACCOUNTS.bank.name, PLATFORM_ACCOUNTS.payout.name];
+const CLEARING_ACCOUNT_NAMES = [
+  PLATFORM_ACCOUNTS.funding.name,
+  PLATFORM_ACCOUNTS.bank.name,
+  PLATFORM_ACCOUNTS.payout.name,
+];
 
 export async function listPositions(context) {
   const platformBalances = await listPlatformBalances(context);

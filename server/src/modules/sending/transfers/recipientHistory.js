@@ -6,7 +6,10 @@ import { findRecipient } from '../recipients/service.js';
 import { selectRecipientTotal, selectRecipientTransfers } from './repository.js';
 import { formatSentTransfer } from './responses.js';
 
-export async function listRecipientTransfers(context, { userId, recipientId, publicUrl, cursor, limit }) {
+export async function listRecipientTransfers(
+  context,
+  { userId, recipientId, publicUrl, cursor, limit },
+) {
   await assertOwnRecipient(context, { userId, recipientId });
   return readPage(
     { cursor, limit },

@@ -18,7 +18,8 @@ export function formatSentTransfer(transfer, publicUrl) {
     tradeId,
     fundingId,
     cardAud: cardAud && formatAmount(cardAud, 'AUD'),
-    trackingUrl: publicUrl && !transfer.isWithdrawal ? `${publicUrl}${TRACKING_PATH}/${trackingToken}` : null,
+    trackingUrl:
+      publicUrl && !transfer.isWithdrawal ? `${publicUrl}${TRACKING_PATH}/${trackingToken}` : null,
   };
 }
 

@@ -32,7 +32,10 @@ export async function quoteTransfer(context, { user, ...request }) {
 export async function findFailedClosingWithdrawal(context, userId) {
   const range = { beforeSequence: Number.MAX_SAFE_INTEGER, rowLimit: 1 };
   const [transfer] = await selectSentTransfers(context, { userId, ...range });
-  const isFailed = transfer?.flagReason === 'closing_withdrawal' && transfer.status === 'refunded' && !transfer.isCancelled;
+  const isFailed =
+    transfer?.flagReason === 'closing_withdrawal' &&
+    transfer.status === 'refunded' &&
+    !transfer.isCancelled;
   return isFailed ? transfer : undefined;
 }
 

@@ -68,7 +68,12 @@ export async function recordAccountHolder(context, transferId) {
 
 export function normalizeOwnBankAccount({ bsb, accountNumber }) {
   try {
-    return normalizeAccount({ countryCode: 'AU', method: 'bank', providerCode: bsb, accountNumber });
+    return normalizeAccount({
+      countryCode: 'AU',
+      method: 'bank',
+      providerCode: bsb,
+      accountNumber,
+    });
   } catch (error) {
     // A recipient has its BSB in `providerCode`, and this request in `bsb`.
     const isBsbError = ['invalid_bsb', 'unknown_bsb'].includes(error.code);

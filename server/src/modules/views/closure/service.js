@@ -54,7 +54,12 @@ export function withdrawClosingBalance(context, attempt, { amountAud, ...bankAcc
       if (!audBlocker) throw createClosureError('no_aud_balance');
       assertConfirmedAmount(audBlocker.amount, amountAud);
 
-      return createWithdrawal(transaction, { userId: user.id, account, sendAud: audBlocker.amount, isClosing: true });
+      return createWithdrawal(transaction, {
+        userId: user.id,
+        account,
+        sendAud: audBlocker.amount,
+        isClosing: true,
+      });
     },
   );
 }

@@ -53,7 +53,12 @@ async function* readRecordBatches(context, { userId, language, financialYear }) 
 /** Adds `feeAud` to each sent transfer that was paid for and not refunded. */
 async function addFees(context, events) {
   const transferIds = events
-    .filter((event) => event.type === 'transfer' && event.direction === 'out' && !['refunded', ...UNPAID_STATUSES].includes(event.status))
+    .filter(
+      (event) =>
+        event.type === 'transfer' &&
+        event.direction === 'out' &&
+        !['refunded', ...UNPAID_STATUSES].includes(event.status),
+    )
     .map(({ resourceId }) => resourceId);
   const transfers = await listTransferFees(context, transferIds);
   const feesById = new Map(transfers.map(({ id, feeAud }) => [id, feeAud]));

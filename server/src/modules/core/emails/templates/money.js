@@ -54,7 +54,10 @@ export const MONEY_TEMPLATES = {
   deposit_credited: {
     details: ['creditAud', 'payerName', 'reference', 'time'],
     en: { subject: 'Your bank deposit has arrived', message: "It's in your wallet, ready to use." },
-    fr: { subject: 'Votre virement est arrivé', message: 'Il est disponible dans votre portefeuille.' },
+    fr: {
+      subject: 'Votre virement est arrivé',
+      message: 'Il est disponible dans votre portefeuille.',
+    },
   },
   deposit_reversed: {
     details: ['debitAud', 'payerName', 'reference', 'time'],
@@ -79,8 +82,10 @@ export const MONEY_TEMPLATES = {
     },
     fr: {
       subject: 'Un retrait vers un nouveau compte bancaire',
-      message: 'Vous avez demandé un retrait vers un nouveau compte. Nous vérifions qu’il est à votre nom avant de le verser.',
-      advice: 'Ce n’était pas vous\u00A0? Changez votre mot de passe et contactez l’assistance sans attendre.',
+      message:
+        'Vous avez demandé un retrait vers un nouveau compte. Nous vérifions qu’il est à votre nom avant de le verser.',
+      advice:
+        'Ce n’était pas vous\u00A0? Changez votre mot de passe et contactez l’assistance sans attendre.',
     },
   },
   funding_credited: {
