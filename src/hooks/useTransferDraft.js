@@ -13,9 +13,16 @@ const DEBOUNCE_DELAY_MS = 350;
  *
  * @param {object} options
  * @param {object} options.destination The request's `recipientId`, `handle` or `countryCode`.
+ * @param {string} [options.sourceAsset] The holding whose sale pays for the transfer.
  * @param {string} options.fallbackAud Priced while no amount is typed, to provide the terms.
  */
-export function useTransferDraft({ destination, corridor, initialAmount, fallbackAud }) {
+export function useTransferDraft({
+  destination,
+  corridor,
+  sourceAsset,
+  initialAmount,
+  fallbackAud,
+}) {
   const { recipientId, handle, countryCode } = destination;
   const { formatAmountInput } = useFormatters();
   const { control } = useForm({
@@ -29,9 +36,11 @@ export function useTransferDraft({ destination, corridor, initialAmount, fallbac
   const amount = useAmountField({ control, name: 'amount', ...units[typedField] });
 
   const request = useMemo(() => {
-    const amountFields = amount.value ? { [typedField]: amount.value } : { sendAud: fallbackAud };
+    const amountFields = amount.value
+      ? { [typedField]: amount.value, sourceAsset }
+      : { sendAud: fallbackAud };
     return { recipientId, handle, countryCode, ...amountFields };
-  }, [recipientId, handle, countryCode, typedField, amount.value, fallbackAud]);
+  }, [recipientId, handle, countryCode, typedField, amount.value, fallbackAud, sourceAsset]);
   const debouncedRequest = useDebouncedValue(request, DEBOUNCE_DELAY_MS);
 
   return { amount, units, typedField, setTypedField, request, debouncedRequest };

@@ -8,11 +8,16 @@ const transfersApi = api.injectEndpoints({
       query: (transferId) => ({ url: `/transfers/${encodeURIComponent(transferId)}` }),
       providesTags: ['Ledger'],
     }),
+    cancelTransfer: build.mutation({
+      query: (transferId) => ({ method: 'POST', url: `/transfers/${transferId}/cancel` }),
+      invalidatesTags: ['Ledger'],
+    }),
     listTransfers: definePagedQuery(build, { url: '/transfers', providesTags: ['Ledger'] }),
   }),
 });
 
-export const { useGetTransferQuery, useListTransfersInfiniteQuery } = transfersApi;
+export const { useCancelTransferMutation, useGetTransferQuery, useListTransfersInfiniteQuery } =
+  transfersApi;
 export const { useQueryState: useGetTransferState } = transfersApi.endpoints.getTransfer;
 
 /**

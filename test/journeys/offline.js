@@ -23,7 +23,7 @@ test('sending is disabled offline, and recovers by itself', async ({ app, page, 
 
   await app.setOnline(true);
   await confirmTransfer({ app, t });
-  await expect(app.getText('Grace will get KES 3,893.')).toBeVisible();
+  await expect(app.getText('Your money is on its way')).toBeVisible();
   await expect(app.getText("You're offline")).toHaveCount(0);
 });
 

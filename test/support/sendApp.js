@@ -17,8 +17,8 @@ export function delayResponse(delayMs, response) {
 }
 
 /** Extends createTestApp with AUD 200, two recipients, a payee, and a transfer of AUD 100. */
-export function createSendApp({ availableAud = '200.00', user } = {}) {
-  const app = createTestApp({ user, balances: { AUD: availableAud } });
+export function createSendApp({ availableAud = '200.00', holdings, user } = {}) {
+  const app = createTestApp({ user, balances: { AUD: availableAud, ...holdings } });
   const { api } = app;
   const recipients = [KENYAN_RECIPIENT, SENEGALESE_RECIPIENT];
 

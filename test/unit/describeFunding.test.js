@@ -1,5 +1,5 @@
 import { createTranslator } from '../../src/locales/createTranslator';
-import { describeFunding } from '../../src/screens/Funding/describeFunding';
+import { describeFunding } from '../../src/utils/describeFunding';
 
 const { t } = createTranslator('fr');
 const describeDecline = (failureReason) =>

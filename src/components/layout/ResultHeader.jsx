@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { EmptyState } from '../feedback/EmptyState';
 import { Illustration } from '../graphics/Illustration';
+import { AmountText } from '../text/AmountText';
+import { Text } from '../text/Text';
 
 const RESULTS = {
   positive: { icon: 'checkmark', haptic: 'success' },
@@ -12,12 +15,13 @@ const RESULTS = {
   negative: { icon: 'close', haptic: 'error' },
 };
 
-/** Announces the result of a money action with a short animation and a haptic. */
+/** Announces the result of a money action with a short animation and a haptic. Any `amount` leads. */
 export function ResultHeader({
   tone = 'positive',
   icon = RESULTS[tone].icon,
   badges,
   title,
+  amount,
   message,
 }) {
   const { playHaptic } = useDeviceServices();
@@ -30,15 +34,23 @@ export function ResultHeader({
     playHaptic(RESULTS[tone].haptic);
   }, [playHaptic, scale, tone]);
 
+  const illustration = (
+    <Animated.View style={scaleStyle}>
+      <Illustration icon={icon} tone={tone} badges={badges} />
+    </Animated.View>
+  );
+  if (!amount) return <EmptyState title={title} message={message} illustration={illustration} />;
+
   return (
-    <EmptyState
-      title={title}
-      message={message}
-      illustration={
-        <Animated.View style={scaleStyle}>
-          <Illustration icon={icon} tone={tone} badges={badges} />
-        </Animated.View>
-      }
-    />
+    <View className="grow items-center justify-center px-2 pb-3">
+      <View className="-my-5 scale-75">{illustration}</View>
+      <Text role="heading" variant="section" className="mt-4 text-center">
+        {title}
+      </Text>
+      <AmountText isCentered text={amount} />
+      <Text color="textSecondary" className="text-center">
+        {message}
+      </Text>
+    </View>
   );
 }

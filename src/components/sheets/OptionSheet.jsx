@@ -4,8 +4,8 @@ import { Icon } from '../graphics/Icon';
 import { ListRow } from '../rows/ListRow';
 import { Sheet } from './Sheet';
 
-/** Offers one of `options`: `{ value, label, description?, leading? }`. */
-export function OptionSheet({ isVisible, title, options, value, onChange, onClose }) {
+/** Offers one of `options`: `{ value, label, description?, leading?, isDisabled? }`. */
+export function OptionSheet({ isVisible, title, options, value, onChange, onClose, children }) {
   const isNarrowScreen = useIsNarrowScreen();
 
   function selectOption(option) {
@@ -21,20 +21,27 @@ export function OptionSheet({ isVisible, title, options, value, onChange, onClos
             key={option.value}
             role="radio"
             aria-checked={option.value === value}
+            disabled={option.isDisabled}
             leading={option.leading}
             title={option.label}
+            titleColor={option.isDisabled ? 'textSecondary' : undefined}
             subtitle={option.description}
             trailing={
               option.value === value ? (
                 <Icon name="checkmark-circle" size={24} color="positive" />
               ) : (
-                <Icon name="ellipse-outline" size={24} color="textSecondary" />
+                <Icon
+                  name="ellipse-outline"
+                  size={24}
+                  color={option.isDisabled ? 'border' : 'textSecondary'}
+                />
               )
             }
             onPress={() => selectOption(option)}
           />
         ))}
       </View>
+      {children}
     </Sheet>
   );
 }

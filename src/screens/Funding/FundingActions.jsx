@@ -7,9 +7,9 @@ import { FooterHint } from '../../components/forms/FooterHint';
 import { selectIsOnline } from '../../features/networkSlice';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useCancelFundingMutation } from '../../services/fundingsApi';
-import { useOpenCheckout } from './useOpenCheckout';
+import { useOpenCheckout } from '../../hooks/useOpenCheckout';
+import { isPayable } from '../../utils/describeFunding';
 
-const PAYABLE_STAGES = ['awaiting_payment', 'processing'];
 const CANCELLABLE_STAGES = ['preparing', 'awaiting_payment'];
 
 function CheckoutActions({ funding: { id, stage, checkoutUrl } }) {
@@ -23,7 +23,7 @@ function CheckoutActions({ funding: { id, stage, checkoutUrl } }) {
     <>
       <Notice tone="negative" message={errorMessage} />
       <FooterHint message={isOnline ? null : t('common.offline')} />
-      {PAYABLE_STAGES.includes(stage) ? (
+      {isPayable({ stage }) ? (
         <Button
           icon="open-outline"
           label={t('funding.pending.action')}
@@ -58,7 +58,7 @@ export function FundingActions({ funding, returnTo }) {
       />
     );
   }
-  if ([...PAYABLE_STAGES, ...CANCELLABLE_STAGES].includes(stage)) {
+  if (isPayable(funding) || CANCELLABLE_STAGES.includes(stage)) {
     return <CheckoutActions funding={funding} />;
   }
   return (

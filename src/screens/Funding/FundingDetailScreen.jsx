@@ -8,7 +8,7 @@ import { StatusBadge } from '../../components/feedback/StatusBadge';
 import { SupportButton } from '../../components/buttons/SupportButton';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ReportProblemLink } from '../../components/help/ReportProblemLink';
-import { describeFunding } from './describeFunding';
+import { describeFunding } from '../../utils/describeFunding';
 import { FundingActions } from './FundingActions';
 import { FundingSummary } from './FundingSummary';
 import { FundingTimeline } from './FundingTimeline';

@@ -17,7 +17,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { createFundingRequest } from '../../services/fundingsApi';
 import { useGetHomeQuery } from '../../services/homeApi';
-import { useOpenCheckout } from './useOpenCheckout';
+import { useOpenCheckout } from '../../hooks/useOpenCheckout';
 
 const PRESET_AMOUNTS_AUD = ['50', '100', '200', '500'];
 

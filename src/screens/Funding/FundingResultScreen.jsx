@@ -9,7 +9,7 @@ import { ResultHeader } from '../../components/layout/ResultHeader';
 import { Screen } from '../../components/layout/Screen';
 import { DetailSkeleton } from '../../components/feedback/Skeleton';
 import { api } from '../../services/api';
-import { describeFunding } from './describeFunding';
+import { describeFunding } from '../../utils/describeFunding';
 import { FundingActions } from './FundingActions';
 import { FundingSummary } from './FundingSummary';
 import { useLiveFundingQuery } from './useLiveFundingQuery';

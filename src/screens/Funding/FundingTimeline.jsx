@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Timeline } from '../../components/rows/Timeline';
 import { useFormatters } from '../../hooks/useFormatters';
-import { describeFunding } from './describeFunding';
+import { describeFunding } from '../../utils/describeFunding';
 
 const STEP_STATES = { pending: 'current', succeeded: 'completed', failed: 'failed' };
 

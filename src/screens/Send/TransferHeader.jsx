@@ -3,11 +3,11 @@ import { Avatar } from '../../components/graphics/Avatar';
 import { DetailHeader } from '../../components/layout/DetailHeader';
 import { StatusBadge } from '../../components/feedback/StatusBadge';
 import { useTransferFormatters } from '../../hooks/useTransferFormatters';
-import { describeStatus, getPhase } from './transferStatus';
+import { describeStatus, isUnsent } from './transferStatus';
 
 function getAmountColor(transfer) {
   if (transfer.sender) return 'positive';
-  return getPhase(transfer) === 'unpaid' ? 'textSecondary' : 'text';
+  return isUnsent(transfer) ? 'textSecondary' : 'text';
 }
 
 /** `transfer` can also be a quote, which has no status. */

@@ -143,6 +143,12 @@ describe('Send confirmation of an unusable quote', () => {
     expect(app.listRequests('post', '/quotes')).toHaveLength(2);
   });
 
+  it('heads the notice with the new quote, not with the expiry', async () => {
+    await confirmExpiredQuote();
+
+    expect(screen.getByText('Your new quote is ready')).toBeOnTheScreen();
+  });
+
   it('does not submit the new quote without a new confirmation', async () => {
     const app = await confirmExpiredQuote();
 
@@ -170,6 +176,7 @@ describe('Send confirmation of an unusable quote', () => {
   it.each([
     ['quote_expired', 'Quote expired'],
     ['quote_invalidated', 'Recipient details changed'],
+    ['price_moved', 'The price has moved'],
   ])('requotes when the server answers %s', async (code, expectedTitle) => {
     const app = await openConfirmation();
     app.api.onPost('/transfers').reply(409, buildApiError(code));

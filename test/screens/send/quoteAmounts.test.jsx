@@ -141,6 +141,7 @@ describe('Send quote with an insufficient balance', () => {
     app.api.onPost('/fundings', { amountAud: '37.5' }).reply(201, funding);
     app.api.onGet('/fundings/funding-1').reply(200, funding);
 
+    await pressButton('Pay another way');
     await pressButton('Top up wallet');
     await pressButton('Pay by card');
     app.api.onGet('/wallets').reply(200, buildWallets({ AUD: '100.00' }));

@@ -24,6 +24,7 @@ describe('Transfer timeline', () => {
   it.each([
     [
       ['created'],
+      'Card payment, Your rate is held while you pay, in progress',
       'Sending to M-Pesa, Usually takes a few minutes, not started',
       'Paid out to Grace, We will let you know, not started',
     ],

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { FooterHint } from '../../../components/forms/FooterHint';
@@ -9,13 +10,19 @@ import { RequoteNotice } from './RequoteNotice';
 import { RestrictionHint } from '../RestrictionHint';
 import { useQuoteConfirmation } from './useQuoteConfirmation';
 
-export function ConfirmFooter({ quoteQuery, transferFields, availableAud }) {
+export function ConfirmFooter({ quoteQuery, paymentMethod, paymentReference, balances }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { currentData: quote, isError, isFetching, error, refetch } = quoteQuery;
   const { confirmQuote, isExpired, isSubmitting, disabledReason, requote, submitError } =
-    useQuoteConfirmation(quoteQuery, transferFields);
+    useQuoteConfirmation(quoteQuery, {
+      paymentMethod: paymentMethod === 'card' ? 'card' : undefined,
+      paymentReference,
+    });
   // During a submission, the balance can already include the debit of this transfer.
-  const restriction = isSubmitting ? null : findQuoteRestriction(quote, availableAud);
+  const restriction = isSubmitting
+    ? null
+    : findQuoteRestriction(quote, { paymentMethod, balances });
 
   if (disabledReason || restriction) {
     return (
@@ -23,7 +30,7 @@ export function ConfirmFooter({ quoteQuery, transferFields, availableAud }) {
         {disabledReason ? (
           <FooterHint message={disabledReason} />
         ) : (
-          <RestrictionHint restriction={restriction} />
+          <RestrictionHint restriction={restriction} onChangePayment={navigation.goBack} />
         )}
         <Button isDisabled icon="finger-print" label={t('common.confirm')} />
       </>
@@ -46,7 +53,9 @@ export function ConfirmFooter({ quoteQuery, transferFields, availableAud }) {
   return (
     <>
       {submitError ? <Notice tone="negative" message={getErrorMessage(t, submitError)} /> : null}
-      {requote && !submitError ? <RequoteNotice requote={requote} quote={quote} /> : null}
+      {requote && !submitError && !isExpired ? (
+        <RequoteNotice requote={requote} quote={quote} />
+      ) : null}
       {isExpired ? (
         <FooterHint message={isSubmitting || isFetching ? null : t('send.confirm.holdEnded')} />
       ) : (

@@ -6,10 +6,11 @@ import { getFirstName } from '../../../utils/names';
 /** Says why the previous quote was replaced, and how `quote` differs from it. */
 export function RequoteNotice({ requote: { code, previousQuote }, quote }) {
   const { t } = useTranslation();
-  const { formatAud, formatPayout } = useTransferFormatters();
+  const { formatAmount, formatAud, formatPayout } = useTransferFormatters();
+
+  if (quote.id === previousQuote.id) return null;
 
   function describeDifference() {
-    if (quote.id === previousQuote.id) return t('send.quote.loading');
     if (quote.sendAud !== previousQuote.sendAud) {
       return t('send.confirm.requote.sendAud', {
         amount: formatAud(quote.sendAud),
@@ -21,6 +22,12 @@ export function RequoteNotice({ requote: { code, previousQuote }, quote }) {
         name: getFirstName(quote.recipient.name),
         amount: formatPayout(quote),
         previousAmount: formatPayout(previousQuote),
+      });
+    }
+    if (quote.sourceAmount !== previousQuote.sourceAmount) {
+      return t('send.confirm.requote.sourceAmount', {
+        amount: formatAmount(quote.sourceAmount, quote.sourceAsset),
+        previousAmount: formatAmount(previousQuote.sourceAmount, quote.sourceAsset),
       });
     }
     return t('send.confirm.requote.unchanged');

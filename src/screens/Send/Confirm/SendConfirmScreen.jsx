@@ -6,17 +6,26 @@ import { Notice } from '../../../components/feedback/Notice';
 import { QueryState } from '../../../components/feedback/QueryState';
 import { Screen } from '../../../components/layout/Screen';
 import { DetailSkeleton } from '../../../components/feedback/Skeleton';
+import { ASSETS } from '../../../constants/currencies';
 import { useTransferFormatters } from '../../../hooks/useTransferFormatters';
+import { useGetConfigQuery } from '../../../services/configApi';
 import { useQuoteQuery } from '../../../services/quotesApi';
 import { useGetAvailableBalancesQuery } from '../../../services/walletsApi';
 import { combineQueries } from '../../../utils/combineQueries';
 import { getFirstName } from '../../../utils/names';
+import { PaymentRows } from '../PaymentRows';
+import { splitCardPayment } from '../payments';
 import { ConfirmFooter } from './ConfirmFooter';
 import { PriceRows } from '../../../components/sending/PriceRows';
 import { TransferHeader } from '../TransferHeader';
 import { WalletMaximumNotice } from '../WalletMaximumNotice';
 
-function QuoteSummary({ quote, paymentReference }) {
+function getCardAud({ quote: { sendAud }, balances, config }) {
+  const minimumCardAud = config.fundings.minimumAud;
+  return splitCardPayment({ sendAud, availableAud: balances.AUD, minimumCardAud }).cardAud;
+}
+
+function QuoteSummary({ quote, cardAud, paymentReference }) {
   const { t } = useTranslation();
   const { formatAud, formatPayout, getAccountRow } = useTransferFormatters();
   const { recipient, sendAud, deliveryEstimate } = quote;
@@ -35,7 +44,14 @@ function QuoteSummary({ quote, paymentReference }) {
         />
       </Card>
       <WalletMaximumNotice quote={quote} />
+      {quote.sourceAsset ? (
+        <Notice
+          tone="neutral"
+          message={t('send.confirm.sale', { name: ASSETS[quote.sourceAsset].name })}
+        />
+      ) : null}
       <Card padding="detailRows">
+        <PaymentRows payment={{ ...quote, cardAud }} />
         <DetailRow {...getAccountRow(recipient)} />
         <DetailRow
           label={t('send.labels.country')}
@@ -54,13 +70,17 @@ function QuoteSummary({ quote, paymentReference }) {
   );
 }
 
-/** Params: `quoteRequest`, whose cached quote the user has seen on SendQuote, and `paymentReference`. */
+/**
+ * Params: `quoteRequest`, whose cached quote the user has seen on SendQuote, `paymentMethod` and
+ * `paymentReference`.
+ */
 export function SendConfirmScreen({ route }) {
   const { t } = useTranslation();
-  const { quoteRequest, paymentReference } = route.params;
+  const { quoteRequest, paymentMethod, paymentReference } = route.params;
   const quoteQuery = useQuoteQuery(quoteRequest);
   const query = combineQueries({
     quote: quoteQuery,
+    config: useGetConfigQuery(),
     balances: useGetAvailableBalancesQuery(),
   });
   const balances = query.currentData?.balances;
@@ -72,14 +92,21 @@ export function SendConfirmScreen({ route }) {
         balances ? (
           <ConfirmFooter
             quoteQuery={quoteQuery}
-            transferFields={{ paymentReference }}
-            availableAud={balances.AUD}
+            paymentMethod={paymentMethod}
+            paymentReference={paymentReference}
+            balances={balances}
           />
         ) : null
       }
     >
       <QueryState query={query} skeleton={<DetailSkeleton />}>
-        {({ quote }) => <QuoteSummary quote={quote} paymentReference={paymentReference} />}
+        {({ quote }) => (
+          <QuoteSummary
+            quote={quote}
+            cardAud={paymentMethod === 'card' ? getCardAud(query.currentData) : null}
+            paymentReference={paymentReference}
+          />
+        )}
       </QueryState>
     </Screen>
   );

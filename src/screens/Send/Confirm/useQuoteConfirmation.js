@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsExpired } from '../../../hooks/useDeadline';
 import { useMoneyAction } from '../../../hooks/useMoneyAction';
+import { useOpenCheckout } from '../../../hooks/useOpenCheckout';
 import { useResultNavigation } from '../../../hooks/useResultNavigation';
 import { runWhenFocused } from '../../../hooks/useSubmit';
 import { createTransferRequest } from '../../../services/transfersApi';
-import { showSuccessToast } from '../../../utils/toasts';
+import { showErrorToast, showSuccessToast } from '../../../utils/toasts';
 
-const REQUOTE_CODES = ['quote_expired', 'quote_invalidated'];
+const REQUOTE_CODES = ['quote_expired', 'quote_invalidated', 'price_moved'];
 
 /**
  * Provides `confirmQuote`, which submits the quote of `quoteQuery` with `transferFields`. An unusable
@@ -18,14 +19,22 @@ const REQUOTE_CODES = ['quote_expired', 'quote_invalidated'];
 export function useQuoteConfirmation({ currentData: quote, refetch }, transferFields) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openCheckout = useOpenCheckout();
   const showResult = useResultNavigation();
   const { submit, isSubmitting, error, clearError, disabledReason } = useMoneyAction();
   const isExpired = useIsExpired(quote.deadlineMs);
   const [requote, setRequote] = useState(null);
 
   function replaceQuote(code) {
+    // A toast, because the expiry stops being true once the new quote arrives.
+    if (code === 'quote_expired') showErrorToast(t('errors.quote_expired'));
     setRequote({ code, previousQuote: quote });
     refetch();
+  }
+
+  function showTransfer(transfer) {
+    showResult('TransferResult', { transfer });
+    if (transfer.checkoutUrl) openCheckout(transfer.checkoutUrl);
   }
 
   function showExistingTransfer(transferId) {
@@ -44,7 +53,7 @@ export function useQuoteConfirmation({ currentData: quote, refetch }, transferFi
     const { id, sendAud, recipient } = quote;
     submit(createTransferRequest({ quoteId: id, ...transferFields }), {
       promptMessage: t('send.confirm.prompt', { sendAud, name: recipient.name }),
-      navigate: (transfer) => showResult('TransferResult', { transfer }),
+      navigate: showTransfer,
       onError: handleRefusal,
     });
   }

@@ -19,7 +19,7 @@ function DisabledContinue({ reason, children = <FooterHint message={reason} /> }
   );
 }
 
-export function QuoteFooter({ draft, availableAud, limits, onContinue }) {
+export function QuoteFooter({ draft, payment, limits, onChangePayment, onContinue }) {
   const { t } = useTranslation();
   const disabledReason = useMoneyDisabledReason();
   const { amount, typedField, quote, error, refreshQuote } = draft;
@@ -42,11 +42,11 @@ export function QuoteFooter({ draft, availableAud, limits, onContinue }) {
   }
   if (!quote) return <DisabledContinue reason={t('send.quote.loading')} />;
 
-  const restriction = findQuoteRestriction(quote, availableAud);
+  const restriction = findQuoteRestriction(quote, payment);
   if (restriction) {
     return (
       <DisabledContinue>
-        <RestrictionHint restriction={restriction} />
+        <RestrictionHint restriction={restriction} onChangePayment={onChangePayment} />
       </DisabledContinue>
     );
   }

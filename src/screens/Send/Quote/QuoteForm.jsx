@@ -9,6 +9,8 @@ import { KeyboardAmountRow } from '../../../components/sending/KeyboardAmountRow
 import { getDraftSendAud } from '../../../utils/transferAmounts';
 import { PaymentRow } from './PaymentRow';
 import { TransferCalculator } from '../../../components/sending/TransferCalculator';
+import { ASSETS } from '../../../constants/currencies';
+import { resolvePaymentMethod } from '../payments';
 import { QuoteFooter } from './QuoteFooter';
 import { QuoteTerms } from './QuoteTerms';
 import { RecipientCard } from './RecipientCard';
@@ -31,11 +33,26 @@ export function QuoteForm({
   const { payoutDecimals } = corridors.find(
     ({ countryCode }) => countryCode === recipient.countryCode,
   );
-  const draft = useQuoteDraft({ recipient, payoutDecimals, initialAmount, minimumAud });
+  const [paymentChoice, setPaymentChoice] = useState(null);
+  const [isPickingPayment, setIsPickingPayment] = useState(false);
+  const sourceAsset = paymentChoice in ASSETS ? paymentChoice : undefined;
+  const draft = useQuoteDraft({
+    recipient,
+    payoutDecimals,
+    initialAmount,
+    minimumAud,
+    sourceAsset,
+  });
+  const sendAud = getDraftSendAud(draft);
+  const paymentMethod = resolvePaymentMethod(paymentChoice, {
+    sendAud,
+    availableAud: balances.AUD,
+    minimumSendAud: minimumAud,
+  });
   const [paymentReference, setPaymentReference] = useState(initialReference);
 
   function changeRecipient() {
-    navigation.setParams({ sendAud: getDraftSendAud(draft), receiveAmount: undefined });
+    navigation.setParams({ sendAud, receiveAmount: undefined });
     navigation.navigate('Recipients', { isPicking: true });
   }
 
@@ -43,6 +60,7 @@ export function QuoteForm({
     Keyboard.dismiss();
     navigation.navigate('SendConfirm', {
       quoteRequest: draft.request,
+      paymentMethod,
       paymentReference: paymentReference || undefined,
     });
   }
@@ -55,8 +73,9 @@ export function QuoteForm({
           <KeyboardAmountRow draft={draft} recipient={recipient} />
           <QuoteFooter
             draft={draft}
-            availableAud={balances.AUD}
+            payment={{ paymentMethod, balances }}
             limits={config.transfers}
+            onChangePayment={() => setIsPickingPayment(true)}
             onContinue={openConfirmation}
           />
         </>
@@ -67,7 +86,17 @@ export function QuoteForm({
       <TransferCalculator draft={draft} destination={recipient} autoFocus={!initialAmount.value} />
       <WalletMaximumNotice quote={draft.quote} />
       <Card padding="listRows">
-        <PaymentRow balances={balances} />
+        <PaymentRow
+          paymentMethod={paymentMethod}
+          isPicking={isPickingPayment}
+          onPickingChange={setIsPickingPayment}
+          onChange={setPaymentChoice}
+          sendAud={sendAud}
+          quote={draft.quote}
+          balances={balances}
+          sourceAsset={sourceAsset}
+          minimumCardAud={config.fundings.minimumAud}
+        />
         <ReferenceRow value={paymentReference} onChange={setPaymentReference} />
       </Card>
       <QuoteTerms draft={draft} recipient={recipient} rollingLimitDays={rollingLimitDays} />

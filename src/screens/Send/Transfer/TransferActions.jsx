@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
+import { CancelTransferButton } from './CancelTransferButton';
+import { CardPaymentActions } from './CardPaymentActions';
 import { useReceiptSharing } from './useReceiptSharing';
 
 /**
@@ -29,10 +31,13 @@ function getQuoteParams(transfer) {
 }
 
 /** Returns the `labelKey` and `route` of the step that follows `transfer`, or null. */
-function getNextStep(transfer) {
+export function getNextStep(transfer) {
   const { status, failureCause, recipientId, sender } = transfer;
   // A transfer under review can look unsent, and repeating it would pay twice.
   if (status === 'flagged') return null;
+  if (status === 'failed') {
+    return { labelKey: 'funding.failed.action', route: ['SendQuote', getQuoteParams(transfer)] };
+  }
   if (failureCause) {
     const route = ['RecipientForm', { recipientId }];
     return recipientId && { labelKey: 'send.detail.editRecipient', route };
@@ -47,6 +52,8 @@ export function TransferActions({ transfer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { shareReceipt, isSharing } = useReceiptSharing(transfer);
+  if (transfer.status === 'created') return <CardPaymentActions transfer={transfer} />;
+
   const nextStep = getNextStep(transfer);
 
   return (
@@ -58,6 +65,7 @@ export function TransferActions({ transfer }) {
         isLoading={isSharing}
         onPress={shareReceipt}
       />
+      {transfer.isCancellable ? <CancelTransferButton transfer={transfer} /> : null}
       {nextStep ? (
         <Button
           label={t(nextStep.labelKey)}

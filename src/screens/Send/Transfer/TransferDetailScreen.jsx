@@ -9,11 +9,31 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { ReportProblemLink } from '../../../components/help/ReportProblemLink';
 import { buildTimelineSteps } from './buildTimelineSteps';
 import { CollectionCodeCard } from './CollectionCodeCard';
+import { describeOutcome } from './describeOutcome';
 import { FailureNotice } from './FailureNotice';
+import { TellRecipientCard } from './TellRecipientCard';
 import { TransferActions } from './TransferActions';
 import { TransferHeader } from '../TransferHeader';
+import { isPaidFor } from '../transferStatus';
 import { TransferSummary } from './TransferSummary';
 import { useLiveTransferQuery } from './useLiveTransferQuery';
+
+/** The timeline explains the other statuses. */
+function OutcomeNotice({ transfer }) {
+  const { t } = useTranslation();
+  const { status } = transfer;
+  if (isPaidFor(transfer)) return null;
+
+  const { title, message, declineReason } = describeOutcome(transfer, t);
+  if (status === 'refunded')
+    return <Notice tone="positive" icon="wallet-outline" message={message} />;
+  return (
+    <>
+      <Notice icon="card-outline" title={title} message={message} />
+      <Notice tone="negative" title={t('funding.failed.reason')} message={declineReason} />
+    </>
+  );
+}
 
 export function TransferDetailScreen({ route }) {
   const { t } = useTranslation();
@@ -31,19 +51,14 @@ export function TransferDetailScreen({ route }) {
       footer={transfer ? <TransferActions transfer={transfer} /> : null}
     >
       <QueryState query={query} skeleton={<DetailSkeleton />}>
-        {({ status, sendAud }) => (
+        {() => (
           <>
             <TransferHeader transfer={transfer} />
-            {status === 'refunded' ? (
-              <Notice
-                tone="positive"
-                icon="wallet-outline"
-                message={t('send.detail.refunded', { sendAud })}
-              />
-            ) : null}
+            <OutcomeNotice transfer={transfer} />
             <FailureNotice transfer={transfer} />
             <CollectionCodeCard transfer={transfer} />
             <Timeline steps={buildTimelineSteps(transfer, { t, formatTimestamp })} />
+            <TellRecipientCard transfer={transfer} />
             <TransferSummary transfer={transfer} />
             <ReportProblemLink resourceType="transfer" resource={transfer} />
           </>

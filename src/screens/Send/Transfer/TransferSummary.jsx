@@ -3,6 +3,8 @@ import { Card } from '../../../components/layout/Card';
 import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
 import { useTransferFormatters } from '../../../hooks/useTransferFormatters';
 import { isLocalPayout } from '../../../utils/isLocalPayout';
+import { PaymentRows } from '../PaymentRows';
+import { isPaidFor } from '../transferStatus';
 
 export function TransferSummary({ transfer }) {
   const { t } = useTranslation();
@@ -17,8 +19,12 @@ export function TransferSummary({ transfer }) {
       ) : null}
       {sender ? null : (
         <>
-          <DetailRow label={t('send.labels.youSent')} value={formatAud(sendAud)} />
+          <DetailRow
+            label={t(isPaidFor(transfer) ? 'send.labels.youSent' : 'send.labels.amount')}
+            value={formatAud(sendAud)}
+          />
           <DetailRow label={t('send.labels.fee')} value={formatAud(feeAud)} />
+          <PaymentRows payment={transfer} />
         </>
       )}
       {isLocalPayout(transfer) ? null : (

@@ -1,6 +1,7 @@
 import { buildTimelineSteps } from './buildTimelineSteps';
 import { isLocalPayout } from '../../../utils/isLocalPayout';
-import { describeStatus } from '../transferStatus';
+import { listPaymentRows } from '../payments';
+import { describeStatus, isRefunded } from '../transferStatus';
 
 function buildDetailRows(transfer, { t, formatters, user }) {
   const { reference, paymentReference, payoutRef, createdAt, sender, recipient } = transfer;
@@ -18,16 +19,18 @@ function buildDetailRows(transfer, { t, formatters, user }) {
   ];
 }
 
-function buildAmountRows(transfer, { t, formatters: { formatAud, formatPayout, formatRate } }) {
-  const { sender, status, sendAud, feeAud } = transfer;
+function buildAmountRows(transfer, { t, formatters }) {
+  const { formatAud, formatPayout, formatRate } = formatters;
+  const { sender, sendAud, feeAud } = transfer;
   if (sender) return [{ label: t('send.labels.amountReceived'), value: formatPayout(transfer) }];
 
   const rateRow = { label: t('send.labels.rate'), value: formatRate(transfer) };
   return [
     { label: t('send.labels.amountSent'), value: formatAud(sendAud) },
     { label: t('send.labels.fee'), value: formatAud(feeAud) },
+    ...listPaymentRows(transfer, { t, formatters }),
     ...(isLocalPayout(transfer) ? [] : [rateRow]),
-    status === 'refunded'
+    isRefunded(transfer)
       ? { label: t('send.receipt.amountRefunded'), value: formatAud(sendAud) }
       : { label: t('send.receipt.payoutAmount'), value: formatPayout(transfer) },
   ];

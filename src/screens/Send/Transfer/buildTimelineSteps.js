@@ -2,10 +2,10 @@ import { getFirstName } from '../../../utils/names';
 import { isLocalPayout } from '../../../utils/isLocalPayout';
 
 const UPCOMING_STATUSES = {
-  created: ['processing', 'paid_out'],
+  created: ['payment', 'processing', 'paid_out'],
   flagged: ['processing', 'paid_out'],
   processing: ['paid_out'],
-  failed: ['refunded'],
+  failed: [],
   paid_out: [],
   refunded: [],
 };
@@ -13,8 +13,11 @@ const UPCOMING_STATUSES = {
 // A transfer stays in these statuses for a period; the others mark an instant.
 const ONGOING_STATUSES = ['flagged', 'processing'];
 
-function getTitle({ status, state }, { recipient, sender, collectionCode }, t) {
+function getTitle({ status, state }, transfer, t) {
+  const { recipient, sender, collectionCode, isCancelled } = transfer;
   if (sender) return t('send.timeline.received');
+  if (status === 'refunded' && isCancelled) return t('send.timeline.cancelled');
+  if (status === 'failed' && transfer.status === 'failed') return t('send.timeline.paymentFailed');
   if (status !== 'processing') {
     return t(`send.timeline.${status}`, { name: getFirstName(recipient.name) });
   }
@@ -26,9 +29,17 @@ function getTitle({ status, state }, { recipient, sender, collectionCode }, t) {
   return t(`send.timeline.${progress}.${destination}`, { provider });
 }
 
-function getPendingCaption(status, { deliveryEstimate, collectionCode }, t) {
+/** A transfer has `typicalReviewHours` once it has been read on its own. */
+export function describeReview(typicalReviewHours, t) {
+  const duration = typicalReviewHours && t('send.review.duration', { count: typicalReviewHours });
+  return [duration, t('send.review.reassurance')].filter(Boolean).join(' ');
+}
+
+function getPendingCaption(status, { deliveryEstimate, collectionCode, typicalReviewHours }, t) {
+  if (status === 'flagged') return describeReview(typicalReviewHours, t);
+
   const processing = collectionCode ? 'collectable' : deliveryEstimate;
-  const key = { flagged: 'review', processing }[status] ?? 'notify';
+  const key = { payment: 'payment', processing }[status] ?? 'notify';
   return t(`send.timeline.captions.${key}`);
 }
 
@@ -44,7 +55,10 @@ export function buildTimelineSteps(transfer, { t, formatTimestamp }) {
       ...event,
       state: getEventState(event.status, transfer),
     })),
-    ...(UPCOMING_STATUSES[transfer.status] ?? []).map((status) => ({ status, state: 'upcoming' })),
+    ...(UPCOMING_STATUSES[transfer.status] ?? []).map((status) => ({
+      status,
+      state: status === 'payment' ? 'current' : 'upcoming',
+    })),
   ];
 
   return steps.map((step) => ({

@@ -5,7 +5,7 @@ import { isSettled } from '../transferStatus';
 const PAYOUT_POLLING_INTERVAL_MS = 2000;
 const REVIEW_POLLING_INTERVAL_MS = 10_000;
 
-/** Loads the transfer `transferId`, and polls until it is paid out or refunded. */
+/** Loads the transfer `transferId`, and polls until it is settled. */
 export function useLiveTransferQuery(transferId) {
   const { currentData: transfer } = useGetTransferState(transferId);
   const intervalMs =

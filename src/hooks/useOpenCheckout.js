@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useDeviceServices } from '../../hooks/useDeviceServices';
-import { showErrorToast } from '../../utils/toasts';
+import { useDeviceServices } from './useDeviceServices';
+import { showErrorToast } from '../utils/toasts';
 
 export function useOpenCheckout() {
   const { t } = useTranslation();

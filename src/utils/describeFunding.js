@@ -8,11 +8,14 @@ const REASON_PATTERNS = {
 const STATUS_TONES = { pending: 'warning', succeeded: 'positive', failed: 'negative' };
 const UNPAID_CAUSES = ['cancelled', 'expired'];
 
+/** Whether the customer can still use the checkout of a funding. */
+export const isPayable = ({ stage }) => ['awaiting_payment', 'processing'].includes(stage);
+
 /**
  * Returns `{ tone, label, title, message, declineReason }`. The text of a stage or a failure's cause
  * replaces that of the status.
  *
- * @param {import('../../services/fundingsApi').Funding} funding
+ * @param {import('../services/fundingsApi').Funding} funding
  */
 export function describeFunding(t, funding) {
   const { status, stage, failureCause, failureReason, amountAud, repaidAud } = funding;

@@ -1,0 +1,70 @@
+import { ACCOUNTS } from '../browser/apiSteps';
+import { test } from '../browser/fixtures';
+import { confirmCardTransfer, confirmTransfer } from '../browser/sendSteps';
+
+const HOLDINGS = { BTC: '0.017985', ETH: '0.01', USDT: '462.42' };
+
+async function openQuote({ app, server }, balances, sendAud = '300') {
+  const user = await server.createUser({ balances });
+  const recipient = await user.post('/recipients', ACCOUNTS.KE);
+  await app.openAs(user, `/send?recipientId=${recipient.id}&sendAud=${sendAud}`);
+  return async () => (await user.get('/transfers')).items[0];
+}
+
+const startsWith = (text) => new RegExp(`^${text}`);
+
+test('pay by card', async ({ app, page, server, t, captureScreen }) => {
+  const getTransfer = await openQuote({ app, server }, { AUD: '50', ...HOLDINGS });
+  await app.pressButton(t('send.payment.change'));
+  await app.getControl('radio', /^Bitcoin.*BTC.*BTC/).waitFor();
+  await captureScreen('pay-with-sheet');
+
+  await app.selectOption(startsWith(t('send.payment.split.label')));
+  await captureScreen('pay-with-card-quote');
+
+  await (await confirmCardTransfer({ app, page, t })).close();
+  await app.getButton(t('send.cancellation.action')).waitFor();
+  await captureScreen('pay-with-card-waiting');
+
+  await server.setFundingOutcome((await getTransfer()).fundingId, 'failed');
+  await server.runJobs();
+  await app.getText(t('send.cardPayment.failed.title')).waitFor();
+  await captureScreen('pay-with-card-failed');
+});
+
+test('pay with a holding', async ({ app, page, server, t, language, captureScreen }) => {
+  const getTransfer = await openQuote({ app, server }, HOLDINGS);
+  await app.pressButton(startsWith(t('send.paymentReference.add')));
+  await app.typeText(t('send.paymentReference.label'), 'Term 3, ADM 4417');
+  await captureScreen('send-quote-reference');
+
+  await app.pressButton(t('common.done'));
+  await app.pressButton(startsWith(t('send.payment.card.title')));
+  await app.selectOption(/^Tether/);
+  await app.pressButton(t('common.continue'));
+  await captureScreen('pay-with-holding-confirm');
+
+  await app.pressButton(t('common.confirm'));
+  await app.authenticate();
+  await app.getButton(t('send.tell.share')).waitFor();
+  await captureScreen('pay-with-holding-result');
+
+  await page.goto(`${(await getTransfer()).trackingUrl}?lang=${language}`);
+  await captureScreen('tracking-page');
+});
+
+test('cancel a transfer under review', async ({ app, server, t, captureScreen }) => {
+  const getTransfer = await openQuote({ app, server }, { AUD: '10000' }, '10000');
+  await confirmTransfer({ app, t });
+  await app.pressButton(t('send.result.track'));
+  await app.pressButton(t('send.cancellation.action'));
+  await app.failRequests(`/transfers/${(await getTransfer()).id}/cancel`);
+  await app.pressButton(t('send.cancellation.confirm'));
+  await app.getText(t('errors.internal_error')).waitFor();
+  await captureScreen('transfer-cancel-failed');
+
+  await app.restoreRequests();
+  await app.pressButton(t('send.cancellation.confirm'));
+  await app.getText(t('send.timeline.cancelled')).waitFor();
+  await captureScreen('transfer-detail-cancelled');
+});
