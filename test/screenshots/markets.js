@@ -37,7 +37,7 @@ test('markets with holdings', async ({ app, page, server, t, captureScreen }) =>
 
   await chart.hover();
   await page.mouse.down();
-  await chart.hover({ position: { x: 180, y: 108 } });
+  await chart.hover({ position: { x: 60, y: (await chart.boundingBox()).height / 2 } });
   await captureScreen('markets-asset-scrubbed');
   await page.mouse.up();
 
@@ -93,4 +93,17 @@ test('EPT price', async ({ app, server, t, captureScreen }) => {
 
   await app.pressButton(t('markets.eptPrice.review'));
   await captureScreen('operator-ept-price-confirm');
+});
+
+test('markets just after a first purchase', async ({ app, server, t, captureScreen }) => {
+  const user = await server.createUser({ balances: { AUD: '1000' } });
+  await buyBitcoin(user, '1000');
+  await app.openAs(user, '/markets');
+  await app.getText(t('markets.chart.empty')).waitFor();
+  await captureScreen('markets-list-first-purchase');
+
+  await app.failRequests('/portfolio');
+  await app.selectOption(t('markets.ranges.1W'));
+  await app.getText(t('markets.chart.failed')).waitFor();
+  await captureScreen('markets-list-chart-error');
 });

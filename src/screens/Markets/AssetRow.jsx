@@ -15,7 +15,7 @@ import { abbreviateAmount } from '../../utils/abbreviateAmount';
 import { getChangeColor } from '../../utils/priceChange';
 import { useHolding } from './useHolding';
 
-// Below this width, in points at normal font scale, the sparkline has no column of its own.
+// Below this width, in points at normal font scale, the sparkline takes the held amount's room.
 const THREE_COLUMN_MINIMUM_WIDTH = 380;
 const SPARKLINE_INSET = { top: 2, bottom: 2, left: 1, right: 1 };
 
@@ -38,7 +38,7 @@ function HeldAmount({ asset }) {
   const formatBalance = useBalanceFormatter();
   const { holding } = useHolding(asset);
   return (
-    <Text variant="caption" color="textSecondary" className="min-w-10">
+    <Text variant="caption" color="textSecondary">
       {holding ? formatBalance(abbreviateAmount(holding.amount), asset) : asset}
     </Text>
   );
@@ -99,11 +99,11 @@ export function AssetRow({ asset }) {
             {priceCell}
           </View>
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <HeldAmount asset={asset} />
-            <View className="ml-auto flex-row items-center">
-              <Sparkline prices={price.sparkline} color={color} height={18} />
-              {changeCell}
-            </View>
+            <Text variant="caption" color="textSecondary" className="min-w-10">
+              {asset}
+            </Text>
+            <Sparkline prices={price.sparkline} color={color} height={18} />
+            {changeCell}
           </View>
         </View>
       )}
