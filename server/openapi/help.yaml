@@ -76,7 +76,7 @@ schemas:
     properties:
       type: { $ref: '#/schemas/CustomerCaseType' }
       text: { $ref: './cases.yaml#/schemas/CaseText' }
-      resourceType: { type: string, enum: [transfer, funding, card_refund, trade] }
+      resourceType: { type: string, enum: [transfer, funding, bank_deposit, card_refund, trade] }
       resourceId: { $ref: './common.yaml#/schemas/Id' }
 
   CustomerCaseSummary:

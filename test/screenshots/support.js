@@ -27,6 +27,24 @@ test('support and about', async ({ app, server, t, captureScreen }) => {
   await captureScreen('support-help-error');
 });
 
+test('support while signed out and locked', async ({ app, page, server, t, captureScreen }) => {
+  await page.goto('/');
+  await app.getControl('link', t('support.documents.help')).waitFor();
+  await captureScreen('support-welcome-links');
+
+  await app.pressButton(t('auth.createAccount'));
+  await captureScreen('support-sign-up-links');
+
+  await app.openAs(await server.createUser());
+  await page.reload();
+  await app.getButton('Cancel').last().click();
+  await app.getButton(t('shell.lock.unlock')).waitFor();
+  await captureScreen('support-lock-links');
+
+  await app.pressButton(t('common.support'));
+  await captureScreen('support-help-locked');
+});
+
 test('cases', async ({ app, server, t, captureScreen }) => {
   const user = await server.createUser();
   await app.openAs(user, '/cases');

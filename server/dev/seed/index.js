@@ -9,6 +9,7 @@ import { runAllJobs } from '../runJobs.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { accountSteps } from './accounts.js';
 import { bankSteps } from './bank.js';
+import { helpSteps } from './help.js';
 import { runReplayJobs } from './jobs.js';
 import { marketSteps } from './markets.js';
 import { orderSteps } from './orders.js';
@@ -31,6 +32,7 @@ const STEPS = [
   ...scheduleSteps,
   ...vaultSteps,
   ...otcSteps,
+  ...helpSteps,
 ];
 
 /** Replays 14 months of use through the API, unless the database already has users. */

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createBankDeposit } from '../support/bankDeposits.js';
 import {
   buildProblemReport,
   listCases,
@@ -34,6 +35,7 @@ describe('a problem report', () => {
   it.each([
     ['transfer', (customer) => sendTransfer(customer, { sendAud: '100' })],
     ['funding', (customer) => createFunding(customer, '100')],
+    ['bank_deposit', (customer) => createBankDeposit(server, customer)],
     ['trade', (customer) => placeTrade(customer, { quoteAmount: '100' })],
   ])('about a %s has a number and names its reference', async (resourceType, createResource) => {
     const customer = await createCustomer();

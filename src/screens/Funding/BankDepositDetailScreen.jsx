@@ -11,6 +11,7 @@ import { Screen } from '../../components/layout/Screen';
 import { CopyableDetailRow, DetailRow } from '../../components/rows/DetailRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetBankDepositQuery } from '../../services/bankDepositsApi';
+import { ReportProblemLink } from '../../components/help/ReportProblemLink';
 
 const STATUS_TONES = { credited: 'positive', reversed: 'negative' };
 
@@ -38,6 +39,7 @@ function BankDepositDetail({ deposit }) {
         <DetailRow label={t('funding.fee')} value={t('funding.noFee')} />
         <CopyableDetailRow label={t('funding.reference')} value={reference} />
       </Card>
+      <ReportProblemLink resourceType="bank_deposit" resource={deposit} />
     </>
   );
 }
@@ -50,7 +52,7 @@ export function BankDepositDetailScreen({ route }) {
     <Screen
       title={t('deposits.detail.title')}
       refreshQuery={query}
-      headerAction={<SupportButton />}
+      headerAction={<SupportButton reference={query.currentData?.reference} />}
     >
       <QueryState query={query} skeleton={<DetailSkeleton />}>
         {(deposit) => <BankDepositDetail deposit={deposit} />}

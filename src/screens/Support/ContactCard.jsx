@@ -6,11 +6,11 @@ import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { DarkCard } from '../../components/layout/DarkCard';
 import { CopyableDetailRow } from '../../components/rows/DetailRow';
 import { Notice } from '../../components/feedback/Notice';
+import { Icon } from '../../components/graphics/Icon';
 import { Text } from '../../components/text/Text';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
-import { Icon } from '../../components/graphics/Icon';
 import { getPhoneUrl } from '../../utils/getPhoneUrl';
 
 function useContactChannels(reference) {

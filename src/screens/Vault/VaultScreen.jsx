@@ -9,6 +9,7 @@ import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetVaultQuery, useListInterestPaymentsInfiniteQuery } from '../../services/vaultApi';
 import { combineQueries } from '../../utils/combineQueries';
+import { Notice } from '../../components/feedback/Notice';
 import { InterestPaymentRow } from './InterestPaymentRow';
 import { PositionList } from './PositionList';
 import { VaultInfoButton } from './VaultInfoButton';
@@ -22,6 +23,11 @@ function VaultOverview({ vault }) {
     <>
       <VaultSummaryCard vault={vault} />
       <PositionList positions={vault.items} />
+      <Notice
+        icon="pulse-outline"
+        title={t('vault.risk.title')}
+        message={t('vault.risk.message')}
+      />
       <SectionHeader title={t('vault.payments.title')} />
     </>
   );

@@ -2,7 +2,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { SupportButton } from '../../../components/buttons/SupportButton';
-import { Notice } from '../../../components/feedback/Notice';
 import { QueryState } from '../../../components/feedback/QueryState';
 import { DetailSkeleton } from '../../../components/feedback/Skeleton';
 import { DiscardGuard } from '../../../components/forms/DiscardGuard';
@@ -37,14 +36,7 @@ function Conversation({ helpCase: { type, status, messages }, control }) {
       ) : (
         <CaseTextField control={control} label={t('help.reply.label')} />
       )}
-      {type === 'complaint' ? (
-        <Notice
-          tone="positive"
-          icon="shield-checkmark-outline"
-          title={t('help.afca.title')}
-          message={t('help.afca.message')}
-        />
-      ) : null}
+      {type === 'complaint' ? <Footnote>{t('help.afca.message')}</Footnote> : null}
     </>
   );
 }

@@ -14,7 +14,7 @@ const TEXT_BY_LANGUAGE = {
       'What is deleted':
         'Your sessions and the link to your phone for notifications end at once. No one can sign in to the account or pay it again.',
       'What we must keep':
-        'Australian anti-money laundering law requires us to keep your identity, contact and transaction records for 7 years after the account closes. They are used for nothing else.',
+        'Australian anti-money laundering law requires us to keep your identity, contact and transaction records for 7 years after the account closes.',
     },
     action: 'Request deletion by email',
   },
@@ -22,13 +22,13 @@ const TEXT_BY_LANGUAGE = {
     title: 'Supprimer votre compte Boab',
     sections: {
       'Dans l’application':
-        'Ouvrez les réglages depuis vos initiales sur l’accueil, puis choisissez de clôturer le compte. Boab indique ce qu’il reste à faire et vous aide à retirer votre argent.',
+        'Ouvrez les réglages depuis vos initiales sur l’accueil, puis touchez Fermer le compte. Boab indique ce qu’il reste à faire et vous aide à retirer votre argent.',
       'Sans l’application':
         'Écrivez-nous depuis l’adresse de votre compte pour en demander la suppression. Nous vérifions votre identité, restituons votre solde et clôturons le compte. N’envoyez jamais votre mot de passe.',
       'Ce qui est supprimé':
         'Vos sessions et le lien avec votre téléphone pour les notifications prennent fin aussitôt. Plus personne ne peut se connecter au compte ni le payer.',
       'Ce que nous devons conserver':
-        'La loi australienne contre le blanchiment nous impose de conserver votre identité, vos coordonnées et vos opérations pendant 7 ans après la clôture. Elles ne servent à rien d’autre.',
+        'La loi australienne contre le blanchiment nous impose de conserver votre identité, vos coordonnées et vos opérations pendant 7 ans après la clôture.',
     },
     action: 'Demander la suppression par e-mail',
   },

@@ -1,4 +1,5 @@
 import { createCommonError } from '../../../errors.js';
+import { getDeposit } from '../../funding/bankDeposits/service.js';
 import { getFunding } from '../../funding/fundings/service.js';
 import { getRefund } from '../../funding/refunds/service.js';
 import { getTransfer } from '../../sending/transfers/service.js';
@@ -14,6 +15,10 @@ const SUBJECT_TYPES = {
   funding: {
     load: (context, userId, fundingId) => getFunding(context, { userId, fundingId }),
     getAmountAud: (funding) => funding.amountAud,
+  },
+  bank_deposit: {
+    load: (context, userId, depositId) => getDeposit(context, { userId, depositId }),
+    getAmountAud: (deposit) => deposit.amountAud,
   },
   card_refund: {
     load: (context, userId, refundId) => getRefund(context, { userId, refundId }),
