@@ -51,6 +51,7 @@ tags:
   - { name: customers, description: Customer support }
   - { name: audit, description: Operator actions }
   - { name: cases, description: What waits for staff }
+  - { name: reports, description: International transfer reports and reconciliation }
   - { name: overview, description: Platform positions }
   - { name: health, description: Probes }
 
@@ -135,6 +136,7 @@ paths:
   /operator/transfers/{id}/release: { $ref: './openapi/transfers.yaml#/paths/release' }
   /operator/transfers/{id}/refund: { $ref: './openapi/transfers.yaml#/paths/refund' }
   /operator/transfers/{id}/resolve: { $ref: './openapi/transfers.yaml#/paths/resolution' }
+  /operator/transfers/{id}/return: { $ref: './openapi/transfers.yaml#/paths/return' }
   /operator/transfers/{id}/recheck: { $ref: './openapi/transfers.yaml#/paths/recheck' }
   /prices: { $ref: './openapi/prices.yaml#/paths/prices' }
   /prices/{asset}/history: { $ref: './openapi/prices.yaml#/paths/history' }
@@ -184,6 +186,12 @@ paths:
   /operator/cases/{id}/notes: { $ref: './openapi/cases.yaml#/paths/notes' }
   /operator/cases/{id}/replies: { $ref: './openapi/cases.yaml#/paths/replies' }
   /operator/cases/{id}/resolve: { $ref: './openapi/cases.yaml#/paths/resolution' }
+  /operator/suspicious-matters: { $ref: './openapi/cases.yaml#/paths/suspiciousMatters' }
+  /operator/unreported-transfers: { $ref: './openapi/reports.yaml#/paths/unreportedTransfers' }
+  /operator/transfer-reports: { $ref: './openapi/reports.yaml#/paths/transferReports' }
+  /operator/transfer-reports/{id}/file: { $ref: './openapi/reports.yaml#/paths/transferReportFile' }
+  /operator/reconciliation: { $ref: './openapi/reports.yaml#/paths/reconciliation' }
+  /operator/reconciliation/file: { $ref: './openapi/reports.yaml#/paths/reconciliationFile' }
   /operator/positions: { $ref: './openapi/overview.yaml#/paths/positions' }
   /health: { $ref: './openapi/health.yaml#/paths/health' }
   /ready: { $ref: './openapi/health.yaml#/paths/ready' }

@@ -6,6 +6,12 @@ paths:
       tags: [audit]
       parameters:
         - { name: customerId, in: query, schema: { $ref: './common.yaml#/schemas/Id' } }
+        - { name: operatorId, in: query, schema: { $ref: './common.yaml#/schemas/Id' } }
+        - name: topic
+          in: query
+          description: The first word of an action, such as transfer.
+          schema: { type: string, pattern: '^[a-z]{1,20}$' }
+        - { $ref: './common.yaml#/parameters/SydneyDate' }
         - { $ref: './common.yaml#/parameters/Cursor' }
         - { $ref: './common.yaml#/parameters/Limit' }
       responses:
@@ -37,11 +43,14 @@ schemas:
         enum:
           - kyc_approved
           - kyc_rejected
+          - kyc_viewed
           - address_corrected
           - transfer_released
           - transfer_refunded
           - transfer_rechecked
           - transfer_resolved
+          - transfer_returned
+          - case_opened
           - case_resolved
           - deposit_assigned
           - account_frozen
@@ -51,6 +60,9 @@ schemas:
           - price_set
           - interest_rate_set
           - interest_rate_deleted
+          - report_created
+          - report_downloaded
+          - report_reconciliation_downloaded
       customerId: { type: string, format: uuid, nullable: true }
       customerEmail: { type: string, nullable: true }
       resourceId: { type: string, nullable: true }

@@ -84,6 +84,20 @@ paths:
           content: { application/json: { schema: { $ref: '#/schemas/Case' } } }
         default: { $ref: './common.yaml#/responses/Error' }
 
+  suspiciousMatters:
+    post:
+      operationId: openSuspiciousMatter
+      summary: Open a suspicious-matter case, or add the reason to the customer’s open one
+      tags: [cases]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/schemas/SuspiciousMatterRequest' } } }
+      responses:
+        '201':
+          description: Created
+          content: { application/json: { schema: { $ref: '#/schemas/Case' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
 schemas:
   QueueName:
     type: string
@@ -98,6 +112,8 @@ schemas:
       - frozen_assets
       - bank_deposits
       - chargebacks
+      - monitoring
+      - suspicious_matters
 
   Queue:
     type: object
@@ -220,4 +236,12 @@ schemas:
       customerId:
         allOf: [{ $ref: './common.yaml#/schemas/Id' }]
         description: The customer to whom a bank deposit is assigned.
+      reason: { $ref: './common.yaml#/schemas/Reason' }
+      reportNumber: { type: string, maxLength: 50, description: Needed by the outcome reported. }
+
+  SuspiciousMatterRequest:
+    type: object
+    required: [customerId, reason]
+    properties:
+      customerId: { $ref: './common.yaml#/schemas/Id' }
       reason: { $ref: './common.yaml#/schemas/Reason' }

@@ -12,6 +12,12 @@ parameters:
     in: query
     schema: { type: integer, minimum: 1, maximum: 100, default: 50 }
 
+  SydneyDate:
+    name: date
+    in: query
+    description: A date in Sydney.
+    schema: { type: string, format: date, pattern: '^2' }
+
   IdempotencyKey:
     name: Idempotency-Key
     in: header

@@ -39,7 +39,7 @@ paths:
   operatorSubmission:
     get:
       operationId: getKycSubmission
-      summary: Get a submission
+      summary: Get a submission, and record the view in the audit log
       tags: [kyc]
       parameters: [{ $ref: './common.yaml#/parameters/Id' }]
       responses:
@@ -54,7 +54,9 @@ paths:
       summary: Approve a pending submission
       tags: [kyc]
       parameters: [{ $ref: './common.yaml#/parameters/Id' }]
-      requestBody: { $ref: './common.yaml#/requestBodies/Empty' }
+      requestBody:
+        required: false
+        content: { application/json: { schema: { $ref: '#/schemas/KycApproval' } } }
       responses:
         '200':
           description: OK
@@ -79,6 +81,15 @@ paths:
 schemas:
   DocType: { type: string, enum: [passport, licence] }
 
+  VerificationMethod:
+    type: string
+    enum: [electronic, original, certified_copy, null]
+    nullable: true
+
+  KycApproval:
+    type: object
+    properties: { verificationMethod: { $ref: '#/schemas/VerificationMethod' } }
+
   Address:
     type: object
     required: [line1, suburb, state, postcode]
@@ -97,6 +108,10 @@ schemas:
       address: { $ref: '#/schemas/Address' }
       docType: { $ref: '#/schemas/DocType' }
       docNumber: { type: string, minLength: 1, maxLength: 40 }
+      docIssuer:
+        type: string
+        maxLength: 60
+        description: The country of a passport, or the state of a licence.
 
   Kyc:
     type: object
@@ -120,6 +135,7 @@ schemas:
       dob: { type: string, format: date }
       address: { $ref: '#/schemas/Address' }
       docType: { $ref: '#/schemas/DocType' }
+      docIssuer: { type: string, nullable: true }
       submittedAt: { type: string, format: date-time }
 
   OperatorKycSubmission:
@@ -141,6 +157,8 @@ schemas:
       - ageSeconds
       - customer
       - duplicateCustomers
+      - verificationMethod
+      - earlierRejections
     properties:
       id: { $ref: './common.yaml#/schemas/Id' }
       userId: { $ref: './common.yaml#/schemas/Id' }
@@ -149,6 +167,7 @@ schemas:
       dob: { type: string, format: date }
       address: { $ref: '#/schemas/Address' }
       docType: { $ref: '#/schemas/DocType' }
+      docIssuer: { type: string, nullable: true }
       submittedAt: { type: string, format: date-time }
       docNumber: { type: string }
       rejectReason: { type: string, nullable: true }
@@ -156,6 +175,17 @@ schemas:
       reviewedAt: { type: string, format: date-time, nullable: true }
       ageSeconds: { type: integer }
       customer: { $ref: './common.yaml#/schemas/CustomerSummary' }
+      verificationMethod: { $ref: '#/schemas/VerificationMethod' }
+      earlierRejections:
+        description: The customer’s rejected submissions before this one, newest first.
+        type: array
+        items:
+          type: object
+          required: [id, reason, reviewedAt]
+          properties:
+            id: { $ref: './common.yaml#/schemas/Id' }
+            reason: { type: string }
+            reviewedAt: { type: string, format: date-time }
       duplicateCustomers:
         type: array
         items: { $ref: './common.yaml#/schemas/CustomerSummary' }

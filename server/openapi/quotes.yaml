@@ -109,4 +109,6 @@ schemas:
       formattedAccountNumber: { type: string, nullable: true }
       providerCode: { type: string, nullable: true }
       providerName: { type: string, nullable: true }
+      town: { type: string, nullable: true }
+      purpose: { $ref: './recipients.yaml#/schemas/Purpose' }
       handle: { type: string, nullable: true }

@@ -84,6 +84,12 @@ paths:
         default: { $ref: './common.yaml#/responses/Error' }
 
 schemas:
+  Purpose:
+    description: Why the customer sends money to this recipient.
+    type: string
+    enum: [family_support, education, medical, housing, savings, goods_and_services, gift, null]
+    nullable: true
+
   RecipientFields:
     type: object
     properties:
@@ -101,6 +107,12 @@ schemas:
         maxLength: 32
         nullable: true
         description: A provider from /corridors, or the BSB for Australia. Cash pickup has none.
+      town:
+        type: string
+        maxLength: 60
+        nullable: true
+        description: If omitted, the stored one is kept, unless the country changes.
+      purpose: { $ref: '#/schemas/Purpose' }
       version:
         type: integer
         minimum: 1
@@ -125,6 +137,8 @@ schemas:
       - formattedAccountNumber
       - providerCode
       - providerName
+      - town
+      - purpose
       - lastSendAud
       - lastReceiveAmount
       - version
@@ -140,6 +154,8 @@ schemas:
       formattedAccountNumber: { type: string, description: Grouped for display. }
       providerCode: { type: string, nullable: true }
       providerName: { type: string, nullable: true }
+      town: { type: string, nullable: true }
+      purpose: { $ref: '#/schemas/Purpose' }
       lastSendAud: { $ref: './common.yaml#/schemas/NullableDecimal' }
       lastReceiveAmount:
         allOf: [{ $ref: './common.yaml#/schemas/NullableDecimal' }]

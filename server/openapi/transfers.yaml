@@ -170,6 +170,21 @@ paths:
           content: { application/json: { schema: { $ref: '#/schemas/OperatorTransfer' } } }
         default: { $ref: './common.yaml#/responses/Error' }
 
+  return:
+    post:
+      operationId: returnTransfer
+      summary: Refund a paid-out transfer that the provider has returned
+      tags: [transfers]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: './common.yaml#/schemas/ReasonRequest' } } }
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/OperatorTransfer' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
   recheck:
     post:
       operationId: recheckTransfer
@@ -311,9 +326,12 @@ schemas:
     allOf:
       - { $ref: '#/schemas/Transfer' }
       - type: object
-        required: [customer, flagReason, failureReason, ageSeconds]
+        required: [customer, hasCollectionCode, flagReason, failureReason, ageSeconds]
         properties:
           customer: { $ref: './common.yaml#/schemas/CustomerSummary' }
+          hasCollectionCode: { type: boolean, description: Staff get null as the collectionCode. }
+          isSenderFrozen: { type: boolean, description: Absent in a list. }
+          isPayeeFrozen: { type: boolean, description: Absent in a list. }
           flagReason:
             type: string
             enum:

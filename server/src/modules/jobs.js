@@ -11,6 +11,7 @@ import { passwordJobs } from './identity/passwords/jobs.js';
 import { pushJobs } from './identity/push/jobs.js';
 import { sanctionsJobs } from './identity/sanctions/jobs.js';
 import { sessionJobs } from './identity/sessions/jobs.js';
+import { monitoringJobs } from './operations/monitoring/jobs.js';
 import { vaultJobs } from './saving/vault/jobs.js';
 import { currencyRateJobs } from './sending/currencyRates/jobs.js';
 import { quoteJobs } from './sending/quotes/jobs.js';
@@ -37,6 +38,7 @@ export const jobs = [
   ...scheduleJobs,
   ...alertJobs,
   ...withdrawalJobs,
+  ...monitoringJobs,
   ...otcJobs,
   ...vaultJobs,
   ...pushJobs,

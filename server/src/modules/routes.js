@@ -16,6 +16,7 @@ import { createAuditLogRouter } from './operations/auditLog/routes.js';
 import { createCaseRouter } from './operations/cases/routes.js';
 import { createCustomerRouter } from './operations/customers/routes.js';
 import { createOverviewRouter } from './operations/overview/routes.js';
+import { createReportRouter } from './operations/reports/routes.js';
 import { createScreeningRouter } from './operations/screenings/routes.js';
 import { createSearchRouter } from './operations/search/routes.js';
 import { createVaultRouter } from './saving/vault/routes.js';
@@ -85,6 +86,7 @@ const ROUTER_FACTORIES = [
   createCustomerRouter,
   createCaseRouter,
   createAuditLogRouter,
+  createReportRouter,
   createOverviewRouter,
 ];
 

@@ -16,6 +16,11 @@ export function translateColumns(labels, language) {
   return Object.entries(labels).map(([key, label]) => ({ key, header: label[language] }));
 }
 
+/** Returns a whole file. `headers` maps each record key to the header of its column, in order. */
+export function formatCsvFile(headers, records) {
+  return stringify(records, { ...DEFAULT_OPTIONS, columns: headers, header: true });
+}
+
 /**
  * Sends the iterable `batches` of records as an attachment, one batch at a time. `options` has the
  * `columns`, and any other option of csv-stringify.

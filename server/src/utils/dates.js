@@ -1,4 +1,5 @@
 import { tz } from '@date-fns/tz';
+import { addBusinessDays } from 'date-fns/addBusinessDays';
 import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
@@ -31,6 +32,11 @@ export function addCalendarDays(date, dayCount) {
 /** Returns the same day `monthCount` months after `date`, or the last day of a shorter month. */
 export function addCalendarMonths(date, monthCount) {
   return getSydneyDate(addMonths(getStartOfSydneyDate(date), monthCount, { in: inSydney }));
+}
+
+/** Counts Monday to Friday in Sydney. A public holiday counts too, so a deadline is never late. */
+export function addSydneyBusinessDays(instant, dayCount) {
+  return new Date(addBusinessDays(instant, dayCount, { in: inSydney }).getTime());
 }
 
 export function isExpired(expiresAt, now) {

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { executeStatement, sql } from '../../src/db/sql.js';
 import { START_TIME, startTestServer } from '../support/testServer.js';
 
-const { context, createOperator, createUser } = await startTestServer();
+const { context, clock, createOperator, createUser } = await startTestServer();
 const operator = await createOperator();
 
 const postAction = ({ id }, action, body) =>
@@ -46,6 +46,21 @@ describe('audit log', () => {
     const { items } = await readAuditLog({ customerId: customer.id });
 
     expect(items).toMatchObject([{ customerId: customer.id }]);
+  });
+
+  it('filters by operator, topic and Sydney date together', async () => {
+    const otherOperator = await createOperator();
+    const { id } = await createUser();
+    await otherOperator.post(`/operator/customers/${id}/freeze`).expect(200);
+    clock.freezeAt('2026-06-02T00:00:00+10:00');
+    await otherOperator.put('/operator/prices/EPT', { aud: '0.45' }).expect(200);
+    await otherOperator.post(`/operator/customers/${id}/unfreeze`).expect(200);
+    await postAction({ id }, 'freeze');
+
+    const filter = { operatorId: otherOperator.id, topic: 'account', date: '2026-06-02' };
+    const { items } = await readAuditLog(filter);
+
+    expect(items).toMatchObject([{ action: 'account_unfrozen' }]);
   });
 
   it('pages from the newest entry to the oldest', async () => {

@@ -157,3 +157,37 @@ it('applies exactly one of two concurrent decisions', async () => {
 
   expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
 });
+
+describe('an identity check', () => {
+  it('shows the issuer of the document and earlier rejections', async () => {
+    const user = await createUser();
+    const rejected = await submitKyc(user);
+    await operator.post(`/operator/kyc/${rejected.id}/reject`, { reason: 'Wrong name' });
+
+    const { id } = await submitKyc(user, { docIssuer: ' Sierra  Leone ' });
+
+    expect(await getSubmission(id)).toMatchObject({
+      docIssuer: 'Sierra Leone',
+      earlierRejections: [{ id: rejected.id, reason: 'Wrong name' }],
+    });
+  });
+
+  it('records how it was verified', async () => {
+    const { id } = await submitKyc(await createUser());
+
+    await operator.post(`/operator/kyc/${id}/approve`, { verificationMethod: 'original' });
+
+    expect((await getSubmission(id)).verificationMethod).toBe('original');
+  });
+
+  it('is audited each time that it is viewed', async () => {
+    const { id, userId } = await submitKyc(await createUser());
+
+    await getSubmission(id);
+    await getSubmission(id);
+
+    const { body } = await operator.get('/operator/audit-log').query({ customerId: userId });
+    const entry = { action: 'kyc_viewed', operatorId: operator.id, resourceId: id };
+    expect(body.items).toMatchObject([entry, entry]);
+  });
+});

@@ -187,6 +187,34 @@ const OPERATIONS = {
     },
   },
 
+  // Staff settle a pending payout, and then record its return up to twice.
+  resolvedTransfer: {
+    fields: fc.record({
+      sendAud: generateAud(10, 2000),
+      outcome: fc.constantFrom('paid_out', 'refunded'),
+      returnCount: fc.nat(2),
+    }),
+    async run(environment, { sendAud, outcome, returnCount }) {
+      const { context, operator, user } = environment;
+      const response = await confirmQuote(user, await createQuote(user, { sendAud }));
+      if (!isExecuted(response)) return false;
+      context.gateways.payout.setOutcome('pending');
+      await settleTransfer(environment, response.body);
+
+      const path = `/operator/transfers/${response.body.id}`;
+      const reason = 'Confirmed by phone';
+      await operator.post(`${path}/resolve`, { outcome, reason }).expect(200);
+      await Promise.all(
+        Array.from({ length: returnCount }, () => operator.post(`${path}/return`, { reason })),
+      );
+      return true;
+    },
+    predict({ model, user }, { sendAud, outcome, returnCount }) {
+      if (outcome === 'refunded' || returnCount > 0) return;
+      model.debit(user, { currency: 'AUD', amount: sendAud });
+    },
+  },
+
   trade: {
     fields: fc
       .record({

@@ -176,3 +176,23 @@ it('acceptance check 11: a deleted recipient leaves the list and stays on past t
   expect(await listNames(user)).toEqual([]);
   expect((await getTransfer(user, transfer)).recipient.name).toBe('Grace Wanjiru');
 });
+
+describe("a recipient's town and purpose", () => {
+  const details = { town: 'Kisumu', purpose: 'education' };
+
+  it('are kept by an edit that omits them', async () => {
+    const user = await createUser();
+    const { id } = await createRecipient(user, { ...details, town: ' Kisumu ' });
+
+    const { body } = await user.put(`/recipients/${id}`, { ...KENYAN_RECIPIENT, name: 'Grace W' });
+
+    expect(body).toMatchObject({ name: 'Grace W', ...details });
+  });
+
+  it('are added when the same recipient is saved again', async () => {
+    const user = await createUser();
+    const { id } = await createRecipient(user);
+
+    expect(await createRecipient(user, details)).toMatchObject({ id, ...details });
+  });
+});

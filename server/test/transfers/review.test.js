@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { queryRows, sql } from '../../src/db/sql.js';
 import { freezeAccount } from '../support/accounts.js';
 import { startIsolatedServer, startTestServer } from '../support/testServer.js';
-import { getTransfer, listStatuses, sendTransfer } from '../support/transfers.js';
+import { createRecipient, getTransfer, listStatuses, sendTransfer } from '../support/transfers.js';
 import { getWallet } from '../support/wallets.js';
 
 const { context, clock, gateways, createApprovedUser, createOperator, runJobs } =
@@ -212,5 +212,31 @@ describe("a customer's transfers, for an operator", () => {
 
     expect(firstPage.items).toMatchObject([{ id: third.id }, { id: second.id }]);
     expect(secondPage.items).toMatchObject([{ id: first.id }]);
+  });
+});
+
+describe("an operator's view of a transfer", () => {
+  it('says which party is frozen', async () => {
+    const sender = await createApprovedUser({ balances: { AUD: '10000' } });
+    const payee = await createApprovedUser();
+    const { id } = await sendTransfer(sender, { sendAud: '10000', handle: payee.handle });
+    await operator.post(`/operator/customers/${payee.id}/freeze`).expect(200);
+
+    const { body } = await operator.get(`/operator/transfers/${id}`);
+
+    expect(body).toMatchObject({ isSenderFrozen: false, isPayeeFrozen: true });
+  });
+
+  it('says that there is a collection code, without giving it', async () => {
+    const sender = await createApprovedUser({ balances: { AUD: '100' } });
+    const recipient = await createRecipient(sender, { method: 'cash', providerCode: null });
+    const transfer = await sendTransfer(sender, { sendAud: '100', recipientId: recipient.id });
+    gateways.payout.setOutcome('pending');
+    await runJobs();
+
+    const { body, text } = await operator.get(`/operator/transfers/${transfer.id}`);
+
+    expect(body.hasCollectionCode).toBe(true);
+    expect(text).not.toContain((await getTransfer(sender, transfer)).collectionCode);
   });
 });

@@ -1,7 +1,7 @@
 import { makeComplaint, openStuckPayoutCase } from '../../support/cases.js';
 import { submitKyc } from '../../support/kyc.js';
 import { createOtcRequest } from '../../support/otc.js';
-import { sendTransfer } from '../../support/transfers.js';
+import { sendAndPayOut, sendTransfer } from '../../support/transfers.js';
 import { withResource } from './resourceCases.js';
 
 const REASON = { reason: 'Requested by phone' };
@@ -14,6 +14,14 @@ const withTransfer = (sendAud, body) =>
 const withCase = (body) => withResource((user, server) => openStuckPayoutCase(server, user), body);
 const withSubmission = (body) =>
   withResource(async (_user, server) => submitKyc(await server.createUser()), body);
+
+const sendPaidTransfer = (user, server) => sendAndPayOut(server, user, { sendAud: '100' });
+
+async function createTransferReport(user, server) {
+  await sendPaidTransfer(user, server);
+  const operator = await server.createOperator();
+  return (await operator.post('/operator/transfer-reports').expect(201)).body;
+}
 
 /** Requests that an operator sends. The user of each case is the customer concerned. */
 export const operatorCases = [
@@ -33,6 +41,24 @@ export const operatorCases = [
   },
   { name: 'POST /operator/cases/{id}/resolve', buildInput: withCase(REFUND) },
   { name: 'POST /operator/screenings', buildInput: () => ({ body: { name: 'Grace Wanjiru' } }) },
+  {
+    name: 'POST /operator/suspicious-matters',
+    buildInput: ({ id }) => ({ body: { customerId: id, ...REASON } }),
+  },
+  { name: 'GET /operator/unreported-transfers' },
+  { name: 'GET /operator/transfer-reports' },
+  {
+    name: 'POST /operator/transfer-reports',
+    async buildInput(user, server) {
+      await sendPaidTransfer(user, server);
+    },
+  },
+  {
+    name: 'GET /operator/transfer-reports/{id}/file',
+    buildInput: withResource(createTransferReport),
+  },
+  { name: 'GET /operator/reconciliation' },
+  { name: 'GET /operator/reconciliation/file' },
   { name: 'GET /operator/positions' },
   { name: 'GET /operator/audit-log' },
   { name: 'GET /operator/customers', buildInput: ({ email }) => ({ query: { query: email } }) },
@@ -47,6 +73,10 @@ export const operatorCases = [
   { name: 'GET /operator/transfers/{id}', buildInput: withTransfer('100') },
   { name: 'POST /operator/transfers/{id}/recheck', buildInput: withTransfer('100') },
   { name: 'POST /operator/transfers/{id}/resolve', buildInput: withTransfer('100', REFUND) },
+  {
+    name: 'POST /operator/transfers/{id}/return',
+    buildInput: withResource(sendPaidTransfer, REASON),
+  },
   { name: 'POST /operator/transfers/{id}/release', buildInput: withTransfer('10000') },
   { name: 'POST /operator/transfers/{id}/refund', buildInput: withTransfer('10000', REASON) },
   { name: 'GET /operator/otc' },

@@ -1,4 +1,5 @@
 import { executeStatement, queryRows, sql } from '../../../db/sql.js';
+import { addCalendarDays, getStartOfSydneyDate } from '../../../utils/dates.js';
 
 /** Records an operator action. Call it in the action's transaction. */
 export function insertAuditEntry(context, entry) {
@@ -12,13 +13,23 @@ export function insertAuditEntry(context, entry) {
   );
 }
 
-/** Lists entries newest first: all of them, or with `customerId`, those about one customer. */
-export function selectAuditEntries(context, { customerId, beforeSequence, rowLimit }) {
-  const customerCondition = customerId ? sql`customer_id = ${customerId}` : sql`true`;
+/** Lists the entries that pass every given filter, newest first. `topic` is an action's first word. */
+export function selectAuditEntries(context, { beforeSequence, rowLimit, ...filter }) {
+  const { customerId, operatorId, topic, date } = filter;
   return queryRows(
     context,
     sql`SELECT id, sequence, operator_id, action, customer_id, resource_id, details, created_at
-        FROM audit_entries WHERE ${customerCondition} AND sequence < ${beforeSequence}
+        FROM audit_entries
+        WHERE sequence < ${beforeSequence}
+          AND ${customerId ? sql`customer_id = ${customerId}` : sql`true`}
+          AND ${operatorId ? sql`operator_id = ${operatorId}` : sql`true`}
+          AND ${topic ? sql`split_part(action, '_', 1) = ${topic}` : sql`true`}
+          AND ${date ? getDateCondition(date) : sql`true`}
         ORDER BY sequence DESC LIMIT ${rowLimit}`,
   );
+}
+
+function getDateCondition(date) {
+  const end = getStartOfSydneyDate(addCalendarDays(date, 1));
+  return sql`created_at >= ${getStartOfSydneyDate(date)} AND created_at < ${end}`;
 }

@@ -21,6 +21,24 @@ export function selectCase(context, caseId) {
   return queryRow(context, sql`SELECT ${COLUMNS} FROM cases WHERE id = ${caseId}`);
 }
 
+/** Returns the subject's open case of `type`, which cannot close until the transaction ends. */
+export function lockOpenCase(transaction, { type, subjectId }) {
+  return queryRow(
+    transaction,
+    sql`SELECT ${COLUMNS} FROM cases
+        WHERE subject_id = ${subjectId} AND type = ${type} AND closed_at IS NULL
+        FOR NO KEY UPDATE`,
+  );
+}
+
+/** Merges `details` into those of the case. */
+export function updateCaseDetails(context, caseId, details) {
+  return executeStatement(
+    context,
+    sql`UPDATE cases SET details = details || ${JSON.stringify(details)} WHERE id = ${caseId}`,
+  );
+}
+
 /** Closes the subject's open cases that have one of `types`, and returns their count. */
 export function updateOpenCases(context, { types, subjectId, ...resolution }) {
   const condition = sql`subject_id = ${subjectId} AND type = ANY (${types})`;

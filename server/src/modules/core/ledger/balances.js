@@ -4,6 +4,7 @@ export {
   selectAccountBalances as listAccountBalances,
   selectBalances as listBalances,
   selectPlatformBalances as listPlatformBalances,
+  selectPlatformDay as listPlatformDayTotals,
 } from './repository.js';
 
 /** Returns the row for the account named `account` in `currency` from `listBalances`' result. */

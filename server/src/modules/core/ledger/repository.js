@@ -105,13 +105,41 @@ export function selectPlatformBalances(context) {
 }
 
 /**
- * Replaces the committed subtotals with one row per account and currency. It is one statement that
- * inserts only what it deleted, so no sum changes under a concurrent posting, read or merge.
+ * Returns `{ account, currency, debit, credit, closingBalance }` of each platform account on the
+ * Sydney `date`. It works back from the current balances, so it reads no earlier date.
+ */
+export function selectPlatformDay(context, date) {
+  return queryRows(
+    context,
+    sql`SELECT account, currency,
+               coalesce(sum(debit) FILTER (WHERE date = ${date}), 0) AS debit,
+               coalesce(sum(credit) FILTER (WHERE date = ${date}), 0) AS credit,
+               sum(amount) - coalesce(sum(credit - debit) FILTER (WHERE date > ${date}), 0)
+                 AS closing_balance
+        FROM (SELECT date, account, currency, debit, credit, 0 AS amount
+              FROM platform_daily_totals WHERE date >= ${date}
+              UNION ALL
+              SELECT date, account, currency, greatest(-amount, 0), greatest(amount, 0), amount
+              FROM platform_subtotals) AS totals
+        GROUP BY account, currency`,
+  );
+}
+
+/**
+ * Replaces the committed subtotals with one row per account and currency, and adds the new ones to
+ * the daily totals. It is one statement that inserts only what it deleted, so no sum changes under a
+ * concurrent posting, read or merge.
  */
 export function mergePlatformSubtotals(context) {
   return executeStatement(
     context,
-    sql`WITH deleted AS (DELETE FROM platform_subtotals RETURNING account, currency, amount)
+    sql`WITH deleted AS (DELETE FROM platform_subtotals RETURNING account, currency, amount, date),
+        daily AS (
+          INSERT INTO platform_daily_totals AS totals (date, account, currency, debit, credit)
+          SELECT date, account, currency, sum(greatest(-amount, 0)), sum(greatest(amount, 0))
+          FROM deleted WHERE date IS NOT NULL GROUP BY 1, 2, 3 ORDER BY 1, 2, 3
+          ON CONFLICT (date, account, currency) DO UPDATE
+          SET debit = totals.debit + excluded.debit, credit = totals.credit + excluded.credit)
         INSERT INTO platform_subtotals (account, currency, amount)
         SELECT account, currency, sum(amount) FROM deleted GROUP BY account, currency`,
   );

@@ -49,6 +49,17 @@ export function selectAttemptCounts(context, { userId, windowStart }) {
   );
 }
 
+/** Returns `{ id, amountAud, createdAt }` of the user's declines, with the time of the decline. */
+export function selectDeclineWindow(context, { userId }, { after, until, rowLimit }) {
+  return queryRows(
+    context,
+    sql`SELECT id, amount_aud, updated_at AS created_at FROM fundings
+        WHERE user_id = ${userId} AND failure_cause = 'declined'
+          AND updated_at > ${after} AND updated_at <= ${until}
+        ORDER BY updated_at DESC LIMIT ${rowLimit}`,
+  );
+}
+
 /** Stores the first checkout of a pending funding, and ignores any later one. */
 export function updateCheckout(context, { fundingId, processorRef, checkoutUrl }) {
   return executeStatement(

@@ -9,7 +9,7 @@ import { postToLedger } from '../../core/ledger/postings.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { withUserLock } from '../../identity/users/service.js';
 import { collectDebt } from '../repayments/service.js';
-import { APPLY_CARD_PAYMENT_JOB, RECHECK_FUNDING_JOB } from './jobNames.js';
+import { APPLY_CARD_PAYMENT_JOB, MONITOR_DECLINE_JOB, RECHECK_FUNDING_JOB } from './jobNames.js';
 import { fundingLifecycle } from './lifecycle.js';
 import { selectFunding, updateFundingStatus, updateRepaidAmount } from './repository.js';
 
@@ -76,6 +76,9 @@ export async function failFunding(transaction, funding, { failureCause, failureR
     await recordNotifications(transaction, [
       { userId: funding.userId, type: 'funding_failed', resourceId: funding.id },
     ]);
+  }
+  if (failureCause === 'declined') {
+    await enqueueJob(transaction, MONITOR_DECLINE_JOB, { subjectId: funding.id });
   }
   if (funding.processorRef) {
     await enqueueJob(transaction, RECHECK_FUNDING_JOB, { subjectId: funding.id });

@@ -9,13 +9,15 @@ const LEGAL_NAME_PATTERN = /^['’‘]?\p{L}[\p{L}\p{M}\p{Pd} '’‘`´.,/]*$/u
 const DOC_NUMBER_PATTERN = /^[\dA-Z]{4,20}$/;
 
 /** Validates the typed fields of a KYC request on the date `today`, and returns their stored form. */
-export function normalizeIdentity({ legalName, dob, address, docType, docNumber }, today) {
+export function normalizeIdentity(fields, today) {
+  const { legalName, dob, address, docType, docNumber, docIssuer = '' } = fields;
   return normalizeFields({
     legalName: () => normalizeLegalName(legalName),
     dob: () => validateDob(dob, today),
     address: () => normalizeAddress(address),
     docType: () => docType,
     docNumber: () => normalizeDocNumber(docNumber),
+    docIssuer: () => normalizeText(docIssuer) || null,
   });
 }
 

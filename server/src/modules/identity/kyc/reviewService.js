@@ -8,11 +8,12 @@ import { setKycState, withUserLock } from '../users/service.js';
 import { createKycError } from './errors.js';
 import { submissionLifecycle } from './lifecycle.js';
 import {
+  selectLatestDocuments,
   selectOperatorSubmission,
   selectPendingSubmissions,
   updateSubmissionStatus,
 } from './repository.js';
-import { formatOperatorSubmission } from './responses.js';
+import { formatOperatorSubmission, revealDocNumber } from './responses.js';
 
 export function listPendingSubmissions(context, pageQuery) {
   return readPage(
@@ -22,18 +23,36 @@ export function listPendingSubmissions(context, pageQuery) {
   );
 }
 
-export async function getSubmission(context, submissionId) {
+/** Returns the identity and document of each of `userIds`. The caller audits the disclosure. */
+export async function listIdentityDocuments(context, userIds) {
+  const documents = await selectLatestDocuments(context, userIds);
+  return documents.map((document) => revealDocNumber(context, document));
+}
+
+export async function viewSubmission(context, { operatorId, submissionId }) {
+  const submission = await getSubmission(context, submissionId);
+  await recordAuditEntry(context, {
+    operatorId,
+    action: 'kyc_viewed',
+    customerId: submission.userId,
+    resourceId: submission.id,
+  });
+  return submission;
+}
+
+async function getSubmission(context, submissionId) {
   const submission = await selectOperatorSubmission(context, submissionId);
   if (!submission) throw createCommonError('not_found');
   return formatOperatorSubmission(context, submission);
 }
 
-export function approveSubmission(context, { operatorId, submissionId }) {
+export function approveSubmission(context, { operatorId, submissionId, verificationMethod }) {
   return decideSubmission(context, {
     operatorId,
     submissionId,
     status: 'approved',
     eventType: 'kyc_approved',
+    verificationMethod,
   });
 }
 
@@ -76,7 +95,7 @@ async function decideSubmission(context, decision) {
       action: eventType,
       customerId: userId,
       resourceId: submissionId,
-      details: { reason },
+      details: { reason, verificationMethod: decision.verificationMethod },
     });
     return getSubmission(transaction, submissionId);
   });

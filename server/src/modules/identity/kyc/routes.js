@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { approveSubmission, getSubmission, listPendingSubmissions, rejectSubmission } from './reviewService.js';
+import { approveSubmission, listPendingSubmissions, rejectSubmission, viewSubmission } from './reviewService.js';
 import { getKyc, submitKyc } from './service.js';
 
 export function createKycRouter(context, { requireUser, requireOperator }) {
@@ -17,12 +17,12 @@ export function createKycRouter(context, { requireUser, requireOperator }) {
     response.json(await listPendingSubmissions(context, query));
   });
 
-  router.get('/operator/kyc/:id', requireOperator, async ({ params }, response) => {
-    response.json(await getSubmission(context, params.id));
+  router.get('/operator/kyc/:id', requireOperator, async ({ user, params }, response) => {
+    response.json(await viewSubmission(context, { operatorId: user.id, submissionId: params.id }));
   });
 
-  router.post('/operator/kyc/:id/approve', requireOperator, async ({ user, params }, response) => {
-    const input = { operatorId: user.id, submissionId: params.id };
+  router.post('/operator/kyc/:id/approve', requireOperator, async ({ user, params, body }, response) => {
+    const input = { ...body, operatorId: user.id, submissionId: params.id };
     response.json(await approveSubmission(context, input));
   });
 

@@ -3,10 +3,10 @@ import { listAuditEntries } from '../../core/audit/service.js';
 import { listUsers } from '../../identity/users/service.js';
 import { formatAuditEntry } from './responses.js';
 
-export function getAuditLog(context, { customerId, cursor, limit }) {
+export function getAuditLog(context, { cursor, limit, ...filter }) {
   return readPage(
     { cursor, limit },
-    (range) => readEntries(context, { customerId, ...range }),
+    (range) => readEntries(context, { ...filter, ...range }),
     formatAuditEntry,
   );
 }

@@ -8,6 +8,7 @@ import { currencyRateCaseTypes } from '../../sending/currencyRates/caseTypes.js'
 import { transferCaseTypes } from '../../sending/transfers/caseTypes.js';
 import { otcCaseTypes } from '../../trading/otc/caseTypes.js';
 import { helpCaseTypes } from '../../views/help/caseTypes.js';
+import { monitoringCaseTypes } from '../monitoring/caseTypes.js';
 import { sanctionsCaseTypes } from '../screenings/caseTypes.js';
 
 /** README.md describes an entry. The console shows the queues in the order of their first type. */
@@ -23,6 +24,7 @@ export const CASE_TYPES = {
   ...sanctionsCaseTypes,
   ...chargebackCaseTypes,
   ...bankDepositCaseTypes,
+  ...monitoringCaseTypes,
 };
 
 export const QUEUE_NAMES = [...new Set(Object.values(CASE_TYPES).map(({ queue }) => queue))];

@@ -29,11 +29,10 @@ export function formatCaseSummary(staffCase, { usersById, now }) {
 
 /** `usersById` also has the authors of `notes` and `messages`. */
 export function formatCase(staffCase, { subject, notes, messages, usersById, now }) {
-  const { outcomes = {} } = CASE_TYPES[staffCase.type];
   return {
     ...formatCaseSummary(staffCase, { usersById, now }),
     subject,
-    outcomes: staffCase.closedAt ? [] : Object.keys(outcomes),
+    outcomes: listOutcomes(staffCase, subject),
     notes: notes.map(({ authorId, ...note }) => ({
       ...note,
       authorEmail: usersById.get(authorId).email,
@@ -43,6 +42,12 @@ export function formatCase(staffCase, { subject, notes, messages, usersById, now
       authorEmail: usersById.get(message.authorId).email,
     })),
   };
+}
+
+function listOutcomes({ type, closedAt }, subject) {
+  if (closedAt) return [];
+  const { outcomes = {}, isOutcomeOffered = () => true } = CASE_TYPES[type];
+  return Object.keys(outcomes).filter((outcome) => isOutcomeOffered(outcome, subject));
 }
 
 function formatCustomerSummary({ id, email, handle, legalName, language }) {

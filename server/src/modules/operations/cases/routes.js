@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { openSuspiciousMatter } from '../monitoring/suspiciousMatters.js';
 import {
   annotateCase,
   getCase,
@@ -50,6 +51,11 @@ export function createCaseRouter(context, { requireOperator }) {
       );
     },
   );
+
+  router.post('/operator/suspicious-matters', requireOperator, async ({ user, body }, response) => {
+    const caseId = await openSuspiciousMatter(context, { ...body, operatorId: user.id });
+    response.status(201).json(await getCase(context, caseId));
+  });
 
   return router;
 }

@@ -44,7 +44,7 @@ export async function listCases(context, { queue, customerId, ...pageQuery }) {
 export async function getCase(context, caseId) {
   const staffCase = await loadCase(context, caseId);
   const { loadSubject } = CASE_TYPES[staffCase.type];
-  const subject = loadSubject ? await loadSubject(context, staffCase.subjectId) : null;
+  const subject = loadSubject ? await loadSubject(context, staffCase.subjectId, staffCase) : null;
   const notes = await listCaseNotes(context, caseId);
   const messages = await listCaseMessages(context, caseId);
   const authorIds = [...notes, ...messages].map(({ authorId }) => authorId);

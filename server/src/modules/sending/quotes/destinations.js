@@ -30,6 +30,8 @@ export function createRecipientSnapshot(recipient) {
     method,
     accountNumber,
     providerCode,
+    town: recipient.town,
+    purpose: recipient.purpose,
     ...describeAccount(recipient),
     handle: null,
   };

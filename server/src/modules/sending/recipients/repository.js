@@ -1,16 +1,16 @@
 import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 
 const COLUMNS = sql`id, user_id, name, country_code, payout_currency, method, account_number,
-  provider_code, last_send_aud, last_receive_amount, version, created_at`;
+  provider_code, town, purpose, last_send_aud, last_receive_amount, version, created_at`;
 
 export function insertRecipient(context, recipient) {
   return queryRow(
     context,
     sql`INSERT INTO recipients (user_id, name, country_code, payout_currency, method,
-          account_number, provider_code, created_at)
+          account_number, provider_code, town, purpose, created_at)
         VALUES (${recipient.userId}, ${recipient.name}, ${recipient.countryCode},
           ${recipient.payoutCurrency}, ${recipient.method}, ${recipient.accountNumber},
-          ${recipient.providerCode}, ${context.clock.now()})
+          ${recipient.providerCode}, ${recipient.town}, ${recipient.purpose}, ${context.clock.now()})
         RETURNING ${COLUMNS}`,
   );
 }
@@ -31,6 +31,11 @@ export function selectRecipients(context, userId) {
   );
 }
 
+/** Includes deleted recipients. */
+export function selectRecipientsById(context, recipientIds) {
+  return queryRows(context, sql`SELECT ${COLUMNS} FROM recipients WHERE id = ANY (${recipientIds})`);
+}
+
 /** Returns the recipients that were paid last, then the newest of those never paid. */
 export function selectRecentRecipients(context, { userId, rowLimit }) {
   return queryRows(
@@ -47,6 +52,7 @@ export function updateRecipientDetails(context, recipientId, details) {
         SET name = ${details.name}, country_code = ${details.countryCode},
           payout_currency = ${details.payoutCurrency}, method = ${details.method},
           account_number = ${details.accountNumber}, provider_code = ${details.providerCode},
+          town = ${details.town}, purpose = ${details.purpose},
           last_receive_amount =
             CASE WHEN payout_currency = ${details.payoutCurrency} THEN last_receive_amount END,
           version = version + 1

@@ -1,5 +1,6 @@
 import { toSinglePage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
+import { normalizeText } from '../../../utils/text.js';
 import { withUserLock } from '../../identity/users/service.js';
 import { normalizeAccount } from './accounts.js';
 import { createRecipientError } from './errors.js';
@@ -17,6 +18,7 @@ export {
   recordLastSend,
   selectRecentRecipients as listRecentRecipients,
   selectRecipient as findRecipient,
+  selectRecipientsById as listRecipientsById,
 } from './repository.js';
 
 export const MAXIMUM_RECIPIENT_COUNT = 200;
@@ -35,18 +37,21 @@ export async function getRecipient(context, { userId, recipientId }) {
   return formatRecipient(recipient);
 }
 
-/** Returns the existing recipient if one has the same name and account. */
+/** Returns the existing recipient, with any new town or purpose, if one has the name and account. */
 export function createRecipient(context, { userId, fields }) {
   const details = normalizeDetails(fields);
   return withUserLock(context, userId, async (transaction) => {
     const recipients = await selectRecipients(transaction, userId);
     const existingRecipient = recipients.find((recipient) => hasDetails(recipient, details));
-    if (existingRecipient) return formatRecipient(existingRecipient);
+    if (existingRecipient) {
+      return formatRecipient(await updateReportDetails(transaction, existingRecipient, fields));
+    }
 
     if (recipients.length >= MAXIMUM_RECIPIENT_COUNT) {
       throw createRecipientError('too_many_recipients', { maximumCount: MAXIMUM_RECIPIENT_COUNT });
     }
-    return formatRecipient(await insertRecipient(transaction, { userId, ...details }));
+    const recipient = { userId, ...details, ...normalizeReportDetails(fields) };
+    return formatRecipient(await insertRecipient(transaction, recipient));
   });
 }
 
@@ -57,7 +62,10 @@ export function createRecipient(context, { userId, fields }) {
 export function updateRecipient(context, { userId, recipientId, fields }, listener) {
   return withUserLock(context, userId, async (transaction) => {
     const recipient = await getRecipient(transaction, { userId, recipientId });
-    const details = normalizeDetails({ ...recipient, ...fields });
+    const { countryCode = recipient.countryCode } = fields;
+    const town = countryCode === recipient.countryCode ? recipient.town : null;
+    const values = { ...recipient, town, ...fields };
+    const details = { ...normalizeDetails(values), ...normalizeReportDetails(values) };
     if (hasDetails(recipient, details)) return recipient;
 
     const { version = recipient.version } = fields;
@@ -81,10 +89,20 @@ export function deleteRecipient(context, { userId, recipientId }, listener) {
   });
 }
 
+function updateReportDetails(transaction, recipient, fields) {
+  const details = normalizeReportDetails({ ...recipient, ...fields });
+  if (hasDetails(recipient, details)) return recipient;
+  return updateRecipientDetails(transaction, recipient.id, { ...recipient, ...details });
+}
+
 function hasDetails(recipient, details) {
   return Object.entries(details).every(([field, value]) => recipient[field] === value);
 }
 
 function normalizeDetails(fields) {
   return { name: normalizeRecipientName(fields.name), ...normalizeAccount(fields) };
+}
+
+function normalizeReportDetails({ town, purpose = null }) {
+  return { town: normalizeText(town ?? '') || null, purpose };
 }

@@ -1,5 +1,5 @@
 import { escalateOverduePayouts } from './escalation.js';
-import { getOperatorTransfer, resolvePayoutCase } from './reviewService.js';
+import { getOperatorTransfer, resolvePayoutCase, returnPayoutCase } from './reviewService.js';
 
 const PAYOUT_CASE = {
   queue: 'stuck_transfers',
@@ -14,5 +14,9 @@ export const transferCaseTypes = {
   refused_payout: PAYOUT_CASE,
   held_payout: { ...PAYOUT_CASE, outcomes: { refunded: resolvePayoutCase } },
   uncollected_cash: PAYOUT_CASE,
-  contradicted_payout: { ...PAYOUT_CASE, outcomes: { handled: null } },
+  contradicted_payout: {
+    ...PAYOUT_CASE,
+    outcomes: { handled: null, returned: returnPayoutCase },
+    isOutcomeOffered: (outcome, { status }) => outcome !== 'returned' || status === 'paid_out',
+  },
 };

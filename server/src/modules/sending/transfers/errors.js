@@ -13,12 +13,20 @@ export const createTransferError = defineErrors({
   transfer_not_cancellable: { status: 409, message: 'This transfer can no longer be cancelled.' },
   transfer_not_flagged: { status: 409, message: "This transfer isn't waiting for review." },
   transfer_not_processing: { status: 409, message: "This transfer isn't waiting for its payout." },
+  transfer_not_returnable: {
+    status: 409,
+    message: 'Only a transfer that the provider has paid out can be returned.',
+  },
   // A sender can see this too, so it does not name sanctions.
   transfer_held: {
     status: 409,
     message: "This transfer can't be changed until a check is finished.",
   },
   own_transfer: { status: 422, message: 'Another operator must review your own transfer.' },
+  sender_closed: {
+    status: 409,
+    message: "The sender's account is closed. Contact them to repay it to their bank account.",
+  },
   sender_frozen: {
     status: 409,
     message: "The sender's account is frozen. Unfreeze it first, or refund the transfer.",

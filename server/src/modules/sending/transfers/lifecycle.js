@@ -5,7 +5,8 @@ export const transferLifecycle = defineLifecycle('a transfer', {
   flagged: ['processing', 'refunded'],
   processing: ['flagged', 'paid_out', 'failed'],
   failed: ['refunded'],
-  paid_out: [],
+  // The provider can return a payout.
+  paid_out: ['failed'],
   refunded: [],
 });
 

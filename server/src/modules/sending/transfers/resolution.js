@@ -1,9 +1,10 @@
 import { enqueueJob } from '../../../jobs/queue.js';
+import { findUser } from '../../identity/users/service.js';
 import { createTransferError } from './errors.js';
 import { openTransferCase } from './escalation.js';
 import { readPayoutStatus } from './payouts.js';
 import { selectTransfer } from './repository.js';
-import { completeTransfer, refundTransfer } from './settlement.js';
+import { completeTransfer, refundReturnedTransfer, refundTransfer } from './settlement.js';
 
 export const WATCH_RESOLVED_PAYOUT_JOB = 'watch_resolved_payout';
 
@@ -21,6 +22,18 @@ export async function resolvePayout(transaction, transfer, { outcome, reason }) 
   if (payoutAttemptCount > 0) {
     await enqueueJob(transaction, WATCH_RESOLVED_PAYOUT_JOB, { subjectId: id });
   }
+}
+
+/** Refunds a paid-out transfer that the provider has returned. `transaction` has locked its sender. */
+export async function returnPayout(transaction, transfer, { reason }) {
+  const { status, userId, toUserId } = transfer;
+  if (status !== 'paid_out' || toUserId) {
+    throw createTransferError('transfer_not_returnable', { status });
+  }
+  const sender = await findUser(transaction, userId);
+  if (sender.closedAt) throw createTransferError('sender_closed');
+
+  await refundReturnedTransfer(transaction, transfer, reason);
 }
 
 /** Waits for the provider's final status of a resolved payout, and opens a case if it differs. */

@@ -61,9 +61,12 @@ export function formatReceivedTransfer(transfer) {
   };
 }
 
+/** Staff never get the collection code, with which anyone could collect the cash. */
 export function formatOperatorTransfer(transfer, now) {
   return {
     ...formatSentTransfer(transfer),
+    collectionCode: null,
+    hasCollectionCode: transfer.collectionCode !== null,
     customer: transfer.customer,
     flagReason: transfer.flagReason,
     accountHolder: formatAccountHolder(transfer),
@@ -93,6 +96,7 @@ export function formatEmailDetails(transfer, time) {
 /** Returns null unless the payout failed, so a refund after a review has no cause. */
 function getFailureCause({ status, timeline, failureCause, collectionCode }) {
   if (status !== 'refunded' || !timeline.some((event) => event.status === 'failed')) return null;
+  if (timeline.some((event) => event.status === 'paid_out')) return 'other';
   return failureCause ?? (collectionCode ? 'not_collected' : 'other');
 }
 

@@ -1,13 +1,15 @@
 import { readPage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
 import { enqueueJob } from '../../../jobs/queue.js';
+import { formatAmount } from '../../../utils/amounts.js';
 import { recordAuditEntry } from '../../core/audit/service.js';
+import { closeCases } from '../../core/cases/service.js';
 import { findUser, withUserLocks } from '../../identity/users/service.js';
 import { createTransferError } from './errors.js';
 import { closeTransferCases } from './escalation.js';
 import { advancePayout } from './payouts.js';
 import { selectTransfer } from './repository.js';
-import { resolvePayout } from './resolution.js';
+import { resolvePayout, returnPayout } from './resolution.js';
 import { formatOperatorTransfer } from './responses.js';
 import { selectOperatorTransfers } from './reviewRepository.js';
 import {
@@ -27,7 +29,14 @@ export function listOperatorTransfers(context, { status, userId, cursor, limit }
 }
 
 export async function getOperatorTransfer(context, transferId) {
-  return formatOperatorTransfer(await loadTransfer(context, transferId), context.clock.now());
+  const transfer = await loadTransfer(context, transferId);
+  const sender = await findUser(context, transfer.userId);
+  const payee = transfer.toUserId && (await findUser(context, transfer.toUserId));
+  return {
+    ...formatOperatorTransfer(transfer, context.clock.now()),
+    isSenderFrozen: sender.isFrozen,
+    isPayeeFrozen: payee?.isFrozen ?? false,
+  };
 }
 
 /** Releases a flagged transfer, or refunds it if its payee has closed their account. */
@@ -72,6 +81,25 @@ export function resolveTransfer(context, { operatorId, transferId, outcome, reas
 
 export async function resolvePayoutCase(transaction, { subjectId }, decision) {
   await resolvePayout(transaction, await loadTransfer(transaction, subjectId), decision);
+}
+
+export function recordReturnedPayout(context, { operatorId, transferId, reason }) {
+  return decideTransfer(context, { operatorId, transferId }, async (transaction, transfer) => {
+    await returnPayout(transaction, transfer, { reason });
+    await closeCases(transaction, {
+      types: ['contradicted_payout'],
+      subjectId: transfer.id,
+      outcome: 'returned',
+      operatorId,
+      reason,
+    });
+    const auditEntry = { operatorId, action: 'transfer_returned', details: { reason } };
+    await auditTransfer(transaction, transfer, auditEntry);
+  });
+}
+
+export async function returnPayoutCase(transaction, { subjectId }, decision) {
+  await returnPayout(transaction, await loadTransfer(transaction, subjectId), decision);
 }
 
 export async function recheckTransfer(context, { operatorId, transferId }) {
@@ -120,6 +148,7 @@ async function loadTransfer(context, transferId) {
   return transfer;
 }
 
-function auditTransfer(context, { id, userId }, auditEntry) {
-  return recordAuditEntry(context, { ...auditEntry, customerId: userId, resourceId: id });
+function auditTransfer(context, { id, userId, reference, sendAud }, auditEntry) {
+  const details = { ...auditEntry.details, reference, amountAud: formatAmount(sendAud, 'AUD') };
+  return recordAuditEntry(context, { ...auditEntry, customerId: userId, resourceId: id, details });
 }

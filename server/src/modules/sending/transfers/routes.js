@@ -8,6 +8,7 @@ import {
   getOperatorTransfer,
   listOperatorTransfers,
   recheckTransfer,
+  recordReturnedPayout,
   refundAfterReview,
   releaseAfterReview,
   resolveTransfer,
@@ -94,6 +95,15 @@ export function createTransferRouter(context, { allowAnyone, requireUser, requir
     async ({ user, params, body }, response) => {
       const input = { ...body, operatorId: user.id, transferId: params.id };
       response.json(await resolveTransfer(context, input));
+    },
+  );
+
+  router.post(
+    '/operator/transfers/:id/return',
+    requireOperator,
+    async ({ user, params, body }, response) => {
+      const input = { ...body, operatorId: user.id, transferId: params.id };
+      response.json(await recordReturnedPayout(context, input));
     },
   );
 

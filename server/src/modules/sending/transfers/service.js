@@ -9,9 +9,16 @@ import { getRecentUsage } from './limits.js';
 import { selectSentTransfers, selectTransfer } from './repository.js';
 import { formatReceivedTransfer, formatSentTransfer } from './responses.js';
 
+export {
+  markTransfersReported,
+  selectPayeeWindow as listPayeeWindow,
+  selectSenderWindow as listSenderWindow,
+  selectUnreportedTransfers as listUnreportedTransfers,
+} from './complianceRepository.js';
 export { confirmQuote, openTransfer, sendTransfer } from './creation.js';
 export {
   selectOpenTransfers as listOpenTransfers,
+  selectTransfer as findTransfer,
   selectTransfersById as listTransfersById,
   selectTransferFees as listTransferFees,
   selectUsualCountryCode as findUsualCountryCode,

@@ -2,6 +2,7 @@ import { enqueueJob } from '../../../jobs/queue.js';
 import { updateActivityStatus } from '../../core/activity/service.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { releaseHold, releaseHoldIfOpen, settleHold } from '../../core/ledger/holds.js';
+import { postToLedger } from '../../core/ledger/postings.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { isHeldForSanctions } from '../../identity/sanctions/service.js';
 import { findUser } from '../../identity/users/service.js';
@@ -17,10 +18,12 @@ import { formatEmailDetails } from './responses.js';
 // transfer in its new status.
 
 export const ADVANCE_PAYOUT_JOB = 'advance_payout';
+export const MONITOR_TRANSFER_JOB = 'monitor_transfer';
 export const PAYEE_CLOSED_REASON = 'The payee closed their account';
 
 /** Sends a transfer that has just been paid for to review or on its way, as its status says. */
 export async function routeTransfer(context, transfer) {
+  await enqueueJob(context, MONITOR_TRANSFER_JOB, { subjectId: transfer.id });
   if (transfer.status === 'processing') return dispatchTransfer(context, transfer);
 
   await openTransferCase(context, 'flagged_transfer', transfer);
@@ -89,6 +92,20 @@ export async function refundTransfer(context, transfer, failureReason) {
 
   const statuses = transfer.status === 'processing' ? ['failed', 'refunded'] : ['refunded'];
   return changeStatus(context, transfer, statuses, { failureReason });
+}
+
+/** Reverses the posting of a paid-out transfer whose money has come back, fee included. */
+export async function refundReturnedTransfer(context, transfer, failureReason) {
+  const { id, userId, sendAud, feeAud } = transfer;
+  const to = getAvailableAccount(userId);
+  const movements = [
+    { from: PLATFORM_ACCOUNTS.payout, to, currency: 'AUD', amount: sendAud.minus(feeAud) },
+    { from: PLATFORM_ACCOUNTS.fees, to, currency: 'AUD', amount: feeAud },
+  ];
+
+  await postToLedger(context, [{ type: 'transfer_returned', referenceId: id, movements }]);
+  await notifyUser(context, userId, 'transfer_refunded', transfer);
+  return changeStatus(context, transfer, ['failed', 'refunded'], { failureReason });
 }
 
 /** A payee can close their account while a transfer to them waits. */
