@@ -107,6 +107,10 @@ paths:
           in: query
           description: Keeps the transfers that this user sent, and those to their wallet.
           schema: { $ref: './common.yaml#/schemas/Id' }
+        - name: senderId
+          in: query
+          description: Lists only what this user sent, whatever the other filters.
+          schema: { $ref: './common.yaml#/schemas/Id' }
         - { $ref: './common.yaml#/parameters/Cursor' }
         - { $ref: './common.yaml#/parameters/Limit' }
       responses:

@@ -49,6 +49,10 @@ const operatorApi = api.injectEndpoints({
     addCaseNote: defineAction(build, CASES, 'notes'),
     replyToCase: defineAction(build, CASES, 'replies'),
     resolveCase: defineAction(build, CASES, 'resolve'),
+    openSuspiciousMatter: build.mutation({
+      query: (data) => ({ method: 'POST', url: '/operator/suspicious-matters', data }),
+      invalidatesTags: TAGS,
+    }),
 
     listKycSubmissions: defineQueue(build, SUBMISSIONS),
     getKycSubmission: defineQuery(build, (id) => ({ url: getItemUrl(SUBMISSIONS, id) })),
@@ -60,6 +64,7 @@ const operatorApi = api.injectEndpoints({
     releaseTransfer: defineAction(build, TRANSFERS, 'release'),
     refundTransfer: defineAction(build, TRANSFERS, 'refund'),
     resolveTransfer: defineAction(build, TRANSFERS, 'resolve'),
+    returnTransfer: defineAction(build, TRANSFERS, 'return'),
     recheckTransfer: defineAction(build, TRANSFERS, 'recheck'),
 
     searchCustomers: definePagedQuery(build, { url: CUSTOMERS.url, providesTags: TAGS }),
@@ -78,6 +83,7 @@ export const {
   useAddCaseNoteMutation,
   useReplyToCaseMutation,
   useResolveCaseMutation,
+  useOpenSuspiciousMatterMutation,
   useListKycSubmissionsInfiniteQuery,
   useGetKycSubmissionQuery,
   useApproveKycSubmissionMutation,
@@ -87,6 +93,7 @@ export const {
   useReleaseTransferMutation,
   useRefundTransferMutation,
   useResolveTransferMutation,
+  useReturnTransferMutation,
   useRecheckTransferMutation,
   useSearchCustomersInfiniteQuery,
   useGetCustomerQuery,

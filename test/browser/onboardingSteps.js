@@ -9,6 +9,7 @@ export async function fillVerificationForm({ app, page, t }) {
   await app.pressButton(t('verification.state.label'));
   await app.selectOption(/^NSW/);
   await waitForSheetToClose(app);
+  await app.typeText(t('verification.document.passport.issuer'), 'Kenya');
   await app.typeText(t('verification.document.passport.number'), 'PA1234567');
 }
 
@@ -54,6 +55,10 @@ export async function fillKenyanRecipient({ app, t }) {
   await waitForSheetToClose(app);
   await app.typeText(t('recipients.number.mobile.label'), '0712 345 678');
   await app.typeText(t('recipients.name.label'), 'Grace Wanjiru');
+  await app.typeText(t('recipients.town.label'), 'Kisumu');
+  await app.pressButton(t('recipients.purpose.label'));
+  await app.selectOption(t('recipients.purpose.options.family_support'));
+  await waitForSheetToClose(app);
 }
 
 export async function addKenyanRecipient({ app, t }) {

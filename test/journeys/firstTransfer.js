@@ -14,6 +14,7 @@ async function approveInConsole({ browser, server }, legalName) {
   await operatorApp.getText('Identity checks').click();
   await operatorApp.getText(legalName).click();
   await operatorApp.pressButton('Approve');
+  await operatorApp.selectOption('Electronic check');
   await operatorApp.pressButton('Approve identity');
   await expect(operatorApp.getText('No one is waiting')).toBeVisible();
   await page.close();

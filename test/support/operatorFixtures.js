@@ -35,6 +35,9 @@ export function buildSubmission(overrides) {
     ageSeconds: 7200,
     customer: CUSTOMER_SUMMARY,
     duplicateCustomers: [],
+    docIssuer: 'Kenya',
+    verificationMethod: null,
+    earlierRejections: [],
     ...overrides,
   };
 }
@@ -62,7 +65,7 @@ export function buildFlaggedTransfer({ laterStatuses = [], ...overrides } = {}) 
     rate: '83.725',
     receiveAmount: '828626',
     payoutCurrency: 'KES',
-    collectionCode: null,
+    hasCollectionCode: false,
     timeline: statuses.map((status) => ({ status, createdAt: NOW })),
     createdAt: NOW,
     customer: CUSTOMER_SUMMARY,

@@ -56,6 +56,8 @@ function buildRecipient(id, account) {
   return {
     id,
     userId: 'user-1',
+    town: 'Kisumu',
+    purpose: 'family_support',
     ...account,
     lastSendAud: null,
     lastReceiveAmount: null,

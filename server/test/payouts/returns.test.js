@@ -90,9 +90,9 @@ describe('a contradicted payout', () => {
   it('that was marked as paid is refunded from its case', async () => {
     const { sender, staffCase } = await createContradiction('paid_out', 'failed');
 
-    await requestCaseResolution(operator, staffCase, 'returned').expect(200);
+    await requestCaseResolution(operator, staffCase, 'payout_returned').expect(200);
 
-    expect(staffCase.outcomes).toEqual(['handled', 'returned']);
+    expect(staffCase.outcomes).toEqual(['handled', 'payout_returned']);
     expect((await getWallet(sender, 'AUD')).available).toBe('100.00');
   });
 
@@ -101,13 +101,13 @@ describe('a contradicted payout', () => {
 
     await requestReturn(transfer).expect(200);
 
-    expect(await listCases(operator, sender)).toMatchObject([{ outcome: 'returned' }]);
+    expect(await listCases(operator, sender)).toMatchObject([{ outcome: 'payout_returned' }]);
   });
 
   it('that was refunded cannot be refunded again', async () => {
     const { staffCase } = await createContradiction('refunded', 'paid_out');
 
-    await requestCaseResolution(operator, staffCase, 'returned').expect(409);
+    await requestCaseResolution(operator, staffCase, 'payout_returned').expect(409);
 
     expect(staffCase.outcomes).toEqual(['handled']);
   });

@@ -216,6 +216,14 @@ describe("a customer's transfers, for an operator", () => {
 });
 
 describe("an operator's view of a transfer", () => {
+  it('lists what a customer sent, without what they received', async () => {
+    const { sender, transfer } = await createFlaggedTransfer();
+    const payer = await createApprovedUser({ balances: { AUD: '100' } });
+    await sendTransfer(payer, { sendAud: '100', handle: sender.handle });
+
+    expect(await listTransferIds({ senderId: sender.id })).toEqual([transfer.id]);
+  });
+
   it('says which party is frozen', async () => {
     const sender = await createApprovedUser({ balances: { AUD: '10000' } });
     const payee = await createApprovedUser();

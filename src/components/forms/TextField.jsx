@@ -10,6 +10,7 @@ export function TextField({
   control,
   name,
   rules,
+  defaultValue,
   label,
   hint,
   prefix,
@@ -17,7 +18,7 @@ export function TextField({
   className,
   ...inputProps
 }) {
-  const { field, fieldState } = useController({ control, name, rules });
+  const { field, fieldState } = useController({ control, name, rules, defaultValue });
   const { ref, value, onChange, onBlur } = field;
   const [isFocused, setIsFocused] = useState(false);
   const { multiline, returnKeyType } = inputProps;

@@ -8,14 +8,17 @@ const STATE_CODES = ['ACT', 'NSW', 'NT', 'QLD', 'SA', 'TAS', 'VIC', 'WA'];
 
 export const EMPTY_ADDRESS = { line1: '', suburb: '', state: '', postcode: '' };
 
-export function AddressFields({ control, setFocus }) {
-  const { t } = useTranslation();
-  const postcodeMessage = t('verification.postcode.invalid');
-  const stateOptions = STATE_CODES.map((code) => ({
+export function listStateOptions(t) {
+  return STATE_CODES.map((code) => ({
     value: code,
     label: code,
     description: t(`verification.state.names.${code}`),
   }));
+}
+
+export function AddressFields({ control, setFocus }) {
+  const { t } = useTranslation();
+  const postcodeMessage = t('verification.postcode.invalid');
 
   return (
     <>
@@ -67,7 +70,7 @@ export function AddressFields({ control, setFocus }) {
           name="address.state"
           rules={{ required: t('verification.state.required') }}
           label={t('verification.state.label')}
-          options={stateOptions}
+          options={listStateOptions(t)}
           className="flex-1"
         />
       </View>

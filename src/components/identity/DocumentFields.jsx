@@ -7,7 +7,8 @@ import { TextField } from '../forms/TextField';
 
 const DOC_TYPES = ['passport', 'licence'];
 
-export function DocumentFields({ control, onSubmit }) {
+/** `children` go between the document's type and its number. */
+export function DocumentFields({ control, onSubmit, children }) {
   const { t } = useTranslation();
   const { value: docType, onChange } = useController({ control, name: 'docType' }).field;
 
@@ -25,6 +26,7 @@ export function DocumentFields({ control, onSubmit }) {
           onChange={onChange}
         />
       </View>
+      {children}
       <TextField
         control={control}
         name="docNumber"

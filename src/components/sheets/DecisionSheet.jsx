@@ -54,7 +54,8 @@ function ReasonField({ form, suggestions }) {
  * @param {string} props.textKey The translation key that holds `title`, `message`, `confirm` and
  *   `success`, each interpolated with `textParams`.
  * @param {{ label: string, reason: string }[]} [props.suggestions] Reasons that one tap fills in.
- * @param {(reason: string) => Promise<{ error?: object }>} props.onSubmit
+ * @param {(props: { control: object }) => import('react').ReactNode} [props.Fields] Further fields.
+ * @param {(reason: string, fieldValues: object) => Promise<{ error?: object }>} props.onSubmit
  * @param {() => Promise<object | null>} [props.findResult] As for useSubmit.
  * @param {(data: object) => string} [props.getSuccessContext] Picks a variant of `success`.
  * @param {(data: object) => void} [props.onSuccess] Runs once the screen is focused.
@@ -64,6 +65,7 @@ export function DecisionSheet({
   textParams,
   isReasonRequired,
   suggestions,
+  Fields,
   onSubmit,
   findResult,
   getSuccessContext,
@@ -88,7 +90,7 @@ export function DecisionSheet({
 
   const { submitForm, isSubmitting, formErrorMessage } = useFormSubmit(
     form,
-    ({ reason }) => onSubmit(reason.trim()),
+    ({ reason, ...fieldValues }) => onSubmit(reason.trim(), fieldValues),
     { findResult, onSuccess: finishDecision, navigate: onSuccess },
   );
 
@@ -103,6 +105,7 @@ export function DecisionSheet({
       onClose={closeSheet}
       {...sheetProps}
     >
+      {Fields ? <Fields control={form.control} /> : null}
       {isReasonRequired ? <ReasonField form={form} suggestions={suggestions} /> : null}
     </ConfirmSheet>
   );

@@ -17,6 +17,7 @@ export { default as otc } from './otc.json';
 export { default as rates } from './rates.json';
 export { default as receive } from './receive.json';
 export { default as recipients } from './recipients.json';
+export { default as reports } from './reports.json';
 export { default as security } from './security.json';
 export { default as send } from './send.json';
 export { default as settings } from './settings.json';

@@ -13,6 +13,8 @@ import { KycReviewScreen } from './Verifications/KycReviewScreen';
 import { OtcQueueScreen } from './OtcDesk/OtcQueueScreen';
 import { OtcQuoteScreen } from './OtcDesk/OtcQuoteScreen';
 import { PositionsScreen } from './Console/PositionsScreen';
+import { ReconciliationScreen } from './Reports/ReconciliationScreen';
+import { TransferReportsScreen } from './Reports/TransferReportsScreen';
 import { FlaggedTransfersScreen } from './Transfers/FlaggedTransfersScreen';
 import { TransferScreen } from './Transfers/TransferScreen';
 
@@ -45,6 +47,8 @@ export const operatorRoutes = [
   { name: 'OperatorEptPrice', component: EptPriceScreen, path: 'operator/ept-price' },
   { name: 'OperatorInterestRates', component: InterestRatesScreen, path: 'operator/rates' },
   { name: 'OperatorInterestRateForm', component: InterestRateFormScreen },
+  { name: 'OperatorTransferReports', component: TransferReportsScreen, path: 'operator/reports' },
+  { name: 'OperatorReconciliation', component: ReconciliationScreen, path: 'operator/reconciliation' },
   { name: 'OperatorAuditLog', component: AuditLogScreen, path: 'operator/audit-log' },
   { name: 'OperatorPositions', component: PositionsScreen, path: 'operator/positions' },
 ].map((route) => ({ ...route, isOperatorRequired: true }));

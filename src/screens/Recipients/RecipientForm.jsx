@@ -11,6 +11,7 @@ import { MethodSelector } from './MethodSelector';
 import { NameCheckSheet } from './NameCheckSheet';
 import { OpenTransferNotice } from './OpenTransferNotice';
 import { ProviderField } from './ProviderField';
+import { ReportFields } from './ReportFields';
 import { useRecipientForm } from './useRecipientForm';
 import { useRecipientSubmission } from './useRecipientSubmission';
 
@@ -23,6 +24,7 @@ export function RecipientForm({ title, corridors, recipient, initialCountryCode 
     recipientId: recipient?.id,
   });
   const { control, formState, setFocus } = form;
+  const isInternational = corridor !== undefined && corridor.countryCode !== 'AU';
 
   return (
     <Screen
@@ -68,9 +70,10 @@ export function RecipientForm({ title, corridors, recipient, initialCountryCode 
         autoCapitalize="words"
         autoCorrect={false}
         maxLength={120}
-        returnKeyType="done"
-        onSubmitEditing={() => submitForm()}
+        returnKeyType={isInternational ? 'next' : 'done'}
+        onSubmitEditing={() => (isInternational ? setFocus('town') : submitForm())}
       />
+      {isInternational ? <ReportFields control={control} /> : null}
       {nameCheck ? (
         <NameCheckSheet nameCheck={nameCheck} onConfirm={confirmName} onClose={dismissNameCheck} />
       ) : null}

@@ -7,6 +7,8 @@ function getDefaultValues(recipient, corridor) {
     providerCode: recipient?.providerCode ?? '',
     accountNumber: recipient?.formattedAccountNumber ?? '',
     name: recipient?.name ?? '',
+    town: recipient?.town ?? '',
+    purpose: recipient?.purpose ?? null,
     version: recipient?.version,
   };
 }
@@ -43,6 +45,7 @@ export function useRecipientForm({ corridors, recipient, initialCountryCode }) {
     const { methods } = findCorridor(newCountryCode);
     const currentMethod = form.getValues('method');
     setField('countryCode', newCountryCode);
+    setField('town', '');
     selectMethod(methods.includes(currentMethod) ? currentMethod : methods[0]);
   }
 

@@ -13,6 +13,7 @@ import { LegalNameField } from '../../components/identity/LegalNameField';
 import { LegalLinks } from '../../components/legal/LegalLinks';
 import { DateOfBirthField } from '../../components/identity/DateOfBirthField';
 import { DocumentFields } from '../../components/identity/DocumentFields';
+import { IssuerField } from './IssuerField';
 
 const EMPTY_SUBMISSION = {
   legalName: '',
@@ -21,14 +22,19 @@ const EMPTY_SUBMISSION = {
   docType: 'passport',
 };
 
+function getDefaultValues({ legalName, dob, address, docType, docIssuer }) {
+  const issuers = { passport: '', licence: '', [docType]: docIssuer ?? '' };
+  return { legalName, dob, address, docType, issuers, docNumber: '' };
+}
+
 /** `notice` replaces the introduction above the fields. */
 export function VerificationForm({ previousSubmission = EMPTY_SUBMISSION, notice }) {
   const { t } = useTranslation();
   const [submitKyc] = useSubmitKycMutation();
-  const { legalName, dob, address, docType } = previousSubmission;
-  const form = useForm({ defaultValues: { legalName, dob, address, docType, docNumber: '' } });
+  const form = useForm({ defaultValues: getDefaultValues(previousSubmission) });
   const { control, formState, setFocus } = form;
-  const { submitForm } = useFormSubmit(form, submitKyc);
+  const { submitForm } = useFormSubmit(form, ({ issuers, ...fields }) =>
+ submitKyc({ ...fields, docIssuer: issuers[fields.docType] }));
   const hasFieldErrors = Object.keys(formState.errors).some((name) => name !== 'root');
 
   const footer = (
@@ -58,7 +64,9 @@ export function VerificationForm({ previousSubmission = EMPTY_SUBMISSION, notice
       <LegalNameField control={control} />
       <DateOfBirthField control={control} />
       <AddressFields control={control} setFocus={setFocus} />
-      <DocumentFields control={control} onSubmit={submitForm} />
+      <DocumentFields control={control} onSubmit={submitForm}>
+<IssuerField control={control} setFocus={setFocus} />
+</DocumentFields>
       <LegalLinks message={t('support.documents.verification')} />
       <DiscardGuard isDirty={formState.isDirty} />
     </Screen>

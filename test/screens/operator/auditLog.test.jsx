@@ -1,16 +1,21 @@
 import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import { buildPage, NOW } from '../../support/fixtures';
-import { createOperatorApp } from '../../support/operatorFixtures';
-import { pressButton } from '../../support/testApp';
+import { createOperatorApp, OPERATOR_ID } from '../../support/operatorFixtures';
+import { pressButton, pressControl } from '../../support/testApp';
 
 const ACTION_CASES = [
-  ['address_corrected', {}, 'Corrected an address'],
   ['kyc_approved', {}, 'Approved an identity'],
   ['kyc_rejected', {}, 'Rejected an identity'],
+  ['kyc_viewed', {}, 'Viewed an identity'],
+  ['address_corrected', {}, 'Corrected an address'],
   ['transfer_released', {}, 'Released a transfer'],
   ['transfer_refunded', {}, 'Refunded a transfer'],
   ['transfer_rechecked', {}, 'Re-checked a payout'],
+  ['transfer_resolved', { outcome: 'paid_out' }, 'Settled a stuck payout: Paid out'],
+  ['transfer_returned', {}, 'Refunded a returned payout'],
+  ['case_opened', { number: 'C-100042' }, 'Raised a suspicion in case C-100042'],
+  ['case_resolved', { number: 'C-100042', outcome: 'handled' }, 'Closed case C-100042: Handled'],
   ['deposit_assigned', {}, 'Assigned a bank deposit'],
   ['account_frozen', {}, 'Froze an account'],
   ['account_unfrozen', {}, 'Unfroze an account'],
@@ -26,6 +31,14 @@ const ACTION_CASES = [
     { asset: 'ETH', aprPct: '4.5', effectiveFrom: '2027-02-01' },
     'Set the ETH vault rate to 4.50% from 1 February 2027',
   ],
+  [
+    'interest_rate_deleted',
+    { asset: 'ETH', aprPct: '4.5', effectiveFrom: '2027-02-01' },
+    'Deleted the ETH vault rate of 4.50% from 1 February 2027',
+  ],
+  ['report_created', { number: 'R-1001' }, 'Exported transfers to R-1001'],
+  ['report_downloaded', { number: 'R-1001' }, 'Downloaded R-1001'],
+  ['report_reconciliation_downloaded', { date: '2027-02-01' }, 'Exported the reconciliation of 1 February 2027'],
 ];
 
 async function openAuditLog(entryOverrides, routeParams) {
@@ -65,6 +78,24 @@ describe('Audit log', () => {
 
     for (const text of ['amina@boab.test', '09:41 by priya@boab.test', 'Sender reported a scam'])
       expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  it('shows the reference and the amount', async () => {
+    await openAuditLog({ details: { reference: 'BOAB-7K2M-Q9XW', amountAud: '250.00' } });
+
+    expect(screen.getByText('BOAB-7K2M-Q9XW · $250.00')).toBeOnTheScreen();
+  });
+
+  it('filters by topic and operator', async () => {
+    const app = await openAuditLog();
+
+    await pressControl('radio', 'Exports');
+    await pressControl('radio', 'Only me');
+
+    expect(app.listRequests('get', '/operator/audit-log').at(-1).params).toMatchObject({
+      topic: 'report',
+      operatorId: OPERATOR_ID,
+    });
   });
 
   it('opens the resource of an entry', async () => {

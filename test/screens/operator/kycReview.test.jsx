@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildApiError, buildPage, NOW } from '../../support/fixtures';
 import { buildSubmission, createOperatorApp, OPERATOR_ID } from '../../support/operatorFixtures';
-import { pressButton, typeText } from '../../support/testApp';
+import { pressButton, pressControl, typeText } from '../../support/testApp';
 
 const SUBMISSION_URL = '/operator/kyc/submission-1';
 const OTHER_CUSTOMER = {
@@ -52,6 +52,7 @@ describe('KYC queue', () => {
     app.api.onGet('/operator/kyc').reply(200, buildPage([]));
 
     await pressButton('Approve');
+    await pressControl('radio', 'Electronic check');
     await pressButton('Approve identity');
 
     expect(screen.getByText('No one is waiting')).toBeOnTheScreen();
@@ -71,6 +72,28 @@ describe('KYC review', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Duplicate document/);
     expect(screen.getByText('joe@boab.test')).toBeOnTheScreen();
+  });
+
+  it('shows the issuing country and earlier rejections', async () => {
+    await openReview({ earlierRejections: [{ id: 'submission-0', reason: 'Wrong name', reviewedAt: NOW }] });
+
+    expect(screen.getByText('Kenya')).toBeOnTheScreen();
+    expect(screen.getByText('Wrong name')).toBeOnTheScreen();
+  });
+
+  it('approves only with the way that the identity was verified', async () => {
+    const app = await openReview();
+    app.mockAction(SUBMISSION_URL, 'approve', buildSubmission({ status: 'approved' }));
+    await pressButton('Approve');
+    await pressButton('Approve identity');
+    expect(screen.getByText('Choose how you verified it')).toBeOnTheScreen();
+
+    await pressControl('radio', 'Certified copy');
+    await pressButton('Approve identity');
+
+    expect(app.listRequests('post', `${SUBMISSION_URL}/approve`)).toMatchObject([
+      { body: { verificationMethod: 'certified_copy' } },
+    ]);
   });
 
   it('repeats the duplicate warning before an approval', async () => {

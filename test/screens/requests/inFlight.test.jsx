@@ -9,7 +9,7 @@ import {
   advanceTime,
   createTestApp,
   flushUpdates,
-  pressButton,
+  pressButton, pressControl,
   typeText,
 } from '../../support/testApp';
 
@@ -110,6 +110,7 @@ describe('a decision in flight', () => {
     app.api.onPost('/operator/kyc/submission-1/approve').reply(delayResponse(DELAY_MS, [200, {}]));
     await app.open('OperatorKycReview', { submissionId: 'submission-1' });
     await pressButton('Approve');
+    await pressControl('radio', 'Electronic check');
     await pressButton('Approve identity');
 
     await pressButton('Cancel');

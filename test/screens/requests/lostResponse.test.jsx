@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildApiError, buildUser } from '../../support/fixtures';
 import { buildSubmission, createOperatorApp } from '../../support/operatorFixtures';
 import { createSendApp } from '../../support/sendApp';
-import { createTestApp, pressButton, typeText } from '../../support/testApp';
+import { createTestApp, pressButton, pressControl, typeText } from '../../support/testApp';
 
 const NEW_PASSWORD = 'a new passphrase';
 const SESSION = { token: 'token-2', user: buildUser() };
@@ -81,6 +81,7 @@ describe('after a lost response', () => {
     await app.open('OperatorKycReview', { submissionId: 'submission-1' });
     app.api.onGet(url).reply(200, buildSubmission({ status }));
     await pressButton('Approve');
+    await pressControl('radio', 'Electronic check');
 
     await pressButton('Approve identity');
 

@@ -14,6 +14,7 @@ const DETAILS = {
   dob: '1990-01-01',
   address: { line1: '12 Wattle Street', suburb: 'Blacktown', state: 'NSW', postcode: '2148' },
   docType: 'licence',
+  docIssuer: 'VIC',
 };
 const SUBMISSION = { ...DETAILS, id: 'submission-1', userId: 'user-1', submittedAt: NOW };
 
@@ -52,6 +53,8 @@ describe('the form', () => {
     await pressButton('State');
     await pressControl('radio', 'NSW');
     await pressControl('radio', 'Driver licence');
+    await pressButton('Issuing state');
+    await pressControl('radio', 'VIC');
     await typeText('Licence number', '12345678');
     return app;
   }

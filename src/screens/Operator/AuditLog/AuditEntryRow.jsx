@@ -12,15 +12,20 @@ const RESOURCE_ROUTES = {
   customer: ({ customerId }) => ['OperatorCustomer', { customerId }],
   price: () => ['OperatorEptPrice'],
   interestRate: () => ['OperatorInterestRates'],
+  report: () => ['OperatorTransferReports', { tab: 'exported' }],
+  reconciliation: ({ details }) => ['OperatorReconciliation', { date: details.date }],
 };
 
 const ACTIONS = {
   kyc_approved: { resource: 'submission', icon: 'shield-checkmark-outline', tone: 'positive' },
   kyc_rejected: { resource: 'submission', icon: 'close-circle-outline', tone: 'negative' },
+  kyc_viewed: { resource: 'submission', icon: 'eye-outline' },
   transfer_released: { resource: 'transfer', icon: 'paper-plane-outline', tone: 'positive' },
   transfer_refunded: { resource: 'transfer', icon: 'arrow-undo-outline', tone: 'negative' },
   transfer_rechecked: { resource: 'transfer', icon: 'sync-outline' },
   transfer_resolved: { resource: 'transfer', icon: 'checkmark-done-outline' },
+  transfer_returned: { resource: 'transfer', icon: 'arrow-undo-outline', tone: 'negative' },
+  case_opened: { resource: 'case', icon: 'alert-circle-outline', tone: 'warning' },
   case_resolved: { resource: 'case', icon: 'folder-open-outline' },
   address_corrected: { resource: 'customer', icon: 'home-outline' },
   deposit_assigned: { resource: 'customer', icon: 'business-outline', tone: 'positive' },
@@ -31,15 +36,19 @@ const ACTIONS = {
   price_set: { resource: 'price', icon: 'pricetag-outline' },
   interest_rate_set: { resource: 'interestRate', icon: 'trending-up-outline' },
   interest_rate_deleted: { resource: 'interestRate', icon: 'trash-outline', tone: 'negative' },
+  report_created: { resource: 'report', icon: 'document-text-outline', tone: 'positive' },
+  report_downloaded: { resource: 'report', icon: 'download-outline' },
+  report_reconciliation_downloaded: { resource: 'reconciliation', icon: 'download-outline' },
 };
 
-function formatDetails({ asset, quote, aud, quotedPrice, aprPct, effectiveFrom }, formatters) {
+function formatDetails(details, formatters) {
+  const { asset, quote, aud, quotedPrice, aprPct, date = details.effectiveFrom } = details;
   const price = aud ?? quotedPrice;
   return {
     asset,
     price: price && formatters.formatPrice(price, quote),
     apr: aprPct && formatters.formatPercent(aprPct),
-    date: effectiveFrom && formatters.formatDate(effectiveFrom),
+    date: date && formatters.formatDate(date),
   };
 }
 
@@ -56,6 +65,8 @@ export function AuditEntryRow({ entry }) {
       details.outcome && t(`cases.outcomes.${details.outcome}.result`, { context: details.type }),
   };
   const { resource, icon, tone } = ACTIONS[action] ?? {};
+  const { reference, amountAud } = details;
+  const summary = [reference, amountAud && formatters.formatAud(amountAud)].filter(Boolean).join(' · ');
 
   return (
     <Pressable
@@ -67,6 +78,7 @@ export function AuditEntryRow({ entry }) {
       <IconCircle icon={icon} tone={tone} />
       <View className="flex-1 justify-center gap-0.5">
         <Text variant="row">{t(`operator.audit.actions.${action}`, textParams)}</Text>
+        {summary ? <Text variant="caption" weight="semibold">{summary}</Text> : null}
         {customerEmail ? <Text variant="caption">{customerEmail}</Text> : null}
         <Text variant="caption" color="textSecondary">
           {t('operator.audit.author', { time: formatters.formatTime(createdAt), operatorEmail })}

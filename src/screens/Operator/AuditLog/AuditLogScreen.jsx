@@ -1,10 +1,11 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
 import { useListAuditEntriesInfiniteQuery } from '../../../services/operatorApi';
 import { AuditEntryRow } from './AuditEntryRow';
+import { AuditFilters } from './AuditFilters';
 import { EmptyList } from '../EmptyList';
 import { POLLING_INTERVAL_MS } from '../polling';
 
@@ -15,8 +16,10 @@ export function AuditLogScreen({ route }) {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
   const customerId = route.params?.customerId;
+  const [filter, setFilter] = useState({});
+  const emptyKey = Object.values(filter).some(Boolean) ? 'noMatch' : 'empty';
   const entriesQuery = useListAuditEntriesInfiniteQuery(
-    { customerId },
+    { customerId, ...filter },
     usePollingOptions(POLLING_INTERVAL_MS),
   );
   const getDateTitle = useCallback(
@@ -28,9 +31,10 @@ export function AuditLogScreen({ route }) {
     <ListScreen
       title={t(customerId ? 'operator.customer.auditLog.title' : 'operator.links.auditLog.title')}
       query={entriesQuery}
+      header={<AuditFilters filter={filter} onChange={setFilter} />}
       renderItem={renderEntry}
       getGroupTitle={getDateTitle}
-      emptyState={<EmptyList icon="reader" textKey="operator.audit.empty" query={entriesQuery} />}
+      emptyState={<EmptyList icon="reader" textKey={`operator.audit.${emptyKey}`} query={entriesQuery} />}
     />
   );
 }

@@ -25,7 +25,7 @@ function CaseRow({ staffCase }) {
     <ListRow
       leading={<IconCircle icon={getCaseType(type).icon} tone={tone} />}
       title={t(`cases.types.${type}.title`)}
-      subtitle={customer ? getCustomerName(customer) : number}
+      subtitle={customer ? getCustomerName(customer) : (details.recipientName ?? number)}
       value={details.amountAud && formatAud(details.amountAud)}
       valueCaption={isWaiting ? formatDuration(ageSeconds) : label}
       valueCaptionColor={isWaiting || isOverdue ? tone : 'textSecondary'}

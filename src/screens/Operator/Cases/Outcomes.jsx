@@ -20,7 +20,7 @@ export function useOutcomeSelection() {
 }
 
 /** The buttons have equal weight, because no outcome is the usual one. */
-export function OutcomeButtons({ type, outcomes, partyIds, selection }) {
+export function OutcomeButtons({ type, outcomes, partyIds, selection, variant }) {
   const { t } = useTranslation();
   const disabledReason = useDecisionDisabledReason(partyIds);
 
@@ -31,7 +31,7 @@ export function OutcomeButtons({ type, outcomes, partyIds, selection }) {
         {outcomes.map((outcome) => (
           <Button
             key={outcome}
-            variant={outcomes.length === 1 ? 'primary' : 'secondary'}
+            variant={variant ?? (outcomes.length === 1 ? 'primary' : 'secondary')}
             label={t(`cases.outcomes.${outcome}.action`, { context: type })}
             isDisabled={disabledReason !== null}
             onPress={() => selection.selectOutcome(outcome)}
@@ -42,7 +42,7 @@ export function OutcomeButtons({ type, outcomes, partyIds, selection }) {
   );
 }
 
-/** Asks for the reason of the selected outcome. `onSubmit` receives `{ outcome, reason }`. */
+/** Asks for the reason of the selected outcome. `onSubmit` receives the contract's CaseDecision. */
 export function OutcomeSheet({ type, selection, textParams, onSubmit, findResult }) {
   const { outcome, isVisible, closeSheet } = selection;
   if (!outcome) return null;
@@ -55,7 +55,8 @@ export function OutcomeSheet({ type, selection, textParams, onSubmit, findResult
       isDestructive={getCaseType(type).destructiveOutcomes?.includes(outcome)}
       textKey={`cases.outcomes.${outcome}`}
       textParams={{ ...textParams, context: type }}
-      onSubmit={(reason) => onSubmit({ outcome, reason })}
+      Fields={getCaseType(type).outcomeFields?.[outcome]}
+      onSubmit={(reason, fieldValues) => onSubmit({ outcome, reason, ...fieldValues })}
       findResult={findResult}
       onClose={closeSheet}
     />

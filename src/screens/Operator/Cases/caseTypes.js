@@ -1,4 +1,6 @@
 import { DepositCaseDetails, StatementCaseDetails } from '../Deposits/DepositCaseDetails';
+import { DeclineEvidence, TransferEvidence } from '../Monitoring/Evidence';
+import { ReportNumberField, SuspiciousMatterDetails } from '../Monitoring/SuspiciousMatterDetails';
 import { RateJumpDetails } from '../Rates/RateJumpDetails';
 import { ListDetails } from '../Sanctions/ListDetails';
 import { MatchDetails } from '../Sanctions/MatchDetails';
@@ -8,7 +10,7 @@ import { ChargebackCaseDetails } from './ChargebackCaseDetails';
 import { HelpCaseDetails } from './HelpCaseDetails';
 import { NameChangeDetails } from './NameChangeDetails';
 
-const PAYOUT_CASE = { Details: PayoutCaseDetails, destructiveOutcomes: ['refunded'] };
+const PAYOUT_CASE = { Details: PayoutCaseDetails, destructiveOutcomes: ['refunded', 'payout_returned'] };
 const DEPOSIT_CASE = {
   Details: DepositCaseDetails,
   icon: 'business-outline',
@@ -23,7 +25,8 @@ const CARD_CASE = {
 /**
  * Each type has an `icon`, and its text in `cases.types`. `Details` shows `staffCase.subject`.
  * A type that is decided on a screen of its own has `getRoute(subjectId)`.
- * `outcomeRouteNames` names the screen of each outcome that needs more than a reason.
+ * An outcome that needs more than a reason has its fields in `outcomeFields`, or its screen in
+ * `outcomeRouteNames`.
  */
 const CASE_TYPES = {
   verification: {
@@ -70,6 +73,15 @@ const CASE_TYPES = {
     icon: 'id-card-outline',
     Details: NameChangeDetails,
     destructiveOutcomes: ['name_rejected'],
+  },
+  split_transfers: { icon: 'layers-outline', Details: TransferEvidence },
+  shared_account: { icon: 'people-outline', Details: TransferEvidence },
+  first_week_card_money: { icon: 'flash-outline', Details: TransferEvidence },
+  declined_cards: { icon: 'card-outline', Details: DeclineEvidence },
+  suspicious_matter: {
+    icon: 'alert-circle-outline',
+    Details: SuspiciousMatterDetails,
+    outcomeFields: { reported: ReportNumberField },
   },
   otc_request: { icon: 'briefcase-outline', getRoute: () => ['OperatorOtcQueue'] },
 };

@@ -6,6 +6,8 @@ import { ListRow } from '../../../components/rows/ListRow';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 
 const LINKS = [
+  { name: 'transferReports', icon: 'globe-outline', routeName: 'OperatorTransferReports' },
+  { name: 'reconciliation', icon: 'calculator-outline', routeName: 'OperatorReconciliation' },
   { name: 'positions', icon: 'pie-chart-outline', routeName: 'OperatorPositions' },
   { name: 'eptPrice', icon: 'pricetag-outline', routeName: 'OperatorEptPrice' },
   { name: 'interestRates', icon: 'trending-up-outline', routeName: 'OperatorInterestRates' },

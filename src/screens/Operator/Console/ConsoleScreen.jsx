@@ -23,7 +23,7 @@ function ConsoleSkeleton() {
       <SectionHeader title={t('operator.queues.title')} />
       <QueueTilesSkeleton />
       <SectionHeader title={t('operator.links.title')} />
-      <ListSkeleton rowCount={4} />
+      <ListSkeleton rowCount={6} />
     </>
   );
 }

@@ -22,6 +22,8 @@ const QUEUES = {
   bank_deposits: { icon: 'business-outline' },
   frozen_assets: { icon: 'lock-closed-outline', isLongTerm: true },
   chargebacks: { icon: 'arrow-undo-outline' },
+  monitoring: { icon: 'pulse-outline' },
+  suspicious_matters: { icon: 'alert-circle-outline' },
 };
 
 const APPEARANCES = {

@@ -11,6 +11,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useTransferFormatters } from '../../../hooks/useTransferFormatters';
 import { CustomerRow } from '../CustomerRow';
 import { ProviderResponse } from './ProviderResponse';
+import { RecentTransfers } from './RecentTransfers';
 import { isOpenStatus, TRANSFER_STATUS_BADGES } from './transferStatuses';
 
 function getStepState(eventStatus, transfer) {
@@ -64,9 +65,11 @@ function listRecipientFields({ recipient }, t) {
   return [
     { name: 'name', value: name },
     { name: 'country', value: t(`common.countries.${countryCode}`) },
+    { name: 'town', value: recipient.town },
     { name: 'method', value: t(`common.payoutMethods.${method}`) },
     { name: 'provider', value: providerName },
     { name: 'account', value: formattedAccountNumber, isCopyable: true },
+    { name: 'purpose', value: recipient.purpose && t(`recipients.purpose.options.${recipient.purpose}`) },
   ];
 }
 
@@ -109,11 +112,24 @@ function AccountHolderNotice({ accountHolder }) {
   );
 }
 
+function FrozenPartyNotices({ transfer: { isSenderFrozen, isPayeeFrozen } }) {
+  const { t } = useTranslation();
+  const parties = [isSenderFrozen && 'sender', isPayeeFrozen && 'payee'].filter(Boolean);
+  return parties.map((party) => (
+    <Notice
+      key={party}
+      tone="negative"
+      icon="snow-outline"
+      message={t(`operator.transfers.frozen.${party}`)}
+    />
+  ));
+}
+
 /** @param {{ transfer: import('../../../services/operatorApi').OperatorTransfer }} props */
 export function TransferDetails({ transfer }) {
   const { t } = useTranslation();
   const formatters = useTransferFormatters();
-  const { status, recipient, customer, sendAud, flagReason, collectionCode } = transfer;
+  const { status, recipient, customer, sendAud, flagReason, hasCollectionCode } = transfer;
 
   return (
     <>
@@ -139,7 +155,8 @@ export function TransferDetails({ transfer }) {
       {status === 'flagged' && transfer.isWithdrawal ? (
         <AccountHolderNotice accountHolder={transfer.accountHolder} />
       ) : null}
-      {status === 'processing' && collectionCode ? (
+      {isOpenStatus(status) ? <FrozenPartyNotices transfer={transfer} /> : null}
+      {status === 'processing' && hasCollectionCode ? (
         <Notice
           tone="positive"
           icon="cash-outline"
@@ -152,6 +169,7 @@ export function TransferDetails({ transfer }) {
       <Card padding="listRows">
         <CustomerRow customer={customer} />
       </Card>
+      {status === 'flagged' ? <RecentTransfers transfer={transfer} /> : null}
       <FieldsSection
         title={t('operator.transfers.recipient')}
         fields={listRecipientFields(transfer, t)}

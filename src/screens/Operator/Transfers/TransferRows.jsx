@@ -6,7 +6,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { getCustomerName } from '../getCustomerName';
 import { isOpenStatus } from './transferStatuses';
 
-function TransferRow({ transfer: { id, recipient, sendAud }, name, ...rowProps }) {
+export function TransferRow({ transfer: { id, recipient, sendAud }, name, ...rowProps }) {
   const navigation = useNavigation();
   const { formatAud } = useFormatters();
 
@@ -15,7 +15,7 @@ function TransferRow({ transfer: { id, recipient, sendAud }, name, ...rowProps }
       leading={<Avatar name={name} countryCode={recipient.countryCode} />}
       title={name}
       value={formatAud(sendAud)}
-      onPress={() => navigation.navigate('OperatorTransfer', { transferId: id })}
+      onPress={() => navigation.push('OperatorTransfer', { transferId: id })}
       {...rowProps}
     />
   );
@@ -59,6 +59,22 @@ export function CustomerTransferRow({ transfer, isReceived }) {
       name={getCustomerName(sender)}
       value={formatAud(receiveAmount, { isSigned: true })}
       valueColor={status === 'paid_out' ? 'positive' : 'textSecondary'}
+    />
+  );
+}
+
+/** A transfer that a reviewer compares with others: its other party, its status and its time. */
+export function EvidenceTransferRow({ transfer, isSenderShown }) {
+  const { t } = useTranslation();
+  const { formatRelativeDateTime } = useFormatters();
+  const { status, customer, recipient, createdAt } = transfer;
+
+  return (
+    <TransferRow
+      transfer={transfer}
+      name={isSenderShown ? getCustomerName(customer) : recipient.name}
+      subtitle={t(`operator.transferStatuses.${status}`)}
+      valueCaption={formatRelativeDateTime(createdAt)}
     />
   );
 }

@@ -11,6 +11,7 @@ import {
   useRefundTransferMutation,
   useReleaseTransferMutation,
   useResolveTransferMutation,
+  useReturnTransferMutation,
 } from '../../../services/operatorApi';
 import { createResultFinder } from '../../../utils/lostResponses';
 import { OutcomeButtons, OutcomeSheet, useOutcomeSelection } from '../Cases/Outcomes';
@@ -18,9 +19,12 @@ import { getCustomerName } from '../getCustomerName';
 import { POLLING_INTERVAL_MS } from '../polling';
 import { ReviewButtons } from '../ReviewButtons';
 import { TransferDetails } from './TransferDetails';
-import { isOpenStatus } from './transferStatuses';
 
-const PAYOUT_OUTCOMES = ['paid_out', 'refunded'];
+/** Lists what staff can record of a payout. A transfer to a wallet has none. */
+function listPayoutOutcomes({ status, toUserId }) {
+  if (status === 'processing') return ['paid_out', 'refunded'];
+  return status === 'paid_out' && !toUserId ? ['payout_returned'] : [];
+}
 
 const isReleased = ({ timeline }) => timeline.some(({ status }) => status === 'processing');
 
@@ -62,23 +66,28 @@ function ReviewSheets({ transferQuery, decision, onClose }) {
 
 function ResolutionSheet({ transferQuery, selection }) {
   const [resolveTransfer] = useResolveTransferMutation();
+  const [returnTransfer] = useReturnTransferMutation();
   const { id, sendAud, customer } = transferQuery.currentData;
+  const isReturn = selection.outcome === 'payout_returned';
+  const expectedStatus = isReturn ? 'refunded' : selection.outcome;
 
   return (
     <OutcomeSheet
       type="stuck_payout"
       selection={selection}
       textParams={{ amountAud: sendAud, customerName: getCustomerName(customer) }}
-      onSubmit={(resolution) => resolveTransfer({ id, ...resolution })}
-      findResult={createResultFinder(transferQuery, ({ status }) => status === selection.outcome)}
+      onSubmit={({ outcome, reason }) => isReturn ? returnTransfer({ id, reason }) : resolveTransfer({ id, outcome, reason })}
+      findResult={createResultFinder(transferQuery, ({ status }) => status === expectedStatus)}
     />
   );
 }
 
-function OpenTransferActions({ transfer: { status, userId, toUserId }, selection, onDecide }) {
+function TransferActions({ transfer, selection, onDecide }) {
   const { t } = useTranslation();
-  if (status === 'processing') {
-    return <OutcomeButtons outcomes={PAYOUT_OUTCOMES} partyIds={[userId]} selection={selection} />;
+  const { status, userId, toUserId } = transfer;
+  if (status !== 'flagged') {
+    const outcomes = listPayoutOutcomes(transfer);
+    return <OutcomeButtons variant="secondary" outcomes={outcomes} partyIds={[userId]} selection={selection} />;
   }
 
   return (
@@ -103,8 +112,9 @@ export function TransferScreen({ route }) {
   const [decision, setDecision] = useState(null);
   const selection = useOutcomeSelection();
 
-  const footer = isOpenStatus(transfer?.status) ? (
-    <OpenTransferActions transfer={transfer} selection={selection} onDecide={setDecision} />
+  const hasActions = transfer && (transfer.status === 'flagged' || listPayoutOutcomes(transfer).length > 0);
+  const footer = hasActions ? (
+    <TransferActions transfer={transfer} selection={selection} onDecide={setDecision} />
   ) : null;
 
   return (

@@ -12,6 +12,7 @@ import {
 import { createResultFinder } from '../../../utils/lostResponses';
 import { ReviewButtons } from '../ReviewButtons';
 import { SubmissionDetails } from './SubmissionDetails';
+import { VerificationMethodField } from './VerificationMethodField';
 
 const SUGGESTION_NAMES = ['name', 'document', 'address'];
 
@@ -32,7 +33,8 @@ function ReviewSheets({ submissionQuery, decision, onClose, onSuccess }) {
         {...sheetProps}
         isVisible={decision === 'approve'}
         textKey="operator.kyc.approve"
-        onSubmit={() => approveSubmission({ id })}
+        Fields={VerificationMethodField}
+        onSubmit={(_reason, fieldValues) => approveSubmission({ id, ...fieldValues })}
         findResult={findStatus('approved')}
       />
       <DecisionSheet

@@ -1,4 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { IconCircle } from '../../../components/graphics/IconCircle';
+import { ListRow } from '../../../components/rows/ListRow';
 import { Card } from '../../../components/layout/Card';
 import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
 import { Notice } from '../../../components/feedback/Notice';
@@ -9,13 +12,15 @@ import { ACCOUNT_STATUS_BADGES } from '../accountStatuses';
 import { CustomerRow } from '../CustomerRow';
 import { ProfileHeader } from '../ProfileHeader';
 
-function IdentityCard({ submission: { dob, address, docType, docNumber, reviewedAt } }) {
+function IdentityCard({ submission }) {
   const { t } = useTranslation();
+  const { dob, address, docType, docNumber, docIssuer, verificationMethod, reviewedAt } = submission;
   const { formatDate, formatDateTime } = useFormatters();
 
   return (
     <Card padding="detailRows">
       <DetailRow label={t('operator.kyc.document')} value={t(`operator.kyc.docTypes.${docType}`)} />
+      <DetailRow label={t(`verification.document.${docType}.issuer`)} value={docIssuer ?? t('operator.kyc.noIssuer')} />
       <CopyableDetailRow label={t('operator.kyc.docNumber')} value={docNumber} />
       <DetailRow label={t('operator.kyc.dob')} value={formatDate(dob)} />
       <DetailRow label={t('operator.kyc.street')} value={address.line1} />
@@ -23,10 +28,38 @@ function IdentityCard({ submission: { dob, address, docType, docNumber, reviewed
         label={t('operator.kyc.suburb')}
         value={`${address.suburb} ${address.state} ${address.postcode}`}
       />
+      {verificationMethod ? (
+        <DetailRow label={t('operator.kyc.method.label')} value={t(`operator.kyc.method.options.${verificationMethod}`)} />
+      ) : null}
       {reviewedAt ? (
         <DetailRow label={t('operator.kyc.reviewedAt')} value={formatDateTime(reviewedAt)} />
       ) : null}
     </Card>
+  );
+}
+
+function EarlierRejections({ rejections }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDateTime } = useFormatters();
+  if (rejections.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader title={t('operator.kyc.earlierRejections')} />
+      <Card padding="listRows">
+        {rejections.map(({ id, reason, reviewedAt }) => (
+          <ListRow
+            key={id}
+            hasChevron
+            leading={<IconCircle icon="close-circle-outline" tone="negative" />}
+            title={formatDateTime(reviewedAt)}
+            subtitle={reason}
+            onPress={() => navigation.push('OperatorKycReview', { submissionId: id })}
+          />
+        ))}
+      </Card>
+    </>
   );
 }
 
@@ -76,6 +109,7 @@ export function SubmissionDetails({ submission }) {
         message={submission.rejectReason}
       />
       <IdentityCard submission={submission} />
+      <EarlierRejections rejections={submission.earlierRejections} />
       <AccountsSection title={t('operator.kyc.account')} customers={[submission.customer]} />
       <AccountsSection
         title={t('operator.kyc.duplicate.accounts')}

@@ -3,6 +3,7 @@
 /** By the name of the platform account. */
 export const ACCOUNT_LABELS = {
   funding: 'Card processor',
+  bank: 'Bank deposits',
   payout: 'Payout provider',
   receivable: 'Chargeback debts',
   fees: 'Fees',

@@ -16,7 +16,7 @@ export const transferCaseTypes = {
   uncollected_cash: PAYOUT_CASE,
   contradicted_payout: {
     ...PAYOUT_CASE,
-    outcomes: { handled: null, returned: returnPayoutCase },
-    isOutcomeOffered: (outcome, { status }) => outcome !== 'returned' || status === 'paid_out',
+    outcomes: { handled: null, payout_returned: returnPayoutCase },
+    isOutcomeOffered: (outcome, { status }) => outcome !== 'payout_returned' || status === 'paid_out',
   },
 };

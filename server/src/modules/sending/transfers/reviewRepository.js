@@ -1,12 +1,13 @@
 import { queryRows, sql } from '../../../db/sql.js';
 import { getOverdueCondition } from './payoutRepository.js';
-import { SELECT_TRANSFERS, selectNewestTransfers } from './repository.js';
+import { SELECT_TRANSFERS, selectNewestTransfers, selectSentTransfers } from './repository.js';
 
 /**
  * Lists the queue `flagged` or `stuck` oldest first, or without `queue`, all transfers newest first.
- * `userId` keeps the transfers from or to that user.
+ * `userId` keeps the transfers from or to that user. `senderId` replaces both filters.
  */
-export function selectOperatorTransfers(context, { queue, userId, ...range }) {
+export function selectOperatorTransfers(context, { queue, userId, senderId, ...range }) {
+  if (senderId) return selectSentTransfers(context, { userId: senderId, ...range });
   if (!queue) {
     const condition = userId ? getPartyPageCondition(userId, range) : sql`true`;
     return selectNewestTransfers(context, condition, range);

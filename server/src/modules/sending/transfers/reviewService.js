@@ -20,10 +20,10 @@ import {
   releaseFlaggedTransfer,
 } from './settlement.js';
 
-export function listOperatorTransfers(context, { status, userId, cursor, limit }) {
+export function listOperatorTransfers(context, { status, cursor, limit, ...parties }) {
   return readPage(
     { cursor, limit },
-    (range) => selectOperatorTransfers(context, { queue: status, userId, ...range }),
+    (range) => selectOperatorTransfers(context, { queue: status, ...parties, ...range }),
     (transfer) => formatOperatorTransfer(transfer, context.clock.now()),
   );
 }
@@ -89,7 +89,7 @@ export function recordReturnedPayout(context, { operatorId, transferId, reason }
     await closeCases(transaction, {
       types: ['contradicted_payout'],
       subjectId: transfer.id,
-      outcome: 'returned',
+      outcome: 'payout_returned',
       operatorId,
       reason,
     });

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { DecisionSheet } from '../../../components/sheets/DecisionSheet';
+import { useOpenSuspiciousMatterMutation } from '../../../services/operatorApi';
+
+/** Asks for the grounds of a suspicion, and then shows its case. Other props go to DecisionSheet. */
+export function SuspiciousMatterSheet({ customerId, customerName, ...sheetProps }) {
+  const navigation = useNavigation();
+  const [openSuspiciousMatter] = useOpenSuspiciousMatterMutation();
+
+  return (
+    <DecisionSheet
+      isReasonRequired
+      textKey="cases.matter.open"
+      textParams={{ customerName }}
+      onSubmit={(reason) => openSuspiciousMatter({ customerId, reason })}
+      onSuccess={({ id }) => navigation.push('OperatorCase', { caseId: id })}
+      {...sheetProps}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import Big from 'big.js';
+import { addDays } from 'date-fns/addDays';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { QueryState } from '../../../components/feedback/QueryState';
+import { ListSkeleton } from '../../../components/feedback/Skeleton';
+import { FooterHint } from '../../../components/forms/FooterHint';
+import { Screen } from '../../../components/layout/Screen';
+import { Footnote } from '../../../components/text/Footnote';
+import { useFileSharing } from '../../../hooks/useFileSharing';
+import { useFormatters } from '../../../hooks/useFormatters';
+import {
+  useDownloadReconciliationMutation,
+  useGetReconciliationQuery,
+} from '../../../services/reportsApi';
+import { parseCalendarDate, toCalendarDate } from '../../../utils/calendarDate';
+import { DateButton } from '../DateButton';
+import { useDecisionDisabledReason } from '../useDecisionDisabledReason';
+import { CurrencyReconciliation } from './CurrencyReconciliation';
+
+const isInUse = ({ currency, lines, closingBalance }) =>
+  currency === 'AUD' || lines.length > 0 || !new Big(closingBalance).eq(0);
+
+function DateStepper({ date, today, onChange }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const moveDate = (dayCount) => onChange(toCalendarDate(addDays(parseCalendarDate(date), dayCount)));
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <IconButton icon="chevron-back" label={t('reports.reconciliation.previous')} onPress={() => moveDate(-1)} />
+      <DateButton label={formatDate(date)} value={date} maximumDate={today} onChange={onChange} />
+      {date < today ? (
+        <IconButton icon="chevron-forward" label={t('reports.reconciliation.next')} onPress={() => moveDate(1)} />
+      ) : (
+        <View className="w-11" />
+      )}
+    </View>
+  );
+}
+
+function ExportButton({ date }) {
+  const { t } = useTranslation();
+  const disabledReason = useDecisionDisabledReason();
+  const [downloadFile] = useDownloadReconciliationMutation();
+  const { isSharing, shareDownload } = useFileSharing(t('reports.shareFailed'));
+
+  return (
+    <>
+      <FooterHint message={disabledReason} />
+      <Button
+        icon="share-outline"
+        label={t('reports.reconciliation.export')}
+        isDisabled={disabledReason !== null}
+        isLoading={isSharing}
+        onPress={() => shareDownload(`boab-reconciliation-${date}.csv`, downloadFile({ date }))}
+      />
+    </>
+  );
+}
+
+/** Shows the Sydney date in the route parameter `date`, by default today. */
+export function ReconciliationScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useGetReconciliationQuery({ date: route.params?.date });
+  // `data` outlives a change of date, so the stepper stays while the next date loads.
+  const today = query.data?.today;
+  const date = route.params?.date ?? today;
+
+  return (
+    <Screen
+      title={t('operator.links.reconciliation.title')}
+      refreshQuery={query}
+      footer={query.currentData ? <ExportButton date={date} /> : null}
+    >
+      {today ? (
+        <DateStepper date={date} today={today} onChange={(value) => navigation.setParams({ date: value })} />
+      ) : null}
+      <QueryState query={query} skeleton={<ListSkeleton rowCount={5} />}>
+        {({ currencies }) => (
+          <>
+            {currencies.filter(isInUse).map((item) => (
+              <CurrencyReconciliation key={item.currency} reconciliation={item} isToday={date === today} />
+            ))}
+            <Footnote>{t('reports.reconciliation.explanation')}</Footnote>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/buttons/Button';
+import { SegmentedControl } from '../../../components/buttons/SegmentedControl';
+import { FooterHint } from '../../../components/forms/FooterHint';
+import { ListScreen } from '../../../components/layout/ListScreen';
+import { DecisionSheet } from '../../../components/sheets/DecisionSheet';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { usePollingOptions } from '../../../hooks/usePollingOptions';
+import {
+  useCreateTransferReportMutation,
+  useListTransferReportsInfiniteQuery,
+  useListUnreportedTransfersInfiniteQuery,
+} from '../../../services/reportsApi';
+import { EmptyList } from '../EmptyList';
+import { POLLING_INTERVAL_MS } from '../polling';
+import { useDecisionDisabledReason } from '../useDecisionDisabledReason';
+import { ReportRow, UnreportedTransferRow } from './ReportRows';
+
+const TABS = {
+  unreported: {
+    icon: 'checkmark-done',
+    renderItem: (transfer) => <UnreportedTransferRow transfer={transfer} />,
+  },
+  exported: { icon: 'document-text', renderItem: (report) => <ReportRow report={report} /> },
+};
+
+const getFirstItem = (data) => data?.pages[0].items[0];
+
+function ExportButton({ onPress }) {
+  const { t } = useTranslation();
+  const disabledReason = useDecisionDisabledReason();
+  return (
+    <>
+      <FooterHint message={disabledReason} />
+      <Button
+        label={t('reports.transfers.export.action')}
+        isDisabled={disabledReason !== null}
+        onPress={onPress}
+      />
+    </>
+  );
+}
+
+export function TransferReportsScreen({ route }) {
+  const { t } = useTranslation();
+  const { formatDate, formatRelativeDate } = useFormatters();
+  const [tab, setTab] = useState(route.params?.tab in TABS ? route.params.tab : 'unreported');
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [createReport] = useCreateTransferReportMutation();
+  const pollingOptions = usePollingOptions(POLLING_INTERVAL_MS);
+  const queries = {
+    unreported: useListUnreportedTransfersInfiniteQuery({}, pollingOptions),
+    exported: useListTransferReportsInfiniteQuery({}, pollingOptions),
+  };
+  const query = queries[tab];
+  const canExport = tab === 'unreported' && getFirstItem(query.currentData) !== undefined;
+
+  const getGroupTitle = useCallback(
+    ({ dueDate, createdAt }) =>
+      dueDate ? t('reports.transfers.due', { date: formatDate(dueDate) }) : formatRelativeDate(createdAt),
+    [t, formatDate, formatRelativeDate],
+  );
+
+  const tabs = (
+    <SegmentedControl
+      label={t('operator.links.transferReports.title')}
+      options={Object.keys(TABS).map((value) => ({
+        value,
+        label: t(`reports.transfers.${value}.label`),
+      }))}
+      value={tab}
+      onChange={setTab}
+    />
+  );
+
+  return (
+    <>
+      <ListScreen
+        title={t('operator.links.transferReports.title')}
+        query={query}
+        header={tabs}
+        renderItem={TABS[tab].renderItem}
+        getGroupTitle={getGroupTitle}
+        emptyState={<EmptyList icon={TABS[tab].icon} textKey={`reports.transfers.${tab}`} query={query} />}
+        footer={canExport ? <ExportButton onPress={() => setIsSheetVisible(true)} /> : null}
+      />
+      {/* After a lost response, the report is under Exported, and a retry says so. */}
+      <DecisionSheet
+        textKey="reports.transfers.export"
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        onSubmit={() => createReport()}
+        onSuccess={() => setTab('exported')}
+      />
+    </>
+  );
+}
