@@ -17,7 +17,9 @@ test('an operator exports the unreported transfers', async ({ app, page, server 
   const [download] = await Promise.all([page.waitForEvent('download'), app.pressButton(/R-1001/)]);
 
   const csv = await readFile(await download.path(), 'utf8');
-  expect(csv).toMatch(new RegExp(`${reference},.*,Education,Amina Okello,.*,Grace Wanjiru,Kisumu,`));
+  expect(csv).toMatch(
+    new RegExp(`${reference},.*,Education,Amina Okello,.*,Grace Wanjiru,Kisumu,`),
+  );
 
   await app.selectOption('To report');
   await expect(app.getText('Nothing to report')).toBeVisible();

@@ -22,7 +22,11 @@ async function createTransfers(server) {
   await server.runJobs();
   await buyBitcoin(sender, '500');
   await sendToAccount(sender, KISUMU_ACCOUNT, '6000');
-  const transfer = await sendToAccount(sender, { ...ACCOUNTS.GH, town: 'Tema', purpose: 'housing' }, '4000');
+  const transfer = await sendToAccount(
+    sender,
+    { ...ACCOUNTS.GH, town: 'Tema', purpose: 'housing' },
+    '4000',
+  );
   const flaggedTransfer = await sendToAccount(sender, KISUMU_ACCOUNT, '100');
   await server.runJobs();
 
@@ -96,7 +100,11 @@ test('reports', async ({ app, server, t, captureScreen }) => {
 
   for (const screen of [
     { name: 'reports', path: '/operator/reports', apiPath: '/operator/unreported-transfers' },
-    { name: 'reconciliation', path: '/operator/reconciliation', apiPath: '/operator/reconciliation' },
+    {
+      name: 'reconciliation',
+      path: '/operator/reconciliation',
+      apiPath: '/operator/reconciliation',
+    },
   ]) {
     await captureQueryStates({ app, t, captureScreen }, { user: operator, ...screen });
   }

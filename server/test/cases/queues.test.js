@@ -32,6 +32,8 @@ describe('operator queues', () => {
       { name: 'frozen_assets', count: 0, oldestAgeSeconds: null },
       { name: 'chargebacks', count: 0, oldestAgeSeconds: null },
       { name: 'bank_deposits', count: 0, oldestAgeSeconds: null },
+      { name: 'monitoring', count: 0, oldestAgeSeconds: null },
+      { name: 'suspicious_matters', count: 0, oldestAgeSeconds: null },
     ]);
   });
 

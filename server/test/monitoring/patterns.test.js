@@ -3,7 +3,13 @@ import { runQueuedJobs } from '../../dev/runJobs.js';
 import { listCases, requestCaseResolution } from '../support/cases.js';
 import { createFunding, getFunding } from '../support/fundings.js';
 import { startTestServer } from '../support/testServer.js';
-import { confirmQuote, createQuote, createRecipient, sendAndPayOut, sendTransfer } from '../support/transfers.js';
+import {
+  confirmQuote,
+  createQuote,
+  createRecipient,
+  sendAndPayOut,
+  sendTransfer,
+} from '../support/transfers.js';
 
 const server = await startTestServer();
 const { context, clock, gateways, createApprovedUser, createOperator } = server;

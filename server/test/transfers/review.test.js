@@ -149,7 +149,11 @@ describe('a flagged transfer', () => {
       sql`SELECT operator_id, action, details FROM audit_entries WHERE customer_id = ${sender.id}`,
     );
     expect(entries).toEqual([
-      { operatorId: operator.id, action: 'transfer_refunded', details: { reason: REFUND_REASON } },
+      {
+        operatorId: operator.id,
+        action: 'transfer_refunded',
+        details: { reason: REFUND_REASON, reference: transfer.reference, amountAud: '10000.00' },
+      },
     ]);
   });
 });

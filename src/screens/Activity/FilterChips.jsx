@@ -8,5 +8,12 @@ export function FilterChips({ value, onChange }) {
     value: filter,
     label: t(`activity.filters.${filter}.label`),
   }));
-  return <ChipRow label={t('activity.filterLabel')} options={options} value={value} onChange={onChange} />;
+  return (
+    <ChipRow
+      label={t('activity.filterLabel')}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
+  );
 }

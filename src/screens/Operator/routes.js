@@ -48,7 +48,11 @@ export const operatorRoutes = [
   { name: 'OperatorInterestRates', component: InterestRatesScreen, path: 'operator/rates' },
   { name: 'OperatorInterestRateForm', component: InterestRateFormScreen },
   { name: 'OperatorTransferReports', component: TransferReportsScreen, path: 'operator/reports' },
-  { name: 'OperatorReconciliation', component: ReconciliationScreen, path: 'operator/reconciliation' },
+  {
+    name: 'OperatorReconciliation',
+    component: ReconciliationScreen,
+    path: 'operator/reconciliation',
+  },
   { name: 'OperatorAuditLog', component: AuditLogScreen, path: 'operator/audit-log' },
   { name: 'OperatorPositions', component: PositionsScreen, path: 'operator/positions' },
 ].map((route) => ({ ...route, isOperatorRequired: true }));

@@ -3,7 +3,15 @@ import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 
 // Mirrors Purpose in the API contract.
-const PURPOSES = ['family_support', 'education', 'medical', 'housing', 'savings', 'goods_and_services', 'gift'];
+const PURPOSES = [
+  'family_support',
+  'education',
+  'medical',
+  'housing',
+  'savings',
+  'goods_and_services',
+  'gift',
+];
 
 /** What the report of an international transfer needs to know of its recipient. */
 export function ReportFields({ control }) {

@@ -34,7 +34,8 @@ export function VerificationForm({ previousSubmission = EMPTY_SUBMISSION, notice
   const form = useForm({ defaultValues: getDefaultValues(previousSubmission) });
   const { control, formState, setFocus } = form;
   const { submitForm } = useFormSubmit(form, ({ issuers, ...fields }) =>
- submitKyc({ ...fields, docIssuer: issuers[fields.docType] }));
+    submitKyc({ ...fields, docIssuer: issuers[fields.docType] }),
+  );
   const hasFieldErrors = Object.keys(formState.errors).some((name) => name !== 'root');
 
   const footer = (
@@ -65,8 +66,8 @@ export function VerificationForm({ previousSubmission = EMPTY_SUBMISSION, notice
       <DateOfBirthField control={control} />
       <AddressFields control={control} setFocus={setFocus} />
       <DocumentFields control={control} onSubmit={submitForm}>
-<IssuerField control={control} setFocus={setFocus} />
-</DocumentFields>
+        <IssuerField control={control} setFocus={setFocus} />
+      </DocumentFields>
       <LegalLinks message={t('support.documents.verification')} />
       <DiscardGuard isDirty={formState.isDirty} />
     </Screen>

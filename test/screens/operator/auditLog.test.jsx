@@ -38,7 +38,11 @@ const ACTION_CASES = [
   ],
   ['report_created', { number: 'R-1001' }, 'Exported transfers to R-1001'],
   ['report_downloaded', { number: 'R-1001' }, 'Downloaded R-1001'],
-  ['report_reconciliation_downloaded', { date: '2027-02-01' }, 'Exported the reconciliation of 1 February 2027'],
+  [
+    'report_reconciliation_downloaded',
+    { date: '2027-02-01' },
+    'Exported the reconciliation of 1 February 2027',
+  ],
 ];
 
 async function openAuditLog(entryOverrides, routeParams) {

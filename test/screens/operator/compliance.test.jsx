@@ -80,7 +80,9 @@ describe('Reconciliation', () => {
   it('shows the movements of the previous day, and shares its file', async () => {
     const app = createOperatorApp();
     const lines = [{ account: 'payout', amountIn: '0.00', amountOut: '96.00' }];
-    const currencies = [{ currency: 'AUD', openingBalance: '100.00', lines, closingBalance: '4.00' }];
+    const currencies = [
+      { currency: 'AUD', openingBalance: '100.00', lines, closingBalance: '4.00' },
+    ];
     app.api.onGet('/operator/reconciliation').reply(200, { today: '2027-03-01', currencies });
     app.api.onGet('/operator/reconciliation/file').reply(200, 'Date');
     await app.open('OperatorReconciliation');

@@ -75,7 +75,9 @@ describe('KYC review', () => {
   });
 
   it('shows the issuing country and earlier rejections', async () => {
-    await openReview({ earlierRejections: [{ id: 'submission-0', reason: 'Wrong name', reviewedAt: NOW }] });
+    await openReview({
+      earlierRejections: [{ id: 'submission-0', reason: 'Wrong name', reviewedAt: NOW }],
+    });
 
     expect(screen.getByText('Kenya')).toBeOnTheScreen();
     expect(screen.getByText('Wrong name')).toBeOnTheScreen();

@@ -9,7 +9,8 @@ import {
   advanceTime,
   createTestApp,
   flushUpdates,
-  pressButton, pressControl,
+  pressButton,
+  pressControl,
   typeText,
 } from '../../support/testApp';
 

@@ -93,12 +93,12 @@ describe('the form', () => {
     expect(screen.getByText("We're checking your details")).toBeOnTheScreen();
   });
 
-  it('marks each of the seven required fields', async () => {
+  it('marks each of the eight required fields', async () => {
     await openVerification({ kycStatus: 'none' });
 
     await pressButton('Submit for review');
 
-    expect(screen.getAllByRole('alert')).toHaveLength(7);
+    expect(screen.getAllByRole('alert')).toHaveLength(8);
   });
 
   it("shows the server's refusal of a nested field", async () => {

@@ -66,7 +66,9 @@ export function AuditEntryRow({ entry }) {
   };
   const { resource, icon, tone } = ACTIONS[action] ?? {};
   const { reference, amountAud } = details;
-  const summary = [reference, amountAud && formatters.formatAud(amountAud)].filter(Boolean).join(' · ');
+  const summary = [reference, amountAud && formatters.formatAud(amountAud)]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Pressable
@@ -78,7 +80,11 @@ export function AuditEntryRow({ entry }) {
       <IconCircle icon={icon} tone={tone} />
       <View className="flex-1 justify-center gap-0.5">
         <Text variant="row">{t(`operator.audit.actions.${action}`, textParams)}</Text>
-        {summary ? <Text variant="caption" weight="semibold">{summary}</Text> : null}
+        {summary ? (
+          <Text variant="caption" weight="semibold">
+            {summary}
+          </Text>
+        ) : null}
         {customerEmail ? <Text variant="caption">{customerEmail}</Text> : null}
         <Text variant="caption" color="textSecondary">
           {t('operator.audit.author', { time: formatters.formatTime(createdAt), operatorEmail })}

@@ -9,7 +9,18 @@ import { toCalendarDate } from '../../../utils/calendarDate';
 import { DateButton } from '../DateButton';
 
 const ALL = 'all';
-const TOPICS = [ALL, 'kyc', 'transfer', 'case', 'account', 'deposit', 'report', 'otc', 'price', 'interest'];
+const TOPICS = [
+  ALL,
+  'kyc',
+  'transfer',
+  'case',
+  'account',
+  'deposit',
+  'report',
+  'otc',
+  'price',
+  'interest',
+];
 
 /** `filter` has the `topic`, `operatorId` and `date` of the request, each undefined if it is off. */
 export function AuditFilters({ filter, onChange }) {
@@ -17,7 +28,8 @@ export function AuditFilters({ filter, onChange }) {
   const { formatRelativeDate } = useFormatters();
   const operator = useCurrentUser();
   const { topic = ALL, operatorId = ALL, date } = filter;
-  const setFilter = (name, value) => onChange({ ...filter, [name]: value === ALL ? undefined : value });
+  const setFilter = (name, value) =>
+    onChange({ ...filter, [name]: value === ALL ? undefined : value });
 
   return (
     <>

@@ -34,7 +34,9 @@ export function AuditLogScreen({ route }) {
       header={<AuditFilters filter={filter} onChange={setFilter} />}
       renderItem={renderEntry}
       getGroupTitle={getDateTitle}
-      emptyState={<EmptyList icon="reader" textKey={`operator.audit.${emptyKey}`} query={entriesQuery} />}
+      emptyState={
+        <EmptyList icon="reader" textKey={`operator.audit.${emptyKey}`} query={entriesQuery} />
+      }
     />
   );
 }

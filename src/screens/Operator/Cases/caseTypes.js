@@ -10,7 +10,10 @@ import { ChargebackCaseDetails } from './ChargebackCaseDetails';
 import { HelpCaseDetails } from './HelpCaseDetails';
 import { NameChangeDetails } from './NameChangeDetails';
 
-const PAYOUT_CASE = { Details: PayoutCaseDetails, destructiveOutcomes: ['refunded', 'payout_returned'] };
+const PAYOUT_CASE = {
+  Details: PayoutCaseDetails,
+  destructiveOutcomes: ['refunded', 'payout_returned'],
+};
 const DEPOSIT_CASE = {
   Details: DepositCaseDetails,
   icon: 'business-outline',

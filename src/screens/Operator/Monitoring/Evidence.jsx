@@ -14,7 +14,9 @@ function EvidenceSection({ textKey, details, rowCount, children }) {
     <>
       <SectionHeader title={t(textKey, details)} />
       <Card padding="listRows">{children}</Card>
-      {rowCount < details.count ? <Footnote>{t('cases.evidence.newest', { rowCount })}</Footnote> : null}
+      {rowCount < details.count ? (
+        <Footnote>{t('cases.evidence.newest', { rowCount })}</Footnote>
+      ) : null}
     </>
   );
 }
@@ -22,7 +24,11 @@ function EvidenceSection({ textKey, details, rowCount, children }) {
 export function TransferEvidence({ staffCase: { type, details, subject } }) {
   const { transfers } = subject;
   return (
-    <EvidenceSection textKey="cases.evidence.transfers" details={details} rowCount={transfers.length}>
+    <EvidenceSection
+      textKey="cases.evidence.transfers"
+      details={details}
+      rowCount={transfers.length}
+    >
       {transfers.map((transfer) => (
         <EvidenceTransferRow
           key={transfer.id}

@@ -47,7 +47,10 @@ export function CurrencyReconciliation({ reconciliation, isToday }) {
     <>
       <SectionHeader title={ASSETS[currency]?.name ?? t('trade.australianDollars')} />
       <Card padding="detailRows">
-        <DetailRow label={t('reports.reconciliation.opening')} value={formatAmount(openingBalance, currency)} />
+        <DetailRow
+          label={t('reports.reconciliation.opening')}
+          value={formatAmount(openingBalance, currency)}
+        />
         {Object.keys(DIRECTIONS).map((direction) => (
           <Movements key={direction} currency={currency} lines={lines} direction={direction} />
         ))}

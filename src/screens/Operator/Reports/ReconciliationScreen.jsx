@@ -26,14 +26,23 @@ const isInUse = ({ currency, lines, closingBalance }) =>
 function DateStepper({ date, today, onChange }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const moveDate = (dayCount) => onChange(toCalendarDate(addDays(parseCalendarDate(date), dayCount)));
+  const moveDate = (dayCount) =>
+    onChange(toCalendarDate(addDays(parseCalendarDate(date), dayCount)));
 
   return (
     <View className="flex-row items-center gap-2">
-      <IconButton icon="chevron-back" label={t('reports.reconciliation.previous')} onPress={() => moveDate(-1)} />
+      <IconButton
+        icon="chevron-back"
+        label={t('reports.reconciliation.previous')}
+        onPress={() => moveDate(-1)}
+      />
       <DateButton label={formatDate(date)} value={date} maximumDate={today} onChange={onChange} />
       {date < today ? (
-        <IconButton icon="chevron-forward" label={t('reports.reconciliation.next')} onPress={() => moveDate(1)} />
+        <IconButton
+          icon="chevron-forward"
+          label={t('reports.reconciliation.next')}
+          onPress={() => moveDate(1)}
+        />
       ) : (
         <View className="w-11" />
       )}
@@ -76,13 +85,21 @@ export function ReconciliationScreen({ navigation, route }) {
       footer={query.currentData ? <ExportButton date={date} /> : null}
     >
       {today ? (
-        <DateStepper date={date} today={today} onChange={(value) => navigation.setParams({ date: value })} />
+        <DateStepper
+          date={date}
+          today={today}
+          onChange={(value) => navigation.setParams({ date: value })}
+        />
       ) : null}
       <QueryState query={query} skeleton={<ListSkeleton rowCount={5} />}>
         {({ currencies }) => (
           <>
             {currencies.filter(isInUse).map((item) => (
-              <CurrencyReconciliation key={item.currency} reconciliation={item} isToday={date === today} />
+              <CurrencyReconciliation
+                key={item.currency}
+                reconciliation={item}
+                isToday={date === today}
+              />
             ))}
             <Footnote>{t('reports.reconciliation.explanation')}</Footnote>
           </>

@@ -15,7 +15,9 @@ export function UnreportedTransferRow({ transfer }) {
     <TransferRow
       transfer={transfer}
       name={getCustomerName(customer)}
-      subtitle={isIncomplete ? t('reports.transfers.incomplete') : `${recipient.name}, ${recipient.town}`}
+      subtitle={
+        isIncomplete ? t('reports.transfers.incomplete') : `${recipient.name}, ${recipient.town}`
+      }
       subtitleColor={isIncomplete ? 'warning' : 'textSecondary'}
       valueCaption={isOverdue ? t('cases.statuses.overdue') : null}
       valueCaptionColor="negative"

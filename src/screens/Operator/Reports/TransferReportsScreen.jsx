@@ -58,7 +58,9 @@ export function TransferReportsScreen({ route }) {
 
   const getGroupTitle = useCallback(
     ({ dueDate, createdAt }) =>
-      dueDate ? t('reports.transfers.due', { date: formatDate(dueDate) }) : formatRelativeDate(createdAt),
+      dueDate
+        ? t('reports.transfers.due', { date: formatDate(dueDate) })
+        : formatRelativeDate(createdAt),
     [t, formatDate, formatRelativeDate],
   );
 
@@ -82,7 +84,9 @@ export function TransferReportsScreen({ route }) {
         header={tabs}
         renderItem={TABS[tab].renderItem}
         getGroupTitle={getGroupTitle}
-        emptyState={<EmptyList icon={TABS[tab].icon} textKey={`reports.transfers.${tab}`} query={query} />}
+        emptyState={
+          <EmptyList icon={TABS[tab].icon} textKey={`reports.transfers.${tab}`} query={query} />
+        }
         footer={canExport ? <ExportButton onPress={() => setIsSheetVisible(true)} /> : null}
       />
       {/* After a lost response, the report is under Exported, and a retry says so. */}

@@ -31,7 +31,9 @@ export function RecentTransfers({ transfer: { id, userId } }) {
     <>
       <SectionHeader title={t('operator.transfers.recent.title')} />
       <QueryState isInline query={query} skeleton={<ListSkeleton rowCount={2} />}>
-        {({ pages }) => <TransferList transfers={pages[0].items.filter((item) => item.id !== id)} />}
+        {({ pages }) => (
+          <TransferList transfers={pages[0].items.filter((item) => item.id !== id)} />
+        )}
       </QueryState>
     </>
   );

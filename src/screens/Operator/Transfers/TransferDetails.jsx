@@ -69,7 +69,10 @@ function listRecipientFields({ recipient }, t) {
     { name: 'method', value: t(`common.payoutMethods.${method}`) },
     { name: 'provider', value: providerName },
     { name: 'account', value: formattedAccountNumber, isCopyable: true },
-    { name: 'purpose', value: recipient.purpose && t(`recipients.purpose.options.${recipient.purpose}`) },
+    {
+      name: 'purpose',
+      value: recipient.purpose && t(`recipients.purpose.options.${recipient.purpose}`),
+    },
   ];
 }
 

@@ -76,7 +76,9 @@ function ResolutionSheet({ transferQuery, selection }) {
       type="stuck_payout"
       selection={selection}
       textParams={{ amountAud: sendAud, customerName: getCustomerName(customer) }}
-      onSubmit={({ outcome, reason }) => isReturn ? returnTransfer({ id, reason }) : resolveTransfer({ id, outcome, reason })}
+      onSubmit={({ outcome, reason }) =>
+        isReturn ? returnTransfer({ id, reason }) : resolveTransfer({ id, outcome, reason })
+      }
       findResult={createResultFinder(transferQuery, ({ status }) => status === expectedStatus)}
     />
   );
@@ -87,7 +89,14 @@ function TransferActions({ transfer, selection, onDecide }) {
   const { status, userId, toUserId } = transfer;
   if (status !== 'flagged') {
     const outcomes = listPayoutOutcomes(transfer);
-    return <OutcomeButtons variant="secondary" outcomes={outcomes} partyIds={[userId]} selection={selection} />;
+    return (
+      <OutcomeButtons
+        variant="secondary"
+        outcomes={outcomes}
+        partyIds={[userId]}
+        selection={selection}
+      />
+    );
   }
 
   return (
@@ -112,7 +121,8 @@ export function TransferScreen({ route }) {
   const [decision, setDecision] = useState(null);
   const selection = useOutcomeSelection();
 
-  const hasActions = transfer && (transfer.status === 'flagged' || listPayoutOutcomes(transfer).length > 0);
+  const hasActions =
+    transfer && (transfer.status === 'flagged' || listPayoutOutcomes(transfer).length > 0);
   const footer = hasActions ? (
     <TransferActions transfer={transfer} selection={selection} onDecide={setDecision} />
   ) : null;

@@ -14,13 +14,17 @@ import { ProfileHeader } from '../ProfileHeader';
 
 function IdentityCard({ submission }) {
   const { t } = useTranslation();
-  const { dob, address, docType, docNumber, docIssuer, verificationMethod, reviewedAt } = submission;
+  const { dob, address, docType, docNumber, docIssuer, verificationMethod, reviewedAt } =
+    submission;
   const { formatDate, formatDateTime } = useFormatters();
 
   return (
     <Card padding="detailRows">
       <DetailRow label={t('operator.kyc.document')} value={t(`operator.kyc.docTypes.${docType}`)} />
-      <DetailRow label={t(`verification.document.${docType}.issuer`)} value={docIssuer ?? t('operator.kyc.noIssuer')} />
+      <DetailRow
+        label={t(`verification.document.${docType}.issuer`)}
+        value={docIssuer ?? t('operator.kyc.noIssuer')}
+      />
       <CopyableDetailRow label={t('operator.kyc.docNumber')} value={docNumber} />
       <DetailRow label={t('operator.kyc.dob')} value={formatDate(dob)} />
       <DetailRow label={t('operator.kyc.street')} value={address.line1} />
@@ -29,7 +33,10 @@ function IdentityCard({ submission }) {
         value={`${address.suburb} ${address.state} ${address.postcode}`}
       />
       {verificationMethod ? (
-        <DetailRow label={t('operator.kyc.method.label')} value={t(`operator.kyc.method.options.${verificationMethod}`)} />
+        <DetailRow
+          label={t('operator.kyc.method.label')}
+          value={t(`operator.kyc.method.options.${verificationMethod}`)}
+        />
       ) : null}
       {reviewedAt ? (
         <DetailRow label={t('operator.kyc.reviewedAt')} value={formatDateTime(reviewedAt)} />

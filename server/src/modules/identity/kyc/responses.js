@@ -9,5 +9,8 @@ export function formatOperatorSubmission(context, { sequence, ...submission }) {
 }
 
 export function revealDocNumber({ config }, { encryptedDocNumber, ...fields }) {
-  return { ...fields, docNumber: decryptDocNumber(config.documentEncryptionKey, encryptedDocNumber) };
+  return {
+    ...fields,
+    docNumber: decryptDocNumber(config.documentEncryptionKey, encryptedDocNumber),
+  };
 }

@@ -1,5 +1,10 @@
 import { Router } from 'express';
-import { approveSubmission, listPendingSubmissions, rejectSubmission, viewSubmission } from './reviewService.js';
+import {
+  approveSubmission,
+  listPendingSubmissions,
+  rejectSubmission,
+  viewSubmission,
+} from './reviewService.js';
 import { getKyc, submitKyc } from './service.js';
 
 export function createKycRouter(context, { requireUser, requireOperator }) {
@@ -21,10 +26,14 @@ export function createKycRouter(context, { requireUser, requireOperator }) {
     response.json(await viewSubmission(context, { operatorId: user.id, submissionId: params.id }));
   });
 
-  router.post('/operator/kyc/:id/approve', requireOperator, async ({ user, params, body }, response) => {
-    const input = { ...body, operatorId: user.id, submissionId: params.id };
-    response.json(await approveSubmission(context, input));
-  });
+  router.post(
+    '/operator/kyc/:id/approve',
+    requireOperator,
+    async ({ user, params, body }, response) => {
+      const input = { ...body, operatorId: user.id, submissionId: params.id };
+      response.json(await approveSubmission(context, input));
+    },
+  );
 
   router.post(
     '/operator/kyc/:id/reject',

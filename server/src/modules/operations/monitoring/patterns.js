@@ -62,7 +62,11 @@ export async function loadFirstWeekCardMoney(context, transfer) {
 export async function loadDeclinedCards(context, funding) {
   return {
     ...describeCustomerPattern('declined_cards', funding),
-    evidence: await listDeclineWindow(context, funding, getWindow(subHours(funding.updatedAt, DAY_HOURS), funding.updatedAt)),
+    evidence: await listDeclineWindow(
+      context,
+      funding,
+      getWindow(subHours(funding.updatedAt, DAY_HOURS), funding.updatedAt),
+    ),
     isMatch: (declines) => declines.length >= DECLINE_COUNT,
   };
 }

@@ -55,7 +55,9 @@ function reconcileCurrency(currency, totals) {
   const change = sumAmounts(totals.map(({ debit, credit }) => debit.minus(credit)));
   const lines = totals
     .filter(({ debit, credit }) => debit.plus(credit).gt(ZERO))
-    .sort((left, right) => ACCOUNT_NAMES.indexOf(left.account) - ACCOUNT_NAMES.indexOf(right.account))
+    .sort(
+      (left, right) => ACCOUNT_NAMES.indexOf(left.account) - ACCOUNT_NAMES.indexOf(right.account),
+    )
     .map(({ account, debit, credit }) => ({
       account,
       amountIn: formatAmount(debit, currency),

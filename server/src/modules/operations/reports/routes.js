@@ -29,9 +29,13 @@ export function createReportRouter(context, { requireOperator }) {
     response.json(await getReconciliation(context, query));
   });
 
-  router.get('/operator/reconciliation/file', requireOperator, async ({ user, query }, response) => {
-    sendFile(response, await exportReconciliation(context, { ...query, operatorId: user.id }));
-  });
+  router.get(
+    '/operator/reconciliation/file',
+    requireOperator,
+    async ({ user, query }, response) => {
+      sendFile(response, await exportReconciliation(context, { ...query, operatorId: user.id }));
+    },
+  );
 
   return router;
 }

@@ -33,7 +33,10 @@ export function selectRecipients(context, userId) {
 
 /** Includes deleted recipients. */
 export function selectRecipientsById(context, recipientIds) {
-  return queryRows(context, sql`SELECT ${COLUMNS} FROM recipients WHERE id = ANY (${recipientIds})`);
+  return queryRows(
+    context,
+    sql`SELECT ${COLUMNS} FROM recipients WHERE id = ANY (${recipientIds})`,
+  );
 }
 
 /** Returns the recipients that were paid last, then the newest of those never paid. */

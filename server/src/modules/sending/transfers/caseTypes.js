@@ -17,6 +17,7 @@ export const transferCaseTypes = {
   contradicted_payout: {
     ...PAYOUT_CASE,
     outcomes: { handled: null, payout_returned: returnPayoutCase },
-    isOutcomeOffered: (outcome, { status }) => outcome !== 'payout_returned' || status === 'paid_out',
+    isOutcomeOffered: (outcome, { status }) =>
+      outcome !== 'payout_returned' || status === 'paid_out',
   },
 };
