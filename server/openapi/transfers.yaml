@@ -61,7 +61,7 @@ paths:
       tags: [transfers]
       parameters:
         - { name: token, in: path, required: true, schema: { type: string, maxLength: 64 } }
-        - { name: lang, in: query, schema: { type: string, enum: [en, fr] } }
+        - { name: language, in: query, schema: { type: string, enum: [en, fr] } }
       security: []
       responses:
         '200': { description: OK, content: { text/html: { schema: { type: string } } } }

@@ -49,7 +49,7 @@ test('pay with a holding', async ({ app, page, server, t, language, captureScree
   await app.getButton(t('send.tell.share')).waitFor();
   await captureScreen('pay-with-holding-result');
 
-  await page.goto(`${(await getTransfer()).trackingUrl}?lang=${language}`);
+  await page.goto(`${(await getTransfer()).trackingUrl}?language=${language}`);
   await captureScreen('tracking-page');
 });
 

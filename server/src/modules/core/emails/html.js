@@ -3,7 +3,7 @@ import escapeHtml from 'escape-html';
 
 // Mail clients drop style sheets and modern layout, so this uses tables and inline styles.
 
-export const LOGO_URL = `data:image/png;base64,${readFileSync(new URL('logo.png', import.meta.url), 'base64')}`;
+const LOGO_URL = `data:image/png;base64,${readFileSync(new URL('logo.png', import.meta.url), 'base64')}`;
 const FONT = "font-family:Inter,-apple-system,'Segoe UI',Roboto,Arial,sans-serif";
 const TABLE = 'role="presentation" width="100%" cellpadding="0" cellspacing="0"';
 const CAPTION = 'font-size:14px;line-height:21px;color:#5F6875';

@@ -1,8 +1,6 @@
 /** The tracking page's text, by language. `{sender}` and `{recipient}` stand for first names. */
 export const TEXT_BY_LANGUAGE = {
   en: {
-    languageName: 'English',
-    title: 'Track a Boab transfer',
     parties: 'From {sender} to {recipient}',
     steps: ['Transfer created', 'On its way', 'Arrived'],
     refresh: 'Check again',
@@ -27,8 +25,6 @@ export const TEXT_BY_LANGUAGE = {
     },
   },
   fr: {
-    languageName: 'Français',
-    title: 'Suivre un transfert Boab',
     parties: '{sender} envoie à {recipient}',
     steps: ['Transfert créé', 'En route', 'Arrivé'],
     refresh: 'Actualiser',
