@@ -102,3 +102,47 @@ test('confirming an email address', async ({ app, server, t, captureScreen }) =>
   await app.typeText(t('security.changeEmail.label'), 'amina.okello@example.com');
   await captureScreen('security-email-change');
 });
+
+test('a security form on a bad connection', async ({ app, server, t, captureScreen }) => {
+  const user = await server.createUser();
+  const path = '/settings/email';
+  await captureQueryStates(
+    { app, t, captureScreen },
+    { user, name: 'security-form', path, apiPath: '/me/second-factor' },
+  );
+
+  await app.openAs(user, path);
+  await app.typeText(t('security.changeEmail.label'), 'amina@example.com');
+  await app.typeText(t('common.password.label'), TEST_PASSWORD);
+  await app.failRequests('/me/email');
+  await app.pressButton(t('security.confirmEmail.send'));
+  await app.getText(t('errors.internal_error')).waitFor();
+  await captureScreen('security-form-failed');
+
+  await app.suspendRequests('/me/email');
+  await app.pressButton(t('security.confirmEmail.send'));
+  await captureScreen('security-form-submitting');
+});
+
+test('getting past a lockout', async ({ app, page, server, t, captureScreen }) => {
+  const user = await server.createUser({ email: 'amina@example.com', isEmailConfirmed: false });
+  await user.post('/auth/password-resets', { email: user.email });
+  await server.runJobs();
+  const [{ text }] = await server.listEmails();
+  const refusal = { status: 429, code: 'rate_limited' };
+  await app.failRequests('/auth/login', refusal);
+  await app.failRequests('/auth/password-resets', refusal);
+  await page.goto('/');
+  await submitCredentials({ app, t }, user);
+  await app.getText(t('security.lockout.signIn')).waitFor();
+  await captureScreen('security-lockout-sign-in');
+
+  await app.getText(t('security.lockout.signIn')).click();
+  await app.pressButton(t('auth.forgotPassword.submit'));
+  await app.getText(t('security.lockout.reset')).click();
+  await app.typeText(t('auth.resetPassword.code'), text.match(/(\d{4} ){4}\d{4}/)[0]);
+  await app.typeText(t('settings.password.new'), 'a brand new passphrase');
+  await app.pressButton(t('auth.resetPassword.submit'));
+  await app.getText(t('errors.dob_required')).waitFor();
+  await captureScreen('security-lockout-date-of-birth');
+});

@@ -87,6 +87,12 @@ describe('changing an address', () => {
     expect((await changeEmail(user, email, { code })).status).toBe(200);
   });
 
+  it('is refused while the account is frozen', async () => {
+    const user = await createUser({ isFrozen: true });
+
+    expect((await changeEmail(user, `new-${user.email}`)).body.code).toBe('account_frozen');
+  });
+
   it("refuses another account's address", async () => {
     const [user, otherUser] = [await createUser(), await createUser()];
 

@@ -85,11 +85,6 @@ export function SettingsScreen({ navigation }) {
           onPress={() => navigation.navigate('ChangePassword')}
         />
         <SettingsRow
-          icon="mail-outline"
-          title={t('security.changeEmail.title')}
-          onPress={() => navigation.navigate('ChangeEmail')}
-        />
-        <SettingsRow
           icon="shield-half-outline"
           title={t('security.twoStep.title')}
           subtitle={t('security.twoStep.hint')}

@@ -17,7 +17,7 @@ import { IdentitySection } from './IdentitySection';
 function ContactSection({ details: { phone, addresses } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { email } = useCurrentUser();
+  const { email, isEmailConfirmed } = useCurrentUser();
 
   return (
     <>
@@ -27,7 +27,9 @@ function ContactSection({ details: { phone, addresses } }) {
           icon="mail-outline"
           title={t('details.email')}
           subtitle={email}
-          hasChevron={false}
+          value={isEmailConfirmed ? undefined : t('security.confirmEmail.status')}
+          valueColor="warning"
+          onPress={() => navigation.navigate(isEmailConfirmed ? 'ChangeEmail' : 'ConfirmEmail')}
         />
         <SettingsRow
           icon="call-outline"

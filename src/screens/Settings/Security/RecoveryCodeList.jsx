@@ -11,12 +11,14 @@ import { Text } from '../../../components/text/Text';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useCopyText } from '../../../hooks/useCopyText';
 import { useDeviceServices } from '../../../hooks/useDeviceServices';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 
 /** The last step of a flow, and the only time that `codes` are shown. */
 export function RecoveryCodeList({ heading, codes }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { shareText } = useDeviceServices();
+  const isNarrowScreen = useIsNarrowScreen();
   const copyText = useCopyText();
   const text = [t('security.recoveryCodes.exportTitle'), ...codes].join('\n');
   useAnnouncement(heading);
@@ -44,8 +46,9 @@ export function RecoveryCodeList({ heading, codes }) {
               key={code}
               selectable
               isNumeric
-              variant="row"
-              className="min-w-[49.9%] py-1.5 text-center"
+              variant={isNarrowScreen ? 'caption' : 'row'}
+              weight="semibold"
+              className="min-w-[49.9%] px-1 py-1.5 text-center"
             >
               {code}
             </Text>

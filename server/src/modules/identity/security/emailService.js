@@ -5,6 +5,7 @@ import {
   withConfirmedEmail,
 } from '../emailConfirmations/service.js';
 import { revokeResetCodes } from '../passwords/resetCodes.js';
+import { assertCanChangeDetails } from '../users/guards.js';
 import { normalizeEmail } from '../users/identifiers.js';
 import { formatUser } from '../users/responses.js';
 import { findOpenUserByEmail, setEmail, withUserLock } from '../users/service.js';
@@ -24,8 +25,10 @@ export async function changeEmail(context, { user, fields }) {
 
   await context.rateLimiter.consumePoint(CONFIRMATIONS_PER_USER, user.id);
   return withReauthentication(context, { user, fields }, async (transaction, lockedUser) => {
-    if (!lockedUser.isEmailConfirmed)
+    assertCanChangeDetails(lockedUser, { isKycRequired: false });
+    if (!lockedUser.isEmailConfirmed) {
       return formatUser(await correctEmail(transaction, lockedUser, email));
+    }
 
     await assertAvailable(transaction, lockedUser, email);
     await requestEmailConfirmation(transaction, { userId: user.id, email });
@@ -51,9 +54,10 @@ export async function resendConfirmationCode(context, userId) {
 }
 
 export function confirmEmail(context, { userId, code }) {
-  return withConfirmedEmail(context, { userId, code }, async (transaction, user, email) =>
-    formatUser(await saveEmail(transaction, user, { email, isEmailConfirmed: true })),
-  );
+  return withConfirmedEmail(context, { userId, code }, async (transaction, user, email) => {
+    if (email !== user.email) assertCanChangeDetails(user, { isKycRequired: false });
+    return formatUser(await saveEmail(transaction, user, { email, isEmailConfirmed: true }));
+  });
 }
 
 async function assertAvailable(transaction, user, email) {

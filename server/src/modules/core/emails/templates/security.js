@@ -40,7 +40,7 @@ export const SECURITY_TEMPLATES = {
     details: ['deviceModel', 'time'],
     en: {
       subject: 'New sign-in to Boab',
-      message: "Your account was signed in to on a device that we haven't seen before.",
+      message: "A device that we haven't seen before just signed in to your account.",
       advice: TAKEOVER_ADVICE.en,
     },
     fr: {
