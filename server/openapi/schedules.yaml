@@ -168,6 +168,11 @@ schemas:
         allOf: [{ $ref: './common.yaml#/schemas/Currency' }]
         description: Of the one amount that is not null.
       createdAt: { type: string, format: date-time }
+      upcomingDate:
+        type: string
+        format: date
+        nullable: true
+        description: The first future date, whatever the status. Only GET /schedules/{id} has it.
       occurrences:
         type: array
         items: { $ref: '#/schemas/Occurrence' }

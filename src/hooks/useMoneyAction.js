@@ -23,24 +23,31 @@ export function useMoneyDisabledReason({ isFrozenAllowed = false } = {}) {
 }
 
 /**
- * useSubmit for moving money. `submit(request, options)` takes a MoneyRequest, and resolves when its
- * outcome is known. With `options.promptMessage`, the user first passes the biometric or passcode
- * check.
+ * useSubmit for a change that commits money. With `options.promptMessage`, the user first passes the
+ * biometric or passcode check.
  */
-export function useMoneyAction({ isFrozenAllowed } = {}) {
-  const dispatch = useDispatch();
+export function useAuthenticatedSubmit() {
   const authenticate = useAuthentication();
-  const disabledReason = useMoneyDisabledReason({ isFrozenAllowed });
+  const disabledReason = useMoneyDisabledReason();
   const submission = useSubmit();
 
-  async function sendRequest(request, promptMessage) {
+  async function authenticateAndSend(sendRequest, promptMessage) {
     const authentication = promptMessage ? await authenticate(promptMessage) : 'succeeded';
-    if (authentication !== 'succeeded') return AUTHENTICATION_OUTCOMES[authentication];
-    return dispatch(submitMoneyAction(request));
+    return authentication === 'succeeded' ? sendRequest() : AUTHENTICATION_OUTCOMES[authentication];
   }
 
-  const submit = (request, { promptMessage, ...options } = {}) =>
-    submission.submit(() => sendRequest(request, promptMessage), options);
+  const submit = (sendRequest, { promptMessage, ...options } = {}) =>
+    submission.submit(() => authenticateAndSend(sendRequest, promptMessage), options);
 
   return { ...submission, submit, disabledReason };
+}
+
+/** `submit(request, options)` takes a MoneyRequest, and resolves when its outcome is known. */
+export function useMoneyAction() {
+  const dispatch = useDispatch();
+  const submission = useAuthenticatedSubmit();
+  const submit = (request, options) =>
+    submission.submit(() => dispatch(submitMoneyAction(request)), options);
+
+  return { ...submission, submit };
 }

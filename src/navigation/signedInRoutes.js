@@ -1,13 +1,16 @@
 import { accountRoutes } from '../screens/Account/routes';
 import { activityRoutes } from '../screens/Activity/routes';
+import { alertRoutes } from '../screens/Alerts/routes';
 import { fundingRoutes } from '../screens/Funding/routes';
 import { marketsRoutes } from '../screens/Markets/routes';
 import { notificationsRoutes } from '../screens/Notifications/routes';
 import { operatorRoutes } from '../screens/Operator/routes';
 import { orderRoutes } from '../screens/Orders/routes';
 import { otcRoutes } from '../screens/Otc/routes';
+import { rateRoutes } from '../screens/Rates/routes';
 import { receiveRoutes } from '../screens/Receive/routes';
 import { recipientsRoutes } from '../screens/Recipients/routes';
+import { scheduleRoutes } from '../screens/Schedules/routes';
 import { sendRoutes } from '../screens/Send/routes';
 import { settingsRoutes } from '../screens/Settings/routes';
 import { supportRoutes } from '../screens/Support/routes';
@@ -30,14 +33,17 @@ import { withdrawRoutes } from '../screens/Withdraw/routes';
 export const signedInRoutes = [
   ...accountRoutes,
   ...activityRoutes,
+  ...alertRoutes,
   ...fundingRoutes,
   ...marketsRoutes,
   ...notificationsRoutes,
   ...operatorRoutes,
   ...orderRoutes,
   ...otcRoutes,
+  ...rateRoutes,
   ...receiveRoutes,
   ...recipientsRoutes,
+  ...scheduleRoutes,
   ...sendRoutes,
   ...settingsRoutes,
   ...supportRoutes,

@@ -13,7 +13,7 @@ export const api = createApi({
     'Ledger',
     'User',
     'Recipients',
-    'Notifications',
+    'Notifications', 'Alerts',
     'Cases',
     'Operator',
     'SecondFactor',

@@ -18,7 +18,7 @@ export function createDateFormatters(language, t, todayMs = Date.now()) {
   function formatPattern(isoString, pattern) {
     const text = format(parseISO(isoString), pattern, { locale });
     // French writes an ordinal for the first day of a month only.
-    return language === 'fr' ? text.replace(/^1 /, '1er ') : text;
+    return language === 'fr' ? text.replace(/\b1 /, '1er ') : text;
   }
 
   const formatTime = (isoString) => formatPattern(isoString, 'HH:mm');
@@ -46,6 +46,8 @@ export function createDateFormatters(language, t, todayMs = Date.now()) {
     formatShortDate: (isoString) => formatPattern(isoString, 'd MMM'),
     formatShortMonth: (isoString) => formatPattern(isoString, 'MMM yyyy'),
     formatDayAndMonth: (isoString) => formatPattern(isoString, 'd MMMM'),
+    formatWeekday: (isoString) => formatPattern(isoString, 'EEEE'),
+    formatWeekdayAndDate: (isoString) => capitalizeText(formatPattern(isoString, 'EEEE d MMMM')),
     formatDateTime: (isoString) => formatPattern(isoString, 'd MMM yyyy, HH:mm'),
     formatZonedDateTime: (isoString) => formatPattern(isoString, 'd MMM yyyy, HH:mm (O)'),
     formatMonth: (isoString) => capitalizeText(formatPattern(isoString, 'LLLL yyyy')),

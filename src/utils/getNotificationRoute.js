@@ -6,6 +6,8 @@ const getDepositRoute = (depositId) => ['BankDepositDetail', { depositId }];
 const getOrderRoute = (orderId) => ['OrderDetail', { orderId }];
 const getCaseRoute = (caseId) => ['CaseDetail', { caseId }];
 const getDetailsRoute = () => ['Details'];
+const getAlertRoute = (alertId) => ['AlertDetail', { alertId }];
+const getScheduleRoute = (scheduleId) => ['ScheduleDetail', { scheduleId }];
 const getVerificationRoute = () => ['Verification'];
 
 const ROUTES_BY_TYPE = {
@@ -33,6 +35,17 @@ const ROUTES_BY_TYPE = {
   otc_expired: getOtcRoute,
   order_filled: getOrderRoute,
   order_expired: getOrderRoute,
+  rate_alert_fired: getAlertRoute,
+  price_alert_fired: getAlertRoute,
+  recurring_buy_completed: (tradeId) => ['TradeDetail', { tradeId }],
+  schedule_balance_low: getScheduleRoute,
+  schedule_paused: getScheduleRoute,
+  schedule_skipped_balance: getScheduleRoute,
+  schedule_skipped_limit: getScheduleRoute,
+  schedule_skipped_account: getScheduleRoute,
+  schedule_skipped_recipient: getScheduleRoute,
+  schedule_skipped_rate: getScheduleRoute,
+  schedule_skipped_late: getScheduleRoute,
   interest_paid: (paymentId) => ['InterestPaymentDetail', { paymentId }],
 };
 

@@ -59,11 +59,23 @@ function simulatePortfolio({ valueAud, points }) {
   };
 }
 
+function simulateRates({ payoutCurrency, history }) {
+  const series = { seed: payoutCurrency, baseline: '1', dailyVolatility: 0.003 };
+  const getFactor = (ageDays) => simulateValue(series, END_TIME_MS - ageDays * 24 * HOUR_MS);
+  return {
+    history: history.map(({ date, rate }, index) => ({
+      date,
+      rate: ((rate * getFactor(history.length - 1 - index)) / getFactor(0)).toFixed(3),
+    })),
+  };
+}
+
 /** Gives the stand-in server's fixed prices a moving past, so that charts are not flat lines. */
 export async function simulateMarket(page) {
   const simulations = {
     '/prices': simulatePrices,
     '/prices/BTC/history': simulateBitcoinHistory,
+    '/rates': simulateRates,
     '/portfolio': simulatePortfolio,
   };
   for (const [path, simulateFields] of Object.entries(simulations)) {

@@ -102,6 +102,7 @@ export function buildHome(overrides) {
     totalValueAud: '0.00',
     recentRecipients: [],
     recentActivity: [],
+    usualCountryCode: null,
     unreadNotificationCount: 0,
     ...overrides,
   };

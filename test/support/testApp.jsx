@@ -5,7 +5,7 @@ import { createApp } from '../../src/App';
 import { SESSION_STORAGE_KEY } from '../../src/constants/storageKeys';
 import { createHttpClient } from '../../src/services/baseQuery';
 import { createFakeDeviceServices } from './fakeDeviceServices';
-import { APP_CONFIG, buildHome, buildUser, buildWallets, SERVER_CONFIG } from './fixtures';
+import { APP_CONFIG, buildHome, buildPage, buildUser, buildWallets, SERVER_CONFIG } from './fixtures';
 
 const TAB_NAMES = ['Home', 'Markets', 'Vault', 'Activity'];
 const FRAME_MS = 20;
@@ -71,6 +71,8 @@ export function createTestApp({ user: userOverrides = {}, balances, appState = '
   api.onGet('/config').reply(200, SERVER_CONFIG);
   api.onGet('/home').reply(200, buildHome({ user: user ?? buildUser() }));
   api.onGet('/me').reply(200, user ?? buildUser());
+  api.onGet('/alerts').reply(200, buildPage([]));
+  api.onGet('/schedules').reply(200, buildPage([]));
   api.onGet('/wallets').reply(200, buildWallets(balances));
   if (user) {
     device.getDeviceLanguage.mockReturnValue(user.language);

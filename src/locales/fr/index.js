@@ -1,5 +1,6 @@
 export { default as account } from './account.json';
 export { default as activity } from './activity.json';
+export { default as alerts } from './alerts.json';
 export { default as auth } from './auth.json';
 export { default as cases } from './cases.json';
 export { default as common } from './common.json';
@@ -18,6 +19,7 @@ export { default as rates } from './rates.json';
 export { default as receive } from './receive.json';
 export { default as recipients } from './recipients.json';
 export { default as reports } from './reports.json';
+export { default as schedules } from './schedules.json';
 export { default as security } from './security.json';
 export { default as send } from './send.json';
 export { default as settings } from './settings.json';

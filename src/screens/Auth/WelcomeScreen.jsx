@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/buttons/Button';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { FocusedStatusBar } from '../../components/layout/FocusedStatusBar';
 import { Icon } from '../../components/graphics/Icon';
 import { ThemeProvider } from '../../components/layout/ThemeProvider';
@@ -38,9 +39,11 @@ export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const headlineVariant = useIsNarrowScreen() ? 'title' : 'amount';
+  // The calculator follows the system's theme, and a dark card needs the darker background.
+  const backgroundClass = useColorScheme() === 'dark' ? 'bg-background' : 'bg-tabBar';
 
   return (
-    <View className="flex-1 bg-tabBar" style={{ paddingBottom: insets.bottom }}>
+    <View className={`flex-1 ${backgroundClass}`} style={{ paddingBottom: insets.bottom }}>
       <FocusedStatusBar />
       <KeyboardAwareScrollView
         bottomOffset={FOCUSED_FIELD_MARGIN}
@@ -55,7 +58,7 @@ export function WelcomeScreen({ navigation }) {
           <LanguagePill />
         </View>
         <View className="grow px-5">
-          <Text role="heading" variant={headlineVariant}>
+          <Text role="heading" variant={headlineVariant} className="py-2">
             {`${t('auth.welcome.headline')}\n`}
             <Text variant={headlineVariant} color="primary">
               {t('auth.welcome.headlineAccent')}
@@ -68,14 +71,12 @@ export function WelcomeScreen({ navigation }) {
           <Benefits />
         </View>
       </KeyboardAwareScrollView>
-      <View className="gap-2.5 px-5 pb-4 pt-3">
+      <View className="gap-2.5 px-5 pb-1 pt-3">
         <SessionEndNotice />
-        <Button label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
-        <Button
-          variant="outline"
-          label={t('auth.signIn')}
-          onPress={() => navigation.navigate('SignIn')}
-        />
+        <ButtonRow>
+          <Button variant="outline" label={t('auth.signIn')} onPress={() => navigation.navigate('SignIn')} />
+          <Button label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
+        </ButtonRow>
         <LegalLinks hasHelp />
       </View>
     </View>

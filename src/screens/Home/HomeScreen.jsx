@@ -14,6 +14,7 @@ import { usePricesSubscription } from '../../services/pricesApi';
 import { AccountNotices } from './AccountNotices';
 import { BalanceCard } from './BalanceCard';
 import { HomeHeader } from './HomeHeader';
+import { RateCard } from './RateCard';
 import { RecentActivity } from './RecentActivity';
 import { RecentRecipients } from './RecentRecipients';
 import { Shortcuts } from './Shortcuts';
@@ -60,6 +61,7 @@ function HomeContent({ query }) {
           <BalanceCard home={home} />
           <Shortcuts />
           <AccountNotices debt={home.debt} />
+          <RateCard home={home} />
           <RecentRecipients recipients={home.recentRecipients} />
           <RecentActivity activities={home.recentActivity} />
         </>

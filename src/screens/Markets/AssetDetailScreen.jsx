@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/buttons/Button';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { FooterHint } from '../../components/forms/FooterHint';
 import { QueryState } from '../../components/feedback/QueryState';
@@ -104,6 +105,11 @@ export function AssetDetailScreen({ navigation, route }) {
   return (
     <Screen
       title={isKnownAsset ? ASSETS[asset].name : t('common.tabs.Markets')}
+      headerAction={
+        isKnownAsset ? (
+          <IconButton icon="notifications-outline" label={t('alerts.form.price.title')} onPress={() => navigation.navigate('PriceAlert', { asset })} />
+        ) : null
+      }
       banner={<PriceBanner assets={[asset]} />}
       footer={hasPrice ? <TradeButtons asset={asset} /> : null}
       refreshQuery={marketQuery}

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
-import { LineChart } from 'react-native-svg-charts';
-import { getValueExtent } from '../../components/charts/chartGeometry';
+import { Sparkline } from '../../components/charts/Sparkline';
 import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { ListRow } from '../../components/rows/ListRow';
 import { Text } from '../../components/text/Text';
@@ -10,28 +9,12 @@ import { ASSETS } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePrice } from '../../hooks/usePrices';
-import { useTheme } from '../../hooks/useTheme';
 import { abbreviateAmount } from '../../utils/abbreviateAmount';
 import { getChangeColor } from '../../utils/priceChange';
 import { useHolding } from './useHolding';
 
 // Below this width, in points at normal font scale, the sparkline takes the held amount's room.
 const THREE_COLUMN_MINIMUM_WIDTH = 380;
-const SPARKLINE_INSET = { top: 2, bottom: 2, left: 1, right: 1 };
-
-function Sparkline({ prices, color, height }) {
-  const { colors } = useTheme();
-  const values = prices.map(Number);
-  return (
-    <LineChart
-      {...getValueExtent(values)}
-      data={values}
-      style={{ width: 52, height }}
-      contentInset={SPARKLINE_INSET}
-      svg={{ stroke: colors[color], strokeWidth: 1.6, strokeLinejoin: 'round' }}
-    />
-  );
-}
 
 /** The amount that the user holds, or else the code. It re-renders without its row. */
 function HeldAmount({ asset }) {

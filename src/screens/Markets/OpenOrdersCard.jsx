@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { LinkCard } from '../../components/layout/LinkCard';
 import { selectPrice } from '../../features/priceCacheSlice';
-import { useFormatters } from '../../hooks/useFormatters';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useScheduleFormatters } from '../../hooks/useScheduleFormatters';
 import { useListOpenOrdersQuery } from '../../services/ordersApi';
 import { PRICE_POLLING_INTERVAL_MS } from '../../services/pricesApi';
+import { useListSchedulesQuery } from '../../services/schedulesApi';
 
 /** Returns the order whose price is relatively closest to its asset's. */
 function selectNearestOrder(state, orders) {
@@ -18,25 +19,32 @@ function selectNearestOrder(state, orders) {
   );
 }
 
-/** Links to the open orders, or to those in `asset`. Renders nothing without any. */
+/** Links to the open orders and recurring buys, or to those in `asset`. Renders nothing without any. */
 export function OpenOrdersCard({ asset }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatPrice } = useFormatters();
+  const { formatPrice, formatScheduleState } = useScheduleFormatters();
   const query = useListOpenOrdersQuery(undefined, usePollingOptions(PRICE_POLLING_INTERVAL_MS));
   useRefetchOnFocus(query);
   const orders = (query.data ?? []).filter(({ base }) => !asset || base === asset);
   const nearestOrder = useSelector((state) => selectNearestOrder(state, orders));
-  if (!nearestOrder) return null;
+  const { data: schedules = [] } = useListSchedulesQuery();
+  const buys = schedules.filter((buy) => buy.type === 'buy' && (!asset || buy.asset === asset));
+  if (!nearestOrder && buys.length === 0) return null;
+
+  const counts = [
+    orders.length > 0 && t('orders.openCount', { count: orders.length }),
+    buys.length > 0 && t('orders.recurringCount', { count: buys.length }),
+  ];
+  const subtitle = nearestOrder
+    ? t(`orders.nearest.${nearestOrder.side}`, { asset: nearestOrder.base, price: formatPrice(nearestOrder.price) })
+    : formatScheduleState(buys[0]);
 
   return (
     <LinkCard
       icon="flag-outline"
-      title={t('orders.openCount', { count: orders.length })}
-      subtitle={t(`orders.nearest.${nearestOrder.side}`, {
-        asset: nearestOrder.base,
-        price: formatPrice(nearestOrder.price),
-      })}
+      title={counts.filter(Boolean).join(', ')}
+      subtitle={subtitle}
       onPress={() => navigation.navigate('Orders')}
     />
   );

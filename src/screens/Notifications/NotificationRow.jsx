@@ -6,6 +6,7 @@ import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getNotificationRoute } from '../../utils/getNotificationRoute';
 
+const SKIPPED_ICON = { icon: 'play-skip-forward-outline', tone: 'warning' };
 const ICONS = {
   transfer_paid_out: { icon: 'checkmark', tone: 'positive' },
   transfer_refunded: { icon: 'arrow-undo-outline', tone: 'warning' },
@@ -31,6 +32,17 @@ const ICONS = {
   otc_expired: { icon: 'time-outline', tone: 'warning' },
   order_filled: { icon: 'flag-outline', tone: 'positive' },
   order_expired: { icon: 'time-outline', tone: 'warning' },
+  rate_alert_fired: { icon: 'trending-up', tone: 'positive' },
+  price_alert_fired: { icon: 'pulse', tone: 'positive' },
+  recurring_buy_completed: { icon: 'repeat', tone: 'positive' },
+  schedule_balance_low: { icon: 'wallet-outline', tone: 'warning' },
+  schedule_paused: { icon: 'pause', tone: 'warning' },
+  schedule_skipped_balance: SKIPPED_ICON,
+  schedule_skipped_limit: SKIPPED_ICON,
+  schedule_skipped_account: SKIPPED_ICON,
+  schedule_skipped_recipient: SKIPPED_ICON,
+  schedule_skipped_rate: SKIPPED_ICON,
+  schedule_skipped_late: SKIPPED_ICON,
   interest_paid: { icon: 'sparkles-outline', tone: 'positive' },
 };
 

@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip } from '../../components/buttons/Chip';
+import { PercentPresets } from '../../components/buttons/PercentPresets';
 import { AmountInput } from '../../components/forms/AmountInput';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import { addPercent } from '../../utils/orders';
 import { calculateChange } from '../../utils/priceChange';
 
 const PRESET_CHANGES_PCT = [1, 3, 5, 10];
 const NARROW_PRESET_CHANGES_PCT = [1, 5, 10];
-const PRESET_SIGNIFICANT_DIGITS = 5;
 
 function useDistanceMessage({ selection: { side }, price, marketPrice }) {
   const { t } = useTranslation();
@@ -30,15 +28,9 @@ function useDistanceMessage({ selection: { side }, price, marketPrice }) {
 /** The order's price, its distance from the market, and presets on the side where it would wait. */
 export function OrderPriceField({ form }) {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatters();
   const { kind, price, marketPrice, setField } = form;
   const presetsPct = useIsNarrowScreen() ? NARROW_PRESET_CHANGES_PCT : PRESET_CHANGES_PCT;
   const changesPct = presetsPct.map((pct) => (kind === 'limitSale' ? pct : -pct));
-
-  function selectPreset(changePct) {
-    const presetPrice = addPercent(marketPrice, changePct).prec(PRESET_SIGNIFICANT_DIGITS);
-    setField('price', presetPrice.toFixed());
-  }
 
   return (
     <View className="gap-3">
@@ -47,19 +39,7 @@ export function OrderPriceField({ form }) {
         label={t(`orders.priceLabels.${kind}`)}
         hint={useDistanceMessage(form)}
       />
-      {marketPrice ? (
-        <View className="flex-row flex-wrap gap-1.5">
-          {changesPct.map((changePct) => (
-            <Chip
-              key={changePct}
-              isOnCard
-              label={formatPercent(changePct, { decimals: 0, isSigned: true })}
-              onPress={() => selectPreset(changePct)}
-              className="grow"
-            />
-          ))}
-        </View>
-      ) : null}
+      <PercentPresets value={marketPrice} changesPct={changesPct} onSelect={(value) => setField('price', value)} />
     </View>
   );
 }

@@ -13,6 +13,7 @@ export function TicketFrame({ selection, modes, onSideChange, footer, children }
   const { t } = useTranslation();
   const isSubmitting = useIsScreenSubmitting();
   const otherSide = selection.side === 'buy' ? 'sell' : 'buy';
+  const modeNames = modes.names.filter((name) => name !== 'repeat' || selection.side === 'buy');
   usePricePolling();
 
   return (
@@ -30,7 +31,7 @@ export function TicketFrame({ selection, modes, onSideChange, footer, children }
     >
       <SegmentedControl
         label={t('trade.mode')}
-        options={modes.names.map((value) => ({ value, label: t(`trade.modes.${value}`) }))}
+        options={modeNames.map((value) => ({ value, label: t(`trade.modes.${value}`) }))}
         value={modes.current}
         onChange={(mode) => !isSubmitting && modes.onChange(mode, selection)}
       />

@@ -8,9 +8,10 @@ import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
 import { getTicketTitle } from './getTicketTitle';
 import { createSelection } from '../../utils/tradeOrder';
 import { OrderTicket } from './OrderTicket';
+import { RepeatTicket } from './RepeatTicket';
 import { TradeTicket } from './TradeTicket';
 
-const TICKETS = { now: TradeTicket, price: OrderTicket };
+const TICKETS = { now: TradeTicket, price: OrderTicket, repeat: RepeatTicket };
 
 function TicketSkeleton() {
   return (

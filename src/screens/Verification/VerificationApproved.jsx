@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { Button } from '../../components/buttons/Button';
 import { ResultHeader } from '../../components/layout/ResultHeader';
 import { Screen } from '../../components/layout/Screen';
+import { selectEstimate } from '../../features/estimateSlice';
 
 export function VerificationApproved() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const estimate = useSelector(selectEstimate);
 
   return (
     <Screen
@@ -14,7 +17,7 @@ export function VerificationApproved() {
       footer={
         <Button
           label={t('verification.approved.sendMoney')}
-          onPress={() => navigation.replace('Recipients')}
+          onPress={() => navigation.replace(estimate.countryCode ? 'RecipientForm' : 'Recipients')}
         />
       }
     >

@@ -4,6 +4,7 @@ import { authRoutes } from '../../../src/screens/Auth/routes';
 import { buildActivity } from '../../support/fixtures';
 import { buildOrder, buildTrade } from '../../support/marketFixtures';
 import { buildOtcRequest, toOperatorRequest } from '../../support/otcFixtures';
+import { buildSchedule } from '../../support/scheduleFixtures';
 import { buildTransfer } from '../../support/sendFixtures';
 import { createTestApp } from '../../support/testApp';
 import { buildVaultMove } from '../../support/vaultFixtures';
@@ -25,6 +26,8 @@ const REQUIRED_PARAMS = {
   ReportProblem: { resourceType: 'trade', resourceId: 'trade-1', reference: 'BOAB-7K2M-Q9XW' },
   ResetPassword: { email: 'amina@boab.test' },
   SecondStep: { challenge: 'challenge-1' },
+  ScheduleEdit: { schedule: buildSchedule() },
+  ScheduleResult: { schedule: buildSchedule() },
   SendConfirm: { quoteRequest: { recipientId: 'recipient-1', sendAud: '100' } },
   TradeResult: { trade: buildTrade() },
   TransferResult: { transfer: buildTransfer() },

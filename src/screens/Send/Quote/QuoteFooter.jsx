@@ -8,6 +8,7 @@ import { getErrorMessage } from '../../../utils/getErrorMessage';
 import { findQuoteRestriction } from '../findQuoteRestriction';
 import { QuoteCountdown } from '../QuoteCountdown';
 import { RestrictionHint } from '../RestrictionHint';
+import { ScheduleButton } from './ScheduleButton';
 
 function DisabledContinue({ reason, children = <FooterHint message={reason} /> }) {
   const { t } = useTranslation();
@@ -19,7 +20,8 @@ function DisabledContinue({ reason, children = <FooterHint message={reason} /> }
   );
 }
 
-export function QuoteFooter({ draft, payment, limits, onChangePayment, onContinue }) {
+/** With `scheduleFields`, a valid amount is scheduled in place of being sent. */
+export function QuoteFooter({ draft, payment, limits, scheduleFields, onChangePayment, onContinue }) {
   const { t } = useTranslation();
   const disabledReason = useMoneyDisabledReason();
   const { amount, typedField, quote, error, refreshQuote } = draft;
@@ -41,6 +43,7 @@ export function QuoteFooter({ draft, payment, limits, onChangePayment, onContinu
     return <DisabledContinue reason={t('send.quote.enterAmount', limits)} />;
   }
   if (!quote) return <DisabledContinue reason={t('send.quote.loading')} />;
+  if (scheduleFields) return <ScheduleButton fields={scheduleFields} />;
 
   const restriction = findQuoteRestriction(quote, payment);
   if (restriction) {

@@ -5,18 +5,28 @@ import { Keyboard } from 'react-native';
 import { Notice } from '../../../components/feedback/Notice';
 import { Card } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
+import { TimingRows } from '../../../components/schedules/TimingRows';
 import { KeyboardAmountRow } from '../../../components/sending/KeyboardAmountRow';
-import { getDraftSendAud } from '../../../utils/transferAmounts';
-import { PaymentRow } from './PaymentRow';
 import { TransferCalculator } from '../../../components/sending/TransferCalculator';
+import { Footnote } from '../../../components/text/Footnote';
 import { ASSETS } from '../../../constants/currencies';
+import { getFutureDate, REPEATING_FREQUENCIES } from '../../../utils/schedules';
+import { getDraftSendAud } from '../../../utils/transferAmounts';
 import { resolvePaymentMethod } from '../payments';
+import { WalletMaximumNotice } from '../WalletMaximumNotice';
+import { PaymentRow } from './PaymentRow';
 import { QuoteFooter } from './QuoteFooter';
 import { QuoteTerms } from './QuoteTerms';
 import { RecipientCard } from './RecipientCard';
 import { ReferenceRow } from './ReferenceRow';
 import { useQuoteDraft } from './useQuoteDraft';
-import { WalletMaximumNotice } from '../WalletMaximumNotice';
+
+const FREQUENCIES = ['now', 'once', ...REPEATING_FREQUENCIES];
+
+function getInitialTiming(isFortnightly) {
+  if (isFortnightly) return { frequency: 'fortnightly', startDate: getFutureDate(14) };
+  return { frequency: 'now', startDate: getFutureDate(1) };
+}
 
 export function QuoteForm({
   recipient,
@@ -25,6 +35,7 @@ export function QuoteForm({
   config,
   initialAmount,
   initialReference,
+  isFortnightly,
   warning,
 }) {
   const { t } = useTranslation();
@@ -35,7 +46,10 @@ export function QuoteForm({
   );
   const [paymentChoice, setPaymentChoice] = useState(null);
   const [isPickingPayment, setIsPickingPayment] = useState(false);
-  const sourceAsset = paymentChoice in ASSETS ? paymentChoice : undefined;
+  const [timing, setTiming] = useState(() => getInitialTiming(isFortnightly));
+  // A schedule is always paid from the wallet.
+  const isScheduled = timing.frequency !== 'now';
+  const sourceAsset = paymentChoice in ASSETS && !isScheduled ? paymentChoice : undefined;
   const draft = useQuoteDraft({
     recipient,
     payoutDecimals,
@@ -50,6 +64,7 @@ export function QuoteForm({
     minimumSendAud: minimumAud,
   });
   const [paymentReference, setPaymentReference] = useState(initialReference);
+  const reference = { paymentReference: paymentReference || undefined };
 
   function changeRecipient() {
     navigation.setParams({ sendAud, receiveAmount: undefined });
@@ -61,7 +76,7 @@ export function QuoteForm({
     navigation.navigate('SendConfirm', {
       quoteRequest: draft.request,
       paymentMethod,
-      paymentReference: paymentReference || undefined,
+      ...reference,
     });
   }
 
@@ -75,6 +90,7 @@ export function QuoteForm({
             draft={draft}
             payment={{ paymentMethod, balances }}
             limits={config.transfers}
+            scheduleFields={isScheduled ? { ...draft.request, ...timing, ...reference } : null}
             onChangePayment={() => setIsPickingPayment(true)}
             onContinue={openConfirmation}
           />
@@ -86,6 +102,7 @@ export function QuoteForm({
       <TransferCalculator draft={draft} destination={recipient} autoFocus={!initialAmount.value} />
       <WalletMaximumNotice quote={draft.quote} />
       <Card padding="listRows">
+        {isScheduled ? null : (
         <PaymentRow
           paymentMethod={paymentMethod}
           isPicking={isPickingPayment}
@@ -97,9 +114,11 @@ export function QuoteForm({
           sourceAsset={sourceAsset}
           minimumCardAud={config.fundings.minimumAud}
         />
+        )}
+        <TimingRows type="transfer" frequencies={FREQUENCIES} timing={timing} onChange={setTiming} />
         <ReferenceRow value={paymentReference} onChange={setPaymentReference} />
       </Card>
-      <QuoteTerms draft={draft} recipient={recipient} rollingLimitDays={rollingLimitDays} />
+      {isScheduled ? <Footnote>{t(`schedules.notes.${draft.typedField}`)}</Footnote> : <QuoteTerms draft={draft} recipient={recipient} rollingLimitDays={rollingLimitDays} />}
     </Screen>
   );
 }

@@ -25,7 +25,7 @@ function isRecipientEdited({ name, accountNumber }, { expectedName, expectedAcco
 
 /**
  * Params: `recipientId` or `handle`, and optionally `sendAud`; a deep link can set all three.
- * Without an amount, the calculator's applies.
+ * Without an amount, the calculator's applies. `isFortnightly` starts as a schedule.
  * `receiveAmount` with its `payoutCurrency` replaces `sendAud`. Repeating a transfer sets its
  * `paymentReference`, and `payeeId` in place of `handle` or the `expectedName` and
  * `expectedAccountNumber` that the saved recipient had then.
@@ -85,6 +85,7 @@ export function SendQuoteScreen({ navigation, route }) {
       key={`${recipient.id ?? recipient.handle}:${recipient.payoutCurrency}`}
       {...query.currentData}
       initialAmount={getInitialAmount(amountParams, recipient)}
+      isFortnightly={route.params.isFortnightly === true}
       initialReference={route.params.paymentReference ?? ''}
       warning={
         isRecipientEdited(recipient, route.params)

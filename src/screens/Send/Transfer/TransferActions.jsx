@@ -10,7 +10,7 @@ import { useReceiptSharing } from './useReceiptSharing';
  * A handle can pass to someone else, so another user is identified by ID. Returns null for a
  * withdrawal, which has neither a saved recipient nor a payee.
  */
-function getQuoteParams(transfer) {
+export function getQuoteParams(transfer) {
   const { sender, userId, toUserId, recipient, recipientId } = transfer;
   if (sender) return { payeeId: userId };
 

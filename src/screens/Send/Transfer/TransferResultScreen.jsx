@@ -15,6 +15,7 @@ import { CardPaymentActions } from './CardPaymentActions';
 import { CollectionCodeCard } from './CollectionCodeCard';
 import { describeOutcome } from './describeOutcome';
 import { FailureNotice } from './FailureNotice';
+import { RepeatOfferCard } from './RepeatOfferCard';
 import { TellRecipientCard } from './TellRecipientCard';
 import { getNextStep } from './TransferActions';
 import { useLiveTransferQuery } from './useLiveTransferQuery';
@@ -75,6 +76,7 @@ export function TransferResultScreen({ route }) {
       <FailureNotice transfer={transfer} />
       <CollectionCodeCard transfer={transfer} />
       <TellRecipientCard transfer={transfer} />
+      {isSent ? <RepeatOfferCard transfer={transfer} /> : null}
       <Card className="px-5" padding="listRows">
         <CopyableDetailRow label={t('send.labels.reference')} value={transfer.reference} />
       </Card>

@@ -103,7 +103,12 @@ export async function getSchedule(context, key) {
   const schedule = await loadSchedule(context, key);
   const range = { scheduleId: schedule.id, rowLimit: LATEST_OCCURRENCE_COUNT };
   const occurrences = await selectLatestOccurrences(context, range);
-  return { ...formatSchedule(schedule), occurrences: occurrences.map(formatOccurrence) };
+  const upcomingRunAt = findRunTimeAfter(schedule, context.clock.now());
+  return {
+    ...formatSchedule(schedule),
+    upcomingDate: upcomingRunAt && getSydneyDate(upcomingRunAt),
+    occurrences: occurrences.map(formatOccurrence),
+  };
 }
 
 /** Checks the one amount in `amounts` for `schedule`, which is stored or about to be. */
