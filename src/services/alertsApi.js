@@ -27,4 +27,9 @@ const alertsApi = api.injectEndpoints({
   }),
 });
 
-export const { useCreateAlertMutation, useDeleteAlertMutation, useGetAlertQuery, useListAlertsQuery } = alertsApi;
+export const {
+  useCreateAlertMutation,
+  useDeleteAlertMutation,
+  useGetAlertQuery,
+  useListAlertsQuery,
+} = alertsApi;

@@ -22,7 +22,11 @@ const schedulesApi = api.injectEndpoints({
         query: (scheduleId) => ({ url: getScheduleUrl(scheduleId) }),
         providesTags: SCHEDULE_TAGS,
       }),
-      editSchedule: defineChange(({ id, ...data }) => ({ method: 'PATCH', url: getScheduleUrl(id), data })),
+      editSchedule: defineChange(({ id, ...data }) => ({
+        method: 'PATCH',
+        url: getScheduleUrl(id),
+        data,
+      })),
       pauseSchedule: defineAction('pause'),
       resumeSchedule: defineAction('resume'),
       deleteSchedule: defineChange((id) => buildDeletion(getScheduleUrl(id))),

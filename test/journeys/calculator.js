@@ -8,7 +8,12 @@ async function approveFirstSubmission(server) {
   await operator.post(`/operator/kyc/${items[0].id}/approve`);
 }
 
-test('what is typed on Welcome carries into the first transfer', async ({ app, page, server, t }) => {
+test('what is typed on Welcome carries into the first transfer', async ({
+  app,
+  page,
+  server,
+  t,
+}) => {
   test.slow();
   await page.goto('/');
   await app.pressButton('Change the destination');

@@ -4,7 +4,8 @@ import { test } from '../browser/fixtures';
 import { simulateMarket } from '../browser/simulateMarket';
 
 const DAY_MS = 86_400_000;
-const getFutureDate = (dayCount) => new Date(Date.now() + dayCount * DAY_MS).toISOString().slice(0, 10);
+const getFutureDate = (dayCount) =>
+  new Date(Date.now() + dayCount * DAY_MS).toISOString().slice(0, 10);
 const startsWith = (text) => new RegExp(`^${text.replace('?', '\\?')}`);
 
 test.beforeEach(async ({ server, page }) => {
@@ -49,7 +50,11 @@ test('managing schedules', async ({ app, server, t, captureScreen }) => {
   const schedule = await createSchedule({ frequency: 'weekly', recipientId, sendAud: '300' });
   await createSchedule({ frequency: 'monthly', recipientId: other.id, receiveAmount: '150000' });
   await createSchedule({ type: 'buy', frequency: 'fortnightly', asset: 'BTC', amountAud: '50' });
-  await user.put(`/recipients/${other.id}`, { ...ACCOUNTS.SN, name: LONG_NAME, accountNumber: '771234568' });
+  await user.put(`/recipients/${other.id}`, {
+    ...ACCOUNTS.SN,
+    name: LONG_NAME,
+    accountNumber: '771234568',
+  });
   await app.openAs(user);
   await app.getText(/83[.,]725/).waitFor();
   await captureScreen('home-rate-and-schedule');

@@ -5,7 +5,14 @@ import { createApp } from '../../src/App';
 import { SESSION_STORAGE_KEY } from '../../src/constants/storageKeys';
 import { createHttpClient } from '../../src/services/baseQuery';
 import { createFakeDeviceServices } from './fakeDeviceServices';
-import { APP_CONFIG, buildHome, buildPage, buildUser, buildWallets, SERVER_CONFIG } from './fixtures';
+import {
+  APP_CONFIG,
+  buildHome,
+  buildPage,
+  buildUser,
+  buildWallets,
+  SERVER_CONFIG,
+} from './fixtures';
 
 const TAB_NAMES = ['Home', 'Markets', 'Vault', 'Activity'];
 const FRAME_MS = 20;

@@ -69,7 +69,10 @@ describe('changing a schedule', () => {
     const { user, path } = await createUserWithSchedule();
     await user.post(`${path}/pause`).expect(200);
     clock.advanceBy({ days: 10 });
-    expect((await user.get(path)).body).toMatchObject({ nextDate: null, upcomingDate: '2026-06-17' });
+    expect((await user.get(path)).body).toMatchObject({
+      nextDate: null,
+      upcomingDate: '2026-06-17',
+    });
 
     const { body } = await user.post(`${path}/resume`).expect(200);
 

@@ -8,7 +8,14 @@ import { ListRow } from '../rows/ListRow';
 
 export function ScheduleIcon({ schedule: { recipient, asset }, size, variant }) {
   if (!recipient) return <AssetIcon asset={asset} size={size} />;
-  return <Avatar name={recipient.name} countryCode={recipient.countryCode} size={size} variant={variant} />;
+  return (
+    <Avatar
+      name={recipient.name}
+      countryCode={recipient.countryCode}
+      size={size}
+      variant={variant}
+    />
+  );
 }
 
 /** Opens `schedule`. Other props go to the ListRow. */

@@ -74,7 +74,10 @@ export function TimingRows({ type, frequencies, timing, onChange }) {
         onPress={() => setIsChoosing(true)}
       />
       {isNow ? null : (
-        <StartDateRow timing={timing} onChange={(startDate) => onChange({ ...timing, startDate })} />
+        <StartDateRow
+          timing={timing}
+          onChange={(startDate) => onChange({ ...timing, startDate })}
+        />
       )}
       <OptionSheet
         isVisible={isChoosing}

@@ -51,7 +51,9 @@ function AlertSummary({ alert }) {
       />
       <Card padding="detailRows">
         {level ? <DetailRow label={t('alerts.detail.now')} value={formatLevel(level)} /> : null}
-        {firedAt ? <DetailRow label={t('alerts.detail.reached')} value={formatDateTime(firedAt)} /> : null}
+        {firedAt ? (
+          <DetailRow label={t('alerts.detail.reached')} value={formatDateTime(firedAt)} />
+        ) : null}
         <DetailRow label={t('alerts.detail.created')} value={formatDateTime(createdAt)} />
       </Card>
     </>
@@ -64,7 +66,12 @@ function NextStepButton({ alert: { countryCode, currency } }) {
   const [labelKey, route] = countryCode
     ? ['rates.send', ['Recipients']]
     : ['alerts.detail.viewAsset', ['AssetDetail', { asset: currency }]];
-  return <Button label={t(labelKey, { asset: currency })} onPress={() => navigation.navigate(...route)} />;
+  return (
+    <Button
+      label={t(labelKey, { asset: currency })}
+      onPress={() => navigation.navigate(...route)}
+    />
+  );
 }
 
 export function AlertDetailScreen({ navigation, route }) {
@@ -80,7 +87,11 @@ export function AlertDetailScreen({ navigation, route }) {
       title={t('alerts.detail.title')}
       headerAction={
         alert?.firedAt === null ? (
-          <IconButton icon="trash-outline" label={t('alerts.deletion.action')} onPress={() => setIsDeleting(true)} />
+          <IconButton
+            icon="trash-outline"
+            label={t('alerts.deletion.action')}
+            onPress={() => setIsDeleting(true)}
+          />
         ) : null
       }
       refreshQuery={query}

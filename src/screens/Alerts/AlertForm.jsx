@@ -35,7 +35,15 @@ function useDistanceHint({ subject, value, target }) {
  * Adds an alert for `subject`, which is `{ currency, countryCode? }` and now stands at `value`, and
  * lists the alerts that it has. `children` goes above the field. Other props go to the Screen.
  */
-export function AlertForm({ subject, value, label, presetsPct, trailing, children, ...screenProps }) {
+export function AlertForm({
+  subject,
+  value,
+  label,
+  presetsPct,
+  trailing,
+  children,
+  ...screenProps
+}) {
   const { t } = useTranslation();
   const { formatAmountInput } = useFormatters();
   const { formatLevel } = useAlertFormatters(subject);
@@ -72,7 +80,9 @@ export function AlertForm({ subject, value, label, presetsPct, trailing, childre
   return (
     <Screen
       {...screenProps}
-      footer={<FormFooter control={control} label={t('alerts.form.submit')} onSubmit={submitTarget} />}
+      footer={
+        <FormFooter control={control} label={t('alerts.form.submit')} onSubmit={submitTarget} />
+      }
     >
       {children}
       <Card className="gap-3">
@@ -87,12 +97,17 @@ export function AlertForm({ subject, value, label, presetsPct, trailing, childre
         <PercentPresets
           value={value}
           changesPct={presetsPct}
-          onSelect={(level) => form.setValue('target', formatAmountInput(level), { shouldValidate: true })}
+          onSelect={(level) =>
+            form.setValue('target', formatAmountInput(level), { shouldValidate: true })
+          }
         />
       </Card>
       <Footnote>{t(countryCode ? 'alerts.form.rate.note' : 'alerts.form.price.note')}</Footnote>
       <AlertList alerts={alerts.filter((alert) => alert.currency === currency)} />
-      <PushPermissionCard title={t('alerts.form.pushTitle')} message={t('alerts.form.pushMessage')} />
+      <PushPermissionCard
+        title={t('alerts.form.pushTitle')}
+        message={t('alerts.form.pushMessage')}
+      />
     </Screen>
   );
 }

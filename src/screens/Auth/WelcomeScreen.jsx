@@ -74,7 +74,11 @@ export function WelcomeScreen({ navigation }) {
       <View className="gap-2.5 px-5 pb-1 pt-3">
         <SessionEndNotice />
         <ButtonRow>
-          <Button variant="outline" label={t('auth.signIn')} onPress={() => navigation.navigate('SignIn')} />
+          <Button
+            variant="outline"
+            label={t('auth.signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
           <Button label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
         </ButtonRow>
         <LegalLinks hasHelp />

@@ -43,7 +43,11 @@ function RateRow({ countryCode }) {
   return (
     <ListRow
       leading={<Flag countryCode={countryCode} size={40} />}
-      title={rates?.rate ? formatRate(rates) : t('alerts.subjects.rate', { country: t(`common.countries.${countryCode}`) })}
+      title={
+        rates?.rate
+          ? formatRate(rates)
+          : t('alerts.subjects.rate', { country: t(`common.countries.${countryCode}`) })
+      }
       subtitle={isBest ? t('rates.bestIn', { dayCount }) : t('rates.homeHint')}
       subtitleColor={isBest ? 'positive' : 'textSecondary'}
       trailing={sparkline || null}

@@ -107,7 +107,11 @@ export function AssetDetailScreen({ navigation, route }) {
       title={isKnownAsset ? ASSETS[asset].name : t('common.tabs.Markets')}
       headerAction={
         isKnownAsset ? (
-          <IconButton icon="notifications-outline" label={t('alerts.form.price.title')} onPress={() => navigation.navigate('PriceAlert', { asset })} />
+          <IconButton
+            icon="notifications-outline"
+            label={t('alerts.form.price.title')}
+            onPress={() => navigation.navigate('PriceAlert', { asset })}
+          />
         ) : null
       }
       banner={<PriceBanner assets={[asset]} />}

@@ -36,13 +36,17 @@ export function MarketsScreen({ navigation }) {
       title={t('common.tabs.Markets')}
       headerAction={
         <>
-        <IconButton icon="notifications-outline" label={t('alerts.form.price.title')} onPress={() => navigation.navigate('PriceAlert')} />
-        <IconButton
-          icon="list"
-          label={t('orders.title')}
-          onPress={() => navigation.navigate('Orders')}
-        />
-</>
+          <IconButton
+            icon="notifications-outline"
+            label={t('alerts.form.price.title')}
+            onPress={() => navigation.navigate('PriceAlert')}
+          />
+          <IconButton
+            icon="list"
+            label={t('orders.title')}
+            onPress={() => navigation.navigate('Orders')}
+          />
+        </>
       }
       banner={<PriceBanner assets={ASSET_CODES} />}
       refreshQuery={marketQuery}

@@ -37,7 +37,10 @@ export function OpenOrdersCard({ asset }) {
     buys.length > 0 && t('orders.recurringCount', { count: buys.length }),
   ];
   const subtitle = nearestOrder
-    ? t(`orders.nearest.${nearestOrder.side}`, { asset: nearestOrder.base, price: formatPrice(nearestOrder.price) })
+    ? t(`orders.nearest.${nearestOrder.side}`, {
+        asset: nearestOrder.base,
+        price: formatPrice(nearestOrder.price),
+      })
     : formatScheduleState(buys[0]);
 
   return (

@@ -25,7 +25,9 @@ const ROWS = {
 };
 
 const toEntries = (groups) =>
-  Object.keys(ROWS).flatMap((group) => groups[group].map((value) => ({ id: value.id, group, value })));
+  Object.keys(ROWS).flatMap((group) =>
+    groups[group].map((value) => ({ id: value.id, group, value })),
+  );
 const renderItem = ({ group, value }) => ROWS[group](value);
 
 function useOrderList() {
@@ -34,7 +36,15 @@ function useOrderList() {
   const pastQuery = useListOrdersInfiniteQuery({ state: 'closed' }, pollingOptions);
   const schedulesQuery = useListSchedulesQuery();
   const alertsQuery = useListAlertsQuery();
-  const query = { ...pastQuery, ...combineQueries({ open: openQuery, past: pastQuery, schedules: schedulesQuery, alerts: alertsQuery }) };
+  const query = {
+    ...pastQuery,
+    ...combineQueries({
+      open: openQuery,
+      past: pastQuery,
+      schedules: schedulesQuery,
+      alerts: alertsQuery,
+    }),
+  };
   if (!query.currentData) return { query, items: [] };
 
   const pastOrders = query.currentData.past.pages.flatMap((page) => page.items);

@@ -17,7 +17,10 @@ import { getRateRange } from '../../utils/rateTrend';
 
 const CHART_HEIGHT = 190;
 
-const toChartPoint = ({ date, rate }) => ({ time: parseCalendarDate(date).toISOString(), value: rate });
+const toChartPoint = ({ date, rate }) => ({
+  time: parseCalendarDate(date).toISOString(),
+  value: rate,
+});
 
 function RateHeadline({ countryCode, text, openingPoint, point, isCurrent }) {
   const { t } = useTranslation();
@@ -47,7 +50,11 @@ function RateHeadline({ countryCode, text, openingPoint, point, isCurrent }) {
 }
 
 /** The latest rate above its chart. While the chart is scrubbed, it shows that day's rate. */
-export function RateHistory({ rates: { countryCode, payoutCurrency, rate, history }, alerts, query }) {
+export function RateHistory({
+  rates: { countryCode, payoutCurrency, rate, history },
+  alerts,
+  query,
+}) {
   const { t } = useTranslation();
   const { formatLevel } = useAlertFormatters({ countryCode, currency: payoutCurrency });
   const [scrubbedPoint, setScrubbedPoint] = useState(null);
@@ -75,7 +82,12 @@ export function RateHistory({ rates: { countryCode, payoutCurrency, rate, histor
           height={CHART_HEIGHT}
           color={getChangeColor(calculateChange(points[0].value, points.at(-1).value).changePct)}
           label={t('rates.chartLabel', { low: formatLevel(low), high: formatLevel(high) })}
-          markers={alerts.map(({ id, target }) => ({ id, value: target, label: t('rates.marker'), color: 'warning' }))}
+          markers={alerts.map(({ id, target }) => ({
+            id,
+            value: target,
+            label: t('rates.marker'),
+            color: 'warning',
+          }))}
           onScrub={setScrubbedPoint}
         />
       ) : (

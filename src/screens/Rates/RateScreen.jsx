@@ -32,7 +32,11 @@ function ChangeCountryButton({ countryCode, onChange }) {
 
   return (
     <>
-      <TextButton label={t('rates.change')} aria-label={t('rates.changeDestination')} onPress={() => setIsChoosing(true)} />
+      <TextButton
+        label={t('rates.change')}
+        aria-label={t('rates.changeDestination')}
+        onPress={() => setIsChoosing(true)}
+      />
       <CorridorSheet
         isVisible={isChoosing}
         corridors={corridors}
@@ -55,7 +59,10 @@ export function RateScreen({ navigation, route }) {
     <Screen
       title={t('rates.title')}
       headerAction={
-        <ChangeCountryButton countryCode={countryCode} onChange={(code) => navigation.setParams({ countryCode: code })} />
+        <ChangeCountryButton
+          countryCode={countryCode}
+          onChange={(code) => navigation.setParams({ countryCode: code })}
+        />
       }
       refreshQuery={query}
       footer={<Button label={t('rates.send')} onPress={() => navigation.navigate('Recipients')} />}

@@ -37,7 +37,12 @@ export function ScheduleActions({ schedule }) {
     <>
       <Notice tone="negative" message={errorMessage} />
       <ButtonRow>
-        <Button variant="secondary" label={t('schedules.actions.edit')} isDisabled={isSubmitting} onPress={openEditor} />
+        <Button
+          variant="secondary"
+          label={t('schedules.actions.edit')}
+          isDisabled={isSubmitting}
+          onPress={openEditor}
+        />
         <Button
           variant={isPaused ? 'primary' : 'contrast'}
           icon={isPaused ? 'play' : 'pause'}

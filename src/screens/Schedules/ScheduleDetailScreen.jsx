@@ -57,9 +57,13 @@ function ScheduleSummary({ schedule }) {
         icon={<ScheduleIcon schedule={schedule} size={64} variant="surface" />}
         amount={formatAmount(...getFixedAmount(schedule))}
         caption={formatScheduleName(schedule)}
-        badge={<StatusBadge tone={STATUS_TONES[status]} label={t(`schedules.statuses.${status}`)} />}
+        badge={
+          <StatusBadge tone={STATUS_TONES[status]} label={t(`schedules.statuses.${status}`)} />
+        }
       />
-      {EXPLAINED_REASONS.includes(statusReason) ? <Notice message={t(`schedules.statusReasons.${statusReason}`)} /> : null}
+      {EXPLAINED_REASONS.includes(statusReason) ? (
+        <Notice message={t(`schedules.statusReasons.${statusReason}`)} />
+      ) : null}
       {status === 'active' ? <ShortfallNotice schedule={schedule} /> : null}
       <ScheduleTerms schedule={schedule} />
       <OccurrenceList schedule={schedule} />
@@ -81,7 +85,11 @@ export function ScheduleDetailScreen({ navigation, route }) {
       title={t('schedules.detail.title')}
       headerAction={
         isOpen ? (
-          <IconButton icon="trash-outline" label={t('schedules.deletion.action')} onPress={() => setIsDeleting(true)} />
+          <IconButton
+            icon="trash-outline"
+            label={t('schedules.deletion.action')}
+            onPress={() => setIsDeleting(true)}
+          />
         ) : null
       }
       refreshQuery={query}

@@ -11,7 +11,11 @@ import { FooterHint } from '../../components/forms/FooterHint';
 import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { TimingRows } from '../../components/schedules/TimingRows';
-import { CalculatorSkeleton, EstimateError, TransferCalculator } from '../../components/sending/TransferCalculator';
+import {
+  CalculatorSkeleton,
+  EstimateError,
+  TransferCalculator,
+} from '../../components/sending/TransferCalculator';
 import { Footnote } from '../../components/text/Footnote';
 import { useAmountField } from '../../hooks/useAmountField';
 import { useEstimateDraft } from '../../hooks/useEstimateDraft';
@@ -49,7 +53,13 @@ function EditForm({ schedule, amountField, amount, children }) {
     <>
       <Notice tone="negative" message={errorMessage} />
       {hint ? <FooterHint message={hint} /> : null}
-      <Button icon="finger-print" label={t('common.save')} isDisabled={Boolean(hint)} isLoading={isSubmitting} onPress={saveChanges} />
+      <Button
+        icon="finger-print"
+        label={t('common.save')}
+        isDisabled={Boolean(hint)}
+        isLoading={isSubmitting}
+        onPress={saveChanges}
+      />
     </>
   );
 
@@ -73,7 +83,10 @@ function EditForm({ schedule, amountField, amount, children }) {
 function TransferEditForm({ schedule, corridor }) {
   const { sendAud, receiveAmount, currency, recipient } = schedule;
   const storedAmount = { sendAud: sendAud ?? '', receiveAmount, payoutCurrency: currency };
-  const draft = useEstimateDraft({ corridor, initialAmount: getInitialAmount(storedAmount, corridor) });
+  const draft = useEstimateDraft({
+    corridor,
+    initialAmount: getInitialAmount(storedAmount, corridor),
+  });
 
   return (
     <EditForm schedule={schedule} amountField={draft.typedField} amount={draft.amount.value}>
@@ -105,7 +118,9 @@ export function ScheduleEditScreen({ route }) {
   const query = useGetCorridorsQuery(undefined, { skip: !recipient });
   if (!recipient) return <BuyEditForm schedule={schedule} />;
 
-  const corridor = query.currentData?.find(({ countryCode }) => countryCode === recipient.countryCode);
+  const corridor = query.currentData?.find(
+    ({ countryCode }) => countryCode === recipient.countryCode,
+  );
   if (corridor) return <TransferEditForm schedule={schedule} corridor={corridor} />;
   return (
     <Screen title={t('schedules.edit.title')}>

@@ -38,7 +38,10 @@ export function ScheduleResultScreen({ navigation, route }) {
         })}
       />
       <ScheduleTerms schedule={schedule} />
-      <PushPermissionCard title={t('schedules.result.pushTitle')} message={t('schedules.result.pushMessage')} />
+      <PushPermissionCard
+        title={t('schedules.result.pushTitle')}
+        message={t('schedules.result.pushMessage')}
+      />
     </Screen>
   );
 }

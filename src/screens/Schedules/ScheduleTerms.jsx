@@ -9,7 +9,10 @@ export function ScheduleTerms({ schedule: { frequency, nextDate, recipient, paym
 
   return (
     <Card padding="detailRows">
-      <DetailRow label={t('schedules.terms.frequency')} value={t(`schedules.frequencies.${frequency}`)} />
+      <DetailRow
+        label={t('schedules.terms.frequency')}
+        value={t(`schedules.frequencies.${frequency}`)}
+      />
       {nextDate ? (
         <>
           <DetailRow label={t('schedules.terms.next')} value={formatWeekdayAndDate(nextDate)} />
@@ -18,7 +21,9 @@ export function ScheduleTerms({ schedule: { frequency, nextDate, recipient, paym
       ) : null}
       <DetailRow label={t('schedules.terms.source')} value={t('schedules.terms.wallet')} />
       {recipient ? <DetailRow {...getAccountRow(recipient)} /> : null}
-      {paymentReference ? <DetailRow label={t('send.paymentReference.label')} value={paymentReference} /> : null}
+      {paymentReference ? (
+        <DetailRow label={t('send.paymentReference.label')} value={paymentReference} />
+      ) : null}
     </Card>
   );
 }

@@ -26,7 +26,9 @@ export function SchedulesScreen({ navigation }) {
           message={t('schedules.list.emptyMessage')}
         />
       }
-      footer={<Button label={t('schedules.list.add')} onPress={() => navigation.navigate('Recipients')} />}
+      footer={
+        <Button label={t('schedules.list.add')} onPress={() => navigation.navigate('Recipients')} />
+      }
     />
   );
 }

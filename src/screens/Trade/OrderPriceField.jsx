@@ -39,7 +39,11 @@ export function OrderPriceField({ form }) {
         label={t(`orders.priceLabels.${kind}`)}
         hint={useDistanceMessage(form)}
       />
-      <PercentPresets value={marketPrice} changesPct={changesPct} onSelect={(value) => setField('price', value)} />
+      <PercentPresets
+        value={marketPrice}
+        changesPct={changesPct}
+        onSelect={(value) => setField('price', value)}
+      />
     </View>
   );
 }

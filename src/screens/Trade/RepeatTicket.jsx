@@ -23,7 +23,10 @@ export function RepeatTicket({ initialSelection: { base }, balances, modes }) {
   const { createSchedule, isSubmitting, errorMessage, clearError } = useScheduleCreation();
   const { control } = useForm({ defaultValues: { amount: '' } });
   const amount = useAmountField({ control, name: 'amount', currency: 'AUD' });
-  const [timing, setTiming] = useState(() => ({ frequency: 'weekly', startDate: getFutureDate(1) }));
+  const [timing, setTiming] = useState(() => ({
+    frequency: 'weekly',
+    startDate: getFutureDate(1),
+  }));
   const hint = disabledReason ?? (amount.value ? null : t('schedules.enterAmount'));
 
   const footer = (
@@ -33,7 +36,9 @@ export function RepeatTicket({ initialSelection: { base }, balances, modes }) {
         restriction={hint ? { hint: { message: hint } } : null}
         label={t('schedules.submit.buy')}
         isLoading={isSubmitting}
-        onPress={() => createSchedule({ type: 'buy', asset: base, amountAud: amount.value, ...timing })}
+        onPress={() =>
+          createSchedule({ type: 'buy', asset: base, amountAud: amount.value, ...timing })
+        }
       />
     </>
   );
@@ -54,7 +59,12 @@ export function RepeatTicket({ initialSelection: { base }, balances, modes }) {
         />
       </Card>
       <Card padding="listRows">
-        <TimingRows type="buy" frequencies={REPEATING_FREQUENCIES} timing={timing} onChange={setTiming} />
+        <TimingRows
+          type="buy"
+          frequencies={REPEATING_FREQUENCIES}
+          timing={timing}
+          onChange={setTiming}
+        />
       </Card>
       <Footnote>{t('schedules.notes.amountAud')}</Footnote>
     </TicketFrame>

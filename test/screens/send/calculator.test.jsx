@@ -3,11 +3,7 @@ import { buildPage } from '../../support/fixtures';
 import { CORRIDORS } from '../../support/recipientFixtures';
 import { typeAmount } from '../../support/sendApp';
 import { buildQuote } from '../../support/sendFixtures';
-import {
-  createTestApp,
-  pressButton,
-  pressControl,
-} from '../../support/testApp';
+import { createTestApp, pressButton, pressControl } from '../../support/testApp';
 
 async function openCalculator({ user = null, name } = {}) {
   const app = createTestApp({ user });

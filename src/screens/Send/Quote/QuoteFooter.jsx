@@ -21,7 +21,14 @@ function DisabledContinue({ reason, children = <FooterHint message={reason} /> }
 }
 
 /** With `scheduleFields`, a valid amount is scheduled in place of being sent. */
-export function QuoteFooter({ draft, payment, limits, scheduleFields, onChangePayment, onContinue }) {
+export function QuoteFooter({
+  draft,
+  payment,
+  limits,
+  scheduleFields,
+  onChangePayment,
+  onContinue,
+}) {
   const { t } = useTranslation();
   const disabledReason = useMoneyDisabledReason();
   const { amount, typedField, quote, error, refreshQuote } = draft;

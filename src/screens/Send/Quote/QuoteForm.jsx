@@ -103,22 +103,31 @@ export function QuoteForm({
       <WalletMaximumNotice quote={draft.quote} />
       <Card padding="listRows">
         {isScheduled ? null : (
-        <PaymentRow
-          paymentMethod={paymentMethod}
-          isPicking={isPickingPayment}
-          onPickingChange={setIsPickingPayment}
-          onChange={setPaymentChoice}
-          sendAud={sendAud}
-          quote={draft.quote}
-          balances={balances}
-          sourceAsset={sourceAsset}
-          minimumCardAud={config.fundings.minimumAud}
-        />
+          <PaymentRow
+            paymentMethod={paymentMethod}
+            isPicking={isPickingPayment}
+            onPickingChange={setIsPickingPayment}
+            onChange={setPaymentChoice}
+            sendAud={sendAud}
+            quote={draft.quote}
+            balances={balances}
+            sourceAsset={sourceAsset}
+            minimumCardAud={config.fundings.minimumAud}
+          />
         )}
-        <TimingRows type="transfer" frequencies={FREQUENCIES} timing={timing} onChange={setTiming} />
+        <TimingRows
+          type="transfer"
+          frequencies={FREQUENCIES}
+          timing={timing}
+          onChange={setTiming}
+        />
         <ReferenceRow value={paymentReference} onChange={setPaymentReference} />
       </Card>
-      {isScheduled ? <Footnote>{t(`schedules.notes.${draft.typedField}`)}</Footnote> : <QuoteTerms draft={draft} recipient={recipient} rollingLimitDays={rollingLimitDays} />}
+      {isScheduled ? (
+        <Footnote>{t(`schedules.notes.${draft.typedField}`)}</Footnote>
+      ) : (
+        <QuoteTerms draft={draft} recipient={recipient} rollingLimitDays={rollingLimitDays} />
+      )}
     </Screen>
   );
 }

@@ -4,6 +4,8 @@ const COLUMNS = sql`
   id, sequence, user_id, base, side, type, price, quote_amount, base_amount, status, trade_id,
   expires_at, created_at, updated_at`;
 
+// Above any value of the price column.
+const PRICE_CEILING = '1e20';
 const STATE_CONDITIONS = { open: sql`status = 'open'`, closed: sql`status <> 'open'` };
 
 export function insertOrder(context, { userId, expiresAt, ...order }) {
@@ -43,17 +45,23 @@ export function selectOpenOrders(context, userId) {
   );
 }
 
-/** Returns `{ userId, orderId }`, oldest first. Each branch reads one range of the price index. */
+/**
+ * Returns `{ userId, orderId }`, oldest first. Each branch reads one range of the price index.
+ * Subqueries hide the values from PostgreSQL, which then plans once and not on every run. A range
+ * with both bounds makes that plan use the index.
+ */
 export function selectTriggeredOrders(context, { base, buyPrice, sellPrice }) {
-  const selectRange = (condition) => sql`
-    SELECT id, user_id, sequence FROM orders WHERE status = 'open' AND base = ${base} AND ${condition}`;
+  const selectRange = (condition, [lowPrice, highPrice]) => sql`
+    SELECT id, user_id, sequence FROM orders
+    WHERE status = 'open' AND base = (SELECT ${base}::text) AND ${condition}
+      AND price BETWEEN (SELECT ${lowPrice}::numeric) AND (SELECT ${highPrice}::numeric)`;
 
   return queryRows(
     context,
     sql`SELECT user_id, id AS order_id
-        FROM (${selectRange(sql`side = 'buy' AND type = 'limit' AND price >= ${buyPrice}`)}
-              UNION ALL ${selectRange(sql`side = 'sell' AND type = 'limit' AND price <= ${sellPrice}`)}
-              UNION ALL ${selectRange(sql`side = 'sell' AND type = 'stop' AND price >= ${sellPrice}`)}
+        FROM (${selectRange(sql`side = 'buy' AND type = 'limit'`, [buyPrice, PRICE_CEILING])}
+              UNION ALL ${selectRange(sql`side = 'sell' AND type = 'limit'`, ['0', sellPrice])}
+              UNION ALL ${selectRange(sql`side = 'sell' AND type = 'stop'`, [sellPrice, PRICE_CEILING])}
         ) AS triggered
         ORDER BY sequence`,
   );

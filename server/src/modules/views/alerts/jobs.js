@@ -6,7 +6,6 @@ import { markReachedAlertsFired } from './repository.js';
 
 // Shorter than the price refresh, so that an alert sees every price.
 const INTERVAL_MS = 2000;
-const BATCH_SIZE = 200;
 
 export const alertJobs = [
   { name: 'fire_reached_alerts', intervalMs: INTERVAL_MS, run: fireReachedAlerts },
@@ -24,11 +23,11 @@ export async function fireReachedAlerts(context) {
   let firedCount;
   do {
     firedCount = await withTransaction(context, (transaction) => fireBatch(transaction, levels));
-  } while (firedCount >= BATCH_SIZE);
+  } while (firedCount > 0);
 }
 
 async function fireBatch(transaction, levels) {
-  const alerts = await markReachedAlertsFired(transaction, { levels, rowLimit: BATCH_SIZE });
+  const alerts = await markReachedAlertsFired(transaction, levels);
   await recordNotifications(
     transaction,
     alerts.map(({ id, userId, type }) => ({ userId, type: `${type}_alert_fired`, resourceId: id })),

@@ -29,13 +29,14 @@ export function selectOpenAlerts(context, userId) {
 
 /**
  * Marks the open alerts that `levels`, each `{ currency, value }`, have reached, and returns them.
- * Each currency and direction reads at most `rowLimit` entries from one range of the target index.
+ * Each currency and direction reads one batch from one range of the target index. With the batch
+ * size as a parameter, PostgreSQL would plan the statement again on every run.
  */
-export function markReachedAlertsFired(context, { levels, rowLimit }) {
+export function markReachedAlertsFired(context, levels) {
   const lockRange = (condition) => sql`
     ARRAY(SELECT id FROM levels, LATERAL (
       SELECT id FROM alerts WHERE fired_at IS NULL AND currency = levels.currency AND ${condition}
-      ORDER BY target LIMIT ${rowLimit} FOR UPDATE SKIP LOCKED) AS reached)`;
+      ORDER BY target LIMIT 200 FOR UPDATE SKIP LOCKED) AS reached)`;
 
   return queryRows(
     context,
