@@ -19,7 +19,8 @@ export function useTransferFormatters() {
     return formatters.formatAmount(receiveAmount, payoutCurrency, options);
   }
 
-  function formatCounterparty({ sender, recipient }) {
+  function formatCounterparty({ sender, recipient, isWithdrawal }) {
+    if (isWithdrawal) return t('withdrawals.caption', { name: recipient.name });
     if (sender) return t('send.detail.from', { name: sender.name });
     return t('send.detail.to', { name: recipient.name });
   }

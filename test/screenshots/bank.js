@@ -24,7 +24,9 @@ test('a bank deposit', async ({ app, server, t, captureScreen }) => {
 });
 
 test('an unmatched deposit', async ({ app, server, t, captureScreen }) => {
-  const { paymentReference } = await (await server.createUser()).get('/deposit-details');
+  const { paymentReference } = await (
+    await server.createUser({ email: 'amina@boab.test' })
+  ).get('/deposit-details');
   await server.addBankCredit({
     bankReference: 'NPP20270110-004417',
     amountAud: '2400',
@@ -44,7 +46,7 @@ test('an unmatched deposit', async ({ app, server, t, captureScreen }) => {
 });
 
 test('a withdrawal', async ({ app, server, t, captureScreen }) => {
-  const user = await server.createUser({ balances: { AUD: '2871.15' } });
+  const user = await server.createUser({ email: 'amina@boab.test', balances: { AUD: '2871.15' } });
   await app.openAs(user, '/withdraw');
   await app.typeText(t('withdrawals.amount'), '1200');
   await app.typeText(t('withdrawals.bsb'), '062-000');

@@ -15,6 +15,7 @@ import { Text } from '../../components/text/Text';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useGetDepositDetailsQuery } from '../../services/bankDepositsApi';
 import { formatBsb } from '../../utils/formatBsb';
 
@@ -30,6 +31,7 @@ function DetailsSkeleton() {
 function PaymentReferenceCard({ paymentReference }) {
   const { t } = useTranslation();
   const copyText = useCopyText();
+  const isNarrowScreen = useIsNarrowScreen();
   const label = t('deposits.instructions.reference');
 
   return (
@@ -38,7 +40,7 @@ function PaymentReferenceCard({ paymentReference }) {
         {label}
       </Text>
       <View className="flex-row items-center gap-2">
-        <Text variant="heading" isNumeric className="flex-1">
+        <Text variant={isNarrowScreen ? 'row' : 'heading'} isNumeric className="flex-1">
           {paymentReference.match(/.{1,4}/g).join(' ')}
         </Text>
         <IconButton
@@ -66,6 +68,7 @@ function DepositDetails({ amountAud }) {
       {({ accountName, payId, bsb, accountNumber, paymentReference }) => (
         <>
           <Text color="textSecondary">{t('deposits.instructions.message')}</Text>
+          <PaymentReferenceCard paymentReference={paymentReference} />
           <Card padding="detailRows">
             {amountAud ? (
               <CopyableDetailRow
@@ -84,7 +87,6 @@ function DepositDetails({ amountAud }) {
             />
             <CopyableDetailRow label={t('withdrawals.accountNumber')} value={accountNumber} />
           </Card>
-          <PaymentReferenceCard paymentReference={paymentReference} />
           <Notice
             tone="positive"
             icon="person-outline"

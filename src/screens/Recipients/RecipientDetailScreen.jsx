@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryState } from '../../components/feedback/QueryState';
 import { DetailSkeleton } from '../../components/feedback/Skeleton';
 import { Avatar } from '../../components/graphics/Avatar';
+import { IconCircle } from '../../components/graphics/IconCircle';
 import { Card } from '../../components/layout/Card';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Screen } from '../../components/layout/Screen';
@@ -120,7 +121,7 @@ export function RecipientDetailScreen({ navigation, route }) {
       header={<RecipientSummary {...summaryQuery.currentData} />}
       emptyState={
         <EmptyState
-          icon="paper-plane"
+          illustration={<IconCircle tone="positive" icon="paper-plane-outline" size={48} />}
           title={t('recipients.detail.emptyTitle')}
           message={t('recipients.detail.emptyMessage', { name: getFirstName(name) })}
         />

@@ -13,7 +13,7 @@ export async function searchActivities(context, { userId, query, ...filters }) {
     names: await selectMatchingNames(context, { userId, words: text.split(' ') }),
     amounts: parseAmounts(text),
     ...parseReference(text),
-    paymentReferences: [text],
+    text,
   };
   return selectMatchingActivities(context, { userId, terms, ...filters });
 }
@@ -29,9 +29,12 @@ function parseAmounts(text) {
 
 /** A reference is found by its start or its last group, however it is cased or separated. */
 function parseReference(text) {
-  const [, firstGroup, rest] = normalizeIdentifier(text).match(REFERENCE_PATTERN) ?? [];
+  const [, group, rest] = normalizeIdentifier(text).match(REFERENCE_PATTERN) ?? [];
+  if (!group) return { firstGroups: [], referencePrefix: null, lastGroups: [] };
+
   return {
-    referenceStarts: firstGroup ? [`BOAB-${firstGroup}-${rest}`] : [],
-    referenceEnds: firstGroup && !rest ? [firstGroup] : [],
+    firstGroups: [group],
+    referencePrefix: `BOAB-${group}-${rest}`,
+    lastGroups: rest ? [] : [group],
   };
 }

@@ -23,30 +23,29 @@ export async function selectMatchingNames(context, { userId, words }) {
 
 /** Reads at most one page from an index for each value of `terms`, and merges those pages. */
 export function selectMatchingActivities(context, { userId, type, terms, ...range }) {
-  const { names, amounts, referenceStarts, referenceEnds, paymentReferences } = terms;
-  const selectPages = (values, condition) => sql`
+  const { names, amounts, firstGroups, referencePrefix, lastGroups, text } = terms;
+
+  // With `key = value`, the planner may filter the user's whole history in the order of `sequence`.
+  // Only the index of `key` has the order of this range.
+  const selectPages = (key, values, condition = sql`true`) => sql`
     SELECT page.sequence FROM unnest(${values}) AS value, LATERAL (
       SELECT sequence FROM activities
-      WHERE user_id = ${userId} AND ${condition} AND sequence < ${range.beforeSequence}
+      WHERE user_id = ${userId} AND ${key} BETWEEN value AND value
+        AND (${key}, sequence) < (value, ${range.beforeSequence}) AND ${condition}
         ${type ? sql`AND type = ${type}` : sql``}
-      ORDER BY sequence DESC LIMIT ${range.rowLimit}) AS page`;
+      ORDER BY ${key} DESC, sequence DESC LIMIT ${range.rowLimit}) AS page`;
+  const hasPrefix = sql`starts_with(reference, ${referencePrefix})`;
 
   return queryRows(
     context,
     sql`SELECT id, sequence, ${EVENT_COLUMNS} FROM activities
         WHERE user_id = ${userId} AND sequence = ANY (ARRAY(
-          ${selectPages(sql`${names}::text[]`, sql`counterparty_name = value`)}
-          UNION ${selectPages(sql`${amounts}::numeric[]`, sql`amount = value`)}
-          UNION ${selectPages(sql`${amounts}::numeric[]`, sql`counter_amount = value`)}
-          UNION ${selectPages(
-            sql`${referenceStarts}::text[]`,
-            sql`substr(reference, 6, 4) = substr(value, 6, 4) AND starts_with(reference, value)`,
-          )}
-          UNION ${selectPages(sql`${referenceEnds}::text[]`, sql`right(reference, 4) = value`)}
-          UNION ${selectPages(
-            sql`${paymentReferences}::text[]`,
-            sql`lower(payment_reference) = lower(value)`,
-          )}
+          ${selectPages(sql`counterparty_name`, sql`${names}::text[]`)}
+          UNION ${selectPages(sql`amount`, sql`${amounts}::numeric[]`)}
+          UNION ${selectPages(sql`counter_amount`, sql`${amounts}::numeric[]`)}
+          UNION ${selectPages(sql`substr(reference, 6, 4)`, sql`${firstGroups}::text[]`, hasPrefix)}
+          UNION ${selectPages(sql`right(reference, 4)`, sql`${lastGroups}::text[]`)}
+          UNION ${selectPages(sql`lower(payment_reference)`, sql`ARRAY[lower(${text})]`)}
           ORDER BY sequence DESC LIMIT ${range.rowLimit}))
         ORDER BY sequence DESC`,
   );
