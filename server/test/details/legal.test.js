@@ -28,3 +28,15 @@ it.each([
   expect(text).toContain(`<h1>${expectedTitle}</h1>`);
   expect(text).toContain(`mailto:${context.config.supportEmail}`);
 });
+
+it.each([
+  ['privacyPolicyUrl', 'Privacy policy'],
+  ['termsUrl', 'Terms of use'],
+])('serves a marked sample at the dev %s', async (urlKey, expectedTitle) => {
+  const { legal } = (await anonymousClient.get('/config').expect(200)).body;
+
+  const { text } = await anonymousClient.get(new URL(legal[urlKey]).pathname).expect(200);
+
+  expect(text).toContain(`<h1>${expectedTitle}</h1>`);
+  expect(text).toContain('This is a sample');
+});
