@@ -155,6 +155,7 @@ paths:
   /otc/{id}/accept: { $ref: './openapi/otc.yaml#/paths/acceptance' }
   /otc/{id}/decline: { $ref: './openapi/otc.yaml#/paths/decline' }
   /operator/otc: { $ref: './openapi/otc.yaml#/paths/operatorOtcRequests' }
+  /operator/otc/{id}: { $ref: './openapi/otc.yaml#/paths/operatorOtcRequest' }
   /operator/otc/{id}/quote: { $ref: './openapi/otc.yaml#/paths/operatorQuote' }
   /operator/otc/{id}/decline: { $ref: './openapi/otc.yaml#/paths/operatorDecline' }
   /vault: { $ref: './openapi/vault.yaml#/paths/vault' }
@@ -178,6 +179,21 @@ paths:
   /operator/customers/{id}: { $ref: './openapi/customers.yaml#/paths/customer' }
   /operator/customers/{id}/freeze: { $ref: './openapi/customers.yaml#/paths/freeze' }
   /operator/customers/{id}/unfreeze: { $ref: './openapi/customers.yaml#/paths/unfreeze' }
+  /operator/customers/{id}/identity: { $ref: './openapi/customerSupport.yaml#/paths/identity' }
+  /operator/customers/{id}/timeline: { $ref: './openapi/customerSupport.yaml#/paths/timeline' }
+  /operator/customers/{id}/timeline/{eventId}:
+    { $ref: './openapi/customerSupport.yaml#/paths/timelineRecord' }
+  /operator/customers/{id}/devices: { $ref: './openapi/customerSupport.yaml#/paths/devices' }
+  /operator/customers/{id}/notes: { $ref: './openapi/customerSupport.yaml#/paths/notes' }
+  /operator/customers/{id}/sign-out: { $ref: './openapi/customerSupport.yaml#/paths/signOut' }
+  /operator/customers/{id}/correct-email:
+    { $ref: './openapi/customerSupport.yaml#/paths/emailCorrection' }
+  /operator/customers/{id}/correct-address:
+    { $ref: './openapi/customerSupport.yaml#/paths/addressCorrection' }
+  /operator/customers/{id}/reset-second-factor:
+    { $ref: './openapi/customerSupport.yaml#/paths/secondFactorReset' }
+  /operator/transfers/{id}/recall: { $ref: './openapi/customerSupport.yaml#/paths/recall' }
+  /operator/fundings/{id}/recheck: { $ref: './openapi/customerSupport.yaml#/paths/fundingRecheck' }
   /operator/audit-log: { $ref: './openapi/audit.yaml#/paths/auditLog' }
   /operator/screenings: { $ref: './openapi/screenings.yaml#/paths/screenings' }
   /operator/queues: { $ref: './openapi/cases.yaml#/paths/queues' }

@@ -44,7 +44,11 @@ schemas:
           - kyc_approved
           - kyc_rejected
           - kyc_viewed
-          - address_corrected
+          - funding_rechecked
+          - account_signed_out
+          - account_email_corrected
+          - account_address_corrected
+          - account_second_factor_reset
           - transfer_released
           - transfer_refunded
           - transfer_rechecked

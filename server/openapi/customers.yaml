@@ -103,7 +103,19 @@ schemas:
   Customer:
     type: object
     additionalProperties: false
-    required: [id, user, closedAt, kycSubmissionId, wallets, vaultBalances, remainingLimitAud]
+    required:
+      [
+        id,
+        user,
+        closedAt,
+        kycSubmissionId,
+        wallets,
+        vaultBalances,
+        remainingLimitAud,
+        hasSecondFactor,
+        paymentsReviewedUntil,
+        openCases,
+      ]
     properties:
       id: { $ref: './common.yaml#/schemas/Id' }
       user: { $ref: './users.yaml#/schemas/User' }
@@ -112,6 +124,16 @@ schemas:
       wallets: { type: array, items: { $ref: './wallets.yaml#/schemas/Wallet' } }
       vaultBalances: { type: array, items: { $ref: '#/schemas/VaultBalance' } }
       remainingLimitAud: { $ref: './common.yaml#/schemas/Decimal' }
+      hasSecondFactor: { type: boolean }
+      paymentsReviewedUntil:
+        description: Set for 24 hours after staff have changed the account.
+        type: string
+        format: date-time
+        nullable: true
+      openCases:
+        description: The oldest 20.
+        type: array
+        items: { $ref: './cases.yaml#/schemas/CaseSummary' }
 
   VaultBalance:
     type: object

@@ -67,14 +67,14 @@ paths:
         default: { $ref: './common.yaml#/responses/Error' }
 
 schemas:
-  CustomerCaseType: { type: string, enum: [problem_report, complaint] }
+  CustomerCaseType: { type: string, enum: [problem_report, complaint, recall] }
 
   CustomerCaseRequest:
     description: A problem report also needs resourceType and resourceId.
     type: object
     required: [type, text]
     properties:
-      type: { $ref: '#/schemas/CustomerCaseType' }
+      type: { type: string, enum: [problem_report, complaint] }
       text: { $ref: './cases.yaml#/schemas/CaseText' }
       resourceType: { type: string, enum: [transfer, funding, bank_deposit, card_refund, trade] }
       resourceId: { $ref: './common.yaml#/schemas/Id' }

@@ -66,6 +66,7 @@ schemas:
       - name_change_approved
       - name_change_rejected
       - case_replied
+      - recall_opened
       - case_closed
       - otc_quoted
       - otc_declined

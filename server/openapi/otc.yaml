@@ -80,6 +80,18 @@ paths:
           content: { application/json: { schema: { $ref: '#/schemas/OperatorOtcRequestList' } } }
         default: { $ref: './common.yaml#/responses/Error' }
 
+  operatorOtcRequest:
+    get:
+      operationId: getOperatorOtcRequest
+      summary: Get an OTC request in any status
+      tags: [otc]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/OperatorOtcRequest' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
   operatorQuote:
     post:
       operationId: quoteOtcRequest

@@ -343,6 +343,7 @@ schemas:
                 large_amount,
                 velocity,
                 sender_frozen,
+                account_changed,
                 new_withdrawal_account,
                 closing_withdrawal,
                 sanctions,

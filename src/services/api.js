@@ -17,6 +17,7 @@ export const api = createApi({
     'Alerts',
     'Cases',
     'Operator',
+    'CallerIdentity',
     'SecondFactor',
     'Devices',
     'PendingEmail',

@@ -14,7 +14,7 @@ const TAGS = ['Operator'];
 const SUBMISSIONS = { url: '/operator/kyc', itemQueryName: 'getKycSubmission' };
 const TRANSFERS = { url: '/operator/transfers', itemQueryName: 'getOperatorTransfer' };
 const CASES = { url: '/operator/cases', itemQueryName: 'getCase' };
-const CUSTOMERS = { url: '/operator/customers', itemQueryName: 'getCustomer' };
+const CUSTOMERS = { url: '/operator/customers' };
 
 const getItemUrl = (resource, id) => `${resource.url}/${encodeURIComponent(id)}`;
 
@@ -69,8 +69,6 @@ const operatorApi = api.injectEndpoints({
 
     searchCustomers: definePagedQuery(build, { url: CUSTOMERS.url, providesTags: TAGS }),
     getCustomer: defineQuery(build, (id) => ({ url: getItemUrl(CUSTOMERS, id) })),
-    freezeCustomer: defineAction(build, CUSTOMERS, 'freeze'),
-    unfreezeCustomer: defineAction(build, CUSTOMERS, 'unfreeze'),
   }),
 });
 
@@ -97,6 +95,4 @@ export const {
   useRecheckTransferMutation,
   useSearchCustomersInfiniteQuery,
   useGetCustomerQuery,
-  useFreezeCustomerMutation,
-  useUnfreezeCustomerMutation,
 } = operatorApi;

@@ -20,6 +20,7 @@ const otcApi = api.injectEndpoints({
       providesTags: ['Operator'],
       isQueue: true,
     }),
+    getOperatorOtcRequest: build.query({ query: (id) => ({ url: `/operator/otc/${id}` }) }),
     quoteOtcRequest: build.mutation({
       query: ({ id, ...data }) => ({ method: 'POST', url: `/operator/otc/${id}/quote`, data }),
       invalidatesTags: ['Operator'],
@@ -35,6 +36,7 @@ export const {
   useDeclineOtcRequestMutation,
   useDeclineUnpricedRequestMutation,
   useGetOtcRequestQuery,
+  useLazyGetOperatorOtcRequestQuery,
   useListOtcQueueInfiniteQuery,
   useListOtcRequestsInfiniteQuery,
   useQuoteOtcRequestMutation,

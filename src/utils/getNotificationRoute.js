@@ -29,6 +29,7 @@ const ROUTES_BY_TYPE = {
   name_change_approved: getDetailsRoute,
   name_change_rejected: getDetailsRoute,
   case_replied: getCaseRoute,
+  recall_opened: getCaseRoute,
   case_closed: getCaseRoute,
   otc_quoted: getOtcRoute,
   otc_declined: getOtcRoute,

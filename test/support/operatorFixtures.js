@@ -18,6 +18,13 @@ const QUEUES = [
   { name: 'otc', count: 0, oldestAgeSeconds: null },
 ];
 
+const CALLER_IDENTITY = {
+  dob: '1990-01-01',
+  phone: '+61 491 570 156',
+  address: buildSubmission().address,
+  addressHistory: [],
+};
+
 export function buildSubmission(overrides) {
   return {
     id: 'submission-1',
@@ -85,6 +92,9 @@ export function buildCustomer({ user, ...overrides } = {}) {
     wallets: buildWallets({ AUD: '2480.50', BTC: '0.01912000' }).items,
     vaultBalances: [{ asset: 'ETH', balance: '0.88000000' }],
     remainingLimitAud: '18650.00',
+    hasSecondFactor: false,
+    paymentsReviewedUntil: null,
+    openCases: [],
     ...overrides,
   };
 }
@@ -100,6 +110,10 @@ export function createOperatorApp() {
   app.api.onGet('/operator/transfers').reply(200, buildPage([buildFlaggedTransfer()]));
   app.api.onGet('/operator/transfers/transfer-1').reply(200, buildFlaggedTransfer());
   app.api.onGet('/operator/customers/user-1').reply(200, buildCustomer());
+  app.api.onGet('/operator/customers/user-1/identity').reply(200, CALLER_IDENTITY);
+  for (const list of ['timeline', 'notes', 'devices']) {
+    app.api.onGet(`/operator/customers/user-1/${list}`).reply(200, buildPage([]));
+  }
 
   /** Answers a POST to `itemUrl`/`action` with `item`, as every later GET of `itemUrl`. */
   function mockAction(itemUrl, action, item) {

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useTheme } from '../../hooks/useTheme';
 import { Text } from '../text/Text';
 
@@ -9,8 +10,12 @@ const SELECTED_APPEARANCES = {
   plain: { className: 'bg-shimmer', color: 'text' },
 };
 
-/** Offers one of a few short `options`: `{ value, label }`. `isPlain` removes the track. */
-export function SegmentedControl({ label, options, value, isPlain, onChange }) {
+/**
+ * Offers one of a few short `options`: `{ value, label }`. `isPlain` removes the track, and
+ * `isFitted` gives a longer label more room.
+ */
+export function SegmentedControl({ label, options, value, isPlain, isFitted, onChange }) {
+  const isNarrowScreen = useIsNarrowScreen();
   const { scheme } = useTheme();
   const selectedAppearance = SELECTED_APPEARANCES[isPlain ? 'plain' : scheme];
   const trackClass = isPlain ? 'bg-transparent' : 'bg-surface';
@@ -29,7 +34,7 @@ export function SegmentedControl({ label, options, value, isPlain, onChange }) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => !isSelected && onChange(option.value)}
-            className="flex-1 py-1 active:opacity-70"
+            className={clsx('py-1 active:opacity-70', isFitted ? 'shrink grow' : 'flex-1')}
           >
             <View
               className={clsx(
@@ -38,6 +43,7 @@ export function SegmentedControl({ label, options, value, isPlain, onChange }) {
               )}
             >
               <Text
+                variant={isFitted && isNarrowScreen ? 'caption' : undefined}
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? selectedAppearance.color : 'textSecondary'}
                 maxFontSizeMultiplier={1.4}

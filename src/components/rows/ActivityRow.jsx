@@ -78,12 +78,17 @@ function getStatusLabel({ type, direction, status }, t) {
   return UNLABELLED_STATUSES.includes(status) ? null : t(`common.statuses.${status}`);
 }
 
-/** @param {{ activity: import('../../services/api').Schemas['Activity'], isDateHidden?: boolean }} props */
-export function ActivityRow({ activity, isDateHidden }) {
+/**
+ * With `isForStaff`, Hide balance does not apply, and `onPress` replaces the customer's screen.
+ *
+ * @param {{ activity: import('../../services/api').Schemas['Activity'], isDateHidden?: boolean }} props
+ */
+export function ActivityRow({ activity, isDateHidden, isForStaff, onPress }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatters = useFormatters();
-  const formatBalance = useBalanceFormatter();
+  const formatOwnBalance = useBalanceFormatter();
+  const formatBalance = isForStaff ? formatters.formatAmount : formatOwnBalance;
   const { direction, status, currency, counterpartyName, createdAt } = activity;
   const type = activity.subtype ?? activity.type;
 
@@ -110,7 +115,7 @@ export function ActivityRow({ activity, isDateHidden }) {
       valueCaption={
         REVERSED_STATUSES.includes(status) ? null : formatCounterAmount(activity, formatBalance, t)
       }
-      onPress={detailRoute && (() => navigation.navigate(...detailRoute))}
+      onPress={isForStaff ? onPress : detailRoute && (() => navigation.navigate(...detailRoute))}
     />
   );
 }

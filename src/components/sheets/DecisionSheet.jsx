@@ -10,7 +10,7 @@ import { TextField } from '../forms/TextField';
 // Mirrors Reason in the API contract.
 const MAXIMUM_REASON_LENGTH = 500;
 
-function ReasonField({ form, suggestions }) {
+export function ReasonField({ form, suggestions }) {
   const { t } = useTranslation();
 
   function validateReason(reason) {

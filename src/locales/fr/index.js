@@ -5,6 +5,7 @@ export { default as auth } from './auth.json';
 export { default as cases } from './cases.json';
 export { default as common } from './common.json';
 export { default as deposits } from './deposits.json';
+export { default as customer } from './customer.json';
 export { default as details } from './details.json';
 export { default as errors } from './errors.json';
 export { default as funding } from './funding.json';

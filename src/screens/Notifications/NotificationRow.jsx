@@ -26,6 +26,7 @@ const ICONS = {
   name_change_approved: { icon: 'id-card-outline', tone: 'positive' },
   name_change_rejected: { icon: 'id-card-outline', tone: 'negative' },
   case_replied: { icon: 'chatbubble-ellipses-outline', tone: 'positive' },
+  recall_opened: { icon: 'arrow-undo-outline' },
   case_closed: { icon: 'checkmark-done-outline' },
   otc_quoted: { icon: 'pricetag-outline', tone: 'warning' },
   otc_declined: { icon: 'close', tone: 'negative' },

@@ -3,8 +3,9 @@ import { CaseQueueScreen, CustomerCasesScreen } from './Cases/CaseListScreens';
 import { CaseScreen } from './Cases/CaseScreen';
 import { AssignDepositScreen } from './Deposits/AssignDepositScreen';
 import { ConsoleScreen } from './Console/ConsoleScreen';
+import { CorrectAddressScreen, CorrectEmailScreen } from './Customers/CorrectionScreens';
 import { CustomerScreen } from './Customers/CustomerScreen';
-import { CustomerTransfersScreen } from './Customers/CustomerTransfersScreen';
+import { RecordScreen } from './Customers/RecordScreen';
 import { EptPriceScreen } from './Rates/EptPriceScreen';
 import { InterestRateFormScreen } from './Rates/InterestRateFormScreen';
 import { InterestRatesScreen } from './Rates/InterestRatesScreen';
@@ -38,10 +39,12 @@ export const operatorRoutes = [
   { name: 'OperatorTransfer', component: TransferScreen, path: 'operator/transfers/:transferId' },
   { name: 'OperatorCustomer', component: CustomerScreen, path: 'operator/customers/:customerId' },
   {
-    name: 'OperatorCustomerTransfers',
-    component: CustomerTransfersScreen,
-    path: 'operator/customers/:customerId/transfers',
+    name: 'OperatorRecord',
+    component: RecordScreen,
+    path: 'operator/customers/:customerId/timeline/:eventId',
   },
+  { name: 'OperatorCorrectEmail', component: CorrectEmailScreen },
+  { name: 'OperatorCorrectAddress', component: CorrectAddressScreen },
   { name: 'OperatorOtcQueue', component: OtcQueueScreen, path: 'operator/otc' },
   { name: 'OperatorOtcQuote', component: OtcQuoteScreen },
   { name: 'OperatorEptPrice', component: EptPriceScreen, path: 'operator/ept-price' },

@@ -124,6 +124,40 @@ describe('pricing a request', () => {
     expect(screen.getByText('This request has already been priced.')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['100100', 'Quote sent'],
+    ['100200', 'This request has already been priced.'],
+  ])(
+    'ends a repeat after a lost response on the stored price of %s',
+    async (quotedPrice, expectedText) => {
+      await enterPrice('100100');
+      app.api.onPost('/operator/otc/otc-1/quote').networkError();
+      app.api.onGet('/operator/otc/otc-1').networkError();
+      await pressButton('Review quote');
+      await pressButton('Send quote');
+
+      app.api.onPost('/operator/otc/otc-1/quote').reply(409, buildApiError('otc_already_quoted'));
+      app.api
+        .onGet('/operator/otc/otc-1')
+        .reply(200, toOperatorRequest(buildQuotedRequest({ quotedPrice })));
+      await pressButton('Send quote');
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  it('finds a refusal whose response was lost', async () => {
+    await enterPrice('');
+    const declinedRequest = buildOtcRequest({ status: 'declined', declinedBy: 'operator' });
+    app.api.onPost('/operator/otc/otc-1/decline').networkError();
+    app.api.onGet('/operator/otc/otc-1').reply(200, toOperatorRequest(declinedRequest));
+
+    await pressButton('Decline');
+    await pressButton('Decline request');
+
+    expect(screen.getByText('Request declined')).toBeOnTheScreen();
+  });
+
   it('declines after a confirmation', async () => {
     await enterPrice('');
     const declinedRequest = buildOtcRequest({ status: 'declined', declinedBy: 'operator' });

@@ -1,6 +1,9 @@
+import { listTimelineEvents } from '../../../src/modules/operations/customers/timeline.js';
 import { makeComplaint, openStuckPayoutCase } from '../../support/cases.js';
-import { submitKyc } from '../../support/kyc.js';
+import { createFunding } from '../../support/fundings.js';
+import { NEW_ADDRESS, submitKyc } from '../../support/kyc.js';
 import { createOtcRequest } from '../../support/otc.js';
+import { enableSecondFactor } from '../../support/security.js';
 import { sendAndPayOut, sendTransfer } from '../../support/transfers.js';
 import { withResource } from './resourceCases.js';
 
@@ -21,6 +24,17 @@ async function createTransferReport(user, server) {
   await sendPaidTransfer(user, server);
   const operator = await server.createOperator();
   return (await operator.post('/operator/transfer-reports').expect(201)).body;
+}
+
+async function addSecondFactor(user, server) {
+  await enableSecondFactor(server, user);
+  return user;
+}
+
+async function buildTimelineEventInput(user, { context }) {
+  await createFunding(user);
+  const { items } = await listTimelineEvents(context, { customerId: user.id, limit: 1 });
+  return { path: { id: user.id, eventId: items[0].id } };
 }
 
 /** Requests that an operator sends. The user of each case is the customer concerned. */
@@ -65,6 +79,30 @@ export const operatorCases = [
   { name: 'GET /operator/customers/{id}', buildInput: withCustomer() },
   { name: 'POST /operator/customers/{id}/freeze', buildInput: withCustomer(REASON) },
   { name: 'POST /operator/customers/{id}/unfreeze', buildInput: withCustomer(REASON) },
+  { name: 'GET /operator/customers/{id}/identity', buildInput: withCustomer() },
+  { name: 'GET /operator/customers/{id}/timeline', buildInput: withCustomer() },
+  { name: 'GET /operator/customers/{id}/timeline/{eventId}', buildInput: buildTimelineEventInput },
+  { name: 'GET /operator/customers/{id}/devices', buildInput: withCustomer() },
+  { name: 'GET /operator/customers/{id}/notes', buildInput: withCustomer() },
+  { name: 'POST /operator/customers/{id}/notes', buildInput: withCustomer({ text: 'Called us' }) },
+  { name: 'POST /operator/customers/{id}/sign-out', buildInput: withCustomer(REASON) },
+  {
+    name: 'POST /operator/customers/{id}/correct-email',
+    buildInput: ({ id, email }) => ({ path: { id }, body: { email: `new.${email}`, ...REASON } }),
+  },
+  {
+    name: 'POST /operator/customers/{id}/correct-address',
+    buildInput: withCustomer({ address: NEW_ADDRESS, ...REASON }),
+  },
+  {
+    name: 'POST /operator/customers/{id}/reset-second-factor',
+    buildInput: withResource(addSecondFactor, REASON),
+  },
+  { name: 'POST /operator/transfers/{id}/recall', buildInput: withTransfer('100', REASON) },
+  {
+    name: 'POST /operator/fundings/{id}/recheck',
+    buildInput: withResource((user) => createFunding(user)),
+  },
   { name: 'GET /operator/kyc' },
   { name: 'GET /operator/kyc/{id}', buildInput: withSubmission() },
   { name: 'POST /operator/kyc/{id}/approve', buildInput: withSubmission() },
@@ -80,6 +118,7 @@ export const operatorCases = [
   { name: 'POST /operator/transfers/{id}/release', buildInput: withTransfer('10000') },
   { name: 'POST /operator/transfers/{id}/refund', buildInput: withTransfer('10000', REASON) },
   { name: 'GET /operator/otc' },
+  { name: 'GET /operator/otc/{id}', buildInput: withOtcRequest() },
   { name: 'POST /operator/otc/{id}/quote', buildInput: withOtcRequest({ quotedPrice: '100100' }) },
   { name: 'POST /operator/otc/{id}/decline', buildInput: withOtcRequest(REASON) },
   { name: 'PUT /operator/prices/EPT', buildInput: () => ({ body: { aud: '0.45' } }) },

@@ -29,7 +29,7 @@ export function AuditLogScreen({ route }) {
 
   return (
     <ListScreen
-      title={t(customerId ? 'operator.customer.auditLog.title' : 'operator.links.auditLog.title')}
+      title={t('operator.links.auditLog.title')}
       query={entriesQuery}
       header={<AuditFilters filter={filter} onChange={setFilter} />}
       renderItem={renderEntry}

@@ -4,6 +4,8 @@ import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
 import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useRecheckFundingMutation } from '../../../services/customersApi';
+import { RecheckButton } from '../RecheckButton';
 
 function ProcessorResponse({ response }) {
   const { t } = useTranslation();
@@ -25,7 +27,7 @@ function ProcessorResponse({ response }) {
 }
 
 /** Shows a top-up or a card refund, with what the card processor last said about it. */
-export function CardCaseDetails({ staffCase: { subject } }) {
+export function CardCaseDetails({ staffCase: { subject }, children }) {
   const { t } = useTranslation();
   const { formatAud, formatDateTime } = useFormatters();
   const { amountAud, status, reference, processorRef, processorResponse, createdAt } = subject;
@@ -35,6 +37,7 @@ export function CardCaseDetails({ staffCase: { subject } }) {
       <SectionHeader title={t('cases.card.response')} />
       <Card className="gap-1">
         <ProcessorResponse response={processorResponse} />
+        {children}
       </Card>
       <SectionHeader title={t('cases.card.record')} />
       <Card padding="detailRows">
@@ -42,8 +45,31 @@ export function CardCaseDetails({ staffCase: { subject } }) {
         <DetailRow label={t('cases.card.status')} value={t(`cases.card.statuses.${status}`)} />
         <DetailRow label={t('cases.card.createdAt')} value={formatDateTime(createdAt)} />
         <CopyableDetailRow label={t('funding.reference')} value={reference} />
-        <CopyableDetailRow label={t('cases.card.processorRef')} value={processorRef} />
+        {processorRef ? (
+          <CopyableDetailRow label={t('cases.card.processorRef')} value={processorRef} />
+        ) : null}
       </Card>
     </>
+  );
+}
+
+/** A top-up, which staff can recheck until it is credited. */
+export function FundingCaseDetails({ staffCase }) {
+  const { t } = useTranslation();
+  const [recheckFunding] = useRecheckFundingMutation();
+  const { id, status } = staffCase.subject;
+
+  return (
+    <CardCaseDetails staffCase={staffCase}>
+      {status === 'succeeded' ? null : (
+        <RecheckButton
+          label={t('customer.recheck.action')}
+          sendRequest={() => recheckFunding(id)}
+          describeResult={(funding) =>
+            t(`customer.recheck.${funding.status}`, { context: funding.processorResponse?.status })
+          }
+        />
+      )}
+    </CardCaseDetails>
   );
 }

@@ -5,7 +5,7 @@ import { RateJumpDetails } from '../Rates/RateJumpDetails';
 import { ListDetails } from '../Sanctions/ListDetails';
 import { MatchDetails } from '../Sanctions/MatchDetails';
 import { PayoutCaseDetails } from '../Transfers/PayoutCaseDetails';
-import { CardCaseDetails } from './CardCaseDetails';
+import { CardCaseDetails, FundingCaseDetails } from './CardCaseDetails';
 import { ChargebackCaseDetails } from './ChargebackCaseDetails';
 import { HelpCaseDetails } from './HelpCaseDetails';
 import { NameChangeDetails } from './NameChangeDetails';
@@ -24,6 +24,7 @@ const CARD_CASE = {
   icon: 'card-outline',
   destructiveOutcomes: ['failed', 'returned_to_wallet'],
 };
+const FUNDING_CASE = { ...CARD_CASE, Details: FundingCaseDetails };
 
 /**
  * Each type has an `icon`, and its text in `cases.types`. `Details` shows `staffCase.subject`.
@@ -45,9 +46,9 @@ const CASE_TYPES = {
   held_payout: { ...PAYOUT_CASE, icon: 'snow-outline' },
   uncollected_cash: { ...PAYOUT_CASE, icon: 'cash-outline' },
   contradicted_payout: { ...PAYOUT_CASE, icon: 'warning-outline' },
-  unanswered_funding: CARD_CASE,
-  mismatched_funding: CARD_CASE,
-  late_funding: CARD_CASE,
+  unanswered_funding: FUNDING_CASE,
+  mismatched_funding: FUNDING_CASE,
+  late_funding: FUNDING_CASE,
   contradicted_funding: { ...CARD_CASE, icon: 'warning-outline' },
   unanswered_card_refund: CARD_CASE,
   contradicted_card_refund: { ...CARD_CASE, icon: 'warning-outline' },
@@ -70,6 +71,7 @@ const CASE_TYPES = {
   frozen_assets: { icon: 'lock-closed-outline', Details: MatchDetails },
   chargeback: { Details: ChargebackCaseDetails, icon: 'arrow-undo-outline' },
   problem_report: { icon: 'chatbubble-ellipses-outline', Details: HelpCaseDetails },
+  recall: { icon: 'arrow-undo-outline', Details: HelpCaseDetails },
   complaint: { icon: 'megaphone-outline', Details: HelpCaseDetails },
   self_freeze: { icon: 'snow-outline' },
   name_change: {

@@ -1,78 +1,103 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
-import { DecisionSheet } from '../../../components/sheets/DecisionSheet';
-import { FooterHint } from '../../../components/forms/FooterHint';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
+import { IconButton } from '../../../components/buttons/IconButton';
+import { SegmentedControl } from '../../../components/buttons/SegmentedControl';
 import { QueryState } from '../../../components/feedback/QueryState';
+import { DetailRowsSkeleton, ListSkeleton } from '../../../components/feedback/Skeleton';
+import { FooterHint } from '../../../components/forms/FooterHint';
+import { ListScreen } from '../../../components/layout/ListScreen';
 import { Screen } from '../../../components/layout/Screen';
-import { DetailSkeleton } from '../../../components/feedback/Skeleton';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
-import {
-  useFreezeCustomerMutation,
-  useGetCustomerQuery,
-  useListOperatorTransfersInfiniteQuery,
-  useUnfreezeCustomerMutation,
-} from '../../../services/operatorApi';
-import { combineQueries } from '../../../utils/combineQueries';
-import { createResultFinder } from '../../../utils/lostResponses';
-import { CustomerBalances } from './CustomerBalances';
-import { CustomerProfile } from './CustomerProfile';
-import { CustomerRecords } from './CustomerRecords';
-import { getCustomerName } from '../getCustomerName';
-import { LatestTransfers } from './LatestTransfers';
+import { useGetCallerIdentityQuery } from '../../../services/customersApi';
+import { useGetCustomerQuery } from '../../../services/operatorApi';
 import { POLLING_INTERVAL_MS } from '../polling';
 import { useDecisionDisabledReason } from '../useDecisionDisabledReason';
+import { AccountSheet } from './AccountSheet';
+import { ActionSheets } from './ActionSheets';
+import { CallerCard } from './CallerCard';
+import { CustomerNotices } from './CustomerNotices';
+import { NoteSheet } from './NoteSheet';
+import { TAB_NAMES, useTabList } from './useTabList';
 
-const LATEST_TRANSFER_COUNT = 5;
-
-function FreezeButton({ user, onDecide }) {
+function CustomerButtons({ customerId, onOpenSheet }) {
   const { t } = useTranslation();
-  const disabledReason = useDecisionDisabledReason([user.id]);
-  const decision = user.isFrozen ? 'unfreeze' : 'freeze';
+  const disabledReason = useDecisionDisabledReason([customerId]);
+  const isDisabled = disabledReason !== null;
 
   return (
     <>
       <FooterHint message={disabledReason} />
-      <Button
-        variant={user.isFrozen ? 'primary' : 'destructive'}
-        icon={user.isFrozen ? 'lock-open-outline' : 'snow-outline'}
-        label={t(`operator.customer.${decision}.action`)}
-        isDisabled={disabledReason !== null}
-        onPress={() => onDecide(decision)}
-      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('customer.note.action')}
+          isDisabled={isDisabled}
+          onPress={() => onOpenSheet('note')}
+        />
+        <Button
+          variant="contrast"
+          label={t('customer.actions')}
+          isDisabled={isDisabled}
+          onPress={() => onOpenSheet('actions')}
+        />
+      </ButtonRow>
     </>
   );
 }
 
-function FreezeSheets({ customerQuery, decision, onClose }) {
-  const { user } = customerQuery.currentData;
-  const [freezeCustomer] = useFreezeCustomerMutation();
-  const [unfreezeCustomer] = useUnfreezeCustomerMutation();
-  const sheetProps = {
-    isReasonRequired: true,
-    findResult: createResultFinder(
-      customerQuery,
-      (customer) => customer.user.isFrozen === (decision === 'freeze'),
-    ),
-    textParams: { name: getCustomerName(user) },
-    onClose,
-  };
+function CustomerPage({ customerQuery, identityQuery }) {
+  const { t } = useTranslation();
+  const customer = customerQuery.currentData;
+  const [tab, setTab] = useState(TAB_NAMES[0]);
+  const [sheet, setSheet] = useState(null);
+  const { listProps, notesQuery } = useTabList(tab, customerQuery);
+  const closeSheet = () => setSheet(null);
+
+  const header = (
+    <>
+      <CallerCard customer={customer} identityQuery={identityQuery} />
+      <CustomerNotices customer={customer} />
+      <SegmentedControl
+        isFitted
+        label={t('customer.tabs.label')}
+        options={TAB_NAMES.map((name) => ({ value: name, label: t(`customer.tabs.${name}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+    </>
+  );
 
   return (
     <>
-      <DecisionSheet
-        {...sheetProps}
-        isDestructive
-        isVisible={decision === 'freeze'}
-        textKey="operator.customer.freeze"
-        onSubmit={(reason) => freezeCustomer({ id: user.id, reason })}
+      <ListScreen
+        isInline
+        title={t('customer.title')}
+        headerAction={
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('customer.account.title')}
+            onPress={() => setSheet('account')}
+          />
+        }
+        header={header}
+        footer={<CustomerButtons customerId={customer.user.id} onOpenSheet={setSheet} />}
+        {...listProps}
       />
-      <DecisionSheet
-        {...sheetProps}
-        isVisible={decision === 'unfreeze'}
-        textKey="operator.customer.unfreeze"
-        onSubmit={(reason) => unfreezeCustomer({ id: user.id, reason })}
+      <AccountSheet
+        isVisible={sheet === 'account'}
+        customer={customer}
+        identity={identityQuery.currentData}
+        onClose={closeSheet}
       />
+      <NoteSheet
+        isVisible={sheet === 'note'}
+        customerId={customer.id}
+        notesQuery={notesQuery}
+        onClose={closeSheet}
+      />
+      <ActionSheets customerQuery={customerQuery} sheet={sheet} onChange={setSheet} />
     </>
   );
 }
@@ -80,39 +105,23 @@ function FreezeSheets({ customerQuery, decision, onClose }) {
 export function CustomerScreen({ route }) {
   const { t } = useTranslation();
   const { customerId } = route.params;
-  const pollingOptions = usePollingOptions(POLLING_INTERVAL_MS);
-  const customerQuery = useGetCustomerQuery(customerId, pollingOptions);
-  const accountQuery = combineQueries({
-    customer: customerQuery,
-    transfers: useListOperatorTransfersInfiniteQuery(
-      { userId: customerId, limit: LATEST_TRANSFER_COUNT },
-      pollingOptions,
-    ),
-  });
-  const customer = accountQuery.currentData?.customer;
-  const [decision, setDecision] = useState(null);
+  const customerQuery = useGetCustomerQuery(customerId, usePollingOptions(POLLING_INTERVAL_MS));
+  const identityQuery = useGetCallerIdentityQuery(customerId);
 
-  const isOpen = customer?.closedAt === null;
-  const footer = isOpen ? <FreezeButton user={customer.user} onDecide={setDecision} /> : null;
-
+  if (customerQuery.currentData) {
+    return (
+      <CustomerPage key={customerId} customerQuery={customerQuery} identityQuery={identityQuery} />
+    );
+  }
+  const skeleton = (
+    <>
+      <DetailRowsSkeleton />
+      <ListSkeleton />
+    </>
+  );
   return (
-    <Screen title={t('operator.customer.title')} refreshQuery={accountQuery} footer={footer}>
-      <QueryState query={accountQuery} skeleton={<DetailSkeleton />}>
-        {({ transfers }) => (
-          <>
-            <CustomerProfile customer={customer} />
-            <LatestTransfers customerId={customerId} page={transfers.pages[0]} />
-            <CustomerBalances customer={customer} />
-            <CustomerRecords customer={customer} />
-            <FreezeSheets
-              key={customerId}
-              customerQuery={customerQuery}
-              decision={decision}
-              onClose={() => setDecision(null)}
-            />
-          </>
-        )}
-      </QueryState>
+    <Screen title={t('customer.title')}>
+      <QueryState query={customerQuery} skeleton={skeleton} />
     </Screen>
   );
 }

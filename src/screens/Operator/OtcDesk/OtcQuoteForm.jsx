@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,9 +22,11 @@ import { ASSETS } from '../../../constants/currencies';
 import { useFormatters } from '../../../hooks/useFormatters';
 import {
   useDeclineUnpricedRequestMutation,
+  useLazyGetOperatorOtcRequestQuery,
   useQuoteOtcRequestMutation,
 } from '../../../services/otcApi';
 import { getOtcSize } from '../../../utils/describeOtcOrder';
+import { createResultFinder } from '../../../utils/lostResponses';
 import { CustomerRow } from '../CustomerRow';
 import { getCustomerName } from '../getCustomerName';
 import { useDecisionDisabledReason } from '../useDecisionDisabledReason';
@@ -52,6 +55,8 @@ function DecisionButtons({ request: { id, base, quote, customer }, form }) {
   const { formatDuration, formatPrice } = useFormatters();
   const [quoteRequest] = useQuoteOtcRequestMutation();
   const [declineRequest] = useDeclineUnpricedRequestMutation();
+  const [fetchRequest] = useLazyGetOperatorOtcRequestQuery();
+  const requestQuery = { refetch: () => fetchRequest(id) };
   const [decision, setDecision] = useState(null);
   const declineDisabledReason = useDecisionDisabledReason([customer.id]);
   const quoteDisabledReason = declineDisabledReason ?? form.incompleteReason;
@@ -91,11 +96,16 @@ function DecisionButtons({ request: { id, base, quote, customer }, form }) {
         {...getSheetProps('send')}
         isDestructive={form.lossWarning !== null}
         onSubmit={() => quoteRequest({ id, quotedPrice: price.value, expiresInSeconds })}
+        findResult={createResultFinder(
+          requestQuery,
+          ({ quotedPrice }) => quotedPrice !== null && new Big(quotedPrice).eq(price.value),
+        )}
       />
       <DecisionSheet
         {...getSheetProps('decline')}
         isDestructive
         onSubmit={() => declineRequest(id)}
+        findResult={createResultFinder(requestQuery, ({ declinedBy }) => declinedBy === 'operator')}
       />
     </>
   );

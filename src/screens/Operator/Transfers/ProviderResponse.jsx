@@ -1,47 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/buttons/Button';
-import { Notice } from '../../../components/feedback/Notice';
 import { Card } from '../../../components/layout/Card';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useSubmit } from '../../../hooks/useSubmit';
 import { useRecheckTransferMutation } from '../../../services/operatorApi';
-import { showSuccessToast } from '../../../utils/toasts';
-import { useDecisionDisabledReason } from '../useDecisionDisabledReason';
-
-function RecheckButton({ transferId }) {
-  const { t } = useTranslation();
-  const disabledReason = useDecisionDisabledReason();
-  const [recheckTransfer] = useRecheckTransferMutation();
-  const { submit, isSubmitting, errorMessage } = useSubmit();
-
-  function showResult({ status, providerResponse }) {
-    const context = providerResponse?.status ?? 'unsent';
-    showSuccessToast(t(`operator.transfers.recheck.${status}`, { context }));
-  }
-
-  return (
-    <>
-      <Notice tone="negative" message={errorMessage} />
-      <Button
-        isCompact
-        variant="muted"
-        icon="sync"
-        label={t('operator.transfers.recheck.action')}
-        isDisabled={disabledReason !== null}
-        isLoading={isSubmitting}
-        onPress={() => submit(() => recheckTransfer({ id: transferId }), { onSuccess: showResult })}
-        className="mt-2"
-      />
-    </>
-  );
-}
+import { RecheckButton } from '../RecheckButton';
 
 /** Shows what the payout provider last said about `transfer`, and asks again while it is processing. */
 export function ProviderResponse({ transfer: { id, status, providerResponse: response } }) {
   const { t } = useTranslation();
   const { formatRelativeDateTime } = useFormatters();
+  const [recheckTransfer] = useRecheckTransferMutation();
   if (!response && status !== 'processing') return null;
 
   return (
@@ -55,7 +24,17 @@ export function ProviderResponse({ transfer: { id, status, providerResponse: res
             {formatRelativeDateTime(response.receivedAt)}
           </Text>
         ) : null}
-        {status === 'processing' ? <RecheckButton transferId={id} /> : null}
+        {status === 'processing' ? (
+          <RecheckButton
+            label={t('operator.transfers.recheck.action')}
+            sendRequest={() => recheckTransfer({ id })}
+            describeResult={(result) =>
+              t(`operator.transfers.recheck.${result.status}`, {
+                context: result.providerResponse?.status ?? 'unsent',
+              })
+            }
+          />
+        ) : null}
       </Card>
     </>
   );

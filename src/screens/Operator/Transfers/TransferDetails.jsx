@@ -129,7 +129,7 @@ function FrozenPartyNotices({ transfer: { isSenderFrozen, isPayeeFrozen } }) {
 }
 
 /** @param {{ transfer: import('../../../services/operatorApi').OperatorTransfer }} props */
-export function TransferDetails({ transfer }) {
+export function TransferDetails({ transfer, children }) {
   const { t } = useTranslation();
   const formatters = useTransferFormatters();
   const { status, recipient, customer, sendAud, flagReason, hasCollectionCode } = transfer;
@@ -168,6 +168,7 @@ export function TransferDetails({ transfer }) {
       ) : null}
       <TransferTimeline transfer={transfer} />
       <ProviderResponse transfer={transfer} />
+      {children}
       <SectionHeader title={t('operator.transfers.sender')} />
       <Card padding="listRows">
         <CustomerRow customer={customer} />

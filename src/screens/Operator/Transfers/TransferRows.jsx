@@ -38,27 +38,19 @@ export function FlaggedTransferRow({ transfer }) {
   );
 }
 
-/** A transfer as its sender sees it or, with `isReceived`, as its payee does. */
-export function CustomerTransferRow({ transfer, isReceived }) {
+/** A transfer as its sender sees it. */
+export function CustomerTransferRow({ transfer }) {
   const { t } = useTranslation();
-  const { formatAud, formatShortTimestamp } = useFormatters();
-  const { status, customer: sender, recipient, receiveAmount, createdAt } = transfer;
-  const rowProps = {
-    transfer,
-    subtitle: t(`operator.transferStatuses.${status}`, {
-      context: isReceived ? 'received' : undefined,
-    }),
-    subtitleColor: isOpenStatus(status) ? 'warning' : 'textSecondary',
-    valueCaption: formatShortTimestamp(createdAt),
-  };
+  const { formatShortTimestamp } = useFormatters();
+  const { status, recipient, createdAt } = transfer;
 
-  if (!isReceived) return <TransferRow {...rowProps} name={recipient.name} />;
   return (
     <TransferRow
-      {...rowProps}
-      name={getCustomerName(sender)}
-      value={formatAud(receiveAmount, { isSigned: true })}
-      valueColor={status === 'paid_out' ? 'positive' : 'textSecondary'}
+      transfer={transfer}
+      name={recipient.name}
+      subtitle={t(`operator.transferStatuses.${status}`)}
+      subtitleColor={isOpenStatus(status) ? 'warning' : 'textSecondary'}
+      valueCaption={formatShortTimestamp(createdAt)}
     />
   );
 }

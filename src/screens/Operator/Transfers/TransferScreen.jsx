@@ -18,6 +18,7 @@ import { OutcomeButtons, OutcomeSheet, useOutcomeSelection } from '../Cases/Outc
 import { getCustomerName } from '../getCustomerName';
 import { POLLING_INTERVAL_MS } from '../polling';
 import { ReviewButtons } from '../ReviewButtons';
+import { RecallCard } from './RecallCard';
 import { TransferDetails } from './TransferDetails';
 
 /** Lists what staff can record of a payout. A transfer to a wallet has none. */
@@ -132,7 +133,9 @@ export function TransferScreen({ route }) {
       <QueryState query={transferQuery} skeleton={<DetailSkeleton />}>
         {() => (
           <>
-            <TransferDetails transfer={transfer} />
+            <TransferDetails transfer={transfer}>
+              <RecallCard transfer={transfer} />
+            </TransferDetails>
             <ReviewSheets
               key={transfer.id}
               transferQuery={transferQuery}

@@ -24,7 +24,7 @@ export function CaseSummary({ helpCase }) {
       <View className="items-center gap-2 pb-1.5">
         <IconCircle icon={CASE_ICONS[type]} tone={tone} size={64} />
         <Text role="heading" variant="heading" className="text-center">
-          {t(`help.titles.${subject?.resourceType ?? type}`)}
+          {t(`help.titles.${subject?.resourceType ?? type}`, { context: type })}
         </Text>
         <StatusBadge tone={tone} icon={STATUS_ICONS[status]} label={t(`help.statuses.${status}`)} />
       </View>
@@ -32,7 +32,7 @@ export function CaseSummary({ helpCase }) {
         <Notice
           tone="positive"
           title={t(`help.received.${type}`)}
-          message={t('help.received.message')}
+          message={t('help.received.message', { context: type })}
         />
       ) : null}
       <Card padding="detailRows">

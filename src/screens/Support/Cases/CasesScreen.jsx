@@ -20,7 +20,7 @@ function CaseRow({ helpCase: { id, number, type, status, subject, createdAt } })
     <ListRow
       hasChevron
       leading={<IconCircle icon={CASE_ICONS[type]} tone={tone} />}
-      title={t(`help.titles.${subject?.resourceType ?? type}`)}
+      title={t(`help.titles.${subject?.resourceType ?? type}`, { context: type })}
       subtitle={`${number} · ${formatShortTimestamp(createdAt)}`}
       isSubtitleAmount
       valueCaption={t(`help.statuses.${status}`)}

@@ -1,5 +1,6 @@
 export const CASE_ICONS = {
   problem_report: 'chatbubble-ellipses-outline',
+  recall: 'arrow-undo-outline',
   complaint: 'megaphone-outline',
 };
 

@@ -4,6 +4,7 @@ import { formatActivity } from './responses.js';
 import { searchActivities } from './search.js';
 
 export {
+  selectActivities as listActivityRows,
   selectEventsByTime as listEventsByTime,
   selectFirstActivity as findFirstActivity,
   selectReceivedTransferActivities as listReceivedTransferActivities,

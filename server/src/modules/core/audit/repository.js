@@ -15,7 +15,7 @@ export function insertAuditEntry(context, entry) {
 
 /** Lists the entries that pass every given filter, newest first. `topic` is an action's first word. */
 export function selectAuditEntries(context, { beforeSequence, rowLimit, ...filter }) {
-  const { customerId, operatorId, topic, date } = filter;
+  const { customerId, operatorId, topic, date, areViewsOmitted } = filter;
   return queryRows(
     context,
     sql`SELECT id, sequence, operator_id, action, customer_id, resource_id, details, created_at
@@ -24,6 +24,7 @@ export function selectAuditEntries(context, { beforeSequence, rowLimit, ...filte
           AND ${customerId ? sql`customer_id = ${customerId}` : sql`true`}
           AND ${operatorId ? sql`operator_id = ${operatorId}` : sql`true`}
           AND ${topic ? sql`split_part(action, '_', 1) = ${topic}` : sql`true`}
+          AND ${areViewsOmitted ? sql`action <> 'kyc_viewed'` : sql`true`}
           AND ${date ? getDateCondition(date) : sql`true`}
         ORDER BY sequence DESC LIMIT ${rowLimit}`,
   );

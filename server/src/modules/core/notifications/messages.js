@@ -93,6 +93,10 @@ const MESSAGES = {
     en: { title: 'Boab replied', body: 'Open your case to read our answer.' },
     fr: { title: 'Boab vous a répondu', body: 'Ouvrez votre dossier pour lire notre réponse.' },
   },
+  recall_opened: {
+    en: { title: "We're recalling your transfer", body: 'Follow the case for updates.' },
+    fr: { title: 'Nous rappelons votre transfert', body: 'Suivez le dossier pour en savoir plus.' },
+  },
   case_closed: {
     en: { title: 'Your case is closed', body: 'Open it to see our answer.' },
     fr: { title: 'Votre dossier est clos', body: 'Ouvrez-le pour revoir notre réponse.' },

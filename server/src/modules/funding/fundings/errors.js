@@ -27,6 +27,10 @@ export const createFundingError = defineErrors({
     status: 422,
     message: "This payment wasn't in AUD. Refund it at the card processor, and mark it as failed.",
   },
+  card_processor_unavailable: {
+    status: 503,
+    message: "The card processor didn't answer. Try again in a moment.",
+  },
   checkout_unavailable: {
     status: 503,
     message: 'Card payments are unavailable right now. Try again soon.',

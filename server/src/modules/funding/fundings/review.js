@@ -1,11 +1,14 @@
+import { createCommonError } from '../../../errors.js';
 import { enqueueJob } from '../../../jobs/queue.js';
 import { Big } from '../../../utils/amounts.js';
 import { updateActivityAmount } from '../../core/activity/service.js';
+import { recordAuditEntry } from '../../core/audit/service.js';
 import { createUserError } from '../../identity/users/errors.js';
 import { findUser, withUserLock } from '../../identity/users/service.js';
 import { readPayment } from './checkout.js';
 import { createFundingError } from './errors.js';
 import { RECHECK_FUNDING_JOB } from './jobNames.js';
+import { advanceFunding } from './polling.js';
 import { scheduleRecheck } from './rechecks.js';
 import { selectFunding, updateProcessorResponse, updateStaffResolution } from './repository.js';
 import { formatOperatorFunding } from './responses.js';
@@ -16,6 +19,29 @@ const UNPAID_STATUSES = ['declined', 'cancelled'];
 
 export async function getOperatorFunding(context, fundingId) {
   return formatOperatorFunding(await selectFunding(context, fundingId));
+}
+
+/** Reads a payment from the processor now, and applies its status as the funding's job would. */
+export async function recheckForOperator(context, { operatorId, fundingId }) {
+  const funding = await selectFunding(context, fundingId);
+  if (!funding) throw createCommonError('not_found');
+
+  const { userId, reference, amountAud } = formatOperatorFunding(funding);
+  await recordAuditEntry(context, {
+    operatorId,
+    action: 'funding_rechecked',
+    customerId: userId,
+    resourceId: funding.id,
+    details: { reference, amountAud },
+  });
+  try {
+    if (funding.status === 'pending') await advanceFunding(context, funding.id);
+    else if (funding.processorRef) await recheckFunding(context, funding.id);
+  } catch (error) {
+    context.logger.warn({ err: error, fundingId }, 'Card payment outcome is unknown');
+    throw createFundingError('card_processor_unavailable');
+  }
+  return getOperatorFunding(context, funding.id);
 }
 
 /** Credits what the processor took, or without an answer from it, what the customer asked for. */

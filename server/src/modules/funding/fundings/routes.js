@@ -1,9 +1,10 @@
 import { Router } from 'express';
 import { readAttempt } from '../../core/idempotency/attempt.js';
 import { RETURN_PAGE_PATH, sendReturnPage } from './returnPage.js';
+import { recheckForOperator } from './review.js';
 import { cancelFunding, getFunding, recordCheckoutReturn, startFunding } from './service.js';
 
-export function createFundingRouter(context, { allowAnyone, requireUser }) {
+export function createFundingRouter(context, { allowAnyone, requireOperator, requireUser }) {
   const router = Router();
 
   router.post('/fundings', requireUser, async (request, response) => {
@@ -19,6 +20,16 @@ export function createFundingRouter(context, { allowAnyone, requireUser }) {
   router.post('/fundings/:id/cancel', requireUser, async ({ user, params }, response) => {
     response.json(await cancelFunding(context, { userId: user.id, fundingId: params.id }));
   });
+
+  router.post(
+    '/operator/fundings/:id/recheck',
+    requireOperator,
+    async ({ user, params }, response) => {
+      response.json(
+        await recheckForOperator(context, { operatorId: user.id, fundingId: params.id }),
+      );
+    },
+  );
 
   router.get(RETURN_PAGE_PATH, allowAnyone, async (request, response) => {
     await recordCheckoutReturn(context, request.query.payment_id);

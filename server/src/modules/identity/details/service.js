@@ -1,9 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
-import { createCommonError } from '../../../errors.js';
 import { normalizeIdentifier } from '../../../utils/text.js';
-import { recordAuditEntry } from '../../core/audit/service.js';
-import { createCaseError } from '../../core/cases/errors.js';
 import { queueEmail } from '../../core/emails/service.js';
 import { normalizeAddress } from '../kyc/address.js';
 import { findIdentity, listAddressHistory, recordAddressChange } from '../kyc/service.js';
@@ -50,21 +47,10 @@ export function changeAddress(context, { userId, address }) {
   });
 }
 
-/** Changes a verified customer's address on behalf of staff, even while the account is frozen. */
-export function correctAddress(context, { operatorId, customerId, address, reason }) {
-  return withUserLock(context, customerId, async (transaction, user) => {
-    if (!user) throw createCommonError('not_found');
-    if (user.id === operatorId) throw createCaseError('own_case');
-    assertCanChangeDetails(user, { isFrozenAllowed: true });
-
-    await replaceAddress(transaction, { userId: user.id, address, operatorId });
-    await recordAuditEntry(transaction, {
-      operatorId,
-      action: 'address_corrected',
-      customerId: user.id,
-      details: { reason: reason.trim() },
-    });
-  });
+/** Changes the address of the locked `user` on behalf of staff, even while the account is frozen. */
+export function correctAddress(transaction, user, { operatorId, address }) {
+  assertCanChangeDetails(user, { isFrozenAllowed: true });
+  return replaceAddress(transaction, { userId: user.id, address, operatorId });
 }
 
 async function replaceAddress(transaction, { userId, address: typedAddress, operatorId }) {

@@ -6,7 +6,6 @@ import { disableSecondFactor } from './secondFactorService.js';
 export { listSignIns } from '../sessions/clients.js';
 export { listDevices, signOutDevices } from '../sessions/devices.js';
 export { correctEmail } from './emailService.js';
-export { getSecondFactor } from './secondFactorService.js';
 
 /** For a user who has lost both the authenticator and the recovery codes. */
 export async function resetSecondFactor(transaction, userId) {

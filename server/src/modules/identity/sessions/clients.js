@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { readPage } from '../../../db/paging.js';
 import { hashText } from '../../../utils/hashing.js';
 import { normalizeText } from '../../../utils/text.js';
 import { queueEmail } from '../../core/emails/service.js';
@@ -8,9 +7,10 @@ import {
   insertSignIn,
   selectDeviceSignIn,
   selectKnownClient,
-  selectSignIns,
   upsertKnownClients,
 } from './clientRepository.js';
+
+export { selectSignIns as listSignIns } from './clientRepository.js';
 
 const KNOWN_CLIENT_TTL_DAYS = 365;
 
@@ -48,15 +48,6 @@ export async function reportNewDevice(transaction, { userId, client }) {
   if (await selectDeviceSignIn(transaction, { userId, ...client })) return;
   const details = { deviceModel: client.deviceModel, time: transaction.clock.now() };
   await queueEmail(transaction, { userId, type: 'new_device', details });
-}
-
-/** Returns a page of `{ id, deviceModel, ipAddress, createdAt }`, newest first. */
-export function listSignIns(context, { userId, ...pageQuery }) {
-  return readPage(
-    pageQuery,
-    (range) => selectSignIns(context, { userId, ...range }),
-    ({ sequence, ...signIn }) => signIn,
-  );
 }
 
 function rememberClient(transaction, { userId, client }) {

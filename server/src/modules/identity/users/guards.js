@@ -19,3 +19,7 @@ export function assertCanMoveMoney(user, options = {}) {
 export function assertCanChangeDetails(user, options) {
   assertCanMoveMoney(user, options);
 }
+
+export function isUnderPaymentReview({ clock }, { paymentsReviewedUntil }) {
+  return paymentsReviewedUntil !== null && clock.now() < paymentsReviewedUntil;
+}

@@ -89,6 +89,13 @@ export function updateFrozenState(context, { userId, isFrozen, cause }) {
   );
 }
 
+export function updatePaymentReviewEnd(context, { userId, endsAt }) {
+  return executeStatement(
+    context,
+    sql`UPDATE users SET payments_reviewed_until = ${endsAt} WHERE id = ${userId}`,
+  );
+}
+
 export function liftFreeze(context, { userId, cause }) {
   return executeStatement(
     context,

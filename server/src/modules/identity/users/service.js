@@ -25,6 +25,7 @@ export {
   updateKycState as setKycState,
   updateLegalName as setLegalName,
   updatePasswordHash as setPasswordHash,
+  updatePaymentReviewEnd as setPaymentReviewEnd,
 } from './repository.js';
 
 // A transaction that waits for a row lock occupies a connection, so further ones wait without one.

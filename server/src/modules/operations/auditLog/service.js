@@ -6,12 +6,12 @@ import { formatAuditEntry } from './responses.js';
 export function getAuditLog(context, { cursor, limit, ...filter }) {
   return readPage(
     { cursor, limit },
-    (range) => readEntries(context, { ...filter, ...range }),
+    (range) => readAuditEntries(context, { ...filter, ...range }),
     formatAuditEntry,
   );
 }
 
-async function readEntries(context, filter) {
+export async function readAuditEntries(context, filter) {
   const entries = await listAuditEntries(context, filter);
   const userIds = entries.flatMap(({ operatorId, customerId }) => [operatorId, customerId]);
   const users = await listUsers(context, userIds);

@@ -16,6 +16,8 @@ import { sendStaffReply } from '../../views/help/messages.js';
 import { CASE_TYPES, listQueueTypes, QUEUE_NAMES } from './caseTypes.js';
 import { formatCase, formatCaseSummary } from './responses.js';
 
+const MAXIMUM_CUSTOMER_CASE_COUNT = 20;
+
 export async function listQueues(context) {
   await openDueCases(context);
   const queues = [];
@@ -36,9 +38,14 @@ export async function listCases(context, { queue, customerId, ...pageQuery }) {
       : listNewestCases(context, { customerId, ...range });
 
   const page = await readPage(pageQuery, selectCases, (staffCase) => staffCase);
-  const usersById = await loadUsersById(context, page.items.flatMap(listUserIds));
-  const now = context.clock.now();
-  return { ...page, items: page.items.map((item) => formatCaseSummary(item, { usersById, now })) };
+  return { ...page, items: await summarizeCases(context, page.items) };
+}
+
+/** Lists the oldest open cases about a customer. */
+export async function listOpenCustomerCases(context, customerId) {
+  const range = { afterSequence: 0, rowLimit: MAXIMUM_CUSTOMER_CASE_COUNT };
+  const filter = { types: Object.keys(CASE_TYPES), customerId };
+  return summarizeCases(context, await listOpenCases(context, { ...filter, ...range }));
 }
 
 export async function getCase(context, caseId) {
@@ -82,6 +89,12 @@ export async function resolveCase(context, { caseId, ...request }) {
 // This runs in the API, so that staff see what is overdue even while no worker runs.
 async function openDueCases(context) {
   for (const caseType of Object.values(CASE_TYPES)) await caseType.openDueCases?.(context);
+}
+
+async function summarizeCases(context, cases) {
+  const usersById = await loadUsersById(context, cases.flatMap(listUserIds));
+  const now = context.clock.now();
+  return cases.map((staffCase) => formatCaseSummary(staffCase, { usersById, now }));
 }
 
 async function loadCase(context, caseId) {

@@ -1,8 +1,9 @@
 import { defineErrors } from '../../../errors.js';
 
 export const createCustomerError = defineErrors({
-  own_account: {
+  own_account: { status: 422, message: 'Another operator must handle your own account.' },
+  staff_account: {
     status: 422,
-    message: 'Another operator must freeze or unfreeze your own account.',
+    message: "The console can't change how a staff member signs in.",
   },
 });

@@ -8,3 +8,7 @@ export function formatVaultBalances(balances) {
     return { asset, balance: formatAmount(amount, asset) };
   });
 }
+
+export function omitSequence({ sequence, ...fields }) {
+  return fields;
+}

@@ -4,6 +4,7 @@ import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { isHeldForSanctions } from '../../identity/sanctions/service.js';
 import { createTransferError } from './errors.js';
 import { CANCELLABLE_STATUSES } from './lifecycle.js';
+import { lockUnsubmittedPayout } from './payoutRepository.js';
 import { markTransferCancelled, selectTransfer } from './repository.js';
 import { assertNotHeld, endUnpaidTransfer, refundTransfer } from './settlement.js';
 
@@ -30,16 +31,28 @@ export async function cancelTransfer(context, { userId, transferId }) {
 }
 
 async function endCancelledTransfer(transaction, transfer) {
-  const { id, status } = transfer;
+  const { status } = transfer;
   if (!CANCELLABLE_STATUSES.includes(status)) {
     throw createTransferError('transfer_not_cancellable', { status });
   }
+  return cancelUnsentTransfer(transaction, transfer);
+}
+
+/** Whether no payout was submitted. If so, none can be until `transaction` ends. */
+export async function isUnsent(transaction, { id, status }) {
+  return (
+    CANCELLABLE_STATUSES.includes(status) || Boolean(await lockUnsubmittedPayout(transaction, id))
+  );
+}
+
+export async function cancelUnsentTransfer(transaction, transfer) {
+  const { id, status } = transfer;
   await assertNotHeld(transaction, transfer);
 
   await markTransferCancelled(transaction, id);
   return status === 'created'
     ? endUnpaidTransfer(transaction, transfer, 'refunded', CANCELLED_REASON)
-    : refundTransfer(transaction, transfer, CANCELLED_REASON);
+    : refundTransfer(transaction, { ...transfer, isCancelled: true }, CANCELLED_REASON);
 }
 
 /** A checkout that stays open either expires, or its payment goes to the wallet. */

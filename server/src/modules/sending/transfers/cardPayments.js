@@ -7,6 +7,7 @@ import { MINIMUM_FUNDING_AUD } from '../../funding/fundings/rules.js';
 import { findFunding } from '../../funding/fundings/service.js';
 import { screenPayment } from '../../identity/sanctions/service.js';
 import { withUserLocks } from '../../identity/users/service.js';
+import { findSenderFlagReason } from './limits.js';
 import { selectTransfer } from './repository.js';
 import { continueTransfer, endUnpaidTransfer } from './settlement.js';
 
@@ -47,7 +48,9 @@ async function settleCreatedTransfer(transaction, transfer, sender) {
 /** The sanctions list and the sender's account can both change during the checkout. */
 async function findReviewReason(transaction, transfer, sender) {
   const flagReason = (await screenPayment(transaction, transfer)) ?? transfer.flagReason;
-  return flagReason ?? (sender.isFrozen ? 'sender_frozen' : null);
+  return (
+    flagReason ?? (sender.isFrozen ? 'sender_frozen' : findSenderFlagReason(transaction, sender))
+  );
 }
 
 async function returnLatePayment(transaction, { id, userId, fundingId }) {

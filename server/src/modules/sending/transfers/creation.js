@@ -15,7 +15,12 @@ import { recordLastSend } from '../recipients/service.js';
 import { recordSentActivity } from './activities.js';
 import { calculateCardAud } from './cardPayments.js';
 import { createTransferError } from './errors.js';
-import { assertWithinRollingLimit, findFlagReason, getRecentUsage } from './limits.js';
+import {
+  assertWithinRollingLimit,
+  findFlagReason,
+  findSenderFlagReason,
+  getRecentUsage,
+} from './limits.js';
 import { insertTransfer, selectTransferByQuote, updateFundingId } from './repository.js';
 import { formatSentTransfer } from './responses.js';
 import { routeTransfer } from './settlement.js';
@@ -84,7 +89,11 @@ async function createTransfer(transaction, { userId, quoteId, ...request }) {
 /** Screens and starts a transfer that the wallet covers. A sanctions match outranks `flagReason`. */
 export async function openTransfer(transaction, { publicUrl, ...fields }) {
   const payment = { ...fields.quote, flagReason: fields.flagReason };
-  const flagReason = (await screenPayment(transaction, payment)) ?? fields.flagReason;
+  const sender = await findUser(transaction, payment.userId);
+  const flagReason =
+    (await screenPayment(transaction, payment)) ??
+    fields.flagReason ??
+    findSenderFlagReason(transaction, sender);
   const statuses = ['created', flagReason ? 'flagged' : 'processing'];
 
   const transfer = await reserveTransfer(transaction, { ...fields, statuses, flagReason });

@@ -3,7 +3,7 @@ import { defineLifecycle } from '../../../utils/lifecycle.js';
 export const transferLifecycle = defineLifecycle('a transfer', {
   created: ['processing', 'flagged', 'failed', 'refunded'],
   flagged: ['processing', 'refunded'],
-  processing: ['flagged', 'paid_out', 'failed'],
+  processing: ['flagged', 'paid_out', 'failed', 'refunded'],
   failed: ['refunded'],
   // The provider can return a payout.
   paid_out: ['failed'],

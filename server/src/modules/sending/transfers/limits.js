@@ -1,5 +1,6 @@
 import { subHours } from 'date-fns/subHours';
 import { Big, formatAmount } from '../../../utils/amounts.js';
+import { isUnderPaymentReview } from '../../identity/users/guards.js';
 import { TRANSFER_RULES } from '../quotes/rules.js';
 import { createTransferError } from './errors.js';
 import { selectUsage } from './repository.js';
@@ -36,4 +37,9 @@ export function findFlagReason(sendAud, { lastHourCount }) {
 
 export function isLargeAmount(sendAud) {
   return sendAud.gte(FLAGGED_AMOUNT_AUD);
+}
+
+/** The flag that the sender's own account gives a payment that no other rule has flagged. */
+export function findSenderFlagReason(context, sender) {
+  return isUnderPaymentReview(context, sender) ? 'account_changed' : null;
 }

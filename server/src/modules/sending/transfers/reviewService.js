@@ -120,7 +120,7 @@ export async function recheckTransfer(context, { operatorId, transferId }) {
 }
 
 /** Calls `applyDecision(transaction, transfer)` with the parties of the transfer locked. */
-async function decideTransfer(context, { operatorId, transferId }, applyDecision) {
+export async function decideTransfer(context, { operatorId, transferId }, applyDecision) {
   const { userId, toUserId } = await loadTransfer(context, transferId);
   if ([userId, toUserId].includes(operatorId)) throw createTransferError('own_transfer');
 
@@ -148,7 +148,7 @@ async function loadTransfer(context, transferId) {
   return transfer;
 }
 
-function auditTransfer(context, { id, userId, reference, sendAud }, auditEntry) {
+export function auditTransfer(context, { id, userId, reference, sendAud }, auditEntry) {
   const details = { ...auditEntry.details, reference, amountAud: formatAmount(sendAud, 'AUD') };
   return recordAuditEntry(context, { ...auditEntry, customerId: userId, resourceId: id, details });
 }

@@ -81,7 +81,7 @@ export async function completeTransfer(context, transfer) {
   return changeStatus(context, transfer, ['paid_out']);
 }
 
-/** Returns the whole amount, fee included. A processing transfer is first recorded as failed. */
+/** Returns the whole amount, fee included. Unless cancelled, a processing one is first recorded as failed. */
 export async function refundTransfer(context, transfer, failureReason) {
   // A payout that fails at the provider comes back regardless, to a wallet that can be frozen.
   const isUnsent = transfer.status === 'flagged' || transfer.payoutAttemptCount === 0;
@@ -90,7 +90,8 @@ export async function refundTransfer(context, transfer, failureReason) {
   await releaseHold(context, { type: 'transfer_refunded', referenceId: transfer.id });
   await notifyUser(context, transfer.userId, 'transfer_refunded', transfer);
 
-  const statuses = transfer.status === 'processing' ? ['failed', 'refunded'] : ['refunded'];
+  const hasFailed = transfer.status === 'processing' && !transfer.isCancelled;
+  const statuses = hasFailed ? ['failed', 'refunded'] : ['refunded'];
   return changeStatus(context, transfer, statuses, { failureReason });
 }
 

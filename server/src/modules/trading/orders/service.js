@@ -13,6 +13,8 @@ import { insertOrder, selectOpenOrders, selectOrder, selectOrders } from './repo
 import { formatOrder } from './responses.js';
 import { ORDER_RULES } from './rules.js';
 
+export { selectOrders as listOrderRows } from './repository.js';
+
 export function placeOrder(context, attempt, request) {
   const { userId } = attempt;
   const fields = parseOrder(request);

@@ -10,13 +10,19 @@ import { calculateReferencePrice } from '../trades/pricing.js';
 import { createOtcError } from './errors.js';
 import { assertOpen, changeRequestStatus } from './lifecycle.js';
 import { assertPriceInRange } from './pricing.js';
-import { lockOtcRequest, selectOtcQueue } from './repository.js';
+import { lockOtcRequest, selectOtcQueue, selectOtcRequest } from './repository.js';
 import { formatOperatorOtcRequest } from './responses.js';
 import { OTC_RULES } from './rules.js';
 
 export async function listOtcQueue(context, { cursor, limit }) {
   const formatRequest = await createFormatter(context);
   return readPage({ cursor, limit }, (range) => selectOtcQueue(context, range), formatRequest);
+}
+
+export async function getOperatorOtcRequest(context, otcRequestId) {
+  const request = await selectOtcRequest(context, otcRequestId);
+  if (!request) throw createCommonError('not_found');
+  return (await createFormatter(context))(request);
 }
 
 export function quoteOtcRequest(context, { operatorId, otcRequestId, ...quote }) {

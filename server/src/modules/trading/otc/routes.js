@@ -1,6 +1,11 @@
 import { Router } from 'express';
 import { readAttempt } from '../../core/idempotency/attempt.js';
-import { declineUnpricedRequest, listOtcQueue, quoteOtcRequest } from './deskService.js';
+import {
+  declineUnpricedRequest,
+  getOperatorOtcRequest,
+  listOtcQueue,
+  quoteOtcRequest,
+} from './deskService.js';
 import {
   acceptOtcQuote,
   createOtcRequest,
@@ -35,6 +40,10 @@ export function createOtcRouter(context, { requireUser, requireOperator }) {
 
   router.get('/operator/otc', requireOperator, async ({ query }, response) => {
     response.json(await listOtcQueue(context, query));
+  });
+
+  router.get('/operator/otc/:id', requireOperator, async ({ params }, response) => {
+    response.json(await getOperatorOtcRequest(context, params.id));
   });
 
   router.post(

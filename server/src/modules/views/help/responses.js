@@ -2,7 +2,7 @@
 
 export function formatCustomerCaseSummary(helpCase) {
   const { id, number, type, details, createdAt, dueAt, closedAt } = helpCase;
-  const subject = type === 'problem_report' ? details : null;
+  const subject = type === 'complaint' ? null : details;
   return { id, number, type, status: getStatus(helpCase), subject, createdAt, dueAt, closedAt };
 }
 

@@ -27,6 +27,21 @@ export const HELP_TEMPLATES = {
         'À défaut, ou si la réponse ne vous satisfait pas, vous pouvez saisir gratuitement l’Australian Financial Complaints Authority sur afca.org.au.',
     },
   },
+  recall_opened: {
+    details: ['caseNumber', 'reference'],
+    en: {
+      subject: "We're recalling your transfer",
+      message:
+        "It had already left, so we're asking for it back. That can depend on the person who received it, and we can't promise the result.",
+      advice: 'To follow it or add to it, open Boab, then Support and Your cases.',
+    },
+    fr: {
+      subject: 'Nous rappelons votre transfert',
+      message:
+        'Il était déjà parti, et nous en demandons le retour. Cela peut dépendre de la personne qui l’a reçu, et nous ne pouvons pas garantir le résultat.',
+      advice: 'Pour le suivre ou le compléter, ouvrez Boab, puis l’assistance et vos dossiers.',
+    },
+  },
   case_replied: {
     details: ['caseNumber', 'reply'],
     en: {

@@ -49,6 +49,21 @@ export const SECURITY_TEMPLATES = {
       advice: TAKEOVER_ADVICE.fr,
     },
   },
+  signed_out_by_staff: {
+    isSecurity: true,
+    details: ['time'],
+    en: {
+      subject: 'We signed you out on all devices',
+      message: 'Boab support has signed your account out everywhere. Sign in again to continue.',
+      advice: "If you didn't ask for this, call Boab support straight away.",
+    },
+    fr: {
+      subject: 'Nous avons déconnecté tous vos appareils',
+      message:
+        'L’assistance Boab a déconnecté votre compte partout. Reconnectez-vous pour continuer.',
+      advice: 'Si vous n’avez rien demandé, appelez sans attendre l’assistance Boab.',
+    },
+  },
   password_changed: {
     isSecurity: true,
     details: ['deviceModel', 'time'],
