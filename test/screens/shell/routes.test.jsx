@@ -16,6 +16,8 @@ const REQUIRED_PARAMS = {
   ForfeitureDetail: { activity: buildActivity({ type: 'forfeiture', currency: 'BTC' }) },
   ForgotPassword: { email: '' },
   FundingResult: { fundingId: 'funding-1' },
+  OperatorCorrectAddress: { customerId: 'user-1' },
+  OperatorCorrectEmail: { customerId: 'user-1' },
   OperatorInterestRateForm: {
     asset: 'ETH',
     currentAprPct: '4',
