@@ -35,6 +35,7 @@ function QuoteSummary({ quote, cardAud, paymentReference }) {
       <TransferHeader transfer={quote} />
       <Card padding="detailRows">
         <DetailRow label={t('send.labels.youSend')} value={formatAud(sendAud)} />
+        <PaymentRows payment={{ ...quote, cardAud }} />
         <PriceRows quote={quote} />
         <Divider className="my-1.5" />
         <DetailRow
@@ -46,12 +47,11 @@ function QuoteSummary({ quote, cardAud, paymentReference }) {
       <WalletMaximumNotice quote={quote} />
       {quote.sourceAsset ? (
         <Notice
-          tone="neutral"
+          icon="swap-horizontal"
           message={t('send.confirm.sale', { name: ASSETS[quote.sourceAsset].name })}
         />
       ) : null}
       <Card padding="detailRows">
-        <PaymentRows payment={{ ...quote, cardAud }} />
         <DetailRow {...getAccountRow(recipient)} />
         <DetailRow
           label={t('send.labels.country')}

@@ -34,6 +34,7 @@ export function QuoteForm({
   balances,
   config,
   initialAmount,
+  initialPayment,
   initialReference,
   isFortnightly,
   warning,
@@ -44,7 +45,7 @@ export function QuoteForm({
   const { payoutDecimals } = corridors.find(
     ({ countryCode }) => countryCode === recipient.countryCode,
   );
-  const [paymentChoice, setPaymentChoice] = useState(null);
+  const [paymentChoice, setPaymentChoice] = useState(initialPayment);
   const [isPickingPayment, setIsPickingPayment] = useState(false);
   const [timing, setTiming] = useState(() => getInitialTiming(isFortnightly));
   // A schedule is always paid from the wallet.

@@ -28,7 +28,7 @@ function isRecipientEdited({ name, accountNumber }, { expectedName, expectedAcco
  * Without an amount, the calculator's applies. `isFortnightly` starts as a schedule.
  * `receiveAmount` with its `payoutCurrency` replaces `sendAud`. Repeating a transfer sets its
  * `paymentReference`, and `payeeId` in place of `handle` or the `expectedName` and
- * `expectedAccountNumber` that the saved recipient had then.
+ * `expectedAccountNumber` that the saved recipient had then. `paymentMethod: 'card'` retries a card.
  */
 export function SendQuoteScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -86,6 +86,7 @@ export function SendQuoteScreen({ navigation, route }) {
       {...query.currentData}
       initialAmount={getInitialAmount(amountParams, recipient)}
       isFortnightly={route.params.isFortnightly === true}
+      initialPayment={route.params.paymentMethod === 'card' ? 'card' : null}
       initialReference={route.params.paymentReference ?? ''}
       warning={
         isRecipientEdited(recipient, route.params)

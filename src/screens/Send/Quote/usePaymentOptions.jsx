@@ -17,7 +17,7 @@ const ICON_SIZE = 40;
  */
 export function usePaymentOptions({ sendAud, quote, balances, minimumCardAud, sourceAsset }) {
   const { t } = useTranslation();
-  const { formatAmount } = useFormatters();
+  const { formatNumber } = useFormatters();
   const formatBalance = useBalanceFormatter();
   const heldAssets = Object.keys(ASSETS).filter(
     (asset) => asset === sourceAsset || new Big(balances[asset]).gt(0),
@@ -64,7 +64,7 @@ export function usePaymentOptions({ sendAud, quote, balances, minimumCardAud, so
     const isShort = Boolean(amount) && new Big(amount).gt(balances[asset]);
     const describeSale = () =>
       t(isQuoted ? 'send.payment.asset.sale' : 'send.payment.asset.estimate', {
-        amount: formatAmount(amount, asset),
+        amount: formatNumber(amount),
         balance: formatBalance(balances[asset], asset),
       });
 

@@ -36,7 +36,8 @@ export function getNextStep(transfer) {
   // A transfer under review can look unsent, and repeating it would pay twice.
   if (status === 'flagged') return null;
   if (status === 'failed') {
-    return { labelKey: 'funding.failed.action', route: ['SendQuote', getQuoteParams(transfer)] };
+    const params = { ...getQuoteParams(transfer), paymentMethod: 'card' };
+    return { labelKey: 'funding.failed.action', route: ['SendQuote', params] };
   }
   if (failureCause) {
     const route = ['RecipientForm', { recipientId }];

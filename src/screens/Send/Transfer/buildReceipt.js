@@ -1,7 +1,7 @@
 import { buildTimelineSteps } from './buildTimelineSteps';
 import { isLocalPayout } from '../../../utils/isLocalPayout';
 import { listPaymentRows } from '../payments';
-import { describeStatus, isRefunded } from '../transferStatus';
+import { describeStatus, isPaidFor, isRefunded } from '../transferStatus';
 
 function buildDetailRows(transfer, { t, formatters, user }) {
   const { reference, paymentReference, payoutRef, createdAt, sender, recipient } = transfer;
@@ -24,9 +24,13 @@ function buildAmountRows(transfer, { t, formatters }) {
   const { sender, sendAud, feeAud } = transfer;
   if (sender) return [{ label: t('send.labels.amountReceived'), value: formatPayout(transfer) }];
 
+  const wasTaken = isPaidFor(transfer) || isRefunded(transfer);
   const rateRow = { label: t('send.labels.rate'), value: formatRate(transfer) };
   return [
-    { label: t('send.labels.amountSent'), value: formatAud(sendAud) },
+    {
+      label: t(wasTaken ? 'send.labels.amountSent' : 'send.labels.amount'),
+      value: formatAud(sendAud),
+    },
     { label: t('send.labels.fee'), value: formatAud(feeAud) },
     ...listPaymentRows(transfer, { t, formatters }),
     ...(isLocalPayout(transfer) ? [] : [rateRow]),

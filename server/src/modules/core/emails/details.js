@@ -1,6 +1,6 @@
 import { getDecimals } from '../../../utils/currencies.js';
 
-const LOCALES = { en: 'en-AU', fr: 'fr-FR' };
+export const LOCALES = { en: 'en-AU', fr: 'fr-FR' };
 const RATE_DIGITS = 8;
 
 /**

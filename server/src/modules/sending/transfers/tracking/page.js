@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 import { getPageLanguage, renderLanguageLink, sendPage } from '../../../../utils/pages.js';
-import { formatMoney } from '../../../core/emails/details.js';
+import { formatMoney, LOCALES } from '../../../core/emails/details.js';
 import { TEXT_BY_LANGUAGE } from './text.js';
 
 const CURRENT_STEP_INDEXES = { preparing: 0, sending: 1, collectable: 1, arrived: 3 };
@@ -44,7 +44,7 @@ function renderTracking({ stage, senderName, recipientName, payout }, language) 
 
   return `<p>${insertNames(text[stage].message)}</p>
     <section class="${stage}">
-      <p class="amount">${formatMoney(payout, language)}</p>
+      <p class="amount">${formatMoney(payout, LOCALES[language])}</p>
       <p>${insertNames(text.parties)}</p>
     </section>
     ${stage === 'stopped' ? '' : renderSteps(text.steps, stage)}
