@@ -5,7 +5,7 @@ import { createGuards } from './middleware/access.js';
 import { createAvailabilityCheck } from './middleware/availability.js';
 import { handleError, handleUnknownRoute } from './middleware/errorHandler.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
-import { createRouters } from './modules/routes.js';
+import { createRouter } from './modules/routes.js';
 
 /** Creates the API as an Express application. */
 export function createApp({ pool, clock, gateways, config, logger }) {
@@ -16,7 +16,7 @@ export function createApp({ pool, clock, gateways, config, logger }) {
   app.disable('x-powered-by');
   app.set('trust proxy', config.trustedProxyCount);
   app.use(createRequestLogger(logger), helmet(), disableCaching, createAvailabilityCheck(context));
-  app.use(createRouters(context, createGuards(context)));
+  app.use(createRouter(context, createGuards(context)));
   app.use(handleUnknownRoute, handleError);
   return app;
 }

@@ -1,96 +1,102 @@
-import { createActivityRouter } from './core/activity/routes.js';
-import { createNotificationRouter } from './core/notifications/routes.js';
-import { createBankDepositRouter } from './funding/bankDeposits/routes.js';
-import { createChargebackRouter } from './funding/chargebacks/routes.js';
-import { createFundingRouter } from './funding/fundings/routes.js';
-import { createRefundRouter } from './funding/refunds/routes.js';
-import { createDetailsRouter } from './identity/details/routes.js';
-import { createKycRouter } from './identity/kyc/routes.js';
-import { createLegalRouter } from './identity/legal/routes.js';
-import { createMoneyActionRouter } from './identity/moneyActions/routes.js';
-import { createPasswordRouter } from './identity/passwords/routes.js';
-import { createSecurityRouter } from './identity/security/routes.js';
-import { createSessionRouter } from './identity/sessions/routes.js';
-import { createUserRouter } from './identity/users/routes.js';
-import { createAuditLogRouter } from './operations/auditLog/routes.js';
-import { createCaseRouter } from './operations/cases/routes.js';
-import { createCustomerRouter } from './operations/customers/routes.js';
-import { createOverviewRouter } from './operations/overview/routes.js';
-import { createReportRouter } from './operations/reports/routes.js';
-import { createScreeningRouter } from './operations/screenings/routes.js';
-import { createSearchRouter } from './operations/search/routes.js';
-import { createVaultRouter } from './saving/vault/routes.js';
-import { createCorridorRouter } from './sending/corridors/routes.js';
-import { createEstimateRouter } from './sending/estimates/routes.js';
-import { createPayeeRouter } from './sending/payees/routes.js';
-import { createRecipientRouter } from './sending/recipients/routes.js';
-import { createTransferRouter } from './sending/transfers/routes.js';
-import { createWithdrawalRouter } from './sending/withdrawals/routes.js';
-import { createHoldingRouter } from './trading/holdings/routes.js';
-import { createOrderRouter } from './trading/orders/routes.js';
-import { createOtcRouter } from './trading/otc/routes.js';
-import { createPriceRouter } from './trading/prices/routes.js';
-import { createTradeRouter } from './trading/trades/routes.js';
-import { createAlertRouter } from './views/alerts/routes.js';
-import { createClosureRouter } from './views/closure/routes.js';
-import { createConfigRouter } from './views/config/routes.js';
-import { createHealthRouter } from './views/health/routes.js';
-import { createHelpRouter } from './views/help/routes.js';
-import { createHomeRouter } from './views/home/routes.js';
+import { Router } from 'express';
+import { addActivityRoutes } from './core/activity/routes.js';
+import { addNotificationRoutes } from './core/notifications/routes.js';
+import { addBankDepositRoutes } from './funding/bankDeposits/routes.js';
+import { addChargebackRoutes } from './funding/chargebacks/routes.js';
+import { addFundingRoutes } from './funding/fundings/routes.js';
+import { addRefundRoutes } from './funding/refunds/routes.js';
+import { addDetailsRoutes } from './identity/details/routes.js';
+import { addKycRoutes } from './identity/kyc/routes.js';
+import { addLegalRoutes } from './identity/legal/routes.js';
+import { addMoneyActionRoutes } from './identity/moneyActions/routes.js';
+import { addPasswordRoutes } from './identity/passwords/routes.js';
+import { addSecurityRoutes } from './identity/security/routes.js';
+import { addSessionRoutes } from './identity/sessions/routes.js';
+import { addUserRoutes } from './identity/users/routes.js';
+import { addAuditLogRoutes } from './operations/auditLog/routes.js';
+import { addCaseRoutes } from './operations/cases/routes.js';
+import { addCustomerRoutes } from './operations/customers/routes.js';
+import { addOverviewRoutes } from './operations/overview/routes.js';
+import { addReportRoutes } from './operations/reports/routes.js';
+import { addScreeningRoutes } from './operations/screenings/routes.js';
+import { addSearchRoutes } from './operations/search/routes.js';
+import { addVaultRoutes } from './saving/vault/routes.js';
+import { addCorridorRoutes } from './sending/corridors/routes.js';
+import { addEstimateRoutes } from './sending/estimates/routes.js';
+import { addPayeeRoutes } from './sending/payees/routes.js';
+import { addRecipientRoutes } from './sending/recipients/routes.js';
+import { addTransferRoutes } from './sending/transfers/routes.js';
+import { addWithdrawalRoutes } from './sending/withdrawals/routes.js';
+import { addHoldingRoutes } from './trading/holdings/routes.js';
+import { addOrderRoutes } from './trading/orders/routes.js';
+import { addOtcRoutes } from './trading/otc/routes.js';
+import { addPriceRoutes } from './trading/prices/routes.js';
+import { addTradeRoutes } from './trading/trades/routes.js';
+import { addAlertRoutes } from './views/alerts/routes.js';
+import { addClosureRoutes } from './views/closure/routes.js';
+import { addConfigRoutes } from './views/config/routes.js';
+import { addHealthRoutes } from './views/health/routes.js';
+import { addHelpRoutes } from './views/help/routes.js';
+import { addHomeRoutes } from './views/home/routes.js';
 import { recipientListener } from './views/schedules/recipientListener.js';
-import { createScheduleRouter } from './views/schedules/routes.js';
-import { createStatementRouter } from './views/statements/routes.js';
-import { createTaxRouter } from './views/tax/routes.js';
-import { createWalletRouter } from './views/wallets/routes.js';
+import { addScheduleRoutes } from './views/schedules/routes.js';
+import { addStatementRoutes } from './views/statements/routes.js';
+import { addTaxRoutes } from './views/tax/routes.js';
+import { addWalletRoutes } from './views/wallets/routes.js';
 
-// Express tries the routers in order, so the busiest come first.
-const ROUTER_FACTORIES = [
-  createHomeRouter,
-  createTransferRouter,
-  createPriceRouter,
-  createTradeRouter,
-  createActivityRouter,
-  createWalletRouter,
-  createFundingRouter,
-  createRefundRouter,
-  createChargebackRouter,
-  createMoneyActionRouter,
-  createHealthRouter,
-  createSessionRouter,
-  createPasswordRouter,
-  createSecurityRouter,
-  createUserRouter,
-  createConfigRouter,
-  createKycRouter,
-  createDetailsRouter,
-  createHelpRouter,
-  createLegalRouter,
-  createClosureRouter,
-  createBankDepositRouter,
-  createWithdrawalRouter,
-  createCorridorRouter,
-  createEstimateRouter,
-  (context, guards) => createRecipientRouter(context, guards, recipientListener),
-  createScheduleRouter,
-  createAlertRouter,
-  createPayeeRouter,
-  createHoldingRouter,
-  createOrderRouter,
-  createOtcRouter,
-  createVaultRouter,
-  createStatementRouter,
-  createTaxRouter,
-  createNotificationRouter,
-  createScreeningRouter,
-  createSearchRouter,
-  createCustomerRouter,
-  createCaseRouter,
-  createAuditLogRouter,
-  createReportRouter,
-  createOverviewRouter,
+// Express tries the routes in order, so the busiest come first.
+const MODULE_ROUTES = [
+  addHomeRoutes,
+  addTransferRoutes,
+  addPriceRoutes,
+  addTradeRoutes,
+  addActivityRoutes,
+  addWalletRoutes,
+  addFundingRoutes,
+  addRefundRoutes,
+  addChargebackRoutes,
+  addMoneyActionRoutes,
+  addHealthRoutes,
+  addSessionRoutes,
+  addPasswordRoutes,
+  addSecurityRoutes,
+  addUserRoutes,
+  addConfigRoutes,
+  addKycRoutes,
+  addDetailsRoutes,
+  addHelpRoutes,
+  addLegalRoutes,
+  addClosureRoutes,
+  addBankDepositRoutes,
+  addWithdrawalRoutes,
+  addCorridorRoutes,
+  addEstimateRoutes,
+  (router, context, guards) => addRecipientRoutes(router, context, guards, recipientListener),
+  addScheduleRoutes,
+  addAlertRoutes,
+  addPayeeRoutes,
+  addHoldingRoutes,
+  addOrderRoutes,
+  addOtcRoutes,
+  addVaultRoutes,
+  addStatementRoutes,
+  addTaxRoutes,
+  addNotificationRoutes,
+  addScreeningRoutes,
+  addSearchRoutes,
+  addCustomerRoutes,
+  addCaseRoutes,
+  addAuditLogRoutes,
+  addReportRoutes,
+  addOverviewRoutes,
 ];
 
-/** Returns the router of every module. `guards` is the result of `createGuards`. */
-export function createRouters(context, guards) {
-  return ROUTER_FACTORIES.map((createRouter) => createRouter(context, guards));
+/**
+ * Returns one router for all modules, because Express defers a request to the next turn of the event
+ * loop after each router that does not match it. `guards` is the result of `createGuards`.
+ */
+export function createRouter(context, guards) {
+  const router = Router();
+  for (const addRoutes of MODULE_ROUTES) addRoutes(router, context, guards);
+  return router;
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createGuards } from '../../src/middleware/access.js';
-import { createRouters } from '../../src/modules/routes.js';
+import { createRouter } from '../../src/modules/routes.js';
 import { startTestServer } from '../support/testServer.js';
 import { allCases, operatorCases, publicCases } from './cases/index.js';
 import { operations } from './operations.js';
@@ -13,10 +13,9 @@ await signedOutUser.post('/auth/logout').expect(204);
 const collectNames = (items) => new Set(items.map((item) => item.name));
 
 describe('openapi.yaml', () => {
-  it('lists the same routes as the routers, each once', () => {
-    const routers = createRouters(server.context, createGuards(server.context));
-    const routeNames = routers
-      .flatMap((router) => router.stack)
+  it('lists the same routes as the router, each once', () => {
+    const router = createRouter(server.context, createGuards(server.context));
+    const routeNames = router.stack
       .map(({ route }) => `${route.stack[0].method.toUpperCase()} ${route.path}`)
       .map((name) => name.replace(/:(\w+)/g, '{$1}'));
 

@@ -1,10 +1,7 @@
-import { Router } from 'express';
 import { getRequestLanguage } from '../../../utils/languages.js';
 import { listNotifications, markNotificationsRead } from './service.js';
 
-export function createNotificationRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addNotificationRoutes(router, context, { requireUser }) {
   router.get('/notifications', requireUser, async (request, response) => {
     const reader = { userId: request.user.id, language: getRequestLanguage(request) };
     response.json(await listNotifications(context, { ...request.query, ...reader }));
@@ -14,6 +11,4 @@ export function createNotificationRouter(context, { requireUser }) {
     await markNotificationsRead(context, { ...body, userId: user.id });
     response.status(204).end();
   });
-
-  return router;
 }

@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { getDeposit, getDepositDetails } from './service.js';
 
-export function createBankDepositRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addBankDepositRoutes(router, context, { requireUser }) {
   router.get('/deposit-details', requireUser, async ({ user }, response) => {
     response.json(await getDepositDetails(context, user));
   });
@@ -11,6 +8,4 @@ export function createBankDepositRouter(context, { requireUser }) {
   router.get('/bank-deposits/:id', requireUser, async ({ user, params }, response) => {
     response.json(await getDeposit(context, { userId: user.id, depositId: params.id }));
   });
-
-  return router;
 }

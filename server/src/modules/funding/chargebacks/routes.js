@@ -1,12 +1,7 @@
-import { Router } from 'express';
 import { getChargeback } from './service.js';
 
-export function createChargebackRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addChargebackRoutes(router, context, { requireUser }) {
   router.get('/chargebacks/:id', requireUser, async ({ user, params }, response) => {
     response.json(await getChargeback(context, { userId: user.id, chargebackId: params.id }));
   });
-
-  return router;
 }

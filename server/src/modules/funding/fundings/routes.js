@@ -1,12 +1,9 @@
-import { Router } from 'express';
 import { readAttempt } from '../../core/idempotency/attempt.js';
 import { RETURN_PAGE_PATH, sendReturnPage } from './returnPage.js';
 import { recheckForOperator } from './review.js';
 import { cancelFunding, getFunding, recordCheckoutReturn, startFunding } from './service.js';
 
-export function createFundingRouter(context, { allowAnyone, requireOperator, requireUser }) {
-  const router = Router();
-
+export function addFundingRoutes(router, context, { allowAnyone, requireOperator, requireUser }) {
   router.post('/fundings', requireUser, async (request, response) => {
     const attempt = readAttempt(request, 201);
     const returnUrl = context.config.getPublicUrl(request) + RETURN_PAGE_PATH;
@@ -35,6 +32,4 @@ export function createFundingRouter(context, { allowAnyone, requireOperator, req
     await recordCheckoutReturn(context, request.query.payment_id);
     sendReturnPage(request, response);
   });
-
-  return router;
 }

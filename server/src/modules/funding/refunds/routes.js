@@ -1,12 +1,7 @@
-import { Router } from 'express';
 import { getRefund } from './service.js';
 
-export function createRefundRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addRefundRoutes(router, context, { requireUser }) {
   router.get('/card-refunds/:id', requireUser, async ({ user, params }, response) => {
     response.json(await getRefund(context, { userId: user.id, refundId: params.id }));
   });
-
-  return router;
 }

@@ -1,10 +1,7 @@
-import { Router } from 'express';
 import { requestNameChange } from './nameChanges.js';
 import { changeAddress, changePhone, getDetails } from './service.js';
 
-export function createDetailsRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addDetailsRoutes(router, context, { requireUser }) {
   router.get('/me/details', requireUser, async ({ user }, response) => {
     response.json(await getDetails(context, user));
   });
@@ -20,6 +17,4 @@ export function createDetailsRouter(context, { requireUser }) {
   router.post('/me/name-changes', requireUser, async ({ user, body }, response) => {
     response.status(201).json(await requestNameChange(context, { userId: user.id, fields: body }));
   });
-
-  return router;
 }

@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import {
   approveSubmission,
   listPendingSubmissions,
@@ -7,9 +6,7 @@ import {
 } from './reviewService.js';
 import { getKyc, submitKyc } from './service.js';
 
-export function createKycRouter(context, { requireUser, requireOperator }) {
-  const router = Router();
-
+export function addKycRoutes(router, context, { requireUser, requireOperator }) {
   router.get('/kyc', requireUser, async ({ user }, response) => {
     response.json(await getKyc(context, user));
   });
@@ -43,6 +40,4 @@ export function createKycRouter(context, { requireUser, requireOperator }) {
       response.json(await rejectSubmission(context, input));
     },
   );
-
-  return router;
 }

@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { cancelMoneyAction, getMoneyActionResult } from './service.js';
 
-export function createMoneyActionRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addMoneyActionRoutes(router, context, { requireUser }) {
   router.get('/idempotency-keys/:key', requireUser, async ({ user, params }, response) => {
     response.json(await getMoneyActionResult(context, { userId: user.id, key: params.key }));
   });
@@ -13,6 +10,4 @@ export function createMoneyActionRouter(context, { requireUser }) {
     if (result) response.json(result);
     else response.status(204).end();
   });
-
-  return router;
 }

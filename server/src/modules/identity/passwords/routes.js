@@ -1,10 +1,7 @@
-import { Router } from 'express';
 import { readClient } from '../sessions/clients.js';
 import { changePassword, confirmPasswordReset, requestPasswordReset } from './service.js';
 
-export function createPasswordRouter(context, { allowAnyone, requireUser }) {
-  const router = Router();
-
+export function addPasswordRoutes(router, context, { allowAnyone, requireUser }) {
   router.post('/auth/password-resets', allowAnyone, async (request, response) => {
     await requestPasswordReset(context, { fields: request.body, client: readClient(request) });
     response.status(204).end();
@@ -20,6 +17,4 @@ export function createPasswordRouter(context, { allowAnyone, requireUser }) {
     await changePassword(context, { user, sessionId, fields: body, client: readClient(request) });
     response.status(204).end();
   });
-
-  return router;
 }

@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import {
   changeEmail,
   confirmEmail,
@@ -14,9 +13,7 @@ import {
   verifySession,
 } from './secondFactorService.js';
 
-export function createSecurityRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addSecurityRoutes(router, context, { requireUser }) {
   router.get('/me/email', requireUser, async ({ user }, response) => {
     response.json(await getPendingEmail(context, user.id));
   });
@@ -58,8 +55,6 @@ export function createSecurityRouter(context, { requireUser }) {
   router.post('/me/recovery-codes', requireUser, async ({ user, body }, response) => {
     response.json(await renewRecoveryCodes(context, { user, fields: body }));
   });
-
-  return router;
 }
 
 function readCodeRequest({ user, sessionId, body }) {

@@ -1,12 +1,9 @@
-import { Router } from 'express';
 import { readClient } from './clients.js';
 import { listDevices, signOutDevice, signOutDevices } from './devices.js';
 import { removePushToken, setPushToken } from './pushTokens.js';
 import { completeLogIn, logIn, logOut, signUp } from './service.js';
 
-export function createSessionRouter(context, { allowAnyone, requireUser }) {
-  const router = Router();
-
+export function addSessionRoutes(router, context, { allowAnyone, requireUser }) {
   router.post('/auth/signup', allowAnyone, async (request, response) => {
     response
       .status(201)
@@ -49,6 +46,4 @@ export function createSessionRouter(context, { allowAnyone, requireUser }) {
     await removePushToken(context, sessionId);
     response.status(204).end();
   });
-
-  return router;
 }

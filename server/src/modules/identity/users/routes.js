@@ -1,10 +1,7 @@
-import { Router } from 'express';
 import { formatUser } from './responses.js';
 import { updateProfile } from './service.js';
 
-export function createUserRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addUserRoutes(router, context, { requireUser }) {
   router.get('/me', requireUser, ({ user }, response) => {
     response.json(formatUser(user));
   });
@@ -12,6 +9,4 @@ export function createUserRouter(context, { requireUser }) {
   router.patch('/me', requireUser, async ({ user, body }, response) => {
     response.json(await updateProfile(context, { userId: user.id, changes: body }));
   });
-
-  return router;
 }

@@ -1,12 +1,7 @@
-import { Router } from 'express';
 import { getAuditLog } from './service.js';
 
-export function createAuditLogRouter(context, { requireOperator }) {
-  const router = Router();
-
+export function addAuditLogRoutes(router, context, { requireOperator }) {
   router.get('/operator/audit-log', requireOperator, async ({ query }, response) => {
     response.json(await getAuditLog(context, query));
   });
-
-  return router;
 }

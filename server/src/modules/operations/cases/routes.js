@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { openSuspiciousMatter } from '../monitoring/suspiciousMatters.js';
 import {
   annotateCase,
@@ -9,9 +8,7 @@ import {
   resolveCase,
 } from './service.js';
 
-export function createCaseRouter(context, { requireOperator }) {
-  const router = Router();
-
+export function addCaseRoutes(router, context, { requireOperator }) {
   router.get('/operator/queues', requireOperator, async (_request, response) => {
     response.json(await listQueues(context));
   });
@@ -56,6 +53,4 @@ export function createCaseRouter(context, { requireOperator }) {
     const caseId = await openSuspiciousMatter(context, { ...body, operatorId: user.id });
     response.status(201).json(await getCase(context, caseId));
   });
-
-  return router;
 }

@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { listDevices } from '../../identity/security/staffService.js';
 import { addNote, listNotes } from './notes.js';
 import { recallTransfer } from './recalls.js';
@@ -8,9 +7,7 @@ import { getTimelineRecord, listTimelineEvents } from './timeline.js';
 
 const CUSTOMER_PATH = '/operator/customers/:id';
 
-export function createCustomerRouter(context, { requireOperator }) {
-  const router = Router();
-
+export function addCustomerRoutes(router, context, { requireOperator }) {
   router.get(CUSTOMER_PATH, requireOperator, async ({ params }, response) => {
     response.json(await getCustomer(context, params.id));
   });
@@ -69,6 +66,4 @@ export function createCustomerRouter(context, { requireOperator }) {
       response.json(await recallTransfer(context, request));
     },
   );
-
-  return router;
 }

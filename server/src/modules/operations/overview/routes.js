@@ -1,12 +1,7 @@
-import { Router } from 'express';
 import { listPositions } from './positions.js';
 
-export function createOverviewRouter(context, { requireOperator }) {
-  const router = Router();
-
+export function addOverviewRoutes(router, context, { requireOperator }) {
   router.get('/operator/positions', requireOperator, async (_request, response) => {
     response.json(await listPositions(context));
   });
-
-  return router;
 }

@@ -1,10 +1,7 @@
-import { Router } from 'express';
 import { exportReconciliation, getReconciliation } from './reconciliation.js';
 import { createReport, exportReport, getUnreportedPage, listReports } from './transferReports.js';
 
-export function createReportRouter(context, { requireOperator }) {
-  const router = Router();
-
+export function addReportRoutes(router, context, { requireOperator }) {
   router.get('/operator/unreported-transfers', requireOperator, async ({ query }, response) => {
     response.json(await getUnreportedPage(context, query));
   });
@@ -36,8 +33,6 @@ export function createReportRouter(context, { requireOperator }) {
       sendFile(response, await exportReconciliation(context, { ...query, operatorId: user.id }));
     },
   );
-
-  return router;
 }
 
 function sendFile(response, { fileName, csv }) {

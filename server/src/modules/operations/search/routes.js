@@ -1,12 +1,7 @@
-import { Router } from 'express';
 import { searchCustomers } from './service.js';
 
-export function createSearchRouter(context, { requireOperator }) {
-  const router = Router();
-
+export function addSearchRoutes(router, context, { requireOperator }) {
   router.get('/operator/customers', requireOperator, async ({ query }, response) => {
     response.json(await searchCustomers(context, query));
   });
-
-  return router;
 }

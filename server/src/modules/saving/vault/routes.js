@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { readAttempt } from '../../core/idempotency/attempt.js';
 import { getVault } from './overview.js';
 import { deleteScheduledRate, listInterestRates, setInterestRate } from './rateService.js';
@@ -10,9 +9,7 @@ import {
   withdrawFromVault,
 } from './service.js';
 
-export function createVaultRouter(context, { requireUser, requireOperator }) {
-  const router = Router();
-
+export function addVaultRoutes(router, context, { requireUser, requireOperator }) {
   router.get('/vault', requireUser, async ({ user }, response) => {
     response.json(await getVault(context, user.id));
   });
@@ -55,6 +52,4 @@ export function createVaultRouter(context, { requireUser, requireOperator }) {
       response.status(204).end();
     },
   );
-
-  return router;
 }

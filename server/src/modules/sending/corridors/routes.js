@@ -1,12 +1,7 @@
-import { Router } from 'express';
 import { listCorridors } from './service.js';
 
-export function createCorridorRouter(_context, { allowAnyone }) {
-  const router = Router();
-
+export function addCorridorRoutes(router, _context, { allowAnyone }) {
   router.get('/corridors', allowAnyone, (_request, response) => {
     response.json(listCorridors());
   });
-
-  return router;
 }

@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { estimateTransfer, getCorridorRates } from './service.js';
 
 const REQUESTS_PER_IP_ADDRESS = {
@@ -8,9 +7,7 @@ const REQUESTS_PER_IP_ADDRESS = {
   isPerProcess: true,
 };
 
-export function createEstimateRouter(context, { allowAnyone, requireUser }) {
-  const router = Router();
-
+export function addEstimateRoutes(router, context, { allowAnyone, requireUser }) {
   router.get('/estimates', allowAnyone, async ({ query, ip }, response) => {
     await context.rateLimiter.consumePoint(REQUESTS_PER_IP_ADDRESS, ip);
     response.json(await estimateTransfer(context, query));
@@ -19,6 +16,4 @@ export function createEstimateRouter(context, { allowAnyone, requireUser }) {
   router.get('/rates', requireUser, async ({ query }, response) => {
     response.json(await getCorridorRates(context, query.countryCode));
   });
-
-  return router;
 }

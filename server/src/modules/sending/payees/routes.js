@@ -1,14 +1,9 @@
-import { Router } from 'express';
 import { formatPayee } from './responses.js';
 import { getPayee } from './service.js';
 
-export function createPayeeRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addPayeeRoutes(router, context, { requireUser }) {
   router.get('/payees/:identifier', requireUser, async ({ user, params }, response) => {
     const payee = await getPayee(context, { senderId: user.id, identifier: params.identifier });
     response.json(formatPayee(payee));
   });
-
-  return router;
 }

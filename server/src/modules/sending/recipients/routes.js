@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { checkRecipientName } from './nameCheck.js';
 import {
   createRecipient,
@@ -10,9 +9,7 @@ import {
 } from './service.js';
 
 /** `listener` has `onUpdate` and `onDelete`, which take the change's transaction and the recipient. */
-export function createRecipientRouter(context, { requireUser }, listener) {
-  const router = Router();
-
+export function addRecipientRoutes(router, context, { requireUser }, listener) {
   router.get('/recipients', requireUser, async ({ user }, response) => {
     response.json(await listRecipients(context, user.id));
   });
@@ -43,6 +40,4 @@ export function createRecipientRouter(context, { requireUser }, listener) {
     await deleteRecipient(context, { userId: user.id, recipientId: params.id }, listener);
     response.status(204).end();
   });
-
-  return router;
 }

@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { readAttempt } from '../../core/idempotency/attempt.js';
 import { RETURN_PAGE_PATH } from '../../funding/fundings/returnPage.js';
 import { cancelTransfer } from './cancellation.js';
@@ -17,8 +16,7 @@ import { confirmQuote, getTransfer, listTransfers, quoteTransfer } from './servi
 import { sendTrackingPage } from './tracking/page.js';
 import { findTracking } from './tracking/service.js';
 
-export function createTransferRouter(context, { allowAnyone, requireUser, requireOperator }) {
-  const router = Router();
+export function addTransferRoutes(router, context, { allowAnyone, requireUser, requireOperator }) {
   const readSender = (request) => ({
     userId: request.user.id,
     publicUrl: context.config.getPublicUrl(request),
@@ -114,6 +112,4 @@ export function createTransferRouter(context, { allowAnyone, requireUser, requir
       response.json(await recheckTransfer(context, { operatorId: user.id, transferId: params.id }));
     },
   );
-
-  return router;
 }

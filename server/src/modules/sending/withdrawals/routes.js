@@ -1,10 +1,7 @@
-import { Router } from 'express';
 import { readAttempt } from '../../core/idempotency/attempt.js';
 import { getRememberedAccount, withdrawToBank } from './service.js';
 
-export function createWithdrawalRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addWithdrawalRoutes(router, context, { requireUser }) {
   router.post('/withdrawals', requireUser, async (request, response) => {
     const attempt = readAttempt(request, 201);
     response.status(201).json(await withdrawToBank(context, attempt, request.body));
@@ -13,6 +10,4 @@ export function createWithdrawalRouter(context, { requireUser }) {
   router.get('/withdrawals/account', requireUser, async ({ user }, response) => {
     response.json(await getRememberedAccount(context, user.id));
   });
-
-  return router;
 }

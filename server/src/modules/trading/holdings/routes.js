@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { getPortfolio, listHoldings } from './service.js';
 
-export function createHoldingRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addHoldingRoutes(router, context, { requireUser }) {
   router.get('/holdings', requireUser, async ({ user }, response) => {
     response.json(await listHoldings(context, user));
   });
@@ -11,6 +8,4 @@ export function createHoldingRouter(context, { requireUser }) {
   router.get('/portfolio', requireUser, async ({ user, query }, response) => {
     response.json(await getPortfolio(context, { user, range: query.range }));
   });
-
-  return router;
 }

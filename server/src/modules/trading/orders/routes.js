@@ -1,10 +1,7 @@
-import { Router } from 'express';
 import { readAttempt } from '../../core/idempotency/attempt.js';
 import { cancelOrder, getOrder, listOrders, placeOrder } from './service.js';
 
-export function createOrderRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addOrderRoutes(router, context, { requireUser }) {
   router.post('/orders', requireUser, async (request, response) => {
     const attempt = readAttempt(request, 201);
     response.status(201).json(await placeOrder(context, attempt, request.body));
@@ -21,6 +18,4 @@ export function createOrderRouter(context, { requireUser }) {
   router.post('/orders/:id/cancel', requireUser, async ({ user, params }, response) => {
     response.json(await cancelOrder(context, { userId: user.id, orderId: params.id }));
   });
-
-  return router;
 }

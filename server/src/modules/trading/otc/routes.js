@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { readAttempt } from '../../core/idempotency/attempt.js';
 import {
   declineUnpricedRequest,
@@ -14,9 +13,7 @@ import {
   listOtcRequests,
 } from './service.js';
 
-export function createOtcRouter(context, { requireUser, requireOperator }) {
-  const router = Router();
-
+export function addOtcRoutes(router, context, { requireUser, requireOperator }) {
   router.post('/otc', requireUser, async (request, response) => {
     const attempt = readAttempt(request, 201);
     response.status(201).json(await createOtcRequest(context, attempt, request.body));
@@ -63,6 +60,4 @@ export function createOtcRouter(context, { requireUser, requireOperator }) {
       response.json(await declineUnpricedRequest(context, input));
     },
   );
-
-  return router;
 }

@@ -1,10 +1,7 @@
-import { Router } from 'express';
 import { getPlatformPriceLimits, setPlatformPrice } from './platformPrice.js';
 import { listPriceHistory, listPrices } from './service.js';
 
-export function createPriceRouter(context, { requireUser, requireOperator }) {
-  const router = Router();
-
+export function addPriceRoutes(router, context, { requireUser, requireOperator }) {
   router.get('/prices', requireUser, async (_request, response) => {
     response.json(await listPrices(context));
   });
@@ -20,6 +17,4 @@ export function createPriceRouter(context, { requireUser, requireOperator }) {
   router.put('/operator/prices/EPT', requireOperator, async ({ user, body }, response) => {
     response.json(await setPlatformPrice(context, { operatorId: user.id, aud: body.aud }));
   });
-
-  return router;
 }

@@ -1,10 +1,7 @@
-import { Router } from 'express';
 import { readAttempt } from '../../core/idempotency/attempt.js';
 import { confirmTradeQuote, createTradeQuote, getTrade, listTrades } from './service.js';
 
-export function createTradeRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addTradeRoutes(router, context, { requireUser }) {
   router.post('/trades/quotes', requireUser, async ({ user, body }, response) => {
     response.status(201).json(await createTradeQuote(context, { ...body, userId: user.id }));
   });
@@ -21,6 +18,4 @@ export function createTradeRouter(context, { requireUser }) {
   router.get('/trades/:id', requireUser, async ({ user, params }, response) => {
     response.json(await getTrade(context, { userId: user.id, tradeId: params.id }));
   });
-
-  return router;
 }

@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { createAlert, deleteAlert, getAlert, listOpenAlerts } from './service.js';
 
-export function createAlertRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addAlertRoutes(router, context, { requireUser }) {
   router.post('/alerts', requireUser, async ({ user, body }, response) => {
     response.status(201).json(await createAlert(context, { ...body, userId: user.id }));
   });
@@ -20,6 +17,4 @@ export function createAlertRouter(context, { requireUser }) {
     await deleteAlert(context, { userId: user.id, alertId: params.id });
     response.status(204).end();
   });
-
-  return router;
 }

@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { readAttempt } from '../../core/idempotency/attempt.js';
 import {
   closeAccount,
@@ -9,9 +8,7 @@ import {
   withdrawClosingBalance,
 } from './service.js';
 
-export function createClosureRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addClosureRoutes(router, context, { requireUser }) {
   router.get('/me/closure', requireUser, async ({ user }, response) => {
     response.json(await getClosure(context, user.id));
   });
@@ -37,6 +34,4 @@ export function createClosureRouter(context, { requireUser }) {
   router.post('/fundings/refunds', requireUser, async (request, response) => {
     response.json(await refundClosingBalance(context, readAttempt(request), request.body));
   });
-
-  return router;
 }

@@ -1,12 +1,7 @@
-import { Router } from 'express';
 import { getPublicConfig } from './service.js';
 
-export function createConfigRouter(context, { allowAnyone }) {
-  const router = Router();
-
+export function addConfigRoutes(router, context, { allowAnyone }) {
   router.get('/config', allowAnyone, (request, response) => {
     response.json(getPublicConfig(context, context.config.getPublicUrl(request)));
   });
-
-  return router;
 }

@@ -1,9 +1,6 @@
-import { Router } from 'express';
 import { checkReadiness } from './service.js';
 
-export function createHealthRouter(context, { allowAnyone }) {
-  const router = Router();
-
+export function addHealthRoutes(router, context, { allowAnyone }) {
   router.get('/health', allowAnyone, (_request, response) => {
     response.json({ status: 'ok' });
   });
@@ -11,6 +8,4 @@ export function createHealthRouter(context, { allowAnyone }) {
   router.get('/ready', allowAnyone, async (_request, response) => {
     response.json(await checkReadiness(context));
   });
-
-  return router;
 }

@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import {
   freezeOwnAccount,
   getCustomerCase,
@@ -7,9 +6,7 @@ import {
   submitCase,
 } from './service.js';
 
-export function createHelpRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addHelpRoutes(router, context, { requireUser }) {
   router.get('/cases', requireUser, async ({ user, query }, response) => {
     response.json(await listCustomerCases(context, { ...query, userId: user.id }));
   });
@@ -30,6 +27,4 @@ export function createHelpRouter(context, { requireUser }) {
   router.post('/me/freeze', requireUser, async ({ user }, response) => {
     response.json(await freezeOwnAccount(context, user.id));
   });
-
-  return router;
 }

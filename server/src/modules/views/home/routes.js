@@ -1,12 +1,7 @@
-import { Router } from 'express';
 import { getHome } from './service.js';
 
-export function createHomeRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addHomeRoutes(router, context, { requireUser }) {
   router.get('/home', requireUser, async ({ user }, response) => {
     response.json(await getHome(context, user));
   });
-
-  return router;
 }

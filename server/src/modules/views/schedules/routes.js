@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { readAttempt } from '../../core/idempotency/attempt.js';
 import {
   createSchedule,
@@ -12,9 +11,7 @@ import {
 
 const readKey = ({ user, params }) => ({ userId: user.id, scheduleId: params.id });
 
-export function createScheduleRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addScheduleRoutes(router, context, { requireUser }) {
   router.post('/schedules', requireUser, async (request, response) => {
     const attempt = readAttempt(request, 201);
     response.status(201).json(await createSchedule(context, attempt, request.body));
@@ -44,6 +41,4 @@ export function createScheduleRouter(context, { requireUser }) {
     await deleteSchedule(context, readKey(request));
     response.status(204).end();
   });
-
-  return router;
 }

@@ -1,11 +1,8 @@
-import { Router } from 'express';
 import { sendCsv } from '../../../utils/csv.js';
 import { getRequestLanguage } from '../../../utils/languages.js';
 import { createStatementCsv, listStatements } from './service.js';
 
-export function createStatementRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addStatementRoutes(router, context, { requireUser }) {
   router.get('/statements', requireUser, async ({ user }, response) => {
     response.json(await listStatements(context, user.id));
   });
@@ -18,6 +15,4 @@ export function createStatementRouter(context, { requireUser }) {
     };
     return sendCsv(response, createStatementCsv(context, statement));
   });
-
-  return router;
 }

@@ -1,4 +1,3 @@
-import { Router } from 'express';
 import { sendCsv } from '../../../utils/csv.js';
 import { getRequestLanguage } from '../../../utils/languages.js';
 import { createReportCsv } from './reportCsv.js';
@@ -7,9 +6,7 @@ import { createUniversalCsv } from './universalCsv.js';
 
 const CSV_FACTORIES = { report: createReportCsv, universal: createUniversalCsv };
 
-export function createTaxRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addTaxRoutes(router, context, { requireUser }) {
   router.get('/capital-gains/:financialYear', requireUser, async (request, response) => {
     response.json(await getTaxReport(context, readReportRequest(request)));
   });
@@ -18,8 +15,6 @@ export function createTaxRouter(context, { requireUser }) {
     const createCsv = CSV_FACTORIES[request.query.layout];
     await sendCsv(response, await createCsv(context, readReportRequest(request)));
   });
-
-  return router;
 }
 
 function readReportRequest(request) {

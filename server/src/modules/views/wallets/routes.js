@@ -1,12 +1,7 @@
-import { Router } from 'express';
 import { listWallets } from './service.js';
 
-export function createWalletRouter(context, { requireUser }) {
-  const router = Router();
-
+export function addWalletRoutes(router, context, { requireUser }) {
   router.get('/wallets', requireUser, async ({ user }, response) => {
     response.json(await listWallets(context, user.id));
   });
-
-  return router;
 }
