@@ -50,12 +50,23 @@ export async function fillKenyanRecipient({ app, t }) {
   await app.pressButton(t('recipients.list.add'));
   await app.pressButton(t('recipients.country.label'));
   await app.selectOption(/^Kenya/);
+  const fields = {
+    provider: 'M-Pesa',
+    number: '0712 345 678',
+    name: 'Grace Wanjiru',
+    town: 'Kisumu',
+  };
+  await fillMobileRecipient({ app, t }, fields);
+}
+
+/** Starts on a recipient form that has its country. */
+export async function fillMobileRecipient({ app, t }, { provider, number, name, town }) {
   await app.pressButton(t('recipients.provider.mobile_money.label'));
-  await app.selectOption('M-Pesa');
+  await app.selectOption(provider);
   await waitForSheetToClose(app);
-  await app.typeText(t('recipients.number.mobile.label'), '0712 345 678');
-  await app.typeText(t('recipients.name.label'), 'Grace Wanjiru');
-  await app.typeText(t('recipients.town.label'), 'Kisumu');
+  await app.typeText(t('recipients.number.mobile.label'), number);
+  await app.typeText(t('recipients.name.label'), name);
+  await app.typeText(t('recipients.town.label'), town);
   await app.pressButton(t('recipients.purpose.label'));
   await app.selectOption(t('recipients.purpose.options.family_support'));
   await waitForSheetToClose(app);

@@ -1,6 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from '../browser/fixtures';
-import { submitVerification, waitForSheetToClose } from '../browser/onboardingSteps';
+import {
+  completeCheckout,
+  fillMobileRecipient,
+  submitVerification,
+  waitForSheetToClose,
+} from '../browser/onboardingSteps';
+import { confirmCardTransfer } from '../browser/sendSteps';
+
+const RECIPIENT = {
+  provider: 'MTN MoMo',
+  number: '0772 418 903',
+  name: 'Sarah Nakato',
+  town: 'Kampala',
+};
 
 async function approveFirstSubmission(server) {
   const operator = await server.createOperator();
@@ -31,13 +44,13 @@ test('what is typed on Welcome carries into the first transfer', async ({
 
   await approveFirstSubmission(server);
   await app.pressButton(t('verification.approved.sendMoney'));
-  await app.pressButton(t('recipients.provider.mobile_money.label'));
-  await app.selectOption(/^MTN/);
-  await waitForSheetToClose(app);
-  await app.typeText(t('recipients.number.mobile.label'), '0772 418 903');
-  await app.typeText(t('recipients.name.label'), 'Sarah Nakato');
+  await fillMobileRecipient({ app, t }, RECIPIENT);
   await app.pressButton(t('recipients.form.save'));
 
   await expect(app.getField('Sarah gets')).toHaveValue('500,000');
   await expect(app.getField('You send')).toHaveValue('221.22');
+
+  const checkoutPage = await confirmCardTransfer({ app, page, t });
+  await completeCheckout({ checkoutPage, server }, /^Pay/);
+  await expect(app.getText(t('schedules.offer.title'))).toBeVisible();
 });

@@ -45,7 +45,6 @@ export function ScheduleActions({ schedule }) {
         />
         <Button
           variant={isPaused ? 'primary' : 'contrast'}
-          icon={isPaused ? 'play' : 'pause'}
           label={t(isPaused ? 'schedules.actions.resume' : 'schedules.actions.pause')}
           isDisabled={!isOnline}
           isLoading={isSubmitting}

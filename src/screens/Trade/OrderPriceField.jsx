@@ -3,11 +3,9 @@ import { View } from 'react-native';
 import { PercentPresets } from '../../components/buttons/PercentPresets';
 import { AmountInput } from '../../components/forms/AmountInput';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { calculateChange } from '../../utils/priceChange';
 
 const PRESET_CHANGES_PCT = [1, 3, 5, 10];
-const NARROW_PRESET_CHANGES_PCT = [1, 5, 10];
 
 function useDistanceMessage({ selection: { side }, price, marketPrice }) {
   const { t } = useTranslation();
@@ -29,8 +27,7 @@ function useDistanceMessage({ selection: { side }, price, marketPrice }) {
 export function OrderPriceField({ form }) {
   const { t } = useTranslation();
   const { kind, price, marketPrice, setField } = form;
-  const presetsPct = useIsNarrowScreen() ? NARROW_PRESET_CHANGES_PCT : PRESET_CHANGES_PCT;
-  const changesPct = presetsPct.map((pct) => (kind === 'limitSale' ? pct : -pct));
+  const changesPct = PRESET_CHANGES_PCT.map((pct) => (kind === 'limitSale' ? pct : -pct));
 
   return (
     <View className="gap-3">
