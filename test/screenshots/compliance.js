@@ -17,7 +17,7 @@ async function createTransfers(server) {
   await server.runJobs();
 
   await server.setClock(Date.now());
-  const sender = await server.createUser({ legalName: 'Amina Okello', balances: { AUD: '2000' } });
+  const sender = await server.createUser({ legalName: 'Amina Okello', email: 'amina@example.com', balances: { AUD: '2000' } });
   await fundByCard(sender, '9000');
   await server.runJobs();
   await buyBitcoin(sender, '500');
@@ -108,4 +108,43 @@ test('reports', async ({ app, server, t, captureScreen }) => {
   ]) {
     await captureQueryStates({ app, t, captureScreen }, { user: operator, ...screen });
   }
+});
+
+test('a second identity check', async ({ app, server, t, captureScreen }) => {
+  const operator = await server.createOperator();
+  const user = await server.createUser({ kycStatus: 'rejected', email: 'mariam@example.com' });
+  await app.openAs(user, '/verification');
+  await app.pressButton(t('verification.rejected.resubmit'));
+  await app.getText(t('verification.document.passport.issuer')).waitFor();
+  await captureScreen('decision-issuer-form');
+
+  const { submission } = await user.post('/kyc', {
+    legalName: 'Mariam Sow',
+    dob: '1988-06-14',
+    address: { line1: '7/42 Hopkins Street', suburb: 'Footscray', state: 'VIC', postcode: '3011' },
+    docType: 'passport',
+    docNumber: 'A01234567',
+    docIssuer: 'Senegal',
+  });
+  await app.openAs(operator, `/operator/kyc/${submission.id}`);
+  await app.getText(t('operator.kyc.earlierRejections')).waitFor();
+  await captureScreen('decision-identity');
+
+  await app.pressButton(t('operator.kyc.approve.action'));
+  await app.selectOption(t('operator.kyc.method.options.electronic'));
+  await captureScreen('decision-identity-approve');
+});
+
+test('a recipient without a town', async ({ app, server, t, captureScreen }) => {
+  const user = await server.createUser();
+  await user.post('/recipients', ACCOUNTS.KE);
+  await app.openAs(user, '/recipients');
+  await app.pressButton(t('recipients.list.details', { name: ACCOUNTS.KE.name }));
+  await app.getText(t('recipients.detail.missingDetails')).waitFor();
+  await captureScreen('recipient-missing-details');
+
+  await app.getText(t('recipients.detail.missingDetails')).click();
+  await app.pressButton(t('recipients.form.save'));
+  await app.getText(t('recipients.town.required')).waitFor();
+  await captureScreen('recipient-missing-details-form');
 });

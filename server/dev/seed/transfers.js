@@ -11,6 +11,7 @@ const SARAH = defineMobileRecipient('Sarah Nakato', 'UG', 'mtn', '0772 418 903')
 const MOUSSA = defineMobileRecipient('Moussa Ndiaye', 'SN', 'wave', '77 512 34 89');
 const PETER = defineBankRecipient('Peter Otieno', 'KE', 'EQBLKENA', '0170199384756');
 const ABENA = defineBankRecipient('Abena Mensah', 'GH', 'GHCBGHAC', '1011130045872');
+const TOWNS = { GH: 'Kumasi', KE: 'Kisumu', SN: 'Thiès', UG: 'Jinja' };
 
 export const transferSteps = [
   { daysAgo: 94, hour: 18, run: createFundingStep(amina, '1500') },
@@ -63,7 +64,7 @@ function createTransferStep(customer, payee, sendAud, { sourceAsset, ...transfer
 
 async function findOrCreateRecipient(sender, fields) {
   const { items } = await sender.get('/recipients');
-  return items.find(({ name }) => name === fields.name) ?? sender.post('/recipients', fields);
+  return items.find(({ name }) => name === fields.name) ?? sender.post('/recipients', { ...fields, town: TOWNS[fields.countryCode], purpose: 'family_support' });
 }
 
 function defineMobileRecipient(name, countryCode, providerCode, accountNumber) {

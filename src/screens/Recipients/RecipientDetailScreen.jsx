@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { Notice } from '../../components/feedback/Notice';
 import { QueryState } from '../../components/feedback/QueryState';
 import { DetailSkeleton } from '../../components/feedback/Skeleton';
 import { Avatar } from '../../components/graphics/Avatar';
@@ -54,6 +55,21 @@ function TransferRow({ transfer }) {
 const renderTransfer = (transfer) => <TransferRow transfer={transfer} />;
 const getYear = ({ createdAt }) => String(new Date(createdAt).getFullYear());
 
+/** A recipient abroad can be paid without a town and purpose, so this asks and does not block. */
+function MissingDetailsNotice({ recipient: { id: recipientId, countryCode, town, purpose } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (countryCode === 'AU' || (town && purpose)) return null;
+
+  return (
+    <Notice
+      icon="location-outline"
+      message={t('recipients.detail.missingDetails')}
+      onPress={() => navigation.navigate('RecipientForm', { recipientId })}
+    />
+  );
+}
+
 function RecipientSummary({ recipient, total: { year, sentAud, transferCount } }) {
   const { t } = useTranslation();
   const formatBalance = useBalanceFormatter();
@@ -71,6 +87,7 @@ function RecipientSummary({ recipient, total: { year, sentAud, transferCount } }
           {accountDescription}
         </Text>
       </View>
+      <MissingDetailsNotice recipient={recipient} />
       <Card className="gap-0.5">
         <Text variant="caption" color="textSecondary">
           {t('recipients.detail.total', { year })}

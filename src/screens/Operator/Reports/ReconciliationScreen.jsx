@@ -31,12 +31,12 @@ function DateStepper({ date, today, onChange }) {
 
   return (
     <View className="flex-row items-center gap-2">
+      <DateButton label={formatDate(date)} value={date} maximumDate={today} onChange={onChange} />
       <IconButton
         icon="chevron-back"
         label={t('reports.reconciliation.previous')}
         onPress={() => moveDate(-1)}
       />
-      <DateButton label={formatDate(date)} value={date} maximumDate={today} onChange={onChange} />
       {date < today ? (
         <IconButton
           icon="chevron-forward"
