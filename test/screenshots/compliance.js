@@ -17,7 +17,11 @@ async function createTransfers(server) {
   await server.runJobs();
 
   await server.setClock(Date.now());
-  const sender = await server.createUser({ legalName: 'Amina Okello', email: 'amina@example.com', balances: { AUD: '2000' } });
+  const sender = await server.createUser({
+    legalName: 'Amina Okello',
+    email: 'amina@example.com',
+    balances: { AUD: '2000' },
+  });
   await fundByCard(sender, '9000');
   await server.runJobs();
   await buyBitcoin(sender, '500');

@@ -64,7 +64,14 @@ function createTransferStep(customer, payee, sendAud, { sourceAsset, ...transfer
 
 async function findOrCreateRecipient(sender, fields) {
   const { items } = await sender.get('/recipients');
-  return items.find(({ name }) => name === fields.name) ?? sender.post('/recipients', { ...fields, town: TOWNS[fields.countryCode], purpose: 'family_support' });
+  return (
+    items.find(({ name }) => name === fields.name) ??
+    sender.post('/recipients', {
+      ...fields,
+      town: TOWNS[fields.countryCode],
+      purpose: 'family_support',
+    })
+  );
 }
 
 function defineMobileRecipient(name, countryCode, providerCode, accountNumber) {

@@ -20,6 +20,12 @@ const { context, createApprovedUser, createOperator } = await startTestServer();
 const OPENING_BALANCES = { AUD: '90000', BTC: '0.7', ETH: '9', XRP: '20000', USDT: '40000' };
 const TEST_TIMEOUT_MS = 300_000;
 
+// A random sequence rarely has a vault withdrawal that an earlier deposit covers.
+const VAULT_SEQUENCE = [
+  { type: 'vaultDeposit', userIndex: 0, fields: { asset: 'ETH', amount: '1.23456789' } },
+  { type: 'vaultWithdrawal', userIndex: 0, fields: { asset: 'ETH', amount: '0.5' } },
+];
+
 const UNBALANCED_CURRENCIES = sql`
   SELECT currency FROM ledger_entries GROUP BY currency HAVING sum(amount) <> 0`;
 const NEGATIVE_BALANCES = sql`
@@ -86,7 +92,7 @@ it(
       expect(await findLedgerDifferences(context)).toEqual([]);
     });
 
-    await fc.assert(property, { seed: 3, numRuns: 12 });
+    await fc.assert(property, { seed: 3, numRuns: 13, examples: [[VAULT_SEQUENCE]] });
     expect(executedTypes).toEqual(new Set(OPERATION_TYPES));
   },
 );

@@ -9,16 +9,18 @@ const VARIANTS = {
   onPrimary: { className: 'bg-primaryMuted', color: 'onPrimary' },
 };
 
-export function IconButton({ icon, label, variant = 'surface', className, onPress }) {
+export function IconButton({ icon, label, variant = 'surface', isDisabled, className, onPress }) {
   const appearance = VARIANTS[variant];
   return (
     <Pressable
       role="button"
       aria-label={label}
+      disabled={isDisabled}
       onPress={() => onPress()}
       className={clsx(
         'h-11 w-11 items-center justify-center rounded-full active:opacity-60',
         appearance.className,
+        isDisabled && 'opacity-40',
         className,
       )}
     >

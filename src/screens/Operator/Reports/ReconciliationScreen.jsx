@@ -37,15 +37,12 @@ function DateStepper({ date, today, onChange }) {
         label={t('reports.reconciliation.previous')}
         onPress={() => moveDate(-1)}
       />
-      {date < today ? (
-        <IconButton
-          icon="chevron-forward"
-          label={t('reports.reconciliation.next')}
-          onPress={() => moveDate(1)}
-        />
-      ) : (
-        <View className="w-11" />
-      )}
+      <IconButton
+        icon="chevron-forward"
+        label={t('reports.reconciliation.next')}
+        onPress={() => moveDate(1)}
+        isDisabled={date >= today}
+      />
     </View>
   );
 }
