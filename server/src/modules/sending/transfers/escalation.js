@@ -37,11 +37,9 @@ export function escalateOverduePayouts(context) {
 }
 
 /** Opens a case of `type` about a processing transfer, unless it already has one. */
-export function escalatePayout(context, { id }, type) {
-  return withTransaction(context, async (transaction) => {
-    const transfer = await updateEscalation(transaction, id, true);
-    if (transfer) await openTransferCase(transaction, type, transfer);
-  });
+export async function escalatePayout(transaction, { id }, type) {
+  const transfer = await updateEscalation(transaction, id, true);
+  if (transfer) await openTransferCase(transaction, type, transfer);
 }
 
 /** Closes the case of a transfer that is still processing, if that case has one of `types`. */

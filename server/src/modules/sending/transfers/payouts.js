@@ -1,8 +1,9 @@
+import { withTransaction } from '../../../db/transaction.js';
 import { formatAmount } from '../../../utils/amounts.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { findIdentity } from '../../identity/kyc/service.js';
 import { screenPayment } from '../../identity/sanctions/service.js';
-import { findUser, withUserLock } from '../../identity/users/service.js';
+import { withUserLock } from '../../identity/users/service.js';
 import { deescalatePayout, escalatePayout } from './escalation.js';
 import {
   decrementAttemptCount,
@@ -28,7 +29,9 @@ export async function advancePayout(context, transferId) {
     if ((await checkPayout(context, transfer)) === 'not_found') await sendPayout(context, transfer);
   } catch (error) {
     if (!error.isRefusal) throw error;
-    await escalatePayout(context, transfer, 'refused_payout');
+    await withTransaction(context, (transaction) =>
+      escalatePayout(transaction, transfer, 'refused_payout'),
+    );
     return { isPending: false };
   }
 
@@ -62,32 +65,31 @@ async function checkPayout(context, transfer) {
   return result.status;
 }
 
-/** Submits a payout that the provider does not have, or holds it while its sender is frozen. */
-async function sendPayout(context, transfer) {
-  if (await flagIfSanctioned(context, transfer)) return undefined;
+/** Submits a payout that the provider does not have, unless screening or a freeze stops it. */
+async function sendPayout(context, { id, userId }) {
+  const sender = await findIdentity(context, userId);
+  const attempt = await withUserLock(context, userId, (transaction, user) =>
+    startSubmission(transaction, id, user),
+  );
+  if (!attempt) return;
 
-  const { isFrozen } = await findUser(context, transfer.userId);
-  if (isFrozen) return escalatePayout(context, transfer, 'held_payout');
-
-  const sender = await findIdentity(context, transfer.userId);
-  const attempt = await incrementAttemptCount(context, transfer.id);
-  if (!attempt) return undefined;
-
-  const result = await submitPayout(context, attempt, sender);
-  return applyPayoutResult(context, attempt, result);
+  await applyPayoutResult(context, attempt, await submitPayout(context, attempt, sender));
 }
 
-/** The list can change while a payout waits. Returns whether screening stops the payout. */
-function flagIfSanctioned(context, transfer) {
-  return withUserLock(context, transfer.userId, async (transaction) => {
-    const flagReason = await screenPayment(transaction, transfer);
-    if (!flagReason) return false;
+/** Returns the transfer with the submission counted, or undefined if it must not be sent. */
+async function startSubmission(transaction, transferId, { isFrozen }) {
+  const transfer = await selectTransfer(transaction, transferId);
+  if (transfer.status !== 'processing') return undefined;
 
-    const latestTransfer = await selectTransfer(transaction, transfer.id);
-    if (latestTransfer.status === 'processing')
-      await flagTransfer(transaction, latestTransfer, flagReason);
-    return true;
-  });
+  // The list can change while a payout waits.
+  const flagReason = await screenPayment(transaction, transfer);
+  if (!flagReason && !isFrozen) return incrementAttemptCount(transaction, transferId);
+
+  // A flagged transfer can be cancelled, so one that the provider may yet receive stays processing.
+  const isFlaggable = flagReason && transfer.payoutAttemptCount === 0;
+  if (isFlaggable) await flagTransfer(transaction, transfer, flagReason);
+  else await escalatePayout(transaction, transfer, 'held_payout');
+  return undefined;
 }
 
 async function submitPayout(context, transfer, sender) {

@@ -4,7 +4,12 @@ import { createTransferError } from './errors.js';
 import { openTransferCase } from './escalation.js';
 import { readPayoutStatus } from './payouts.js';
 import { selectTransfer } from './repository.js';
-import { completeTransfer, refundReturnedTransfer, refundTransfer } from './settlement.js';
+import {
+  assertNotHeld,
+  completeTransfer,
+  refundReturnedTransfer,
+  refundTransfer,
+} from './settlement.js';
 
 export const WATCH_RESOLVED_PAYOUT_JOB = 'watch_resolved_payout';
 
@@ -14,6 +19,10 @@ const TRANSFER_STATUS_BY_PAYOUT_STATUS = { paid_out: 'paid_out', failed: 'refund
 export async function resolvePayout(transaction, transfer, { outcome, reason }) {
   const { status } = transfer;
   if (status !== 'processing') throw createTransferError('transfer_not_processing', { status });
+
+  // Recording that the provider has paid moves no held money.
+  const isPaidByProvider = outcome === 'paid_out' && transfer.payoutAttemptCount > 0;
+  if (!isPaidByProvider) await assertNotHeld(transaction, transfer);
 
   const { id, payoutAttemptCount } =
     outcome === 'paid_out'

@@ -50,7 +50,7 @@ async function dispatchTransfer(context, transfer) {
   return transfer;
 }
 
-/** Takes a processing transfer that the provider does not have back to review. */
+/** Takes a processing transfer that was never submitted back to review. */
 export async function flagTransfer(context, transfer, flagReason) {
   await deescalatePayout(
     context,
