@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest';
+import { freezeAccount } from '../support/accounts.js';
 import { listCases } from '../support/cases.js';
 import { LISTED_NAME, sendToName } from '../support/sanctions.js';
 import { startTestServer } from '../support/testServer.js';
 import { cancelTransfer, getTransfer, sendTransfer } from '../support/transfers.js';
 import { getAvailableBalance } from '../support/wallets.js';
 
-const { createApprovedUser, createOperator } = await startTestServer();
+const { context, createApprovedUser, createOperator } = await startTestServer();
 const operator = await createOperator();
 
 const createSender = () => createApprovedUser({ balances: { AUD: '10000' } });
@@ -44,6 +45,14 @@ describe('a transfer under review', () => {
 
     expect([cancellation.status, release.status].sort()).toEqual([200, 409]);
     expect(await getAvailableBalance(sender, 'AUD')).toBe(cancellation.ok ? '10000.00' : '0.00');
+  });
+
+  it('cannot be cancelled while its sender is frozen', async () => {
+    const { sender, transfer } = await createFlaggedTransfer();
+    await freezeAccount(context, sender);
+
+    expect((await cancelTransfer(sender, transfer)).body.code).toBe('account_frozen');
+    expect(await getTransfer(sender, transfer)).not.toHaveProperty('isCancellable');
   });
 
   it('cannot be cancelled while it is held for sanctions', async () => {

@@ -2,6 +2,7 @@ import { createCommonError } from '../../../errors.js';
 import { cancelFunding } from '../../funding/fundings/service.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { isHeldForSanctions } from '../../identity/sanctions/service.js';
+import { findUser } from '../../identity/users/service.js';
 import { createTransferError } from './errors.js';
 import { CANCELLABLE_STATUSES } from './lifecycle.js';
 import { lockUnsubmittedPayout } from './payoutRepository.js';
@@ -13,7 +14,8 @@ const OPEN_CHECKOUT_CODES = ['funding_not_cancellable', 'checkout_unavailable'];
 
 export async function isCancellable(context, transfer) {
   if (!CANCELLABLE_STATUSES.includes(transfer.status)) return false;
-  return !(await isHeldForSanctions(context, transfer));
+  const { isFrozen } = await findUser(context, transfer.userId);
+  return !isFrozen && !(await isHeldForSanctions(context, transfer));
 }
 
 /** Refunds a transfer that is unpaid or under review. Repeating it changes nothing. */
