@@ -6,8 +6,9 @@ import { listCases } from '../support/cases.js';
 import { listBlockers } from '../support/closure.js';
 import { createFunding, getFunding } from '../support/fundings.js';
 import { startIsolatedServer, startTestServer } from '../support/testServer.js';
-import { sendTransfer } from '../support/transfers.js';
+import { confirmQuote, createQuote, sendTransfer } from '../support/transfers.js';
 import { getAvailableBalance } from '../support/wallets.js';
+import { requestWithdrawal } from '../support/withdrawals.js';
 
 const { context, createApprovedUser, createOperator, gateways, runJobs } = await startTestServer();
 const operator = await createOperator();
@@ -29,8 +30,8 @@ function setDisputeStatus({ processorRef }, status) {
 }
 
 /** Creates a customer who has paid in AUD 200 and sent AUD 150 of it. */
-async function createSender() {
-  const user = await createApprovedUser();
+async function createSender(attributes) {
+  const user = await createApprovedUser(attributes);
   const funding = await payByCard(user, '200');
   await sendTransfer(user, { sendAud: '150' });
   await runJobs();
@@ -154,6 +155,28 @@ describe('an account that owes', () => {
     await payByCard(user, '150');
 
     await user.delete('/me').expect(204);
+  });
+
+  it('cannot send a holding past its debt once unfrozen', async () => {
+    const { user, funding } = await createSender({ balances: { BTC: '1' } });
+    await setDisputeStatus(funding, 'lost');
+    await setFrozenState(user, 'unfreeze');
+    const quote = await createQuote(user, { sendAud: '100', sourceAsset: 'BTC' });
+
+    const { body } = await confirmQuote(user, quote);
+
+    expect(body.code).toBe('debt_outstanding');
+  });
+
+  it('cannot withdraw money that it receives before the debt is collected', async () => {
+    const { user } = await createDebtor('lost');
+    await setFrozenState(user, 'unfreeze');
+    const payer = await createApprovedUser({ balances: { AUD: '300' } });
+    await sendTransfer(payer, { handle: user.handle, sendAud: '300' });
+
+    const { body } = await requestWithdrawal(user, { amountAud: '294' });
+
+    expect(body.code).toBe('debt_outstanding');
   });
 
   it('repays by card while frozen', async () => {

@@ -104,8 +104,6 @@ export async function openTransfer(transaction, { publicUrl, ...fields }) {
 async function openCardTransfer(transaction, { publicUrl, returnUrl, ...fields }) {
   const { quote } = fields;
   if (quote.sourceAsset) throw createTransferError('conflicting_payment_method');
-  // A top-up repays a debt first, and this payment would go around that.
-  if (await findDebt(transaction, quote.userId)) throw createTransferError('debt_outstanding');
   // Staff learn of a match even if the card is never charged.
   await screenPayment(transaction, quote);
 
@@ -127,6 +125,10 @@ function sellHolding(transaction, { userId, sourceAsset, sourcePriceAud, sendAud
 
 /** Stores a transfer, and holds the part of its amount that the wallet pays. */
 async function reserveTransfer(transaction, fields) {
+  // A card payment, a sale or money that has just arrived would leave before it repaid the debt.
+  if (await findDebt(transaction, fields.quote.userId))
+    throw createTransferError('debt_outstanding');
+
   const transfer = await insertWithUniqueReference((reference) =>
     insertTransfer(transaction, { ...fields, reference }),
   );
