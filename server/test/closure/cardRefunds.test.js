@@ -2,6 +2,7 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { runQueuedJobs } from '../../dev/runJobs.js';
 import { executeStatement, sql } from '../../src/db/sql.js';
 import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
+import { FUNDING_BATCH_SIZE } from '../../src/modules/funding/refunds/planning.js';
 import { listRefunds } from '../../src/modules/funding/refunds/service.js';
 import { advanceRefund } from '../../src/modules/funding/refunds/settlement.js';
 import { freezeAccount } from '../support/accounts.js';
@@ -86,11 +87,39 @@ describe('POST /fundings/refunds', () => {
     ]);
   });
 
+  it('refunds more fundings than one batch holds', async () => {
+    const user = await createCardFundedUser(testServer, ['10']);
+    for (let index = 0; index < FUNDING_BATCH_SIZE; index += 1) {
+      gateways.funding.approvePayment((await createFunding(user, '10')).processorRef);
+      await runQueuedJobs(context);
+    }
+
+    await requestRefund(user).expect(200);
+
+    expect(await getWallet(user, 'AUD')).toMatchObject({ available: '0.00', locked: '210.00' });
+  });
+
+  it('refunds what a partial chargeback left of a funding', async () => {
+    const user = await createCardFundedUser(testServer, ['200']);
+    const [processorRef] = user.processorRefs;
+    vi.spyOn(gateways.funding, 'listDisputes').mockResolvedValueOnce([
+      { disputeRef: 'partial', processorRef, amountAud: '120.50', status: 'lost' },
+    ]);
+    await runJobs();
+    const operator = await testServer.createOperator();
+    await operator.post(`/operator/customers/${user.id}/unfreeze`, {}).expect(200);
+
+    await requestRefund(user).expect(200);
+    await runJobs();
+
+    expect(listProcessorRefunds(user)).toMatchObject([{ amountAud: '79.50' }]);
+  });
+
   it('refunds a funding once under concurrent requests and workers', async () => {
     const user = await createCardFundedUser(testServer, ['50']);
 
     await Promise.all(Array.from({ length: 10 }, () => requestRefund(user)));
-    const [{ id: refundId }] = await listRefunds(context, user.id);
+    const [{ id: refundId }] = await listRefunds(context, { userId: user.id, status: 'pending' });
     await Promise.all([
       advanceRefund(context, refundId),
       advanceRefund(context, refundId),
@@ -199,6 +228,15 @@ describe('a declined refund', () => {
 
     expect(transfer).toMatchObject({ status: 'flagged', recipient: { name: 'Jordan Taylor' } });
     expect(await listBlockers(user)).toEqual([]);
+  });
+
+  it('does not let a later card payment be withdrawn to a bank', async () => {
+    const user = await refundWithOutcome('failed');
+    gateways.funding.approvePayment((await createFunding(user, '5000')).processorRef);
+    await runJobs();
+
+    expect((await requestClosingWithdrawal(user)).body.code).toBe('kyc_required');
+    expect(await listBlockers(user)).toMatchObject([{ action: 'refund' }]);
   });
 
   it('does not let a customer without an identity withdraw', async () => {

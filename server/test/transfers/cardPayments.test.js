@@ -7,6 +7,7 @@ import { withUserLock } from '../../src/modules/identity/users/service.js';
 import { applyCardPayment } from '../../src/modules/sending/transfers/cardPayments.js';
 import { Big } from '../../src/utils/amounts.js';
 import { listCases, requestCaseResolution } from '../support/cases.js';
+import { listBlockers } from '../support/closure.js';
 import { addListedName } from '../support/sanctions.js';
 import { startTestServer } from '../support/testServer.js';
 import {
@@ -267,6 +268,17 @@ describe('cancelling an unpaid transfer', () => {
       'cancelled',
     );
     await expectWallet(payment, '50.00');
+  });
+
+  it('blocks closing the account until a late payment has reached the wallet', async () => {
+    const { user, transfer, processorRef } = await startCardTransfer({ availableAud: '0' });
+    gateways.funding.challengePayment(processorRef);
+    await cancelTransfer(user, transfer).expect(200);
+    gateways.funding.approvePayment(processorRef);
+
+    await advanceFunding(context, transfer.fundingId);
+
+    expect(await listBlockers(user)).toMatchObject([{ action: 'wait', amount: '300.00' }]);
   });
 
   it('works while the processor is down, and a later payment goes to the wallet', async () => {

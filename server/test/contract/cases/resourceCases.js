@@ -40,7 +40,7 @@ async function createCardRefund(user, { context, gateways, runJobs }) {
   await withUserLock(context, user.id, (transaction) =>
     refundToCards(transaction, { userId: user.id, amountAud: new Big('10') }),
   );
-  return (await listRefunds(context, user.id))[0];
+  return (await listRefunds(context, { userId: user.id, status: 'pending' }))[0];
 }
 
 async function createReversedChargeback(user, { gateways, runJobs }) {

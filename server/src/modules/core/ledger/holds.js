@@ -3,6 +3,8 @@ import { getAvailableAccount, getLockedAccount } from './accounts.js';
 import { postToLedger } from './postings.js';
 import { deleteHold, insertHold, selectHold, upsertHold } from './repository.js';
 
+export { selectHolds as listHolds } from './repository.js';
+
 // Each function runs in a transaction that has locked the users involved. `type` is the type of its
 // posting, and `referenceId` the ID of the resource that owns the hold.
 

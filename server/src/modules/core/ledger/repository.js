@@ -78,6 +78,14 @@ export function selectHold(context, referenceId) {
   return queryRow(context, sql`SELECT amount FROM holds WHERE reference_id = ${referenceId}`);
 }
 
+/** Returns `{ referenceId, currency, amount }` of each open hold of the user. */
+export function selectHolds(context, userId) {
+  return queryRows(
+    context,
+    sql`SELECT reference_id, currency, amount FROM holds WHERE user_id = ${userId}`,
+  );
+}
+
 /** Returns the deleted hold, or undefined if there was none. */
 export function deleteHold(context, referenceId) {
   return queryRow(

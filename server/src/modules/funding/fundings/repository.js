@@ -37,6 +37,16 @@ export function selectFundings(context, { userId, status }) {
   );
 }
 
+/** Returns a range of the user's credited fundings, newest first. */
+export function selectCreditedFundings(context, { userId, beforeSequence, rowLimit }) {
+  return queryRows(
+    context,
+    sql`SELECT ${COLUMNS} FROM fundings
+        WHERE user_id = ${userId} AND status = 'succeeded' AND sequence < ${beforeSequence}
+        ORDER BY sequence DESC LIMIT ${rowLimit}`,
+  );
+}
+
 /** Returns `{ pendingCount, declinedCount }`, counting the declines after `windowStart`. */
 export function selectAttemptCounts(context, { userId, windowStart }) {
   return queryRow(

@@ -31,6 +31,7 @@ import { failFunding, withPendingFunding } from './settlement.js';
 
 export { openCheckout } from './checkout.js';
 export {
+  selectCreditedFundings as listCreditedFundings,
   selectDeclineWindow as listDeclineWindow,
   selectFunding as findFunding,
   selectFundingByProcessorRef as findFundingByProcessorRef,

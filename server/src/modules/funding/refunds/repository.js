@@ -17,11 +17,20 @@ export function selectRefund(context, refundId) {
   return queryRow(context, sql`SELECT ${COLUMNS} FROM card_refunds WHERE id = ${refundId}`);
 }
 
-/** Returns the user's refunds, oldest first. */
-export function selectRefunds(context, userId) {
+/** Returns the user's refunds that have `status`, oldest first. */
+export function selectRefunds(context, { userId, status }) {
   return queryRows(
     context,
-    sql`SELECT ${COLUMNS} FROM card_refunds WHERE user_id = ${userId} ORDER BY sequence`,
+    sql`SELECT ${COLUMNS} FROM card_refunds WHERE user_id = ${userId} AND status = ${status}
+        ORDER BY sequence`,
+  );
+}
+
+/** Returns `{ fundingId, status }` of each refund of `fundingIds`. */
+export function selectFundingRefunds(context, fundingIds) {
+  return queryRows(
+    context,
+    sql`SELECT funding_id, status FROM card_refunds WHERE funding_id = ANY (${fundingIds})`,
   );
 }
 

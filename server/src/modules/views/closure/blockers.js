@@ -2,13 +2,10 @@ import { ZERO } from '../../../utils/amounts.js';
 import { ASSETS } from '../../../utils/currencies.js';
 import { findBalance, listBalances } from '../../core/ledger/balances.js';
 import { findDebt } from '../../core/ledger/debts.js';
+import { listHolds } from '../../core/ledger/holds.js';
 import { listActiveChargebacks } from '../../funding/chargebacks/service.js';
 import { listFundings } from '../../funding/fundings/service.js';
-import {
-  hasDeclinedRefund,
-  listRefundableFundings,
-  listRefunds,
-} from '../../funding/refunds/service.js';
+import { listRefunds, planRefunds } from '../../funding/refunds/service.js';
 import { listUnpaidInterest } from '../../saving/vault/interestService.js';
 import { findFailedClosingWithdrawal, listOpenTransfers } from '../../sending/transfers/service.js';
 import { listOrderFunds } from '../../trading/orders/service.js';
@@ -34,10 +31,11 @@ export async function listBlockers(context, user) {
     ...listAssetBlockers(user, balances, pricesAud),
     ...(await listPaymentBlockers(context, user.id)),
   ];
+  blockers.push(...(await listLatePaymentBlockers(context, user.id, blockers)));
 
   const [audFunds] = listFunds(balances, 'available', ['AUD']);
   if (audFunds) {
-    const action = await chooseAudAction(context, user, blockers);
+    const action = await chooseAudAction(context, user, { ...audFunds, blockers });
     const failedWithdrawal = await findFailedClosingWithdrawal(context, user.id);
     blockers.push({ type: 'aud_balance', action, ...audFunds, resourceId: failedWithdrawal?.id });
   }
@@ -90,7 +88,7 @@ function listAssetBlockers(user, balances, pricesAud) {
 async function listPaymentBlockers(context, userId) {
   const transfers = await listOpenTransfers(context, userId);
   const fundings = await listFundings(context, { userId, status: 'pending' });
-  const refunds = (await listRefunds(context, userId)).filter(({ status }) => status === 'pending');
+  const refunds = await listRefunds(context, { userId, status: 'pending' });
   const chargebacks = (await listActiveChargebacks(context, userId)).filter(
     ({ status }) => status === 'open',
   );
@@ -108,6 +106,19 @@ async function listPaymentBlockers(context, userId) {
     ...refunds.map(({ id, amountAud }) => createBlocker('pending_refund', id, amountAud)),
     ...chargebacks.map(({ id, amountAud }) => createBlocker('open_chargeback', id, amountAud)),
   ];
+}
+
+/** The card payment of a transfer that has ended is held until a job returns it to the wallet. */
+async function listLatePaymentBlockers(context, userId, otherBlockers) {
+  const listedIds = otherBlockers.map(({ resourceId }) => resourceId);
+  return (await listHolds(context, userId))
+    .filter(({ referenceId }) => !listedIds.includes(referenceId))
+    .map(({ referenceId, ...funds }) => ({
+      type: 'open_transfer',
+      action: 'wait',
+      resourceId: referenceId,
+      ...funds,
+    }));
 }
 
 /** Returns `{ currency, amount }` of each positive balance of `account`, ordered as `currencies`. */
@@ -128,10 +139,11 @@ function chooseAssetAction({ role, kycStatus }, valueAud) {
   return role === 'customer' && kycStatus === 'approved' ? 'sell' : 'contact_support';
 }
 
-async function chooseAudAction(context, { id: userId, kycStatus }, otherBlockers) {
-  if (kycStatus === 'approved') return otherBlockers.length === 0 ? 'withdraw' : 'withdraw_last';
+async function chooseAudAction(context, { id: userId, kycStatus }, { amount, blockers }) {
+  if (kycStatus === 'approved') return blockers.length === 0 ? 'withdraw' : 'withdraw_last';
 
-  if ((await listRefundableFundings(context, userId)).length === 0) return 'contact_support';
+  const plannedRefunds = await planRefunds(context, { userId, amountAud: amount });
+  if (plannedRefunds.length === 0) return 'contact_support';
 
-  return (await hasDeclinedRefund(context, userId)) ? 'retry_refund' : 'refund';
+  return plannedRefunds.every(({ wasDeclined }) => wasDeclined) ? 'retry_refund' : 'refund';
 }

@@ -4,7 +4,7 @@ import { recordActivities } from '../../core/activity/service.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { getBalance } from '../../core/ledger/balances.js';
 import { postToLedger } from '../../core/ledger/postings.js';
-import { hasDeclinedRefund, refundToCards } from '../../funding/refunds/service.js';
+import { refundToCards } from '../../funding/refunds/service.js';
 import { withdrawVerification } from '../../identity/kyc/service.js';
 import { runMoneyAction } from '../../identity/moneyActions/service.js';
 import { endUserSessions } from '../../identity/sessions/service.js';
@@ -42,14 +42,13 @@ export function withdrawClosingBalance(context, attempt, { amountAud, ...bankAcc
     context,
     { ...attempt, isKycRequired: false },
     async (transaction, user) => {
+      const blockers = await listBlockers(transaction, user);
+      const audBlocker = blockers.find(({ type }) => type === 'aud_balance');
       // A customer who can neither be verified nor refunded has no other way to get their money.
-      const isLastResort =
-        user.kycStatus === 'rejected' && (await hasDeclinedRefund(transaction, user.id));
+      const isLastResort = user.kycStatus === 'rejected' && audBlocker?.action === 'retry_refund';
       assertCanMoveMoney(user, { isKycRequired: !isLastResort });
 
       const account = normalizeOwnBankAccount(bankAccount);
-      const blockers = await listBlockers(transaction, user);
-      const audBlocker = blockers.find(({ type }) => type === 'aud_balance');
       assertNoBlockers(blockers.filter((blocker) => blocker !== audBlocker));
       if (!audBlocker) throw createClosureError('no_aud_balance');
       assertConfirmedAmount(audBlocker.amount, amountAud);

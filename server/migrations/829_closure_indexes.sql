@@ -1,0 +1,2 @@
+CREATE INDEX ON holds (user_id);
+CREATE INDEX ON card_refunds (funding_id);
