@@ -34,4 +34,10 @@ module.exports = {
       minHeight: { button: '54px' },
     },
   },
+  // Tailwind's scale classes set variables, and NativeWind remounts a component that gains one.
+  // It also drops the scale() shorthand.
+  plugins: [
+    ({ addUtilities }) =>
+      addUtilities({ '.scale-pressed': { transform: 'scaleX(0.97) scaleY(0.97)' } }),
+  ],
 };

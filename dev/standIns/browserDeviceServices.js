@@ -78,5 +78,6 @@ export const browserDeviceServices = {
   deleteSharedFiles: () => {},
   playHaptic: async () => {},
   protectAppSwitcher: async () => {},
+  setSystemAppearance: async () => {},
   reportCrash: (error) => console.error(error),
 };

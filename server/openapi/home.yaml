@@ -22,6 +22,7 @@ schemas:
       - totalValueAud
       - recentRecipients
       - recentActivity
+      - hasTransfers
       - usualCountryCode
       - unreadNotificationCount
     properties:
@@ -39,6 +40,9 @@ schemas:
         type: array
         items: { $ref: './activity.yaml#/schemas/Activity' }
         description: The latest 5.
+      hasTransfers:
+        type: boolean
+        description: Whether the user has ever paid for a transfer or made a withdrawal.
       usualCountryCode:
         type: string
         nullable: true

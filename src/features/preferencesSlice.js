@@ -6,8 +6,11 @@ const initialState = {
   language: null,
   // `unsaved` until the account has the user's choice; `inherited` once that user has signed out.
   languageStatus: null,
+  // `light` or `dark`; null follows the phone's theme.
+  colorScheme: null,
   isAppLockEnabled: true,
   isBalanceHidden: false,
+  areFirstStepsHidden: false,
 };
 
 export const preferencesSlice = createSlice({
@@ -25,8 +28,9 @@ export const preferencesSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    builder.addCase(sessionEnded, ({ language }) => ({
+    builder.addCase(sessionEnded, ({ language, colorScheme }) => ({
       ...initialState,
+      colorScheme,
       language,
       languageStatus: language && 'inherited',
     }));
@@ -39,6 +43,9 @@ export const preferencesSlice = createSlice({
   selectors: {
     selectLanguage: (state) => state.language,
     selectUnsavedLanguage: (state) => (state.languageStatus === 'unsaved' ? state.language : null),
+    // Stored preferences replace the initial state whole, and those of format 1 lack these two.
+    selectColorScheme: (state) => state.colorScheme ?? null,
+    selectAreFirstStepsHidden: (state) => state.areFirstStepsHidden ?? false,
     selectIsAppLockEnabled: (state) => state.isAppLockEnabled,
     selectIsBalanceHidden: (state) => state.isBalanceHidden,
   },
@@ -48,6 +55,8 @@ export const { preferencesChanged, languageChosen, languageSaved } = preferences
 export const {
   selectLanguage,
   selectUnsavedLanguage,
+  selectColorScheme,
+  selectAreFirstStepsHidden,
   selectIsAppLockEnabled,
   selectIsBalanceHidden,
 } = preferencesSlice.selectors;

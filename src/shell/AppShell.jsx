@@ -3,10 +3,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
-import { ThemeProvider } from '../components/layout/ThemeProvider';
 import { AppConfigContext } from '../hooks/useAppConfig';
 import { DeviceServicesContext } from '../hooks/useDeviceServices';
 import { AppLock } from './AppLock';
+import { AppThemeProvider } from './AppThemeProvider';
 import { ErrorBoundary } from './ErrorBoundary';
 import { MoneyActionSheet } from './MoneyActionSheet';
 import { ToastHost } from './ToastHost';
@@ -35,7 +35,7 @@ export function AppShell({ store, i18n, config, deviceServices, children }) {
             <GestureHandlerRootView>
               <SafeAreaProvider>
                 <KeyboardProvider>
-                  <ThemeProvider className="flex-1">
+                  <AppThemeProvider>
                     <ErrorBoundary onError={deviceServices.reportCrash}>
                       <BackgroundEffects />
                       <TodayProvider>
@@ -46,7 +46,7 @@ export function AppShell({ store, i18n, config, deviceServices, children }) {
                       <MoneyActionSheet />
                       <ToastHost />
                     </ErrorBoundary>
-                  </ThemeProvider>
+                  </AppThemeProvider>
                 </KeyboardProvider>
               </SafeAreaProvider>
             </GestureHandlerRootView>

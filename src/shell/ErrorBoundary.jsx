@@ -19,8 +19,7 @@ function CrashScreen({ onRestart }) {
   return (
     <FullScreenMessage footer={<Button label={t('shell.crash.restart')} onPress={restartApp} />}>
       <EmptyState
-        tone="warning"
-        icon="construct-outline"
+        illustration="error"
         title={t('shell.crash.title')}
         message={t('shell.crash.message')}
       />

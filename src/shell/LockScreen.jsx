@@ -86,7 +86,7 @@ export function LockScreen() {
           }
         >
           <EmptyState
-            illustration={<Logo size={120} />}
+            graphic={<Logo size={120} />}
             title={t('shell.lock.title')}
             message={t('shell.lock.message')}
           />

@@ -25,7 +25,7 @@ function UpdateScreen({ storeUrl }) {
   return (
     <FullScreenMessage footer={<Button label={t('shell.update.action')} onPress={openStore} />}>
       <EmptyState
-        icon="arrow-up"
+        illustration="update"
         title={t('shell.update.title')}
         message={t('shell.update.message', { supportPhone })}
       />

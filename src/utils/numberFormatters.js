@@ -8,6 +8,8 @@ const SMALL_PRICE_DECIMALS = 4;
 const MARKET_PRICE_DIGITS = 4;
 // With this many, price × quantity gives any trade's total to within a cent.
 const TRADE_PRICE_DIGITS = 8;
+const ABBREVIATED_DIGITS = 4;
+const ABBREVIATED_MINIMUM_DECIMALS = 2;
 
 // Intl.NumberFormat on Hermes converts its input to a float, so decimal strings are formatted here.
 const CONVENTIONS = {
@@ -34,6 +36,11 @@ function countPriceDecimals(value, digitCount) {
   return Math.max(minimumDecimals, price.toFixed().split('.')[1]?.length ?? 0);
 }
 
+function countAbbreviatedDecimals(value) {
+  const decimals = ABBREVIATED_DIGITS - 1 - new Big(value).e;
+  return Math.min(Math.max(decimals, ABBREVIATED_MINIMUM_DECIMALS), ASSET_DECIMALS);
+}
+
 function getSign(value, { isSigned = false } = {}) {
   if (value.lt(0)) return MINUS_SIGN;
   return isSigned && value.gt(0) ? '+' : '';
@@ -41,7 +48,8 @@ function getSign(value, { isSigned = false } = {}) {
 
 /**
  * Creates formatters that take decimal strings or Big values. Amounts are truncated, so a balance
- * is never displayed rounded up. The option `isSigned` adds "+" to a positive value.
+ * is never displayed rounded up. The option `isSigned` adds "+" to a positive value. `isAbbreviated`,
+ * for lists, keeps four significant digits of an asset amount, and at least two decimals.
  */
 export function createNumberFormatters(language) {
   const conventions = CONVENTIONS[language];
@@ -58,7 +66,8 @@ export function createNumberFormatters(language) {
   }
 
   function formatAssetAmount(value, asset, options) {
-    const amount = new Big(value).round(ASSET_DECIMALS, Big.roundDown);
+    const decimals = options?.isAbbreviated ? countAbbreviatedDecimals(value) : ASSET_DECIMALS;
+    const amount = new Big(value).round(decimals, Big.roundDown);
     return `${getSign(amount, options)}${formatNumber(amount)}${NO_BREAK_SPACE}${asset}`;
   }
 

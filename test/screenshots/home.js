@@ -4,6 +4,7 @@ import { test } from '../browser/fixtures';
 
 const USERS_BY_STATE = {
   empty: { kycStatus: 'none' },
+  verified: {},
   pending: { kycStatus: 'pending' },
   rejected: { kycStatus: 'rejected' },
   frozen: { isFrozen: true, legalName: LONG_NAME, balances: { AUD: '1234567.89' } },

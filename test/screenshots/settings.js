@@ -13,6 +13,10 @@ test('settings and its forms', async ({ app, page, server, t, captureScreen }) =
   );
   await captureScreen('settings-main-filled');
 
+  await app.pressButton(new RegExp(t('settings.theme.title')));
+  await captureScreen('settings-main-theme');
+  await app.pressButton(t('common.close'));
+
   await app.pressButton(/@amina/);
   await captureScreen('settings-handle-filled');
   await app.typeText(t('settings.handle.label'), 'kwame');

@@ -37,6 +37,7 @@ export function createFakeDeviceServices() {
     protectAppSwitcher: createAsyncMock(),
     reportCrash: jest.fn(),
     secureStorage: createSecureStorage(),
+    setSystemAppearance: createAsyncMock(),
     shareCsv: createAsyncMock(),
     sharePdf: createAsyncMock(),
     shareText: createAsyncMock(),

@@ -103,6 +103,7 @@ export function buildHome(overrides) {
     recentRecipients: [],
     recentActivity: [],
     usualCountryCode: null,
+    hasTransfers: true,
     unreadNotificationCount: 0,
     ...overrides,
   };

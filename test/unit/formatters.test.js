@@ -29,6 +29,19 @@ describe('formatAmount', () => {
     );
   });
 
+  it.each([
+    ['445.18875138', 'USDT', '445.18 USDT'],
+    ['0.99999999', 'ETH', '0.9999 ETH'],
+    ['-0.00997008', 'BTC', '−0.00997 BTC'],
+    ['0.00000009', 'BTC', '0.00000009 BTC'],
+    ['12345.99999999', 'XRP', '12,345.99 XRP'],
+    ['1733.90', 'GHS', 'GHS 1,733.90'],
+  ])('abbreviates %s %s to %s', (amount, currency, expectedText) => {
+    const text = createFormatters('en').formatAmount(amount, currency, { isAbbreviated: true });
+
+    expect(replaceNoBreakSpaces(text)).toBe(expectedText);
+  });
+
   it('never rounds a balance up', () => {
     expect(createFormatters('en').formatAmount('9.999', 'AUD')).toBe('$9.99');
   });

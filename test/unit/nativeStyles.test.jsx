@@ -120,11 +120,14 @@ describe('the stylesheet on a phone', () => {
     });
   });
 
-  it('dims a pressed button', () => {
+  it('dims and shrinks a pressed button', () => {
     render(<Button label="Confirm" />, { wrapper: ThemeProvider });
 
     fireEvent(screen.getByRole('button'), 'pressIn');
 
-    expect(screen.getByRole('button')).toHaveStyle({ opacity: expect.closeTo(0.7) });
+    expect(screen.getByRole('button')).toHaveStyle({
+      opacity: expect.closeTo(0.7),
+      transform: [{ scaleX: expect.closeTo(0.97) }, { scaleY: expect.closeTo(0.97) }],
+    });
   });
 });

@@ -21,6 +21,7 @@ it('is empty for a new account', async () => {
     totalValueAud: '0.00',
     recentRecipients: [],
     recentActivity: [],
+    hasTransfers: false,
     unreadNotificationCount: 0,
   });
 });
@@ -72,6 +73,16 @@ it('lists the latest 5 activities, newest first', async () => {
     '13.00',
     '12.00',
   ]);
+});
+
+it('reports a past transfer after its recipient is deleted', async () => {
+  const user = await createApprovedUser({ balances: { AUD: '200' } });
+  const recipient = await createRecipient(user);
+  await sendTransfer(user, { recipientId: recipient.id, sendAud: '20' });
+
+  await user.delete(`/recipients/${recipient.id}`).expect(204);
+
+  expect(await getHome(user)).toMatchObject({ recentRecipients: [], hasTransfers: true });
 });
 
 it('counts unread notifications', async () => {

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { Pressable } from 'react-native';
+import { usePressedClasses } from '../../hooks/usePressedClasses';
 import { Icon } from '../graphics/Icon';
 import { Spinner } from '../feedback/Spinner';
 import { Text } from '../text/Text';
@@ -30,6 +31,7 @@ export function Button({
   onPress,
   ...props
 }) {
+  const pressedClasses = usePressedClasses();
   const appearance = isDisabled && !isLoading ? DISABLED_APPEARANCE : VARIANTS[variant];
 
   return (
@@ -40,7 +42,8 @@ export function Button({
       disabled={Boolean(isDisabled || isLoading)}
       onPress={() => onPress()}
       className={clsx(
-        'flex-row items-center justify-center gap-1.5 rounded-full py-2 active:opacity-70',
+        'flex-row items-center justify-center gap-1.5 rounded-full py-2',
+        pressedClasses,
         isCompact ? 'min-h-11 px-3' : 'min-h-button px-3.5',
         appearance.className,
         className,

@@ -1,9 +1,11 @@
 import { clsx } from 'clsx';
 import { Pressable } from 'react-native';
+import { usePressedClasses } from '../../hooks/usePressedClasses';
 import { Text } from '../text/Text';
 
 /** A preset or filter. With `isSelected` defined, it is a radio button. */
 export function Chip({ label, isSelected, isOnCard, className, onPress }) {
+  const pressedClasses = usePressedClasses();
   const backgroundClass = isOnCard ? 'bg-surfaceMuted' : 'bg-surface';
   return (
     <Pressable
@@ -11,7 +13,8 @@ export function Chip({ label, isSelected, isOnCard, className, onPress }) {
       aria-checked={isSelected}
       onPress={() => onPress()}
       className={clsx(
-        'min-h-11 min-w-14 items-center justify-center rounded-full px-3 active:opacity-70',
+        'min-h-11 min-w-14 items-center justify-center rounded-full px-3',
+        pressedClasses,
         isSelected ? 'bg-contrast' : backgroundClass,
         className,
       )}

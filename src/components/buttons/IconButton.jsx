@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { Pressable } from 'react-native';
+import { usePressedClasses } from '../../hooks/usePressedClasses';
 import { Icon } from '../graphics/Icon';
 
 const VARIANTS = {
@@ -10,6 +11,7 @@ const VARIANTS = {
 };
 
 export function IconButton({ icon, label, variant = 'surface', isDisabled, className, onPress }) {
+  const pressedClasses = usePressedClasses();
   const appearance = VARIANTS[variant];
   return (
     <Pressable
@@ -18,7 +20,8 @@ export function IconButton({ icon, label, variant = 'surface', isDisabled, class
       disabled={isDisabled}
       onPress={() => onPress()}
       className={clsx(
-        'h-11 w-11 items-center justify-center rounded-full active:opacity-60',
+        'h-11 w-11 items-center justify-center rounded-full',
+        pressedClasses,
         appearance.className,
         isDisabled && 'opacity-40',
         className,

@@ -4,11 +4,14 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
 import { AreaChart } from 'react-native-svg-charts';
 import { useTheme } from '../../hooks/useTheme';
+import { Transition } from '../graphics/Transition';
 import { TimeAxis, ValueAxis } from './ChartAxes';
 import { findNearestPoint, getChartExtent, getPointTime, listTicks } from './chartGeometry';
 import { MarkerLabels, MarkerLegend, placeMarkers } from './ChartMarkers';
 
 const CHART_INSET = { top: 12 };
+const ENTRANCE_START = { opacity: 0, scaleY: 0.7 };
+const PLOT_STYLE = { flex: 1, transformOrigin: 'bottom' };
 // A vertical drag of this distance scrolls the screen in place of scrubbing.
 const GESTURE_THRESHOLD = [-8, 8];
 
@@ -85,7 +88,8 @@ function useScrubbing({ points, onScrub }) {
 }
 
 /**
- * A line chart of a value over time, which the user can scrub.
+ * A line chart of a value over time, which the user can scrub. It animates in when it mounts, so
+ * give it the range as its `key`.
  *
  * @param {object} props
  * @param {{ time: string, value: string }[]} props.points At least two, oldest first.
@@ -113,32 +117,34 @@ export function TimeChart({ points, height, color, label, hasAxes, markers = [],
         <GestureDetector gesture={gesture}>
           <View collapsable={false} onLayout={onLayout} className="flex-1">
             <View accessible role="img" aria-label={label} className="flex-1">
-              <AreaChart
-                {...extent}
-                data={points}
-                xAccessor={({ item }) => getPointTime(item)}
-                yAccessor={({ item }) => Number(item.value)}
-                start={extent.yMin}
-                contentInset={CHART_INSET}
-                svg={{ fill: `url(#${gradientId})` }}
-                style={{ flex: 1 }}
-              >
-                {(hasAxes ? ticks.values : []).map((value) => (
-                  <HorizontalLine key={value} belowChart value={value} stroke={colors.border} />
-                ))}
-                <SeriesLine belowChart color={colors[color]} gradientId={gradientId} />
-                {placedMarkers
-                  .filter(({ arrow }) => !arrow)
-                  .map((marker) => (
-                    <HorizontalLine
-                      key={marker.id}
-                      isDashed
-                      value={marker.value}
-                      stroke={colors[marker.color]}
-                    />
+              <Transition from={ENTRANCE_START} style={PLOT_STYLE}>
+                <AreaChart
+                  {...extent}
+                  data={points}
+                  xAccessor={({ item }) => getPointTime(item)}
+                  yAccessor={({ item }) => Number(item.value)}
+                  start={extent.yMin}
+                  contentInset={CHART_INSET}
+                  svg={{ fill: `url(#${gradientId})` }}
+                  style={{ flex: 1 }}
+                >
+                  {(hasAxes ? ticks.values : []).map((value) => (
+                    <HorizontalLine key={value} belowChart value={value} stroke={colors.border} />
                   ))}
-                {scrubbedPoint ? <Cursor point={scrubbedPoint} color={colors[color]} /> : null}
-              </AreaChart>
+                  <SeriesLine belowChart color={colors[color]} gradientId={gradientId} />
+                  {placedMarkers
+                    .filter(({ arrow }) => !arrow)
+                    .map((marker) => (
+                      <HorizontalLine
+                        key={marker.id}
+                        isDashed
+                        value={marker.value}
+                        stroke={colors[marker.color]}
+                      />
+                    ))}
+                  {scrubbedPoint ? <Cursor point={scrubbedPoint} color={colors[color]} /> : null}
+                </AreaChart>
+              </Transition>
             </View>
             <MarkerLabels markers={placedMarkers} />
           </View>

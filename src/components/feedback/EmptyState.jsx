@@ -1,21 +1,20 @@
 import { View } from 'react-native';
-import { Illustration } from '../graphics/Illustration';
+import { Illustration } from '../illustrations/Illustration';
 import { Text } from '../text/Text';
 
-/** Fills the free space with an illustration and a sentence. `children` holds an optional Button. */
-export function EmptyState({
-  icon,
-  tone,
-  badges,
-  illustration = <Illustration icon={icon} tone={tone} badges={badges} />,
-  title,
-  message,
-  children,
-}) {
+const COMPACT_ILLUSTRATION_WIDTH = 140;
+
+/**
+ * Fills the free space with the Illustration that `illustration` names, or the element `graphic`,
+ * and a sentence. `children` holds an optional Button. Set `isCompact` inside a card.
+ */
+export function EmptyState({ illustration, graphic, isCompact, title, message, children }) {
+  const width = isCompact ? COMPACT_ILLUSTRATION_WIDTH : undefined;
+
   return (
     <View className="grow items-center justify-center gap-2 px-2 py-6">
-      {illustration}
-      <Text role="heading" variant="heading" className="mt-4 text-center">
+      {graphic ?? <Illustration name={illustration} width={width} />}
+      <Text role="heading" variant={isCompact ? 'section' : 'heading'} className="mt-3 text-center">
         {title}
       </Text>
       <Text color="textSecondary" className="text-center">

@@ -4,7 +4,6 @@ import { getErrorMessage } from '../../utils/getErrorMessage';
 import { Button } from '../buttons/Button';
 import { Card } from '../layout/Card';
 import { EmptyState } from './EmptyState';
-import { IconCircle } from '../graphics/IconCircle';
 import { ListSkeleton } from './Skeleton';
 
 /**
@@ -26,13 +25,10 @@ export function QueryState({ query, skeleton = <ListSkeleton />, isInline, child
   }
 
   const isOffline = error.code === 'offline';
-  const appearance = isOffline
-    ? { tone: 'warning', icon: 'cloud-offline-outline' }
-    : { tone: 'negative', icon: 'alert-circle-outline' };
   const errorState = (
     <EmptyState
-      {...appearance}
-      illustration={isInline ? <IconCircle {...appearance} size={64} /> : undefined}
+      illustration={isOffline ? 'offline' : 'error'}
+      isCompact={isInline}
       title={t(isOffline ? 'common.noConnection' : 'common.loadFailed')}
       message={isOffline ? t('common.loadsWhenOnline') : getErrorMessage(t, error)}
     >

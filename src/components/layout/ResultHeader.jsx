@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { EmptyState } from '../feedback/EmptyState';
-import { Illustration } from '../graphics/Illustration';
+import { ResultGraphic } from '../graphics/ResultGraphic';
 import { AmountText } from '../text/AmountText';
 import { Text } from '../text/Text';
 
@@ -34,16 +34,16 @@ export function ResultHeader({
     playHaptic(RESULTS[tone].haptic);
   }, [playHaptic, scale, tone]);
 
-  const illustration = (
+  const graphic = (
     <Animated.View style={scaleStyle}>
-      <Illustration icon={icon} tone={tone} badges={badges} />
+      <ResultGraphic icon={icon} tone={tone} badges={badges} />
     </Animated.View>
   );
-  if (!amount) return <EmptyState title={title} message={message} illustration={illustration} />;
+  if (!amount) return <EmptyState title={title} message={message} graphic={graphic} />;
 
   return (
     <View className="grow items-center justify-center px-2 pb-3">
-      <View className="-my-5 scale-75">{illustration}</View>
+      <View className="-my-5 scale-75">{graphic}</View>
       <Text role="heading" variant="section" className="mt-4 text-center">
         {title}
       </Text>

@@ -89,11 +89,13 @@ export function ActivityRow({ activity, isDateHidden, isForStaff, onPress }) {
   const formatters = useFormatters();
   const formatOwnBalance = useBalanceFormatter();
   const formatBalance = isForStaff ? formatters.formatAmount : formatOwnBalance;
+  const formatListAmount = (value, code, options) =>
+    formatBalance(value, code, { ...options, isAbbreviated: true });
   const { direction, status, currency, counterpartyName, createdAt } = activity;
   const type = activity.subtype ?? activity.type;
 
   const detailRoute = DETAIL_ROUTES[type]?.(activity);
-  const amount = describeAmount(activity, formatBalance);
+  const amount = describeAmount(activity, formatListAmount);
   const timestamp = isDateHidden
     ? formatters.formatTime(createdAt)
     : formatters.formatShortTimestamp(createdAt);
@@ -113,7 +115,9 @@ export function ActivityRow({ activity, isDateHidden, isForStaff, onPress }) {
       value={amount.text}
       valueColor={amount.color}
       valueCaption={
-        REVERSED_STATUSES.includes(status) ? null : formatCounterAmount(activity, formatBalance, t)
+        REVERSED_STATUSES.includes(status)
+          ? null
+          : formatCounterAmount(activity, formatListAmount, t)
       }
       onPress={isForStaff ? onPress : detailRoute && (() => navigation.navigate(...detailRoute))}
     />

@@ -13,5 +13,5 @@ export function CustodyNotice() {
   const message = [t('trade.custody'), legal && t('support.safeguards', legal)]
     .filter(Boolean)
     .join('\n\n');
-  return <Notice tone="positive" icon="shield-checkmark-outline" message={message} />;
+  return <Notice message={message} />;
 }

@@ -34,7 +34,7 @@ function ClosureSteps({ blockers }) {
   if (steps.length === 0) {
     return (
       <EmptyState
-        icon="checkmark-done"
+        illustration="done"
         title={t('account.close.readyTitle')}
         message={t('account.close.readyMessage')}
       />

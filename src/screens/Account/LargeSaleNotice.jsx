@@ -12,7 +12,7 @@ export function LargeSaleNotice({ blockers }) {
 
   return (
     <Notice
-      tone="positive"
+      tone="neutral"
       icon="briefcase-outline"
       message={t('account.close.largeSale', { thresholdAud })}
     />

@@ -23,12 +23,11 @@ const renderActivity = (activity) => <ActivityRow isDateHidden activity={activit
 function NoActivity({ filter }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { icon, badges, action } = ACTIVITY_FILTERS[filter];
+  const { illustration, action } = ACTIVITY_FILTERS[filter];
 
   return (
     <EmptyState
-      icon={icon}
-      badges={badges}
+      illustration={illustration}
       title={t(`activity.filters.${filter}.emptyTitle`)}
       message={t(`activity.filters.${filter}.emptyMessage`)}
     >
@@ -45,7 +44,7 @@ function NoMatches({ onClear }) {
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon="search"
+      illustration="search"
       title={t('activity.search.emptyTitle')}
       message={t('activity.search.emptyMessage')}
     >

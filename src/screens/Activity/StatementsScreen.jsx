@@ -65,8 +65,7 @@ export function StatementsScreen({ navigation }) {
 
   const emptyState = (
     <EmptyState
-      icon="document-text"
-      badges={['AU']}
+      illustration="documents"
       title={t('activity.statements.emptyTitle')}
       message={t('activity.statements.emptyMessage')}
     >

@@ -3,18 +3,16 @@ const OPEN_VAULT = { routeName: 'Vault', labelKey: 'activity.actions.openVault' 
 
 /** The filters in display order, each with the illustration and action of its empty state. */
 export const ACTIVITY_FILTERS = {
-  all: { icon: 'time', badges: ['KE', 'BTC', 'AU'], action: FUND_WALLET },
+  all: { illustration: 'activity', action: FUND_WALLET },
   transfer: {
-    icon: 'paper-plane',
-    badges: ['KE', 'SN', 'GH'],
+    illustration: 'transfer',
     action: { routeName: 'Recipients', labelKey: 'activity.actions.sendMoney' },
   },
-  funding: { icon: 'card', badges: ['AU'], action: FUND_WALLET },
+  funding: { illustration: 'wallet', action: FUND_WALLET },
   trade: {
-    icon: 'swap-horizontal',
-    badges: ['BTC', 'ETH', 'USDT'],
+    illustration: 'market',
     action: { routeName: 'Markets', labelKey: 'activity.actions.openMarkets' },
   },
-  vault: { icon: 'lock-closed', badges: ['ETH', 'USDT', 'BTC'], action: OPEN_VAULT },
-  interest: { icon: 'sparkles', badges: ['USDT', 'BTC', 'ETH'], action: OPEN_VAULT },
+  vault: { illustration: 'vault', action: OPEN_VAULT },
+  interest: { illustration: 'vault', action: OPEN_VAULT },
 };

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useColorScheme, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import { Button } from '../../components/buttons/Button';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { FocusedStatusBar } from '../../components/layout/FocusedStatusBar';
@@ -9,6 +10,7 @@ import { Icon } from '../../components/graphics/Icon';
 import { ThemeProvider } from '../../components/layout/ThemeProvider';
 import { EstimateCalculator } from '../../components/sending/EstimateCalculator';
 import { Text } from '../../components/text/Text';
+import { selectColorScheme } from '../../features/preferencesSlice';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { LegalLinks } from '../../components/legal/LegalLinks';
 import { LanguagePill } from './LanguagePill';
@@ -37,6 +39,7 @@ function Benefits() {
 
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
+  const colorScheme = useSelector(selectColorScheme);
   const insets = useSafeAreaInsets();
   const headlineVariant = useIsNarrowScreen() ? 'title' : 'amount';
   // The calculator follows the system's theme, and a dark card needs the darker background.
@@ -65,7 +68,7 @@ export function WelcomeScreen({ navigation }) {
             </Text>
           </Text>
           <WelcomeArtwork />
-          <ThemeProvider className="gap-3">
+          <ThemeProvider scheme={colorScheme} className="gap-3">
             <EstimateCalculator />
           </ThemeProvider>
           <Benefits />

@@ -88,7 +88,6 @@ function DepositDetails({ amountAud }) {
             <CopyableDetailRow label={t('withdrawals.accountNumber')} value={accountNumber} />
           </Card>
           <Notice
-            tone="positive"
             icon="person-outline"
             title={t('deposits.instructions.ownAccount', { legalName })}
             message={t('deposits.instructions.arrival')}
@@ -121,8 +120,7 @@ export function BankTransferInstructions({ header, amountAud }) {
         <DepositDetails amountAud={amountAud} />
       ) : (
         <EmptyState
-          icon="business"
-          badges={['AU']}
+          illustration="identity"
           title={t('deposits.unverified.title')}
           message={t('deposits.unverified.message')}
         />

@@ -1,20 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { LinkCard } from '../../components/layout/LinkCard';
 import { Notice } from '../../components/feedback/Notice';
+import { selectAreFirstStepsHidden } from '../../features/preferencesSlice';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { FirstStepsCard } from './FirstStepsCard';
 
-const VERIFICATION_NOTICES = {
-  none: { tone: 'positive', icon: 'shield-checkmark-outline' },
-  pending: { tone: 'warning', icon: 'time-outline' },
-  rejected: { tone: 'negative', icon: 'alert-circle-outline' },
-};
+/** An unverified customer always gets the steps, since they are Home's link to Verification. */
+function useHasFirstSteps({ hasTransfers }) {
+  const { role, kycStatus, isFrozen } = useCurrentUser();
+  const areHidden = useSelector(selectAreFirstStepsHidden);
+  if (role !== 'customer') return false;
+  return kycStatus !== 'approved' || !(hasTransfers || isFrozen || areHidden);
+}
 
 /** Links to whatever the account's role or status calls for. */
-export function AccountNotices({ debt }) {
+export function AccountNotices({ home }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role, kycStatus, isFrozen, email, isEmailConfirmed } = useCurrentUser();
+  const { role, isFrozen, email, isEmailConfirmed } = useCurrentUser();
+  const hasFirstSteps = useHasFirstSteps(home);
+  const { debt, recentRecipients } = home;
 
   return (
     <>
@@ -45,15 +52,8 @@ export function AccountNotices({ debt }) {
           onPress={() => navigation.navigate('Support')}
         />
       ) : null}
-      {role === 'customer' && kycStatus !== 'approved' ? (
-        <Notice
-          {...VERIFICATION_NOTICES[kycStatus]}
-          title={t(`home.verification.${kycStatus}.title`)}
-          message={t(`home.verification.${kycStatus}.message`)}
-          onPress={() => navigation.navigate('Verification')}
-        />
-      ) : null}
-      {isEmailConfirmed === false ? (
+      {hasFirstSteps ? <FirstStepsCard recipient={recentRecipients[0]} /> : null}
+      {isEmailConfirmed === false && !hasFirstSteps ? (
         <Notice
           icon="mail-unread-outline"
           title={t('security.confirmEmail.title')}

@@ -60,7 +60,7 @@ function HomeContent({ query }) {
         <>
           <BalanceCard home={home} />
           <Shortcuts />
-          <AccountNotices debt={home.debt} />
+          <AccountNotices home={home} />
           <RateCard home={home} />
           <RecentRecipients recipients={home.recentRecipients} />
           <RecentActivity activities={home.recentActivity} />

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityRow } from '../../components/rows/ActivityRow';
-import { Button } from '../../components/buttons/Button';
 import { Card } from '../../components/layout/Card';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { IconCircle } from '../../components/graphics/IconCircle';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { TextButton } from '../../components/buttons/TextButton';
 
@@ -23,16 +21,11 @@ export function RecentActivity({ activities }) {
       {isEmpty ? (
         <Card padding="detailRows">
           <EmptyState
-            illustration={<IconCircle tone="positive" icon="wallet-outline" size={64} />}
+            isCompact
+            illustration="activity"
             title={t('home.activity.emptyTitle')}
             message={t('home.activity.emptyMessage')}
-          >
-            <Button
-              isCompact
-              label={t('activity.actions.sendMoney')}
-              onPress={() => navigation.navigate('Recipients')}
-            />
-          </EmptyState>
+          />
         </Card>
       ) : (
         <Card padding="listRows">

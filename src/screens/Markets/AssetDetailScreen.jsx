@@ -131,7 +131,7 @@ export function AssetDetailScreen({ navigation, route }) {
             </>
           ) : (
             <EmptyState
-              icon="stats-chart"
+              illustration="market"
               title={t('markets.noPrice.title')}
               message={t('markets.noPrice.message')}
             >

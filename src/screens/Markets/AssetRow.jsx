@@ -9,7 +9,6 @@ import { ASSETS } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePrice } from '../../hooks/usePrices';
-import { abbreviateAmount } from '../../utils/abbreviateAmount';
 import { getChangeColor } from '../../utils/priceChange';
 import { useHolding } from './useHolding';
 
@@ -22,7 +21,7 @@ function HeldAmount({ asset }) {
   const { holding } = useHolding(asset);
   return (
     <Text variant="caption" color="textSecondary">
-      {holding ? formatBalance(abbreviateAmount(holding.amount), asset) : asset}
+      {holding ? formatBalance(holding.amount, asset, { isAbbreviated: true }) : asset}
     </Text>
   );
 }

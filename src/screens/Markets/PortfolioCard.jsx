@@ -34,7 +34,12 @@ function PortfolioHistory({ query }) {
 
   return (
     <>
-      <AmountText isFractionMuted isNumeric text={formatBalance(valueAud, 'AUD')} />
+      <AmountText
+        isFractionMuted
+        isNumeric
+        text={formatBalance(valueAud, 'AUD')}
+        trigger={points.at(-1).valueAud}
+      />
       <ChangeLine
         amountText={formatBalance(gainAud, 'AUD', { isSigned: true })}
         changePct={gainPct}
@@ -43,6 +48,7 @@ function PortfolioHistory({ query }) {
       {query.currentData?.points.length > 1 ? (
         <View className="-mx-5">
           <TimeChart
+            key={range}
             points={points.map((point) => ({ ...point, value: point.valueAud }))}
             height={CHART_HEIGHT}
             color={getChangeColor(points.at(-1).gainAud)}

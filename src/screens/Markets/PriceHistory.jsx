@@ -20,7 +20,7 @@ const CHART_HEIGHT = 190;
 const PLACEHOLDER_HEIGHT = CHART_HEIGHT + 44;
 const SIGNS = { '-1': '−', 0: '', 1: '+' };
 
-function PriceHeadline({ asset, aud, openingAud, timestamp, period }) {
+function PriceHeadline({ asset, aud, latestAud, openingAud, timestamp, period }) {
   const { formatAud, formatMarketPrice } = useFormatters();
   const { changeAud, changePct } = calculateChange(openingAud, aud);
   const magnitude = changeAud.abs();
@@ -36,7 +36,13 @@ function PriceHeadline({ asset, aud, openingAud, timestamp, period }) {
           {timestamp ?? `${asset} / AUD`}
         </Text>
       </View>
-      <AmountText isFractionMuted isNumeric size={38} text={formatMarketPrice(aud)} />
+      <AmountText
+        isFractionMuted
+        isNumeric
+        size={38}
+        text={formatMarketPrice(aud)}
+        trigger={latestAud}
+      />
       <ChangeLine amountText={amountText} changePct={changePct} period={period} />
     </View>
   );
@@ -75,6 +81,7 @@ export function PriceHistory({ asset }) {
       <PriceHeadline
         asset={asset}
         aud={scrubbedPoint?.value ?? aud}
+        latestAud={aud}
         openingAud={openingAud}
         timestamp={scrubbedPoint && formatRelativeDateTime(scrubbedPoint.time)}
         period={scrubbedPoint ? '' : period}
@@ -86,6 +93,7 @@ export function PriceHistory({ asset }) {
             <Extreme label={t('markets.chart.high')} aud={highAud} />
           </View>
           <TimeChart
+            key={range}
             hasAxes
             points={points}
             markers={markers}

@@ -53,7 +53,10 @@ export function NotificationRow({ notification }) {
   const { formatShortTimestamp } = useFormatters();
   const formatBalance = useBalanceFormatter();
   const { type, title, body, counterpartyName, amount, currency, createdAt } = notification;
-  const summary = [amount && formatBalance(amount, currency), counterpartyName]
+  const summary = [
+    amount && formatBalance(amount, currency, { isAbbreviated: true }),
+    counterpartyName,
+  ]
     .filter(Boolean)
     .join(' · ');
 

@@ -59,7 +59,7 @@ export function NotificationsScreen({ navigation }) {
       getGroupTitle={getGroupTitle}
       emptyState={
         <EmptyState
-          icon="notifications"
+          illustration="notifications"
           title={t('notifications.emptyTitle')}
           message={t('notifications.emptyMessage')}
         >

@@ -30,7 +30,7 @@ function UnlockForm() {
     >
       <View>
         <EmptyState
-          icon="lock-closed"
+          illustration="security"
           title={t('security.console.lockedTitle')}
           message={t('security.console.lockedMessage')}
         />
@@ -58,7 +58,7 @@ export function ConsoleLock() {
       <QueryState query={query} skeleton={<FieldsSkeleton fieldCount={1} />}>
         {() => (
           <EmptyState
-            icon="shield-checkmark"
+            illustration="security"
             title={t('security.console.setUpTitle')}
             message={t('security.console.setUpMessage')}
           />

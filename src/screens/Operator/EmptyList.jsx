@@ -4,13 +4,17 @@ import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 
 /** Shows the `title` and `message` under `textKey`, with a button that refetches `query`. */
-export function EmptyList({ icon, textKey, query }) {
+export function EmptyList({ illustration, textKey, query }) {
   const { t } = useTranslation();
   // `query.isFetching` would also show the spinner on every poll.
   const [isRefreshing, startRefresh] = useTransition();
 
   return (
-    <EmptyState icon={icon} title={t(`${textKey}.title`)} message={t(`${textKey}.message`)}>
+    <EmptyState
+      illustration={illustration}
+      title={t(`${textKey}.title`)}
+      message={t(`${textKey}.message`)}
+    >
       <Button
         isCompact
         variant="secondary"

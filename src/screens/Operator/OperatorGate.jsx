@@ -27,8 +27,7 @@ export function OperatorGate({ children }) {
       }
     >
       <EmptyState
-        tone="warning"
-        icon="lock-closed"
+        illustration="security"
         title={t(isOperator ? 'home.frozen.title' : 'operator.refusal.title')}
         message={t(isOperator ? 'errors.operator_frozen' : 'errors.operator_required')}
       />

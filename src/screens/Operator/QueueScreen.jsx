@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { EmptyList } from './EmptyList';
 
-/** Lists the cases of the queue `name`. `emptyIcon` and `emptyKey` go to EmptyList. */
-export function QueueScreen({ name, query, renderItem, emptyIcon, emptyKey }) {
+/** Lists the cases of the queue `name`. `emptyKey` goes to EmptyList. */
+export function QueueScreen({ name, query, renderItem, emptyKey }) {
   const { t } = useTranslation();
   const getOrderTitle = useCallback(() => t('operator.queues.order'), [t]);
 
@@ -14,7 +14,7 @@ export function QueueScreen({ name, query, renderItem, emptyIcon, emptyKey }) {
       query={query}
       renderItem={renderItem}
       getGroupTitle={getOrderTitle}
-      emptyState={<EmptyList icon={emptyIcon} textKey={emptyKey} query={query} />}
+      emptyState={<EmptyList illustration="done" textKey={emptyKey} query={query} />}
     />
   );
 }

@@ -20,7 +20,7 @@ export function OrderRow({ order }) {
       leading={<AssetIcon asset={base} size={40} />}
       title={ASSETS[base].name}
       subtitle={t(`orders.summaries.${getOrderKind(order)}`, { price: formatPrice(price) })}
-      value={formatBalance(...getHeldFunds(order))}
+      value={formatBalance(...getHeldFunds(order), { isAbbreviated: true })}
       valueCaption={status === 'open' ? undefined : t(`orders.statuses.${status}`)}
       valueCaptionColor={status === 'filled' ? 'positive' : 'textSecondary'}
       onPress={() => navigation.navigate('OrderDetail', { orderId: id })}

@@ -93,8 +93,7 @@ export function OrdersScreen() {
       getGroupTitle={({ group }) => t(`orders.groups.${group}`)}
       emptyState={
         <EmptyState
-          icon="flag"
-          badges={['BTC', 'ETH', 'XRP']}
+          illustration="market"
           title={t('orders.empty.title')}
           message={t('orders.empty.message')}
         />

@@ -35,7 +35,7 @@ function RequestRow({ request }) {
       title={describeOtcOrder(t, request)}
       subtitle={status.label}
       subtitleColor={isRequestOpen(request) ? status.tone : 'textSecondary'}
-      value={formatAmount(...getOtcSize(request))}
+      value={formatAmount(...getOtcSize(request), { isAbbreviated: true })}
       valueCaption={formatShortTimestamp(createdAt)}
       onPress={() => navigation.navigate('OtcDetail', { otcRequestId: id })}
     />
@@ -56,8 +56,7 @@ export function OtcRequestsScreen({ navigation }) {
       renderItem={renderRequest}
       emptyState={
         <EmptyState
-          icon="briefcase"
-          badges={['BTC', 'ETH', 'USDT']}
+          illustration="market"
           title={t('otc.empty.title')}
           message={t('otc.empty.message')}
         />

@@ -8,7 +8,6 @@ import { Notice } from '../../components/feedback/Notice';
 import { QueryState } from '../../components/feedback/QueryState';
 import { DetailSkeleton } from '../../components/feedback/Skeleton';
 import { Avatar } from '../../components/graphics/Avatar';
-import { IconCircle } from '../../components/graphics/IconCircle';
 import { Card } from '../../components/layout/Card';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Screen } from '../../components/layout/Screen';
@@ -138,7 +137,8 @@ export function RecipientDetailScreen({ navigation, route }) {
       header={<RecipientSummary {...summaryQuery.currentData} />}
       emptyState={
         <EmptyState
-          illustration={<IconCircle tone="positive" icon="paper-plane-outline" size={48} />}
+          isCompact
+          illustration="transfer"
           title={t('recipients.detail.emptyTitle')}
           message={t('recipients.detail.emptyMessage', { name: getFirstName(name) })}
         />

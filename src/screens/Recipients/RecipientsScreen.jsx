@@ -53,14 +53,13 @@ export function RecipientsScreen({ navigation, route }) {
 
   const emptyState = hasRecipients ? (
     <EmptyState
-      icon="search"
+      illustration="search"
       title={t('recipients.list.noMatchTitle')}
       message={t('recipients.list.noMatchMessage')}
     />
   ) : (
     <EmptyState
-      icon="person-add"
-      badges={['KE', 'SN', 'GH']}
+      illustration="recipients"
       title={t('recipients.list.emptyTitle')}
       message={t('recipients.list.emptyMessage')}
     >

@@ -20,8 +20,7 @@ export function SchedulesScreen({ navigation }) {
       getGroupTitle={({ status }) => t(`schedules.list.groups.${status}`)}
       emptyState={
         <EmptyState
-          icon="calendar"
-          badges={['KE', 'BTC', 'GH']}
+          illustration="transfer"
           title={t('schedules.list.emptyTitle')}
           message={t('schedules.list.emptyMessage')}
         />

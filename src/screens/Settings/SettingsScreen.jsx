@@ -14,6 +14,7 @@ import { NotificationsRow } from './NotificationsRow';
 import { ProfileCard } from './ProfileCard';
 import { SettingsRow } from './SettingsRow';
 import { SignOutRow } from './SignOutRow';
+import { ThemeRow } from './ThemeRow';
 
 const KYC_STATUS_COLORS = {
   none: 'textSecondary',
@@ -74,6 +75,7 @@ export function SettingsScreen({ navigation }) {
       </Section>
       <Section title={t('settings.sections.preferences')}>
         <LanguageRow />
+        <ThemeRow />
         <NotificationsRow />
         <EmailsRow />
       </Section>

@@ -2,7 +2,6 @@ import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layout/Card';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { IconCircle } from '../../components/graphics/IconCircle';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { FaqCard } from './FaqCard';
 import { createFaqEntries, FAQ_TOPICS } from './faqEntries';
@@ -16,7 +15,8 @@ function SearchResults({ entries, searchText }) {
   return (
     <Card padding="detailRows">
       <EmptyState
-        illustration={<IconCircle icon="search" size={64} />}
+        isCompact
+        illustration="search"
         title={t('support.search.emptyTitle')}
         message={t('support.search.emptyMessage')}
       />

@@ -35,8 +35,7 @@ function NothingToReport() {
   const navigation = useNavigation();
   return (
     <EmptyState
-      icon="calculator"
-      badges={['BTC', 'AU']}
+      illustration="documents"
       title={t('tax.emptyTitle')}
       message={t('tax.emptyMessage')}
     >

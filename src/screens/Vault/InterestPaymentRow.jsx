@@ -5,7 +5,6 @@ import { ListRow } from '../../components/rows/ListRow';
 import { ASSETS } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
-import { abbreviateAmount } from '../../utils/abbreviateAmount';
 
 export function InterestPaymentRow({ payment: { id, asset, amount, valueAud, paidAt } }) {
   const { t } = useTranslation();
@@ -20,7 +19,7 @@ export function InterestPaymentRow({ payment: { id, asset, amount, valueAud, pai
       subtitle={t('vault.payments.paidOn', { date: formatShortDate(paidAt) })}
       value={formatBalance(valueAud, 'AUD', { isSigned: true })}
       valueColor="positive"
-      valueCaption={formatBalance(abbreviateAmount(amount), asset, { isSigned: true })}
+      valueCaption={formatBalance(amount, asset, { isSigned: true, isAbbreviated: true })}
       onPress={() => navigation.navigate('InterestPaymentDetail', { paymentId: id })}
     />
   );

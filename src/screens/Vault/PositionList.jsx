@@ -8,7 +8,6 @@ import { ListRow } from '../../components/rows/ListRow';
 import { ASSETS } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
-import { abbreviateAmount } from '../../utils/abbreviateAmount';
 
 const isPositive = (value) => new Big(value).gt(0);
 const compareDescending = (key) => (first, second) => new Big(second[key]).cmp(first[key]);
@@ -33,7 +32,7 @@ function EarningRow({ position: { asset, balance, aprPct, valueAud, accruedThisM
   return (
     <PositionRow
       asset={asset}
-      subtitle={`${formatBalance(abbreviateAmount(balance), asset)} · ${formatPercent(aprPct)}`}
+      subtitle={`${formatBalance(balance, asset, { isAbbreviated: true })} · ${formatPercent(aprPct)}`}
       isSubtitleAmount
       value={formatBalance(valueAud, 'AUD')}
       valueCaption={
@@ -52,7 +51,9 @@ function OfferRow({ position: { asset, aprPct, walletAmount, walletYearlyInteres
   function describeWallet() {
     if (!isPositive(walletAmount)) return t('vault.positions.emptyWallet');
     if (!isPositive(walletYearlyInterestAud)) {
-      return t('vault.deposit.available', { amount: formatBalance(walletAmount, asset) });
+      return t('vault.deposit.available', {
+        amount: formatBalance(walletAmount, asset, { isAbbreviated: true }),
+      });
     }
     return t('vault.positions.potential', {
       amount: formatBalance(walletYearlyInterestAud, 'AUD'),
@@ -75,7 +76,7 @@ function ZeroRateRow({ position: { asset, balance, valueAud } }) {
   const balanceProps = isPositive(balance) && {
     direction: 'withdrawal',
     value: formatBalance(valueAud, 'AUD'),
-    valueCaption: formatBalance(abbreviateAmount(balance), asset),
+    valueCaption: formatBalance(balance, asset, { isAbbreviated: true }),
   };
   return <PositionRow asset={asset} subtitle={t('vault.positions.zeroRate')} {...balanceProps} />;
 }

@@ -38,8 +38,7 @@ function NoPaymentsCard() {
   return (
     <Card padding="detailRows">
       <EmptyState
-        icon="sparkles"
-        badges={['ETH', 'USDT', 'BTC']}
+        illustration="vault"
         title={t('vault.payments.emptyTitle')}
         message={t('vault.payments.emptyMessage')}
       />

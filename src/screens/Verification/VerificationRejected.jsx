@@ -38,8 +38,7 @@ export function VerificationRejected() {
       }
     >
       <EmptyState
-        tone="negative"
-        icon="id-card-outline"
+        illustration="rejectedIdentity"
         title={t('verification.rejected.title')}
         message={t('verification.rejected.message')}
       />

@@ -71,9 +71,7 @@ function WithdrawalTerms({ isReviewExpected }) {
         <DetailRow label={t('withdrawals.holder')} value={legalName ?? t('withdrawals.ownName')} />
         <DetailRow label={t('funding.fee')} value={t('funding.noFee')} valueColor="positive" />
       </Card>
-      {isReviewExpected ? (
-        <Notice tone="positive" icon="shield-checkmark-outline" message={t('withdrawals.notice')} />
-      ) : null}
+      {isReviewExpected ? <Notice icon="person-outline" message={t('withdrawals.notice')} /> : null}
     </>
   );
 }

@@ -35,7 +35,11 @@ export function AuditLogScreen({ route }) {
       renderItem={renderEntry}
       getGroupTitle={getDateTitle}
       emptyState={
-        <EmptyList icon="reader" textKey={`operator.audit.${emptyKey}`} query={entriesQuery} />
+        <EmptyList
+          illustration="documents"
+          textKey={`operator.audit.${emptyKey}`}
+          query={entriesQuery}
+        />
       }
     />
   );

@@ -46,7 +46,6 @@ export function CaseQueueScreen({ route }) {
       name={queue}
       query={useLiveCasesQuery({ queue })}
       renderItem={renderCase}
-      emptyIcon="checkmark-done"
       emptyKey="cases.empty.queue"
     />
   );
@@ -60,7 +59,9 @@ export function CustomerCasesScreen({ route }) {
       title={t('cases.title')}
       query={query}
       renderItem={renderCase}
-      emptyState={<EmptyList icon="folder-open" textKey="cases.empty.customer" query={query} />}
+      emptyState={
+        <EmptyList illustration="documents" textKey="cases.empty.customer" query={query} />
+      }
     />
   );
 }

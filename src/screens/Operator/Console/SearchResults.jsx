@@ -56,7 +56,7 @@ function Matches({ pages, onSelectCustomer }) {
   if (customers.length === 0) {
     return (
       <EmptyState
-        icon="search"
+        illustration="search"
         title={t('operator.search.emptyTitle')}
         message={t('operator.search.emptyMessage')}
       />

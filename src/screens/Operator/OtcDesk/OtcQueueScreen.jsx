@@ -43,7 +43,6 @@ export function OtcQueueScreen() {
       name="otc"
       query={queueQuery}
       renderItem={renderRequest}
-      emptyIcon="briefcase"
       emptyKey="otc.desk.empty"
     />
   );

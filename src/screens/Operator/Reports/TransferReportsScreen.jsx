@@ -19,10 +19,10 @@ import { ReportRow, UnreportedTransferRow } from './ReportRows';
 
 const TABS = {
   unreported: {
-    icon: 'checkmark-done',
+    illustration: 'done',
     renderItem: (transfer) => <UnreportedTransferRow transfer={transfer} />,
   },
-  exported: { icon: 'document-text', renderItem: (report) => <ReportRow report={report} /> },
+  exported: { illustration: 'documents', renderItem: (report) => <ReportRow report={report} /> },
 };
 
 const getFirstItem = (data) => data?.pages[0].items[0];
@@ -85,7 +85,11 @@ export function TransferReportsScreen({ route }) {
         renderItem={TABS[tab].renderItem}
         getGroupTitle={getGroupTitle}
         emptyState={
-          <EmptyList icon={TABS[tab].icon} textKey={`reports.transfers.${tab}`} query={query} />
+          <EmptyList
+            illustration={TABS[tab].illustration}
+            textKey={`reports.transfers.${tab}`}
+            query={query}
+          />
         }
         footer={canExport ? <ExportButton onPress={() => setIsSheetVisible(true)} /> : null}
       />

@@ -17,7 +17,6 @@ export function FlaggedTransfersScreen() {
       name="flagged_transfers"
       query={transfersQuery}
       renderItem={renderTransfer}
-      emptyIcon="flag"
       emptyKey="operator.transfers.empty.flagged"
     />
   );

@@ -48,7 +48,6 @@ export function KycQueueScreen() {
       name="kyc"
       query={submissionsQuery}
       renderItem={renderSubmission}
-      emptyIcon="shield-checkmark"
       emptyKey="operator.kyc.empty"
     />
   );

@@ -65,7 +65,7 @@ function QuoteSummary({ quote, cardAud, paymentReference }) {
           value={t(`send.estimates.${deliveryEstimate}`)}
         />
       </Card>
-      <Notice tone="positive" icon="shield-checkmark-outline" message={t('send.confirm.caution')} />
+      <Notice message={t('send.confirm.caution')} />
     </>
   );
 }

@@ -59,8 +59,7 @@ export function SendQuoteScreen({ navigation, route }) {
         }
       >
         <EmptyState
-          tone="warning"
-          icon="people-outline"
+          illustration="recipients"
           title={t('send.quote.unavailable.title')}
           message={isUnknown ? t('send.quote.unavailable.message') : getErrorMessage(t, error)}
         />

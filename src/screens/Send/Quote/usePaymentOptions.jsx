@@ -65,7 +65,7 @@ export function usePaymentOptions({ sendAud, quote, balances, minimumCardAud, so
     const describeSale = () =>
       t(isQuoted ? 'send.payment.asset.sale' : 'send.payment.asset.estimate', {
         amount: formatNumber(amount),
-        balance: formatBalance(balances[asset], asset),
+        balance: formatBalance(balances[asset], asset, { isAbbreviated: true }),
       });
 
     return {

@@ -21,7 +21,7 @@ function EnabledContent({ isRequired, recoveryCodeCount }) {
     <>
       <View>
         <EmptyState
-          icon="shield-checkmark"
+          illustration="security"
           title={t('security.twoStep.onTitle')}
           message={t('security.twoStep.onMessage')}
         />
@@ -64,7 +64,7 @@ function DisabledContent() {
   return (
     <>
       <EmptyState
-        icon="shield-half"
+        illustration="security"
         title={t('security.twoStep.offTitle')}
         message={t('security.twoStep.offMessage')}
       />

@@ -68,12 +68,7 @@ export function ComplaintScreen() {
   const { t } = useTranslation();
   return (
     <CaseForm type="complaint" caption={t('help.form.complaint.caption')}>
-      <Notice
-        tone="positive"
-        icon="shield-checkmark-outline"
-        title={t('help.afca.title')}
-        message={t('help.afca.message')}
-      />
+      <Notice tone="neutral" title={t('help.afca.title')} message={t('help.afca.message')} />
     </CaseForm>
   );
 }

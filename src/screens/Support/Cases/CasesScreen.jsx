@@ -43,7 +43,7 @@ export function CasesScreen({ navigation }) {
       renderItem={renderCase}
       emptyState={
         <EmptyState
-          icon="chatbubbles"
+          illustration="messages"
           title={t('help.cases.emptyTitle')}
           message={t('help.cases.emptyMessage')}
         >

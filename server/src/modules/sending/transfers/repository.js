@@ -98,6 +98,16 @@ export async function selectUsualCountryCode(context, { userId, rowLimit }) {
   return row?.countryCode;
 }
 
+/** A transfer whose card payment is pending or has failed does not count. */
+export async function selectHasTransfers(context, userId) {
+  const row = await queryRow(
+    context,
+    sql`SELECT id FROM transfers WHERE user_id = ${userId} AND status NOT IN ('created', 'failed')
+        ORDER BY sequence DESC LIMIT 1`,
+  );
+  return Boolean(row);
+}
+
 export function selectTransferByQuote(context, quoteId) {
   return queryRow(context, sql`${SELECT_TRANSFERS} WHERE quote_id = ${quoteId}`);
 }

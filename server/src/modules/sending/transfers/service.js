@@ -17,6 +17,7 @@ export {
 } from './complianceRepository.js';
 export { confirmQuote, openTransfer, sendTransfer } from './creation.js';
 export {
+  selectHasTransfers as hasSentTransfers,
   selectOpenTransfers as listOpenTransfers,
   selectTransfer as findTransfer,
   selectTransfersById as listTransfersById,

@@ -6,7 +6,7 @@ import { describeDebt } from '../../funding/chargebacks/service.js';
 import { formatUser } from '../../identity/users/responses.js';
 import { formatRecipient } from '../../sending/recipients/responses.js';
 import { listRecentRecipients } from '../../sending/recipients/service.js';
-import { findUsualCountryCode } from '../../sending/transfers/service.js';
+import { findUsualCountryCode, hasSentTransfers } from '../../sending/transfers/service.js';
 import { listOrderFunds } from '../../trading/orders/service.js';
 import { getPricesAud } from '../../trading/prices/service.js';
 import { getValueAud } from '../../trading/prices/valuation.js';
@@ -28,9 +28,10 @@ export async function getHome(context, user) {
       describeDebt(context, userId),
     ]);
 
-  const [usualCountryCode, nextSchedule] = await Promise.all([
+  const [usualCountryCode, nextSchedule, hasTransfers] = await Promise.all([
     findUsualCountryCode(context, { userId, rowLimit: RECENT_TRANSFER_COUNT }),
     findNextSchedule(context, userId),
+    hasSentTransfers(context, userId),
   ]);
 
   const orderFunds = balances.some(isLocked) ? await listOrderFunds(context, userId) : [];
@@ -44,6 +45,7 @@ export async function getHome(context, user) {
     totalValueAud: formatAmount(getTotalValueAud({ balances, orderFunds, pricesAud }), 'AUD'),
     recentRecipients: recipients.map(formatRecipient),
     recentActivity: activityPage.items,
+    hasTransfers,
     usualCountryCode: usualCountryCode ?? recipients.find(isAbroad)?.countryCode ?? null,
     nextSchedule,
     unreadNotificationCount,

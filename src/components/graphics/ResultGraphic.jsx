@@ -20,7 +20,7 @@ const BADGE_SLOTS = [
 ];
 
 /** An icon in two circles. `badges` holds up to three country or asset codes to show around it. */
-export function Illustration({ icon, tone = 'positive', badges = [] }) {
+export function ResultGraphic({ icon, tone = 'positive', badges = [] }) {
   const center = CENTERS[tone];
   return (
     <View
