@@ -9,7 +9,6 @@ import { Divider } from '../../../components/layout/Divider';
 import { Statistic } from '../../../components/text/Statistic';
 import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { formatLocality } from '../../../utils/addresses';
 import { ACCOUNT_STATUS_BADGES, listAccountStatuses } from '../accountStatuses';
 import { getCustomerName } from '../getCustomerName';
@@ -47,28 +46,37 @@ function CallerName({ customer: { user, closedAt } }) {
   );
 }
 
-function CallerFacts({ identity: { dob, phone, address }, wallets }) {
+/** The second fact moves under the first if both do not fit. */
+function FactRow({ facts }) {
   const { t } = useTranslation();
-  const { formatAud, formatDate } = useFormatters();
-  const className = useIsLargeText() ? 'w-full' : 'w-1/2 pr-2';
-  const facts = {
-    dob: dob && formatDate(dob),
-    phone,
-    address: address && `${address.line1}\n${formatLocality(address)}`,
-    wallet: formatAud(wallets.find(({ currency }) => currency === 'AUD').available),
-  };
-
   return (
-    <View className="-mr-2 flex-row flex-wrap gap-y-3">
+    <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-3">
       {Object.entries(facts).map(([name, value]) => (
         <Statistic
           key={name}
           label={t(`customer.facts.${name}`)}
           value={value ?? t('customer.facts.missing')}
           valueColor={value ? 'text' : 'textSecondary'}
-          className={className}
+          className="min-w-[40%] max-w-full"
         />
       ))}
+    </View>
+  );
+}
+
+function CallerFacts({ identity: { dob, phone, address }, wallets }) {
+  const { formatAud, formatDate } = useFormatters();
+  const { available } = wallets.find(({ currency }) => currency === 'AUD');
+
+  return (
+    <View className="gap-3">
+      <FactRow facts={{ dob: dob && formatDate(dob), phone }} />
+      <FactRow
+        facts={{
+          address: address && `${address.line1}\n${formatLocality(address)}`,
+          wallet: formatAud(available),
+        }}
+      />
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { useAuditEntrySummary } from '../AuditLog/useAuditEntrySummary';
 
 function NoteRow({ item: { text, createdAt }, onPress }) {
   const { t } = useTranslation();
-  const time = useFormatters().formatRelativeDateTime(createdAt);
+  const time = useFormatters().formatShortTimestamp(createdAt);
   return (
     <ListRow
       leading={<IconCircle icon="create-outline" />}
@@ -25,7 +25,7 @@ function NoteRow({ item: { text, createdAt }, onPress }) {
 function StaffActionRow({ item: entry, onPress }) {
   const { t } = useTranslation();
   const { title, icon, tone } = useAuditEntrySummary(entry);
-  const time = useFormatters().formatRelativeDateTime(entry.createdAt);
+  const time = useFormatters().formatShortTimestamp(entry.createdAt);
   return (
     <ListRow
       leading={<IconCircle icon={icon} tone={tone} />}
@@ -57,7 +57,7 @@ function SignInRow({ item: { deviceModel, createdAt }, onPress }) {
     <ListRow
       leading={<IconCircle icon="phone-portrait-outline" />}
       title={deviceModel ? t('customer.signedInOn', { deviceModel }) : t('customer.signedIn')}
-      subtitle={useFormatters().formatRelativeDateTime(createdAt)}
+      subtitle={useFormatters().formatShortTimestamp(createdAt)}
       onPress={onPress}
     />
   );

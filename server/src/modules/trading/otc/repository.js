@@ -22,7 +22,10 @@ export function insertOtcRequest(context, { userId, order, valueAud, expiresAt }
 }
 
 export function selectOtcRequest(context, otcRequestId) {
-  return queryRow(context, sql`SELECT ${COLUMNS} FROM otc_requests WHERE id = ${otcRequestId}`);
+  return queryRow(
+    context,
+    sql`SELECT ${COLUMNS_WITH_CUSTOMER} FROM otc_requests WHERE id = ${otcRequestId}`,
+  );
 }
 
 /** Locks the request until the transaction ends, so that its status changes run one at a time. */
