@@ -18,7 +18,7 @@ paths:
     post:
       operationId: logIn
       summary: Create a session
-      description: With two-step sign-in on, answers 401 `second_factor_required` with `params.challenge`.
+      description: With two-step sign-in on, responds with 401 `second_factor_required` with `params.challenge`.
       tags: [auth]
       security: []
       requestBody:

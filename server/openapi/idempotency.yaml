@@ -3,7 +3,7 @@ paths:
     get:
       operationId: getIdempotentResult
       summary: Get the stored result of a money action
-      description: Answers 404 when no request with this key has committed.
+      description: Responds with 404 when no request with this key has committed.
       tags: [idempotency]
       parameters:
         - { $ref: '#/parameters/Key' }

@@ -3,7 +3,7 @@ paths:
     post:
       operationId: requestPasswordReset
       summary: Email a single-use reset code
-      description: Answers the same for known and unknown addresses.
+      description: Responds identically for known and unknown addresses.
       tags: [passwords]
       security: []
       requestBody:

@@ -370,7 +370,7 @@ schemas:
             required: [status, detail, receivedAt]
             properties:
               status:
-                { type: string, enum: [pending, paid_out, failed, not_found, refused, unanswered] }
+                { type: string, enum: [pending, paid_out, failed, not_found, refused, no_response] }
               detail: { type: string, nullable: true }
               receivedAt: { type: string, format: date-time }
           ageSeconds: { type: integer, description: Time in the current status. }

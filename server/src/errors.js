@@ -9,7 +9,7 @@ export class ApiError extends Error {
   }
 }
 
-/** A failure that passes without a change to the request, such as overload. The API answers 503. */
+/** A failure that passes without a change to the request, such as overload. The API responds with 503. */
 export class UnavailableError extends Error {
   name = 'UnavailableError';
 }

@@ -12,7 +12,7 @@ export async function startHttpServer(app, { port, host }) {
   return server;
 }
 
-/** Refuses new connections, and resolves once the requests in progress have been answered. */
+/** Refuses new connections, and resolves once the requests in progress have their responses. */
 export async function stopHttpServer(server) {
   // `close` ends only the connections that are idle when it is called.
   const timer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);

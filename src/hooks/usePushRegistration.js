@@ -3,7 +3,7 @@ import { useGetPushPermissionQuery, useRequestPushPermissionMutation } from '../
 /** @typedef {import('../services/pushApi').PushPermission} PushPermission */
 
 /**
- * `enablePush` shows the system prompt and resolves to the answer. Once the permission is granted,
+ * `enablePush` shows the system prompt and resolves to the permission status. Once the permission is granted,
  * by any route, shell/PushNotifications registers the token.
  *
  * @returns {{ permission: PushPermission | undefined, enablePush: () => Promise<PushPermission> }}

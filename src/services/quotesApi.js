@@ -11,7 +11,7 @@ import { api } from './api';
 
 const quotesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    // As a query, each quote is cached under the request that it answers.
+    // As a query, each quote is cached under its request.
     getQuote: build.query({
       query: (data) => ({ method: 'POST', url: '/quotes', data }),
       transformResponse: addDeadline,

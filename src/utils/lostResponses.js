@@ -1,4 +1,4 @@
-/** A proxy answers 408 and 5xx without knowing whether the server committed. */
+/** A proxy responds with 408 and 5xx without knowing whether the server committed. */
 export const isResponseLost = ({ status }) => status === null || status === 408 || status >= 500;
 
 /** Creates a `findResult` for useSubmit, which refetches `query` and tests it with `isApplied`. */

@@ -48,7 +48,7 @@ export async function createAppDriver({ page, apiUrl }) {
     selectOption: (name) => getControl('radio', name).click(),
     typeText: (label, text) => getField(label).fill(text),
     setOnline: (isOnline) => page.context().setOffline(!isOnline),
-    /** Leaves requests to the API `path` unanswered. */
+    /** Sends no response to requests to the API `path`. */
     suspendRequests: (path) => interceptPath(path, () => {}),
     failRequests: (path, error) =>
       interceptPath(path, (route) => route.fulfill(buildErrorResponse(error))),

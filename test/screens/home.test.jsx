@@ -93,7 +93,7 @@ describe('Home', () => {
     expect(screen.getByText('$12.00')).toBeOnTheScreen();
   });
 
-  it('says that the balance may be out of date while the server answers 503', async () => {
+  it('says that the balance may be out of date while the server responds with 503', async () => {
     const app = await openHome({ audAvailable: '12.00' });
     app.api.onGet('/home').reply(503, buildApiError('internal_error'));
 

@@ -22,7 +22,7 @@ export function buildCase(overrides) {
     closedByEmail: null,
     subject: buildFlaggedTransfer({
       laterStatuses: ['processing'],
-      providerResponse: { status: 'unanswered', detail: 'HTTP 503', receivedAt: NOW },
+      providerResponse: { status: 'no_response', detail: 'HTTP 503', receivedAt: NOW },
     }),
     outcomes: ['paid_out', 'refunded'],
     notes: [],

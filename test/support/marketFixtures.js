@@ -119,7 +119,7 @@ export function buildOrder(overrides) {
   };
 }
 
-/** Answers the market reads for a customer without holdings. */
+/** Mocks the market reads for a customer without holdings. */
 export function mockMarket(api) {
   api.onGet('/prices').reply(200, buildPrices());
   api.onGet('/holdings').reply(200, buildHoldings());

@@ -115,7 +115,7 @@ export function createOperatorApp() {
     app.api.onGet(`/operator/customers/user-1/${list}`).reply(200, buildPage([]));
   }
 
-  /** Answers a POST to `itemUrl`/`action` with `item`, as every later GET of `itemUrl`. */
+  /** Responds to a POST to `itemUrl`/`action` with `item`, as every later GET of `itemUrl`. */
   function mockAction(itemUrl, action, item) {
     app.api.onPost(`${itemUrl}/${action}`).reply(() => {
       app.api.onGet(itemUrl).reply(200, item);

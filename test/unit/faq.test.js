@@ -68,7 +68,7 @@ describe('searchFaq', () => {
     ['fr', 'Quels sont les frais ?', 'cost'],
     ['fr', "l'argent n'est pas arrivé", 'speed'],
     ['fr', 'cote d’ivoire', 'countries'],
-  ])('in %s, answers %j with %s first', (language, searchText, expectedId) => {
+  ])('in %s, searches for %j and finds %s first', (language, searchText, expectedId) => {
     expect(findEntries(language, searchText)[0].id).toBe(expectedId);
   });
 

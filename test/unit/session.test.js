@@ -30,7 +30,7 @@ function createSignedInStore() {
   return { api, store, deviceServices };
 }
 
-/** Dispatches `thunk`, switches user, and only then answers its request with `response`. */
+/** Dispatches `thunk`, switches user, and only then responds to its request with `response`. */
 async function switchUserDuringRequest(thunk, response) {
   const { api, store, deviceServices } = createSignedInStore();
   let sendResponse;

@@ -7,7 +7,7 @@ const OUTAGE_CODE_PATTERN = /^(08|53|57|55P03|25P03|25006)/;
 
 /** Rethrows an error of the pg driver, as an UnavailableError unless the statement was at fault. */
 export function rethrowDatabaseError(error) {
-  // Only PostgreSQL's own answers are a DatabaseError. Socket errors and pg's timeouts are not.
+  // Only PostgreSQL's own responses are a DatabaseError. Socket errors and pg's timeouts are not.
   if (error instanceof pg.DatabaseError && !OUTAGE_CODE_PATTERN.test(error.code)) throw error;
   throw new UnavailableError('The database is unavailable', { cause: error });
 }

@@ -29,7 +29,7 @@ describe('POST /auth/login', () => {
     expect((await logIn(user.email, 'été à Dakar'.normalize('NFD'))).status).toBe(200);
   });
 
-  it('answers the same for a wrong password as for an unknown address', async () => {
+  it('responds identically for a wrong password as for an unknown address', async () => {
     const user = await createUser();
 
     const { body } = await logIn(user.email, 'wrong password').expect(401);

@@ -35,7 +35,7 @@ function setKycStatus(user, kycStatus) {
   );
 }
 
-/** Requests the refund of one funding of AUD 50, to which the processor answers `outcome`. */
+/** Requests the refund of one funding of AUD 50, to which the processor responds with `outcome`. */
 async function refundWithOutcome(outcome) {
   const user = await createCardFundedUser(testServer, ['50']);
   gateways.funding.setRefundOutcome(outcome);
@@ -247,7 +247,7 @@ describe('a declined refund', () => {
   });
 });
 
-describe('a refund that the processor is slow to answer', () => {
+describe('a refund that the processor is slow to respond', () => {
   it("does not delay another customer's refund", async () => {
     // Settles the refunds of earlier tests, so that the slow one is polled first.
     await runJobs();

@@ -45,7 +45,7 @@ const casesWithFields = allCases
 
 describe('a malformed value in any field', () => {
   it.each(casesWithFields)(
-    '$name answers 400, names the field and changes nothing',
+    '$name responds with 400, names the field and changes nothing',
     async (testCase) => {
       const request = await prepareRequest(server, testCase);
       const expectedRows = await dumpRows(server.context);

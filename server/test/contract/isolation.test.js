@@ -37,7 +37,7 @@ describe("a request that names another user's resource", () => {
     expect(resourceCases.map(({ name }) => name)).toEqual(expect.arrayContaining(expectedNames));
   });
 
-  it.each(resourceCases)('$name answers 404 and changes nothing', async (testCase) => {
+  it.each(resourceCases)('$name responds with 404 and changes nothing', async (testCase) => {
     const request = await prepareRequest(server, testCase);
     const ownerId = request.client.id;
     const expectedRows = await dumpRows(server.context, ownerId);
@@ -52,7 +52,7 @@ describe("a request that names another user's resource", () => {
 describe("a request about the caller's own account", () => {
   const writeCases = accountCases.filter((testCase) => !isRead(testCase));
 
-  it.each(earlierReads)('$name answers as before another user had a history', async (read) => {
+  it.each(earlierReads)('$name responds as before another user had a history', async (read) => {
     expect((await sendRequest(read.request)).text).toBe(read.expectedText);
   });
 

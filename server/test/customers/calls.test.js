@@ -93,7 +93,7 @@ describe('the recheck of a top-up', () => {
     expect(await getAvailableBalance(user, 'AUD')).toBe('200.00');
   });
 
-  it('says when the processor does not answer', async () => {
+  it('says when the processor does not respond', async () => {
     const { id } = await startCheckout(server);
     gateways.funding.setAvailable(false);
     onTestFinished(() => gateways.funding.setAvailable(true));

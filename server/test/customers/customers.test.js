@@ -43,7 +43,7 @@ describe('customer detail', () => {
     });
   });
 
-  it('answers 404 for an unknown ID', async () => {
+  it('responds with 404 for an unknown ID', async () => {
     const response = await operator.get(`/operator/customers/${randomUUID()}`);
 
     expect(response.status).toBe(404);
@@ -100,7 +100,7 @@ describe('freezing', () => {
     expect((await postAction(user, 'freeze')).body.code).toBe('account_closed');
   });
 
-  it('answers 404 for an unknown ID', async () => {
+  it('responds with 404 for an unknown ID', async () => {
     expect((await postAction({ id: randomUUID() }, 'freeze')).status).toBe(404);
   });
 });

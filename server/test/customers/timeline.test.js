@@ -89,7 +89,7 @@ describe('the timeline', () => {
     });
   });
 
-  it("answers 404 for another customer's event", async () => {
+  it("responds with 404 for another customer's event", async () => {
     const [user, otherUser] = [await createApprovedUser(), await createApprovedUser()];
     await addNote(user, 'Earlier');
     await addNote(otherUser, 'Later');

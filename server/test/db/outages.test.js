@@ -71,7 +71,7 @@ describe('the database timeouts', () => {
 });
 
 describe.each(['hangConnections', 'dropConnections'])('after %s', (fault) => {
-  it('the API answers 503, and then recovers', async () => {
+  it('the API responds with 503, and then recovers', async () => {
     const { proxy, proxiedContext } = await connectThroughProxy();
     const client = createApiClient(createApp(proxiedContext), (await createUser()).token);
     proxiedContext.pool.once('acquire', proxy[fault]);

@@ -24,7 +24,7 @@ export async function createLoad(context, { cluster, mocks }) {
   const acknowledgedIds = Object.fromEntries(MONEY_ACTIONS.map(({ table }) => [table, []]));
 
   /** Repeats one request and key until the outcome is known. Returns undefined for a refusal. */
-  async function postUntilAnswered({ token }, path, body) {
+  async function postWithRetries({ token }, path, body) {
     const key = randomUUID();
     for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
       const request = createApiClient(cluster.pickApiUrl(), token).post(path, body);
@@ -34,7 +34,7 @@ export async function createLoad(context, { cluster, mocks }) {
       if (response?.clientError) throw new Error(`POST ${path} failed: ${response.text}`);
       await sleep(RETRY_DELAY_MS);
     }
-    throw new Error(`POST ${path} had no answer in ${MAX_ATTEMPT_COUNT} attempts`);
+    throw new Error(`POST ${path} had no response in ${MAX_ATTEMPT_COUNT} attempts`);
   }
 
   async function createCustomer() {
@@ -43,7 +43,7 @@ export async function createLoad(context, { cluster, mocks }) {
     const recipients = [];
     for (const accountNumber of ['0712345678', '0722345678', FAILING_ACCOUNT_NUMBER]) {
       const fields = { ...KENYAN_RECIPIENT, accountNumber };
-      recipients.push(await postUntilAnswered(customer, '/recipients', fields));
+      recipients.push(await postWithRetries(customer, '/recipients', fields));
     }
     return { ...customer, recipients };
   }
@@ -53,14 +53,14 @@ export async function createLoad(context, { cluster, mocks }) {
   const customers = await createCustomers(CUSTOMER_COUNT);
   const dueSchedules = await createDueSchedules(context, {
     customers: await createCustomers(SCHEDULING_CUSTOMER_COUNT),
-    post: postUntilAnswered,
+    post: postWithRetries,
   });
   acknowledgedIds.schedules.push(...dueSchedules.map(({ id }) => id));
 
   async function runAction() {
     const { table, run } = pickRandom(WEIGHTED_ACTIONS);
     const parties = { customer: pickRandom(customers), otherCustomer: pickRandom(customers) };
-    const result = await run({ ...parties, operator, mocks, post: postUntilAnswered });
+    const result = await run({ ...parties, operator, mocks, post: postWithRetries });
     if (result) acknowledgedIds[table].push(result.id);
   }
 

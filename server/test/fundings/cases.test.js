@@ -72,14 +72,14 @@ describe('a payment without a final status after an hour', () => {
     return checkout;
   }
 
-  it('leaves the queue when the processor answers', async () => {
+  it('leaves the queue when the processor responds', async () => {
     const { user, processorRef } = await abandonChallenge();
 
     gateways.funding.approvePayment(processorRef);
     await runJobs();
 
     expect(await listCases(operator, user)).toMatchObject([
-      { type: 'unanswered_funding', outcome: 'credited', closedByEmail: null },
+      { type: 'unconfirmed_funding', outcome: 'credited', closedByEmail: null },
     ]);
   });
 
@@ -123,7 +123,7 @@ it('opens a case for a payment that succeeds after its account has closed', asyn
 });
 
 describe('a card refund without a final status after 24 hours', () => {
-  async function leaveRefundUnanswered(processorOutcome = 'pending') {
+  async function leaveRefundUnconfirmed(processorOutcome = 'pending') {
     const user = await createCardFundedUser(testServer, ['50']);
     gateways.funding.setRefundOutcome(processorOutcome);
     await user.post('/fundings/refunds').expect(200);
@@ -136,10 +136,10 @@ describe('a card refund without a final status after 24 hours', () => {
     ['pending', expect.objectContaining({ summary: 'pending' })],
     ['timeout', null],
   ])('waits for staff if the outcome is %s', async (processorOutcome, processorResponse) => {
-    const user = await leaveRefundUnanswered(processorOutcome);
+    const user = await leaveRefundUnconfirmed(processorOutcome);
 
     expect(await getLatestCase(user)).toMatchObject({
-      type: 'unanswered_card_refund',
+      type: 'unconfirmed_card_refund',
       subject: { amountAud: '50.00', processorResponse },
     });
   });
@@ -148,7 +148,7 @@ describe('a card refund without a final status after 24 hours', () => {
     ['sent_to_card', '0.00'],
     ['returned_to_wallet', '50.00'],
   ])('is resolved as %s', async (outcome, available) => {
-    const user = await leaveRefundUnanswered();
+    const user = await leaveRefundUnconfirmed();
 
     await resolveLatestCase(user, outcome);
 
@@ -159,7 +159,7 @@ describe('a card refund without a final status after 24 hours', () => {
     ['sent_to_card', 'failed'],
     ['returned_to_wallet', 'succeeded'],
   ])('is reported if it was resolved as %s and has %s', async (outcome, processorOutcome) => {
-    const user = await leaveRefundUnanswered();
+    const user = await leaveRefundUnconfirmed();
     await resolveLatestCase(user, outcome);
 
     gateways.funding.setRefundOutcome(processorOutcome);

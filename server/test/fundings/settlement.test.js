@@ -134,7 +134,7 @@ describe('an unpaid checkout', () => {
 describe('POST /fundings/{id}/cancel', () => {
   const requestCancellation = ({ user, id }) => user.post(`/fundings/${id}/cancel`);
 
-  it('cancels an unpaid checkout, and answers a repeat alike', async () => {
+  it('cancels an unpaid checkout, and responds identically to a repeat', async () => {
     const checkout = await startCheckout(testServer);
 
     const { body } = await requestCancellation(checkout).expect(200);

@@ -50,7 +50,7 @@ describe('fake checkout page', () => {
     expect(await gateway.getStatus(payment)).toMatchObject({ status: 'cancelled' });
   });
 
-  it('answers 404 for an unknown payment', async () => {
+  it('responds with 404 for an unknown payment', async () => {
     expect((await client.get('/dev/checkout/unknown')).status).toBe(404);
   });
 });

@@ -5,7 +5,7 @@ import { startMockServer } from './mocks/mockServer.js';
 
 const NOW = new Date('2026-03-02T04:30:00Z');
 
-/** Starts a provider that answers its first request with a 429 and `headers`. */
+/** Starts a provider that responds to its first request with a 429 and `headers`. */
 async function startLimitingProvider(headers) {
   vi.useFakeTimers({ toFake: ['Date'], now: NOW });
   const handleRequest = vi

@@ -5,7 +5,7 @@ import { startProviderMocks } from './mocks/index.js';
 
 export const clock = { now: () => new Date('2026-03-02T04:30:00Z') };
 
-/** For tests in which the mock never answers. */
+/** For tests in which the mock never responds. */
 export const SHORT_TIMEOUT = { environment: { GATEWAY_TIMEOUT_MS: '50' } };
 
 export function readSettings(environment) {

@@ -6,7 +6,7 @@ import { startIsolatedServer } from '../support/testServer.js';
 const logger = createLogger({ level: 'silent' });
 
 describe('the probes', () => {
-  it.each(['/health', '/ready'])('GET %s answers without a session', async (path) => {
+  it.each(['/health', '/ready'])('GET %s responds without a session', async (path) => {
     const { anonymousClient } = await startIsolatedServer();
 
     expect((await anonymousClient.get(path)).body).toEqual({ status: 'ok' });

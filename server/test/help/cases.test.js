@@ -124,7 +124,7 @@ describe('a reply of staff', () => {
     );
   });
 
-  it("waits for staff again after the customer's answer", async () => {
+  it("waits for staff again after the customer's reply", async () => {
     const { customer, complaint } = await createComplaint();
     await sendReply(complaint).expect(200);
 

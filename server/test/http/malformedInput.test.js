@@ -77,7 +77,7 @@ describe('malformed input', () => {
     },
   );
 
-  it('answers an unknown path with the standard error body', async () => {
+  it('responds to an unknown path with the standard error body', async () => {
     const { body } = await user.get('/unknown').expect(404);
 
     expect(body).toEqual({ code: 'not_found', message: expect.any(String), params: {} });

@@ -60,7 +60,7 @@ describe('another user gets Home', () => {
 });
 
 describe('an API whose database backlog is full', () => {
-  it('answers 503 without joining it, and recovers', async () => {
+  it('responds with 503 without joining it, and recovers', async () => {
     const { pool } = context;
     const clients = await runConcurrently(pool.options.max, () => pool.connect());
     const backlog = runConcurrently(MAXIMUM_POOL_WAITING_COUNT, () =>

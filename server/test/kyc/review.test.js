@@ -132,7 +132,7 @@ describe.each([
     expect((await sendDecision(operator, id)).body.code).toBe('account_closed');
   });
 
-  it('answers 404 for an unknown submission', async () => {
+  it('responds with 404 for an unknown submission', async () => {
     const { body } = await sendDecision(operator, randomUUID()).expect(404);
 
     expect(body.code).toBe('not_found');

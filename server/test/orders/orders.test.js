@@ -42,7 +42,7 @@ describe('POST /orders', () => {
     ['stop_requires_sale', { ...LIMIT_BUY, type: 'stop' }],
     ['invalid_request', { ...LIMIT_BUY, price: '0' }],
     ['invalid_request', { ...LIMIT_BUY, side: 'sell' }],
-  ])('answers %s to %j', async (code, order) => {
+  ])('responds with %s to %j', async (code, order) => {
     expect((await trader.post('/orders', order)).body.code).toBe(code);
   });
 

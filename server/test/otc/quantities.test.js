@@ -86,6 +86,6 @@ it.each([
   ['invalid_pair', { side: 'buy', base: 'USDT', quote: 'USDT', amount: '60000' }],
   ['invalid_request', { side: 'buy', amount: '60000', baseAmount: '1' }],
   ['invalid_request', { side: 'buy', baseAmount: '999999999999' }],
-])('answers %s to %j', async (code, fields) => {
+])('responds with %s to %j', async (code, fields) => {
   expect((await sendRequest(fields)).body.code).toBe(code);
 });

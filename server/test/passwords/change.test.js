@@ -63,7 +63,7 @@ describe('PUT /me/password', () => {
   it.each([
     ['weak_password', 'password123'],
     ['unchanged_password', TEST_PASSWORD],
-  ])('answers %s at the field for the new password %j', async (code, newPassword) => {
+  ])('responds with %s at the field for the new password %j', async (code, newPassword) => {
     const { body } = await changePassword(await createUser(), { newPassword });
 
     expect(body).toMatchObject({ code, params: { field: 'newPassword' } });

@@ -21,7 +21,7 @@ function sendIncorrectCodes(email, count) {
 }
 
 describe('POST /auth/password-resets', () => {
-  it('answers the same for a known and an unknown address', async () => {
+  it('responds identically for a known and an unknown address', async () => {
     const { email } = await createUser();
 
     const { status, text } = await requestReset(email);
@@ -111,7 +111,7 @@ describe('POST /auth/password-resets/confirm', () => {
   it.each([
     [899, 204],
     [900, 422],
-  ])('answers a code that is %i seconds old with %i', async (seconds, expectedStatus) => {
+  ])('responds to a code that is %i seconds old with %i', async (seconds, expectedStatus) => {
     const { email, code } = await createUserWithCode();
 
     clock.advanceBy({ seconds });
@@ -122,7 +122,7 @@ describe('POST /auth/password-resets/confirm', () => {
   it.each([
     [4, 204],
     [5, 422],
-  ])('answers the correct code after %i incorrect ones with %i', async (count, expectedStatus) => {
+  ])('responds to the correct code after %i incorrect ones with %i', async (count, expectedStatus) => {
     const { email, code } = await createUserWithCode();
 
     await sendIncorrectCodes(email, count);
@@ -159,7 +159,7 @@ describe('POST /auth/password-resets/confirm', () => {
     expect((await confirmReset(email, code)).status).toBe(422);
   });
 
-  it('answers an incorrect code the same for a known and an unknown address', async () => {
+  it('responds identically to an incorrect code for a known and an unknown address', async () => {
     const { email } = await createUserWithCode();
 
     const { status, body } = await confirmReset(email, INCORRECT_CODE);

@@ -24,7 +24,7 @@ describe('GET /payees/{identifier}', () => {
     expect(body.handle).toBe('kofi');
   });
 
-  it('answers the same for an unverified user as for an unknown handle', async () => {
+  it('responds identically for an unverified user as for an unknown handle', async () => {
     const unverifiedUser = await createUser({ kycStatus: 'pending' });
 
     const { body } = await requestPayee(unverifiedUser.handle).expect(404);

@@ -47,7 +47,7 @@ describe('a stuck payout', () => {
     const { body } = await operator.get(`/operator/transfers/${transfer.id}`);
 
     expect(body.providerResponse).toMatchObject({
-      status: 'unanswered',
+      status: 'no_response',
       detail: expect.stringContaining('timed out'),
     });
   });

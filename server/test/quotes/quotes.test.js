@@ -123,7 +123,7 @@ describe('confirming a quote', () => {
     expect((await confirmQuote(sender, quote)).status).toBe(201);
   });
 
-  it('acceptance check 3: answers "Quote expired" after 60 seconds', async () => {
+  it('acceptance check 3: responds with "Quote expired" after 60 seconds', async () => {
     const { sender, quote } = await createFundedQuote();
     clock.advanceBy({ seconds: 60 });
 

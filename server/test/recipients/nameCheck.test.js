@@ -19,13 +19,13 @@ it.each([
   { accountNumber: '0700 000 002', result: 'match', accountName: 'Amina Wanjiru' },
   { accountNumber: '0700 000 003', result: 'mismatch', accountName: 'Joseph Kamau' },
   { accountNumber: '0712 345 678', result: 'unavailable', accountName: null },
-])('answers $result for $accountNumber', async ({ accountNumber, ...expectedBody }) => {
+])('responds with $result for $accountNumber', async ({ accountNumber, ...expectedBody }) => {
   const { body } = await checkName({ accountNumber }).expect(200);
 
   expect(body).toEqual(expectedBody);
 });
 
-it('answers unavailable when the gateway fails', async () => {
+it('responds with unavailable when the gateway fails', async () => {
   vi.spyOn(gateways.payout, 'findAccountName').mockRejectedValue(new Error('Request timed out'));
 
   const { body } = await checkName({ accountNumber: '0700 000 002' }).expect(200);

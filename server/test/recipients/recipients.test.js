@@ -146,7 +146,7 @@ it.each([
 });
 
 it.each([['get'], ['put', KENYAN_RECIPIENT], ['patch', { name: 'Joy' }], ['delete']])(
-  "answers 404 to %s on another user's recipient",
+  "responds with 404 to %s on another user's recipient",
   async (method, requestBody) => {
     const { id } = await createRecipient(await createUser());
     const otherUser = await createUser();

@@ -175,7 +175,7 @@ describe('a change of the list', () => {
   });
 });
 
-describe('a payout that is listed after an unanswered submission', () => {
+describe('a payout that is listed after a submission without a response', () => {
   /** The provider has no record of the submission, but may still receive it. */
   async function createListedSubmission(name) {
     const sender = await createSender();

@@ -182,7 +182,7 @@ describe('races', () => {
     expect(await listNotificationTypes(user)).toEqual(['schedule_skipped_balance']);
   });
 
-  it('sends nothing after a deletion has been answered', async () => {
+  it('sends nothing after a deletion has been acknowledged', async () => {
     const user = await createSender();
     const schedule = await scheduleTransfer(user);
     moveClock();

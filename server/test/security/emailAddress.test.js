@@ -116,7 +116,7 @@ describe('a password reset through an unconfirmed address', () => {
     [undefined, 'dob_required'],
     ['1990-01-02', 'incorrect_dob'],
     ['1990-01-01', undefined],
-  ])('answers the date of birth %s with the error %s', async (dob, expectedCode) => {
+  ])('responds to the date of birth %s with the error %s', async (dob, expectedCode) => {
     const { email } = await createApprovedUser({ isEmailConfirmed: false });
     const fields = { email, dob, code: await requestCode(email), newPassword: NEW_PASSWORD };
 

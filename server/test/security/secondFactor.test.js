@@ -85,7 +85,7 @@ describe('signing in with a second factor', () => {
   it.each([
     [30, 200],
     [60, 422],
-  ])('answers a code from %i seconds ago with %i', async (seconds, expectedStatus) => {
+  ])('responds to a code from %i seconds ago with %i', async (seconds, expectedStatus) => {
     const { user, code } = await createProtectedUser();
     clock.advanceBy({ seconds });
 

@@ -85,7 +85,7 @@ export function createControlRouter(context) {
   });
 
   router.post('/test/jobs', async (_request, response) => {
-    // A concurrent run would skip the jobs that this one has claimed, and answer before they end.
+    // A concurrent run would skip the jobs that this one has claimed, and respond before they end.
     const runJobs = () => runAllJobs(context);
     latestJobRun = latestJobRun.then(runJobs, runJobs);
     await latestJobRun;

@@ -67,7 +67,7 @@ describe('POST /trades/quotes', () => {
   it.each([
     [60, 201],
     [61, 409],
-  ])('answers a price that is %i seconds old with %i', async (seconds, status) => {
+  ])('responds to a price that is %i seconds old with %i', async (seconds, status) => {
     clock.advanceBy({ seconds });
 
     expect((await requestTradeQuote(trader, { quoteAmount: '10' })).status).toBe(status);

@@ -102,7 +102,7 @@ describe('POST /trades', () => {
     expect((await executeQuote(tradeQuote)).body.code).toBe('price_stale');
   });
 
-  it("answers 404 for another user's quote", async () => {
+  it("responds with 404 for another user's quote", async () => {
     const tradeQuote = await createTradeQuote(await createApprovedUser(), ORDER);
 
     expect((await executeQuote(tradeQuote)).status).toBe(404);
@@ -182,7 +182,7 @@ describe('GET /trades/{id}', () => {
     expect((await trader.get(`/trades/${trade.id}`)).body).toEqual(trade);
   });
 
-  it("answers 404 for another user's trade", async () => {
+  it("responds with 404 for another user's trade", async () => {
     const trade = await placeTrade(trader, ORDER);
     const otherUser = await createApprovedUser();
 

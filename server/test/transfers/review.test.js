@@ -190,7 +190,7 @@ describe('a processing transfer', () => {
     expect(body.status).toBe('paid_out');
   });
 
-  it('reports a recheck that the provider does not answer', async () => {
+  it('reports a recheck to which the provider does not respond', async () => {
     const transfer = await createPendingTransfer();
     gateways.payout.setOutcome('timeout');
 

@@ -53,7 +53,7 @@ describe('the tracking page', () => {
     ['fr-SN', '', 'En route'],
     ['fr-SN', '?language=en&fbclid=1', 'On its way'],
     ['sw', '', 'On its way'],
-  ])('answers a browser in %s with the query %j', async (language, query, expectedHeading) => {
+  ])('responds to a browser in %s with the query %j', async (language, query, expectedHeading) => {
     const { transfer } = await createTransfer();
 
     const response = await api.get(getPath(transfer) + query).set('Accept-Language', language);

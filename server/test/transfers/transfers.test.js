@@ -31,7 +31,7 @@ describe('POST /transfers', () => {
     expect(await getWallet(sender, 'AUD')).toMatchObject({ available: '0.00', locked: '200.00' });
   });
 
-  it('acceptance check 4: answers "Insufficient balance" for AUD 60 from AUD 50', async () => {
+  it('acceptance check 4: responds with "Insufficient balance" for AUD 60 from AUD 50', async () => {
     const sender = await createSender('50');
     const quote = await createQuote(sender, { sendAud: '60' });
 

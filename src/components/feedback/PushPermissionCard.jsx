@@ -15,15 +15,15 @@ export function PushPermissionCard({ title, message }) {
   const { isPushEnabled } = useCurrentUser();
   const { permission, enablePush } = usePushRegistration();
   // Android leaves the permission undetermined after a first refusal.
-  const [isAnswered, setIsAnswered] = useState(false);
+  const [hasPrompted, setHasPrompted] = useState(false);
 
   async function handlePress() {
-    const answer = await enablePush();
-    setIsAnswered(true);
-    if (answer === 'granted') showSuccessToast(t('notifications.permission.granted'));
+    const permissionStatus = await enablePush();
+    setHasPrompted(true);
+    if (permissionStatus === 'granted') showSuccessToast(t('notifications.permission.granted'));
   }
 
-  if (permission !== 'undetermined' || !isPushEnabled || isAnswered) return null;
+  if (permission !== 'undetermined' || !isPushEnabled || hasPrompted) return null;
   return (
     <Card className="gap-3.5">
       <View className="flex-row items-center gap-3">

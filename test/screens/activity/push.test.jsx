@@ -93,9 +93,9 @@ describe('the permission card after a transfer', () => {
     expect(listTokenRequests(app)).toMatchObject([TOKEN_REQUEST]);
   });
 
-  it.each(['granted', 'denied', 'undetermined'])('closes after the answer %s', async (answer) => {
+  it.each(['granted', 'denied', 'undetermined'])('closes once the permission is %s', async (permission) => {
     const app = await openTransferResult('undetermined');
-    app.device.notifications.requestPermission.mockResolvedValue(answer);
+    app.device.notifications.requestPermission.mockResolvedValue(permission);
 
     await pressButton(ENABLE_LABEL);
 

@@ -144,7 +144,7 @@ describe('Operator transfer detail', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  it('reports a provider that does not answer a re-check', async () => {
+  it('reports a provider that does not respond to a re-check', async () => {
     const app = await openTransfer(PROCESSING);
     app.api
       .onPost(`${TRANSFER_URL}/recheck`)

@@ -177,7 +177,7 @@ describe('Send confirmation of an unusable quote', () => {
     ['quote_expired', 'Quote expired'],
     ['quote_invalidated', 'Recipient details changed'],
     ['price_moved', 'The price has moved'],
-  ])('requotes when the server answers %s', async (code, expectedTitle) => {
+  ])('requotes when the server responds with %s', async (code, expectedTitle) => {
     const app = await openConfirmation();
     app.api.onPost('/transfers').reply(409, buildApiError(code));
     app.mockQuote({ id: 'quote-2' });

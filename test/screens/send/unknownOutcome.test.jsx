@@ -129,7 +129,7 @@ describe('A transfer with an unknown outcome', () => {
     expect(screen.getByText('Cancelled. No money has moved.')).toBeOnTheScreen();
   });
 
-  it('repeats an unanswered cancellation', async () => {
+  it('repeats a cancellation that got no response', async () => {
     const app = await confirmWithTimeout('notFound');
     app.api.onPost(CANCELLATION_URL).timeout();
     await pressButton('Cancel');

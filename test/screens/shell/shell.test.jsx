@@ -161,7 +161,7 @@ describe('an unreachable server', () => {
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
   });
 
-  it('loads the screen without a tap once it answers again', async () => {
+  it('loads the screen without a tap once it responds again', async () => {
     const app = await openWithUnreachableServer();
     app.api.onGet('/health').reply(200, { status: 'ok' });
     app.api.onGet('/home').reply(200, buildHome({ audAvailable: '12.00' }));

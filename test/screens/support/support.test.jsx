@@ -122,7 +122,7 @@ it.each(['About', 'Support'])(
   },
 );
 
-it('opens from Welcome, and answers without a server', async () => {
+it('opens from Welcome, and shows the FAQ without a server', async () => {
   const app = createTestApp({ user: null });
   app.api.onGet('/config').networkError();
   await app.open('Welcome');

@@ -9,7 +9,7 @@ export function isDuplicateRequest(error) {
   return error?.errorCode?.toLowerCase() === 'duplicaterequest';
 }
 
-/** Whether the provider definitely refused the request that `error` answers. */
+/** Whether the provider definitely refused the request that failed with `error`. */
 export function isRejection({ errorCategory, errorCode }) {
   return (
     REJECTION_CATEGORIES.includes(errorCategory?.toLowerCase()) &&

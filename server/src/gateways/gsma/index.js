@@ -59,7 +59,7 @@ export function createGsmaGateway({
     throw createResponseError(response, `request state ${status}, error code ${error?.errorCode}`);
   }
 
-  /** The provider chooses between answering with a request state and with the transaction. */
+  /** The provider chooses between responding with a request state and with the transaction. */
   function readPayout(response) {
     return response.body.serverCorrelationId
       ? readRequestState(response)

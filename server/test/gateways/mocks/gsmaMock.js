@@ -20,7 +20,7 @@ const ERRORS = {
   },
 };
 
-/** With `isAsynchronous`, a creation answers 202 and a request state, not 201 and a transaction. */
+/** With `isAsynchronous`, a creation responds with 202 and a request state, not 201 and a transaction. */
 export async function startGsmaMock({ isAsynchronous = false } = {}) {
   const payouts = new Map();
   const accessTokens = new Set();

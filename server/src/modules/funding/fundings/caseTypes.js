@@ -7,7 +7,7 @@ const FUNDING_CASE = {
 };
 
 export const fundingCaseTypes = {
-  unanswered_funding: FUNDING_CASE,
+  unconfirmed_funding: FUNDING_CASE,
   mismatched_funding: FUNDING_CASE,
   late_funding: FUNDING_CASE,
   contradicted_funding: { ...FUNDING_CASE, outcomes: { handled: null } },

@@ -5,7 +5,7 @@ import { selectFunding, updateProcessorResponse, updateStage } from './repositor
 import {
   CHECKOUT_CREATION_TIMEOUT_SECONDS,
   CHECKOUT_TTL_MINUTES,
-  UNANSWERED_FUNDING_MINUTES,
+  UNCONFIRMED_FUNDING_MINUTES,
 } from './rules.js';
 import { creditFunding, failFunding, openFundingCase, withPendingFunding } from './settlement.js';
 
@@ -61,8 +61,8 @@ async function recordFailedPoll(transaction, funding) {
 async function recordStage(transaction, funding, stage) {
   if (funding.stage === 'under_review') return;
 
-  if (getAgeSeconds(transaction, funding) >= UNANSWERED_FUNDING_MINUTES * secondsInMinute) {
-    await escalateFunding(transaction, funding, 'unanswered_funding');
+  if (getAgeSeconds(transaction, funding) >= UNCONFIRMED_FUNDING_MINUTES * secondsInMinute) {
+    await escalateFunding(transaction, funding, 'unconfirmed_funding');
   } else if (stage !== funding.stage) {
     await updateStage(transaction, { fundingId: funding.id, stage });
   }

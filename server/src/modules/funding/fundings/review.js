@@ -44,7 +44,7 @@ export async function recheckForOperator(context, { operatorId, fundingId }) {
   return getOperatorFunding(context, funding.id);
 }
 
-/** Credits what the processor took, or without an answer from it, what the customer asked for. */
+/** Credits what the processor took, or without a response from it, what the customer asked for. */
 export async function resolveAsCredited(transaction, { subjectId: fundingId }) {
   const funding = await selectFunding(transaction, fundingId);
   const { closedAt } = await findUser(transaction, funding.userId);

@@ -13,7 +13,7 @@ import { APPLY_CARD_PAYMENT_JOB, MONITOR_DECLINE_JOB, RECHECK_FUNDING_JOB } from
 import { fundingLifecycle } from './lifecycle.js';
 import { selectFunding, updateFundingStatus, updateRepaidAmount } from './repository.js';
 
-const WAITING_CASE_TYPES = ['unanswered_funding', 'mismatched_funding', 'late_funding'];
+const WAITING_CASE_TYPES = ['unconfirmed_funding', 'mismatched_funding', 'late_funding'];
 
 /** Calls `action(transaction, funding)` under the user's lock, if the funding is still pending. */
 export function withPendingFunding(context, { id, userId }, action) {

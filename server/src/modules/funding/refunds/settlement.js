@@ -11,7 +11,7 @@ import { findFunding } from '../fundings/service.js';
 import { refundLifecycle } from './lifecycle.js';
 import { selectRefund, updateProcessorResponse, updateRefundStatus } from './repository.js';
 
-const UNANSWERED_REFUND_HOURS = 24;
+const UNCONFIRMED_REFUND_HOURS = 24;
 
 /** Submits or polls a refund, and settles it on a final status. The gateway deduplicates on its ID. */
 export async function advanceRefund(context, refundId) {
@@ -52,7 +52,7 @@ export async function settleRefund(transaction, refund, status) {
   await updateRefundStatus(transaction, { refundId: id, status });
   await updateActivityStatus(transaction, { resourceId: id, direction: 'out', status });
   const outcome = status === 'succeeded' ? 'sent_to_card' : 'returned_to_wallet';
-  await closeCases(transaction, { types: ['unanswered_card_refund'], subjectId: id, outcome });
+  await closeCases(transaction, { types: ['unconfirmed_card_refund'], subjectId: id, outcome });
 }
 
 export function openRefundCase(transaction, type, { id, userId, amountAud }) {
@@ -67,8 +67,8 @@ async function applyResult(transaction, refund, result) {
 }
 
 async function escalateIfOverdue(transaction, refund) {
-  if (isExpired(addHours(refund.createdAt, UNANSWERED_REFUND_HOURS), transaction.clock.now())) {
-    await openRefundCase(transaction, 'unanswered_card_refund', refund);
+  if (isExpired(addHours(refund.createdAt, UNCONFIRMED_REFUND_HOURS), transaction.clock.now())) {
+    await openRefundCase(transaction, 'unconfirmed_card_refund', refund);
   }
 }
 

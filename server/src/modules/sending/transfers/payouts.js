@@ -47,7 +47,7 @@ export function readPayoutStatus(context, { id, payoutRef }) {
 /** Returns the result of `sendRequest(payoutGateway)`, and keeps it or its error for staff to see. */
 async function callProvider(context, transferId, sendRequest) {
   const result = await sendRequest(context.gateways.payout).catch(async (error) => {
-    const status = error.isRefusal ? 'refused' : 'unanswered';
+    const status = error.isRefusal ? 'refused' : 'no_response';
     await updateProviderResponse(context, transferId, { status, detail: error.message });
     throw error;
   });

@@ -1,7 +1,7 @@
 import { assertMigrated } from '../../../db/migrate.js';
 import { createCommonError } from '../../../errors.js';
 
-/** Ready means that the database answers and has every migration of this release. */
+/** Ready means that the database responds and has every migration of this release. */
 export async function checkReadiness(context) {
   try {
     await assertMigrated(context);
