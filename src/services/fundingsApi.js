@@ -23,7 +23,7 @@ const fundingsApi = api.injectEndpoints({
 });
 
 /** @returns {import('./moneyActions').MoneyRequest} */
-export const createFundingRequest = (amountAud) => ({
+export const buildFundingRequest = (amountAud) => ({
   kind: 'funding',
   url: '/fundings',
   data: { amountAud },

@@ -24,6 +24,6 @@ export const { useQueryState: useGetTransferState } = transfersApi.endpoints.get
  * @param {import('./api').Schemas['TransferRequest']} data
  * @returns {import('./moneyActions').MoneyRequest}
  */
-export function createTransferRequest(data) {
+export function buildTransferRequest(data) {
   return { kind: 'transfer', url: '/transfers', data };
 }

@@ -16,6 +16,6 @@ export const { useGetWithdrawalAccountQuery } = withdrawalsApi;
  * @param {import('./api').Schemas['WithdrawalRequest']} data
  * @returns {import('./moneyActions').MoneyRequest}
  */
-export function createWithdrawalRequest(data, { isClosing }) {
+export function buildWithdrawalRequest(data, { isClosing }) {
   return { kind: 'transfer', url: isClosing ? '/me/closing-withdrawal' : '/withdrawals', data };
 }

@@ -30,9 +30,9 @@ test('your details', async ({ app, server, t, captureScreen }) => {
 });
 
 test('your details without data', async ({ app, server, t, captureScreen }) => {
-  const scene = { name: 'details-overview', path: '/settings/details', apiPath: '/me/details' };
+  const screen = { name: 'details-overview', path: '/settings/details', apiPath: '/me/details' };
   await captureQueryStates(
     { app, t, captureScreen },
-    { ...scene, user: await server.createUser() },
+    { ...screen, user: await server.createUser() },
   );
 });

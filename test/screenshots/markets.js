@@ -74,15 +74,15 @@ test('markets without holdings', async ({ app, page, server, t, captureScreen })
 });
 
 // Each screen needs a test of its own, because loaded prices stay in the cache across restarts.
-for (const scene of [
+for (const screen of [
   { name: 'markets-list', path: '/markets' },
   { name: 'markets-asset', path: '/markets/BTC' },
   { name: 'markets-portfolio', path: '/portfolio', apiPath: '/portfolio' },
   { name: 'operator-ept-price', path: '/operator/ept-price' },
 ]) {
-  test(`${scene.name} query states`, async ({ app, server, t, captureScreen }) => {
+  test(`${screen.name} query states`, async ({ app, server, t, captureScreen }) => {
     const user = await server.createOperator();
-    await captureQueryStates({ app, t, captureScreen }, { apiPath: '/prices', ...scene, user });
+    await captureQueryStates({ app, t, captureScreen }, { apiPath: '/prices', ...screen, user });
   });
 }
 

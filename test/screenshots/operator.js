@@ -143,7 +143,7 @@ test('operator empty states', async ({ app, server, t, captureScreen }) => {
   }
 });
 
-const QUERY_SCENES = {
+const QUERY_SCREENS = {
   identity: [
     { name: 'operator-console', path: '/operator', apiPath: '/operator/queues' },
     { name: 'operator-kyc-queue', path: '/operator/kyc' },
@@ -159,11 +159,14 @@ const QUERY_SCENES = {
   ],
 };
 
-for (const [group, scenes] of Object.entries(QUERY_SCENES)) {
+for (const [group, screens] of Object.entries(QUERY_SCREENS)) {
   test(`operator ${group} query states`, async ({ app, server, t, captureScreen }) => {
     const user = await server.createOperator();
-    for (const scene of scenes) {
-      await captureQueryStates({ app, t, captureScreen }, { user, apiPath: scene.path, ...scene });
+    for (const screen of screens) {
+      await captureQueryStates(
+        { app, t, captureScreen },
+        { user, apiPath: screen.path, ...screen },
+      );
     }
   });
 }

@@ -83,10 +83,10 @@ test('order query states', async ({ app, server, t, captureScreen }) => {
   const user = await server.createUser({ balances: BALANCES });
   const path = `/orders/${(await user.post('/orders', LIMIT_BUY)).id}`;
 
-  for (const scene of [
+  for (const screen of [
     { name: 'orders', path: '/orders', apiPath: '/orders' },
     { name: 'order-detail', path, apiPath: path },
   ]) {
-    await captureQueryStates({ app, t, captureScreen }, { user, ...scene });
+    await captureQueryStates({ app, t, captureScreen }, { user, ...screen });
   }
 });

@@ -118,13 +118,13 @@ test('otc query states', async ({ app, server, t, captureScreen }) => {
   const operator = await server.createOperator();
   const requestPath = `/otc/${(await user.post('/otc', ORDER)).id}`;
 
-  for (const scene of [
+  for (const screen of [
     { name: 'otc-list', path: '/otc', apiPath: '/otc' },
     { name: 'otc-form', path: '/otc/new', apiPath: '/wallets' },
     { name: 'otc-detail', path: requestPath, apiPath: requestPath },
     { name: 'otc-queue', path: '/operator/otc', apiPath: '/operator/otc', user: operator },
   ]) {
-    await captureQueryStates({ app, t, captureScreen }, { user, ...scene });
+    await captureQueryStates({ app, t, captureScreen }, { user, ...screen });
   }
 });
 

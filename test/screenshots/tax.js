@@ -29,6 +29,6 @@ test('tax report', async ({ app, page, server, t, language, captureScreen }) => 
   await app.getText(t('tax.emptyTitle')).waitFor();
   await captureScreen('tax-report-empty');
 
-  const scene = { user, name: 'tax-report', path: '/tax', apiPath: '/capital-gains/2027' };
-  await captureQueryStates({ app, t, captureScreen }, scene);
+  const screen = { user, name: 'tax-report', path: '/tax', apiPath: '/capital-gains/2027' };
+  await captureQueryStates({ app, t, captureScreen }, screen);
 });

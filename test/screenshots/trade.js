@@ -75,10 +75,10 @@ test('trade detail and query states', async ({ app, server, t, captureScreen }) 
   await app.getButton(t('common.fundWallet')).waitFor();
   await captureScreen('trade-ticket-unfunded');
 
-  for (const scene of [
+  for (const screen of [
     { name: 'trade-ticket', path: '/markets/BTC/buy', apiPath: '/wallets' },
     { name: 'trade-detail', path: `/trades/${id}`, apiPath: `/trades/${id}` },
   ]) {
-    await captureQueryStates({ app, t, captureScreen }, { user, ...scene });
+    await captureQueryStates({ app, t, captureScreen }, { user, ...screen });
   }
 });

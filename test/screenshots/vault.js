@@ -83,7 +83,7 @@ test('vault query states', async ({ app, server, t, captureScreen }) => {
   const { saver: user, move, payment } = await createSaver(server);
   const operator = await server.createOperator();
 
-  for (const scene of [
+  for (const screen of [
     { name: 'vault-tab', path: '/vault', apiPath: '/vault' },
     { name: 'vault-move', path: '/vault/move', apiPath: '/vault' },
     {
@@ -103,7 +103,7 @@ test('vault query states', async ({ app, server, t, captureScreen }) => {
       user: operator,
     },
   ]) {
-    await captureQueryStates({ app, t, captureScreen }, { user, ...scene });
+    await captureQueryStates({ app, t, captureScreen }, { user, ...screen });
   }
 });
 

@@ -4,10 +4,10 @@ import { CUSTOMERS } from './customers.js';
 
 export const accountSteps = [
   { daysAgo: 430, run: createOperator },
-  { daysAgo: 98, run: (tools) => createApprovedCustomer(tools, CUSTOMERS.kofi) },
-  { daysAgo: 425, run: (tools) => createApprovedCustomer(tools, CUSTOMERS.amina) },
-  { minutesAgo: 190, run: (tools) => createPendingCustomer(tools, CUSTOMERS.fatou) },
-  { minutesAgo: 35, run: (tools) => createPendingCustomer(tools, CUSTOMERS.chanda) },
+  { daysAgo: 98, run: (seedContext) => createApprovedCustomer(seedContext, CUSTOMERS.kofi) },
+  { daysAgo: 425, run: (seedContext) => createApprovedCustomer(seedContext, CUSTOMERS.amina) },
+  { minutesAgo: 190, run: (seedContext) => createPendingCustomer(seedContext, CUSTOMERS.fatou) },
+  { minutesAgo: 35, run: (seedContext) => createPendingCustomer(seedContext, CUSTOMERS.chanda) },
   { minutesAgo: 5, run: ({ signUp }) => signUp(TEST_LOGINS.newCustomer) },
 ];
 
@@ -23,8 +23,8 @@ async function createPendingCustomer({ signUp }, { email, handle, identity }) {
   return submission;
 }
 
-async function createApprovedCustomer(tools, customer) {
-  const submission = await createPendingCustomer(tools, customer);
-  const operator = await tools.signIn(TEST_LOGINS.operator);
+async function createApprovedCustomer(seedContext, customer) {
+  const submission = await createPendingCustomer(seedContext, customer);
+  const operator = await seedContext.signIn(TEST_LOGINS.operator);
   await operator.post(`/operator/kyc/${submission.id}/approve`);
 }

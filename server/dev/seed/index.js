@@ -15,13 +15,13 @@ import { marketSteps } from './markets.js';
 import { orderSteps } from './orders.js';
 import { otcSteps } from './otc.js';
 import { scheduleSteps } from './schedules.js';
-import { createSeedTools } from './tools.js';
+import { createSeedContext } from './seedContext.js';
 import { transferSteps } from './transfers.js';
 import { vaultSteps } from './vault.js';
 
 /**
  * A step is `{ daysAgo, hour, run }` in Sydney time, `{ monthsAgo, run }` on a month's 1st, or
- * `{ minutesAgo, run }`. `run` receives the result of `createSeedTools`.
+ * `{ minutesAgo, run }`. `run` receives the result of `createSeedContext`.
  */
 const STEPS = [
   ...accountSteps,
@@ -40,7 +40,7 @@ export async function seedDatabase(context) {
   if (await queryRow(context, sql`SELECT FROM users LIMIT 1`)) return assertNotInterrupted(context);
 
   const { clock } = context;
-  const tools = createSeedTools(context);
+  const seedContext = createSeedContext(context);
   const now = clock.now();
   const timedSteps = STEPS.map((step) => ({ ...step, time: getStepTime(step, now) }));
 
@@ -48,7 +48,7 @@ export async function seedDatabase(context) {
   for (const { time, run } of timedSteps.sort((first, second) => first.time - second.time)) {
     clock.freezeAt(time);
     await runReplayJobs(context);
-    await run(tools);
+    await run(seedContext);
   }
   clock.unfreeze();
   await runAllJobs(context);

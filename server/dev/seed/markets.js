@@ -36,7 +36,7 @@ export const marketSteps = [
   ...TRADES.map(({ daysAgo, ...order }) => ({
     daysAgo,
     hour: 19,
-    run: (tools) => placeTrade(tools, order),
+    run: (seedContext) => placeTrade(seedContext, order),
   })),
   { minutesAgo: 1, run: seedCharts },
 ];

@@ -8,18 +8,18 @@ const BUY = { side: 'buy', type: 'limit' };
 export const orderSteps = [
   {
     daysAgo: 6,
-    run: (tools) =>
-      placeOrder(tools, { ...BUY, base: 'XRP', quoteAmount: '120', priceRatio: '1.01' }),
+    run: (seedContext) =>
+      placeOrder(seedContext, { ...BUY, base: 'XRP', quoteAmount: '120', priceRatio: '1.01' }),
   },
   {
     minutesAgo: 50,
-    run: (tools) =>
-      placeOrder(tools, { ...BUY, base: 'BTC', quoteAmount: '500', priceRatio: '0.95' }),
+    run: (seedContext) =>
+      placeOrder(seedContext, { ...BUY, base: 'BTC', quoteAmount: '500', priceRatio: '0.95' }),
   },
   {
     minutesAgo: 45,
-    run: (tools) =>
-      placeOrder(tools, {
+    run: (seedContext) =>
+      placeOrder(seedContext, {
         side: 'sell',
         type: 'stop',
         base: 'XRP',

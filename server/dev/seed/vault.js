@@ -3,9 +3,9 @@ import { TEST_LOGINS } from '../testLogins.js';
 
 export const vaultSteps = [
   { daysAgo: 200, run: ({ context }) => publishStartingInterestRates(context) },
-  { daysAgo: 190, hour: 20, run: (tools) => buyAndDeposit(tools, 'ETH', '4400') },
-  { daysAgo: 80, hour: 8, run: (tools) => buyAndDeposit(tools, 'USDT', '800') },
-  { daysAgo: 16, hour: 18, run: (tools) => withdrawAsset(tools, 'USDT', '75') },
+  { daysAgo: 190, hour: 20, run: (seedContext) => buyAndDeposit(seedContext, 'ETH', '4400') },
+  { daysAgo: 80, hour: 8, run: (seedContext) => buyAndDeposit(seedContext, 'USDT', '800') },
+  { daysAgo: 16, hour: 18, run: (seedContext) => withdrawAsset(seedContext, 'USDT', '75') },
   // The jobs run before each step, so these pay each month's interest on its 1st.
   ...[6, 5, 4, 3, 2, 1, 0].map((monthsAgo) => ({ monthsAgo, run() {} })),
 ];

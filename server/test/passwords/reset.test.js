@@ -122,13 +122,16 @@ describe('POST /auth/password-resets/confirm', () => {
   it.each([
     [4, 204],
     [5, 422],
-  ])('responds to the correct code after %i incorrect ones with %i', async (count, expectedStatus) => {
-    const { email, code } = await createUserWithCode();
+  ])(
+    'responds to the correct code after %i incorrect ones with %i',
+    async (count, expectedStatus) => {
+      const { email, code } = await createUserWithCode();
 
-    await sendIncorrectCodes(email, count);
+      await sendIncorrectCodes(email, count);
 
-    expect((await confirmReset(email, code)).status).toBe(expectedStatus);
-  });
+      expect((await confirmReset(email, code)).status).toBe(expectedStatus);
+    },
+  );
 
   it('accepts a new code after the attempts ran out', async () => {
     const { email } = await createUserWithCode();

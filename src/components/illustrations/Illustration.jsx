@@ -1,37 +1,37 @@
 import Svg, { G } from 'react-native-svg';
 import { LOGO_PATH } from '../../constants/logo';
 import { useTheme } from '../../hooks/useTheme';
-import * as account from './accountScenes';
-import * as money from './moneyScenes';
+import * as account from './accountDrawings';
+import * as money from './moneyDrawings';
 import { Shape, Stroke } from './shapes';
-import * as status from './statusScenes';
+import * as status from './statusDrawings';
 
 const WIDTH = 200;
 const HEIGHT = 144;
 
-const SCENES = {
-  activity: money.ActivityScene,
-  documents: money.DocumentsScene,
-  market: money.MarketScene,
-  recipients: money.RecipientsScene,
-  transfer: money.TransferScene,
-  vault: money.VaultScene,
-  wallet: money.WalletScene,
-  identity: account.IdentityScene,
-  rejectedIdentity: account.RejectedIdentityScene,
-  messages: account.MessagesScene,
-  notifications: account.NotificationsScene,
-  security: account.SecurityScene,
-  done: status.DoneScene,
-  error: status.ErrorScene,
-  offline: status.OfflineScene,
-  search: status.SearchScene,
-  update: status.UpdateScene,
+const DRAWINGS = {
+  activity: money.ActivityDrawing,
+  documents: money.DocumentsDrawing,
+  market: money.MarketDrawing,
+  recipients: money.RecipientsDrawing,
+  transfer: money.TransferDrawing,
+  vault: money.VaultDrawing,
+  wallet: money.WalletDrawing,
+  identity: account.IdentityDrawing,
+  rejectedIdentity: account.RejectedIdentityDrawing,
+  messages: account.MessagesDrawing,
+  notifications: account.NotificationsDrawing,
+  security: account.SecurityDrawing,
+  done: status.DoneDrawing,
+  error: status.ErrorDrawing,
+  offline: status.OfflineDrawing,
+  search: status.SearchDrawing,
+  update: status.UpdateDrawing,
 };
 
-const WARNING_SCENES = ['error', 'offline', 'rejectedIdentity'];
+const WARNING_DRAWINGS = ['error', 'offline', 'rejectedIdentity'];
 
-/** The sun on the horizon between two boabs, which every scene shares. */
+/** The sun on the horizon between two boabs, which every drawing shares. */
 function Landscape({ sunColor }) {
   return (
     <>
@@ -43,20 +43,20 @@ function Landscape({ sunColor }) {
   );
 }
 
-/** A decorative drawing. `name` is a key of SCENES. */
+/** A decorative drawing. `name` is a key of DRAWINGS. */
 export function Illustration({ name = 'activity', width = WIDTH }) {
   const { colors } = useTheme();
-  const Scene = SCENES[name];
+  const Drawing = DRAWINGS[name];
   const height = (width * HEIGHT) / WIDTH;
 
   return (
     <Svg aria-hidden width={width} height={height} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
       <G strokeLinecap="round" strokeLinejoin="round">
         <Landscape
-          sunColor={WARNING_SCENES.includes(name) ? 'warningBackground' : 'positiveBackground'}
+          sunColor={WARNING_DRAWINGS.includes(name) ? 'warningBackground' : 'positiveBackground'}
         />
         <G stroke={colors.onPrimary} strokeWidth={2.5}>
-          <Scene />
+          <Drawing />
         </G>
       </G>
     </Svg>

@@ -15,7 +15,7 @@ import { useAmountField } from '../../hooks/useAmountField';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
-import { createFundingRequest } from '../../services/fundingsApi';
+import { buildFundingRequest } from '../../services/fundingsApi';
 import { useGetHomeQuery } from '../../services/homeApi';
 import { useOpenCheckout } from '../../hooks/useOpenCheckout';
 
@@ -57,7 +57,7 @@ export function FundingForm({ header, limits, balanceAud, initialAmountAud, retu
     if (funding.checkoutUrl) openCheckout(funding.checkoutUrl);
   }
 
-  const startPayment = () => submit(createFundingRequest(amount.value), { navigate: showCheckout });
+  const startPayment = () => submit(buildFundingRequest(amount.value), { navigate: showCheckout });
 
   const footer = (
     <>

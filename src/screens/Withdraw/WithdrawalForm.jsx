@@ -21,7 +21,7 @@ import { useFormErrors } from '../../hooks/useFormErrors';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { AUD_DECIMALS } from '../../constants/currencies';
-import { createWithdrawalRequest } from '../../services/withdrawalsApi';
+import { buildWithdrawalRequest } from '../../services/withdrawalsApi';
 import { BankAccountFields, RememberedAccountCard } from './BankAccountFields';
 
 function AmountCard({ amount, balanceAud }) {
@@ -100,7 +100,7 @@ export function WithdrawalForm({ title, balanceAud, rememberedAccount, isClosing
 
   const submitForm = form.handleSubmit((values) => {
     const { bsb, accountNumber } = selectedAccount ?? values;
-    return submit(createWithdrawalRequest({ bsb, accountNumber, amountAud }, { isClosing }), {
+    return submit(buildWithdrawalRequest({ bsb, accountNumber, amountAud }, { isClosing }), {
       promptMessage: t('withdrawals.prompt', { amount: formatAud(amountAud) }),
       navigate: (transfer) => navigation.replace('WithdrawalResult', { transfer, isClosing }),
       onError: showApiError,

@@ -93,15 +93,18 @@ describe('the permission card after a transfer', () => {
     expect(listTokenRequests(app)).toMatchObject([TOKEN_REQUEST]);
   });
 
-  it.each(['granted', 'denied', 'undetermined'])('closes once the permission is %s', async (permission) => {
-    const app = await openTransferResult('undetermined');
-    app.device.notifications.requestPermission.mockResolvedValue(permission);
+  it.each(['granted', 'denied', 'undetermined'])(
+    'closes once the permission is %s',
+    async (permission) => {
+      const app = await openTransferResult('undetermined');
+      app.device.notifications.requestPermission.mockResolvedValue(permission);
 
-    await pressButton(ENABLE_LABEL);
+      await pressButton(ENABLE_LABEL);
 
-    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
-    expect(screen.queryByText(ENABLE_LABEL)).not.toBeOnTheScreen();
-  });
+      expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+      expect(screen.queryByText(ENABLE_LABEL)).not.toBeOnTheScreen();
+    },
+  );
 
   it.each(['granted', 'denied'])('is absent when the permission is %s', async (permission) => {
     await openTransferResult(permission);

@@ -6,7 +6,7 @@ import { useMoneyAction } from '../../../hooks/useMoneyAction';
 import { useOpenCheckout } from '../../../hooks/useOpenCheckout';
 import { useResultNavigation } from '../../../hooks/useResultNavigation';
 import { runWhenFocused } from '../../../hooks/useSubmit';
-import { createTransferRequest } from '../../../services/transfersApi';
+import { buildTransferRequest } from '../../../services/transfersApi';
 import { showErrorToast, showSuccessToast } from '../../../utils/toasts';
 
 const REQUOTE_CODES = ['quote_expired', 'quote_invalidated', 'price_moved'];
@@ -51,7 +51,7 @@ export function useQuoteConfirmation({ currentData: quote, refetch }, transferFi
 
   function submitQuote() {
     const { id, sendAud, recipient } = quote;
-    submit(createTransferRequest({ quoteId: id, ...transferFields }), {
+    submit(buildTransferRequest({ quoteId: id, ...transferFields }), {
       promptMessage: t('send.confirm.prompt', { sendAud, name: recipient.name }),
       navigate: showTransfer,
       onError: handleRefusal,

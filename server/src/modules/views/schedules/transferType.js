@@ -8,7 +8,7 @@ export const transferType = {
 
   async prepareTerms(context, user, request) {
     const { amountField, amount, paymentReference } = request;
-    const quote = await createQuote(context, { user, ...toQuoteRequest(request) });
+    const quote = await createQuote(context, { user, ...buildQuoteRequest(request) });
     const { recipientId, toUserId, recipient } = quote;
     const currency = amountField === 'sendAud' ? 'AUD' : recipient.payoutCurrency;
 
@@ -27,12 +27,12 @@ export const transferType = {
 
   runOccurrence(context, schedule, runOnce) {
     const { userId, paymentReference } = schedule;
-    const request = { userId, paymentReference, ...toQuoteRequest(schedule) };
+    const request = { userId, paymentReference, ...buildQuoteRequest(schedule) };
     return sendTransfer(context, request, runOnce);
   },
 };
 
 // A stored schedule names a payee by ID, which stays theirs when their handle changes.
-function toQuoteRequest({ recipientId, toUserId, handle, amountField, amount }) {
+function buildQuoteRequest({ recipientId, toUserId, handle, amountField, amount }) {
   return { recipientId, handle: toUserId ?? handle, [amountField]: amount.toFixed() };
 }

@@ -1,7 +1,7 @@
 import { G } from 'react-native-svg';
 import { AlertBadge, Box, Disc, Shape, Stroke, TextLines } from './shapes';
 
-export function SearchScene() {
+export function SearchDrawing() {
   return (
     <>
       <G transform="rotate(-7 88 84)">
@@ -18,7 +18,7 @@ export function SearchScene() {
   );
 }
 
-export function DoneScene() {
+export function DoneDrawing() {
   return (
     <>
       <Shape d="M56 110l12-24h68l12 24z" color="artworkShade" />
@@ -30,7 +30,7 @@ export function DoneScene() {
   );
 }
 
-export function OfflineScene() {
+export function OfflineDrawing() {
   return (
     <>
       <Shape d="M72 116a23 23 0 0 1-3-46 32 32 0 0 1 62-2 24 24 0 0 1-1 48z" />
@@ -46,7 +46,7 @@ export function OfflineScene() {
   );
 }
 
-export function ErrorScene() {
+export function ErrorDrawing() {
   return (
     <>
       <Shape d="M94 47a6.3 6.3 0 0 1 12 0l24 80H70z" color="artworkAccent" />
@@ -57,7 +57,7 @@ export function ErrorScene() {
   );
 }
 
-export function UpdateScene() {
+export function UpdateDrawing() {
   return (
     <>
       <Box x={72} y={38} width={56} height={99} radius={12} />

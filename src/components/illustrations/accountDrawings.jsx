@@ -1,7 +1,7 @@
 import { G } from 'react-native-svg';
 import { AlertBadge, Box, Disc, Person, Shape, Stroke, TextLines } from './shapes';
 
-export function IdentityScene() {
+export function IdentityDrawing() {
   return (
     <G transform="rotate(-6 102 90)">
       <Box x={52} y={56} width={100} height={70} radius={10} />
@@ -12,16 +12,16 @@ export function IdentityScene() {
   );
 }
 
-export function RejectedIdentityScene() {
+export function RejectedIdentityDrawing() {
   return (
     <>
-      <IdentityScene />
+      <IdentityDrawing />
       <AlertBadge cx={145} cy={119} />
     </>
   );
 }
 
-export function SecurityScene() {
+export function SecurityDrawing() {
   return (
     <>
       <Shape d="M76 80V62a24 24 0 0 1 48 0v18h-11V62a13 13 0 0 0-26 0v18z" />
@@ -34,7 +34,7 @@ export function SecurityScene() {
   );
 }
 
-export function NotificationsScene() {
+export function NotificationsDrawing() {
   return (
     <>
       <G transform="rotate(10 100 84)">
@@ -49,7 +49,7 @@ export function NotificationsScene() {
   );
 }
 
-export function MessagesScene() {
+export function MessagesDrawing() {
   return (
     <>
       <Shape d="M64 44h52a12 12 0 0 1 12 12v26a12 12 0 0 1-12 12H78l-14 13V94a12 12 0 0 1-12-12V56a12 12 0 0 1 12-12z" />

@@ -6,8 +6,8 @@ import { runReplayJobs } from './jobs.js';
 
 const DEVICE = { id: '00000000-0000-4000-8000-000000000000', model: 'iPhone 15' };
 
-/** Creates what a seed step works with. */
-export function createSeedTools(context) {
+/** Returns the argument of every seed step: `context`, and functions that call the API. */
+export function createSeedContext(context) {
   const app = createApp({ ...context, config: { ...context.config, isRateLimitEnabled: false } });
 
   async function startSession(path, { email }) {

@@ -1,7 +1,7 @@
 import { G } from 'react-native-svg';
 import { Box, Coin, Disc, Person, Shape, Stroke, TextLines } from './shapes';
 
-export function ActivityScene() {
+export function ActivityDrawing() {
   return (
     <>
       <Shape d="M68 46a8 8 0 0 1 8-8h48a8 8 0 0 1 8 8v84l-8-6-8 6-8-6-8 6-8-6-8 6-8-6-8 6z" />
@@ -16,7 +16,7 @@ export function ActivityScene() {
   );
 }
 
-export function TransferScene() {
+export function TransferDrawing() {
   return (
     <>
       <Stroke d="M56 128c12 0 22-5 28-14" color="positive" strokeDasharray={[1, 7]} />
@@ -28,7 +28,7 @@ export function TransferScene() {
   );
 }
 
-export function RecipientsScene() {
+export function RecipientsDrawing() {
   return (
     <>
       <G transform="rotate(10 128 92)">
@@ -46,7 +46,7 @@ export function RecipientsScene() {
   );
 }
 
-export function WalletScene() {
+export function WalletDrawing() {
   return (
     <>
       <G transform="rotate(-14 94 72)">
@@ -62,7 +62,7 @@ export function WalletScene() {
   );
 }
 
-export function MarketScene() {
+export function MarketDrawing() {
   return (
     <>
       <Box x={54} y={48} width={96} height={78} radius={10} />
@@ -75,7 +75,7 @@ export function MarketScene() {
   );
 }
 
-export function VaultScene() {
+export function VaultDrawing() {
   return (
     <>
       <Box x={97} y={44} width={6} height={24} radius={3} color="primary" />
@@ -92,7 +92,7 @@ export function VaultScene() {
   );
 }
 
-export function DocumentsScene() {
+export function DocumentsDrawing() {
   return (
     <>
       <Box x={84} y={44} width={62} height={84} color="primary" transform="rotate(11 115 86)" />
