@@ -47,7 +47,6 @@ function TimelineStep({ step: { title, caption, state = 'current' }, index, isLa
     >
       <View className="items-center">
         <Transition isSkippedOnMount from={MARKER_START} trigger={state}>
-          {' '}
           <View
             className={clsx(
               'h-[26px] w-[26px] items-center justify-center rounded-full',
