@@ -47,9 +47,11 @@ schemas:
       id: { $ref: './common.yaml#/schemas/Id' }
       type: { $ref: '#/schemas/ActivityType' }
       subtype:
-        description: Marks a funding that is a bank deposit, and a transfer that is a withdrawal.
+        description: >-
+          Marks a funding that is a bank deposit or a transfer's card payment, and a transfer that
+          is a withdrawal.
         type: string
-        enum: [bank_deposit, withdrawal, null]
+        enum: [bank_deposit, transfer_payment, withdrawal, null]
         nullable: true
       direction:
         type: string

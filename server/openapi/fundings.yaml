@@ -90,6 +90,7 @@ schemas:
     required:
       - id
       - userId
+      - transferId
       - reference
       - amountAud
       - repaidAud
@@ -104,6 +105,11 @@ schemas:
     properties:
       id: { $ref: './common.yaml#/schemas/Id' }
       userId: { $ref: './common.yaml#/schemas/Id' }
+      transferId:
+        type: string
+        format: uuid
+        nullable: true
+        description: The transfer that this pays for. Null for a top-up.
       reference: { type: string, example: BOAB-7K2M-Q9XW }
       amountAud: { $ref: './common.yaml#/schemas/Decimal' }
       repaidAud:

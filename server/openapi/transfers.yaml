@@ -320,11 +320,12 @@ schemas:
   RecipientTotal:
     type: object
     additionalProperties: false
-    required: [year, transferCount, sentAud]
+    required: [year, transferCount, sentAud, hasOpenTransfer]
     properties:
       year: { type: integer }
       transferCount: { type: integer }
       sentAud: { $ref: './common.yaml#/schemas/Decimal' }
+      hasOpenTransfer: { type: boolean, description: Whether a transfer of any year has not ended. }
 
   OperatorTransfer:
     allOf:

@@ -11,6 +11,9 @@ const UNPAID_CAUSES = ['cancelled', 'expired'];
 /** Whether the customer can still use the checkout of a funding. */
 export const isPayable = ({ stage }) => ['awaiting_payment', 'processing'].includes(stage);
 
+/** Returns the i18next context that words a funding as a transfer's payment, not as a top-up. */
+export const getFundingContext = ({ transferId }) => (transferId ? 'transfer' : undefined);
+
 /**
  * Returns `{ tone, label, title, message, declineReason }`. The text of a stage or a failure's cause
  * replaces that of the status.
@@ -20,7 +23,8 @@ export const isPayable = ({ stage }) => ['awaiting_payment', 'processing'].inclu
 export function describeFunding(t, funding) {
   const { status, stage, failureCause, failureReason, amountAud, repaidAud } = funding;
   const detailKey = stage ? `funding.stages.${stage}` : `funding.causes.${failureCause}`;
-  const getText = (name) => t([`${detailKey}.${name}`, `funding.${status}.${name}`], { amountAud });
+  const context = getFundingContext(funding);
+  const getText = (name) => t([`${detailKey}.${name}`, `funding.${status}.${name}`], { amountAud, context });
 
   return {
     tone: UNPAID_CAUSES.includes(failureCause) ? 'neutral' : STATUS_TONES[status],

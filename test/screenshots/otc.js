@@ -143,3 +143,17 @@ test('an OTC sale of a quantity for USDT', async ({ app, server, t, captureScree
   await app.getButton(new RegExp(t('otc.detail.withdrawFromVault', { amount: '.*' }))).waitFor();
   await captureScreen('otc-detail-vault-shortfall');
 });
+
+test('an OTC shortfall that needs a bank deposit', async ({ app, server, t, captureScreen }) => {
+  const user = await server.createUser({ balances: { AUD: '1200' } });
+  const request = await user.post('/otc', ORDER);
+  await quoteRequest(await server.createOperator(), request, '100120');
+  await app.openAs(user, `/otc/${request.id}`);
+  const shortfallNotice = app.getButton(/73.800/);
+  await shortfallNotice.waitFor();
+  await captureScreen('otc-detail-aud-shortfall');
+
+  await shortfallNotice.click();
+  await app.getText('PayID').waitFor();
+  await captureScreen('otc-shortfall-bank-deposit');
+});

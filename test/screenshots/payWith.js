@@ -83,3 +83,25 @@ test('cancel a transfer under review', async ({ app, server, t, captureScreen })
   await app.getText(t('send.timeline.cancelled')).waitFor();
   await captureScreen('transfer-detail-cancelled');
 });
+
+test('a paused corridor', async ({ app, server, t, captureScreen }) => {
+  await server.setCurrencyRate('KES', '8500');
+  await server.runJobs();
+  await openQuote({ app, server }, { AUD: '500' });
+  await app.getText(t('errors.rate_paused', { currency: 'KES' })).waitFor();
+  await captureScreen('send-quote-paused');
+});
+
+test('a holding whose price moves before the confirmation', async ({ app, server, t, captureScreen }) => {
+  await openQuote({ app, server }, { AUD: '50', ...HOLDINGS });
+  await app.pressButton(t('send.payment.change'));
+  await app.selectOption(/^Bitcoin/);
+  await app.pressButton(t('common.continue'));
+  await server.setPrice('BTC', '97000');
+  await server.runJobs();
+
+  await app.pressButton(t('common.confirm'));
+  await app.authenticate();
+  await app.getText(t('send.confirm.requote.price_moved')).waitFor();
+  await captureScreen('pay-with-holding-price-moved');
+});

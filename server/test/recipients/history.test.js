@@ -41,6 +41,17 @@ describe("a recipient's history", () => {
     await send('40');
     await runJobs();
 
-    expect(await read('total')).toEqual({ year: 2027, transferCount: 1, sentAud: '25.50' });
+    expect(await read('total')).toEqual({ year: 2027, transferCount: 1, sentAud: '25.50', hasOpenTransfer: false });
+  });
+
+  it('reports an open transfer to that recipient only', async () => {
+    const { user, send, read } = await createSender();
+    const otherRecipient = await createRecipient(user, { name: 'Peter Otieno' });
+    await sendTransfer(user, { recipientId: otherRecipient.id, sendAud: '20' });
+    expect(await read('total')).toMatchObject({ hasOpenTransfer: false });
+
+    await send('10');
+
+    expect(await read('total')).toMatchObject({ hasOpenTransfer: true });
   });
 });

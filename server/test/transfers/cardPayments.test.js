@@ -69,6 +69,18 @@ describe('an unpaid card transfer', () => {
     await expectWallet(payment, expected.available, expected.locked);
   });
 
+  it('has a funding that is marked as its payment', async () => {
+    const { user, transfer } = await startCardTransfer();
+
+    const { body: activity } = await user.get('/activity');
+    const { body: funding } = await user.get(`/fundings/${transfer.fundingId}`);
+
+    expect(activity.items).toContainEqual(
+      expect.objectContaining({ resourceId: funding.id, subtype: 'transfer_payment' }),
+    );
+    expect(funding.transferId).toBe(transfer.id);
+  });
+
   it('returns the same checkout for a repeated idempotency key', async () => {
     const user = await createApprovedUser();
     const quote = await createQuote(user, { sendAud: '300' });

@@ -11,6 +11,7 @@ import { ListRow } from './ListRow';
 // These tables are by an event's subtype, or else its type.
 const ICONS = {
   funding: { in: 'card-outline', out: 'card-outline' },
+  transfer_payment: { in: 'card-outline' },
   bank_deposit: { in: 'business-outline', out: 'arrow-undo-outline' },
   withdrawal: { out: 'business-outline' },
   chargeback: { in: 'arrow-redo-outline', out: 'arrow-undo-outline' },
@@ -21,16 +22,18 @@ const ICONS = {
 };
 
 const getTransferRoute = ({ resourceId }) => ['TransferDetail', { transferId: resourceId }];
+const getFundingRoute = ({ resourceId }) => ['FundingDetail', { fundingId: resourceId }];
 const getChargebackRoute = ({ resourceId }) => ['ChargebackDetail', { chargebackId: resourceId }];
 
 const DETAIL_ROUTES = {
   transfer: getTransferRoute,
   withdrawal: getTransferRoute,
   bank_deposit: ({ resourceId }) => ['BankDepositDetail', { depositId: resourceId }],
-  funding: ({ direction, resourceId }) =>
-    direction === 'in'
-      ? ['FundingDetail', { fundingId: resourceId }]
-      : ['CardRefundDetail', { refundId: resourceId }],
+  funding: (activity) =>
+    activity.direction === 'in'
+      ? getFundingRoute(activity)
+      : ['CardRefundDetail', { refundId: activity.resourceId }],
+  transfer_payment: getFundingRoute,
   chargeback: getChargebackRoute,
   repayment: getChargebackRoute,
   trade: ({ resourceId }) => ['TradeDetail', { tradeId: resourceId }],

@@ -44,12 +44,23 @@ function CheckoutActions({ funding: { id, stage, checkoutUrl } }) {
   );
 }
 
-/** Pays or cancels a pending funding, or starts another for the amount of a settled one. */
+/**
+ * Pays or cancels a pending top-up, or starts another for the amount of a settled one. A transfer's
+ * payment is managed from the transfer.
+ */
 export function FundingActions({ funding, returnTo }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { status, stage, amountAud } = funding;
+  const { status, stage, amountAud, transferId } = funding;
 
+  if (transferId) {
+    return (
+      <Button
+        label={t('funding.detail.viewTransfer')}
+        onPress={() => navigation.navigate('TransferDetail', { transferId })}
+      />
+    );
+  }
   if (status !== 'pending') {
     return (
       <Button

@@ -8,7 +8,7 @@ import { StatusBadge } from '../../components/feedback/StatusBadge';
 import { SupportButton } from '../../components/buttons/SupportButton';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ReportProblemLink } from '../../components/help/ReportProblemLink';
-import { describeFunding } from '../../utils/describeFunding';
+import { describeFunding, getFundingContext } from '../../utils/describeFunding';
 import { FundingActions } from './FundingActions';
 import { FundingSummary } from './FundingSummary';
 import { FundingTimeline } from './FundingTimeline';
@@ -23,7 +23,7 @@ function FundingHeader({ funding }) {
     <DetailHeader
       icon={<IconCircle icon="card-outline" tone={tone} size={64} />}
       amount={formatAud(funding.amountAud)}
-      caption={t('funding.detail.caption')}
+      caption={t('funding.detail.caption', { context: getFundingContext(funding) })}
       badge={<StatusBadge tone={tone} label={label} />}
     />
   );
@@ -36,7 +36,7 @@ export function FundingDetailScreen({ route }) {
 
   return (
     <Screen
-      title={t('common.activity.funding.in')}
+      title={t('funding.detail.title')}
       refreshQuery={query}
       headerAction={<SupportButton reference={funding?.reference} />}
       footer={funding ? <FundingActions funding={funding} /> : null}

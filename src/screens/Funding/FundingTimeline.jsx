@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Timeline } from '../../components/rows/Timeline';
 import { useFormatters } from '../../hooks/useFormatters';
-import { describeFunding } from '../../utils/describeFunding';
+import { describeFunding, getFundingContext } from '../../utils/describeFunding';
 
 const STEP_STATES = { pending: 'current', succeeded: 'completed', failed: 'failed' };
 
@@ -15,7 +15,7 @@ export function FundingTimeline({ funding }) {
 
   const steps = [
     {
-      title: t('funding.detail.started'),
+      title: t('funding.detail.started', { context: getFundingContext(funding) }),
       caption: formatRelativeDateTime(createdAt),
       state: 'completed',
     },

@@ -7,7 +7,8 @@ import { buildTradeRequest, waitForTradeQuote } from '../../services/tradesApi';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { getTicketTitle } from './getTicketTitle';
 
-const EXPIRY_NOTICE_MS = 8000;
+const REQUOTE_CODES = ['quote_expired', 'price_moved'];
+const REQUOTE_NOTICE_MS = 8000;
 
 /** Executes the memoised `order` at the displayed price, and passes the trade to `onTraded`. */
 export function useTradeConfirmation(order, onTraded) {
@@ -19,8 +20,8 @@ export function useTradeConfirmation(order, onTraded) {
   const isFailureOutdated = useIsExpired(failure?.deadlineMs);
 
   function showError(error) {
-    // An expired quote is replaced at once, so its notice must not stay beside the live one.
-    const deadlineMs = error.code === 'quote_expired' ? Date.now() + EXPIRY_NOTICE_MS : undefined;
+    // A void quote is replaced at once, so its notice must not stay beside the live one.
+    const deadlineMs = REQUOTE_CODES.includes(error.code) ? Date.now() + REQUOTE_NOTICE_MS : undefined;
     setFailure({ order, message: getErrorMessage(t, error), deadlineMs });
   }
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildApiError, buildHome, NOW } from '../../support/fixtures';
+import { createSendApp } from '../../support/sendApp';
 import {
   advanceTime,
   createTestApp,
@@ -217,6 +218,18 @@ describe('the detail', () => {
 
     expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
+});
+
+it("words a transfer's card payment as such, and leads to the transfer", async () => {
+  const app = createSendApp();
+  setFunding(app, { status: 'succeeded', stage: null, transferId: 'transfer-1' });
+  await app.open('FundingDetail', { fundingId: 'funding-1' });
+  expect(screen.getByText('to pay for a transfer')).toBeOnTheScreen();
+  expect(screen.getByText('Card charged')).toBeOnTheScreen();
+
+  await pressButton('View transfer');
+
+  expect(screen.getByText('KES 8,038')).toBeOnTheScreen();
 });
 
 it('lets a frozen customer repay a chargeback from Home', async () => {

@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { buildApiError, buildPage } from '../../support/fixtures';
+import { buildApiError } from '../../support/fixtures';
 import { KENYAN_RECIPIENT } from '../../support/recipientFixtures';
 import { createSendApp } from '../../support/sendApp';
-import { buildTransfer } from '../../support/sendFixtures';
 import { pressButton, typeText } from '../../support/testApp';
 
 const RECIPIENT_URL = '/recipients/recipient-1';
 const NEW_NUMBER = '+254 722 000111';
 
-async function openEditForm(transfers = []) {
+async function openEditForm({ hasOpenTransfer = false } = {}) {
   const app = createSendApp();
-  app.api.onGet('/transfers').reply(200, buildPage(transfers));
+  app.api.onGet(`${RECIPIENT_URL}/total`).reply(200, { hasOpenTransfer });
   app.api.onPost('/recipients/name-checks').reply(200, { result: 'unavailable' });
   await app.open('RecipientForm', { recipientId: 'recipient-1' });
   return app;
@@ -47,11 +46,10 @@ describe('an edit of a recipient that another phone has changed', () => {
 });
 
 it.each([
-  [{ status: 'processing' }, 1],
-  [{ status: 'paid_out' }, 0],
-  [{ status: 'processing', recipientId: 'recipient-2' }, 0],
-])('with the transfer %j, the edit form has %i notice of old details', async (fields, count) => {
-  await openEditForm([buildTransfer(fields)]);
+  [true, 1],
+  [false, 0],
+])('with hasOpenTransfer %s, the edit form has %i notice of old details', async (hasOpenTransfer, count) => {
+  await openEditForm({ hasOpenTransfer });
 
   expect(screen.queryAllByText(/keeps the old details/)).toHaveLength(count);
 });

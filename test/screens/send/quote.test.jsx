@@ -235,6 +235,18 @@ describe('Send quote expiry', () => {
     expect(screen.queryByRole('button', { name: 'Continue' })).not.toBeOnTheScreen();
   });
 
+  it('says that a corridor is paused, and quotes once it has resumed', async () => {
+    const app = createSendApp();
+    app.api.onPost('/quotes').reply(409, buildApiError('rate_paused', { currency: 'KES' }));
+    await app.openQuote({ sendAud: '100.00' });
+    expect(screen.getByText(/^Transfers in KES are paused/)).toBeOnTheScreen();
+    app.mockQuote();
+
+    await pressButton('Retry');
+
+    expect(getContinueButton()).toBeEnabled();
+  });
+
   it('counts time in the background', async () => {
     const app = await openFilledQuote();
     await app.setAppState('background');

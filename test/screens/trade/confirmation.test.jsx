@@ -93,13 +93,17 @@ describe('Trade ticket confirmation', () => {
     expect(app.listConfirmedQuoteIds()).toEqual(['quote-1']);
   });
 
-  it('removes "Quote expired" while a new quote is live', async () => {
-    app.api.onPost('/trades').reply(409, buildApiError('quote_expired'));
+  it.each([
+    ['quote_expired', 'Quote expired'],
+    ['price_moved', /^The market has moved/],
+  ])('removes the notice of %s while a new quote is live', async (code, notice) => {
+    app.api.onPost('/trades').reply(409, buildApiError(code));
     await pressButton('Confirm');
+    expect(screen.getByText(notice)).toBeOnTheScreen();
 
     await advanceTime(9000);
 
-    expect(screen.queryByText('Quote expired')).not.toBeOnTheScreen();
+    expect(screen.queryByText(notice)).not.toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Confirm' })).toBeEnabled();
   });
 

@@ -5,6 +5,7 @@ export function formatFunding(funding) {
   return {
     id: funding.id,
     userId: funding.userId,
+    transferId: funding.holdId,
     reference: funding.reference,
     amountAud: formatAmount(funding.amountAud, 'AUD'),
     repaidAud: funding.repaidAud && formatAmount(funding.repaidAud, 'AUD'),

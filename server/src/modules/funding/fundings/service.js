@@ -64,6 +64,7 @@ export async function createFunding(transaction, { userId, amountAud, returnUrl,
     {
       userId,
       type: 'funding',
+      subtype: holdId ? 'transfer_payment' : null,
       direction: 'in',
       resourceId: funding.id,
       reference: funding.reference,

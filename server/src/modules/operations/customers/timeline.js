@@ -64,7 +64,7 @@ export async function getTimelineRecord(context, { customerId, eventId }) {
 }
 
 function getSubjectType({ type, subtype, direction }) {
-  if (subtype) return subtype;
+  if (subtype && subtype !== 'transfer_payment') return subtype;
   return type === 'funding' && direction === 'out' ? 'card_refund' : type;
 }
 

@@ -3,7 +3,7 @@ import { createCommonError } from '../../../errors.js';
 import { formatAmount } from '../../../utils/amounts.js';
 import { getStartOfSydneyDate, getSydneyDate } from '../../../utils/dates.js';
 import { findRecipient } from '../recipients/service.js';
-import { selectRecipientTotal, selectRecipientTransfers } from './repository.js';
+import { selectOpenTransfers, selectRecipientTotal, selectRecipientTransfers } from './repository.js';
 import { formatSentTransfer } from './responses.js';
 
 export async function listRecipientTransfers(
@@ -18,14 +18,20 @@ export async function listRecipientTransfers(
   );
 }
 
-/** Returns what the user has sent to a recipient in the current calendar year. */
+/** Returns what the user has sent to a recipient in this calendar year, and whether any is open. */
 export async function getRecipientTotal(context, { userId, recipientId }) {
   await assertOwnRecipient(context, { userId, recipientId });
   const year = Number(getSydneyDate(context.clock.now()).slice(0, 4));
   const since = getStartOfSydneyDate(`${year}-01-01`);
 
   const total = await selectRecipientTotal(context, { userId, recipientId, since });
-  return { year, transferCount: total.transferCount, sentAud: formatAmount(total.sentAud, 'AUD') };
+  const openTransfers = await selectOpenTransfers(context, userId);
+  return {
+    year,
+    transferCount: total.transferCount,
+    sentAud: formatAmount(total.sentAud, 'AUD'),
+    hasOpenTransfer: openTransfers.some((transfer) => transfer.recipientId === recipientId),
+  };
 }
 
 async function assertOwnRecipient(context, ids) {

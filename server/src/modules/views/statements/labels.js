@@ -27,6 +27,9 @@ export const TYPE_LABELS = {
     in: { en: 'Card top-up', fr: 'Recharge par carte' },
     out: { en: 'Card refund', fr: 'Remboursement sur carte' },
   },
+  transfer_payment: {
+    in: { en: 'Card payment for a transfer', fr: 'Paiement d’un transfert par carte' },
+  },
   bank_deposit: {
     in: { en: 'Bank deposit', fr: 'Dépôt par virement' },
     out: { en: 'Bank deposit reversed', fr: 'Dépôt par virement annulé' },
