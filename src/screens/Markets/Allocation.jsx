@@ -12,13 +12,14 @@ import { getChangeColor } from '../../utils/priceChange';
 
 function HoldingRow({ holding: { asset, valueAud, allocationPct, gainAud } }) {
   const navigation = useNavigation();
+  const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const formatBalance = useBalanceFormatter();
   return (
     <ListRow
       leading={<AssetIcon asset={asset} size={40} />}
       title={ASSETS[asset].name}
-      subtitle={`${asset} ${formatPercent(allocationPct, { decimals: 0 })}`}
+      subtitle={t('markets.portfolio.share', { share: formatPercent(allocationPct, { decimals: 0 }) })}
       value={formatBalance(valueAud, 'AUD')}
       valueCaption={gainAud && formatBalance(gainAud, 'AUD', { isSigned: true })}
       valueCaptionColor={getChangeColor(gainAud ?? 0)}

@@ -8,6 +8,7 @@ import { TimeChart } from '../../components/charts/TimeChart';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { Icon } from '../../components/graphics/Icon';
 import { DarkCard } from '../../components/layout/DarkCard';
+import { Divider } from '../../components/layout/Divider';
 import { AmountText } from '../../components/text/AmountText';
 import { Statistic } from '../../components/text/Statistic';
 import { Text } from '../../components/text/Text';
@@ -79,23 +80,28 @@ function PortfolioTotals({ portfolio }) {
     <Pressable
       role="button"
       onPress={() => navigation.navigate('Portfolio')}
-      className="mt-3 min-h-11 flex-row items-center gap-2 active:opacity-60"
+      className="mt-2 gap-2.5 active:opacity-60"
     >
-      <View className="flex-1 flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
         {accounts.map((account) => (
           <Statistic
             key={account}
             label={t(`markets.accounts.${account}`)}
             value={formatBalance(values[account], 'AUD')}
+            className="grow"
           />
         ))}
-        <Statistic
-          label={t('markets.returns.total')}
-          value={formatBalance(totalReturnAud, 'AUD', { isSigned: true })}
-          valueColor={getChangeColor(totalReturnAud)}
-        />
       </View>
-      <Icon name="chevron-forward" size={18} color="textSecondary" />
+      <Divider />
+      <View className="flex-row items-center gap-1">
+        <Text variant="caption" color="textSecondary" className="flex-1">
+          {t('markets.returns.total')}
+        </Text>
+        <Text variant="row" color={getChangeColor(totalReturnAud)}>
+          {formatBalance(totalReturnAud, 'AUD', { isSigned: true })}
+        </Text>
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
+      </View>
     </Pressable>
   );
 }

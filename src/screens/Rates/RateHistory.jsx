@@ -85,7 +85,7 @@ export function RateHistory({
           markers={alerts.map(({ id, target }) => ({
             id,
             value: target,
-            label: t('rates.marker'),
+            label: t('rates.marker', { level: formatLevel(target) }),
             color: 'warning',
           }))}
           onScrub={setScrubbedPoint}

@@ -39,13 +39,13 @@ function SaleTypeSelector({ form: { type, changeType } }) {
   );
 }
 
-export function OrderTicket({ initialSelection, balances, modes }) {
+export function OrderTicket({ initialSelection, initialAmount, balances, modes }) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const formatBalance = useBalanceFormatter();
   const { data: config } = useGetConfigQuery();
   const [openedAt] = useState(() => new Date());
-  const form = useOrderForm(initialSelection);
+  const form = useOrderForm(initialSelection, initialAmount);
   const { selection, kind, amount, order, fillPrice } = form;
   // Only a limit guarantees its price. A stop that has already triggered sells at the market's.
   const pricedOrder = order && kind === 'stopLoss' ? { ...order, price: fillPrice } : order;
@@ -55,6 +55,7 @@ export function OrderTicket({ initialSelection, balances, modes }) {
   return (
     <TicketFrame
       selection={selection}
+      amount={amount}
       modes={modes}
       onSideChange={form.changeSide}
       footer={<OrderFooter form={form} balances={balances} config={config} />}

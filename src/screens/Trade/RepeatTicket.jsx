@@ -9,6 +9,7 @@ import { Footnote } from '../../components/text/Footnote';
 import { useAmountField } from '../../hooks/useAmountField';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useCustomerDisabledReason } from '../../hooks/useCustomerDisabledReason';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useScheduleCreation } from '../../hooks/useScheduleCreation';
 import { getFutureDate, REPEATING_FREQUENCIES } from '../../utils/schedules';
 import { createSelection } from '../../utils/tradeOrder';
@@ -16,12 +17,13 @@ import { TicketActions } from './TicketActions';
 import { TicketFrame } from './TicketFrame';
 
 /** Schedules a recurring buy. Only buys repeat, so switching to Sell returns to a market order. */
-export function RepeatTicket({ initialSelection: { base }, balances, modes }) {
+export function RepeatTicket({ initialSelection: { base }, initialAmount, balances, modes }) {
   const { t } = useTranslation();
   const formatBalance = useBalanceFormatter();
   const disabledReason = useCustomerDisabledReason();
   const { createSchedule, isSubmitting, errorMessage, clearError } = useScheduleCreation();
-  const { control } = useForm({ defaultValues: { amount: '' } });
+  const { formatAmountInput } = useFormatters();
+  const { control } = useForm({ defaultValues: { amount: initialAmount ? formatAmountInput(initialAmount) : '' } });
   const amount = useAmountField({ control, name: 'amount', currency: 'AUD' });
   const [timing, setTiming] = useState(() => ({
     frequency: 'weekly',
@@ -46,6 +48,7 @@ export function RepeatTicket({ initialSelection: { base }, balances, modes }) {
   return (
     <TicketFrame
       selection={createSelection({ base, side: 'buy' })}
+      amount={amount}
       modes={modes}
       onSideChange={(side) => modes.onChange('now', { base, side })}
       footer={footer}

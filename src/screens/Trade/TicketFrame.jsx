@@ -8,12 +8,17 @@ import { usePricePolling } from '../../hooks/usePrices';
 import { useIsScreenSubmitting } from '../../hooks/useSubmit';
 import { getTicketTitle } from './getTicketTitle';
 
-/** The screen that every mode of the ticket shares. `modes` is `{ names, current, onChange }`. */
-export function TicketFrame({ selection, modes, onSideChange, footer, children }) {
+/**
+ * The screen that every mode of the ticket shares. `modes` is `{ names, current, onChange }`, and
+ * `amount` is the typed field, whose value carries into another mode that has the same currency.
+ */
+export function TicketFrame({ selection, amount, modes, onSideChange, footer, children }) {
   const { t } = useTranslation();
   const isSubmitting = useIsScreenSubmitting();
   const otherSide = selection.side === 'buy' ? 'sell' : 'buy';
   const modeNames = modes.names.filter((name) => name !== 'repeat' || selection.side === 'buy');
+  const paidCurrency = selection.side === 'buy' ? 'AUD' : selection.base;
+  const paidAmount = amount.currency === paidCurrency ? amount.value : null;
   usePricePolling();
 
   return (
@@ -33,7 +38,7 @@ export function TicketFrame({ selection, modes, onSideChange, footer, children }
         label={t('trade.mode')}
         options={modeNames.map((value) => ({ value, label: t(`trade.modes.${value}`) }))}
         value={modes.current}
-        onChange={(mode) => !isSubmitting && modes.onChange(mode, selection)}
+        onChange={(mode) => !isSubmitting && modes.onChange(mode, selection, paidAmount)}
       />
       {selection.side === 'buy' ? <CustodyNotice /> : null}
       {children}

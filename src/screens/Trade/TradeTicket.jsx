@@ -35,6 +35,7 @@ export function TradeTicket({ initialSelection, initialAmount, balances, modes, 
   return (
     <TicketFrame
       selection={selection}
+      amount={form.amount}
       modes={modes}
       onSideChange={(side) => changeSelection({ side })}
       footer={footer}

@@ -31,7 +31,7 @@ export function TradeTicketScreen({ navigation, route }) {
   const balancesQuery = useGetAvailableBalancesQuery();
   const balances = balancesQuery.currentData;
 
-  const [{ mode, selection, isSellAll }, setTicket] = useState({
+  const [{ mode, selection, paidAmount, isSellAll }, setTicket] = useState({
     mode: Object.hasOwn(TICKETS, route.params.mode) ? route.params.mode : 'now',
     selection: createSelection({ base: route.params.asset, side: route.params.side }),
     isSellAll: route.params.isSellAll === true,
@@ -39,8 +39,8 @@ export function TradeTicketScreen({ navigation, route }) {
   const modes = {
     names: Object.keys(TICKETS),
     current: mode,
-    onChange: (newMode, { base, side }) =>
-      setTicket({ mode: newMode, selection: createSelection({ base, side }) }),
+    onChange: (newMode, { base, side }, newPaidAmount) =>
+      setTicket({ mode: newMode, selection: createSelection({ base, side }), paidAmount: newPaidAmount }),
   };
 
   function showTradeResult(trade) {
@@ -62,7 +62,7 @@ export function TradeTicketScreen({ navigation, route }) {
     <Ticket
       modes={modes}
       initialSelection={selection}
-      initialAmount={isSellAll ? balances[selection.base] : null}
+      initialAmount={isSellAll ? balances[selection.base] : paidAmount}
       balances={balances}
       onTraded={showTradeResult}
     />

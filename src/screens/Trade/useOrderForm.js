@@ -11,13 +11,13 @@ import { createSelection, getPaidCurrency } from '../../utils/tradeOrder';
 const isPositive = ({ value }) => value !== null && new Big(value).gt(0);
 
 /** Holds the order ticket's input. `order` is the body of POST /orders, or null while incomplete. */
-export function useOrderForm({ base, side: initialSide }) {
+export function useOrderForm({ base, side: initialSide }, initialAmount) {
   const { formatAmountInput } = useFormatters();
   const [{ side, type }, setKind] = useState({ side: initialSide, type: 'limit' });
   const selection = createSelection({ base, side });
   const referencePrice = usePrice(base);
 
-  const { control, setValue, reset } = useForm({ defaultValues: { price: '', amount: '' } });
+  const { control, setValue, reset } = useForm({ defaultValues: { price: '', amount: initialAmount ? formatAmountInput(initialAmount) : '' } });
   const price = useAmountField({
     control,
     name: 'price',
@@ -35,7 +35,7 @@ export function useOrderForm({ base, side: initialSide }) {
 
   function changeSide(newSide) {
     setKind({ side: newSide, type: 'limit' });
-    reset();
+    reset({ price: '', amount: '' });
   }
 
   /** A limit above the market would trigger a stop at once, so the price is cleared. */

@@ -75,7 +75,7 @@ describe('Markets', () => {
 
     expect(screen.getByText('+$700.00')).toBeOnTheScreen();
     expect(screen.getByText('+$18.20')).toBeOnTheScreen();
-    expect(screen.getByText('ETH 72%')).toBeOnTheScreen();
+    expect(screen.getByText('72% of portfolio')).toBeOnTheScreen();
   });
 
   it('masks the holdings, also on Asset detail, while balances are hidden', async () => {

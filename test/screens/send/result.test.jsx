@@ -55,7 +55,7 @@ describe('Transfer result', () => {
     await sendTransfer({ statuses: ['created', 'processing', 'failed', 'refunded'] });
 
     expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
-    expect(screen.queryByText('Know the moment it arrives')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Know when your money arrives')).not.toBeOnTheScreen();
   });
 
   it('returns to Home, not to Confirm, from the transfer that it opens', async () => {

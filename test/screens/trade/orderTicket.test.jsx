@@ -34,6 +34,27 @@ describe('Order ticket', () => {
     expect(screen.getByText('0.01111111 BTC')).toBeOnTheScreen();
   });
 
+  it('keeps the typed amount in each mode', async () => {
+    await app.openTicket();
+    await typeText('You pay', '1250.5');
+
+    await pressControl('radio', 'At a price');
+    expect(screen.getByLabelText('You spend')).toHaveDisplayValue('1,250.5');
+
+    await pressControl('radio', 'Repeat');
+    expect(screen.getByLabelText('You spend each time')).toHaveDisplayValue('1,250.5');
+  });
+
+  it('drops that amount for the other side, where it would be a quantity', async () => {
+    await app.openTicket();
+    await typeText('You pay', '250');
+    await pressControl('radio', 'At a price');
+
+    await pressButton(/sell/i);
+
+    expect(screen.getByLabelText('You sell')).toHaveDisplayValue('');
+  });
+
   it('places a stop-loss from the presets, and says that it can fill lower', async () => {
     await app.openTicket({ side: 'sell', mode: 'price' });
     await pressControl('radio', 'Stop-loss');
