@@ -26,9 +26,9 @@ export function useMoneyDisabledReason({ isFrozenAllowed = false } = {}) {
  * useSubmit for a change that commits money. With `options.promptMessage`, the user first passes the
  * biometric or passcode check.
  */
-export function useAuthenticatedSubmit() {
+export function useAuthenticatedSubmit({ isFrozenAllowed } = {}) {
   const authenticate = useAuthentication();
-  const disabledReason = useMoneyDisabledReason();
+  const disabledReason = useMoneyDisabledReason({ isFrozenAllowed });
   const submission = useSubmit();
 
   async function authenticateAndSend(sendRequest, promptMessage) {
@@ -43,9 +43,9 @@ export function useAuthenticatedSubmit() {
 }
 
 /** `submit(request, options)` takes a MoneyRequest, and resolves when its outcome is known. */
-export function useMoneyAction() {
+export function useMoneyAction({ isFrozenAllowed } = {}) {
   const dispatch = useDispatch();
-  const submission = useAuthenticatedSubmit();
+  const submission = useAuthenticatedSubmit({ isFrozenAllowed });
   const submit = (request, options) =>
     submission.submit(() => dispatch(submitMoneyAction(request)), options);
 

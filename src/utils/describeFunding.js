@@ -24,7 +24,8 @@ export function describeFunding(t, funding) {
   const { status, stage, failureCause, failureReason, amountAud, repaidAud } = funding;
   const detailKey = stage ? `funding.stages.${stage}` : `funding.causes.${failureCause}`;
   const context = getFundingContext(funding);
-  const getText = (name) => t([`${detailKey}.${name}`, `funding.${status}.${name}`], { amountAud, context });
+  const getText = (name) =>
+    t([`${detailKey}.${name}`, `funding.${status}.${name}`], { amountAud, context });
 
   return {
     tone: UNPAID_CAUSES.includes(failureCause) ? 'neutral' : STATUS_TONES[status],

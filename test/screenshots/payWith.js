@@ -92,7 +92,12 @@ test('a paused corridor', async ({ app, server, t, captureScreen }) => {
   await captureScreen('send-quote-paused');
 });
 
-test('a holding whose price moves before the confirmation', async ({ app, server, t, captureScreen }) => {
+test('a holding whose price moves before the confirmation', async ({
+  app,
+  server,
+  t,
+  captureScreen,
+}) => {
   await openQuote({ app, server }, { AUD: '50', ...HOLDINGS });
   await app.pressButton(t('send.payment.change'));
   await app.selectOption(/^Bitcoin/);

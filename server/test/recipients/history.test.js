@@ -41,7 +41,12 @@ describe("a recipient's history", () => {
     await send('40');
     await runJobs();
 
-    expect(await read('total')).toEqual({ year: 2027, transferCount: 1, sentAud: '25.50', hasOpenTransfer: false });
+    expect(await read('total')).toEqual({
+      year: 2027,
+      transferCount: 1,
+      sentAud: '25.50',
+      hasOpenTransfer: false,
+    });
   });
 
   it('reports an open transfer to that recipient only', async () => {

@@ -35,7 +35,11 @@ function RateRow({ countryCode }) {
   const sparkline = hasTrend && !isCramped && (
     <Sparkline
       prices={rates.history.map(({ rate }) => rate)}
-      color={isBest ? 'positive' : getChangeColor(calculateChange(rates.history[0].rate, rates.rate).changePct)}
+      color={
+        isBest
+          ? 'positive'
+          : getChangeColor(calculateChange(rates.history[0].rate, rates.rate).changePct)
+      }
       height={28}
     />
   );

@@ -19,7 +19,9 @@ function HoldingRow({ holding: { asset, valueAud, allocationPct, gainAud } }) {
     <ListRow
       leading={<AssetIcon asset={asset} size={40} />}
       title={ASSETS[asset].name}
-      subtitle={t('markets.portfolio.share', { share: formatPercent(allocationPct, { decimals: 0 }) })}
+      subtitle={t('markets.portfolio.share', {
+        share: formatPercent(allocationPct, { decimals: 0 }),
+      })}
       value={formatBalance(valueAud, 'AUD')}
       valueCaption={gainAud && formatBalance(gainAud, 'AUD', { isSigned: true })}
       valueCaptionColor={getChangeColor(gainAud ?? 0)}

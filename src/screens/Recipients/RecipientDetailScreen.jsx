@@ -41,7 +41,7 @@ function TransferRow({ transfer }) {
   return (
     <ListRow
       title={formatDayAndMonth(createdAt)}
-      subtitle={t(`common.statuses.${status}`)}
+      subtitle={t(`common.statuses.${transfer.isCancelled ? 'cancelled' : status}`)}
       subtitleColor={STATUS_COLORS[status]}
       value={formatBalance(sendAud, 'AUD')}
       valueColor={isUnpaid ? 'textSecondary' : 'text'}

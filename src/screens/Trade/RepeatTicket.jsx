@@ -23,7 +23,9 @@ export function RepeatTicket({ initialSelection: { base }, initialAmount, balanc
   const disabledReason = useCustomerDisabledReason();
   const { createSchedule, isSubmitting, errorMessage, clearError } = useScheduleCreation();
   const { formatAmountInput } = useFormatters();
-  const { control } = useForm({ defaultValues: { amount: initialAmount ? formatAmountInput(initialAmount) : '' } });
+  const { control } = useForm({
+    defaultValues: { amount: initialAmount ? formatAmountInput(initialAmount) : '' },
+  });
   const amount = useAmountField({ control, name: 'amount', currency: 'AUD' });
   const [timing, setTiming] = useState(() => ({
     frequency: 'weekly',

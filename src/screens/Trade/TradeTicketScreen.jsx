@@ -40,7 +40,11 @@ export function TradeTicketScreen({ navigation, route }) {
     names: Object.keys(TICKETS),
     current: mode,
     onChange: (newMode, { base, side }, newPaidAmount) =>
-      setTicket({ mode: newMode, selection: createSelection({ base, side }), paidAmount: newPaidAmount }),
+      setTicket({
+        mode: newMode,
+        selection: createSelection({ base, side }),
+        paidAmount: newPaidAmount,
+      }),
   };
 
   function showTradeResult(trade) {

@@ -17,7 +17,9 @@ export function useOrderForm({ base, side: initialSide }, initialAmount) {
   const selection = createSelection({ base, side });
   const referencePrice = usePrice(base);
 
-  const { control, setValue, reset } = useForm({ defaultValues: { price: '', amount: initialAmount ? formatAmountInput(initialAmount) : '' } });
+  const { control, setValue, reset } = useForm({
+    defaultValues: { price: '', amount: initialAmount ? formatAmountInput(initialAmount) : '' },
+  });
   const price = useAmountField({
     control,
     name: 'price',

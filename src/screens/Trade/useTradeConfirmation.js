@@ -21,7 +21,9 @@ export function useTradeConfirmation(order, onTraded) {
 
   function showError(error) {
     // A void quote is replaced at once, so its notice must not stay beside the live one.
-    const deadlineMs = REQUOTE_CODES.includes(error.code) ? Date.now() + REQUOTE_NOTICE_MS : undefined;
+    const deadlineMs = REQUOTE_CODES.includes(error.code)
+      ? Date.now() + REQUOTE_NOTICE_MS
+      : undefined;
     setFailure({ order, message: getErrorMessage(t, error), deadlineMs });
   }
 

@@ -48,8 +48,11 @@ describe('an edit of a recipient that another phone has changed', () => {
 it.each([
   [true, 1],
   [false, 0],
-])('with hasOpenTransfer %s, the edit form has %i notice of old details', async (hasOpenTransfer, count) => {
-  await openEditForm({ hasOpenTransfer });
+])(
+  'with hasOpenTransfer %s, the edit form has %i notice of old details',
+  async (hasOpenTransfer, count) => {
+    await openEditForm({ hasOpenTransfer });
 
-  expect(screen.queryAllByText(/keeps the old details/)).toHaveLength(count);
-});
+    expect(screen.queryAllByText(/keeps the old details/)).toHaveLength(count);
+  },
+);

@@ -3,7 +3,11 @@ import { createCommonError } from '../../../errors.js';
 import { formatAmount } from '../../../utils/amounts.js';
 import { getStartOfSydneyDate, getSydneyDate } from '../../../utils/dates.js';
 import { findRecipient } from '../recipients/service.js';
-import { selectOpenTransfers, selectRecipientTotal, selectRecipientTransfers } from './repository.js';
+import {
+  selectOpenTransfers,
+  selectRecipientTotal,
+  selectRecipientTransfers,
+} from './repository.js';
 import { formatSentTransfer } from './responses.js';
 
 export async function listRecipientTransfers(

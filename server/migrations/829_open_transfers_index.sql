@@ -1,1 +1,0 @@
-CREATE INDEX ON transfers (user_id, sequence) WHERE status IN ('created', 'flagged', 'processing');
