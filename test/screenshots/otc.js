@@ -144,7 +144,7 @@ test('an OTC sale of a quantity for USDT', async ({ app, server, t, captureScree
   await captureScreen('otc-detail-vault-shortfall');
 });
 
-test('an OTC shortfall that needs a bank deposit', async ({ app, server, t, captureScreen }) => {
+test('an OTC shortfall that needs a bank deposit', async ({ app, server, captureScreen }) => {
   const user = await server.createUser({ balances: { AUD: '1200' } });
   const request = await user.post('/otc', ORDER);
   await quoteRequest(await server.createOperator(), request, '100120');
