@@ -1,5 +1,5 @@
-// The rules of docs/product-rules.md, restated. It imports nothing from src/, so that a fault there
-// cannot cancel itself out.
+// The rules of docs/rules/, restated. It imports nothing from src/, so that a fault there cannot
+// cancel itself out.
 import createBig from 'big.js';
 
 const Big = createBig();
