@@ -1,6 +1,5 @@
 import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 import { CUSTOMER_SUMMARY } from '../../identity/users/columns.js';
-import { OPEN_STATUSES } from './lifecycle.js';
 
 export const TRANSFER_COLUMNS = sql`
   transfers.id, transfers.sequence, user_id, quote_id, recipient_id, to_user_id, recipient,
@@ -121,11 +120,12 @@ export function selectTransferFees(context, transferIds) {
   );
 }
 
+/** The statuses are literals, so that a prepared plan can use their partial index. */
 export function selectOpenTransfers(context, userId) {
   return queryRows(
     context,
     sql`SELECT ${TRANSFER_COLUMNS} FROM transfers
-        WHERE user_id = ${userId} AND status = ANY (${OPEN_STATUSES})
+        WHERE user_id = ${userId} AND status IN ('created', 'flagged', 'processing')
         ORDER BY sequence`,
   );
 }
