@@ -7,11 +7,17 @@ const CLAIM_ORDERS = { newest: sql`id DESC`, mostOverdue: sql`due_at` };
  * Queues the job `name`, due now unless `dueAt` is given. In a transaction, the job exists only once
  * that commits. A subject has at most one job of each name, so queueing it again makes that one due.
  */
-export function enqueueJob(context, name, { subjectId, payload = {}, dueAt }) {
+export function enqueueJob(context, name, options) {
+  return enqueueJobs(context, [name], options);
+}
+
+/** Like `enqueueJob`, for several jobs of one subject. */
+export function enqueueJobs(context, names, { subjectId, payload = {}, dueAt }) {
   return executeStatement(
     context,
     sql`INSERT INTO queued_jobs (name, subject_id, payload, due_at)
-        VALUES (${name}, ${subjectId}, ${JSON.stringify(payload)}, ${dueAt ?? context.clock.now()})
+        VALUES (unnest(${names}::text[]), ${subjectId}, ${JSON.stringify(payload)},
+                ${dueAt ?? context.clock.now()})
         ON CONFLICT (subject_id, name) DO UPDATE
         SET payload = excluded.payload, due_at = excluded.due_at, is_requeued = true`,
   );

@@ -22,7 +22,11 @@ let cachedIndex = {};
  * and there is none or it is too old.
  */
 export async function getCurrentList(context) {
-  const summary = await selectListSummary(context);
+  return getList(context, await selectListSummary(context));
+}
+
+/** Like `getCurrentList`, for a caller that has already read the list's `summary`. */
+export async function getList(context, summary) {
   const isOutdated = isListOutdated(context, summary);
   if (!summary) return { findMatches: () => [], isOutdated };
 

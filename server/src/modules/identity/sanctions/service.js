@@ -1,10 +1,10 @@
 import { withTransaction } from '../../../db/transaction.js';
 import { splitWords } from '../../../utils/names/segments.js';
 import { openCase } from '../../core/cases/service.js';
-import { listNamedUsers, listUsers } from '../users/service.js';
+import { listNamedUsers } from '../users/service.js';
 import { lockScreeningCursor, updateScreeningCursor } from './listRepository.js';
-import { getCurrentList } from './listService.js';
-import { insertMatch, selectUnresolvedMatches } from './repository.js';
+import { getCurrentList, getList } from './listService.js';
+import { insertMatch, selectScreeningInputs, selectUnresolvedMatches } from './repository.js';
 
 const CUSTOMER_BATCH_SIZE = 100;
 
@@ -30,12 +30,14 @@ export async function screenCustomer(transaction, customer) {
  * payment with a `flagReason`, since staff review that one anyway.
  */
 export async function screenPayment(transaction, payment) {
-  const list = await getCurrentList(transaction);
-  const customers = await listUsers(transaction, listCustomerIds(payment));
+  const { customers, listSummary } = await selectScreeningInputs(transaction, payment);
+  const list = await getList(transaction, listSummary);
   const recipients = payment.toUserId ? [] : [describeRecipient(payment)];
-  await openMatches(transaction, list, [...customers.map(describeCustomer), ...recipients]);
+  const people = [...customers.map(describeCustomer), ...recipients];
+  const isListed = await openMatches(transaction, list, people);
 
-  if (await isHeldForSanctions(transaction, payment)) return 'sanctions';
+  const hasMatch = isListed || customers.some((customer) => customer.hasUnresolvedMatch);
+  if (hasMatch && (await isHeldForSanctions(transaction, payment))) return 'sanctions';
   return list.isOutdated && !payment.flagReason ? 'sanctions_list_outdated' : null;
 }
 
@@ -78,13 +80,16 @@ async function screenNextCustomers(transaction) {
   return customers.length > 0;
 }
 
+/** Returns whether any of `people` matches an entry, whatever staff have decided about it. */
 async function openMatches(transaction, { findMatches }, people) {
-  for (const person of people) {
-    for (const listing of findMatches(person.name)) {
-      const match = await insertMatch(transaction, { person, ...listing });
-      if (match) await openMatchCase(transaction, 'sanctions_match', match);
-    }
+  const listings = people.flatMap((person) =>
+    findMatches(person.name).map((listing) => ({ person, ...listing })),
+  );
+  for (const listing of listings) {
+    const match = await insertMatch(transaction, listing);
+    if (match) await openMatchCase(transaction, 'sanctions_match', match);
   }
+  return listings.length > 0;
 }
 
 function listCustomerIds({ userId, toUserId }) {

@@ -1,4 +1,4 @@
-import { enqueueJob } from '../../../jobs/queue.js';
+import { enqueueJob, enqueueJobs } from '../../../jobs/queue.js';
 import { updateActivityStatus } from '../../core/activity/service.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { releaseHold, releaseHoldIfOpen, settleHold } from '../../core/ledger/holds.js';
@@ -23,10 +23,12 @@ export const PAYEE_CLOSED_REASON = 'The payee closed their account';
 
 /** Sends a transfer that has just been paid for to review or on its way, as its status says. */
 export async function routeTransfer(context, transfer) {
-  await enqueueJob(context, MONITOR_TRANSFER_JOB, { subjectId: transfer.id });
-  if (transfer.status === 'processing') return dispatchTransfer(context, transfer);
+  const isFlagged = transfer.status === 'flagged';
+  const payoutJobs = isFlagged || transfer.toUserId ? [] : [ADVANCE_PAYOUT_JOB];
+  await enqueueJobs(context, [MONITOR_TRANSFER_JOB, ...payoutJobs], { subjectId: transfer.id });
 
-  await openTransferCase(context, 'flagged_transfer', transfer);
+  if (isFlagged) await openTransferCase(context, 'flagged_transfer', transfer);
+  else if (transfer.toUserId) return payToWallet(context, transfer);
   return transfer;
 }
 
@@ -40,14 +42,6 @@ export async function continueTransfer(context, transfer, flagReason) {
 export async function endUnpaidTransfer(context, transfer, status, failureReason) {
   await releaseHoldIfOpen(context, { type: 'transfer_released', referenceId: transfer.id });
   return changeStatus(context, transfer, [status], { failureReason });
-}
-
-/** Pays a processing transfer to another user at once, or queues its payout. */
-async function dispatchTransfer(context, transfer) {
-  if (transfer.toUserId) return payToWallet(context, transfer);
-
-  await enqueueJob(context, ADVANCE_PAYOUT_JOB, { subjectId: transfer.id });
-  return transfer;
 }
 
 /** Takes a processing transfer that was never submitted back to review. */
@@ -65,7 +59,11 @@ export async function flagTransfer(context, transfer, flagReason) {
 
 export async function releaseFlaggedTransfer(context, transfer) {
   await assertNotHeld(context, transfer);
-  return dispatchTransfer(context, await changeStatus(context, transfer, ['processing']));
+  const releasedTransfer = await changeStatus(context, transfer, ['processing']);
+  if (transfer.toUserId) return payToWallet(context, releasedTransfer);
+
+  await enqueueJob(context, ADVANCE_PAYOUT_JOB, { subjectId: transfer.id });
+  return releasedTransfer;
 }
 
 export async function completeTransfer(context, transfer) {

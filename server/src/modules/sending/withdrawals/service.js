@@ -24,8 +24,8 @@ export function withdrawToBank(context, attempt, { amountAud, ...bankAccount }) 
   if (sendAud.eq(ZERO)) throw createCommonError('invalid_request', { field: 'amountAud' });
   const account = normalizeOwnBankAccount(bankAccount);
 
-  return runMoneyAction(context, attempt, (transaction, { id: userId }) =>
-    createWithdrawal(transaction, { userId, account, sendAud }),
+  return runMoneyAction(context, attempt, (transaction, user) =>
+    createWithdrawal(transaction, user, { account, sendAud }),
   );
 }
 
@@ -33,12 +33,13 @@ export function withdrawToBank(context, attempt, { amountAud, ...bankAccount }) 
  * Sends `sendAud` to the user's own bank account, with no fee or limit. `account` comes from
  * `normalizeOwnBankAccount`. A withdrawal with `isClosing` is always reviewed.
  */
-export async function createWithdrawal(transaction, { userId, account, sendAud, isClosing }) {
+export async function createWithdrawal(transaction, user, { account, sendAud, isClosing }) {
+  const userId = user.id;
   const { legalName } = await findIdentity(transaction, userId);
   const recipient = createRecipientSnapshot({ ...account, name: legalName });
   const isNewAccount = !(await findReleasedWithdrawal(transaction, { userId, ...account }));
 
-  const transfer = await openTransfer(transaction, {
+  const transfer = await openTransfer(transaction, user, {
     quote: { userId, recipient, sendAud, feeAud: ZERO, rate: LOCAL_RATE, receiveAmount: sendAud },
     flagReason: findFlagReason({ sendAud, isNewAccount, isClosing }),
   });

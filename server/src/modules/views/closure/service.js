@@ -53,8 +53,7 @@ export function withdrawClosingBalance(context, attempt, { amountAud, ...bankAcc
       if (!audBlocker) throw createClosureError('no_aud_balance');
       assertConfirmedAmount(audBlocker.amount, amountAud);
 
-      return createWithdrawal(transaction, {
-        userId: user.id,
+      return createWithdrawal(transaction, user, {
         account,
         sendAud: audBlocker.amount,
         isClosing: true,
