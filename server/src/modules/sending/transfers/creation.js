@@ -44,10 +44,13 @@ export async function confirmQuote(context, attempt, request) {
 export async function sendTransfer(context, { userId, paymentReference, ...request }, runOnce) {
   const quote = await createQuote(context, { ...request, user: await findUser(context, userId) });
 
-  return runMoneyAction(context, { userId, counterpartyId: quote.toUserId }, (transaction, sender) =>
-    runOnce(transaction, () =>
-      createTransfer(transaction, sender, { quoteId: quote.id, paymentReference }),
-    ),
+  return runMoneyAction(
+    context,
+    { userId, counterpartyId: quote.toUserId },
+    (transaction, sender) =>
+      runOnce(transaction, () =>
+        createTransfer(transaction, sender, { quoteId: quote.id, paymentReference }),
+      ),
   );
 }
 
