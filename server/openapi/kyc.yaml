@@ -25,7 +25,7 @@ paths:
   operatorSubmissions:
     get:
       operationId: listKycSubmissions
-      summary: List pending submissions, oldest first
+      summary: List pending submissions, oldest first, and record their views in the audit log
       tags: [kyc]
       parameters:
         - { $ref: './common.yaml#/parameters/Cursor' }

@@ -247,7 +247,7 @@ describe('a declined refund', () => {
   });
 });
 
-describe('a refund that the processor is slow to respond', () => {
+describe('a refund to which the processor is slow to respond', () => {
   it("does not delay another customer's refund", async () => {
     // Settles the refunds of earlier tests, so that the slow one is polled first.
     await runJobs();

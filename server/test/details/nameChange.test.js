@@ -28,6 +28,16 @@ it('keeps the current name while staff review the document', async () => {
   expect(body.subject).toMatchObject({ ...NAME_CHANGE, previousName: 'Amina Okello' });
 });
 
+it('audits the view of the document once while the console polls the case', async () => {
+  const { user, staffCase } = await requestNameChange();
+
+  await operator.get(`/operator/cases/${staffCase.id}`).expect(200);
+  await operator.get(`/operator/cases/${staffCase.id}`).expect(200);
+
+  const { body } = await operator.get('/operator/audit-log').query({ customerId: user.id });
+  expect(body.items).toMatchObject([{ action: 'kyc_viewed', operatorId: operator.id }]);
+});
+
 it('gives the account and its payouts the new name once approved', async () => {
   const { user, staffCase } = await requestNameChange();
 

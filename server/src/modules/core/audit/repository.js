@@ -13,6 +13,24 @@ export function insertAuditEntry(context, entry) {
   );
 }
 
+/** Skips each `{ customerId, resourceId }` of `views` that the operator has viewed after `since`. */
+export function insertIdentityViews(context, { operatorId, views, since }) {
+  return executeStatement(
+    context,
+    sql`INSERT INTO audit_entries
+          (operator_id, action, customer_id, resource_id, details, created_at)
+        SELECT ${operatorId}, 'kyc_viewed', customer_id, resource_id, '{}', ${context.clock.now()}
+        FROM unnest(${views.map(({ customerId }) => customerId)}::uuid[],
+                    ${views.map(({ resourceId }) => resourceId)}::text[])
+          AS views (customer_id, resource_id)
+        WHERE NOT EXISTS (
+          SELECT FROM audit_entries entries
+          WHERE entries.customer_id = views.customer_id
+            AND entries.resource_id IS NOT DISTINCT FROM views.resource_id
+            AND operator_id = ${operatorId} AND action = 'kyc_viewed' AND created_at > ${since})`,
+  );
+}
+
 /** Lists the entries that pass every given filter, newest first. `topic` is an action's first word. */
 export function selectAuditEntries(context, { beforeSequence, rowLimit, ...filter }) {
   const { customerId, operatorId, topic, date, areViewsOmitted } = filter;

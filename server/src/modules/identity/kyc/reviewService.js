@@ -1,6 +1,6 @@
 import { readPage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
-import { recordAuditEntry } from '../../core/audit/service.js';
+import { recordAuditEntry, recordPolledIdentityViews } from '../../core/audit/service.js';
 import { closeCases } from '../../core/cases/service.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { createUserError } from '../users/errors.js';
@@ -15,12 +15,15 @@ import {
 } from './repository.js';
 import { formatOperatorSubmission, revealDocNumber } from './responses.js';
 
-export function listPendingSubmissions(context, pageQuery) {
-  return readPage(
+export async function viewPendingSubmissions(context, { operatorId, ...pageQuery }) {
+  const page = await readPage(
     pageQuery,
     (range) => selectPendingSubmissions(context, range),
     (submission) => formatOperatorSubmission(context, submission),
   );
+  const views = page.items.map(({ id, userId }) => ({ customerId: userId, resourceId: id }));
+  await recordPolledIdentityViews(context, { operatorId, views });
+  return page;
 }
 
 /** Returns the identity and document of each of `userIds`. The caller audits the disclosure. */

@@ -1,7 +1,7 @@
 import {
   approveSubmission,
-  listPendingSubmissions,
   rejectSubmission,
+  viewPendingSubmissions,
   viewSubmission,
 } from './reviewService.js';
 import { getKyc, submitKyc } from './service.js';
@@ -15,8 +15,8 @@ export function addKycRoutes(router, context, { requireUser, requireOperator }) 
     response.status(201).json(await submitKyc(context, { userId: user.id, fields: body }));
   });
 
-  router.get('/operator/kyc', requireOperator, async ({ query }, response) => {
-    response.json(await listPendingSubmissions(context, query));
+  router.get('/operator/kyc', requireOperator, async ({ user, query }, response) => {
+    response.json(await viewPendingSubmissions(context, { ...query, operatorId: user.id }));
   });
 
   router.get('/operator/kyc/:id', requireOperator, async ({ user, params }, response) => {

@@ -1,11 +1,11 @@
 import { openSuspiciousMatter } from '../monitoring/suspiciousMatters.js';
 import {
   annotateCase,
-  getCase,
   listCases,
   listQueues,
   replyToCase,
   resolveCase,
+  viewCase,
 } from './service.js';
 
 export function addCaseRoutes(router, context, { requireOperator }) {
@@ -17,8 +17,8 @@ export function addCaseRoutes(router, context, { requireOperator }) {
     response.json(await listCases(context, query));
   });
 
-  router.get('/operator/cases/:id', requireOperator, async ({ params }, response) => {
-    response.json(await getCase(context, params.id));
+  router.get('/operator/cases/:id', requireOperator, async ({ user, params }, response) => {
+    response.json(await viewCase(context, { operatorId: user.id, caseId: params.id }));
   });
 
   router.post(
@@ -51,6 +51,6 @@ export function addCaseRoutes(router, context, { requireOperator }) {
 
   router.post('/operator/suspicious-matters', requireOperator, async ({ user, body }, response) => {
     const caseId = await openSuspiciousMatter(context, { ...body, operatorId: user.id });
-    response.status(201).json(await getCase(context, caseId));
+    response.status(201).json(await viewCase(context, { operatorId: user.id, caseId }));
   });
 }

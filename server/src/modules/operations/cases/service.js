@@ -1,6 +1,7 @@
 import { readPage, toSinglePage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
 import { getSecondsSince } from '../../../utils/dates.js';
+import { recordPolledIdentityViews } from '../../core/audit/service.js';
 import {
   addCaseNote,
   findCase,
@@ -48,9 +49,14 @@ export async function listOpenCustomerCases(context, customerId) {
   return summarizeCases(context, await listOpenCases(context, { ...filter, ...range }));
 }
 
-export async function getCase(context, caseId) {
+export async function viewCase(context, { operatorId, caseId }) {
   const staffCase = await loadCase(context, caseId);
-  const { loadSubject } = CASE_TYPES[staffCase.type];
+  const { loadSubject, showsIdentity } = CASE_TYPES[staffCase.type];
+  if (showsIdentity) {
+    const views = [{ customerId: staffCase.customerId, resourceId: null }];
+    await recordPolledIdentityViews(context, { operatorId, views });
+  }
+
   const subject = loadSubject ? await loadSubject(context, staffCase.subjectId, staffCase) : null;
   const notes = await listCaseNotes(context, caseId);
   const messages = await listCaseMessages(context, caseId);
@@ -62,12 +68,12 @@ export async function getCase(context, caseId) {
 export async function annotateCase(context, { operatorId, caseId, text }) {
   await loadCase(context, caseId);
   await addCaseNote(context, { caseId, authorId: operatorId, text: text.trim() });
-  return getCase(context, caseId);
+  return viewCase(context, { operatorId, caseId });
 }
 
 export async function replyToCase(context, { operatorId, caseId, text }) {
   await sendStaffReply(context, { operatorId, caseId, text: text.trim() });
-  return getCase(context, caseId);
+  return viewCase(context, { operatorId, caseId });
 }
 
 /** Closes a case and runs the handler of its outcome, both or neither. */
@@ -83,7 +89,7 @@ export async function resolveCase(context, { caseId, ...request }) {
     await recordCaseDecision(transaction, staffCase, decision);
     await outcomes[decision.outcome]?.(transaction, staffCase, decision);
   });
-  return getCase(context, caseId);
+  return viewCase(context, { operatorId: decision.operatorId, caseId });
 }
 
 // This runs in the API, so that staff see what is overdue even while no worker runs.

@@ -6,6 +6,7 @@ export const sanctionsCaseTypes = {
   sanctions_match: {
     queue: 'sanctions',
     loadSubject: loadMatch,
+    showsIdentity: true,
     outcomes: { cleared: decideMatch, confirmed: confirmMatch },
   },
   // The next list that loads closes this case.
@@ -17,6 +18,7 @@ export const sanctionsCaseTypes = {
   frozen_assets: {
     queue: 'frozen_assets',
     loadSubject: loadMatch,
+    showsIdentity: true,
     outcomes: { lifted: decideMatch },
   },
 };
