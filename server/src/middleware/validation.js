@@ -5,8 +5,8 @@ import OpenApiValidator from 'express-openapi-validator';
 import { createCommonError } from '../errors.js';
 
 const CONTRACT_PATH = fileURLToPath(new URL('../../openapi.yaml', import.meta.url));
-const MAX_BODY_SIZE = '16kb';
-const MAX_BODY_DEPTH = 8;
+const MAXIMUM_BODY_SIZE = '16kb';
+const MAXIMUM_BODY_DEPTH = 8;
 
 // The default formats accept `urn:uuid:` prefixes and the year 0000, which PostgreSQL refuses.
 const FORMATS = {
@@ -19,7 +19,7 @@ const contractValidators = new Map();
 /** Returns the middleware that parses a request and checks it against openapi.yaml. */
 export function createValidators(config) {
   return [
-    express.json({ limit: MAX_BODY_SIZE }),
+    express.json({ limit: MAXIMUM_BODY_SIZE }),
     rejectUnstorableInput,
     getContractValidator(config.isResponseValidationEnabled),
     rejectInfiniteNumbers,
@@ -50,7 +50,7 @@ function rejectUnstorableInput(request, _response, next) {
 // PostgreSQL cannot store NUL characters or lone surrogates.
 function assertStorable(value, path) {
   const isBadText = typeof value === 'string' && (value.includes('\0') || !value.isWellFormed());
-  if (isBadText || path.length > MAX_BODY_DEPTH) {
+  if (isBadText || path.length > MAXIMUM_BODY_DEPTH) {
     throw createCommonError('invalid_request', { field: path.join('.') });
   }
   if (typeof value !== 'object' || value === null) return;

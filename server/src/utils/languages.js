@@ -1,4 +1,4 @@
-const LANGUAGES = ['en', 'fr'];
+export const LANGUAGES = ['en', 'fr'];
 
 /** Returns the language that `request` accepts, or the account's if it states no supported one. */
 export function getRequestLanguage(request) {

@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
+import { LANGUAGES } from './languages.js';
 
 const LANGUAGE_NAMES = { en: 'English', fr: 'Français' };
-const LANGUAGES = Object.keys(LANGUAGE_NAMES);
 
 const STYLES = `
   body { margin: 0; background: #181e25; color: #f5f7f8; font: 16px/1.5 Inter, system-ui, sans-serif; }

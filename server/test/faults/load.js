@@ -13,7 +13,7 @@ const SCHEDULING_CUSTOMER_COUNT = 8;
 const OPENING_BALANCES = { AUD: '20000', ETH: '5' };
 const BUSINESS_RULE_STATUSES = [409, 422];
 const RETRY_DELAY_MS = 50;
-const MAX_ATTEMPT_COUNT = 2000;
+const MAXIMUM_ATTEMPT_COUNT = 2000;
 const WEIGHTED_ACTIONS = MONEY_ACTIONS.flatMap((action) => Array(action.weight).fill(action));
 
 /**
@@ -26,7 +26,7 @@ export async function createLoad(context, { cluster, mocks }) {
   /** Repeats one request and key until the outcome is known. Returns undefined for a refusal. */
   async function postWithRetries({ token }, path, body) {
     const key = randomUUID();
-    for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
+    for (let attempt = 0; attempt < MAXIMUM_ATTEMPT_COUNT; attempt += 1) {
       const request = createApiClient(cluster.pickApiUrl(), token).post(path, body);
       const response = await request.set('Idempotency-Key', key).catch(() => undefined);
       if (response?.ok) return response.body;
@@ -34,7 +34,7 @@ export async function createLoad(context, { cluster, mocks }) {
       if (response?.clientError) throw new Error(`POST ${path} failed: ${response.text}`);
       await sleep(RETRY_DELAY_MS);
     }
-    throw new Error(`POST ${path} had no response in ${MAX_ATTEMPT_COUNT} attempts`);
+    throw new Error(`POST ${path} had no response in ${MAXIMUM_ATTEMPT_COUNT} attempts`);
   }
 
   async function createCustomer() {

@@ -1,7 +1,7 @@
 import { runFaultScenario } from './scenario.js';
 
 const FAULT_COUNT = 50;
-const MAX_TRANSFER_SECONDS = 120;
+const MAXIMUM_TRANSFER_SECONDS = 120;
 
 console.log(`Injecting ${FAULT_COUNT} faults. This takes a few minutes.`);
 const { actionCount, slowestTransferSeconds, violations } = await runFaultScenario({
@@ -9,8 +9,8 @@ const { actionCount, slowestTransferSeconds, violations } = await runFaultScenar
   actionCount: 5000,
 });
 
-if (slowestTransferSeconds > MAX_TRANSFER_SECONDS) {
-  violations.push(`A transfer took more than ${MAX_TRANSFER_SECONDS} seconds`);
+if (slowestTransferSeconds > MAXIMUM_TRANSFER_SECONDS) {
+  violations.push(`A transfer took more than ${MAXIMUM_TRANSFER_SECONDS} seconds`);
 }
 
 console.log(`Acknowledged money actions: ${actionCount}`);

@@ -1,6 +1,7 @@
+import { formatAmount } from '../../../utils/amounts.js';
 import { recordAuditEntry } from '../audit/service.js';
 import { createCaseError } from './errors.js';
-import { insertCase, lockOpenCase, updateOpenCase } from './repository.js';
+import { insertCase, insertNote, lockOpenCase, updateOpenCase } from './repository.js';
 
 export {
   insertMessage as addCaseMessage,
@@ -22,6 +23,25 @@ export {
 /** As `openCase`, but returns the open case that the subject already has, if it has one. */
 export async function openOrLockCase(transaction, fields) {
   return (await insertCase(transaction, fields)) ?? lockOpenCase(transaction, fields);
+}
+
+/** Opens a case of `type` about a funding, a refund or a chargeback, with its amount as a detail. */
+export function openPaymentCase(context, type, { id, userId, amountAud }) {
+  const details = { amountAud: formatAmount(amountAud, 'AUD') };
+  return insertCase(context, { type, subjectId: id, customerId: userId, details });
+}
+
+/** Audits that an operator opened `staffCase`, and stores their `reason` as a note. */
+export async function recordCaseOpening(transaction, staffCase, { operatorId, reason }) {
+  const { id, number, type, customerId } = staffCase;
+  await insertNote(transaction, { caseId: id, authorId: operatorId, text: reason });
+  await recordAuditEntry(transaction, {
+    operatorId,
+    action: 'case_opened',
+    customerId,
+    resourceId: id,
+    details: { number, type },
+  });
 }
 
 /** Closes `staffCase` with an operator's outcome, and audits that. Only one decision succeeds. */

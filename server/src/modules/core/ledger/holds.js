@@ -1,4 +1,4 @@
-import { sumAmounts } from '../../../utils/amounts.js';
+import { sumField } from '../../../utils/amounts.js';
 import { getAvailableAccount, getLockedAccount } from './accounts.js';
 import { postToLedger } from './postings.js';
 import { deleteHold, insertHold, selectHold, upsertHold } from './repository.js';
@@ -28,7 +28,7 @@ export async function settleHold(transaction, { type, referenceId, payments }) {
   const { userId, currency } = hold;
   const remainder = {
     to: getAvailableAccount(userId),
-    amount: hold.amount.minus(sumAmounts(payments.map(({ amount }) => amount))),
+    amount: hold.amount.minus(sumField(payments, 'amount')),
   };
   const from = getLockedAccount(userId);
   const movements = [...payments, remainder].map((payment) => ({ from, currency, ...payment }));

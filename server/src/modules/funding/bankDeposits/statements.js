@@ -76,7 +76,7 @@ function toDeposits({ bankReference: entryReference, currency, isCredit, payment
     .filter(({ amount }) => amount.gt(ZERO));
 }
 
-/** An undecided deposit without a payer gives way to a report of its entry that names the payers. */
+/** An undecided deposit without a payer is superseded by a report of its entry that names the payers. */
 async function listKnownDeposits(transaction, entry, deposits) {
   const references = [entry, ...deposits].map(({ bankReference }) => bankReference);
   const knownDeposits = await selectDepositsByBankReference(transaction, {

@@ -1,7 +1,7 @@
 import { subYears } from 'date-fns/subYears';
-import { Big, formatAmount, getSmallerAmount } from '../../../utils/amounts.js';
+import { Big, getSmallerAmount } from '../../../utils/amounts.js';
 import { recordActivities } from '../../core/activity/service.js';
-import { closeCases, openCase } from '../../core/cases/service.js';
+import { closeCases, openPaymentCase } from '../../core/cases/service.js';
 import { PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { chargeUser, reverseCharge } from '../../core/ledger/debts.js';
 import { recordNotifications } from '../../core/notifications/service.js';
@@ -76,14 +76,14 @@ async function createChargeback(transaction, { user, funding, dispute }) {
     to: PLATFORM_ACCOUNTS.funding,
     amount: amountAud,
   });
-  await informCustomer(transaction, chargeback, {
+  await recordActivityAndNotification(transaction, chargeback, {
     direction: 'out',
     amount,
     type: 'chargeback_opened',
   });
   if (!user.isFrozen)
     await setFrozenState(transaction, { userId, isFrozen: true, cause: FREEZE_CAUSE });
-  await openChargebackCase(transaction, chargeback);
+  await openPaymentCase(transaction, 'chargeback', chargeback);
 }
 
 async function endDispute(transaction, { user, chargeback, status }) {
@@ -98,7 +98,7 @@ async function endDispute(transaction, { user, chargeback, status }) {
     from: PLATFORM_ACCOUNTS.funding,
     amount: amountAud,
   });
-  await informCustomer(transaction, chargeback, {
+  await recordActivityAndNotification(transaction, chargeback, {
     direction: 'in',
     amount,
     type: 'chargeback_reversed',
@@ -108,12 +108,12 @@ async function endDispute(transaction, { user, chargeback, status }) {
   if (otherChargebacks.length === 0) await liftFreeze(transaction, { userId, cause: FREEZE_CAUSE });
 
   // Only staff can pass money on from a closed account.
-  if (user.closedAt) await openChargebackCase(transaction, chargeback);
+  if (user.closedAt) await openPaymentCase(transaction, 'chargeback', chargeback);
   else await closeCases(transaction, { types: ['chargeback'], subjectId: id, outcome: 'won' });
 }
 
 /** `amount` is the change to the wallet. The activity's counter amount is the change to the debt. */
-async function informCustomer(
+async function recordActivityAndNotification(
   transaction,
   { id: resourceId, userId, amountAud },
   { direction, amount, type },
@@ -134,9 +134,4 @@ async function informCustomer(
     },
   ]);
   await recordNotifications(transaction, [{ userId, type, resourceId }]);
-}
-
-function openChargebackCase(transaction, { id, userId, amountAud }) {
-  const details = { amountAud: formatAmount(amountAud, 'AUD') };
-  return openCase(transaction, { type: 'chargeback', subjectId: id, customerId: userId, details });
 }

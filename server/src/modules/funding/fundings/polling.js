@@ -1,5 +1,6 @@
 import { secondsInMinute } from 'date-fns/constants';
 import { getSecondsSince } from '../../../utils/dates.js';
+import { openPaymentCase } from '../../core/cases/service.js';
 import { cancelUnpaidPayment, ensureCheckout, readPayment } from './checkout.js';
 import { selectFunding, updateProcessorResponse, updateStage } from './repository.js';
 import {
@@ -7,7 +8,7 @@ import {
   CHECKOUT_TTL_MINUTES,
   UNCONFIRMED_FUNDING_MINUTES,
 } from './rules.js';
-import { creditFunding, failFunding, openFundingCase, withPendingFunding } from './settlement.js';
+import { creditFunding, failFunding, withPendingFunding } from './settlement.js';
 
 const STAGES_BY_PAYMENT_STATUS = { unpaid: 'awaiting_payment', processing: 'processing' };
 
@@ -71,7 +72,7 @@ async function recordStage(transaction, funding, stage) {
 async function escalateFunding(transaction, funding, caseType) {
   if (funding.stage === 'under_review') return;
   await updateStage(transaction, { fundingId: funding.id, stage: 'under_review' });
-  await openFundingCase(transaction, caseType, funding);
+  await openPaymentCase(transaction, caseType, funding);
 }
 
 function isCheckoutExpired(context, funding) {

@@ -3,6 +3,7 @@ import { enqueueJob } from '../../../jobs/queue.js';
 import { Big } from '../../../utils/amounts.js';
 import { updateActivityAmount } from '../../core/activity/service.js';
 import { recordAuditEntry } from '../../core/audit/service.js';
+import { openPaymentCase } from '../../core/cases/service.js';
 import { createUserError } from '../../identity/users/errors.js';
 import { findUser, withUserLock } from '../../identity/users/service.js';
 import { readPayment } from './checkout.js';
@@ -12,7 +13,7 @@ import { advanceFunding } from './polling.js';
 import { scheduleRecheck } from './rechecks.js';
 import { selectFunding, updateProcessorResponse, updateStaffResolution } from './repository.js';
 import { formatOperatorFunding } from './responses.js';
-import { creditFunding, failFunding, openFundingCase } from './settlement.js';
+import { creditFunding, failFunding } from './settlement.js';
 
 const PAID_STATUSES = ['succeeded', 'mismatched'];
 const UNPAID_STATUSES = ['declined', 'cancelled'];
@@ -87,12 +88,12 @@ export async function recheckFunding(context, fundingId) {
 
 async function applyLateResult(transaction, { user, funding, status }) {
   if (funding.status === 'succeeded' && UNPAID_STATUSES.includes(status)) {
-    await openFundingCase(transaction, 'contradicted_funding', funding);
+    await openPaymentCase(transaction, 'contradicted_funding', funding);
   }
   if (funding.status === 'failed' && PAID_STATUSES.includes(status)) {
     // Staff may already have returned the money of a funding that they resolved.
     const needsStaff = status === 'mismatched' || funding.isResolvedByStaff || user.closedAt;
-    if (needsStaff) await openFundingCase(transaction, 'late_funding', funding);
+    if (needsStaff) await openPaymentCase(transaction, 'late_funding', funding);
     else await creditFunding(transaction, funding);
   }
 }

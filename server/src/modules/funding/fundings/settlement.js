@@ -1,7 +1,6 @@
 import { enqueueJob } from '../../../jobs/queue.js';
-import { formatAmount } from '../../../utils/amounts.js';
 import { updateActivityStatus } from '../../core/activity/service.js';
-import { closeCases, openCase } from '../../core/cases/service.js';
+import { closeCases } from '../../core/cases/service.js';
 import { queueEmail } from '../../core/emails/service.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { increaseHold } from '../../core/ledger/holds.js';
@@ -39,7 +38,7 @@ export async function creditFunding(transaction, funding) {
 
   const repaidAud = await collectDebt(transaction, userId);
   if (repaidAud) await updateRepaidAmount(transaction, { fundingId: id, repaidAud });
-  return announceCredit(transaction, funding);
+  return sendCreditNotification(transaction, funding);
 }
 
 /** Locks the credit in the transaction that posts it, so that the customer cannot spend it first. */
@@ -54,7 +53,7 @@ async function reserveCredit(transaction, { holdId, userId, amountAud }) {
   await enqueueJob(transaction, APPLY_CARD_PAYMENT_JOB, { subjectId: holdId });
 }
 
-async function announceCredit(transaction, funding) {
+async function sendCreditNotification(transaction, funding) {
   const { id, userId, amountAud, status, stage } = funding;
   const isLate = status === 'failed' || ['unconfirmed', 'under_review'].includes(stage);
   const details = {
@@ -83,11 +82,6 @@ export async function failFunding(transaction, funding, { failureCause, failureR
   if (funding.processorRef) {
     await enqueueJob(transaction, RECHECK_FUNDING_JOB, { subjectId: funding.id });
   }
-}
-
-export function openFundingCase(transaction, type, { id, userId, amountAud }) {
-  const details = { amountAud: formatAmount(amountAud, 'AUD') };
-  return openCase(transaction, { type, subjectId: id, customerId: userId, details });
 }
 
 async function changeStatus(transaction, { id, status: previousStatus }, changes) {

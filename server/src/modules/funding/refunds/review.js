@@ -1,10 +1,11 @@
 import { withTransaction } from '../../../db/transaction.js';
 import { enqueueJob } from '../../../jobs/queue.js';
+import { openPaymentCase } from '../../core/cases/service.js';
 import { scheduleRecheck } from '../fundings/rechecks.js';
 import { findFunding } from '../fundings/service.js';
 import { selectRefund, updateProcessorResponse } from './repository.js';
 import { formatOperatorRefund } from './responses.js';
-import { openRefundCase, settleRefund } from './settlement.js';
+import { settleRefund } from './settlement.js';
 
 export const RECHECK_REFUND_JOB = 'recheck_card_refund';
 
@@ -29,7 +30,7 @@ export async function recheckRefund(context, refundId) {
   return withTransaction(context, async (transaction) => {
     await updateProcessorResponse(transaction, refundId, result);
     if (result.status !== refund.status) {
-      await openRefundCase(transaction, 'contradicted_card_refund', refund);
+      await openPaymentCase(transaction, 'contradicted_card_refund', refund);
     }
   });
 }

@@ -2,7 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { formatAmount } from '../../../utils/amounts.js';
 import { isExpired } from '../../../utils/dates.js';
 import { updateActivityStatus } from '../../core/activity/service.js';
-import { closeCases, openCase } from '../../core/cases/service.js';
+import { closeCases, openPaymentCase } from '../../core/cases/service.js';
 import { PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { releaseHold, settleHold } from '../../core/ledger/holds.js';
 import { recordNotifications } from '../../core/notifications/service.js';
@@ -55,11 +55,6 @@ export async function settleRefund(transaction, refund, status) {
   await closeCases(transaction, { types: ['unconfirmed_card_refund'], subjectId: id, outcome });
 }
 
-export function openRefundCase(transaction, type, { id, userId, amountAud }) {
-  const details = { amountAud: formatAmount(amountAud, 'AUD') };
-  return openCase(transaction, { type, subjectId: id, customerId: userId, details });
-}
-
 async function applyResult(transaction, refund, result) {
   await updateProcessorResponse(transaction, refund.id, result);
   if (result.status === 'pending') await escalateIfOverdue(transaction, refund);
@@ -68,7 +63,7 @@ async function applyResult(transaction, refund, result) {
 
 async function escalateIfOverdue(transaction, refund) {
   if (isExpired(addHours(refund.createdAt, UNCONFIRMED_REFUND_HOURS), transaction.clock.now())) {
-    await openRefundCase(transaction, 'unconfirmed_card_refund', refund);
+    await openPaymentCase(transaction, 'unconfirmed_card_refund', refund);
   }
 }
 

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { addHours } from 'date-fns/addHours';
 import { isExpired } from '../../../utils/dates.js';
+import { hashText } from '../../../utils/hashing.js';
 import { closeCases, openCase } from '../../core/cases/service.js';
 import { selectListEntries, selectListSummary, upsertList } from './listRepository.js';
 import { createMatcher } from './matcher.js';
@@ -47,7 +47,7 @@ export async function replaceList(context, entries, { isForced = false } = {}) {
   if (!isForced) assertNotTruncated(entryCount, await selectListSummary(context));
 
   const entriesJson = JSON.stringify(entries);
-  const contentHash = createHash('sha256').update(entriesJson).digest('hex');
+  const contentHash = hashText(entriesJson);
   await upsertList(context, { entriesJson, entryCount, contentHash });
 
   const { type, subjectId } = LIST_CASE;

@@ -3,7 +3,7 @@ import { parseName } from '../../../utils/names/segments.js';
 import { createNameIndex } from './nameIndex.js';
 
 // Two names that differ match only if their shared words outweigh the differences. A word weighs
-// less the shorter it is and the more entries have it, so "Mohamed Ali" needs a closer likeness
+// less the shorter it is and the more entries have it, so "Mohamed Ali" needs a closer match
 // than "Callixte Mbarushimana".
 const MINIMUM_WORD_WEIGHT = 1;
 const MAXIMUM_WORD_WEIGHT = 8;

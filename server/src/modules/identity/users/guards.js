@@ -15,7 +15,7 @@ export function assertCanMoveMoney(user, options = {}) {
   }
 }
 
-/** A frozen account may be in a stranger's hands, so its details cannot change either. */
+/** A frozen account may be compromised, so its details cannot change either. */
 export function assertCanChangeDetails(user, options) {
   assertCanMoveMoney(user, options);
 }

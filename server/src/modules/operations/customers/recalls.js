@@ -1,5 +1,4 @@
-import { recordAuditEntry } from '../../core/audit/service.js';
-import { addCaseNote, lockOpenCase, openCase } from '../../core/cases/service.js';
+import { lockOpenCase, openCase, recordCaseOpening } from '../../core/cases/service.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { cancelUnsentTransfer, isUnsent } from '../../sending/transfers/cancellation.js';
 import { auditTransfer, decideTransfer } from '../../sending/transfers/reviewService.js';
@@ -32,23 +31,16 @@ async function openRecallCase(transaction, { id: transferId, userId }, { operato
 
   const resource = { userId, resourceType: 'transfer', resourceId: transferId };
   const details = await describeSubject(transaction, resource);
-  const { id, number } = await openCase(transaction, { ...subject, customerId: userId, details });
+  const staffCase = await openCase(transaction, { ...subject, customerId: userId, details });
 
-  await addCaseNote(transaction, { caseId: id, authorId: operatorId, text: reason });
-  await recordAuditEntry(transaction, {
-    operatorId,
-    action: 'case_opened',
-    customerId: userId,
-    resourceId: id,
-    details: { number, type: subject.type },
-  });
+  await recordCaseOpening(transaction, staffCase, { operatorId, reason });
   await recordNotifications(transaction, [
     {
       userId,
       type: 'recall_opened',
-      resourceId: id,
-      details: { caseNumber: number, reference: details.reference },
+      resourceId: staffCase.id,
+      details: { caseNumber: staffCase.number, reference: details.reference },
     },
   ]);
-  return id;
+  return staffCase.id;
 }

@@ -1,7 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subHours } from 'date-fns/subHours';
-import { Big, formatAmount, sumAmounts } from '../../../utils/amounts.js';
+import { Big, formatAmount, sumField } from '../../../utils/amounts.js';
 import { listDeclineWindow, listFundings } from '../../funding/fundings/service.js';
 import { findUser } from '../../identity/users/service.js';
 import { listPayeeWindow, listSenderWindow } from '../../sending/transfers/service.js';
@@ -17,7 +17,7 @@ const FIRST_WEEK_CARD_AUD = new Big('5000');
 const DECLINE_COUNT = 3;
 const MAXIMUM_WINDOW_ROW_COUNT = 500;
 
-const sumEvidence = (evidence) => sumAmounts(evidence.map(({ amountAud }) => amountAud));
+const sumEvidence = (evidence) => sumField(evidence, 'amountAud');
 
 /** One transfer of the whole amount is flagged for review instead. */
 export async function loadSplitTransfers(context, transfer) {

@@ -1,9 +1,8 @@
 import { createCommonError } from '../../../errors.js';
 import { addSydneyBusinessDays } from '../../../utils/dates.js';
 import { normalizeText } from '../../../utils/text.js';
-import { recordAuditEntry } from '../../core/audit/service.js';
 import { createCaseError } from '../../core/cases/errors.js';
-import { addCaseNote, openOrLockCase, updateCaseDetails } from '../../core/cases/service.js';
+import { openOrLockCase, recordCaseOpening, updateCaseDetails } from '../../core/cases/service.js';
 import { withUserLock } from '../../identity/users/service.js';
 
 const DUE_BUSINESS_DAY_COUNT = 3;
@@ -34,15 +33,8 @@ export async function recordReportNumber(transaction, { id }, decision) {
 async function recordSuspicion(transaction, subject, { operatorId, reason }) {
   const type = 'suspicious_matter';
   const dueAt = addSydneyBusinessDays(transaction.clock.now(), DUE_BUSINESS_DAY_COUNT);
-  const { id, number } = await openOrLockCase(transaction, { ...subject, type, dueAt });
+  const staffCase = await openOrLockCase(transaction, { ...subject, type, dueAt });
 
-  await addCaseNote(transaction, { caseId: id, authorId: operatorId, text: reason });
-  await recordAuditEntry(transaction, {
-    operatorId,
-    action: 'case_opened',
-    customerId: subject.customerId,
-    resourceId: id,
-    details: { number, type },
-  });
-  return id;
+  await recordCaseOpening(transaction, staffCase, { operatorId, reason });
+  return staffCase.id;
 }

@@ -12,7 +12,7 @@ import {
 } from './repository.js';
 
 // Rates are published on business days, and Easter has none for four days.
-const MAX_RATE_AGE_DAYS = 5;
+const MAXIMUM_RATE_AGE_DAYS = 5;
 const MAXIMUM_MOVE_PCT = '10';
 
 export async function refreshCurrencyRates(context) {
@@ -90,5 +90,5 @@ async function findFreshMidRate(context, currency) {
 }
 
 function isFresh({ clock }, { date }) {
-  return date >= addCalendarDays(getSydneyDate(clock.now()), -MAX_RATE_AGE_DAYS);
+  return date >= addCalendarDays(getSydneyDate(clock.now()), -MAXIMUM_RATE_AGE_DAYS);
 }

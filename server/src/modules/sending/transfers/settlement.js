@@ -21,7 +21,7 @@ export const ADVANCE_PAYOUT_JOB = 'advance_payout';
 export const MONITOR_TRANSFER_JOB = 'monitor_transfer';
 export const PAYEE_CLOSED_REASON = 'The payee closed their account';
 
-/** Sends a transfer that has just been paid for to review or on its way, as its status says. */
+/** Dispatches a newly paid transfer if it is `processing`, and otherwise opens its review case. */
 export async function routeTransfer(context, transfer) {
   const isFlagged = transfer.status === 'flagged';
   const payoutJobs = isFlagged || transfer.toUserId ? [] : [ADVANCE_PAYOUT_JOB];

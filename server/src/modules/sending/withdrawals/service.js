@@ -12,7 +12,7 @@ import { isLargeAmount } from '../transfers/limits.js';
 import {
   findLatestUnrefundedWithdrawal,
   findReleasedWithdrawal,
-  listTransfersById,
+  findTransfer,
   openTransfer,
   setAccountHolderName,
 } from '../transfers/service.js';
@@ -62,7 +62,7 @@ export async function getRememberedAccount(context, userId) {
 
 /** Stores, for the reviewer, the name that the payout provider has for a withdrawal's account. */
 export async function recordAccountHolder(context, transferId) {
-  const [{ recipient }] = await listTransfersById(context, [transferId]);
+  const { recipient } = await findTransfer(context, transferId);
   const name = await context.gateways.payout.findAccountName(recipient);
   await setAccountHolderName(context, { transferId, name });
 }

@@ -17,7 +17,7 @@ export { selectOrders as listOrderRows } from './repository.js';
 
 export function placeOrder(context, attempt, request) {
   const { userId } = attempt;
-  const fields = parseOrder(request);
+  const fields = parseOrderFields(request);
 
   return runMoneyAction(context, { ...attempt, isCustomerOnly: true }, async (transaction) => {
     await assertWithinOrderLimits(transaction, { userId, order: fields });
@@ -61,7 +61,7 @@ export async function listOrderFunds(context, userId) {
   return orders.map((order) => ({ orderId: order.id, ...getHeldFunds(order) }));
 }
 
-function parseOrder({ base, side, type, ...request }) {
+function parseOrderFields({ base, side, type, ...request }) {
   if (type === 'stop' && side === 'buy') throw createOrderError('stop_requires_sale');
 
   const price = new Big(request.price);

@@ -5,7 +5,7 @@ import { closeCases } from '../../core/cases/service.js';
 import { createOtcError } from './errors.js';
 import { updateOtcRequest } from './repository.js';
 
-export const otcLifecycle = defineLifecycle('an OTC request', {
+const otcLifecycle = defineLifecycle('an OTC request', {
   requested: ['quoted', 'declined', 'expired'],
   quoted: ['accepted', 'declined', 'expired'],
   accepted: [],

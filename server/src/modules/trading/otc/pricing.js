@@ -9,7 +9,7 @@ export function calculateQuotedTerms(request) {
   return calculateNegotiatedTerms({ ...request, price: request.quotedPrice });
 }
 
-/** Counts the spread of a buy as the trade ticket does, so that the desk takes what that refuses. */
+/** Counts the spread of a buy as the trade ticket does, so that no size is refused by both. */
 export async function estimateValueAud(context, order) {
   const { base, quote, side, baseAmount, quoteAmount } = order;
   if (quoteAmount) return quoteAmount.times(await getFreshPriceAud(context, quote));

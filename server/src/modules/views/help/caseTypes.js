@@ -1,8 +1,8 @@
-import { announceClosure } from './messages.js';
+import { sendClosureNotification } from './messages.js';
 
 export const helpCaseTypes = {
-  problem_report: { queue: 'support', outcomes: { resolved: announceClosure } },
-  recall: { queue: 'support', outcomes: { resolved: announceClosure } },
+  problem_report: { queue: 'support', outcomes: { resolved: sendClosureNotification } },
+  recall: { queue: 'support', outcomes: { resolved: sendClosureNotification } },
   self_freeze: { queue: 'support', outcomes: { handled: null } },
-  complaint: { queue: 'complaints', outcomes: { resolved: announceClosure } },
+  complaint: { queue: 'complaints', outcomes: { resolved: sendClosureNotification } },
 };

@@ -46,7 +46,7 @@ export async function sendStaffReply(context, { operatorId, caseId, text }) {
 }
 
 /** The reason of a decision is internal, so the customer must have had a reply. */
-export async function announceClosure(transaction, helpCase) {
+export async function sendClosureNotification(transaction, helpCase) {
   const messages = await listCaseMessages(transaction, helpCase.id);
   if (messages.every(({ authorId }) => authorId === helpCase.customerId)) {
     throw createHelpError('case_unanswered');

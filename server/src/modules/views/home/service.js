@@ -1,4 +1,4 @@
-import { formatAmount, sumAmounts, ZERO } from '../../../utils/amounts.js';
+import { formatAmount, sumAmounts, sumField, ZERO } from '../../../utils/amounts.js';
 import { listActivity } from '../../core/activity/service.js';
 import { findBalance, listBalances } from '../../core/ledger/balances.js';
 import { countUnreadNotifications } from '../../core/notifications/service.js';
@@ -41,7 +41,7 @@ export async function getHome(context, user) {
     user: formatUser(user),
     audAvailable: formatAmount(findBalance(balances, 'available', 'AUD').amount, 'AUD'),
     audLocked: formatAmount(findBalance(balances, 'locked', 'AUD').amount, 'AUD'),
-    audInOrders: formatAmount(sumAmounts(audInOrders.map(({ amount }) => amount)), 'AUD'),
+    audInOrders: formatAmount(sumField(audInOrders, 'amount'), 'AUD'),
     totalValueAud: formatAmount(getTotalValueAud({ balances, orderFunds, pricesAud }), 'AUD'),
     recentRecipients: recipients.map(formatRecipient),
     recentActivity: activityPage.items,
@@ -61,7 +61,7 @@ function isLocked({ account, amount }) {
   return account === 'locked' && amount.gt(ZERO);
 }
 
-// What a transfer or refund has locked is on its way out, whereas an order's funds are still assets.
+// What a transfer or refund has locked is being paid out, whereas an order's funds are still assets.
 function getTotalValueAud({ balances, orderFunds, pricesAud }) {
   const ownedFunds = [...balances.filter((balance) => !isLocked(balance)), ...orderFunds];
   return sumAmounts(ownedFunds.map((funds) => getValueAud(pricesAud, funds)));
