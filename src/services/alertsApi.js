@@ -1,4 +1,4 @@
-import { api, buildDeletion } from './api';
+import { api, buildDeleteRequest } from './api';
 
 /** @typedef {import('./api').Schemas['Alert']} Alert */
 
@@ -21,7 +21,7 @@ const alertsApi = api.injectEndpoints({
       invalidatesTags: ['Alerts'],
     }),
     deleteAlert: build.mutation({
-      query: (alertId) => buildDeletion(getAlertUrl(alertId)),
+      query: (alertId) => buildDeleteRequest(getAlertUrl(alertId)),
       invalidatesTags: ['Alerts'],
     }),
   }),

@@ -72,6 +72,6 @@ export function dispatchOnSuccess(createAction) {
 }
 
 /** A 404 is a success too: another phone, or a request whose response was lost, has deleted it. */
-export function buildDeletion(url) {
+export function buildDeleteRequest(url) {
   return { method: 'DELETE', url, validateStatus: (status) => status < 300 || status === 404 };
 }

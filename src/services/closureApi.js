@@ -16,8 +16,8 @@ const closureApi = api.injectEndpoints({
 
 export const { useGetClosureQuery, useCloseAccountMutation } = closureApi;
 
-/** Creates the money request of each blocker action that needs no form, from its blockers. */
-export const CLOSURE_REQUEST_CREATORS = {
+/** Builds the money request of each blocker action that needs no form, from its blockers. */
+export const CLOSURE_REQUEST_BUILDERS = {
   close_vault: () => ({ kind: 'request', url: '/me/vault-closure' }),
   forfeit: () => ({ kind: 'request', url: '/me/forfeitures' }),
   refund: ([{ amount }]) => ({

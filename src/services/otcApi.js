@@ -45,11 +45,11 @@ export const useOtcRequestState = otcApi.endpoints.getOtcRequest.useQueryState;
 export const useOtcRequestsState = otcApi.endpoints.listOtcRequests.useInfiniteQueryState;
 
 /** @returns {import('./moneyActions').MoneyRequest} */
-export const buildOtcCreation = ({ quoteAmount, ...order }) => ({
+export const buildOtcCreationRequest = ({ quoteAmount, ...order }) => ({
   kind: 'request',
   url: '/otc',
   data: { ...order, amount: quoteAmount },
 });
 
 /** @returns {import('./moneyActions').MoneyRequest} */
-export const buildOtcAcceptance = (id) => ({ kind: 'trade', url: `/otc/${id}/accept` });
+export const buildOtcAcceptanceRequest = (id) => ({ kind: 'trade', url: `/otc/${id}/accept` });

@@ -1,4 +1,4 @@
-import { api, buildDeletion, definePagedQuery } from './api';
+import { api, buildDeleteRequest, definePagedQuery } from './api';
 
 /** @typedef {import('./api').Schemas['Recipient']} Recipient */
 
@@ -32,7 +32,7 @@ const recipientsApi = api.injectEndpoints({
       invalidatesTags: ['Recipients'],
     }),
     deleteRecipient: build.mutation({
-      query: (recipientId) => buildDeletion(getRecipientUrl(recipientId)),
+      query: (recipientId) => buildDeleteRequest(getRecipientUrl(recipientId)),
       invalidatesTags: ['Recipients'],
     }),
   }),

@@ -1,4 +1,4 @@
-import { api, buildDeletion } from './api';
+import { api, buildDeleteRequest } from './api';
 
 /** @typedef {import('./api').Schemas['Schedule']} Schedule */
 
@@ -29,7 +29,7 @@ const schedulesApi = api.injectEndpoints({
       })),
       pauseSchedule: defineAction('pause'),
       resumeSchedule: defineAction('resume'),
-      deleteSchedule: defineChange((id) => buildDeletion(getScheduleUrl(id))),
+      deleteSchedule: defineChange((id) => buildDeleteRequest(getScheduleUrl(id))),
     };
   },
 });

@@ -1,10 +1,10 @@
 import { consoleUnlocked } from '../features/consoleLockSlice';
 import { userReceived } from '../features/sessionSlice';
-import { api, buildDeletion, dispatchOnSuccess } from './api';
+import { api, buildDeleteRequest, dispatchOnSuccess } from './api';
 
 export const normalizeEmail = (email) => email.trim().toLowerCase();
 
-const buildPost = (url) => (data) => ({ method: 'POST', url, data });
+const createPostQuery = (url) => (data) => ({ method: 'POST', url, data });
 
 const securityApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -26,11 +26,11 @@ const securityApi = api.injectEndpoints({
       },
     }),
     sendConfirmationCode: build.mutation({
-      query: buildPost('/me/email/codes'),
+      query: createPostQuery('/me/email/codes'),
       invalidatesTags: ['PendingEmail'],
     }),
     confirmEmail: build.mutation({
-      query: buildPost('/me/email/confirm'),
+      query: createPostQuery('/me/email/confirm'),
       onQueryStarted: dispatchOnSuccess(userReceived),
     }),
 
@@ -39,34 +39,34 @@ const securityApi = api.injectEndpoints({
       providesTags: ['SecondFactor'],
     }),
     setUpSecondFactor: build.mutation({
-      query: buildPost('/me/second-factor/setup'),
+      query: createPostQuery('/me/second-factor/setup'),
       invalidatesTags: ['SecondFactor'],
     }),
     enableSecondFactor: build.mutation({
-      query: buildPost('/me/second-factor/enable'),
+      query: createPostQuery('/me/second-factor/enable'),
       invalidatesTags: ['SecondFactor', 'Operator'],
     }),
     disableSecondFactor: build.mutation({
-      query: buildPost('/me/second-factor/disable'),
+      query: createPostQuery('/me/second-factor/disable'),
       invalidatesTags: ['SecondFactor'],
     }),
     verifySecondFactor: build.mutation({
-      query: buildPost('/me/second-factor/verify'),
+      query: createPostQuery('/me/second-factor/verify'),
       invalidatesTags: (_result, error) => (error ? [] : ['Operator']),
       onQueryStarted: dispatchOnSuccess(consoleUnlocked),
     }),
     replaceRecoveryCodes: build.mutation({
-      query: buildPost('/me/recovery-codes'),
+      query: createPostQuery('/me/recovery-codes'),
       invalidatesTags: ['SecondFactor'],
     }),
 
     listDevices: build.query({ query: () => ({ url: '/me/sessions' }), providesTags: ['Devices'] }),
     signOutDevice: build.mutation({
-      query: (sessionId) => buildDeletion(`/me/sessions/${sessionId}`),
+      query: (sessionId) => buildDeleteRequest(`/me/sessions/${sessionId}`),
       invalidatesTags: ['Devices'],
     }),
     signOutOtherDevices: build.mutation({
-      query: () => buildDeletion('/me/sessions'),
+      query: () => buildDeleteRequest('/me/sessions'),
       invalidatesTags: ['Devices'],
     }),
   }),

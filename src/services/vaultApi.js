@@ -1,4 +1,4 @@
-import { api, buildDeletion, definePagedQuery } from './api';
+import { api, buildDeleteRequest, definePagedQuery } from './api';
 
 /**
  * @typedef {import('./api').Schemas['VaultPositionList']} Vault
@@ -24,7 +24,7 @@ const vaultApi = api.injectEndpoints({
     }),
     deleteInterestRate: build.mutation({
       query: ({ asset, effectiveFrom }) =>
-        buildDeletion(`/operator/interest-rates/${asset}/${effectiveFrom}`),
+        buildDeleteRequest(`/operator/interest-rates/${asset}/${effectiveFrom}`),
       invalidatesTags: ['Operator'],
     }),
     setInterestRate: build.mutation({

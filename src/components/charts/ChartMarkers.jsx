@@ -4,7 +4,7 @@ import { Text } from '../text/Text';
 import { LABEL_HEIGHT } from './ChartAxes';
 
 /** Whether the last half of `values` keeps further from `value` than the first half does. */
-function isClearerAtEnd(values, value) {
+function hasMoreClearanceAtEnd(values, value) {
   const getClearance = (half) => Math.min(...half.map((other) => Math.abs(other - value)));
   const middleIndex = Math.ceil(values.length / 2);
   return getClearance(values.slice(middleIndex)) > getClearance(values.slice(0, middleIndex));
@@ -14,19 +14,19 @@ function isClearerAtEnd(values, value) {
  * Gives each marker a `top`, and an `arrow` if it lies beyond `extent`. `isInline` is set where its
  * label fits at its line without covering an earlier one, and `isAtEnd` picks the label's side.
  */
-export function placeMarkers(markers, { values, extent, getTop }) {
-  const placedMarkers = [];
+export function positionMarkers(markers, { values, extent, getTop }) {
+  const positionedMarkers = [];
   for (const marker of markers) {
     const value = Number(marker.value);
     const top = getTop(value);
     const arrow = (value > extent.yMax && '↑') || (value < extent.yMin && '↓') || null;
-    const isCovered = placedMarkers.some(
+    const isCovered = positionedMarkers.some(
       (other) => other.isInline && Math.abs(other.top - top) < LABEL_HEIGHT,
     );
-    const isAtEnd = isClearerAtEnd(values, value);
-    placedMarkers.push({ ...marker, top, arrow, isAtEnd, isInline: !arrow && !isCovered });
+    const isAtEnd = hasMoreClearanceAtEnd(values, value);
+    positionedMarkers.push({ ...marker, top, arrow, isAtEnd, isInline: !arrow && !isCovered });
   }
-  return placedMarkers;
+  return positionedMarkers;
 }
 
 export function MarkerLabels({ markers }) {

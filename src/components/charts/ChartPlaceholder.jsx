@@ -5,7 +5,7 @@ import { Skeleton } from '../feedback/Skeleton';
 import { Icon } from '../graphics/Icon';
 import { Text } from '../text/Text';
 
-/** Stands in for a TimeChart of `height` while `query` is loading, has failed or has one point. */
+/** Replaces a TimeChart of `height` while `query` is loading, has failed or has one point. */
 export function ChartPlaceholder({ query: { currentData, error, refetch }, height }) {
   const { t } = useTranslation();
   if (!currentData && !error) {

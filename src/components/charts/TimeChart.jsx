@@ -7,7 +7,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { Transition } from '../graphics/Transition';
 import { TimeAxis, ValueAxis } from './ChartAxes';
 import { findNearestPoint, getChartExtent, getPointTime, listTicks } from './chartGeometry';
-import { MarkerLabels, MarkerLegend, placeMarkers } from './ChartMarkers';
+import { MarkerLabels, MarkerLegend, positionMarkers } from './ChartMarkers';
 
 const CHART_INSET = { top: 12 };
 const ENTRANCE_START = { opacity: 0, scaleY: 0.7 };
@@ -109,7 +109,7 @@ export function TimeChart({ points, height, color, label, hasAxes, markers = [],
   const getTop = (value) =>
     height - ((height - CHART_INSET.top) * (value - extent.yMin)) / (extent.yMax - extent.yMin);
   const ticks = listTicks(extent);
-  const placedMarkers = placeMarkers(markers, { values, extent, getTop });
+  const positionedMarkers = positionMarkers(markers, { values, extent, getTop });
 
   return (
     <View>
@@ -132,7 +132,7 @@ export function TimeChart({ points, height, color, label, hasAxes, markers = [],
                     <HorizontalLine key={value} belowChart value={value} stroke={colors.border} />
                   ))}
                   <SeriesLine belowChart color={colors[color]} gradientId={gradientId} />
-                  {placedMarkers
+                  {positionedMarkers
                     .filter(({ arrow }) => !arrow)
                     .map((marker) => (
                       <HorizontalLine
@@ -146,13 +146,13 @@ export function TimeChart({ points, height, color, label, hasAxes, markers = [],
                 </AreaChart>
               </Transition>
             </View>
-            <MarkerLabels markers={placedMarkers} />
+            <MarkerLabels markers={positionedMarkers} />
           </View>
         </GestureDetector>
         {hasAxes ? <ValueAxis ticks={ticks} getTop={getTop} /> : null}
       </View>
       {hasAxes ? <TimeAxis points={points} /> : null}
-      <MarkerLegend markers={placedMarkers} />
+      <MarkerLegend markers={positionedMarkers} />
     </View>
   );
 }

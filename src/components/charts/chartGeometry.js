@@ -3,7 +3,7 @@ const FLAT_SERIES_MARGIN = 0.01;
 // The chart extends below its lowest value by this fraction of its extent.
 const BASELINE_MARGIN = 0.12;
 // A marker widens the chart by at most this fraction of the extent, so the line keeps its shape.
-const MARKER_REACH = 0.5;
+const MARKER_MARGIN = 0.5;
 const MAXIMUM_TICK_COUNT = 5;
 
 export const getPointTime = (point) => Date.parse(point.time);
@@ -18,9 +18,9 @@ export function getValueExtent(values) {
 /** Returns the extent that shows `values`, and those of `markerValues` that are near them. */
 export function getChartExtent(values, markerValues) {
   const seriesExtent = getValueExtent(values);
-  const reach = (seriesExtent.yMax - seriesExtent.yMin) * MARKER_REACH;
+  const markerMargin = (seriesExtent.yMax - seriesExtent.yMin) * MARKER_MARGIN;
   const nearValues = markerValues.filter(
-    (value) => value >= seriesExtent.yMin - reach && value <= seriesExtent.yMax + reach,
+    (value) => value >= seriesExtent.yMin - markerMargin && value <= seriesExtent.yMax + markerMargin,
   );
   const { yMin, yMax } = getValueExtent([seriesExtent.yMin, seriesExtent.yMax, ...nearValues]);
   return { yMin: yMin - (yMax - yMin) * BASELINE_MARGIN, yMax };

@@ -13,9 +13,9 @@ const RESEND_DELAY_MS = 30_000;
 const getResendDeadline = () => Date.now() + RESEND_DELAY_MS;
 
 /** Offers to email another code with the mutation `sendCode()`. */
-export function ResendCode({ sendCode, isCodeOnItsWay }) {
+export function ResendCode({ sendCode, isCodeSent }) {
   const { t } = useTranslation();
-  const [deadlineMs, setDeadlineMs] = useState(isCodeOnItsWay ? getResendDeadline : 0);
+  const [deadlineMs, setDeadlineMs] = useState(isCodeSent ? getResendDeadline : 0);
   const seconds = useSecondsRemaining(deadlineMs);
 
   async function resendCode() {

@@ -6,10 +6,10 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { FooterHint } from '../../components/forms/FooterHint';
 import { Notice } from '../../components/feedback/Notice';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
-import { CLOSURE_REQUEST_CREATORS } from '../../services/closureApi';
+import { CLOSURE_REQUEST_BUILDERS } from '../../services/closureApi';
 import { BlockerList } from './BlockerList';
 
-/** Asks for consent, then submits the request that `action` names in CLOSURE_REQUEST_CREATORS. */
+/** Asks for consent, then submits the request that `action` names in CLOSURE_REQUEST_BUILDERS. */
 export function ClearBlockersButton({ action, blockers, variant }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -19,7 +19,7 @@ export function ClearBlockersButton({ action, blockers, variant }) {
 
   function submitRequest() {
     setIsSheetVisible(false);
-    submit(CLOSURE_REQUEST_CREATORS[action](blockers), {
+    submit(CLOSURE_REQUEST_BUILDERS[action](blockers), {
       promptMessage: label,
       navigate: () => navigation.navigate('ClosureStepResult', { action }),
     });

@@ -24,7 +24,7 @@ function RateRow({ countryCode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatRate } = useTransferFormatters();
-  const isCramped = [useIsNarrowScreen(), useIsLargeText()].includes(true);
+  const isSpaceLimited = [useIsNarrowScreen(), useIsLargeText()].includes(true);
   const query = useGetRatesQuery(countryCode);
   useRefetchOnFocus(query);
 
@@ -32,7 +32,7 @@ function RateRow({ countryCode }) {
   const hasTrend = Boolean(rates?.rate) && rates.history.length > 1;
   const dayCount = hasTrend ? countDaysAsBestRate(rates.history) : 0;
   const isBest = dayCount >= MINIMUM_BEST_DAY_COUNT;
-  const sparkline = hasTrend && !isCramped && (
+  const sparkline = hasTrend && !isSpaceLimited && (
     <Sparkline
       prices={rates.history.map(({ rate }) => rate)}
       color={

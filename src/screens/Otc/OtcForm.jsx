@@ -19,7 +19,7 @@ import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useCustomerDisabledReason } from '../../hooks/useCustomerDisabledReason';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
-import { buildOtcCreation } from '../../services/otcApi';
+import { buildOtcCreationRequest } from '../../services/otcApi';
 import { getOtherLeg, getPaidCurrency, getPaidLeg } from '../../utils/tradeOrder';
 import { ReferencePriceRow } from './ReferencePriceRow';
 import { useOtcForm } from './useOtcForm';
@@ -33,7 +33,7 @@ function OtcFormFooter({ form: { order, valueAud }, thresholdAud }) {
     (valueAud?.lt(thresholdAud) ? t('otc.form.amountRequired', { thresholdAud }) : null);
 
   const submitRequest = () =>
-    submit(buildOtcCreation(order), {
+    submit(buildOtcCreationRequest(order), {
       navigate: ({ id }) => navigation.replace('OtcDetail', { otcRequestId: id }),
     });
 

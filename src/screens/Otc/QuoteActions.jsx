@@ -8,7 +8,7 @@ import { Notice } from '../../components/feedback/Notice';
 import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { usePausedAssets } from '../../hooks/usePrices';
 import { useResultNavigation } from '../../hooks/useResultNavigation';
-import { buildOtcAcceptance } from '../../services/otcApi';
+import { buildOtcAcceptanceRequest } from '../../services/otcApi';
 import { DeclineButton } from './DeclineButton';
 import { toTrade } from './toTrade';
 import { useShortfall } from './useShortfall';
@@ -30,7 +30,7 @@ export function QuoteActions({ request }) {
     (isPaused ? t('markets.movePending') : shortfall && t('common.insufficientBalance'));
 
   const acceptQuote = () =>
-    submit(buildOtcAcceptance(id), {
+    submit(buildOtcAcceptanceRequest(id), {
       promptMessage: t('otc.detail.acceptPrompt'),
       navigate: (acceptedRequest) => showResult('TradeResult', { trade: toTrade(acceptedRequest) }),
     });

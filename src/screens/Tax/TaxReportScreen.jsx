@@ -30,7 +30,7 @@ function TaxSkeleton() {
   );
 }
 
-function NothingToReport() {
+function TaxEmptyState() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -106,7 +106,7 @@ function YearReport({ years }) {
       renderItem={renderItem}
       getGroupTitle={getGroupTitle}
       header={header}
-      emptyState={<NothingToReport />}
+      emptyState={<TaxEmptyState />}
       skeleton={<TaxSkeleton />}
     />
   );
@@ -121,7 +121,7 @@ export function TaxReportScreen() {
   return (
     <Screen title={t('tax.title')} refreshQuery={yearsQuery}>
       <QueryState query={yearsQuery} skeleton={<TaxSkeleton />}>
-        {() => <NothingToReport />}
+        {() => <TaxEmptyState />}
       </QueryState>
     </Screen>
   );

@@ -81,7 +81,7 @@ export function ResetPasswordScreen({ navigation, route }) {
         onSubmitEditing={submitForm}
       />
       {isDobRequired ? <DateOfBirthField control={form.control} /> : null}
-      <ResendCode sendCode={() => requestReset({ email })} isCodeOnItsWay={!hasCode} />
+      <ResendCode sendCode={() => requestReset({ email })} isCodeSent={!hasCode} />
     </AuthScreen>
   );
 }
