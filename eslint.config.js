@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
@@ -25,6 +26,15 @@ const PHONE_ONLY_MODULES = {
   message: 'Call phone-only modules through useDeviceServices().',
 };
 
+const AREAS = readdirSync(`${__dirname}/src/screens`);
+
+// Only an area itself and the navigator import its files.
+const AREA_ZONES = AREAS.map((area) => ({
+  target: ['./src/!(screens|navigation)/**', `./src/screens/!(${area})/**`],
+  from: `./src/screens/${area}`,
+  message: 'Move what areas share to src/components, src/hooks or src/utils.',
+}));
+
 module.exports = defineConfig([
   globalIgnores(['server/', '**/dist/', '**/.expo/', 'test-results/', 'src/services/schema.d.ts']),
   expoConfig,
@@ -41,6 +51,7 @@ module.exports = defineConfig([
   {
     files: ['src/**'],
     rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: AREA_ZONES }],
       'no-console': 'error',
       'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_CODE, PHONE_ONLY_MODULES] }],
     },

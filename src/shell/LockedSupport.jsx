@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
 import { Button } from '../components/buttons/Button';
 import { Text } from '../components/text/Text';
-import { ContactCard } from '../screens/Support/ContactCard';
-import { Faq } from '../screens/Support/Faq';
+import { ContactCard } from '../components/help/ContactCard';
+import { Faq } from '../components/help/Faq';
 import { useGetConfigQuery } from '../services/configApi';
 import { FullScreenMessage } from './FullScreenMessage';
 

@@ -1,6 +1,6 @@
 import { createTranslator } from '../../src/locales/createTranslator';
-import { createFaqEntries } from '../../src/screens/Support/faqEntries';
-import { searchFaq } from '../../src/screens/Support/searchFaq';
+import { createFaqEntries } from '../../src/components/help/faqEntries';
+import { searchFaq } from '../../src/components/help/searchFaq';
 import { SERVER_CONFIG } from '../support/fixtures';
 
 function findEntries(language, searchText) {

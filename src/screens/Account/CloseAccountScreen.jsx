@@ -11,10 +11,22 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useGetClosureQuery } from '../../services/closureApi';
 import { CloseAccountFooter } from './CloseAccountFooter';
 import { ClosureTerms } from './ClosureTerms';
-import { groupBlockers } from './groupBlockers';
 import { StepCard } from './StepCard';
 
 const POLLING_INTERVAL_MS = 5000;
+
+/**
+ * Groups `blockers` into steps `{ action, blockers }`, one per action, in the server's order.
+ *
+ * @param {import('../../services/closureApi').ClosureBlocker[]} blockers
+ */
+export function groupBlockers(blockers) {
+  const actions = [...new Set(blockers.map((blocker) => blocker.action))];
+  return actions.map((action) => ({
+    action,
+    blockers: blockers.filter((blocker) => blocker.action === action),
+  }));
+}
 
 function ClosureSkeleton() {
   return (

@@ -8,8 +8,8 @@ import { useGetConfigQuery } from '../../services/configApi';
 import { selectIsSignedIn } from '../../features/sessionSlice';
 import { CaseLinks } from './Cases/CaseLinks';
 import { LegalStatements } from './LegalStatements';
-import { ContactCard } from './ContactCard';
-import { Faq } from './Faq';
+import { ContactCard } from '../../components/help/ContactCard';
+import { Faq } from '../../components/help/Faq';
 
 const MAXIMUM_SEARCH_LENGTH = 200;
 

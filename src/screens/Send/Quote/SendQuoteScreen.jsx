@@ -3,7 +3,9 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../../components/buttons/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { QueryState } from '../../../components/feedback/QueryState';
+import { ListSkeleton } from '../../../components/feedback/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
+import { CalculatorSkeleton } from '../../../components/sending/TransferCalculator';
 import { selectEstimate } from '../../../features/estimateSlice';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useGetConfigQuery } from '../../../services/configApi';
@@ -13,10 +15,19 @@ import { combineQueries } from '../../../utils/combineQueries';
 import { getErrorMessage } from '../../../utils/getErrorMessage';
 import { getInitialAmount } from '../../../utils/transferAmounts';
 import { QuoteForm } from './QuoteForm';
-import { QuoteSkeleton } from './QuoteSkeleton';
 import { useDestinationQuery } from './useDestinationQuery';
 
 const UNKNOWN_DESTINATION_CODES = ['not_found', 'invalid_request'];
+
+function QuoteSkeleton() {
+  return (
+    <>
+      <ListSkeleton rowCount={1} />
+      <CalculatorSkeleton />
+      <ListSkeleton rowCount={2} />
+    </>
+  );
+}
 
 function isRecipientEdited({ name, accountNumber }, { expectedName, expectedAccountNumber }) {
   if (!expectedName) return false;

@@ -1,8 +1,8 @@
 import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../components/layout/Card';
-import { EmptyState } from '../../components/feedback/EmptyState';
-import { SectionHeader } from '../../components/layout/SectionHeader';
+import { Card } from '../layout/Card';
+import { EmptyState } from '../feedback/EmptyState';
+import { SectionHeader } from '../layout/SectionHeader';
 import { FaqCard } from './FaqCard';
 import { createFaqEntries, FAQ_TOPICS } from './faqEntries';
 import { searchFaq } from './searchFaq';

@@ -1,9 +1,9 @@
 import { Fragment, useState } from 'react';
 import { Pressable } from 'react-native';
-import { Card } from '../../components/layout/Card';
-import { Divider } from '../../components/layout/Divider';
-import { Icon } from '../../components/graphics/Icon';
-import { Text } from '../../components/text/Text';
+import { Card } from '../layout/Card';
+import { Divider } from '../layout/Divider';
+import { Icon } from '../graphics/Icon';
+import { Text } from '../text/Text';
 
 function FaqEntry({ entry: { question, answer }, isExpandedByDefault }) {
   const [isExpandedByUser, setIsExpandedByUser] = useState(null);
