@@ -1,13 +1,19 @@
-const getTransferRoute = (transferId) => ['TransferDetail', { transferId }];
-const getOtcRoute = (otcRequestId) => ['OtcDetail', { otcRequestId }];
-const getChargebackRoute = (chargebackId) => ['ChargebackDetail', { chargebackId }];
-const getFundingRoute = (fundingId) => ['FundingDetail', { fundingId }];
-const getDepositRoute = (depositId) => ['BankDepositDetail', { depositId }];
-const getOrderRoute = (orderId) => ['OrderDetail', { orderId }];
-const getCaseRoute = (caseId) => ['CaseDetail', { caseId }];
+import {
+  getAlertRoute,
+  getCardRefundRoute,
+  getCaseRoute,
+  getChargebackRoute,
+  getDepositRoute,
+  getFundingRoute,
+  getInterestPaymentRoute,
+  getOrderRoute,
+  getOtcRoute,
+  getScheduleRoute,
+  getTradeRoute,
+  getTransferRoute,
+} from './resourceRoutes';
+
 const getDetailsRoute = () => ['Details'];
-const getAlertRoute = (alertId) => ['AlertDetail', { alertId }];
-const getScheduleRoute = (scheduleId) => ['ScheduleDetail', { scheduleId }];
 const getVerificationRoute = () => ['Verification'];
 
 const ROUTES_BY_TYPE = {
@@ -23,7 +29,7 @@ const ROUTES_BY_TYPE = {
   deposit_reversed: getDepositRoute,
   chargeback_opened: getChargebackRoute,
   chargeback_reversed: getChargebackRoute,
-  card_refund_failed: (refundId) => ['CardRefundDetail', { refundId }],
+  card_refund_failed: getCardRefundRoute,
   kyc_approved: getVerificationRoute,
   kyc_rejected: getVerificationRoute,
   name_change_approved: getDetailsRoute,
@@ -38,7 +44,7 @@ const ROUTES_BY_TYPE = {
   order_expired: getOrderRoute,
   rate_alert_fired: getAlertRoute,
   price_alert_fired: getAlertRoute,
-  recurring_buy_completed: (tradeId) => ['TradeDetail', { tradeId }],
+  recurring_buy_completed: getTradeRoute,
   schedule_balance_low: getScheduleRoute,
   schedule_paused: getScheduleRoute,
   schedule_skipped_balance: getScheduleRoute,
@@ -47,7 +53,7 @@ const ROUTES_BY_TYPE = {
   schedule_skipped_recipient: getScheduleRoute,
   schedule_skipped_rate: getScheduleRoute,
   schedule_skipped_late: getScheduleRoute,
-  interest_paid: (paymentId) => ['InterestPaymentDetail', { paymentId }],
+  interest_paid: getInterestPaymentRoute,
 };
 
 /** Returns the `[name, params]` that a notification opens. A type from a newer server opens the list. */

@@ -194,16 +194,19 @@ describe('an identity check', () => {
   it.each([
     [59, 1],
     [60, 2],
-  ])('in a queue that is read again after %i minutes has %i audit entries', async (minutes, count) => {
-    const { id, userId } = await submitKyc(await createUser());
-    const reviewer = await createOperator();
+  ])(
+    'in a queue that is read again after %i minutes has %i audit entries',
+    async (minutes, count) => {
+      const { id, userId } = await submitKyc(await createUser());
+      const reviewer = await createOperator();
 
-    await reviewer.get('/operator/kyc').expect(200);
-    clock.advance({ minutes });
-    await reviewer.get('/operator/kyc').expect(200);
+      await reviewer.get('/operator/kyc').expect(200);
+      clock.advance({ minutes });
+      await reviewer.get('/operator/kyc').expect(200);
 
-    const { body } = await reviewer.get('/operator/audit-log').query({ customerId: userId });
-    const entry = { action: 'kyc_viewed', operatorId: reviewer.id, resourceId: id };
-    expect(body.items).toMatchObject(Array(count).fill(entry));
-  });
+      const { body } = await reviewer.get('/operator/audit-log').query({ customerId: userId });
+      const entry = { action: 'kyc_viewed', operatorId: reviewer.id, resourceId: id };
+      expect(body.items).toMatchObject(Array(count).fill(entry));
+    },
+  );
 });

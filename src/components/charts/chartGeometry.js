@@ -20,7 +20,8 @@ export function getChartExtent(values, markerValues) {
   const seriesExtent = getValueExtent(values);
   const markerMargin = (seriesExtent.yMax - seriesExtent.yMin) * MARKER_MARGIN;
   const nearValues = markerValues.filter(
-    (value) => value >= seriesExtent.yMin - markerMargin && value <= seriesExtent.yMax + markerMargin,
+    (value) =>
+      value >= seriesExtent.yMin - markerMargin && value <= seriesExtent.yMax + markerMargin,
   );
   const { yMin, yMax } = getValueExtent([seriesExtent.yMin, seriesExtent.yMax, ...nearValues]);
   return { yMin: yMin - (yMax - yMin) * BASELINE_MARGIN, yMax };

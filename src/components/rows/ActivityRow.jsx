@@ -3,6 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { ASSETS } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
+import {
+  getCardRefundRoute,
+  getChargebackRoute,
+  getDepositRoute,
+  getFundingRoute,
+  getInterestPaymentRoute,
+  getTradeRoute,
+  getTransferRoute,
+  getVaultMoveRoute,
+} from '../../utils/resourceRoutes';
 import { AssetIcon } from '../graphics/AssetIcon';
 import { Avatar } from '../graphics/Avatar';
 import { IconCircle } from '../graphics/IconCircle';
@@ -21,25 +31,18 @@ const ICONS = {
   forfeiture: { out: 'remove-circle-outline' },
 };
 
-const getTransferRoute = ({ resourceId }) => ['TransferDetail', { transferId: resourceId }];
-const getFundingRoute = ({ resourceId }) => ['FundingDetail', { fundingId: resourceId }];
-const getChargebackRoute = ({ resourceId }) => ['ChargebackDetail', { chargebackId: resourceId }];
-
 const DETAIL_ROUTES = {
   transfer: getTransferRoute,
   withdrawal: getTransferRoute,
-  bank_deposit: ({ resourceId }) => ['BankDepositDetail', { depositId: resourceId }],
-  funding: (activity) =>
-    activity.direction === 'in'
-      ? getFundingRoute(activity)
-      : ['CardRefundDetail', { refundId: activity.resourceId }],
-  transfer_payment: getFundingRoute,
+  bank_deposit: getDepositRoute,
+  funding: (id, { direction }) =>
+    direction === 'in' ? getFundingRoute(id) : getCardRefundRoute(id),
   chargeback: getChargebackRoute,
   repayment: getChargebackRoute,
-  trade: ({ resourceId }) => ['TradeDetail', { tradeId: resourceId }],
-  vault: ({ resourceId }) => ['VaultMoveDetail', { moveId: resourceId }],
-  interest: ({ resourceId }) => ['InterestPaymentDetail', { paymentId: resourceId }],
-  forfeiture: (activity) => ['ForfeitureDetail', { activity }],
+  trade: getTradeRoute,
+  vault: getVaultMoveRoute,
+  interest: getInterestPaymentRoute,
+  forfeiture: (_id, activity) => ['ForfeitureDetail', { activity }],
 };
 
 const UNLABELLED_STATUSES = ['completed', 'succeeded'];
@@ -97,7 +100,7 @@ export function ActivityRow({ activity, isDateHidden, isForStaff, onPress }) {
   const { direction, status, currency, counterpartyName, createdAt } = activity;
   const type = activity.subtype ?? activity.type;
 
-  const detailRoute = DETAIL_ROUTES[type]?.(activity);
+  const detailRoute = DETAIL_ROUTES[type]?.(activity.resourceId, activity);
   const amount = describeAmount(activity, formatListAmount);
   const timestamp = isDateHidden
     ? formatters.formatTime(createdAt)

@@ -5,11 +5,9 @@ import { Card } from '../../components/layout/Card';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { ListRow } from '../../components/rows/ListRow';
 import { useFormatters } from '../../hooks/useFormatters';
+import { getTradeRoute, getTransferRoute } from '../../utils/resourceRoutes';
 
-const RESOURCE_ROUTES = {
-  transfer: (transferId) => ['TransferDetail', { transferId }],
-  buy: (tradeId) => ['TradeDetail', { tradeId }],
-};
+const RESOURCE_ROUTES = { transfer: getTransferRoute, buy: getTradeRoute };
 
 function OccurrenceRow({ type, occurrence: { date, resourceId, skipReason } }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import Big from 'big.js';
 import { AUD_DECIMALS } from '../../constants/currencies';
+import { calculateMarketPrice } from '../../utils/orders';
 
 // A payment method is `wallet`, `card`, or the code of the asset that is sold.
 
-const BPS_PER_UNIT = 10_000;
 const ESTIMATE_SIGNIFICANT_DIGITS = 4;
 
 /** Returns the user's `choice` or its default. A card is never used for what the wallet covers. */
@@ -23,8 +23,8 @@ export function splitCardPayment({ sendAud, availableAud, minimumCardAud }) {
 }
 
 /** Returns about how much of an asset raises `sendAud` at its cached `price`. */
-export function estimateSaleAmount(sendAud, { aud, spreadBps }) {
-  const salePriceAud = new Big(aud).times(BPS_PER_UNIT - spreadBps).div(BPS_PER_UNIT);
+export function estimateSaleAmount(sendAud, price) {
+  const salePriceAud = calculateMarketPrice(price, 'sell');
   return new Big(sendAud).div(salePriceAud).prec(ESTIMATE_SIGNIFICANT_DIGITS).toFixed();
 }
 

@@ -11,6 +11,7 @@ import { ReasonField } from '../../../components/sheets/DecisionSheet';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useRunStaffActionMutation } from '../../../services/customersApi';
 import { useGetCustomerQuery } from '../../../services/operatorApi';
+import { normalizeEmail } from '../../../services/securityApi';
 import { createResultFinder } from '../../../utils/lostResponses';
 import { showSuccessToast } from '../../../utils/toasts';
 
@@ -53,7 +54,7 @@ export function CorrectEmailScreen({ route }) {
   const form = useForm({ defaultValues: { email: '', reason: '' } });
 
   const findCorrection = ({ email }) =>
-    createResultFinder(customerQuery, ({ user }) => user.email === email.trim().toLowerCase())();
+    createResultFinder(customerQuery, ({ user }) => user.email === normalizeEmail(email))();
 
   return (
     <CorrectionForm

@@ -2,11 +2,9 @@ import Big from 'big.js';
 import { addDays } from 'date-fns/addDays';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/buttons/Button';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { QueryState } from '../../../components/feedback/QueryState';
 import { ListSkeleton } from '../../../components/feedback/Skeleton';
-import { FooterHint } from '../../../components/forms/FooterHint';
 import { Screen } from '../../../components/layout/Screen';
 import { Footnote } from '../../../components/text/Footnote';
 import { useFileSharing } from '../../../hooks/useFileSharing';
@@ -17,8 +15,8 @@ import {
 } from '../../../services/reportsApi';
 import { parseCalendarDate, toCalendarDate } from '../../../utils/calendarDate';
 import { DateButton } from '../DateButton';
-import { useDecisionDisabledReason } from '../useDecisionDisabledReason';
 import { CurrencyReconciliation } from './CurrencyReconciliation';
+import { ExportButton } from './ExportButton';
 
 const isInUse = ({ currency, lines, closingBalance }) =>
   currency === 'AUD' || lines.length > 0 || !new Big(closingBalance).eq(0);
@@ -47,23 +45,18 @@ function DateStepper({ date, today, onChange }) {
   );
 }
 
-function ExportButton({ date }) {
+function ReconciliationExport({ date }) {
   const { t } = useTranslation();
-  const disabledReason = useDecisionDisabledReason();
   const [downloadFile] = useDownloadReconciliationMutation();
   const { isSharing, shareDownload } = useFileSharing(t('reports.shareFailed'));
 
   return (
-    <>
-      <FooterHint message={disabledReason} />
-      <Button
-        icon="share-outline"
-        label={t('reports.reconciliation.export')}
-        isDisabled={disabledReason !== null}
-        isLoading={isSharing}
-        onPress={() => shareDownload(`boab-reconciliation-${date}.csv`, downloadFile({ date }))}
-      />
-    </>
+    <ExportButton
+      icon="share-outline"
+      label={t('reports.reconciliation.export')}
+      isLoading={isSharing}
+      onPress={() => shareDownload(`boab-reconciliation-${date}.csv`, downloadFile({ date }))}
+    />
   );
 }
 
@@ -79,7 +72,7 @@ export function ReconciliationScreen({ navigation, route }) {
     <Screen
       title={t('operator.links.reconciliation.title')}
       refreshQuery={query}
-      footer={query.currentData ? <ExportButton date={date} /> : null}
+      footer={query.currentData ? <ReconciliationExport date={date} /> : null}
     >
       {today ? (
         <DateStepper

@@ -1,8 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/buttons/Button';
 import { SegmentedControl } from '../../../components/buttons/SegmentedControl';
-import { FooterHint } from '../../../components/forms/FooterHint';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { DecisionSheet } from '../../../components/sheets/DecisionSheet';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -14,7 +12,7 @@ import {
 } from '../../../services/reportsApi';
 import { EmptyList } from '../EmptyList';
 import { POLLING_INTERVAL_MS } from '../polling';
-import { useDecisionDisabledReason } from '../useDecisionDisabledReason';
+import { ExportButton } from './ExportButton';
 import { ReportRow, UnreportedTransferRow } from './ReportRows';
 
 const TABS = {
@@ -26,21 +24,6 @@ const TABS = {
 };
 
 const getFirstItem = (data) => data?.pages[0].items[0];
-
-function ExportButton({ onPress }) {
-  const { t } = useTranslation();
-  const disabledReason = useDecisionDisabledReason();
-  return (
-    <>
-      <FooterHint message={disabledReason} />
-      <Button
-        label={t('reports.transfers.export.action')}
-        isDisabled={disabledReason !== null}
-        onPress={onPress}
-      />
-    </>
-  );
-}
 
 export function TransferReportsScreen({ route }) {
   const { t } = useTranslation();
@@ -91,7 +74,14 @@ export function TransferReportsScreen({ route }) {
             query={query}
           />
         }
-        footer={canExport ? <ExportButton onPress={() => setIsSheetVisible(true)} /> : null}
+        footer={
+          canExport ? (
+            <ExportButton
+              label={t('reports.transfers.export.action')}
+              onPress={() => setIsSheetVisible(true)}
+            />
+          ) : null
+        }
       />
       {/* After a lost response, the report is under Exported, and a retry says so. */}
       <DecisionSheet

@@ -25,7 +25,10 @@ export async function creditDeposit(transaction, uncreditedDeposit, userId) {
   const accounts = { from: PLATFORM_ACCOUNTS.bank, to: getAvailableAccount(userId) };
 
   await postDeposit(transaction, deposit, { type: 'bank_deposit', accounts });
-  await recordActivityAndNotification(transaction, deposit, { type: 'deposit_credited', direction: 'in' });
+  await recordActivityAndNotification(transaction, deposit, {
+    type: 'deposit_credited',
+    direction: 'in',
+  });
   await collectDebt(transaction, userId);
 }
 
@@ -35,7 +38,10 @@ export async function reverseDeposit(transaction, creditedDeposit) {
   const accounts = { from: getAvailableAccount(deposit.userId), to: PLATFORM_ACCOUNTS.bank };
 
   await postDeposit(transaction, deposit, { type: 'bank_deposit_reversal', accounts });
-  await recordActivityAndNotification(transaction, deposit, { type: 'deposit_reversed', direction: 'out' });
+  await recordActivityAndNotification(transaction, deposit, {
+    type: 'deposit_reversed',
+    direction: 'out',
+  });
 }
 
 export async function sendToReview(transaction, deposit, { type, customerId, ...changes }) {
