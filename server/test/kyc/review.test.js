@@ -201,7 +201,7 @@ describe('an identity check', () => {
       const reviewer = await createOperator();
 
       await reviewer.get('/operator/kyc').expect(200);
-      clock.advance({ minutes });
+      clock.advanceBy({ minutes });
       await reviewer.get('/operator/kyc').expect(200);
 
       const { body } = await reviewer.get('/operator/audit-log').query({ customerId: userId });

@@ -90,7 +90,7 @@ async function createTransfer(transaction, sender, { quoteId, ...request }) {
   return openTransfer(transaction, sender, { ...fields, trade });
 }
 
-/** Screens and starts a transfer that the wallet covers. A sanctions match takes precedence over `flagReason`. */
+/** Screens and starts a transfer that the wallet covers. A sanctions match overrides `flagReason`. */
 export async function openTransfer(transaction, sender, { publicUrl, ...fields }) {
   const payment = { ...fields.quote, flagReason: fields.flagReason };
   const flagReason =
