@@ -1,3 +1,4 @@
+import { pruneRows } from '../../../db/pruning.js';
 import { executeStatement, queryRow, sql } from '../../../db/sql.js';
 
 export function selectResult(context, { userId, key }) {
@@ -28,8 +29,9 @@ export function insertCancellation(context, { userId, key }) {
 }
 
 export function deleteResultsBefore(context, cutoffTime) {
-  return executeStatement(
+  return pruneRows(
     context,
-    sql`DELETE FROM idempotency_keys WHERE created_at < ${cutoffTime} AND NOT is_cancelled`,
+    sql`idempotency_keys`,
+    sql`created_at < ${cutoffTime} AND NOT is_cancelled`,
   );
 }

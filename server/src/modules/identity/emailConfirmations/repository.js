@@ -1,3 +1,4 @@
+import { pruneRows } from '../../../db/pruning.js';
 import { executeStatement, queryRow, sql } from '../../../db/sql.js';
 
 export function upsertConfirmation(context, { userId, email, expiresAt }) {
@@ -49,8 +50,5 @@ export function deleteConfirmation(context, { userId, codeHash }) {
 }
 
 export function deleteExpiredConfirmations(context) {
-  return executeStatement(
-    context,
-    sql`DELETE FROM email_confirmations WHERE expires_at <= ${context.clock.now()}`,
-  );
+  return pruneRows(context, sql`email_confirmations`, sql`expires_at <= ${context.clock.now()}`);
 }

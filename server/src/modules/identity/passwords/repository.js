@@ -1,3 +1,4 @@
+import { pruneRows } from '../../../db/pruning.js';
 import { executeStatement, queryRow, sql } from '../../../db/sql.js';
 
 export function upsertPasswordReset(context, { userId, codeHash, expiresAt }) {
@@ -57,6 +58,6 @@ export function deleteBackupCodes(context, userId) {
 
 export async function deleteExpiredPasswordResets(context) {
   const now = context.clock.now();
-  await executeStatement(context, sql`DELETE FROM password_resets WHERE expires_at <= ${now}`);
-  await executeStatement(context, sql`DELETE FROM backup_reset_codes WHERE expires_at <= ${now}`);
+  await pruneRows(context, sql`password_resets`, sql`expires_at <= ${now}`);
+  await pruneRows(context, sql`backup_reset_codes`, sql`expires_at <= ${now}`);
 }

@@ -1,3 +1,4 @@
+import { pruneRows } from '../../../db/pruning.js';
 import { executeStatement, queryRows, sql } from '../../../db/sql.js';
 
 export function insertPushTickets(context, tickets) {
@@ -21,5 +22,5 @@ export function deletePushTickets(context, ticketIds) {
 }
 
 export function deletePushTicketsBefore(context, cutoff) {
-  return executeStatement(context, sql`DELETE FROM push_tickets WHERE created_at < ${cutoff}`);
+  return pruneRows(context, sql`push_tickets`, sql`created_at < ${cutoff}`);
 }

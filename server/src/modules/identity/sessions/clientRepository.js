@@ -1,3 +1,4 @@
+import { pruneRows } from '../../../db/pruning.js';
 import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 
 export function insertSignIn(context, { userId, deviceHash, deviceModel, ipAddress }) {
@@ -48,8 +49,5 @@ export function deleteKnownClients(context, userId) {
 }
 
 export function deleteExpiredKnownClients(context) {
-  return executeStatement(
-    context,
-    sql`DELETE FROM known_clients WHERE expires_at <= ${context.clock.now()}`,
-  );
+  return pruneRows(context, sql`known_clients`, sql`expires_at <= ${context.clock.now()}`);
 }

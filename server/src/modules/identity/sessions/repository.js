@@ -1,3 +1,4 @@
+import { pruneRows } from '../../../db/pruning.js';
 import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 import { USER_COLUMNS } from '../users/columns.js';
 
@@ -79,6 +80,6 @@ export function selectEndedSession(context, tokenHash) {
 
 export async function deleteExpiredSessions(context) {
   const now = context.clock.now();
-  await executeStatement(context, sql`DELETE FROM sessions WHERE expires_at <= ${now}`);
-  await executeStatement(context, sql`DELETE FROM ended_sessions WHERE expires_at <= ${now}`);
+  await pruneRows(context, sql`sessions`, sql`expires_at <= ${now}`);
+  await pruneRows(context, sql`ended_sessions`, sql`expires_at <= ${now}`);
 }

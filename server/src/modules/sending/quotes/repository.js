@@ -1,4 +1,5 @@
-import { executeStatement, queryRow, sql } from '../../../db/sql.js';
+import { pruneRows } from '../../../db/pruning.js';
+import { queryRow, sql } from '../../../db/sql.js';
 
 const COLUMNS = sql`
   id, user_id, recipient_id, recipient_version, to_user_id, recipient, send_aud, fee_aud, rate,
@@ -37,5 +38,5 @@ export function markQuoteUsed(context, { userId, quoteId }) {
 }
 
 export function deleteQuotesExpiredBefore(context, cutoffTime) {
-  return executeStatement(context, sql`DELETE FROM quotes WHERE expires_at < ${cutoffTime}`);
+  return pruneRows(context, sql`quotes`, sql`expires_at < ${cutoffTime}`);
 }

@@ -1,3 +1,4 @@
+import { pruneRows } from '../../../db/pruning.js';
 import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 
 const TERM_COLUMNS = sql`
@@ -31,7 +32,7 @@ export function closeOpenTradeQuote(context, { userId, status }) {
 }
 
 export function deleteTradeQuotesExpiredBefore(context, instant) {
-  return executeStatement(context, sql`DELETE FROM trade_quotes WHERE expires_at < ${instant}`);
+  return pruneRows(context, sql`trade_quotes`, sql`expires_at < ${instant}`);
 }
 
 /** Returns undefined if `reference` is in use. */
