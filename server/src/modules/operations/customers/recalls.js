@@ -13,7 +13,7 @@ const SENT_STATUSES = ['processing', 'paid_out'];
 export async function recallTransfer(context, { operatorId, transferId, reason }) {
   let caseId = null;
   await decideTransfer(context, { operatorId, transferId }, async (transaction, transfer) => {
-    if (await isUnsent(transaction, transfer)) {
+    if (isUnsent(transfer)) {
       const auditEntry = { operatorId, action: 'transfer_refunded', details: { reason } };
       await auditTransfer(transaction, transfer, auditEntry);
       await cancelUnsentTransfer(transaction, transfer);

@@ -5,7 +5,6 @@ import { isHeldForSanctions } from '../../identity/sanctions/service.js';
 import { findUser } from '../../identity/users/service.js';
 import { createTransferError } from './errors.js';
 import { CANCELLABLE_STATUSES } from './lifecycle.js';
-import { lockUnsubmittedPayout } from './payoutRepository.js';
 import { markTransferCancelled, selectTransfer } from './repository.js';
 import { assertNotHeld, endUnpaidTransfer, refundTransfer } from './settlement.js';
 
@@ -40,11 +39,9 @@ async function endCancelledTransfer(transaction, transfer) {
   return cancelUnsentTransfer(transaction, transfer);
 }
 
-/** Whether no payout was submitted. If so, none can be until `transaction` ends. */
-export async function isUnsent(transaction, { id, status }) {
-  return (
-    CANCELLABLE_STATUSES.includes(status) || Boolean(await lockUnsubmittedPayout(transaction, id))
-  );
+/** Whether no payout was submitted. A submission starts under the sender's lock. */
+export function isUnsent({ status, payoutAttemptCount }) {
+  return status === 'processing' ? payoutAttemptCount === 0 : CANCELLABLE_STATUSES.includes(status);
 }
 
 export async function cancelUnsentTransfer(transaction, transfer) {

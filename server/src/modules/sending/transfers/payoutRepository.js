@@ -37,16 +37,6 @@ export function updateEscalation(context, transferId, isEscalated) {
   );
 }
 
-/** Returns undefined unless the transfer is processing and has no submission. */
-export function lockUnsubmittedPayout(context, transferId) {
-  return queryRow(
-    context,
-    sql`SELECT id FROM transfers
-        WHERE id = ${transferId} AND status = 'processing' AND payout_attempt_count = 0
-        FOR NO KEY UPDATE`,
-  );
-}
-
 /** Counts a submission before it is sent. Returns undefined unless the transfer is processing. */
 export function incrementAttemptCount(context, transferId) {
   return queryRow(

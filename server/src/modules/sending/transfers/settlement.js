@@ -82,8 +82,7 @@ export async function completeTransfer(context, transfer) {
 /** Returns the whole amount, fee included. Unless cancelled, a processing one is first recorded as failed. */
 export async function refundTransfer(context, transfer, failureReason) {
   // A payout that fails at the provider comes back regardless, to a wallet that can be frozen.
-  const isUnsent = transfer.status === 'flagged' || transfer.payoutAttemptCount === 0;
-  if (isUnsent) await assertNotHeld(context, transfer);
+  if (transfer.payoutAttemptCount === 0) await assertNotHeld(context, transfer);
 
   await releaseHold(context, { type: 'transfer_refunded', referenceId: transfer.id });
   await notifyUser(context, transfer.userId, 'transfer_refunded', transfer);
