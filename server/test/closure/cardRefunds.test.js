@@ -195,6 +195,32 @@ describe.each(['pending', 'timeout'])('a refund with the outcome %s', (outcome) 
   });
 });
 
+describe('the refund of a customer who is then frozen', () => {
+  it('is held until the account is unfrozen', async () => {
+    const user = await createCardFundedUser(testServer, ['50']);
+    const operator = await testServer.createOperator();
+    await requestRefund(user).expect(200);
+    await freezeAccount(context, user);
+
+    await runJobs();
+    expect(listProcessorRefunds(user)).toEqual([]);
+
+    await operator.post(`/operator/customers/${user.id}/unfreeze`, {}).expect(200);
+    await runJobs();
+    expect(listProcessorRefunds(user)).toMatchObject([{ status: 'succeeded' }]);
+  });
+
+  it('still settles if the processor already has it', async () => {
+    const user = await refundWithOutcome('pending');
+    await freezeAccount(context, user);
+
+    gateways.funding.setRefundOutcome('succeeded');
+    await runJobs();
+
+    expect(await getWallet(user, 'AUD')).toMatchObject({ available: '0.00', locked: '0.00' });
+  });
+});
+
 describe('a declined refund', () => {
   it('notifies the customer, who can open it', async () => {
     const user = await refundWithOutcome('failed');

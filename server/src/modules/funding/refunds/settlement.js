@@ -6,22 +6,25 @@ import { closeCases, openPaymentCase } from '../../core/cases/service.js';
 import { PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { releaseHold, settleHold } from '../../core/ledger/holds.js';
 import { recordNotifications } from '../../core/notifications/service.js';
-import { withUserLock } from '../../identity/users/service.js';
+import { hasUnresolvedMatch } from '../../identity/sanctions/service.js';
+import { findUser, withUserLock } from '../../identity/users/service.js';
 import { findFunding } from '../fundings/service.js';
 import { refundLifecycle } from './lifecycle.js';
 import { selectRefund, updateProcessorResponse, updateRefundStatus } from './repository.js';
 
 const UNCONFIRMED_REFUND_HOURS = 24;
+const HELD_RESULT = {
+  status: 'pending',
+  summary: 'No record. Not sent while the account is held.',
+};
 
 /** Submits or polls a refund, and settles it on a final status. The gateway deduplicates on its ID. */
 export async function advanceRefund(context, refundId) {
   const refund = await selectRefund(context, refundId);
   if (!refundLifecycle.isOpen(refund.status)) return { isPending: false };
 
-  const { processorRef } = await findFunding(context, refund.fundingId);
-  const amountAud = formatAmount(refund.amountAud, 'AUD');
   try {
-    const result = await context.gateways.funding.refund({ refundId, processorRef, amountAud });
+    const result = await requestRefund(context, refund);
     await withPendingRefund(context, refund, (transaction) =>
       applyResult(transaction, refund, result),
     );
@@ -32,6 +35,18 @@ export async function advanceRefund(context, refundId) {
     );
     throw error;
   }
+}
+
+/** A freeze or a sanctions match holds a refund that the processor does not have. */
+async function requestRefund(context, { id: refundId, userId, fundingId, amountAud }) {
+  const gateway = context.gateways.funding;
+  const { isFrozen } = await findUser(context, userId);
+  if (isFrozen || (await hasUnresolvedMatch(context, userId))) {
+    return (await gateway.findRefund({ refundId })) ?? HELD_RESULT;
+  }
+
+  const { processorRef } = await findFunding(context, fundingId);
+  return gateway.refund({ refundId, processorRef, amountAud: formatAmount(amountAud, 'AUD') });
 }
 
 export async function settleRefund(transaction, refund, status) {
