@@ -21,7 +21,7 @@ test('markets with holdings', async ({ app, page, server, t, captureScreen }) =>
   await captureScreen('markets-list-filled');
 
   await app.getText(t('markets.returns.total')).click();
-  await app.getText(/^ETH \d/).waitFor();
+  await app.getText(t('markets.portfolio.allocation')).waitFor();
   await captureScreen('markets-portfolio-filled');
   await app.pressButton(t('common.back'));
 
