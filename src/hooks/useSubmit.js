@@ -19,7 +19,8 @@ import { isResponseLost } from '../utils/lostResponses';
  * @property {(data: object) => void} [navigate] Runs after a success, once the screen is focused.
  * @property {(error: object) => void} [onError]
  * @property {() => Promise<Outcome | null>} [findResult] After a lost response, resolves to an
- *   outcome with `data` if the request took effect. Omit it if the request is safe to repeat.
+ *   outcome with `data` if the request took effect. An idempotent request can be its own
+ *   `findResult`.
  */
 
 export function useIsScreenSubmitting() {

@@ -105,6 +105,7 @@ export function AlertDetailScreen({ navigation, route }) {
         isVisible={isDeleting}
         textKey="alerts.deletion"
         onSubmit={() => deleteAlert(alertId)}
+        findResult={() => deleteAlert(alertId)}
         onSuccess={navigation.goBack}
         onClose={() => setIsDeleting(false)}
       />

@@ -67,11 +67,8 @@ export function AlertForm({
   }
 
   const subjectFields = countryCode ? { countryCode } : { asset: currency };
-  const { submitForm } = useFormSubmit(
-    form,
-    () => createAlert({ ...subjectFields, target: target.value }),
-    { onSuccess: finishCreation },
-  );
+  const saveAlert = () => createAlert({ ...subjectFields, target: target.value });
+  const { submitForm } = useFormSubmit(form, saveAlert, { onSuccess: finishCreation, findResult: saveAlert });
   const submitTarget = () =>
     Number(target.value) > 0
       ? submitForm()

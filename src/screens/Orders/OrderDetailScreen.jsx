@@ -102,6 +102,7 @@ export function OrderDetailScreen({ route }) {
         textParams={{ amount: heldAmount }}
         cancelLabel={t('orders.cancellation.keep')}
         onSubmit={() => cancelOrder(orderId)}
+        findResult={() => cancelOrder(orderId)}
         onClose={() => setIsCancelling(false)}
       />
     </Screen>

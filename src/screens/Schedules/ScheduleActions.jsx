@@ -20,11 +20,13 @@ export function ScheduleActions({ schedule }) {
 
   const submitPause = () =>
     submit(() => pauseSchedule(schedule.id), {
+      findResult: () => pauseSchedule(schedule.id),
       onSuccess: () => showSuccessToast(t('schedules.actions.paused')),
     });
   const submitResumption = () =>
     submit(() => resumeSchedule(schedule.id), {
       promptMessage: t('schedules.prompt'),
+      findResult: () => resumeSchedule(schedule.id),
       onSuccess: () => showSuccessToast(t('schedules.actions.resumed')),
     });
 

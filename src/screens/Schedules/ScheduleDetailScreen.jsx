@@ -103,6 +103,7 @@ export function ScheduleDetailScreen({ navigation, route }) {
         isVisible={isDeleting}
         textKey="schedules.deletion"
         onSubmit={() => deleteSchedule(scheduleId)}
+        findResult={() => deleteSchedule(scheduleId)}
         onSuccess={navigation.goBack}
         onClose={() => setIsDeleting(false)}
       />

@@ -56,3 +56,18 @@ it('asks for a level before it sends an alert', async () => {
 
   expect(screen.getByText('Enter the level to watch for')).toBeOnTheScreen();
 });
+
+it('confirms a deletion that lost its response', async () => {
+  const app = createAlertApp();
+  const alert = buildAlert();
+  const url = `/alerts/${alert.id}`;
+  app.api.onGet(url).reply(200, alert);
+  app.api.onDelete(url).networkErrorOnce();
+  app.api.onDelete(url).replyOnce(204);
+  await app.open('AlertDetail', { alertId: alert.id });
+  await pressButton('Delete alert');
+
+  await pressButton('Delete');
+
+  expect(screen.getByText('Alert deleted')).toBeOnTheScreen();
+});

@@ -57,6 +57,19 @@ describe('an open order', () => {
     expect(screen.getByText(/The funds went back to your wallet/)).toBeOnTheScreen();
   });
 
+  it('no longer offers to keep an order whose cancellation lost its response', async () => {
+    const cancelledOrder = buildOrder({ status: 'cancelled' });
+    app.api.onPost(CANCEL_URL).networkErrorOnce();
+    app.api.onPost(CANCEL_URL).replyOnce(200, cancelledOrder);
+    app.api.onGet('/orders/order-1').reply(200, cancelledOrder);
+    await pressButton('Cancel order');
+
+    await pressButton('Yes, cancel it');
+
+    expect(screen.getByText('Order cancelled')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Keep order' })).not.toBeOnTheScreen();
+  });
+
   it('says that it filled before the cancellation', async () => {
     app.api.onPost(CANCEL_URL).reply(409, buildApiError('order_already_filled'));
     app.api.onGet('/orders/order-1').reply(200, FILLED_ORDER);

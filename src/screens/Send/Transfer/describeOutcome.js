@@ -20,7 +20,7 @@ export function describeOutcome(transfer, t) {
     case 'inProgress':
       return {
         title,
-        message: `${describeDestination(recipient, t)} · ${t(`send.estimates.${deliveryEstimate}`)}`,
+        message: `${describeDestination(recipient, t)}\n${t(`send.estimates.${deliveryEstimate}`)}`,
       };
     default:
       return { title, message: describeDestination(recipient, t) };
