@@ -6,6 +6,7 @@ import { Notice } from '../../../components/feedback/Notice';
 import { QueryState } from '../../../components/feedback/QueryState';
 import { Screen } from '../../../components/layout/Screen';
 import { DetailSkeleton } from '../../../components/feedback/Skeleton';
+import { Footnote } from '../../../components/text/Footnote';
 import { ASSETS } from '../../../constants/currencies';
 import { useTransferFormatters } from '../../../hooks/useTransferFormatters';
 import { useGetConfigQuery } from '../../../services/configApi';
@@ -46,10 +47,7 @@ function QuoteSummary({ quote, cardAud, paymentReference }) {
       </Card>
       <WalletMaximumNotice quote={quote} />
       {quote.sourceAsset ? (
-        <Notice
-          icon="swap-horizontal"
-          message={t('send.confirm.sale', { name: ASSETS[quote.sourceAsset].name })}
-        />
+        <Footnote>{t('send.confirm.sale', { name: ASSETS[quote.sourceAsset].name })}</Footnote>
       ) : null}
       <Card padding="detailRows">
         <DetailRow {...getAccountRow(recipient)} />
