@@ -68,7 +68,10 @@ export function AlertForm({
 
   const subjectFields = countryCode ? { countryCode } : { asset: currency };
   const saveAlert = () => createAlert({ ...subjectFields, target: target.value });
-  const { submitForm } = useFormSubmit(form, saveAlert, { onSuccess: finishCreation, findResult: saveAlert });
+  const { submitForm } = useFormSubmit(form, saveAlert, {
+    onSuccess: finishCreation,
+    findResult: saveAlert,
+  });
   const submitTarget = () =>
     Number(target.value) > 0
       ? submitForm()
