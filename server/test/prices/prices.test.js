@@ -2,11 +2,10 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { executeStatement, queryRow, queryRows, sql } from '../../src/db/sql.js';
 import { backfillHistory } from '../../src/modules/trading/prices/history.js';
 import { refreshExchangePrices } from '../../src/modules/trading/prices/exchangePrices.js';
+import { getPrice } from '../support/prices.js';
 import { START_TIME, startTestServer } from '../support/testServer.js';
-import { requestTradeQuote } from '../support/trades.js';
 
-const { context, clock, gateways, createApprovedUser, createOperator, runJobs } =
-  await startTestServer();
+const { context, clock, gateways, createApprovedUser, runJobs } = await startTestServer();
 
 let customer;
 
@@ -16,11 +15,6 @@ beforeEach(async () => {
   await runJobs();
   customer = await createApprovedUser();
 });
-
-async function getPrice(asset) {
-  const { body } = await customer.get('/prices').expect(200);
-  return body.items.find((price) => price.asset === asset);
-}
 
 async function getHistory(asset, range) {
   return (await customer.get(`/prices/${asset}/history?range=${range}`).expect(200)).body.items;
@@ -36,7 +30,7 @@ describe('GET /prices', () => {
   it('reports the change over 24 hours', async () => {
     await refreshBitcoinPrice('102410');
 
-    expect(await getPrice('BTC')).toMatchObject({
+    expect(await getPrice(customer, 'BTC')).toMatchObject({
       aud: '102410',
       change24hAud: '2410',
       change24hPct: '2.41',
@@ -46,20 +40,23 @@ describe('GET /prices', () => {
   it('has an hourly sparkline that ends at the current price', async () => {
     await refreshBitcoinPrice('102410');
 
-    expect((await getPrice('BTC')).sparkline).toEqual([...Array(24).fill('100000'), '102410']);
+    expect((await getPrice(customer, 'BTC')).sparkline).toEqual([
+      ...Array(24).fill('100000'),
+      '102410',
+    ]);
   });
 
   it('lets the price of an asset that the exchange omits grow old', async () => {
     await refreshBitcoinPrice(null, { seconds: 70 });
 
-    expect(await getPrice('BTC')).toMatchObject({ aud: '100000', expiresInSeconds: 0 });
-    expect(await getPrice('ETH')).toMatchObject({ expiresInSeconds: 60 });
+    expect(await getPrice(customer, 'BTC')).toMatchObject({ aud: '100000', expiresInSeconds: 0 });
+    expect(await getPrice(customer, 'ETH')).toMatchObject({ expiresInSeconds: 60 });
   });
 
   it('shows the newly fetched price after the clock moved backwards', async () => {
     await refreshBitcoinPrice('90000', { days: -1 });
 
-    expect(await getPrice('BTC')).toMatchObject({
+    expect(await getPrice(customer, 'BTC')).toMatchObject({
       aud: '90000',
       fetchedAt: clock.now().toISOString(),
     });
@@ -166,93 +163,5 @@ describe('price history jobs', () => {
       { intervalStart: new Date('2026-05-20T00:00:00Z') },
       { intervalStart: new Date('2026-05-21T00:00:00Z') },
     ]);
-  });
-});
-
-describe('PUT /operator/prices/EPT', () => {
-  let operator;
-
-  beforeEach(async () => {
-    operator = await createOperator();
-  });
-
-  it('opens trading in EPT', async () => {
-    const order = { base: 'EPT', quoteAmount: '10' };
-    expect((await requestTradeQuote(customer, order)).body.code).toBe('price_stale');
-
-    await operator.put('/operator/prices/EPT', { aud: '2' }).expect(200);
-
-    expect((await requestTradeQuote(customer, order)).body.price).toBe('2.01');
-  });
-
-  it('sets a price that the price job keeps fresh', async () => {
-    await operator.put('/operator/prices/EPT', { aud: '0.45' }).expect(200);
-    clock.advanceBy({ hours: 1 });
-
-    await runJobs();
-
-    expect(await getPrice('EPT')).toMatchObject({ aud: '0.45', expiresInSeconds: 60 });
-  });
-
-  it('writes the previous and the new price to the audit log', async () => {
-    await operator.put('/operator/prices/EPT', { aud: '0.45' });
-    await operator.put('/operator/prices/EPT', { aud: '0.5' });
-
-    const entry = await queryRow(
-      context,
-      sql`SELECT operator_id, action, details FROM audit_entries ORDER BY sequence DESC LIMIT 1`,
-    );
-    expect(entry).toMatchObject({
-      operatorId: operator.id,
-      details: { previousAud: '0.45', aud: '0.5' },
-    });
-  });
-
-  it.each([
-    ['0', 'price_too_low'],
-    ['1000000.01', 'price_too_high'],
-  ])('refuses a price of AUD %s with %s', async (aud, code) => {
-    const { body } = await operator.put('/operator/prices/EPT', { aud }).expect(422);
-
-    expect(body).toMatchObject({ code, params: { field: 'aud' } });
-  });
-
-  describe('after a price of AUD 1', () => {
-    const setPrice = (aud) => operator.put('/operator/prices/EPT', { aud });
-
-    beforeEach(() => setPrice('1').expect(200));
-
-    it.each(['0.74999999', '1.25000001'])('refuses a move to %s', async (aud) => {
-      expect((await setPrice(aud)).body).toMatchObject({
-        code: 'price_move_too_large',
-        params: { field: 'aud', minimumAud: '0.75', maximumAud: '1.25' },
-      });
-    });
-
-    it('counts the moves of 24 hours together', async () => {
-      await setPrice('1.25').expect(200);
-      clock.advanceBy({ hours: 23, minutes: 59 });
-
-      expect((await setPrice('1.26')).body.code).toBe('price_move_too_large');
-    });
-
-    it('measures a rise from the lowest price of those hours', async () => {
-      await setPrice('0.8').expect(200);
-
-      expect((await setPrice('1.01')).body.params.maximumAud).toBe('1');
-    });
-
-    it('allows another 25% after 24 hours', async () => {
-      await setPrice('1.25').expect(200);
-      clock.advanceBy({ hours: 24 });
-
-      expect((await setPrice('1.5625')).status).toBe(200);
-    });
-
-    it('accepts one of two concurrent moves that are too far apart', async () => {
-      const responses = await Promise.all([setPrice('0.75'), setPrice('1.25')]);
-
-      expect(responses.map(({ status }) => status).sort()).toEqual([200, 422]);
-    });
   });
 });

@@ -12,3 +12,8 @@ export function setPrices(context, pricesAud) {
 export function resetPrices(context) {
   return setPrices(context, { ...BASELINE_PRICES, EPT: STARTING_PLATFORM_PRICE_AUD });
 }
+
+export async function getPrice(client, asset) {
+  const { body } = await client.get('/prices').expect(200);
+  return body.items.find((price) => price.asset === asset);
+}

@@ -1,44 +1,21 @@
 import { screen } from '@testing-library/react-native';
-import { MONEY_ACTION_STORAGE_KEY } from '../../../src/constants/storageKeys';
 import { buildApiError } from '../../support/fixtures';
 import { createSendApp, delayResponse } from '../../support/sendApp';
 import { buildTransfer } from '../../support/sendFixtures';
 import { advanceTime, flushUpdates, pressButton } from '../../support/testApp';
-
-const LOOKUP_URL = /^\/idempotency-keys\//;
-const CANCELLATION_URL = /^\/idempotency-keys\/.+\/cancel$/;
+import {
+  CANCELLATION_URL,
+  confirmWithTimeout,
+  getStoredAction,
+  listSubmissions,
+  LOOKUP_RESPONSES,
+  LOOKUP_URL,
+  mockLookup,
+} from '../../support/unknownOutcome';
 const LOOKUP_INTERVAL_MS = 3000;
-const LOOKUP_RESPONSES = {
-  unavailable: [503, buildApiError('service_unavailable')],
-  notFound: [404, buildApiError('not_found')],
-  committed: [200, { statusCode: 201, body: buildTransfer() }],
-};
-
-const mockLookup = (app, result) => app.api.onGet(LOOKUP_URL).reply(...LOOKUP_RESPONSES[result]);
-const getStoredAction = (app) => app.device.secureStorage.values.get(MONEY_ACTION_STORAGE_KEY);
-const listSubmissions = (app) =>
-  app
-    .listRequests('post', '/transfers')
-    .map(({ body, headers }) => ({ body, key: headers['Idempotency-Key'] }));
-
-async function confirmWithTimeout(lookupResult) {
-  const app = createSendApp();
-  await app.openConfirmation();
-  app.api.onPost('/transfers').timeout();
-  app.api.onPost(CANCELLATION_URL).reply(204);
-  mockLookup(app, lookupResult);
-  await pressButton('Confirm');
-  return app;
-}
 
 async function waitForNextLookup() {
   await advanceTime(LOOKUP_INTERVAL_MS);
-  await flushUpdates();
-}
-
-async function restartApp(app) {
-  screen.unmount();
-  await app.open();
   await flushUpdates();
 }
 
@@ -166,68 +143,6 @@ describe('A transfer with an unknown outcome', () => {
     await pressButton('Cancel');
 
     expect(screen.getByText('Your money is on its way')).toBeOnTheScreen();
-  });
-});
-
-describe('A transfer interrupted by a restart', () => {
-  it('has its key stored before the request is sent', async () => {
-    const app = createSendApp();
-    await app.openConfirmation();
-    let storedAction;
-    app.api.onPost('/transfers').reply(() => {
-      storedAction = JSON.parse(getStoredAction(app));
-      return [201, buildTransfer()];
-    });
-
-    await pressButton('Confirm');
-
-    expect(storedAction.idempotencyKey).toBe(listSubmissions(app)[0].key);
-  });
-
-  it('shows "Checking your transfer" again', async () => {
-    const app = await confirmWithTimeout('unavailable');
-
-    await restartApp(app);
-
-    expect(screen.getByText('Checking your transfer')).toBeOnTheScreen();
-  });
-
-  it('is confirmed when the lookup finds it', async () => {
-    const app = await confirmWithTimeout('unavailable');
-    mockLookup(app, 'committed');
-
-    await restartApp(app);
-
-    expect(screen.getByText(/We received your transfer/)).toBeOnTheScreen();
-  });
-
-  it('is confirmed after Android has recreated the activity', async () => {
-    const app = await confirmWithTimeout('unavailable');
-    screen.unmount();
-    mockLookup(app, 'committed');
-
-    await app.remount();
-
-    expect(screen.getByText(/We received your transfer/)).toBeOnTheScreen();
-  });
-
-  it('has its key discarded when the lookup finds it', async () => {
-    const app = await confirmWithTimeout('unavailable');
-    mockLookup(app, 'committed');
-
-    await restartApp(app);
-
-    expect(getStoredAction(app)).toBeUndefined();
-  });
-
-  it('sends the stored key and body on Retry', async () => {
-    const app = await confirmWithTimeout('notFound');
-    const [submission] = listSubmissions(app);
-    await restartApp(app);
-
-    await pressButton('Retry');
-
-    expect(listSubmissions(app)).toEqual([submission, submission]);
   });
 });
 
