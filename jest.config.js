@@ -12,7 +12,11 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 // Android runs the tests of code that branches on the platform, and one that opens every screen.
-const ANDROID_TESTS = ['screens/shell/*.test.jsx', 'screens/send/unknownOutcome.test.jsx', 'screens/send/interruptedTransfer.test.jsx'];
+const ANDROID_TESTS = [
+  'screens/shell/*.test.jsx',
+  'screens/send/unknownOutcome.test.jsx',
+  'screens/send/interruptedTransfer.test.jsx',
+];
 
 // Reading a global is slow in Jest's sandbox, so each module gets these as local variables.
 const INJECTED_GLOBALS = ['Array', 'Error', 'Math', 'Object', 'process'];
