@@ -92,6 +92,25 @@ describe('POST /withdrawals', () => {
       { text: expect.stringContaining('BSB 062-000, •••• 3456') },
     ]);
   });
+
+  it.each([
+    ['release', undefined, 'Your withdrawal receipt'],
+    ['refund', { reason: 'Another holder' }, 'Your withdrawal is back in your wallet'],
+  ])('words the email after a %s as a withdrawal', async (action, body, expectedSubject) => {
+    const user = await createCustomer();
+    const { id } = await withdraw(user);
+    await operator.post(`/operator/transfers/${id}/${action}`, body).expect(200);
+    await runJobs();
+
+    const emails = await receiveEmails(server, user.email);
+
+    expect(emails).toContainEqual(
+      expect.objectContaining({
+        subject: expectedSubject,
+        text: expect.stringContaining('BSB 062-000, •••• 3456'),
+      }),
+    );
+  });
 });
 
 describe('the review of a withdrawal', () => {

@@ -18,7 +18,8 @@ const NOTIFICATIONS_PER_JOB = 100;
 
 /**
  * Notifies users in the app, by push, and by email if the type has an email template. Each event is
- * `{ userId, type, resourceId, details }`, where the optional `details` is for the email.
+ * `{ userId, type, resourceId, details, emailType }`. The last two are optional: the values of the
+ * email's rows, and a template other than that of `type`.
  */
 export async function recordNotifications(context, events) {
   const notifications = events.map(({ userId, type, resourceId }) => ({
@@ -28,8 +29,9 @@ export async function recordNotifications(context, events) {
   }));
   await insertNotifications(context, notifications);
 
-  for (const event of events) {
-    if (hasEmailTemplate(event.type)) await queueEmail(context, event);
+  for (const { userId, type, details, emailType = type } of events) {
+    if (hasEmailTemplate(emailType))
+      await queueEmail(context, { userId, type: emailType, details });
   }
 
   for (let index = 0; index < notifications.length; index += NOTIFICATIONS_PER_JOB) {

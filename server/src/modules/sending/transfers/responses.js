@@ -85,12 +85,18 @@ export function formatEmailDetails(transfer, time) {
     time,
     recipientName: recipient.name,
     providerName: recipient.providerName,
+    bankAccount: transfer.isWithdrawal ? describeBankAccount(recipient) : null,
     sendAud,
     feeAud,
+    debitAud: sendAud,
     refundAud: sendAud,
     rate: currency === 'AUD' ? null : { amount: rate, currency },
     payout: { amount: receiveAmount, currency },
   };
+}
+
+function describeBankAccount({ providerName, accountNumber }) {
+  return `${providerName}, •••• ${accountNumber.slice(-4)}`;
 }
 
 /** Returns null unless the payout failed, so a refund after a review has no cause. */

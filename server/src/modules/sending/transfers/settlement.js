@@ -21,6 +21,11 @@ export const ADVANCE_PAYOUT_JOB = 'advance_payout';
 export const MONITOR_TRANSFER_JOB = 'monitor_transfer';
 export const PAYEE_CLOSED_REASON = 'The payee closed their account';
 
+const WITHDRAWAL_EMAIL_TYPES = {
+  transfer_paid_out: 'withdrawal_paid_out',
+  transfer_refunded: 'withdrawal_refunded',
+};
+
 /** Dispatches a newly paid transfer if it is `processing`, and otherwise opens its review case. */
 export async function routeTransfer(context, transfer) {
   const isFlagged = transfer.status === 'flagged';
@@ -148,5 +153,8 @@ async function changeStatus(context, { id, status: fromStatus }, statuses, reaso
 
 function notifyUser(context, userId, type, transfer) {
   const details = formatEmailDetails(transfer, context.clock.now());
-  return recordNotifications(context, [{ userId, type, resourceId: transfer.id, details }]);
+  const emailType = transfer.isWithdrawal ? WITHDRAWAL_EMAIL_TYPES[type] : type;
+  return recordNotifications(context, [
+    { userId, type, resourceId: transfer.id, details, emailType },
+  ]);
 }

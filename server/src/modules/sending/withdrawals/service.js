@@ -9,6 +9,7 @@ import { LOCAL_RATE } from '../quotes/pricing.js';
 import { normalizeAccount } from '../recipients/accounts.js';
 import { createRecipientError } from '../recipients/errors.js';
 import { isLargeAmount } from '../transfers/limits.js';
+import { formatEmailDetails } from '../transfers/responses.js';
 import {
   findLatestUnrefundedWithdrawal,
   findReleasedWithdrawal,
@@ -88,8 +89,8 @@ function findFlagReason({ sendAud, isNewAccount, isClosing }) {
   return isLargeAmount(sendAud) ? 'large_amount' : null;
 }
 
-function sendNewAccountEmail(transaction, { userId, recipient, sendAud, reference, createdAt }) {
-  const bankAccount = `${recipient.providerName}, •••• ${recipient.accountNumber.slice(-4)}`;
-  const details = { debitAud: sendAud, bankAccount, reference, time: createdAt };
+function sendNewAccountEmail(transaction, transfer) {
+  const { userId, createdAt } = transfer;
+  const details = formatEmailDetails(transfer, createdAt);
   return queueEmail(transaction, { userId, type: 'withdrawal_to_new_account', details });
 }

@@ -72,6 +72,33 @@ export const MONEY_TEMPLATES = {
       advice: 'Pour en connaître la raison, contactez votre banque ou notre assistance.',
     },
   },
+  withdrawal_paid_out: {
+    details: ['payout', 'bankAccount', 'reference', 'time'],
+    en: {
+      subject: 'Your withdrawal receipt',
+      message: "We've paid your withdrawal to your bank account.",
+      advice: 'Something not right? Contact support from the app.',
+    },
+    fr: {
+      subject: 'Votre reçu de retrait',
+      message: 'Nous avons versé votre retrait sur votre compte bancaire.',
+      advice: 'Un problème\u00A0? Contactez l’assistance depuis l’application.',
+    },
+  },
+  withdrawal_refunded: {
+    details: ['refundAud', 'bankAccount', 'reference', 'time'],
+    en: {
+      subject: 'Your withdrawal is back in your wallet',
+      message: "The withdrawal didn't reach your bank account, so we've returned the full amount.",
+      advice: 'Open the withdrawal in the app to see what to do next.',
+    },
+    fr: {
+      subject: 'Votre retrait est revenu dans votre portefeuille',
+      message:
+        'Le retrait n’est pas arrivé sur votre compte bancaire. La totalité vous est rendue.',
+      advice: 'Ouvrez le retrait dans l’application pour connaître la suite.',
+    },
+  },
   withdrawal_to_new_account: {
     isSecurity: true,
     details: ['debitAud', 'bankAccount', 'reference', 'time'],
