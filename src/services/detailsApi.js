@@ -6,6 +6,8 @@ import { api, dispatchOnSuccess } from './api';
 function defineChange(build, method, url) {
   return build.mutation({
     query: (data) => ({ method, url, data }),
+    // The change may have been saved although its response was lost.
+    invalidatesTags: (_details, error) => (error ? ['User'] : []),
     onQueryStarted: dispatchOnSuccess((details) =>
       api.util.updateQueryData('getDetails', undefined, () => details),
     ),

@@ -5,13 +5,11 @@ import { Button } from '../components/buttons/Button';
 import { Text } from '../components/text/Text';
 import { ContactCard } from '../components/help/ContactCard';
 import { Faq } from '../components/help/Faq';
-import { useGetConfigQuery } from '../services/configApi';
 import { FullScreenMessage } from './FullScreenMessage';
 
 /** The part of Support that shows nothing of the account. */
 export function LockedSupport({ onClose }) {
   const { t } = useTranslation();
-  const { data: config } = useGetConfigQuery();
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -30,7 +28,7 @@ export function LockedSupport({ onClose }) {
           {t('common.support')}
         </Text>
         <ContactCard />
-        <Faq config={config} />
+        <Faq />
       </View>
     </FullScreenMessage>
   );

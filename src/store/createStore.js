@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { PERSIST, persistReducer, REHYDRATE } from 'redux-persist';
 import { appLockSlice } from '../features/appLockSlice';
+import { configCacheSlice } from '../features/configCacheSlice';
 import { estimateSlice } from '../features/estimateSlice';
 import { consoleLockSlice } from '../features/consoleLockSlice';
 import { moneyActionSlice } from '../features/moneyActionSlice';
@@ -17,6 +18,7 @@ import { createSessionMiddleware } from './createSessionMiddleware';
 const rootReducer = combineSlices(
   api,
   appLockSlice,
+  configCacheSlice,
   consoleLockSlice,
   estimateSlice,
   moneyActionSlice,
@@ -33,7 +35,12 @@ const persistConfig = {
   key: 'boab',
   version: 1,
   storage: AsyncStorage,
-  whitelist: [estimateSlice.name, preferencesSlice.name, priceCacheSlice.name],
+  whitelist: [
+    configCacheSlice.name,
+    estimateSlice.name,
+    preferencesSlice.name,
+    priceCacheSlice.name,
+  ],
   // After its default timeout, redux-persist would overwrite the stored state with the defaults.
   timeout: 0,
 };

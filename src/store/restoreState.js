@@ -10,7 +10,7 @@ async function readJson(secureStorage, key) {
   return JSON.parse(await secureStorage.getItem(key).catch(() => null));
 }
 
-/** Loads the preferences, cached prices, session and unresolved money action at a cold start. */
+/** Loads the preferences, public caches, session and unresolved money action at a cold start. */
 export async function restoreState(store, { secureStorage }) {
   await new Promise((resolve) => persistStore(store, null, resolve));
 

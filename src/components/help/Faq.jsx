@@ -1,5 +1,7 @@
 import { Fragment, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { selectCachedConfig } from '../../features/configCacheSlice';
 import { Card } from '../layout/Card';
 import { EmptyState } from '../feedback/EmptyState';
 import { SectionHeader } from '../layout/SectionHeader';
@@ -25,8 +27,9 @@ function SearchResults({ entries, searchText }) {
 }
 
 /** Shows the entries that match `searchText`, or all of them by topic. */
-export function Faq({ config, searchText }) {
+export function Faq({ searchText }) {
   const { t } = useTranslation();
+  const config = useSelector(selectCachedConfig);
   const entries = useMemo(() => createFaqEntries(t, config), [config, t]);
 
   if (searchText) return <SearchResults entries={entries} searchText={searchText} />;

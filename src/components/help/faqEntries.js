@@ -49,7 +49,7 @@ export const FAQ_TOPICS = Object.keys(ENTRY_IDS_BY_TOPIC);
  * entry's optional `figures` text, so the rest of the answer needs no server.
  *
  * @param {import('i18next').TFunction} t
- * @param {import('../../services/configApi').Config} [config] Undefined until it has loaded.
+ * @param {import('../../services/configApi').Config | null} config Null if it has never loaded.
  */
 export function createFaqEntries(t, config) {
   const values = config && getFigures(config);

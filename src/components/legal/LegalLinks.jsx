@@ -39,7 +39,7 @@ export function LegalLinks({ message, hasHelp }) {
   return (
     <View>
       {message ? (
-        <Text variant="caption" color="textSecondary" className="text-center">
+        <Text variant="caption" color="textSecondary" className="mt-2 text-center">
           {message}
         </Text>
       ) : null}

@@ -7,6 +7,7 @@ import { IconCircle } from '../../components/graphics/IconCircle';
 import { ListRow } from '../../components/rows/ListRow';
 import { TextButton } from '../../components/buttons/TextButton';
 import { ASSETS } from '../../constants/currencies';
+import { useBalanceMask } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
@@ -38,10 +39,11 @@ function findRoute({ type, action, currency, resourceId }) {
   return null;
 }
 
-function BlockerRow({ blocker, hasLink }) {
+function BlockerRow({ blocker, isConfirming }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmount, formatAud } = useFormatters();
+  const maskBalance = useBalanceMask();
   const { type, action, currency, amount, valueAud } = blocker;
 
   const title = t(`account.blockers.${type}`, { asset: ASSETS[currency]?.name });
@@ -49,7 +51,8 @@ function BlockerRow({ blocker, hasLink }) {
     amount && formatAmount(amount, currency),
     currency in ASSETS && action !== 'forfeit' && valueAud && formatAud(valueAud),
   ];
-  const route = hasLink ? findRoute(blocker) : null;
+  const amountText = amounts.filter(Boolean).join(VALUE_SEPARATOR);
+  const route = isConfirming ? null : findRoute(blocker);
   const linkLabel = action === 'sell' ? t('account.close.sell') : t('account.close.view');
 
   return (
@@ -62,7 +65,7 @@ function BlockerRow({ blocker, hasLink }) {
         )
       }
       title={title}
-      subtitle={amounts.filter(Boolean).join(VALUE_SEPARATOR)}
+      subtitle={amountText && !isConfirming ? maskBalance(amountText) : amountText}
       trailing={
         route ? (
           <TextButton
@@ -76,8 +79,8 @@ function BlockerRow({ blocker, hasLink }) {
   );
 }
 
-/** Lists `blockers` inside a Card or Sheet. With `hasLinks`, a row links to its own screen. */
-export function BlockerList({ blockers, hasLinks }) {
+/** Lists `blockers` inside a Card or Sheet. With `isConfirming`, rows have no link and no mask. */
+export function BlockerList({ blockers, isConfirming }) {
   const isNarrowScreen = useIsNarrowScreen();
   return (
     <View className={clsx('-my-1.5', isNarrowScreen ? '-mx-3' : '-mx-4')}>
@@ -85,7 +88,7 @@ export function BlockerList({ blockers, hasLinks }) {
         <BlockerRow
           key={blocker.resourceId ?? `${blocker.type}-${blocker.currency}`}
           blocker={blocker}
-          hasLink={hasLinks}
+          isConfirming={isConfirming}
         />
       ))}
     </View>

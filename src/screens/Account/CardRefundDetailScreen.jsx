@@ -10,6 +10,7 @@ import { DetailSkeleton } from '../../components/feedback/Skeleton';
 import { StatusBadge } from '../../components/feedback/StatusBadge';
 import { SupportButton } from '../../components/buttons/SupportButton';
 import { Timeline } from '../../components/rows/Timeline';
+import { TracingRows } from '../../components/rows/TracingRows';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useGetCardRefundQuery, useGetCardRefundState } from '../../services/fundingsApi';
@@ -54,6 +55,7 @@ function CardRefundDetail({ refund: { id, amountAud, status, reference, createdA
         <DetailRow label={t('account.refund.source')} value={t('account.blockers.aud_balance')} />
         <DetailRow label={t('funding.fee')} value={t('funding.noFee')} />
         <CopyableDetailRow label={t('funding.reference')} value={reference} />
+        <TracingRows createdAt={createdAt} />
       </Card>
       <ReportProblemLink resourceType="card_refund" resource={{ id, reference }} />
     </>

@@ -46,7 +46,7 @@ export function ClearBlockersButton({ action, blockers, variant }) {
         onConfirm={submitRequest}
         onClose={() => setIsSheetVisible(false)}
       >
-        <BlockerList blockers={blockers} />
+        <BlockerList isConfirming blockers={blockers} />
       </ConfirmSheet>
     </>
   );

@@ -122,7 +122,7 @@ export function StepCard({ step: { action, blockers }, index }) {
         </Text>
       </View>
       <Divider />
-      <BlockerList hasLinks blockers={blockers} />
+      <BlockerList blockers={blockers} />
       {action === 'sell' ? <LargeSaleNotice blockers={blockers} /> : null}
       {StepButtons ? (
         <StepButtons action={action} blockers={blockers} variant={isFirst ? 'primary' : 'muted'} />

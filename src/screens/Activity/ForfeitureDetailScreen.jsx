@@ -10,7 +10,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 
 export function ForfeitureDetailScreen({ route }) {
   const { t } = useTranslation();
-  const { formatAmount, formatDateTime } = useFormatters();
+  const { formatAmount, formatZonedDateTime } = useFormatters();
   const { amount, currency, createdAt } = route.params.activity;
 
   return (
@@ -26,7 +26,7 @@ export function ForfeitureDetailScreen({ route }) {
           label={t('activity.forfeiture.value')}
           value={t('activity.forfeiture.underOneCent')}
         />
-        <DetailRow label={t('activity.forfeiture.date')} value={formatDateTime(createdAt)} />
+        <DetailRow label={t('activity.forfeiture.date')} value={formatZonedDateTime(createdAt)} />
       </Card>
       <Footnote>{t('activity.forfeiture.explanation')}</Footnote>
     </Screen>

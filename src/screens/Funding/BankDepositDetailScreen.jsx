@@ -17,7 +17,7 @@ const STATUS_TONES = { credited: 'positive', reversed: 'negative' };
 
 function BankDepositDetail({ deposit }) {
   const { t } = useTranslation();
-  const { formatAud, formatDateTime } = useFormatters();
+  const { formatAud, formatZonedDateTime } = useFormatters();
   const { status, amountAud, payerName, reference, creditedAt, reversedAt } = deposit;
   const tone = STATUS_TONES[status];
 
@@ -32,9 +32,15 @@ function BankDepositDetail({ deposit }) {
       {reversedAt ? <Notice message={t('deposits.detail.reversal')} /> : null}
       <Card padding="detailRows">
         {payerName ? <DetailRow label={t('deposits.payer')} value={payerName} /> : null}
-        <DetailRow label={t('deposits.detail.creditedAt')} value={formatDateTime(creditedAt)} />
+        <DetailRow
+          label={t('deposits.detail.creditedAt')}
+          value={formatZonedDateTime(creditedAt)}
+        />
         {reversedAt ? (
-          <DetailRow label={t('deposits.detail.reversedAt')} value={formatDateTime(reversedAt)} />
+          <DetailRow
+            label={t('deposits.detail.reversedAt')}
+            value={formatZonedDateTime(reversedAt)}
+          />
         ) : null}
         <DetailRow label={t('funding.fee')} value={t('funding.noFee')} />
         <CopyableDetailRow label={t('funding.reference')} value={reference} />

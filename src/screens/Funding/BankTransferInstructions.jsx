@@ -57,11 +57,10 @@ function PaymentReferenceCard({ paymentReference }) {
   );
 }
 
-function DepositDetails({ amountAud }) {
+function DepositDetails({ query, amountAud }) {
   const { t } = useTranslation();
   const { formatAud } = useFormatters();
   const { legalName } = useCurrentUser();
-  const query = useGetDepositDetailsQuery();
 
   return (
     <QueryState query={query} skeleton={<DetailsSkeleton />}>
@@ -103,6 +102,7 @@ export function BankTransferInstructions({ header, amountAud }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isVerified = useCurrentUser().kycStatus === 'approved';
+  const query = useGetDepositDetailsQuery(undefined, { skip: !isVerified });
 
   const footer = isVerified ? (
     <Button label={t('common.done')} onPress={navigation.goBack} />
@@ -114,10 +114,14 @@ export function BankTransferInstructions({ header, amountAud }) {
   );
 
   return (
-    <Screen title={t('funding.form.title')} footer={footer}>
+    <Screen
+      title={t('funding.form.title')}
+      refreshQuery={isVerified ? query : undefined}
+      footer={footer}
+    >
       {header}
       {isVerified ? (
-        <DepositDetails amountAud={amountAud} />
+        <DepositDetails query={query} amountAud={amountAud} />
       ) : (
         <EmptyState
           illustration="identity"

@@ -39,7 +39,7 @@ function ChargebackTimeline({ chargeback }) {
 
 function ChargebackDetail({ chargeback }) {
   const { t } = useTranslation();
-  const { formatAud, formatDateTime } = useFormatters();
+  const { formatAud, formatZonedDateTime } = useFormatters();
   const { amountAud, status, reference, createdAt } = chargeback;
   const tone = STATUS_TONES[status];
 
@@ -53,7 +53,10 @@ function ChargebackDetail({ chargeback }) {
       />
       <ChargebackTimeline chargeback={chargeback} />
       <Card padding="detailRows">
-        <DetailRow label={t('funding.chargeback.createdAt')} value={formatDateTime(createdAt)} />
+        <DetailRow
+          label={t('funding.chargeback.createdAt')}
+          value={formatZonedDateTime(createdAt)}
+        />
         <CopyableDetailRow label={t('funding.reference')} value={reference} />
       </Card>
     </>

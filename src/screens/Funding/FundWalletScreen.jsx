@@ -71,6 +71,7 @@ export function FundWalletScreen({ navigation, route }) {
   return (
     <FundingForm
       header={methodSelector}
+      refreshQuery={query}
       limits={config.fundings}
       balanceAud={balances.AUD}
       initialAmountAud={getInitialAmount(amountAud, config.fundings)}

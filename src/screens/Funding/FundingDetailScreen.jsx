@@ -6,6 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { DetailSkeleton } from '../../components/feedback/Skeleton';
 import { StatusBadge } from '../../components/feedback/StatusBadge';
 import { SupportButton } from '../../components/buttons/SupportButton';
+import { TracingRows } from '../../components/rows/TracingRows';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ReportProblemLink } from '../../components/help/ReportProblemLink';
 import { describeFunding, getFundingContext } from '../../utils/describeFunding';
@@ -46,7 +47,9 @@ export function FundingDetailScreen({ route }) {
           <>
             <FundingHeader funding={funding} />
             <FundingTimeline funding={funding} />
-            <FundingSummary funding={funding} />
+            <FundingSummary funding={funding}>
+              <TracingRows providerReference={funding.processorRef} createdAt={funding.createdAt} />
+            </FundingSummary>
             <ReportProblemLink resourceType="funding" resource={funding} />
           </>
         )}

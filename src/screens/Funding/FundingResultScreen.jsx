@@ -61,7 +61,7 @@ export function FundingResultScreen({ route }) {
   );
 
   return (
-    <Screen variant="result" footer={funding ? actions : null}>
+    <Screen variant="result" refreshQuery={query} footer={funding ? actions : null}>
       <QueryState query={query} skeleton={<DetailSkeleton />}>
         {() => <FundingResult funding={funding} />}
       </QueryState>

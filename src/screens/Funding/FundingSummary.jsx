@@ -3,7 +3,7 @@ import { Card } from '../../components/layout/Card';
 import { CopyableDetailRow, DetailRow } from '../../components/rows/DetailRow';
 import { useFormatters } from '../../hooks/useFormatters';
 
-export function FundingSummary({ funding }) {
+export function FundingSummary({ funding, children }) {
   const { t } = useTranslation();
   const { formatAud } = useFormatters();
 
@@ -13,6 +13,7 @@ export function FundingSummary({ funding }) {
       <DetailRow label={t('funding.method')} value={t('funding.card')} />
       <DetailRow label={t('funding.fee')} value={t('funding.noFee')} />
       <CopyableDetailRow label={t('funding.reference')} value={funding.reference} />
+      {children}
     </Card>
   );
 }

@@ -25,7 +25,8 @@ export function OtcFormScreen({ route }) {
     balances: useGetAvailableBalancesQuery(),
   });
 
-  if (query.currentData) return <OtcForm {...query.currentData} params={route.params} />;
+  if (query.currentData)
+    return <OtcForm {...query.currentData} refreshQuery={query} params={route.params} />;
   return (
     <Screen title={t('otc.form.title')}>
       <QueryState query={query} skeleton={<FormSkeleton />} />

@@ -18,6 +18,7 @@ export function ChangeHandleScreen({ navigation }) {
   const [updateMe] = useUpdateMeMutation();
 
   const { submitForm } = useFormSubmit(form, updateMe, {
+    findResult: updateMe,
     onSuccess: (user) => showSuccessToast(t('settings.handle.changed', { handle: user.handle })),
     navigate: () => navigation.popTo('Settings'),
   });

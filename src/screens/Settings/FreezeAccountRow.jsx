@@ -34,6 +34,7 @@ export function FreezeAccountRow() {
         isVisible={isSheetVisible}
         textKey="help.freeze"
         onSubmit={() => freezeOwnAccount()}
+        findResult={() => freezeOwnAccount()}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

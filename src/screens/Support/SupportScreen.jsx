@@ -5,6 +5,7 @@ import { IconButton } from '../../components/buttons/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { SearchField } from '../../components/forms/SearchField';
 import { useGetConfigQuery } from '../../services/configApi';
+import { selectCachedConfig } from '../../features/configCacheSlice';
 import { selectIsSignedIn } from '../../features/sessionSlice';
 import { CaseLinks } from './Cases/CaseLinks';
 import { LegalStatements } from './LegalStatements';
@@ -20,7 +21,7 @@ export function SupportScreen({ navigation, route }) {
   const { t } = useTranslation();
   const isSignedIn = useSelector(selectIsSignedIn);
   const configQuery = useGetConfigQuery();
-  const config = configQuery.data;
+  const config = useSelector(selectCachedConfig);
   const [inputText, setInputText] = useState('');
   const searchText = inputText.trim();
   const contactCard = <ContactCard reference={parseReference(route.params?.reference)} />;
@@ -46,7 +47,7 @@ export function SupportScreen({ navigation, route }) {
       {/* Search results come first, where the keyboard does not cover them. */}
       {searchText ? null : contactCard}
       {isSignedIn && !searchText ? <CaseLinks /> : null}
-      <Faq config={config} searchText={searchText} />
+      <Faq searchText={searchText} />
       {searchText ? contactCard : null}
       {config && !searchText ? <LegalStatements legal={config.legal} /> : null}
     </Screen>

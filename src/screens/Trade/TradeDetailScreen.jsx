@@ -18,7 +18,7 @@ import { TradeAmountRows } from '../../components/trading/TradeAmountRows';
 
 function TradeDetail({ trade }) {
   const { t } = useTranslation();
-  const { formatAmount, formatAud, formatDateTime } = useFormatters();
+  const { formatAmount, formatAud, formatZonedDateTime } = useFormatters();
   const direction = trade.side === 'buy' ? 'in' : 'out';
 
   return (
@@ -35,7 +35,7 @@ function TradeDetail({ trade }) {
         {trade.quote === 'AUD' ? null : (
           <DetailRow label={t('trade.detail.valueAud')} value={formatAud(trade.valueAud)} />
         )}
-        <DetailRow label={t('trade.detail.date')} value={formatDateTime(trade.createdAt)} />
+        <DetailRow label={t('trade.detail.date')} value={formatZonedDateTime(trade.createdAt)} />
       </Card>
       <PriceTerms terms={trade} />
       <ReportProblemLink resourceType="trade" resource={trade} />
@@ -59,6 +59,7 @@ export function TradeDetailScreen({ navigation, route }) {
   return (
     <Screen
       title={t('trade.detail.title')}
+      refreshQuery={tradeQuery}
       headerAction={<SupportButton reference={tradeQuery.currentData?.reference} />}
       footer={footer}
     >

@@ -12,7 +12,7 @@ import { VaultRecordScreen } from './VaultRecordScreen';
 
 export function InterestPaymentDetailScreen({ route }) {
   const { t } = useTranslation();
-  const { formatAmount, formatAud, formatDateTime, formatMonth } = useFormatters();
+  const { formatAmount, formatAud, formatZonedDateTime, formatMonth } = useFormatters();
   const paymentQuery = useGetInterestPaymentQuery(route.params.paymentId);
 
   return (
@@ -29,7 +29,7 @@ export function InterestPaymentDetailScreen({ route }) {
           <Card padding="detailRows">
             <DetailRow label={t('vault.payments.period')} value={formatMonth(periodMonth)} />
             <DetailRow label={t('vault.details.to')} value={t('vault.accounts.vault')} />
-            <DetailRow label={t('vault.details.date')} value={formatDateTime(paidAt)} />
+            <DetailRow label={t('vault.details.date')} value={formatZonedDateTime(paidAt)} />
             <DetailRow label={t('vault.details.value')} value={formatAud(valueAud)} />
           </Card>
           <Footnote>{t('vault.payments.explanation')}</Footnote>

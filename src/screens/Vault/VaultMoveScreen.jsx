@@ -25,7 +25,8 @@ export function VaultMoveScreen({ route }) {
     walletBalances: useGetAvailableBalancesQuery(),
   });
 
-  if (query.currentData) return <VaultMoveForm {...query.currentData} params={route.params} />;
+  if (query.currentData)
+    return <VaultMoveForm {...query.currentData} refreshQuery={query} params={route.params} />;
   return (
     <Screen title={t('common.tabs.Vault')}>
       <QueryState query={query} skeleton={<FormSkeleton />} />

@@ -6,14 +6,14 @@ import { useFormatters } from '../../hooks/useFormatters';
 /** @param {{ move: import('../../services/vaultApi').VaultMove }} props */
 export function VaultMoveSummary({ move: { type, valueAud, createdAt } }) {
   const { t } = useTranslation();
-  const { formatAud, formatDateTime } = useFormatters();
+  const { formatAud, formatZonedDateTime } = useFormatters();
   const [source, destination] = type === 'deposit' ? ['wallet', 'vault'] : ['vault', 'wallet'];
 
   return (
     <Card padding="detailRows">
       <DetailRow label={t('vault.details.from')} value={t(`vault.accounts.${source}`)} />
       <DetailRow label={t('vault.details.to')} value={t(`vault.accounts.${destination}`)} />
-      <DetailRow label={t('vault.details.date')} value={formatDateTime(createdAt)} />
+      <DetailRow label={t('vault.details.date')} value={formatZonedDateTime(createdAt)} />
       <DetailRow label={t('vault.details.value')} value={formatAud(valueAud)} />
     </Card>
   );

@@ -25,7 +25,7 @@ export function VerificationPending() {
   );
 
   return (
-    <Screen title={t('verification.title')} footer={footer}>
+    <Screen title={t('verification.title')} refreshQuery={kycQuery} footer={footer}>
       <View className="items-center gap-1.5 pb-1">
         <IconCircle tone="warning" icon="hourglass-outline" size={56} />
         <Text role="heading" variant="heading" className="text-center">

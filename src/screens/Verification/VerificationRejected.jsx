@@ -28,6 +28,7 @@ export function VerificationRejected() {
   return (
     <Screen
       title={t('verification.title')}
+      refreshQuery={kycQuery}
       headerAction={<SupportButton />}
       footer={
         <Button

@@ -38,6 +38,7 @@ export function WithdrawScreen({ isClosing = false }) {
   return (
     <WithdrawalForm
       title={title}
+      refreshQuery={query}
       balanceAud={balances.AUD}
       rememberedAccount={account}
       isClosing={isClosing}

@@ -27,6 +27,19 @@ describe('the list of blockers', () => {
     expect(screen.getByText('0.000001 BTC ≈ $0.10')).toBeOnTheScreen();
   });
 
+  it('masks a holding while balances are hidden', async () => {
+    const app = createTestApp();
+    setBlockers(app, [BLOCKERS.bitcoin]);
+    await app.open('Home');
+    await pressButton('Hide balance');
+
+    await pressButton('Settings');
+    await pressButton('Close account');
+
+    expect(screen.getByText('••••••')).toBeOnTheScreen();
+    expect(screen.queryByText(/BTC/)).not.toBeOnTheScreen();
+  });
+
   it('says that records are kept for 7 years', async () => {
     await openCloseAccount([]);
 

@@ -251,3 +251,28 @@ it('lets a frozen customer repay a chargeback from Home', async () => {
 
   expect(app.listRequests('post', '/fundings')).toMatchObject([{ body: { amountAud: '150' } }]);
 });
+
+describe("a top-up's record", () => {
+  const processorRef = 'pay_e809b23d3b9247008c4f207fe8bbfcda';
+
+  async function openRecord() {
+    const app = createFundingApp();
+    setFunding(app, { processorRef });
+    await app.open('FundingDetail', { fundingId: 'funding-1' });
+    return app;
+  }
+
+  it('gives its time zone', async () => {
+    await openRecord();
+
+    expect(screen.getByText(/\(GMT[+-]\d+\)/)).toBeOnTheScreen();
+  });
+
+  it("copies the whole of the provider's abbreviated reference", async () => {
+    const app = await openRecord();
+
+    await pressButton(/…e8bbfcda/);
+
+    expect(app.device.copyText).toHaveBeenCalledWith(processorRef);
+  });
+});

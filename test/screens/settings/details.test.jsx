@@ -34,6 +34,17 @@ it('shows a saved phone number', async () => {
   expect(screen.getByText('+61 491 570 006')).toBeOnTheScreen();
 });
 
+it('confirms a phone number whose response was lost', async () => {
+  const app = await openDetails();
+  const details = { ...DETAILS, phone: '+61 491 570 006' };
+  app.api.onPut('/me/phone').timeoutOnce().onPut('/me/phone').reply(200, details);
+  app.api.onGet('/me/details').reply(200, details);
+
+  await savePhone('0491570006');
+
+  expect(screen.getByText('+61 491 570 006')).toBeOnTheScreen();
+});
+
 it('explains a refused phone number', async () => {
   const app = await openDetails();
   app.api.onPut('/me/phone').reply(400, buildApiError('invalid_phone', { field: 'phone' }));

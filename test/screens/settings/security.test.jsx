@@ -48,6 +48,19 @@ describe('setting up two-step sign-in', () => {
   });
 });
 
+it('warns that recovery codes may have been replaced after a lost response', async () => {
+  const app = createTestApp();
+  app.api.onGet(FACTOR_URL).reply(200, FACTOR);
+  app.api.onPost('/me/recovery-codes').timeout();
+  await app.open('RecoveryCodes');
+  await typeText('Password', 'my password');
+  await typeText(CODE_LABEL, '123456');
+
+  await pressButton('Get new codes');
+
+  expect(screen.getByText(/old codes may no longer work/)).toBeOnTheScreen();
+});
+
 describe('the console', () => {
   async function openRefusedConsole(errorCode, prepareApp) {
     const app = createTestApp({ user: { role: 'operator' } });

@@ -34,6 +34,16 @@ it('acknowledges a complaint with its number and the next step', async () => {
   expect(screen.getByText(/Australian Financial Complaints Authority/)).toBeOnTheScreen();
 });
 
+it('opens the case of a complaint whose response was lost', async () => {
+  const app = await openScreen('Complaint');
+  app.api.onPost('/cases').timeoutOnce().onPost('/cases').reply(201, COMPLAINT);
+
+  await typeText('What happened?', MESSAGE.text);
+  await pressButton('Send complaint');
+
+  expect(screen.getByText('C-100042')).toBeOnTheScreen();
+});
+
 it('keeps a message that could not be sent', async () => {
   const app = await openScreen('CaseDetail');
   app.api

@@ -72,6 +72,18 @@ describe('the FAQ', () => {
     expect(screen.getByText(/The fee is \$2\.50 plus 0\.75%/)).toBeOnTheScreen();
   });
 
+  it('quotes the last known fee after a restart without a connection', async () => {
+    const transfers = { ...SERVER_CONFIG.transfers, fixedFeeAud: '2.5' };
+    const app = await openScreen('Support', { config: { transfers } });
+    screen.unmount();
+    app.api.onGet('/config').networkError();
+    await app.open('Support');
+
+    await pressButton('What does a transfer cost?');
+
+    expect(screen.getByText(/The fee is \$2\.50/)).toBeOnTheScreen();
+  });
+
   it('expands the best answer of a search', async () => {
     await openScreen('Support');
 

@@ -39,6 +39,16 @@ describe('Withdraw', () => {
     ]);
   });
 
+  it('says that the balance may be out of date while the server is unavailable', async () => {
+    const app = await openWithdraw();
+    app.api.onGet('/wallets').reply(503);
+
+    await app.setAppState('background');
+    await app.setAppState('active');
+
+    expect(screen.getByText(/may be out of date/)).toBeOnTheScreen();
+  });
+
   it('is disabled for more than the balance', async () => {
     await openWithdraw();
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/layout/Card';
 import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
+import { TracingRows } from '../../../components/rows/TracingRows';
 import { useTransferFormatters } from '../../../hooks/useTransferFormatters';
 import { isLocalPayout } from '../../../utils/isLocalPayout';
 import { PaymentRows } from '../PaymentRows';
@@ -31,6 +32,7 @@ export function TransferSummary({ transfer }) {
         <DetailRow label={t('send.labels.rate')} value={formatRate(transfer)} />
       )}
       <DetailRow {...getAccountRow(sender ?? recipient)} />
+      <TracingRows providerReference={transfer.payoutRef} createdAt={transfer.createdAt} />
     </Card>
   );
 }

@@ -15,6 +15,7 @@ export function ChangeAddressScreen({ navigation }) {
   const [changeAddress] = useChangeAddressMutation();
 
   const { submitForm } = useFormSubmit(form, changeAddress, {
+    findResult: changeAddress,
     onSuccess: () => showSuccessToast(t('details.address.saved')),
     navigate: () => navigation.popTo('Details'),
   });

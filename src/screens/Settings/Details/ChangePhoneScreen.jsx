@@ -14,15 +14,13 @@ export function ChangePhoneScreen({ navigation, route }) {
   const currentPhone = route.params.phone;
   const form = useForm({ defaultValues: { phone: currentPhone ?? '' } });
   const [changePhone] = useChangePhoneMutation();
+  const savePhone = ({ phone }) => changePhone({ phone: phone.trim() || null });
 
-  const { submitForm } = useFormSubmit(
-    form,
-    ({ phone }) => changePhone({ phone: phone.trim() || null }),
-    {
-      onSuccess: () => showSuccessToast(t('details.phone.saved')),
-      navigate: () => navigation.popTo('Details'),
-    },
-  );
+  const { submitForm } = useFormSubmit(form, savePhone, {
+    findResult: savePhone,
+    onSuccess: () => showSuccessToast(t('details.phone.saved')),
+    navigate: () => navigation.popTo('Details'),
+  });
 
   return (
     <Screen

@@ -92,7 +92,9 @@ export function DevicesScreen({ navigation }) {
   }
 
   function confirmSignOut() {
-    submit(() => (device ? signOutDevice(device.id) : signOutOtherDevices()), {
+    const sendRequest = () => (device ? signOutDevice(device.id) : signOutOtherDevices());
+    submit(sendRequest, {
+      findResult: sendRequest,
       onSuccess() {
         closeSheet();
         showSuccessToast(

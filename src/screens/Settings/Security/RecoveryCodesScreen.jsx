@@ -1,6 +1,9 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/feedback/Notice';
 import { useReplaceRecoveryCodesMutation } from '../../../services/securityApi';
+import { isResponseLost } from '../../../utils/lostResponses';
 import { EMPTY_REAUTHENTICATION, ReauthenticationForm } from './ReauthenticationForm';
 import { RecoveryCodeList } from './RecoveryCodeList';
 
@@ -8,6 +11,14 @@ export function RecoveryCodesScreen() {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: EMPTY_REAUTHENTICATION });
   const [replaceRecoveryCodes, { data }] = useReplaceRecoveryCodesMutation();
+  // The server stores only hashes, so the codes of a lost response cannot be fetched again.
+  const [hasLostResponse, setHasLostResponse] = useState(false);
+
+  async function sendRequest(fields) {
+    const outcome = await replaceRecoveryCodes(fields);
+    if (outcome.error && isResponseLost(outcome.error)) setHasLostResponse(true);
+    return outcome;
+  }
 
   if (data)
     return (
@@ -21,7 +32,9 @@ export function RecoveryCodesScreen() {
       icon="key-outline"
       message={t('security.recoveryCodes.replaceMessage')}
       submitLabel={t('security.recoveryCodes.replace')}
-      sendRequest={replaceRecoveryCodes}
-    />
+      sendRequest={sendRequest}
+    >
+      <Notice message={hasLostResponse ? t('security.recoveryCodes.unknownOutcome') : null} />
+    </ReauthenticationForm>
   );
 }

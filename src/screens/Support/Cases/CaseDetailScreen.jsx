@@ -48,7 +48,9 @@ export function CaseDetailScreen({ navigation, route }) {
   const helpCase = query.currentData;
   const form = useForm({ defaultValues: { text: '' } });
   const [sendCaseMessage] = useSendCaseMessageMutation();
-  const { submitForm } = useFormSubmit(form, ({ text }) => sendCaseMessage({ caseId, text }), {
+  const sendMessage = ({ text }) => sendCaseMessage({ caseId, text });
+  const { submitForm } = useFormSubmit(form, sendMessage, {
+    findResult: sendMessage,
     onSuccess: () => form.reset(),
   });
 

@@ -21,8 +21,10 @@ function CaseForm({ type, fields, caption, children }) {
   const form = useForm({ defaultValues: { text: '' } });
   const [submitCase] = useSubmitCaseMutation();
   const getText = (name) => t(`help.form.${type}.${name}`);
+  const sendCase = ({ text }) => submitCase({ type, text, ...fields });
 
-  const { submitForm } = useFormSubmit(form, ({ text }) => submitCase({ type, text, ...fields }), {
+  const { submitForm } = useFormSubmit(form, sendCase, {
+    findResult: sendCase,
     navigate: ({ id }) => navigation.replace('CaseDetail', { caseId: id }),
   });
 
