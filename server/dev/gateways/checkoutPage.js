@@ -18,7 +18,7 @@ export function renderCheckoutPage({ amountAud }) {
     <p class="amount">${amount} <small>AUD</small></p>
     <div class="card" role="img" aria-label="Test card ending in 4242">
       <span class="chip"></span>
-      <span class="number">•••• •••• •••• 4242</span>
+      <span class="number">•••• 4242</span>
       <span>Test card</span>
     </div>
     <form method="post">

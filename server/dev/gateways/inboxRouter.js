@@ -32,6 +32,10 @@ function renderInbox(messages, openIndex) {
     nav a[aria-current="true"] { background: #7ddd7d; color: #181e25; }
     main { display: flex; flex: 1; flex-direction: column; }
     iframe { flex: 1; border: 0; }
+    @media (max-width: 640px) {
+      body { flex-direction: column; }
+      nav { width: auto; max-width: none; max-height: 35dvh; }
+    }
     details, p { padding: 12px 20px; }
     pre { white-space: pre-wrap; }
   </style>
