@@ -4,7 +4,7 @@ import { test } from '../browser/fixtures';
 const NEW_ADDRESS = { line1: '4 Gum Road', suburb: 'Footscray', state: 'VIC', postcode: '3011' };
 
 test('your details', async ({ app, server, t, captureScreen }) => {
-  const user = await server.createUser({ legalName: 'Amina Okello' });
+  const user = await server.createUser({ email: 'amina@boab.test' });
   await user.put('/me/address', { address: NEW_ADDRESS });
   await app.openAs(user, '/settings/details');
   await app.getText(t('details.phone.missing')).click();
@@ -21,7 +21,7 @@ test('your details', async ({ app, server, t, captureScreen }) => {
   await app.getText(t('details.name.pending')).waitFor();
   await captureScreen('details-overview-filled');
 
-  await app.getText(t('verification.form.homeAddress')).click();
+  await app.getText(t('details.address.label')).click();
   await captureScreen('details-address-empty');
 
   await app.openAs(user, '/settings');

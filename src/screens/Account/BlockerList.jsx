@@ -9,6 +9,7 @@ import { TextButton } from '../../components/buttons/TextButton';
 import { ASSETS } from '../../constants/currencies';
 import { useBalanceMask } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
 // The no-break space keeps the sign with the AUD value when the line wraps.
@@ -39,11 +40,17 @@ function findRoute({ type, action, currency, resourceId }) {
   return null;
 }
 
+function BlockerIcon({ type, currency }) {
+  if (type in ICONS) return <IconCircle icon={ICONS[type]} size={40} />;
+  return <AssetIcon asset={currency} size={40} />;
+}
+
 function BlockerRow({ blocker, isConfirming }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmount, formatAud } = useFormatters();
   const maskBalance = useBalanceMask();
+  const isLargeText = useIsLargeText();
   const { type, action, currency, amount, valueAud } = blocker;
 
   const title = t(`account.blockers.${type}`, { asset: ASSETS[currency]?.name });
@@ -57,13 +64,8 @@ function BlockerRow({ blocker, isConfirming }) {
 
   return (
     <ListRow
-      leading={
-        type in ICONS ? (
-          <IconCircle icon={ICONS[type]} size={40} />
-        ) : (
-          <AssetIcon asset={currency} size={40} />
-        )
-      }
+      // With large text, an amount needs the icon's width to stay on one line.
+      leading={isLargeText ? null : <BlockerIcon type={type} currency={currency} />}
       title={title}
       subtitle={amountText && !isConfirming ? maskBalance(amountText) : amountText}
       trailing={

@@ -51,7 +51,7 @@ function CheckoutActions({ funding: { id, stage, checkoutUrl } }) {
 export function FundingActions({ funding, returnTo }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { status, stage, amountAud, transferId } = funding;
+  const { status, stage, amountAud, reference, transferId } = funding;
 
   if (transferId) {
     return (
@@ -77,7 +77,7 @@ export function FundingActions({ funding, returnTo }) {
       variant="secondary"
       icon="headset-outline"
       label={t('funding.pending.support')}
-      onPress={() => navigation.navigate('Support')}
+      onPress={() => navigation.navigate('Support', { reference })}
     />
   );
 }

@@ -36,3 +36,6 @@ export function describeStatus(transfer, t) {
   const key = transfer.sender ? 'common.activity.received' : `common.statuses.${status}`;
   return { label: t(key), tone: BADGE_TONES[getPhase(transfer)] };
 }
+
+/** Returns the i18next context that words a transfer's text for a withdrawal. */
+export const getTextContext = (transfer) => (transfer?.isWithdrawal ? 'withdrawal' : undefined);

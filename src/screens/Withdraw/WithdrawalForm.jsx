@@ -69,7 +69,7 @@ function WithdrawalTerms({ isReviewExpected }) {
     <>
       <Card padding="detailRows">
         <DetailRow label={t('withdrawals.holder')} value={legalName ?? t('withdrawals.ownName')} />
-        <DetailRow label={t('funding.fee')} value={t('funding.noFee')} valueColor="positive" />
+        <DetailRow label={t('funding.fee')} value={t('funding.noFee')} />
       </Card>
       {isReviewExpected ? <Notice icon="person-outline" message={t('withdrawals.notice')} /> : null}
     </>

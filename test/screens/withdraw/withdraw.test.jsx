@@ -58,3 +58,13 @@ describe('Withdraw', () => {
     expect(screen.getByText('Insufficient balance')).toBeOnTheScreen();
   });
 });
+
+it("words a withdrawal's record as a withdrawal", async () => {
+  const app = createTestApp();
+  app.api.onGet('/transfers/transfer-1').reply(200, buildTransfer({ isWithdrawal: true }));
+
+  await app.open('TransferDetail', { transferId: 'transfer-1' });
+
+  expect(screen.getByRole('heading', { name: 'Withdrawal' })).toBeOnTheScreen();
+  expect(screen.getByText('Paid to your account')).toBeOnTheScreen();
+});

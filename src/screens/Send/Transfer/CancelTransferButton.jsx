@@ -9,10 +9,11 @@ import { useCancelTransferMutation } from '../../../services/transfersApi';
 import { getErrorMessage } from '../../../utils/getErrorMessage';
 import { getFirstName } from '../../../utils/names';
 import { showErrorToast, showSuccessToast } from '../../../utils/toasts';
+import { getTextContext } from '../transferStatus';
 
-export function CancelTransferButton({
-  transfer: { id, status, sendAud, sourceAsset, recipient },
-}) {
+export function CancelTransferButton({ transfer }) {
+  const { id, status, sendAud, sourceAsset, recipient } = transfer;
+  const context = getTextContext(transfer);
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -29,7 +30,7 @@ export function CancelTransferButton({
     submit(() => cancelTransfer(id), {
       onSuccess() {
         closeSheet();
-        showSuccessToast(t('send.result.cancelled.title'));
+        showSuccessToast(t('send.result.cancelled.title', { context }));
       },
       // This refusal removes the button and its sheet, so the sheet cannot show it.
       onError(error) {
@@ -42,21 +43,22 @@ export function CancelTransferButton({
     <>
       <Button
         variant="secondary"
-        label={t('send.cancellation.action')}
+        label={t('send.cancellation.action', { context })}
         isDisabled={!isOnline}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         isDestructive
         isVisible={isConfirming}
-        title={t('send.cancellation.title')}
+        title={t('send.cancellation.title', { context })}
         message={t(`send.cancellation.messages.${status === 'created' ? 'unpaid' : paidKey}`, {
           name: getFirstName(recipient.name),
           sendAud,
           sourceAsset,
+          context,
         })}
         confirmLabel={t('send.cancellation.confirm')}
-        cancelLabel={t('send.cancellation.keep')}
+        cancelLabel={t('send.cancellation.keep', { context })}
         errorMessage={errorMessage}
         isLoading={isSubmitting}
         onConfirm={confirmCancellation}

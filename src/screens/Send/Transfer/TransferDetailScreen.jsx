@@ -14,7 +14,7 @@ import { FailureNotice } from './FailureNotice';
 import { TellRecipientCard } from './TellRecipientCard';
 import { TransferActions } from './TransferActions';
 import { TransferHeader } from '../TransferHeader';
-import { isPaidFor } from '../transferStatus';
+import { getTextContext, isPaidFor } from '../transferStatus';
 import { TransferSummary } from './TransferSummary';
 import { useLiveTransferQuery } from './useLiveTransferQuery';
 
@@ -43,7 +43,7 @@ export function TransferDetailScreen({ route }) {
 
   return (
     <Screen
-      title={t('send.detail.title')}
+      title={t('send.detail.title', { context: getTextContext(transfer) })}
       refreshQuery={query}
       headerAction={
         <SupportButton label={t('send.detail.getHelp')} reference={transfer?.reference} />

@@ -5,7 +5,7 @@ import { TracingRows } from '../../../components/rows/TracingRows';
 import { useTransferFormatters } from '../../../hooks/useTransferFormatters';
 import { isLocalPayout } from '../../../utils/isLocalPayout';
 import { PaymentRows } from '../PaymentRows';
-import { isPaidFor } from '../transferStatus';
+import { getTextContext, isPaidFor } from '../transferStatus';
 
 export function TransferSummary({ transfer }) {
   const { t } = useTranslation();
@@ -21,7 +21,9 @@ export function TransferSummary({ transfer }) {
       {sender ? null : (
         <>
           <DetailRow
-            label={t(isPaidFor(transfer) ? 'send.labels.youSent' : 'send.labels.amount')}
+            label={t(isPaidFor(transfer) ? 'send.labels.youSent' : 'send.labels.amount', {
+              context: getTextContext(transfer),
+            })}
             value={formatAud(sendAud)}
           />
           <DetailRow label={t('send.labels.fee')} value={formatAud(feeAud)} />

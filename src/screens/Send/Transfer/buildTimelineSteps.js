@@ -1,5 +1,6 @@
 import { getFirstName } from '../../../utils/names';
 import { isLocalPayout } from '../../../utils/isLocalPayout';
+import { getTextContext } from '../transferStatus';
 
 const UPCOMING_STATUSES = {
   created: ['payment', 'processing', 'paid_out'],
@@ -19,7 +20,10 @@ function getTitle({ status, state }, transfer, t) {
   if (status === 'refunded' && isCancelled) return t('send.timeline.cancelled');
   if (status === 'failed' && transfer.status === 'failed') return t('send.timeline.paymentFailed');
   if (status !== 'processing') {
-    return t(`send.timeline.${status}`, { name: getFirstName(recipient.name) });
+    return t(`send.timeline.${status}`, {
+      name: getFirstName(recipient.name),
+      context: getTextContext(transfer),
+    });
   }
 
   const { providerName: provider, method } = recipient;

@@ -40,7 +40,7 @@ function ContactSection({ details: { phone, addresses } }) {
         {addresses.length > 0 ? (
           <SettingsRow
             icon="home-outline"
-            title={t('verification.form.homeAddress')}
+            title={t('details.address.label')}
             subtitle={formatAddress(addresses[0].address)}
             onPress={() => navigation.navigate('ChangeAddress')}
           />
