@@ -104,7 +104,7 @@ test('confirming an email address', async ({ app, server, t, captureScreen }) =>
 });
 
 test('a security form on a bad connection', async ({ app, server, t, captureScreen }) => {
-  const user = await server.createUser();
+  const user = await server.createUser({ email: 'amina@boab.test' });
   const path = '/settings/email';
   await captureQueryStates(
     { app, t, captureScreen },

@@ -22,13 +22,13 @@ const getDeviceName = (t, device) => device.deviceModel ?? t('security.devices.u
 
 function DeviceRow({ device, onPress }) {
   const { t } = useTranslation();
-  const { formatRelativeDate, formatDateTime } = useFormatters();
+  const { formatRelativeDate, formatMediumDate } = useFormatters();
   const { isCurrent, lastUsedAt, createdAt } = device;
   const lines = [
     isCurrent
       ? t('security.devices.activeNow')
       : t('security.devices.lastUsed', { date: formatRelativeDate(lastUsedAt) }),
-    createdAt && t('security.devices.signedIn', { time: formatDateTime(createdAt) }),
+    createdAt && t('security.devices.signedIn', { date: formatMediumDate(createdAt) }),
   ];
 
   return (
