@@ -20,7 +20,7 @@ const POLLING_INTERVAL_MS = 5000;
  *
  * @param {import('../../services/closureApi').ClosureBlocker[]} blockers
  */
-export function groupBlockers(blockers) {
+function groupBlockers(blockers) {
   const actions = [...new Set(blockers.map((blocker) => blocker.action))];
   return actions.map((action) => ({
     action,
