@@ -84,7 +84,7 @@ test('recurring buy and price alert', async ({ app, server, t, captureScreen }) 
   await app.pressButton(/^\+10/);
   await app.pressButton(t('alerts.form.submit'));
   await app.getText(t('alerts.yours')).waitFor();
-  await app.pressButton(/^−5/);
+  await app.pressButton(/^−10/);
   await captureScreen('price-alert');
 
   await app.openAs(user, '/markets/BTC/buy');

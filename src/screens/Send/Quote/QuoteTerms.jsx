@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components/text/Text';
 import { isLocalPayout } from '../../../utils/isLocalPayout';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 
 export function QuoteTerms({ draft: { quote, terms }, recipient, rollingLimitDays }) {
   const { t } = useTranslation();
+  const separator = useIsNarrowScreen() ? '\n' : ' · ';
   if (!terms) return null;
 
   const arrival = t(`send.quote.arrivals.${terms.deliveryEstimate}`);
@@ -18,7 +20,7 @@ export function QuoteTerms({ draft: { quote, terms }, recipient, rollingLimitDay
 
   return (
     <Text variant="caption" color="textSecondary" className="text-center">
-      {`${[arrival, cost].filter(Boolean).join(' · ')}\n${limit}`}
+      {`${[arrival, cost].filter(Boolean).join(separator)}\n${limit}`}
     </Text>
   );
 }
