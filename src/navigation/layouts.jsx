@@ -9,7 +9,11 @@ function VerificationGate({ children }) {
 
 const renderVerifiedLayout = ({ children }) => <VerificationGate>{children}</VerificationGate>;
 
-const renderOperatorLayout = ({ children }) => <OperatorGate>{children}</OperatorGate>;
+/** A link can change the IDs of the open screen. The key then discards its sheets and drafts. */
+function renderOperatorLayout({ route, children }) {
+  const idParams = Object.entries(route.params ?? {}).filter(([name]) => name.endsWith('Id'));
+  return <OperatorGate key={idParams.join()}>{children}</OperatorGate>;
+}
 
 /** Returns the React Navigation `layout` that enforces the requirement of a signed-in route. */
 export function getRouteLayout({ isVerificationRequired, isOperatorRequired }) {

@@ -49,6 +49,15 @@ describe('a credit that is not matched', () => {
     expect((await requestAssignment(staffCase, user)).body.code).toBe('deposit_not_assignable');
   });
 
+  it('names its payer, and the customer to whom it was assigned', async () => {
+    const user = await createApprovedUser();
+    const staffCase = await openUnmatchedCase({ payerName: 'J SMITH' });
+
+    const { body } = await requestAssignment(staffCase, user).expect(200);
+
+    expect(body.details).toMatchObject({ payerName: 'J SMITH', assignee: { id: user.id } });
+  });
+
   it('is credited to one customer when two assignments race', async () => {
     const users = [await createApprovedUser(), await createApprovedUser()];
     const staffCase = await openUnmatchedCase();

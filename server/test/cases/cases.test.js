@@ -51,6 +51,15 @@ describe('a case', () => {
     ]);
   });
 
+  it('stores a retried note once', async () => {
+    const path = `/operator/cases/${(await createCase()).staffCase.id}/notes`;
+    await operator.post(path, { text: 'No answer' }).expect(200);
+
+    const { body } = await operator.post(path, { text: 'No answer' }).expect(200);
+
+    expect(body.notes).toMatchObject([{ text: 'No answer' }]);
+  });
+
   it('is in its queue until it is resolved', async () => {
     const { customer, staffCase } = await createCase();
     const query = { queue: 'stuck_transfers', customerId: customer.id };

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { buildCase } from '../../support/caseFixtures';
 import { buildPage, NOW } from '../../support/fixtures';
 import { createOperatorApp } from '../../support/operatorFixtures';
-import { pressButton, typeText } from '../../support/testApp';
+import { flushUpdates, pressButton, typeText } from '../../support/testApp';
 
 const CASE_URL = '/operator/cases/case-1';
 const REFUNDED_CASE = buildCase({
@@ -73,6 +74,53 @@ describe('Cases', () => {
 
     expect(screen.getByText(/by priya@boab.test/)).toBeOnTheScreen();
     expect(screen.getByLabelText('New note')).toHaveDisplayValue('');
+  });
+
+  it('cannot close a complaint before a reply', async () => {
+    await openCase({ type: 'complaint', subject: null, outcomes: ['resolved'] });
+
+    expect(screen.getByRole('button', { name: 'Close case' })).toBeDisabled();
+    expect(screen.getByText(/Reply to the customer before/)).toBeOnTheScreen();
+  });
+
+  it('reports a reply whose response is lost', async () => {
+    const complaint = { type: 'complaint', subject: null, outcomes: ['resolved'] };
+    const app = await openCase(complaint);
+    const reply = { id: 'message-1', text: 'We are sorry', isFromStaff: true, createdAt: NOW };
+    app.api.onPost(`${CASE_URL}/replies`).reply(() => {
+      app.api.onGet(CASE_URL).reply(200, buildCase({ ...complaint, messages: [reply] }));
+      return [502];
+    });
+
+    await typeText('Reply to the customer', 'We are sorry');
+    await pressButton('Send reply');
+
+    expect(screen.getByLabelText('Reply to the customer')).toHaveDisplayValue('');
+  });
+
+  it('keeps a failed note that repeats an earlier one', async () => {
+    const note = { id: 'note-1', text: 'No answer', authorEmail: 'sam@boab.test', createdAt: NOW };
+    const app = await openCase({ notes: [note] });
+    app.api.onPost(`${CASE_URL}/notes`).reply(502);
+
+    await typeText('New note', 'No answer');
+    await pressButton('Add note');
+
+    expect(screen.getByLabelText('New note')).toHaveDisplayValue('No answer');
+  });
+
+  it('closes the sheet of a decision when a link opens another case', async () => {
+    const app = await openCase();
+    const otherCase = buildCase({ id: 'case-2', number: 'C-100043' });
+    app.api.onGet('/operator/cases/case-2').reply(200, otherCase);
+    await pressButton('Refund');
+
+    const [, openUrl] = Linking.addEventListener.mock.lastCall;
+    act(() => openUrl({ url: 'boab://operator/cases/case-2' }));
+    await flushUpdates();
+
+    expect(screen.getByText('C-100043')).toBeOnTheScreen();
+    expect(screen.queryByText('Refund this transfer?')).not.toBeOnTheScreen();
   });
 
   it('opens the review screen of a type that has one', async () => {

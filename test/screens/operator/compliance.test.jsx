@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { buildCase } from '../../support/caseFixtures';
-import { buildPage } from '../../support/fixtures';
+import { buildPage, NOW } from '../../support/fixtures';
 import { buildFlaggedTransfer, createOperatorApp } from '../../support/operatorFixtures';
 import { pressButton, typeText } from '../../support/testApp';
 
 const CASE_URL = '/operator/cases/case-1';
+const REPORTS_URL = '/operator/transfer-reports';
 const TRANSFER_URL = '/operator/transfers/transfer-1';
 
 async function openCase(overrides) {
@@ -73,6 +74,26 @@ describe('A transfer', () => {
     await pressButton('Refund transfer');
 
     expect(screen.getByText('Refunded to the wallet')).toBeOnTheScreen();
+  });
+});
+
+describe('Transfer reports', () => {
+  it('shows an export whose response is lost', async () => {
+    const app = createOperatorApp();
+    const transfer = buildFlaggedTransfer({ dueDate: '2027-03-15' });
+    const report = { id: 'report-1', number: 'R-1001', transferCount: 1, totalAud: '10000.00' };
+    app.api.onGet('/operator/unreported-transfers').reply(200, buildPage([transfer]));
+    app.api.onGet(REPORTS_URL).reply(200, buildPage([]));
+    app.api.onPost(REPORTS_URL).reply(() => {
+      app.api.onGet(REPORTS_URL).reply(200, buildPage([{ ...report, createdAt: NOW }]));
+      return [502];
+    });
+    await app.open('OperatorTransferReports');
+
+    await pressButton('Export transfers');
+    await pressButton('Create file');
+
+    expect(screen.getByText('R-1001')).toBeOnTheScreen();
   });
 });
 

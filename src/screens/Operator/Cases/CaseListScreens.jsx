@@ -13,11 +13,16 @@ import { QueueScreen } from '../QueueScreen';
 import { describeCaseStatus } from './caseStatus';
 import { getCaseType } from './caseTypes';
 
+function getSubjectName({ customer, details, number }) {
+  if (customer) return getCustomerName(customer);
+  return details.recipientName ?? details.payerName ?? details.currency ?? number;
+}
+
 function CaseRow({ staffCase }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAud, formatDuration } = useFormatters();
-  const { id, number, type, status, customer, details, ageSeconds, isOverdue } = staffCase;
+  const { id, type, status, details, ageSeconds, isOverdue } = staffCase;
   const { label, tone } = describeCaseStatus(staffCase, t);
   const isWaiting = status === 'open' && !isOverdue && !staffCase.isAnswered;
 
@@ -25,7 +30,7 @@ function CaseRow({ staffCase }) {
     <ListRow
       leading={<IconCircle icon={getCaseType(type).icon} tone={tone} />}
       title={t(`cases.types.${type}.title`)}
-      subtitle={customer ? getCustomerName(customer) : (details.recipientName ?? number)}
+      subtitle={getSubjectName(staffCase)}
       value={details.amountAud && formatAud(details.amountAud)}
       valueCaption={isWaiting ? formatDuration(ageSeconds) : label}
       valueCaptionColor={isWaiting || isOverdue ? tone : 'textSecondary'}

@@ -4,7 +4,6 @@ import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useAddCaseNoteMutation } from '../../../services/operatorApi';
-import { createResultFinder } from '../../../utils/lostResponses';
 import { CaseTextForm } from './CaseTextForm';
 
 /** What an operator wrote on a case: a note, or the reason for its outcome. */
@@ -27,9 +26,6 @@ export function CaseNotes({ caseQuery }) {
   const { id, notes } = caseQuery.currentData;
   const [addCaseNote] = useAddCaseNoteMutation();
 
-  const findNote = ({ text }) =>
-    createResultFinder(caseQuery, (staffCase) => staffCase.notes.at(-1)?.text === text.trim())();
-
   return (
     <>
       <SectionHeader title={t('cases.notes.title')} />
@@ -37,9 +33,10 @@ export function CaseNotes({ caseQuery }) {
         <NoteCard key={note.id} {...note} />
       ))}
       <CaseTextForm
+        caseQuery={caseQuery}
+        listName="notes"
         textKey="cases.notes"
         onSubmit={({ text }) => addCaseNote({ id, text })}
-        findResult={findNote}
       />
     </>
   );

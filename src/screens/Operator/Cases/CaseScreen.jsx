@@ -90,7 +90,7 @@ function CaseContent({ caseQuery, selection }) {
     <>
       <CaseHeader staffCase={staffCase} />
       {status === 'closed' ? <CaseOutcome staffCase={staffCase} /> : null}
-      {Details ? <Details staffCase={staffCase} /> : null}
+      {Details ? <Details staffCase={staffCase} caseQuery={caseQuery} /> : null}
       <CaseFacts staffCase={staffCase} />
       <CaseNotes caseQuery={caseQuery} />
       <OutcomeSheet
@@ -104,10 +104,12 @@ function CaseContent({ caseQuery, selection }) {
   );
 }
 
-function CaseActions({ staffCase: { id, type, subjectId, customer, outcomes }, selection }) {
+function CaseActions({ staffCase, selection }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getRoute, outcomeRouteNames = {} } = getCaseType(type);
+  const { id, type, subjectId, customer, outcomes, messages } = staffCase;
+  const { getRoute, isReplyRequired, outcomeRouteNames = {} } = getCaseType(type);
+  const isReplyMissing = isReplyRequired && !messages.some(({ isFromStaff }) => isFromStaff);
 
   function selectOutcome(outcome) {
     if (outcomeRouteNames[outcome]) navigation.navigate(outcomeRouteNames[outcome], { caseId: id });
@@ -124,6 +126,7 @@ function CaseActions({ staffCase: { id, type, subjectId, customer, outcomes }, s
       outcomes={outcomes}
       partyIds={[customer?.id]}
       selection={{ selectOutcome }}
+      unmetCondition={isReplyMissing ? t('errors.case_unanswered') : null}
     />
   );
 }
@@ -144,7 +147,7 @@ export function CaseScreen({ route }) {
       footer={hasActions ? <CaseActions staffCase={staffCase} selection={selection} /> : null}
     >
       <QueryState query={caseQuery} skeleton={<DetailSkeleton />}>
-        {() => <CaseContent key={staffCase.id} caseQuery={caseQuery} selection={selection} />}
+        {() => <CaseContent caseQuery={caseQuery} selection={selection} />}
       </QueryState>
     </Screen>
   );

@@ -36,8 +36,9 @@ function ReportedResource({ details: { resourceType, resourceId, reference, amou
 }
 
 /** The conversation of a problem report or a complaint. */
-export function HelpCaseDetails({ staffCase: { id, status, customer, details, messages } }) {
+export function HelpCaseDetails({ staffCase, caseQuery }) {
   const { t } = useTranslation();
+  const { id, status, customer, details, messages } = staffCase;
   const [replyToCase] = useReplyToCaseMutation();
 
   return (
@@ -53,7 +54,12 @@ export function HelpCaseDetails({ staffCase: { id, status, customer, details, me
         />
       ))}
       {status === 'open' ? (
-        <CaseTextForm textKey="cases.replies" onSubmit={({ text }) => replyToCase({ id, text })} />
+        <CaseTextForm
+          caseQuery={caseQuery}
+          listName="messages"
+          textKey="cases.replies"
+          onSubmit={({ text }) => replyToCase({ id, text })}
+        />
       ) : null}
     </>
   );

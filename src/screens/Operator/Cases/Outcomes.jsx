@@ -19,10 +19,10 @@ export function useOutcomeSelection() {
   };
 }
 
-/** The buttons have equal weight, because no outcome is the usual one. */
-export function OutcomeButtons({ type, outcomes, partyIds, selection, variant }) {
+/** No button is primary, because no outcome is the usual one. `unmetCondition` disables them. */
+export function OutcomeButtons({ type, outcomes, partyIds, selection, unmetCondition = null }) {
   const { t } = useTranslation();
-  const disabledReason = useDecisionDisabledReason(partyIds);
+  const disabledReason = useDecisionDisabledReason(partyIds) ?? unmetCondition;
 
   return (
     <>
@@ -31,7 +31,7 @@ export function OutcomeButtons({ type, outcomes, partyIds, selection, variant })
         {outcomes.map((outcome) => (
           <Button
             key={outcome}
-            variant={variant ?? (outcomes.length === 1 ? 'primary' : 'secondary')}
+            variant="secondary"
             label={t(`cases.outcomes.${outcome}.action`, { context: type })}
             isDisabled={disabledReason !== null}
             onPress={() => selection.selectOutcome(outcome)}

@@ -25,6 +25,7 @@ const CARD_CASE = {
   destructiveOutcomes: ['failed', 'returned_to_wallet'],
 };
 const FUNDING_CASE = { ...CARD_CASE, Details: FundingCaseDetails };
+const HELP_CASE = { Details: HelpCaseDetails, isReplyRequired: true };
 
 /**
  * Each type has an `icon`, and its text in `cases.types`. `Details` shows `staffCase.subject`.
@@ -70,9 +71,9 @@ const CASE_TYPES = {
   sanctions_list: { icon: 'cloud-offline-outline', Details: ListDetails },
   frozen_assets: { icon: 'lock-closed-outline', Details: MatchDetails },
   chargeback: { Details: ChargebackCaseDetails, icon: 'arrow-undo-outline' },
-  problem_report: { icon: 'chatbubble-ellipses-outline', Details: HelpCaseDetails },
-  recall: { icon: 'arrow-undo-outline', Details: HelpCaseDetails },
-  complaint: { icon: 'megaphone-outline', Details: HelpCaseDetails },
+  problem_report: { ...HELP_CASE, icon: 'chatbubble-ellipses-outline' },
+  recall: { ...HELP_CASE, icon: 'arrow-undo-outline' },
+  complaint: { ...HELP_CASE, icon: 'megaphone-outline' },
   self_freeze: { icon: 'snow-outline' },
   name_change: {
     icon: 'id-card-outline',

@@ -18,8 +18,8 @@ const QUEUES = {
   support: { icon: 'chatbubbles-outline' },
   complaints: { icon: 'megaphone-outline' },
   sanctions: { icon: 'shield-outline' },
-  // Its cases stay open for months, and need no decision meanwhile.
   bank_deposits: { icon: 'business-outline' },
+  // Its cases stay open for months, and need no decision meanwhile.
   frozen_assets: { icon: 'lock-closed-outline', isLongTerm: true },
   chargebacks: { icon: 'arrow-undo-outline' },
   monitoring: { icon: 'pulse-outline' },

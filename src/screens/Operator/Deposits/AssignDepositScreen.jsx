@@ -52,7 +52,10 @@ function CustomerPicker({ caseQuery }) {
           onSubmit={(reason) =>
             resolveCase({ id, outcome: 'assigned', customerId: customer.id, reason })
           }
-          findResult={createResultFinder(caseQuery, ({ outcome }) => outcome === 'assigned')}
+          findResult={createResultFinder(
+            caseQuery,
+            (staffCase) => staffCase.details.assignee?.id === customer.id,
+          )}
           onSuccess={() => navigation.goBack()}
           onClose={() => setSelection({ customer, isSheetVisible: false })}
         />

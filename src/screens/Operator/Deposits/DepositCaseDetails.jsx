@@ -4,9 +4,22 @@ import { Card } from '../../../components/layout/Card';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { CustomerRow } from '../CustomerRow';
+
+function Assignee({ customer }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('deposits.case.assignee')} />
+      <Card padding="listRows">
+        <CustomerRow customer={customer} />
+      </Card>
+    </>
+  );
+}
 
 /** Shows a credit or a reversal as the bank reported it. */
-export function DepositCaseDetails({ staffCase: { status, subject } }) {
+export function DepositCaseDetails({ staffCase: { status, subject, details } }) {
   const { t } = useTranslation();
   const { formatAud, formatNumber } = useFormatters();
   const { amount, currency, payerName, paymentReference, bankReference, reviewReason } = subject;
@@ -29,6 +42,7 @@ export function DepositCaseDetails({ staffCase: { status, subject } }) {
         />
         <CopyableDetailRow label={t('deposits.case.bankReference')} value={bankReference} />
       </Card>
+      {details.assignee ? <Assignee customer={details.assignee} /> : null}
     </>
   );
 }

@@ -10,6 +10,7 @@ import {
   useListTransferReportsInfiniteQuery,
   useListUnreportedTransfersInfiniteQuery,
 } from '../../../services/reportsApi';
+import { createResultFinder } from '../../../utils/lostResponses';
 import { EmptyList } from '../EmptyList';
 import { POLLING_INTERVAL_MS } from '../polling';
 import { ExportButton } from './ExportButton';
@@ -38,6 +39,13 @@ export function TransferReportsScreen({ route }) {
   };
   const query = queries[tab];
   const canExport = tab === 'unreported' && getFirstItem(query.currentData) !== undefined;
+
+  function hasNewReport(reports) {
+    const knownReports = queries.exported.currentData;
+    return (
+      knownReports !== undefined && getFirstItem(reports)?.id !== getFirstItem(knownReports)?.id
+    );
+  }
 
   const getGroupTitle = useCallback(
     ({ dueDate, createdAt }) =>
@@ -83,12 +91,12 @@ export function TransferReportsScreen({ route }) {
           ) : null
         }
       />
-      {/* After a lost response, the report is under Exported, and a retry says so. */}
       <DecisionSheet
         textKey="reports.transfers.export"
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         onSubmit={() => createReport()}
+        findResult={createResultFinder(queries.exported, hasNewReport)}
         onSuccess={() => setTab('exported')}
       />
     </>

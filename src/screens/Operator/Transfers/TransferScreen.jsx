@@ -90,14 +90,7 @@ function TransferActions({ transfer, selection, onDecide }) {
   const { status, userId, toUserId } = transfer;
   if (status !== 'flagged') {
     const outcomes = listPayoutOutcomes(transfer);
-    return (
-      <OutcomeButtons
-        variant="secondary"
-        outcomes={outcomes}
-        partyIds={[userId]}
-        selection={selection}
-      />
-    );
+    return <OutcomeButtons outcomes={outcomes} partyIds={[userId]} selection={selection} />;
   }
 
   return (
@@ -137,7 +130,6 @@ export function TransferScreen({ route }) {
               <RecallCard transfer={transfer} />
             </TransferDetails>
             <ReviewSheets
-              key={transfer.id}
               transferQuery={transferQuery}
               decision={decision}
               onClose={() => setDecision(null)}

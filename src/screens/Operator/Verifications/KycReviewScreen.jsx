@@ -79,7 +79,6 @@ export function KycReviewScreen({ navigation, route }) {
           <>
             <SubmissionDetails submission={submission} />
             <ReviewSheets
-              key={submission.id}
               submissionQuery={submissionQuery}
               decision={decision}
               onClose={() => setDecision(null)}

@@ -1,4 +1,7 @@
+import { subMinutes } from 'date-fns';
 import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
+
+const NOTE_RETRY_WINDOW_MINUTES = 10;
 
 const COLUMNS = sql`
   id, sequence, number, type, subject_id, customer_id, details, created_at, due_at, closed_at,
@@ -82,11 +85,17 @@ export function selectOpenCaseSummary(context, types) {
   );
 }
 
+/** Returns 0 for a repeat of a recent note, so that a request with a lost response can be retried. */
 export function insertNote(context, { caseId, authorId, text }) {
+  const now = context.clock.now();
   return executeStatement(
     context,
     sql`INSERT INTO case_notes (case_id, author_id, text, created_at)
-        VALUES (${caseId}, ${authorId}, ${text}, ${context.clock.now()})`,
+        SELECT ${caseId}, ${authorId}, ${text}, ${now}
+        WHERE NOT EXISTS (
+          SELECT FROM case_notes
+          WHERE case_id = ${caseId} AND author_id = ${authorId} AND text = ${text}
+            AND created_at > ${subMinutes(now, NOTE_RETRY_WINDOW_MINUTES)})`,
   );
 }
 

@@ -34,7 +34,10 @@ export function openPaymentCase(context, type, { id, userId, amountAud }) {
 /** Audits that an operator opened `staffCase`, and stores their `reason` as a note. */
 export async function recordCaseOpening(transaction, staffCase, { operatorId, reason }) {
   const { id, number, type, customerId } = staffCase;
-  await insertNote(transaction, { caseId: id, authorId: operatorId, text: reason });
+  const note = { caseId: id, authorId: operatorId, text: reason };
+  const isRetry = (await insertNote(transaction, note)) === 0;
+  if (isRetry) return;
+
   await recordAuditEntry(transaction, {
     operatorId,
     action: 'case_opened',

@@ -1,6 +1,7 @@
 import { createCommonError } from '../../../errors.js';
 import { recordAuditEntry } from '../../core/audit/service.js';
 import { createCaseError } from '../../core/cases/errors.js';
+import { updateCaseDetails } from '../../core/cases/service.js';
 import { findUser } from '../../identity/users/service.js';
 import { createDepositError } from './errors.js';
 import { selectDeposit } from './repository.js';
@@ -43,12 +44,14 @@ async function assignDeposit(transaction, staffCase, { operatorId, customerId, r
 
   const deposit = await selectDeposit(transaction, staffCase.subjectId);
   await creditDeposit(transaction, deposit, customer.id);
+  const assignee = { id: customer.id, legalName: customer.legalName };
+  await updateCaseDetails(transaction, staffCase.id, { assignee });
   await recordAuditEntry(transaction, {
     operatorId,
     action: 'deposit_assigned',
     customerId,
     resourceId: deposit.id,
-    details: { ...staffCase.details, reason },
+    details: { amountAud: staffCase.details.amountAud, reason },
   });
 }
 

@@ -45,10 +45,11 @@ export async function reverseDeposit(transaction, creditedDeposit) {
 }
 
 export async function sendToReview(transaction, deposit, { type, customerId, ...changes }) {
-  const { id, amount, currency } = deposit;
+  const { id, amount, currency, payerName } = deposit;
   await changeStatus(transaction, deposit, { status: 'in_review', ...changes });
 
-  const details = currency === 'AUD' ? { amountAud: formatAmount(amount, currency) } : {};
+  const amountAud = currency === 'AUD' ? formatAmount(amount, currency) : undefined;
+  const details = { amountAud, payerName };
   await openCase(transaction, { type, subjectId: id, customerId, details });
 }
 
