@@ -83,7 +83,7 @@ describe('Asset detail', () => {
 
     await pressButton(/Bought Bitcoin/);
 
-    expect(screen.getByText('10 Jan 2027, 09:41')).toBeOnTheScreen();
+    expect(screen.getByText('10 Jan 2027, 09:41 (GMT+11)')).toBeOnTheScreen();
   });
 
   it('extends the 24-hour range to the latest price', async () => {

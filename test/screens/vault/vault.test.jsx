@@ -127,7 +127,7 @@ describe('the history of payments', () => {
     await pressButton(/Paid 1 Jan/);
 
     expect(screen.getByText('Interest on your Ethereum')).toBeOnTheScreen();
-    expect(screen.getByText('1 Jan 2027, 00:00')).toBeOnTheScreen();
+    expect(screen.getByText('1 Jan 2027, 00:00 (GMT+11)')).toBeOnTheScreen();
   });
 });
 
