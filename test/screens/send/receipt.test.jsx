@@ -40,6 +40,12 @@ describe('Transfer receipt', () => {
     expect(html).toContain('10 janv. 2027');
   });
 
+  it('names a withdrawal as one', async () => {
+    const { html } = await shareReceipt({ ...PAID_OUT, isWithdrawal: true });
+
+    expect(html).toContain('Withdrawal receipt');
+  });
+
   it("has the provider's reference", async () => {
     const { html } = await shareReceipt({ ...PAID_OUT, payoutRef: 'QK71XW90' });
 

@@ -1,7 +1,7 @@
 import { buildTimelineSteps } from './buildTimelineSteps';
 import { isLocalPayout } from '../../../utils/isLocalPayout';
 import { listPaymentRows } from '../payments';
-import { describeStatus, isPaidFor, isRefunded } from '../transferStatus';
+import { describeStatus, getTextContext, isPaidFor, isRefunded } from '../transferStatus';
 
 function buildDetailRows(transfer, { t, formatters, user }) {
   const { reference, paymentReference, payoutRef, createdAt, sender, recipient } = transfer;
@@ -59,7 +59,7 @@ export function buildReceipt(transfer, context) {
   const { supportPhone, supportEmail } = appConfig;
 
   return {
-    title: t('send.receipt.title'),
+    title: t('send.receipt.title', { context: getTextContext(transfer) }),
     reference,
     amount: formatters.formatPayout(transfer),
     caption: formatters.formatCounterparty(transfer),
