@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createFakePayoutGateway, FAILING_ACCOUNT_NUMBER } from '../../dev/gateways/fakePayoutGateway.js';
+import {
+  createFakePayoutGateway,
+  FAILING_ACCOUNT_NUMBER,
+} from '../../dev/gateways/fakePayoutGateway.js';
 import { buildPayout } from './payoutFixtures.js';
 import { clock, startAdapters } from './setup.js';
 

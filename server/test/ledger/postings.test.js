@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { executeStatement, queryRows, sql } from '../../src/db/sql.js';
 import { withTransaction } from '../../src/db/transaction.js';
-import { getAvailableAccount, getVaultAccount, PLATFORM_ACCOUNTS } from '../../src/modules/core/ledger/accounts.js';
+import {
+  getAvailableAccount,
+  getVaultAccount,
+  PLATFORM_ACCOUNTS,
+} from '../../src/modules/core/ledger/accounts.js';
 import { postToLedger } from '../../src/modules/core/ledger/postings.js';
 import { getBalance } from '../../src/modules/core/ledger/repository.js';
 import { Big } from '../../src/utils/amounts.js';

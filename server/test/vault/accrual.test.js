@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { accruePosition, getNextPaymentDate, listClosedDays } from '../../src/modules/saving/vault/accrual.js';
+import {
+  accruePosition,
+  getNextPaymentDate,
+  listClosedDays,
+} from '../../src/modules/saving/vault/accrual.js';
 import { Big, ZERO } from '../../src/utils/amounts.js';
 
 const RATES = [{ asset: 'ETH', aprPct: new Big('4'), effectiveFrom: '2026-01-01' }];

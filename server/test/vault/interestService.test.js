@@ -2,7 +2,10 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { executeStatement, sql } from '../../src/db/sql.js';
 import { createLogger } from '../../src/logger.js';
 import { withUserLock } from '../../src/modules/identity/users/service.js';
-import { listUnpaidInterest, settleAllDueInterest } from '../../src/modules/saving/vault/interestService.js';
+import {
+  listUnpaidInterest,
+  settleAllDueInterest,
+} from '../../src/modules/saving/vault/interestService.js';
 import { emptyVault } from '../../src/modules/saving/vault/service.js';
 import { startTestServer } from '../support/testServer.js';
 import { depositToVault, getVaultPosition } from '../support/vault.js';

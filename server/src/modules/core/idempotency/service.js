@@ -1,6 +1,11 @@
 import { subHours } from 'date-fns/subHours';
 import { createIdempotencyError } from './errors.js';
-import { deleteResultsBefore, insertCancellation, insertResult, selectResult } from './repository.js';
+import {
+  deleteResultsBefore,
+  insertCancellation,
+  insertResult,
+  selectResult,
+} from './repository.js';
 
 const RETENTION_HOURS = 30 * 24;
 

@@ -1,7 +1,12 @@
 import { subHours } from 'date-fns/subHours';
 import { getMessage } from '../../core/notifications/messages.js';
 import { forgetPushTokens, listPushTargets } from '../sessions/pushTokens.js';
-import { deletePushTickets, deletePushTicketsBefore, insertPushTickets, selectPushTickets } from './repository.js';
+import {
+  deletePushTickets,
+  deletePushTicketsBefore,
+  insertPushTickets,
+  selectPushTickets,
+} from './repository.js';
 
 const RECEIPT_BATCH_SIZE = 300;
 const RECEIPT_TTL_HOURS = 24;
