@@ -1,11 +1,9 @@
 import { api, definePagedQuery } from './api';
 
-/** @typedef {import('./api').Schemas['Activity']} Activity */
-
 const activityApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getActivity: definePagedQuery(build, { url: '/activity', providesTags: ['Ledger'] }),
+    listActivity: definePagedQuery(build, { url: '/activity', providesTags: ['Ledger'] }),
   }),
 });
 
-export const { useGetActivityInfiniteQuery } = activityApi;
+export const { useListActivityInfiniteQuery } = activityApi;

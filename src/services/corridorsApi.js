@@ -1,14 +1,12 @@
 import { api } from './api';
 
-/** @typedef {import('./api').Schemas['Corridor']} Corridor */
-
 const corridorsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getCorridors: build.query({
+    listCorridors: build.query({
       query: () => ({ url: '/corridors' }),
       transformResponse: (corridorList) => corridorList.items,
     }),
   }),
 });
 
-export const { useGetCorridorsQuery } = corridorsApi;
+export const { useListCorridorsQuery } = corridorsApi;

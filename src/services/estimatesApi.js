@@ -1,7 +1,5 @@
 import { api } from './api';
 
-/** @typedef {import('./api').Schemas['CorridorRates']} CorridorRates */
-
 const estimatesApi = api.injectEndpoints({
   endpoints: (build) => ({
     getEstimate: build.query({ query: (params) => ({ url: '/estimates', params }) }),

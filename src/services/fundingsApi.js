@@ -35,5 +35,5 @@ export const {
   useGetCardRefundQuery,
   useGetChargebackQuery,
 } = fundingsApi;
-export const { useQueryState: useGetFundingState } = fundingsApi.endpoints.getFunding;
-export const { useQueryState: useGetCardRefundState } = fundingsApi.endpoints.getCardRefund;
+export const { useQueryState: useFundingState } = fundingsApi.endpoints.getFunding;
+export const { useQueryState: useCardRefundState } = fundingsApi.endpoints.getCardRefund;

@@ -1,8 +1,6 @@
 import { userReceived } from '../features/sessionSlice';
 import { api, dispatchOnSuccess } from './api';
 
-/** @typedef {import('./api').Schemas['Home']} Home */
-
 const homeApi = api.injectEndpoints({
   endpoints: (build) => ({
     getHome: build.query({

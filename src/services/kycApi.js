@@ -1,8 +1,6 @@
 import { userReceived } from '../features/sessionSlice';
 import { api, dispatchOnSuccess } from './api';
 
-/** @typedef {import('./api').Schemas['Kyc']} Kyc */
-
 const kycApi = api.injectEndpoints({
   endpoints: (build) => ({
     getKyc: build.query({ query: () => ({ url: '/kyc' }), providesTags: ['User'] }),

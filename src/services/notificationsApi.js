@@ -4,7 +4,7 @@ import { api, definePagedQuery } from './api';
 
 const notificationsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getNotifications: definePagedQuery(build, {
+    listNotifications: definePagedQuery(build, {
       url: '/notifications',
       providesTags: ['Notifications'],
     }),
@@ -15,5 +15,5 @@ const notificationsApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetNotificationsInfiniteQuery, useMarkNotificationsReadMutation } =
+export const { useListNotificationsInfiniteQuery, useMarkNotificationsReadMutation } =
   notificationsApi;

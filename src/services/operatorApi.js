@@ -2,7 +2,6 @@ import { api, definePagedQuery, dispatchOnSuccess } from './api';
 
 /**
  * @typedef {import('./api').Schemas['AuditEntry']} AuditEntry
- * @typedef {import('./api').Schemas['Customer']} Customer
  * @typedef {import('./api').Schemas['OperatorKycSubmission']} OperatorKycSubmission
  * @typedef {import('./api').Schemas['OperatorTransfer']} OperatorTransfer
  * @typedef {import('./api').Schemas['Position']} Position

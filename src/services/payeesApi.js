@@ -1,7 +1,5 @@
 import { api } from './api';
 
-/** @typedef {import('./api').Schemas['Payee']} Payee */
-
 const payeesApi = api.injectEndpoints({
   endpoints: (build) => ({
     getPayee: build.query({

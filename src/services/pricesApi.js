@@ -2,8 +2,6 @@ import { pricesReceived } from '../features/priceCacheSlice';
 import { addDeadline } from '../utils/deadlines';
 import { api, dispatchOnSuccess } from './api';
 
-/** @typedef {import('./api').Schemas['Price']} Price */
-
 export const PRICE_POLLING_INTERVAL_MS = 10_000;
 
 const pricesApi = api.injectEndpoints({

@@ -4,11 +4,6 @@ import { selectIsOnline } from '../features/networkSlice';
 import { addDeadline } from '../utils/deadlines';
 import { api } from './api';
 
-/**
- * @typedef {import('./api').Schemas['QuoteRequest']} QuoteRequest
- * @typedef {import('./api').Schemas['Quote'] & { deadlineMs: number }} Quote
- */
-
 const quotesApi = api.injectEndpoints({
   endpoints: (build) => ({
     // As a query, each quote is cached under its request.
@@ -27,7 +22,7 @@ const { useQueryState, useQuerySubscription } = quotesApi.endpoints.getQuote;
  * Screens that pass the same `request` share one quote. Mounting, returning to the foreground and
  * reconnecting do not replace it, so a held rate never changes without the user knowing.
  *
- * @param {QuoteRequest} request
+ * @param {import('./api').Schemas['QuoteRequest']} request
  */
 export function useQuoteQuery(request) {
   const state = useQueryState(request);

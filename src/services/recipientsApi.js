@@ -1,7 +1,5 @@
 import { api, buildDeleteRequest, definePagedQuery } from './api';
 
-/** @typedef {import('./api').Schemas['Recipient']} Recipient */
-
 const recipientsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getRecipients: build.query({

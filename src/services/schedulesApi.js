@@ -1,7 +1,5 @@
 import { api, buildDeleteRequest } from './api';
 
-/** @typedef {import('./api').Schemas['Schedule']} Schedule */
-
 // An occurrence moves money, and a change to its recipient can pause or end a schedule.
 const SCHEDULE_TAGS = ['Ledger', 'Recipients', 'Notifications'];
 const getScheduleUrl = (scheduleId) => `/schedules/${encodeURIComponent(scheduleId)}`;

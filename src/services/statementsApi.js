@@ -7,7 +7,10 @@ export const restoreByteOrderMark = (csv) => csv.replace(/^\uFEFF?/, '\uFEFF');
 
 const statementsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getStatements: build.query({ query: () => ({ url: '/statements' }), providesTags: ['Ledger'] }),
+    listStatements: build.query({
+      query: () => ({ url: '/statements' }),
+      providesTags: ['Ledger'],
+    }),
     // As a mutation, the file is neither cached nor refetched.
     downloadStatement: build.mutation({
       query: (financialYear) => ({ url: `/statements/${financialYear}` }),
@@ -16,4 +19,4 @@ const statementsApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetStatementsQuery, useDownloadStatementMutation } = statementsApi;
+export const { useListStatementsQuery, useDownloadStatementMutation } = statementsApi;

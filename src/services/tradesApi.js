@@ -1,8 +1,6 @@
 import { addDeadline } from '../utils/deadlines';
 import { api } from './api';
 
-/** @typedef {import('./api').Schemas['Trade']} Trade */
-
 const tradesApi = api.injectEndpoints({
   endpoints: (build) => ({
     getTradeQuote: build.query({
@@ -12,7 +10,7 @@ const tradesApi = api.injectEndpoints({
       // The server invalidates a quote when it issues the next one.
       keepUnusedDataFor: 0,
     }),
-    getTrades: build.query({
+    listTrades: build.query({
       query: (params) => ({ url: '/trades', params }),
       providesTags: ['Ledger'],
     }),
@@ -22,7 +20,7 @@ const tradesApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetTradeQuery, useGetTradeQuoteQuery, useGetTradesQuery } = tradesApi;
+export const { useGetTradeQuery, useGetTradeQuoteQuery, useListTradesQuery } = tradesApi;
 
 /** Creates a thunk that resolves to the cached quote for `order`, after any refresh in flight. */
 export const waitForTradeQuote = (order) =>

@@ -18,7 +18,7 @@ const transfersApi = api.injectEndpoints({
 
 export const { useCancelTransferMutation, useGetTransferQuery, useListTransfersInfiniteQuery } =
   transfersApi;
-export const { useQueryState: useGetTransferState } = transfersApi.endpoints.getTransfer;
+export const { useQueryState: useTransferState } = transfersApi.endpoints.getTransfer;
 
 /**
  * @param {import('./api').Schemas['TransferRequest']} data

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { DEFAULT_COUNTRY_CODE } from '../../constants/currencies';
 import { estimateChanged, selectEstimate } from '../../features/estimateSlice';
 import { SAMPLE_SEND_AUD, useEstimateDraft } from '../../hooks/useEstimateDraft';
-import { useGetCorridorsQuery } from '../../services/corridorsApi';
+import { useListCorridorsQuery } from '../../services/corridorsApi';
 import { getDraftSendAud, getInitialAmount } from '../../utils/transferAmounts';
 import { QueryState } from '../feedback/QueryState';
 import { CorridorSheet } from '../sheets/CorridorSheet';
@@ -69,7 +69,7 @@ function useHasChanged(value) {
 
 /** Prices a transfer to any destination, and keeps what is typed for the next transfer. */
 export function EstimateCalculator() {
-  const query = useGetCorridorsQuery();
+  const query = useListCorridorsQuery();
   const countryCode = useSelector(selectEstimate).countryCode ?? DEFAULT_COUNTRY_CODE;
 
   return (

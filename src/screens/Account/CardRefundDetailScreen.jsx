@@ -13,7 +13,7 @@ import { Timeline } from '../../components/rows/Timeline';
 import { TracingRows } from '../../components/rows/TracingRows';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
-import { useGetCardRefundQuery, useGetCardRefundState } from '../../services/fundingsApi';
+import { useGetCardRefundQuery, useCardRefundState } from '../../services/fundingsApi';
 import { ReportProblemLink } from '../../components/help/ReportProblemLink';
 
 const POLLING_INTERVAL_MS = 5000;
@@ -65,7 +65,7 @@ function CardRefundDetail({ refund: { id, amountAud, status, reference, createdA
 export function CardRefundDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { refundId } = route.params;
-  const status = useGetCardRefundState(refundId).currentData?.status;
+  const status = useCardRefundState(refundId).currentData?.status;
   const pollingOptions = usePollingOptions(POLLING_INTERVAL_MS, {
     isEnabled: status === 'pending',
   });

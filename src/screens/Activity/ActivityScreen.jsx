@@ -9,7 +9,7 @@ import { ListScreen } from '../../components/layout/ListScreen';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useGetActivityInfiniteQuery } from '../../services/activityApi';
+import { useListActivityInfiniteQuery } from '../../services/activityApi';
 import { ACTIVITY_FILTERS } from './activityFilters';
 import { FilterChips } from './FilterChips';
 
@@ -60,7 +60,7 @@ export function ActivityScreen({ navigation }) {
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
   const filterParams = filter === 'all' ? {} : { type: filter };
-  const activityQuery = useGetActivityInfiniteQuery(
+  const activityQuery = useListActivityInfiniteQuery(
     query ? { query } : filterParams,
     usePollingOptions(POLLING_INTERVAL_MS),
   );

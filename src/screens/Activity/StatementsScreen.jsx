@@ -10,7 +10,7 @@ import { SectionHeader } from '../../components/layout/SectionHeader';
 import { ListSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { Text } from '../../components/text/Text';
 import { TaxReportLink } from '../../components/trading/TaxReportLink';
-import { useGetStatementsQuery } from '../../services/statementsApi';
+import { useListStatementsQuery } from '../../services/statementsApi';
 import { StatementRow } from './StatementRow';
 
 const FEATURE_KEYS = ['events', 'values', 'format'];
@@ -61,7 +61,7 @@ function StatementList({ statements }) {
 
 export function StatementsScreen({ navigation }) {
   const { t } = useTranslation();
-  const statementsQuery = useGetStatementsQuery();
+  const statementsQuery = useListStatementsQuery();
 
   const emptyState = (
     <EmptyState

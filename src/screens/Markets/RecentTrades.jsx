@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityRow } from '../../components/rows/ActivityRow';
 import { Card } from '../../components/layout/Card';
 import { SectionHeader } from '../../components/layout/SectionHeader';
-import { useGetTradesQuery } from '../../services/tradesApi';
+import { useListTradesQuery } from '../../services/tradesApi';
 
 const TRADE_COUNT = 3;
 
@@ -20,7 +20,7 @@ const toActivity = (trade) => ({
 
 export function RecentTrades({ asset }) {
   const { t } = useTranslation();
-  const { currentData } = useGetTradesQuery({ asset, limit: TRADE_COUNT });
+  const { currentData } = useListTradesQuery({ asset, limit: TRADE_COUNT });
   if (!currentData?.items.length) return null;
 
   return (

@@ -8,7 +8,7 @@ import { ListScreen } from '../../components/layout/ListScreen';
 import { selectIsLocked } from '../../features/appLockSlice';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import {
-  useGetNotificationsInfiniteQuery,
+  useListNotificationsInfiniteQuery,
   useMarkNotificationsReadMutation,
 } from '../../services/notificationsApi';
 import { NotificationRow } from './NotificationRow';
@@ -36,7 +36,7 @@ function useAccumulatedIds(ids) {
 
 export function NotificationsScreen({ navigation }) {
   const { t } = useTranslation();
-  const notificationsQuery = useGetNotificationsInfiniteQuery(
+  const notificationsQuery = useListNotificationsInfiniteQuery(
     undefined,
     usePollingOptions(POLLING_INTERVAL_MS),
   );

@@ -10,7 +10,7 @@ import { AlertList } from '../../components/rows/AlertRow';
 import { CorridorSheet } from '../../components/sheets/CorridorSheet';
 import { Footnote } from '../../components/text/Footnote';
 import { useListAlertsQuery } from '../../services/alertsApi';
-import { useGetCorridorsQuery } from '../../services/corridorsApi';
+import { useListCorridorsQuery } from '../../services/corridorsApi';
 import { useGetRatesQuery } from '../../services/estimatesApi';
 import { RateHistory } from './RateHistory';
 
@@ -26,7 +26,7 @@ function RateSkeleton() {
 
 function ChangeCountryButton({ countryCode, onChange }) {
   const { t } = useTranslation();
-  const { data: corridors } = useGetCorridorsQuery();
+  const { data: corridors } = useListCorridorsQuery();
   const [isChoosing, setIsChoosing] = useState(false);
   if (!corridors) return null;
 

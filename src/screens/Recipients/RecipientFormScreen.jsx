@@ -4,7 +4,7 @@ import { FieldsSkeleton } from '../../components/feedback/FieldsSkeleton';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Screen } from '../../components/layout/Screen';
 import { selectEstimate } from '../../features/estimateSlice';
-import { useGetCorridorsQuery } from '../../services/corridorsApi';
+import { useListCorridorsQuery } from '../../services/corridorsApi';
 import { useGetRecipientQuery } from '../../services/recipientsApi';
 import { combineQueries } from '../../utils/combineQueries';
 import { RecipientForm } from './RecipientForm';
@@ -13,7 +13,7 @@ export function RecipientFormScreen({ route }) {
   const estimate = useSelector(selectEstimate);
   const { recipientId, countryCode = estimate.countryCode } = route.params ?? {};
   const { t } = useTranslation();
-  const corridors = useGetCorridorsQuery();
+  const corridors = useListCorridorsQuery();
   const recipient = useGetRecipientQuery(recipientId, { skip: !recipientId });
   const query = combineQueries(recipientId ? { corridors, recipient } : { corridors });
   const title = t(recipientId ? 'recipients.form.editTitle' : 'recipients.form.newTitle');

@@ -21,7 +21,7 @@ import { useAmountField } from '../../hooks/useAmountField';
 import { useEstimateDraft } from '../../hooks/useEstimateDraft';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAuthenticatedSubmit } from '../../hooks/useMoneyAction';
-import { useGetCorridorsQuery } from '../../services/corridorsApi';
+import { useListCorridorsQuery } from '../../services/corridorsApi';
 import { useEditScheduleMutation } from '../../services/schedulesApi';
 import { getFutureDate, REPEATING_FREQUENCIES } from '../../utils/schedules';
 import { showSuccessToast } from '../../utils/toasts';
@@ -115,7 +115,7 @@ export function ScheduleEditScreen({ route }) {
   const { t } = useTranslation();
   const { schedule } = route.params;
   const { recipient } = schedule;
-  const query = useGetCorridorsQuery(undefined, { skip: !recipient });
+  const query = useListCorridorsQuery(undefined, { skip: !recipient });
   if (!recipient) return <BuyEditForm schedule={schedule} />;
 
   const corridor = query.currentData?.find(

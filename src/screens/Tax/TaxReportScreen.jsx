@@ -10,7 +10,7 @@ import { ListSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { Screen } from '../../components/layout/Screen';
 import { Footnote } from '../../components/text/Footnote';
-import { useGetStatementsQuery } from '../../services/statementsApi';
+import { useListStatementsQuery } from '../../services/statementsApi';
 import { useGetTaxReportQuery } from '../../services/taxApi';
 import { getCalendarYears } from '../../utils/financialYears';
 import { TaxExports } from './TaxExports';
@@ -114,7 +114,7 @@ function YearReport({ years }) {
 
 export function TaxReportScreen() {
   const { t } = useTranslation();
-  const yearsQuery = useGetStatementsQuery();
+  const yearsQuery = useListStatementsQuery();
   const years = yearsQuery.currentData?.items ?? [];
   if (years.length > 0) return <YearReport years={years} />;
 

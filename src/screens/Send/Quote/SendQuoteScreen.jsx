@@ -9,7 +9,7 @@ import { CalculatorSkeleton } from '../../../components/sending/TransferCalculat
 import { selectEstimate } from '../../../features/estimateSlice';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useGetConfigQuery } from '../../../services/configApi';
-import { useGetCorridorsQuery } from '../../../services/corridorsApi';
+import { useListCorridorsQuery } from '../../../services/corridorsApi';
 import { useGetAvailableBalancesQuery } from '../../../services/walletsApi';
 import { combineQueries } from '../../../utils/combineQueries';
 import { getErrorMessage } from '../../../utils/getErrorMessage';
@@ -50,7 +50,7 @@ export function SendQuoteScreen({ navigation, route }) {
   const query = combineQueries({
     recipient: destinationQuery,
     balances: balancesQuery,
-    corridors: useGetCorridorsQuery(),
+    corridors: useListCorridorsQuery(),
     config: useGetConfigQuery(),
   });
   useRefetchOnFocus(balancesQuery);
