@@ -2,6 +2,8 @@
 const GROUPS = [
   'operations',
   'views',
+  'support',
+  'automation',
   'sending',
   'saving',
   'trading',

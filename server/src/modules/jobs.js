@@ -1,3 +1,5 @@
+import { alertJobs } from './automation/alerts/jobs.js';
+import { scheduleJobs } from './automation/schedules/jobs.js';
 import { emailJobs } from './core/emails/jobs.js';
 import { idempotencyJobs } from './core/idempotency/jobs.js';
 import { ledgerJobs } from './core/ledger/jobs.js';
@@ -21,8 +23,6 @@ import { orderJobs } from './trading/orders/jobs.js';
 import { otcJobs } from './trading/otc/jobs.js';
 import { priceJobs } from './trading/prices/jobs.js';
 import { tradeJobs } from './trading/trades/jobs.js';
-import { alertJobs } from './views/alerts/jobs.js';
-import { scheduleJobs } from './views/schedules/jobs.js';
 
 /** README.md describes the two kinds of job. */
 export const jobs = [

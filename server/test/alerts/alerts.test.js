@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { fireReachedAlerts } from '../../src/modules/views/alerts/jobs.js';
+import { fireReachedAlerts } from '../../src/modules/automation/alerts/jobs.js';
 import { createAlert, RATE_ALERT } from '../support/alerts.js';
 import { listNotificationTypes } from '../support/notifications.js';
 import { resetPrices, setPrices } from '../support/prices.js';

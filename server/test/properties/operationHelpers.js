@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { executeStatement, sql } from '../../src/db/sql.js';
-import { runDueSchedules } from '../../src/modules/views/schedules/occurrences.js';
+import { runDueSchedules } from '../../src/modules/automation/schedules/occurrences.js';
 import { Big, formatAmount } from '../../src/utils/amounts.js';
 import { ASSETS } from '../../src/utils/currencies.js';
 import { getSchedule } from '../support/schedules.js';

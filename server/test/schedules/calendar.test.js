@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { findRunTimeAfter } from '../../src/modules/views/schedules/calendar.js';
+import { findRunTimeAfter } from '../../src/modules/automation/schedules/calendar.js';
 import { getSydneyDate } from '../../src/utils/dates.js';
 
 function listRunTimes(schedule, count) {

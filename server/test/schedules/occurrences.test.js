@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { runDueSchedules } from '../../src/modules/views/schedules/occurrences.js';
-import { sendBalanceReminders } from '../../src/modules/views/schedules/reminders.js';
+import { runDueSchedules } from '../../src/modules/automation/schedules/occurrences.js';
+import { sendBalanceReminders } from '../../src/modules/automation/schedules/reminders.js';
 import { freezeAccount } from '../support/accounts.js';
 import { listNotificationTypes } from '../support/notifications.js';
 import {

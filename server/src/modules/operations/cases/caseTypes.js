@@ -6,8 +6,8 @@ import { detailsCaseTypes } from '../../identity/details/caseTypes.js';
 import { kycCaseTypes } from '../../identity/kyc/caseTypes.js';
 import { currencyRateCaseTypes } from '../../sending/currencyRates/caseTypes.js';
 import { transferCaseTypes } from '../../sending/transfers/caseTypes.js';
+import { helpCaseTypes } from '../../support/help/caseTypes.js';
 import { otcCaseTypes } from '../../trading/otc/caseTypes.js';
-import { helpCaseTypes } from '../../views/help/caseTypes.js';
 import { monitoringCaseTypes } from '../monitoring/caseTypes.js';
 import { sanctionsCaseTypes } from '../screenings/caseTypes.js';
 

@@ -1,5 +1,5 @@
 import { getSecondsSince, isExpired } from '../../../utils/dates.js';
-import { formatMessage } from '../../views/help/responses.js';
+import { formatMessage } from '../../support/help/responses.js';
 import { CASE_TYPES } from './caseTypes.js';
 
 /** `usersById` has the customer of the case, and the operator who closed it. */

@@ -13,7 +13,7 @@ import {
   summarizeOpenCases,
 } from '../../core/cases/service.js';
 import { listUsers, withUserLocks } from '../../identity/users/service.js';
-import { sendStaffReply } from '../../views/help/messages.js';
+import { sendStaffReply } from '../../support/help/messages.js';
 import { CASE_TYPES, listQueueTypes, QUEUE_NAMES } from './caseTypes.js';
 import { formatCase, formatCaseSummary } from './responses.js';
 

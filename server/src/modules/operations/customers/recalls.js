@@ -2,7 +2,7 @@ import { lockOpenCase, openCase, recordCaseOpening } from '../../core/cases/serv
 import { recordNotifications } from '../../core/notifications/service.js';
 import { cancelUnsentTransfer, isUnsent } from '../../sending/transfers/cancellation.js';
 import { auditTransfer, decideTransfer } from '../../sending/transfers/reviewService.js';
-import { describeSubject } from '../../views/help/subjects.js';
+import { describeSubject } from '../../support/help/subjects.js';
 
 const SENT_STATUSES = ['processing', 'paid_out'];
 

@@ -1,4 +1,5 @@
 import { formatAmount, sumAmounts, sumField, ZERO } from '../../../utils/amounts.js';
+import { findNextSchedule } from '../../automation/schedules/service.js';
 import { listActivity } from '../../core/activity/service.js';
 import { findBalance, listBalances } from '../../core/ledger/balances.js';
 import { countUnreadNotifications } from '../../core/notifications/service.js';
@@ -10,7 +11,6 @@ import { findUsualCountryCode, hasSentTransfers } from '../../sending/transfers/
 import { listOrderFunds } from '../../trading/orders/service.js';
 import { getPricesAud } from '../../trading/prices/service.js';
 import { getValueAud } from '../../trading/prices/valuation.js';
-import { findNextSchedule } from '../schedules/service.js';
 
 const RECENT_TRANSFER_COUNT = 20;
 const RECENT_RECIPIENT_COUNT = 4;

@@ -9,8 +9,8 @@ import {
   openCase,
 } from '../../core/cases/service.js';
 import { queueEmail } from '../../core/emails/service.js';
-import { setFrozenState, withUserLock } from '../../identity/users/service.js';
 import { formatUser } from '../../identity/users/responses.js';
+import { setFrozenState, withUserLock } from '../../identity/users/service.js';
 import { createHelpError } from './errors.js';
 import { appendMessage, loadHelpCase } from './messages.js';
 import { formatCustomerCase, formatCustomerCaseSummary } from './responses.js';

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { formatAmount, ZERO } from '../../../utils/amounts.js';
+import { deleteOpenAlerts } from '../../automation/alerts/service.js';
+import { endSchedulesAtClosure } from '../../automation/schedules/service.js';
 import { recordActivities } from '../../core/activity/service.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { getBalance } from '../../core/ledger/balances.js';
@@ -13,8 +15,6 @@ import { closeUser, withUserLock } from '../../identity/users/service.js';
 import { emptyVault } from '../../saving/vault/service.js';
 import { createWithdrawal, normalizeOwnBankAccount } from '../../sending/withdrawals/service.js';
 import { recordHoldingEvents } from '../../trading/holdings/service.js';
-import { deleteOpenAlerts } from '../alerts/service.js';
-import { endSchedulesAtClosure } from '../schedules/service.js';
 import { listBlockers } from './blockers.js';
 import { createBlockedError, createClosureError } from './errors.js';
 import { formatBlocker } from './responses.js';
