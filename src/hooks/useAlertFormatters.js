@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ASSETS } from '../constants/currencies';
+import { getAssetName } from '../constants/currencies';
 import { useFormatters } from './useFormatters';
 
 /** Formats what an alert watches: the rate to `countryCode`, or else the price of `currency`. */
@@ -13,6 +13,6 @@ export function useAlertFormatters({ countryCode, currency }) {
     formatSubject: () =>
       countryCode
         ? t('alerts.subjects.rate', { country: t(`common.countries.${countryCode}`) })
-        : t('alerts.subjects.price', { asset: ASSETS[currency]?.name ?? currency }),
+        : t('alerts.subjects.price', { asset: getAssetName(currency) }),
   };
 }

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ASSETS } from '../constants/currencies';
+import { getAssetName } from '../constants/currencies';
 import { parseCalendarDate } from '../utils/calendarDate';
 import { TodayContext, useFormatters } from './useFormatters';
 
@@ -15,7 +15,7 @@ export function useScheduleFormatters() {
   const todayMs = use(TodayContext);
 
   function formatScheduleName({ recipient, asset }) {
-    return recipient?.name ?? t('schedules.buyName', { asset: ASSETS[asset]?.name ?? asset });
+    return recipient?.name ?? t('schedules.buyName', { asset: getAssetName(asset) });
   }
 
   /** Returns "Next tomorrow", "Next on Thursday" or "Next on 14 February". */

@@ -1,8 +1,9 @@
 import Big from 'big.js';
-import { ASSET_DECIMALS, ASSETS, AUD_DECIMALS } from '../constants/currencies';
+import { ASSET_DECIMALS, AUD_DECIMALS, isKnownAsset } from '../constants/currencies';
 
 const NO_BREAK_SPACE = '\u00A0';
 const MINUS_SIGN = '−';
+const MAXIMUM_PAYOUT_DECIMALS = 2;
 const SMALL_PRICE_LIMIT = 10;
 const SMALL_PRICE_DECIMALS = 4;
 const MARKET_PRICE_DIGITS = 4;
@@ -74,9 +75,11 @@ export function createNumberFormatters(language) {
   /** A payout amount keeps the decimals of `value`, which the server sets by currency. */
   function formatAmount(value, currency, options) {
     if (currency === 'AUD') return formatAud(value, options);
-    if (currency in ASSETS) return formatAssetAmount(value, currency, options);
 
     const decimals = String(value).split('.')[1]?.length ?? 0;
+    const isAsset = isKnownAsset(currency) || decimals > MAXIMUM_PAYOUT_DECIMALS;
+    if (isAsset) return formatAssetAmount(value, currency, options);
+
     const number = formatNumber(value, decimals);
     return getSign(new Big(value), options) + conventions.addCurrencyCode(number, currency);
   }

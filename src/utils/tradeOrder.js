@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { ASSET_CODES } from '../constants/currencies';
+import { ASSET_CODES, isKnownAsset } from '../constants/currencies';
 
 /**
  * @typedef {object} Selection The ticket's choices, without the amount.
@@ -28,7 +28,7 @@ export const listQuoteCurrencies = (base) =>
  */
 export function createSelection({ side: requestedSide, base: requestedBase, quote }) {
   const side = requestedSide === 'sell' ? 'sell' : 'buy';
-  const base = ASSET_CODES.includes(requestedBase) ? requestedBase : ASSET_CODES[0];
+  const base = isKnownAsset(requestedBase) ? requestedBase : ASSET_CODES[0];
   return {
     side,
     base,

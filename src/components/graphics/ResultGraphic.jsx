@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { ASSETS } from '../../constants/currencies';
 import { AssetIcon } from './AssetIcon';
 import { Flag } from './Flag';
 import { Icon } from './Icon';
@@ -13,13 +12,14 @@ const CENTERS = {
   negative: { className: 'bg-surface', color: 'negative' },
 };
 
+const COUNTRY_CODE_LENGTH = 2;
 const BADGE_SLOTS = [
   { size: 36, position: { top: 12, right: 2 } },
   { size: 30, position: { top: 44, left: -6 } },
   { size: 26, position: { bottom: 8, right: 24 } },
 ];
 
-/** An icon in two circles. `badges` holds up to three country or asset codes to show around it. */
+/** An icon in two circles. `badges` holds up to three country or currency codes to show around it. */
 export function ResultGraphic({ icon, tone = 'positive', badges = [] }) {
   const center = CENTERS[tone];
   return (
@@ -36,10 +36,10 @@ export function ResultGraphic({ icon, tone = 'positive', badges = [] }) {
         const { size, position } = BADGE_SLOTS[index];
         return (
           <View key={code} className="absolute" style={position}>
-            {code in ASSETS ? (
-              <AssetIcon asset={code} size={size} />
-            ) : (
+            {code.length === COUNTRY_CODE_LENGTH ? (
               <Flag countryCode={code} size={size} />
+            ) : (
+              <AssetIcon asset={code} size={size} />
             )}
           </View>
         );

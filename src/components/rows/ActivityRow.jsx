@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ASSETS } from '../../constants/currencies';
+import { getAssetName } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import {
@@ -113,7 +113,7 @@ export function ActivityRow({ activity, isDateHidden, isForStaff, onPress }) {
         type === 'transfer'
           ? counterpartyName
           : t([`common.activity.${type}.${direction}`, 'common.activity.other'], {
-              asset: ASSETS[currency]?.name,
+              asset: getAssetName(currency),
             })
       }
       subtitle={[getStatusLabel(activity, t), timestamp].filter(Boolean).join(' · ')}

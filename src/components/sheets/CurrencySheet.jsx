@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ASSETS } from '../../constants/currencies';
+import { getAssetName } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { AssetIcon } from '../graphics/AssetIcon';
 import { OptionSheet } from './OptionSheet';
@@ -11,7 +11,7 @@ export function CurrencySheet({ currencies, balances, ...sheetProps }) {
 
   const options = currencies.map((currency) => ({
     value: currency,
-    label: currency === 'AUD' ? t('trade.australianDollars') : ASSETS[currency].name,
+    label: currency === 'AUD' ? t('trade.australianDollars') : getAssetName(currency),
     description:
       balances && t('trade.available', { amount: formatBalance(balances[currency], currency) }),
     leading: <AssetIcon asset={currency} size={40} />,

@@ -6,7 +6,7 @@ import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { IconCircle } from '../../components/graphics/IconCircle';
 import { ListRow } from '../../components/rows/ListRow';
 import { TextButton } from '../../components/buttons/TextButton';
-import { ASSETS } from '../../constants/currencies';
+import { getAssetName, isKnownAsset } from '../../constants/currencies';
 import { useBalanceMask } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -53,10 +53,10 @@ function BlockerRow({ blocker, isConfirming }) {
   const isLargeText = useIsLargeText();
   const { type, action, currency, amount, valueAud } = blocker;
 
-  const title = t(`account.blockers.${type}`, { asset: ASSETS[currency]?.name });
+  const title = t(`account.blockers.${type}`, { asset: getAssetName(currency) });
   const amounts = [
     amount && formatAmount(amount, currency),
-    currency in ASSETS && action !== 'forfeit' && valueAud && formatAud(valueAud),
+    isKnownAsset(currency) && action !== 'forfeit' && valueAud && formatAud(valueAud),
   ];
   const amountText = amounts.filter(Boolean).join(VALUE_SEPARATOR);
   const route = isConfirming ? null : findRoute(blocker);

@@ -5,7 +5,7 @@ import { DetailHeader } from '../../components/layout/DetailHeader';
 import { DetailRow } from '../../components/rows/DetailRow';
 import { Footnote } from '../../components/text/Footnote';
 import { Screen } from '../../components/layout/Screen';
-import { ASSETS } from '../../constants/currencies';
+import { getAssetName } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
 
 export function ForfeitureDetailScreen({ route }) {
@@ -21,7 +21,7 @@ export function ForfeitureDetailScreen({ route }) {
         caption={t('activity.forfeiture.caption')}
       />
       <Card padding="detailRows">
-        <DetailRow label={t('activity.forfeiture.asset')} value={ASSETS[currency].name} />
+        <DetailRow label={t('activity.forfeiture.asset')} value={getAssetName(currency)} />
         <DetailRow
           label={t('activity.forfeiture.value')}
           value={t('activity.forfeiture.underOneCent')}

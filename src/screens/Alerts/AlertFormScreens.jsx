@@ -9,7 +9,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/rows/ListRow';
 import { CurrencySheet } from '../../components/sheets/CurrencySheet';
 import { PriceBanner } from '../../components/trading/PriceBanner';
-import { ASSET_CODES, ASSETS } from '../../constants/currencies';
+import { ASSET_CODES, getAssetName } from '../../constants/currencies';
 import { usePrice, usePricePolling } from '../../hooks/usePrices';
 import { useGetRatesQuery } from '../../services/estimatesApi';
 import { AlertForm } from './AlertForm';
@@ -70,7 +70,7 @@ export function PriceAlertScreen({ navigation, route }) {
         <ListRow
           hasChevron
           leading={<AssetIcon asset={asset} size={40} />}
-          title={ASSETS[asset].name}
+          title={getAssetName(asset)}
           subtitle={t('alerts.form.changeAsset')}
           onPress={() => setIsChoosingAsset(true)}
         />

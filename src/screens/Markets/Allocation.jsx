@@ -5,7 +5,7 @@ import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { Card } from '../../components/layout/Card';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { ListRow } from '../../components/rows/ListRow';
-import { ASSETS } from '../../constants/currencies';
+import { getAssetColor, getAssetName } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getChangeColor } from '../../utils/priceChange';
@@ -18,7 +18,7 @@ function HoldingRow({ holding: { asset, valueAud, allocationPct, gainAud } }) {
   return (
     <ListRow
       leading={<AssetIcon asset={asset} size={40} />}
-      title={ASSETS[asset].name}
+      title={getAssetName(asset)}
       subtitle={t('markets.portfolio.share', {
         share: formatPercent(allocationPct, { decimals: 0 }),
       })}
@@ -45,7 +45,7 @@ export function Allocation({ holdings }) {
             <View
               key={asset}
               className="h-2 min-w-2 rounded-full"
-              style={{ flexGrow: Number(allocationPct), backgroundColor: ASSETS[asset].color }}
+              style={{ flexGrow: Number(allocationPct), backgroundColor: getAssetColor(asset) }}
             />
           ))}
         </View>

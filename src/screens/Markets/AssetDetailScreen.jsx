@@ -14,7 +14,7 @@ import { DetailRow } from '../../components/rows/DetailRow';
 import { Text } from '../../components/text/Text';
 import { Screen } from '../../components/layout/Screen';
 import { DetailRowsSkeleton, Skeleton } from '../../components/feedback/Skeleton';
-import { ASSET_CODES, ASSETS } from '../../constants/currencies';
+import { getAssetName, isKnownAsset } from '../../constants/currencies';
 import { selectPrice } from '../../features/priceCacheSlice';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePrice, useTradingDisabledReason } from '../../hooks/usePrices';
@@ -69,7 +69,7 @@ function AboutAsset({ asset }) {
   const { spreadBps } = usePrice(asset);
   return (
     <>
-      <SectionHeader title={t('markets.about.title', { assetName: ASSETS[asset].name })} />
+      <SectionHeader title={t('markets.about.title', { assetName: getAssetName(asset) })} />
       <Card padding="detailRows">
         <Text className="py-2">{t(`markets.about.${asset}`)}</Text>
         <Divider className="my-1.5" />
@@ -99,14 +99,14 @@ export function AssetDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { asset } = route.params;
   const marketQuery = useMarketPolling();
-  const isKnownAsset = ASSET_CODES.includes(asset);
-  const hasPrice = useSelector((state) => isKnownAsset && Boolean(selectPrice(state, asset)));
+  const isKnown = isKnownAsset(asset);
+  const hasPrice = useSelector((state) => isKnown && Boolean(selectPrice(state, asset)));
 
   return (
     <Screen
-      title={isKnownAsset ? ASSETS[asset].name : t('common.tabs.Markets')}
+      title={isKnown ? getAssetName(asset) : t('common.tabs.Markets')}
       headerAction={
-        isKnownAsset ? (
+        isKnown ? (
           <IconButton
             icon="notifications-outline"
             label={t('alerts.form.price.title')}

@@ -5,7 +5,7 @@ import { Sparkline } from '../../components/charts/Sparkline';
 import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { ListRow } from '../../components/rows/ListRow';
 import { Text } from '../../components/text/Text';
-import { ASSETS } from '../../constants/currencies';
+import { getAssetName } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePrice } from '../../hooks/usePrices';
@@ -33,7 +33,7 @@ export function AssetRow({ asset }) {
   const { formatMarketPrice, formatPercent } = useFormatters();
   const price = usePrice(asset);
 
-  const { name } = ASSETS[asset];
+  const name = getAssetName(asset);
   const icon = <AssetIcon asset={asset} size={40} />;
   if (!price) return <ListRow leading={icon} title={name} subtitle={t('markets.noPrice.title')} />;
 

@@ -5,7 +5,7 @@ import { Card } from '../../components/layout/Card';
 import { Divider } from '../../components/layout/Divider';
 import { ListRow } from '../../components/rows/ListRow';
 import { Statistic } from '../../components/text/Statistic';
-import { ASSETS } from '../../constants/currencies';
+import { getAssetName } from '../../constants/currencies';
 import { useBalanceFormatter, useBalanceMask } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
@@ -70,7 +70,7 @@ export function PositionCard({ asset }) {
     <Card padding="listRows">
       <ListRow
         leading={<AssetIcon asset={asset} size={40} />}
-        title={t('markets.position.title', { asset, assetName: ASSETS[asset].name })}
+        title={t('markets.position.title', { asset, assetName: getAssetName(asset) })}
         subtitle={holding ? formatBalance(amount, asset) : t(getMissingHoldingKey(status))}
         isSubtitleAmount={Boolean(holding)}
         value={valueAud && formatBalance(valueAud, 'AUD')}

@@ -13,7 +13,7 @@ import { DetailHeader } from '../../components/layout/DetailHeader';
 import { Screen } from '../../components/layout/Screen';
 import { DecisionSheet } from '../../components/sheets/DecisionSheet';
 import { PriceBanner } from '../../components/trading/PriceBanner';
-import { ASSETS } from '../../constants/currencies';
+import { getAssetName } from '../../constants/currencies';
 import { selectIsOnline } from '../../features/networkSlice';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
@@ -86,7 +86,7 @@ export function OrderDetailScreen({ route }) {
             <DetailHeader
               icon={<AssetIcon asset={base} size={64} />}
               amount={heldAmount}
-              caption={`${t(`orders.kinds.${getOrderKind(order)}`)} · ${ASSETS[base].name}`}
+              caption={`${t(`orders.kinds.${getOrderKind(order)}`)} · ${getAssetName(base)}`}
               badge={
                 <StatusBadge tone={STATUS_TONES[status]} label={t(`orders.statuses.${status}`)} />
               }

@@ -30,7 +30,7 @@ export function OrderResultScreen({ navigation, route }) {
     <Screen variant="result" footer={footer}>
       <ResultHeader
         icon="flag"
-        badges={[order.base, 'AU']}
+        badges={[order.base, 'AUD']}
         title={t('orders.result.title')}
         message={t(`orders.result.messages.${kind}`, {
           asset: order.base,

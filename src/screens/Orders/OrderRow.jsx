@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { ListRow } from '../../components/rows/ListRow';
-import { ASSETS } from '../../constants/currencies';
+import { getAssetName } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getHeldFunds, getOrderKind } from '../../utils/orders';
@@ -18,7 +18,7 @@ export function OrderRow({ order }) {
   return (
     <ListRow
       leading={<AssetIcon asset={base} size={40} />}
-      title={ASSETS[base].name}
+      title={getAssetName(base)}
       subtitle={t(`orders.summaries.${getOrderKind(order)}`, { price: formatPrice(price) })}
       value={formatBalance(...getHeldFunds(order), { isAbbreviated: true })}
       valueCaption={status === 'open' ? undefined : t(`orders.statuses.${status}`)}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { ListRow } from '../../components/rows/ListRow';
 import { Text } from '../../components/text/Text';
-import { ASSETS } from '../../constants/currencies';
+import { getAssetName } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
@@ -37,7 +37,7 @@ export function DisposalRow({ disposal }) {
     <View className="pb-2.5">
       <ListRow
         leading={<AssetIcon asset={asset} size={40} />}
-        title={ASSETS[asset].name}
+        title={getAssetName(asset)}
         subtitle={formatBalance(amount, asset)}
         isSubtitleAmount
         value={formatBalance(gainAud, 'AUD', { isSigned: true })}
@@ -72,7 +72,7 @@ export function InterestIncomeRow({ payment: { id, asset, amount, valueAud, paid
   return (
     <ListRow
       leading={<AssetIcon asset={asset} size={40} />}
-      title={ASSETS[asset].name}
+      title={getAssetName(asset)}
       subtitle={formatMediumDate(paidDate)}
       value={formatBalance(valueAud, 'AUD')}
       valueCaption={formatBalance(amount, asset)}

@@ -9,7 +9,7 @@ import { Screen } from '../../components/layout/Screen';
 import { DetailSkeleton } from '../../components/feedback/Skeleton';
 import { StatusBadge } from '../../components/feedback/StatusBadge';
 import { SupportButton } from '../../components/buttons/SupportButton';
-import { ASSETS } from '../../constants/currencies';
+import { getAssetName } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetTradeQuery } from '../../services/tradesApi';
 import { ReportProblemLink } from '../../components/help/ReportProblemLink';
@@ -26,7 +26,7 @@ function TradeDetail({ trade }) {
       <DetailHeader
         icon={<AssetIcon asset={trade.base} size={64} />}
         amount={formatAmount(trade.baseAmount, trade.base)}
-        caption={t(`common.activity.trade.${direction}`, { asset: ASSETS[trade.base].name })}
+        caption={t(`common.activity.trade.${direction}`, { asset: getAssetName(trade.base) })}
         badge={<StatusBadge tone="positive" label={t('trade.detail.completed')} />}
       />
       <Card padding="detailRows">
@@ -51,7 +51,7 @@ export function TradeDetailScreen({ navigation, route }) {
   const footer = asset ? (
     <Button
       variant="secondary"
-      label={t('trade.detail.viewAsset', { asset, assetName: ASSETS[asset].name })}
+      label={t('trade.detail.viewAsset', { asset, assetName: getAssetName(asset) })}
       onPress={() => navigation.navigate('AssetDetail', { asset }, { pop: true })}
     />
   ) : null;

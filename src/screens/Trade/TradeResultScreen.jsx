@@ -5,7 +5,7 @@ import { Card } from '../../components/layout/Card';
 import { DetailRow } from '../../components/rows/DetailRow';
 import { ResultHeader } from '../../components/layout/ResultHeader';
 import { Screen } from '../../components/layout/Screen';
-import { ASSETS } from '../../constants/currencies';
+import { getAssetName } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
 import { TradeAmountRows } from '../../components/trading/TradeAmountRows';
 
@@ -28,10 +28,10 @@ export function TradeResultScreen({ navigation, route }) {
   return (
     <Screen variant="result" footer={footer}>
       <ResultHeader
-        badges={[trade.base, trade.quote === 'AUD' ? 'AU' : trade.quote]}
+        badges={[trade.base, trade.quote]}
         title={t(`trade.result.titles.${trade.side}`, {
           asset: trade.base,
-          assetName: ASSETS[trade.base].name,
+          assetName: getAssetName(trade.base),
         })}
         message={t('trade.result.message')}
       />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Screen } from '../../components/layout/Screen';
 import { DetailRowsSkeleton, Skeleton } from '../../components/feedback/Skeleton';
+import { isKnownAsset } from '../../constants/currencies';
 import { useResultNavigation } from '../../hooks/useResultNavigation';
 import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
 import { getTicketTitle } from './getTicketTitle';
@@ -34,7 +35,7 @@ export function TradeTicketScreen({ navigation, route }) {
   const [{ mode, selection, paidAmount, isSellAll }, setTicket] = useState({
     mode: Object.hasOwn(TICKETS, route.params.mode) ? route.params.mode : 'now',
     selection: createSelection({ base: route.params.asset, side: route.params.side }),
-    isSellAll: route.params.isSellAll === true,
+    isSellAll: route.params.isSellAll === true && isKnownAsset(route.params.asset),
   });
   const modes = {
     names: Object.keys(TICKETS),

@@ -1,5 +1,5 @@
-import { ASSETS } from '../../constants/currencies';
+import { getAssetName } from '../../constants/currencies';
 
 export function getTicketTitle(t, { side, base }) {
-  return t(`trade.titles.${side}`, { asset: base, assetName: ASSETS[base].name });
+  return t(`trade.titles.${side}`, { asset: base, assetName: getAssetName(base) });
 }

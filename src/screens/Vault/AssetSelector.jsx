@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CurrencyPill } from '../../components/forms/CurrencyPill';
 import { CurrencySheet } from '../../components/sheets/CurrencySheet';
-import { ASSET_CODES, ASSETS } from '../../constants/currencies';
+import { getAssetName } from '../../constants/currencies';
 
-/** A currency pill that offers every asset, each with its entry in `balances`. */
-export function AssetSelector({ asset, balances, onChange }) {
+/** A currency pill that offers `assets`, each with its entry in `balances`. */
+export function AssetSelector({ assets, asset, balances, onChange }) {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -13,13 +13,13 @@ export function AssetSelector({ asset, balances, onChange }) {
     <>
       <CurrencyPill
         currency={asset}
-        label={t('vault.form.changeAsset', { assetName: ASSETS[asset].name })}
+        label={t('vault.form.changeAsset', { assetName: getAssetName(asset) })}
         onPress={() => setIsSheetVisible(true)}
       />
       <CurrencySheet
         isVisible={isSheetVisible}
         title={t('trade.asset')}
-        currencies={ASSET_CODES}
+        currencies={assets}
         balances={balances}
         value={asset}
         onChange={onChange}

@@ -5,7 +5,7 @@ import { DetailHeader } from '../../components/layout/DetailHeader';
 import { DetailRow } from '../../components/rows/DetailRow';
 import { Footnote } from '../../components/text/Footnote';
 import { StatusBadge } from '../../components/feedback/StatusBadge';
-import { ASSETS } from '../../constants/currencies';
+import { getAssetName } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetInterestPaymentQuery } from '../../services/vaultApi';
 import { VaultRecordScreen } from './VaultRecordScreen';
@@ -23,7 +23,7 @@ export function InterestPaymentDetailScreen({ route }) {
             icon={<AssetIcon asset={asset} size={64} />}
             amount={formatAmount(amount, asset, { isSigned: true })}
             amountColor="positive"
-            caption={t('vault.payments.caption', { assetName: ASSETS[asset].name })}
+            caption={t('vault.payments.caption', { assetName: getAssetName(asset) })}
             badge={<StatusBadge tone="positive" label={t('vault.details.paid')} />}
           />
           <Card padding="detailRows">

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { ListRow } from '../../components/rows/ListRow';
-import { ASSETS } from '../../constants/currencies';
+import { getAssetName } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 
@@ -15,7 +15,7 @@ export function InterestPaymentRow({ payment: { id, asset, amount, valueAud, pai
   return (
     <ListRow
       leading={<AssetIcon asset={asset} size={40} />}
-      title={ASSETS[asset].name}
+      title={getAssetName(asset)}
       subtitle={t('vault.payments.paidOn', { date: formatShortDate(paidAt) })}
       value={formatBalance(valueAud, 'AUD', { isSigned: true })}
       valueColor="positive"

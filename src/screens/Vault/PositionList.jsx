@@ -5,7 +5,7 @@ import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { Card } from '../../components/layout/Card';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { ListRow } from '../../components/rows/ListRow';
-import { ASSETS } from '../../constants/currencies';
+import { getAssetName } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 
@@ -17,7 +17,7 @@ function PositionRow({ asset, direction = 'deposit', ...rowProps }) {
   return (
     <ListRow
       leading={<AssetIcon asset={asset} size={40} />}
-      title={ASSETS[asset].name}
+      title={getAssetName(asset)}
       onPress={() => navigation.navigate('VaultMove', { direction, asset })}
       {...rowProps}
     />

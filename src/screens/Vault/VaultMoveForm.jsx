@@ -9,7 +9,7 @@ import { LinkCard } from '../../components/layout/LinkCard';
 import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { SegmentedControl } from '../../components/buttons/SegmentedControl';
-import { ASSETS } from '../../constants/currencies';
+import { getAssetName } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AssetSelector } from './AssetSelector';
@@ -23,7 +23,7 @@ function BuyAssetCard({ asset }) {
   return (
     <LinkCard
       icon="add"
-      title={t('trade.titles.buy', { asset, assetName: ASSETS[asset].name })}
+      title={t('trade.titles.buy', { asset, assetName: getAssetName(asset) })}
       subtitle={t('vault.form.buyMessage')}
       onPress={() => navigation.navigate('TradeTicket', { asset, side: 'buy' })}
     />
@@ -62,6 +62,7 @@ export function VaultMoveForm({ vault, walletBalances, refreshQuery, params }) {
           errorMessage={form.isInsufficient ? balanceMessage : null}
           trailing={
             <AssetSelector
+              assets={form.assets}
               asset={asset}
               balances={sourceBalances}
               onChange={(value) => changeSelection({ asset: value })}
@@ -79,7 +80,7 @@ export function VaultMoveForm({ vault, walletBalances, refreshQuery, params }) {
         <BuyAssetCard asset={asset} />
       ) : null}
       {form.isZeroRate ? (
-        <Notice message={t('vault.form.zeroRate', { assetName: ASSETS[asset].name })} />
+        <Notice message={t('vault.form.zeroRate', { assetName: getAssetName(asset) })} />
       ) : (
         <>
           <ProjectionCard

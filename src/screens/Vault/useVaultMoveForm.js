@@ -1,29 +1,27 @@
 import Big from 'big.js';
 import { useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { ASSET_CODES } from '../../constants/currencies';
 import { useAmountField } from '../../hooks/useAmountField';
 
 export const DIRECTIONS = ['deposit', 'withdrawal'];
 
 /** Replaces missing or invalid route `params`. The default asset is the first with a balance. */
-function getDefaultValues(params, balancesByDirection) {
+function getDefaultValues({ params, assets, balancesByDirection }) {
   const direction = DIRECTIONS.includes(params?.direction) ? params.direction : 'deposit';
-  const fundedAsset = ASSET_CODES.find((code) =>
-    new Big(balancesByDirection[direction][code]).gt(0),
-  );
-  const asset = ASSET_CODES.includes(params?.asset) ? params.asset : fundedAsset;
-  return { direction, asset: asset ?? ASSET_CODES[0], amount: '' };
+  const fundedAsset = assets.find((code) => new Big(balancesByDirection[direction][code]).gt(0));
+  const asset = assets.includes(params?.asset) ? params.asset : fundedAsset;
+  return { direction, asset: asset ?? assets[0], amount: '' };
 }
 
 /** Holds a draft move. `sourceBalances` are those of the account that it draws on, by asset. */
 export function useVaultMoveForm({ vault, walletBalances, params }) {
+  const assets = vault.items.map((item) => item.asset);
   const balancesByDirection = {
     deposit: walletBalances,
     withdrawal: Object.fromEntries(vault.items.map((item) => [item.asset, item.balance])),
   };
   const { control, reset } = useForm({
-    defaultValues: getDefaultValues(params, balancesByDirection),
+    defaultValues: getDefaultValues({ params, assets, balancesByDirection }),
   });
   const { direction, asset } = useWatch({ control });
   const amount = useAmountField({ control, name: 'amount', currency: asset });
@@ -40,6 +38,7 @@ export function useVaultMoveForm({ vault, walletBalances, params }) {
 
   return {
     direction,
+    assets,
     asset,
     amount,
     move,

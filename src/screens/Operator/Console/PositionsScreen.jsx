@@ -11,7 +11,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { SegmentedControl } from '../../../components/buttons/SegmentedControl';
 import { ListSkeleton, Skeleton } from '../../../components/feedback/Skeleton';
 import { Text } from '../../../components/text/Text';
-import { ASSETS } from '../../../constants/currencies';
+import { getAssetName } from '../../../constants/currencies';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
 import { useListPositionsQuery } from '../../../services/operatorApi';
@@ -66,7 +66,7 @@ function PositionRow({ position, measure }) {
   return (
     <ListRow
       leading={<AssetIcon asset={currency} />}
-      title={isCash ? currency : ASSETS[currency].name}
+      title={isCash ? currency : getAssetName(currency)}
       subtitle={
         isCash ? t('trade.australianDollars') : formatAmount(amount, currency, { isSigned })
       }

@@ -4,7 +4,7 @@ import { AssetIcon } from '../../../components/graphics/AssetIcon';
 import { IconCircle } from '../../../components/graphics/IconCircle';
 import { ActivityRow } from '../../../components/rows/ActivityRow';
 import { ListRow } from '../../../components/rows/ListRow';
-import { ASSETS } from '../../../constants/currencies';
+import { getAssetName } from '../../../constants/currencies';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getHeldFunds, getOrderKind } from '../../../utils/orders';
 import { useAuditEntrySummary } from '../AuditLog/useAuditEntrySummary';
@@ -43,7 +43,7 @@ function OrderRow({ item: order, onPress }) {
   return (
     <ListRow
       leading={<AssetIcon asset={base} />}
-      title={`${t(`orders.kinds.${getOrderKind(order)}`)} · ${ASSETS[base].name}`}
+      title={`${t(`orders.kinds.${getOrderKind(order)}`)} · ${getAssetName(base)}`}
       subtitle={`${t(`orders.statuses.${status}`)} · ${formatShortTimestamp(createdAt)}`}
       value={formatAmount(...getHeldFunds(order))}
       onPress={onPress}

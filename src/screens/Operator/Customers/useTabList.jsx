@@ -5,7 +5,7 @@ import { AssetIcon } from '../../../components/graphics/AssetIcon';
 import { IconCircle } from '../../../components/graphics/IconCircle';
 import { Card } from '../../../components/layout/Card';
 import { ListRow } from '../../../components/rows/ListRow';
-import { ASSETS } from '../../../constants/currencies';
+import { getAssetName } from '../../../constants/currencies';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
 import {
@@ -40,7 +40,7 @@ function BalanceRow({ balance: { currency, account, amount } }) {
   return (
     <ListRow
       leading={<AssetIcon asset={currency} />}
-      title={ASSETS[currency]?.name ?? currency}
+      title={getAssetName(currency)}
       subtitle={t(`customer.accounts.${account}`)}
       value={formatAmount(amount, currency)}
     />

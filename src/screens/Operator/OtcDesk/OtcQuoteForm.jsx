@@ -18,7 +18,7 @@ import { Notice } from '../../../components/feedback/Notice';
 import { Screen } from '../../../components/layout/Screen';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { SegmentedControl } from '../../../components/buttons/SegmentedControl';
-import { ASSETS } from '../../../constants/currencies';
+import { getAssetName } from '../../../constants/currencies';
 import { useFormatters } from '../../../hooks/useFormatters';
 import {
   useDeclineUnpricedRequestMutation,
@@ -125,7 +125,7 @@ export function OtcQuoteForm({ request, rules }) {
       <DetailHeader
         icon={<AssetIcon asset={base} size={64} />}
         amount={formatAmount(...getOtcSize(request))}
-        caption={t(`otc.desk.${side}`, { asset: base, assetName: ASSETS[base].name })}
+        caption={t(`otc.desk.${side}`, { asset: base, assetName: getAssetName(base) })}
       />
       <Card padding="listRows">
         <CustomerRow customer={customer} />

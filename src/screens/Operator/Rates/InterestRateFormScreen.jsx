@@ -14,7 +14,7 @@ import { FooterHint } from '../../../components/forms/FooterHint';
 import { Footnote } from '../../../components/text/Footnote';
 import { Screen } from '../../../components/layout/Screen';
 import { TextField } from '../../../components/forms/TextField';
-import { ASSETS } from '../../../constants/currencies';
+import { getAssetName } from '../../../constants/currencies';
 import { useFormatters } from '../../../hooks/useFormatters';
 import {
   useDeleteInterestRateMutation,
@@ -52,7 +52,7 @@ function DeleteRateButton({ asset, effectiveFrom, isDisabled }) {
         isDestructive
         isVisible={isConfirming}
         textKey="vault.rates.deletion"
-        textParams={{ assetName: ASSETS[asset].name, date: formatDate(effectiveFrom) }}
+        textParams={{ assetName: getAssetName(asset), date: formatDate(effectiveFrom) }}
         onSubmit={() => deleteInterestRate({ asset, effectiveFrom })}
         onSuccess={() => navigation.popTo('OperatorInterestRates')}
         onClose={() => setIsConfirming(false)}
@@ -76,7 +76,7 @@ export function InterestRateFormScreen({ navigation, route }) {
   });
   const { aprText, startDate } = useWatch({ control });
 
-  const assetName = ASSETS[asset].name;
+  const assetName = getAssetName(asset);
   const aprPct = parseAprPct(aprText, i18n.language);
   const validateApr = (text) =>
     parseAprPct(text, i18n.language) !== null || t('vault.rates.aprInvalid');

@@ -6,7 +6,7 @@ import { ListRow } from '../../../components/rows/ListRow';
 import { QueryState } from '../../../components/feedback/QueryState';
 import { Screen } from '../../../components/layout/Screen';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
-import { ASSET_CODES, ASSETS } from '../../../constants/currencies';
+import { ASSET_CODES, getAssetName } from '../../../constants/currencies';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useListInterestRatesQuery } from '../../../services/vaultApi';
 
@@ -37,7 +37,7 @@ function RateList({ rateList: { items, businessDate } }) {
         key={`${asset} ${effectiveFrom}`}
         hasChevron
         leading={<AssetIcon asset={asset} size={40} />}
-        title={ASSETS[asset].name}
+        title={getAssetName(asset)}
         subtitle={
           effectiveFrom ? t(dateKey, { date: formatDate(effectiveFrom) }) : t('vault.rates.unset')
         }

@@ -5,7 +5,7 @@ import { Divider } from '../../../components/layout/Divider';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { DetailRow } from '../../../components/rows/DetailRow';
 import { Text } from '../../../components/text/Text';
-import { ASSETS } from '../../../constants/currencies';
+import { getAssetName } from '../../../constants/currencies';
 import { useFormatters } from '../../../hooks/useFormatters';
 
 const DIRECTIONS = {
@@ -45,7 +45,9 @@ export function CurrencyReconciliation({ reconciliation, isToday }) {
 
   return (
     <>
-      <SectionHeader title={ASSETS[currency]?.name ?? t('trade.australianDollars')} />
+      <SectionHeader
+        title={currency === 'AUD' ? t('trade.australianDollars') : getAssetName(currency)}
+      />
       <Card padding="detailRows">
         <DetailRow
           label={t('reports.reconciliation.opening')}

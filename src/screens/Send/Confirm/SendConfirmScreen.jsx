@@ -7,7 +7,7 @@ import { QueryState } from '../../../components/feedback/QueryState';
 import { Screen } from '../../../components/layout/Screen';
 import { DetailSkeleton } from '../../../components/feedback/Skeleton';
 import { Footnote } from '../../../components/text/Footnote';
-import { ASSETS } from '../../../constants/currencies';
+import { getAssetName } from '../../../constants/currencies';
 import { useTransferFormatters } from '../../../hooks/useTransferFormatters';
 import { useGetConfigQuery } from '../../../services/configApi';
 import { useQuoteQuery } from '../../../services/quotesApi';
@@ -47,7 +47,7 @@ function QuoteSummary({ quote, cardAud, paymentReference }) {
       </Card>
       <WalletMaximumNotice quote={quote} />
       {quote.sourceAsset ? (
-        <Footnote>{t('send.confirm.sale', { name: ASSETS[quote.sourceAsset].name })}</Footnote>
+        <Footnote>{t('send.confirm.sale', { name: getAssetName(quote.sourceAsset) })}</Footnote>
       ) : null}
       <Card padding="detailRows">
         <DetailRow {...getAccountRow(recipient)} />

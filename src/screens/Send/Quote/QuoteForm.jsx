@@ -9,7 +9,7 @@ import { TimingRows } from '../../../components/schedules/TimingRows';
 import { KeyboardAmountRow } from '../../../components/sending/KeyboardAmountRow';
 import { TransferCalculator } from '../../../components/sending/TransferCalculator';
 import { Footnote } from '../../../components/text/Footnote';
-import { ASSETS } from '../../../constants/currencies';
+import { isKnownAsset } from '../../../constants/currencies';
 import { getFutureDate, REPEATING_FREQUENCIES } from '../../../utils/schedules';
 import { getDraftSendAud } from '../../../utils/transferAmounts';
 import { resolvePaymentMethod } from '../payments';
@@ -50,7 +50,7 @@ export function QuoteForm({
   const [timing, setTiming] = useState(() => getInitialTiming(isFortnightly));
   // A schedule is always paid from the wallet.
   const isScheduled = timing.frequency !== 'now';
-  const sourceAsset = paymentChoice in ASSETS && !isScheduled ? paymentChoice : undefined;
+  const sourceAsset = isKnownAsset(paymentChoice) && !isScheduled ? paymentChoice : undefined;
   const draft = useQuoteDraft({
     recipient,
     payoutDecimals,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 import { AssetIcon } from '../../../components/graphics/AssetIcon';
 import { IconCircle } from '../../../components/graphics/IconCircle';
-import { ASSETS } from '../../../constants/currencies';
+import { ASSET_CODES, getAssetName } from '../../../constants/currencies';
 import { selectPrice } from '../../../features/priceCacheSlice';
 import { useBalanceFormatter } from '../../../hooks/useBalanceMask';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -19,7 +19,7 @@ export function usePaymentOptions({ sendAud, quote, balances, minimumCardAud, so
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const formatBalance = useBalanceFormatter();
-  const heldAssets = Object.keys(ASSETS).filter(
+  const heldAssets = ASSET_CODES.filter(
     (asset) => asset === sourceAsset || new Big(balances[asset]).gt(0),
   );
   const prices = useSelector(
@@ -70,8 +70,8 @@ export function usePaymentOptions({ sendAud, quote, balances, minimumCardAud, so
 
     return {
       value: asset,
-      label: ASSETS[asset].name,
-      title: t('send.payment.asset.title', { name: ASSETS[asset].name }),
+      label: getAssetName(asset),
+      title: t('send.payment.asset.title', { name: getAssetName(asset) }),
       description: amount && !isShort ? describeSale() : describeBalance(asset, isShort),
       leading: <AssetIcon asset={asset} size={ICON_SIZE} />,
       isDisabled: isShort,
