@@ -12,9 +12,6 @@ const DEFAULT_ICONS = {
   negative: 'alert-circle-outline',
 };
 
-// The neutral tone's own background equals the screen's in the light theme.
-const NEUTRAL_CLASS = 'bg-border';
-
 /**
  * A tinted message. Renders nothing without a `message`; with `onPress` it is a button. A risk or a
  * condition is a `warning`, a plain fact `neutral`, and only good news or a protection `positive`.
@@ -27,10 +24,7 @@ export function Notice({ tone = 'warning', icon = DEFAULT_ICONS[tone], title, me
 
   const content = (
     <View
-      className={clsx(
-        'min-h-11 flex-row items-center gap-2.5 rounded-2xl px-4 py-3',
-        tone === 'neutral' ? NEUTRAL_CLASS : className,
-      )}
+      className={clsx('min-h-11 flex-row items-center gap-2.5 rounded-2xl px-4 py-3', className)}
     >
       <Icon name={icon} color={color} />
       <View className="flex-1 gap-0.5">
