@@ -1,8 +1,7 @@
-import { View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { addPercent } from '../../utils/orders';
-import { Chip } from './Chip';
+import { ChipGroup } from './ChipGroup';
 
 const SIGNIFICANT_DIGITS = 5;
 
@@ -15,17 +14,9 @@ export function PercentPresets({ value, changesPct, onSelect }) {
     : changesPct;
   if (!value) return null;
 
-  return (
-    <View className="flex-row flex-wrap gap-1.5">
-      {shownChangesPct.map((changePct) => (
-        <Chip
-          key={changePct}
-          isOnCard
-          label={formatPercent(changePct, { decimals: 0, isSigned: true })}
-          onPress={() => onSelect(addPercent(value, changePct).prec(SIGNIFICANT_DIGITS).toFixed())}
-          className="grow"
-        />
-      ))}
-    </View>
-  );
+  const options = shownChangesPct.map((changePct) => ({
+    label: formatPercent(changePct, { decimals: 0, isSigned: true }),
+    value: addPercent(value, changePct).prec(SIGNIFICANT_DIGITS).toFixed(),
+  }));
+  return <ChipGroup isOnCard options={options} onSelect={onSelect} />;
 }

@@ -1,9 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { showSuccessToast } from '../../utils/toasts';
-import { Chip } from '../buttons/Chip';
+import { ChipGroup } from '../buttons/ChipGroup';
 import { ConfirmSheet } from './ConfirmSheet';
 import { TextField } from '../forms/TextField';
 
@@ -31,16 +30,11 @@ export function ReasonField({ form, suggestions }) {
         rules={{ validate: validateReason }}
       />
       {suggestions ? (
-        <View className="flex-row flex-wrap gap-2">
-          {suggestions.map(({ label, reason }) => (
-            <Chip
-              key={label}
-              label={label}
-              onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
-              className="grow border border-border"
-            />
-          ))}
-        </View>
+        <ChipGroup
+          isOnCard
+          options={suggestions.map(({ label, reason }) => ({ label, value: reason }))}
+          onSelect={(reason) => form.setValue('reason', reason, { shouldValidate: true })}
+        />
       ) : null}
     </>
   );

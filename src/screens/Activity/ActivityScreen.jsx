@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChipGroup } from '../../components/buttons/ChipGroup';
 import { ActivityRow } from '../../components/rows/ActivityRow';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -11,7 +12,6 @@ import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useListActivityInfiniteQuery } from '../../services/activityApi';
 import { ACTIVITY_FILTERS } from './activityFilters';
-import { FilterChips } from './FilterChips';
 
 const POLLING_INTERVAL_MS = 10_000;
 const SEARCH_DELAY_MS = 250;
@@ -19,6 +19,23 @@ const SEARCH_DELAY_MS = 250;
 const MAXIMUM_SEARCH_LENGTH = 100;
 
 const renderActivity = (activity) => <ActivityRow isDateHidden activity={activity} />;
+
+function FilterChips({ value, onSelect }) {
+  const { t } = useTranslation();
+  const options = Object.keys(ACTIVITY_FILTERS).map((filter) => ({
+    value: filter,
+    label: t(`activity.filters.${filter}.label`),
+  }));
+  return (
+    <ChipGroup
+      isScrollable
+      label={t('activity.filterLabel')}
+      options={options}
+      value={value}
+      onSelect={onSelect}
+    />
+  );
+}
 
 function NoActivity({ filter }) {
   const { t } = useTranslation();
@@ -95,7 +112,7 @@ export function ActivityScreen({ navigation }) {
             maxLength={MAXIMUM_SEARCH_LENGTH}
             onChangeText={setSearchText}
           />
-          {query ? null : <FilterChips value={filter} onChange={setFilter} />}
+          {query ? null : <FilterChips value={filter} onSelect={setFilter} />}
         </>
       }
       emptyState={

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import Big from 'big.js';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ChipGroup } from '../../components/buttons/ChipGroup';
 import { AmountInput } from '../../components/forms/AmountInput';
 import { Button } from '../../components/buttons/Button';
 import { Card } from '../../components/layout/Card';
-import { Chip } from '../../components/buttons/Chip';
 import { DetailRow } from '../../components/rows/DetailRow';
 import { FooterHint } from '../../components/forms/FooterHint';
 import { Notice } from '../../components/feedback/Notice';
@@ -92,16 +91,13 @@ export function FundingForm({
         />
       </Card>
       <Notice message={debt && t('funding.form.debt', debt)} />
-      <View className="flex-row flex-wrap gap-2">
-        {PRESET_AMOUNTS_AUD.map((presetAud) => (
-          <Chip
-            key={presetAud}
-            label={t('funding.form.preset', { presetAud })}
-            className="grow"
-            onPress={() => amount.field.onChange(presetAud)}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        options={PRESET_AMOUNTS_AUD.map((presetAud) => ({
+          value: presetAud,
+          label: t('funding.form.preset', { presetAud }),
+        }))}
+        onSelect={amount.field.onChange}
+      />
       <Card padding="detailRows">
         <DetailRow label={t('funding.method')} value={t('funding.card')} />
         <DetailRow label={t('funding.fee')} value={t('funding.noFee')} />

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
-import { Chip } from '../../components/buttons/Chip';
+import { ChipGroup } from '../../components/buttons/ChipGroup';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { QueryState } from '../../components/feedback/QueryState';
 import { ListSkeleton, Skeleton } from '../../components/feedback/Skeleton';
@@ -48,26 +47,6 @@ function TaxEmptyState() {
   );
 }
 
-function YearChips({ years, value, onChange }) {
-  const { t } = useTranslation();
-  return (
-    <View
-      role="radiogroup"
-      aria-label={t('tax.financialYear')}
-      className="flex-row flex-wrap gap-2"
-    >
-      {years.map(({ financialYear }) => (
-        <Chip
-          key={financialYear}
-          label={t('activity.statements.year', getCalendarYears(financialYear))}
-          isSelected={financialYear === value}
-          onPress={() => onChange(financialYear)}
-        />
-      ))}
-    </View>
-  );
-}
-
 function YearReport({ years }) {
   const { t } = useTranslation();
   const [financialYear, setFinancialYear] = useState(years[0].financialYear);
@@ -85,9 +64,19 @@ function YearReport({ years }) {
     [t],
   );
 
+  const yearOptions = years.map(({ financialYear: value }) => ({
+    value,
+    label: t('activity.statements.year', getCalendarYears(value)),
+  }));
   const header = (
     <>
-      <YearChips years={years} value={financialYear} onChange={setFinancialYear} />
+      <ChipGroup
+        isScrollable
+        label={t('tax.financialYear')}
+        options={yearOptions}
+        value={financialYear}
+        onSelect={setFinancialYear}
+      />
       {report ? (
         <>
           <TaxSummaryCard report={report} isCurrent={isCurrent} />

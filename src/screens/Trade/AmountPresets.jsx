@@ -10,7 +10,7 @@ export function AmountPresets({ form: { selection, setAmount }, balances }) {
   const currency = getPaidCurrency(selection);
   const audPresets = PRESET_AMOUNTS_AUD.map((amount) => ({
     label: t('trade.audPreset', { amount }),
-    amount,
+    value: amount,
   }));
 
   return (

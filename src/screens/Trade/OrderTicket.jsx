@@ -1,9 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BalancePresets } from '../../components/buttons/BalancePresets';
-import { Chip } from '../../components/buttons/Chip';
+import { ChipGroup } from '../../components/buttons/ChipGroup';
 import { Notice } from '../../components/feedback/Notice';
 import { AmountInput } from '../../components/forms/AmountInput';
 import { Card } from '../../components/layout/Card';
@@ -23,19 +22,18 @@ const SALE_TYPES = ['limit', 'stop'];
 
 function SaleTypeSelector({ form: { type, changeType } }) {
   const { t } = useTranslation();
+  const options = SALE_TYPES.map((value) => ({
+    value,
+    label: t(`orders.kinds.${getOrderKind({ side: 'sell', type: value })}`),
+  }));
   return (
-    <View role="radiogroup" aria-label={t('orders.type')} className="flex-row flex-wrap gap-2">
-      {SALE_TYPES.map((saleType) => (
-        <Chip
-          key={saleType}
-          isOnCard
-          label={t(`orders.kinds.${getOrderKind({ side: 'sell', type: saleType })}`)}
-          isSelected={saleType === type}
-          onPress={() => saleType !== type && changeType(saleType)}
-          className="grow"
-        />
-      ))}
-    </View>
+    <ChipGroup
+      isOnCard
+      label={t('orders.type')}
+      options={options}
+      value={type}
+      onSelect={changeType}
+    />
   );
 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChipRow } from '../../../components/buttons/ChipRow';
+import { ChipGroup } from '../../../components/buttons/ChipGroup';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { SegmentedControl } from '../../../components/buttons/SegmentedControl';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
@@ -33,11 +33,12 @@ export function AuditFilters({ filter, onChange }) {
 
   return (
     <>
-      <ChipRow
+      <ChipGroup
+        isScrollable
         label={t('operator.audit.filters.topic')}
         options={TOPICS.map((value) => ({ value, label: t(`operator.audit.topics.${value}`) }))}
         value={topic}
-        onChange={(value) => setFilter('topic', value)}
+        onSelect={(value) => setFilter('topic', value)}
       />
       <SegmentedControl
         label={t('operator.audit.filters.operator')}

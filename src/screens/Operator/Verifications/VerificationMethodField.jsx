@@ -1,7 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip } from '../../../components/buttons/Chip';
+import { ChipGroup } from '../../../components/buttons/ChipGroup';
 import { FieldMessage } from '../../../components/forms/FieldMessage';
 import { Text } from '../../../components/text/Text';
 
@@ -19,17 +18,16 @@ export function VerificationMethodField({ control }) {
   return (
     <>
       <Text variant="row">{label}</Text>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
-        {METHODS.map((method) => (
-          <Chip
-            key={method}
-            label={t(`operator.kyc.method.options.${method}`)}
-            isSelected={method === field.value}
-            onPress={() => field.onChange(method)}
-            className="grow border border-border"
-          />
-        ))}
-      </View>
+      <ChipGroup
+        isOnCard
+        label={label}
+        options={METHODS.map((value) => ({
+          value,
+          label: t(`operator.kyc.method.options.${value}`),
+        }))}
+        value={field.value}
+        onSelect={field.onChange}
+      />
       <FieldMessage errorMessage={fieldState.error?.message} />
     </>
   );
