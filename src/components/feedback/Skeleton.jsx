@@ -45,7 +45,7 @@ export function ListSkeleton({ rowCount = 5 }) {
     <Card padding="listRows">
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} className="h-16 flex-row items-center gap-3 px-4">
-          <Skeleton className="h-11 w-11 rounded-full" />
+          <Skeleton className="h-10 w-10 rounded-full" />
           <View className="flex-1 gap-2">
             <Skeleton className="h-3.5 w-3/4 rounded-full" />
             <Skeleton className="h-3 w-1/2 rounded-full" />

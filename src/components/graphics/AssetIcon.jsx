@@ -11,7 +11,7 @@ import { Logo } from './Logo';
 const IMAGES = { BCH, BTC, ETH, USDT, XRP };
 
 /** The icon of a wallet currency: an asset or AUD. An unknown asset gets its initial. */
-export function AssetIcon({ asset, size = 44 }) {
+export function AssetIcon({ asset, size = 40 }) {
   if (asset === 'AUD') return <Flag countryCode="AU" size={size} />;
 
   const dimensions = { width: size, height: size };

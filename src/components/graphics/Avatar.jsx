@@ -11,7 +11,7 @@ const VARIANTS = {
 };
 
 /** A person's initials, with an optional flag. Use `surface` directly on the screen background. */
-export function Avatar({ name, countryCode, variant = 'muted', size = 44 }) {
+export function Avatar({ name, countryCode, variant = 'muted', size = 40 }) {
   const { className, color } = VARIANTS[variant];
   return (
     <View

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { TONES } from '../tones';
 
-export function IconCircle({ icon = 'ellipsis-horizontal', tone = 'neutral', size = 44 }) {
+export function IconCircle({ icon = 'ellipsis-horizontal', tone = 'neutral', size = 40 }) {
   const { className, color } = TONES[tone];
   return (
     <View

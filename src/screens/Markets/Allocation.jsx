@@ -17,7 +17,7 @@ function HoldingRow({ holding: { asset, valueAud, allocationPct, gainAud } }) {
   const formatBalance = useBalanceFormatter();
   return (
     <ListRow
-      leading={<AssetIcon asset={asset} size={40} />}
+      leading={<AssetIcon asset={asset} />}
       title={getAssetName(asset)}
       subtitle={t('markets.portfolio.share', {
         share: formatPercent(allocationPct, { decimals: 0 }),

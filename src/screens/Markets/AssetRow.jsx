@@ -34,7 +34,7 @@ export function AssetRow({ asset }) {
   const price = usePrice(asset);
 
   const name = getAssetName(asset);
-  const icon = <AssetIcon asset={asset} size={40} />;
+  const icon = <AssetIcon asset={asset} />;
   if (!price) return <ListRow leading={icon} title={name} subtitle={t('markets.noPrice.title')} />;
 
   const priceText = formatMarketPrice(price.aud);

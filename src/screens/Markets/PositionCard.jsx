@@ -69,7 +69,7 @@ export function PositionCard({ asset }) {
   return (
     <Card padding="listRows">
       <ListRow
-        leading={<AssetIcon asset={asset} size={40} />}
+        leading={<AssetIcon asset={asset} />}
         title={t('markets.position.title', { asset, assetName: getAssetName(asset) })}
         subtitle={holding ? formatBalance(amount, asset) : t(getMissingHoldingKey(status))}
         isSubtitleAmount={Boolean(holding)}

@@ -17,7 +17,7 @@ export function OrderRow({ order }) {
 
   return (
     <ListRow
-      leading={<AssetIcon asset={base} size={40} />}
+      leading={<AssetIcon asset={base} />}
       title={getAssetName(base)}
       subtitle={t(`orders.summaries.${getOrderKind(order)}`, { price: formatPrice(price) })}
       value={formatBalance(...getHeldFunds(order), { isAbbreviated: true })}

@@ -36,7 +36,7 @@ export function DisposalRow({ disposal }) {
   return (
     <View className="pb-2.5">
       <ListRow
-        leading={<AssetIcon asset={asset} size={40} />}
+        leading={<AssetIcon asset={asset} />}
         title={getAssetName(asset)}
         subtitle={formatBalance(amount, asset)}
         isSubtitleAmount
@@ -71,7 +71,7 @@ export function InterestIncomeRow({ payment: { id, asset, amount, valueAud, paid
   const formatBalance = useBalanceFormatter();
   return (
     <ListRow
-      leading={<AssetIcon asset={asset} size={40} />}
+      leading={<AssetIcon asset={asset} />}
       title={getAssetName(asset)}
       subtitle={formatMediumDate(paidDate)}
       value={formatBalance(valueAud, 'AUD')}

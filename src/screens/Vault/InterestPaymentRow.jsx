@@ -14,7 +14,7 @@ export function InterestPaymentRow({ payment: { id, asset, amount, valueAud, pai
 
   return (
     <ListRow
-      leading={<AssetIcon asset={asset} size={40} />}
+      leading={<AssetIcon asset={asset} />}
       title={getAssetName(asset)}
       subtitle={t('vault.payments.paidOn', { date: formatShortDate(paidAt) })}
       value={formatBalance(valueAud, 'AUD', { isSigned: true })}

@@ -16,7 +16,7 @@ function PositionRow({ asset, direction = 'deposit', ...rowProps }) {
   const navigation = useNavigation();
   return (
     <ListRow
-      leading={<AssetIcon asset={asset} size={40} />}
+      leading={<AssetIcon asset={asset} />}
       title={getAssetName(asset)}
       onPress={() => navigation.navigate('VaultMove', { direction, asset })}
       {...rowProps}
