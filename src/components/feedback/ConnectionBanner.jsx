@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsOnline } from '../../features/networkSlice';
+import { useScreenQuery } from '../../hooks/useScreenQuery';
 import { Notice } from './Notice';
 
 /** An `offline` error is ignored, because reconnecting has already started a refetch. */
@@ -13,12 +14,13 @@ function hasStaleData({ currentData, error } = {}) {
 export function ConnectionBanner({ query, className }) {
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
-  if (isOnline && !hasStaleData(query)) return null;
+  const screenQuery = useScreenQuery(query);
+  if (isOnline && !hasStaleData(screenQuery)) return null;
 
   return (
     <View className={className}>
       {isOnline ? (
-        <Notice icon="refresh" message={t('common.refreshFailed')} onPress={query.refetch} />
+        <Notice icon="refresh" message={t('common.refreshFailed')} onPress={screenQuery.refetch} />
       ) : (
         <Notice icon="cloud-offline-outline" message={t('common.offline')} />
       )}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useScreenQuery } from '../../hooks/useScreenQuery';
 import { ScreenFrame, useContentBottomPadding } from './ScreenFrame';
 
 // Leaves room for the message under the focused field.
@@ -9,11 +10,11 @@ const FOCUSED_FIELD_MARGIN = 48;
 
 /**
  * A scrolling screen that spaces its children 12 points apart. Pulling down refetches
- * `refreshQuery`. Other props go to ScreenFrame.
+ * `refreshQuery`, or else the query of any QueryScreen. Other props go to ScreenFrame.
  */
 export function Screen({ refreshQuery, children, ...frameProps }) {
   const [footerHeight, setFooterHeight] = useState(0);
-  const refreshControl = useRefreshControl(refreshQuery);
+  const refreshControl = useRefreshControl(useScreenQuery(refreshQuery));
   const paddingBottom = useContentBottomPadding(frameProps);
 
   return (

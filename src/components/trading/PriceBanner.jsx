@@ -22,8 +22,8 @@ export function PriceBanner({ assets }) {
 
   // The cache is stale after any absence, and a banner during its refresh would only flicker.
   const isRefreshExpected = isFetching && !error && !wasReceivedStale;
-  if (isOnline && pausedAssets.length === 0 && (!isStale || isRefreshExpected)) return null;
-  if (!fetchedAt) return <ConnectionBanner className={BANNER_CLASSES} />;
+  const isCurrent = isOnline && pausedAssets.length === 0 && (!isStale || isRefreshExpected);
+  if (isCurrent || !fetchedAt) return <ConnectionBanner className={BANNER_CLASSES} />;
 
   const onlineStatus =
     pausedAssets.length > 0

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryState } from '../../components/feedback/QueryState';
 import { Skeleton } from '../../components/feedback/Skeleton';
 import { CurrencyPill } from '../../components/forms/CurrencyPill';
 import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { Card } from '../../components/layout/Card';
-import { Screen } from '../../components/layout/Screen';
+import { QueryScreen } from '../../components/layout/QueryScreen';
 import { ListRow } from '../../components/rows/ListRow';
 import { CurrencySheet } from '../../components/sheets/CurrencySheet';
 import { PriceBanner } from '../../components/trading/PriceBanner';
@@ -18,31 +17,27 @@ import { AlertForm } from './AlertForm';
 const RATE_PRESETS_PCT = [1, 2, 3, 5];
 const PRICE_PRESETS_PCT = [-10, -5, 5, 10];
 
-function PendingScreen({ title, query }) {
-  return (
-    <Screen title={title}>
-      <QueryState query={query} skeleton={<Skeleton className="h-48 rounded-card" />} />
-    </Screen>
-  );
-}
+const FormSkeleton = () => <Skeleton className="h-48 rounded-card" />;
 
 export function RateAlertScreen({ route }) {
   const { t } = useTranslation();
   const { countryCode } = route.params;
   const query = useGetRatesQuery(countryCode);
   const title = t('alerts.form.rate.title');
-  if (!query.currentData) return <PendingScreen title={title} query={query} />;
 
-  const { payoutCurrency: currency, rate } = query.currentData;
   return (
-    <AlertForm
-      title={title}
-      subject={{ countryCode, currency }}
-      value={rate}
-      label={t('alerts.form.rate.label')}
-      presetsPct={RATE_PRESETS_PCT}
-      trailing={<CurrencyPill currency={currency} countryCode={countryCode} />}
-    />
+    <QueryScreen title={title} query={query} skeleton={<FormSkeleton />}>
+      {({ payoutCurrency: currency, rate }) => (
+        <AlertForm
+          title={title}
+          subject={{ countryCode, currency }}
+          value={rate}
+          label={t('alerts.form.rate.label')}
+          presetsPct={RATE_PRESETS_PCT}
+          trailing={<CurrencyPill currency={currency} countryCode={countryCode} />}
+        />
+      )}
+    </QueryScreen>
   );
 }
 
@@ -54,35 +49,38 @@ export function PriceAlertScreen({ navigation, route }) {
   const price = usePrice(asset);
   const [isChoosingAsset, setIsChoosingAsset] = useState(false);
   const title = t('alerts.form.price.title');
-  if (!query.currentData) return <PendingScreen title={title} query={query} />;
 
   return (
-    <AlertForm
-      key={asset}
-      title={title}
-      banner={<PriceBanner assets={[asset]} />}
-      subject={{ currency: asset }}
-      value={price?.aud}
-      label={t('alerts.form.price.label', { asset })}
-      presetsPct={PRICE_PRESETS_PCT}
-    >
-      <Card padding="listRows">
-        <ListRow
-          hasChevron
-          leading={<AssetIcon asset={asset} size={40} />}
-          title={getAssetName(asset)}
-          subtitle={t('alerts.form.changeAsset')}
-          onPress={() => setIsChoosingAsset(true)}
-        />
-      </Card>
-      <CurrencySheet
-        isVisible={isChoosingAsset}
-        title={t('trade.asset')}
-        currencies={ASSET_CODES}
-        value={asset}
-        onChange={(code) => navigation.setParams({ asset: code })}
-        onClose={() => setIsChoosingAsset(false)}
-      />
-    </AlertForm>
+    <QueryScreen title={title} query={query} skeleton={<FormSkeleton />}>
+      {() => (
+        <AlertForm
+          key={asset}
+          title={title}
+          banner={<PriceBanner assets={[asset]} />}
+          subject={{ currency: asset }}
+          value={price?.aud}
+          label={t('alerts.form.price.label', { asset })}
+          presetsPct={PRICE_PRESETS_PCT}
+        >
+          <Card padding="listRows">
+            <ListRow
+              hasChevron
+              leading={<AssetIcon asset={asset} size={40} />}
+              title={getAssetName(asset)}
+              subtitle={t('alerts.form.changeAsset')}
+              onPress={() => setIsChoosingAsset(true)}
+            />
+          </Card>
+          <CurrencySheet
+            isVisible={isChoosingAsset}
+            title={t('trade.asset')}
+            currencies={ASSET_CODES}
+            value={asset}
+            onChange={(code) => navigation.setParams({ asset: code })}
+            onClose={() => setIsChoosingAsset(false)}
+          />
+        </AlertForm>
+      )}
+    </QueryScreen>
   );
 }

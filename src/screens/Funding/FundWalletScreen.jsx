@@ -1,8 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../components/buttons/SegmentedControl';
-import { QueryState } from '../../components/feedback/QueryState';
-import { Screen } from '../../components/layout/Screen';
+import { QueryScreen } from '../../components/layout/QueryScreen';
 import { DetailRowsSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { useGetConfigQuery } from '../../services/configApi';
 import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
@@ -38,25 +38,11 @@ function FundingFormSkeleton() {
   );
 }
 
-export function FundWalletScreen({ navigation, route }) {
+function FundingMethods({ config, balances, params }) {
   const { t } = useTranslation();
-  const { returnTo, ...params } = route.params ?? {};
+  const navigation = useNavigation();
   const amountAud = AUD_PATTERN.test(params.amountAud) ? params.amountAud : null;
-  const query = combineQueries({
-    config: useGetConfigQuery(),
-    balances: useGetAvailableBalancesQuery(),
-  });
-
-  if (!query.currentData) {
-    return (
-      <Screen title={t('funding.form.title')}>
-        <QueryState query={query} skeleton={<FundingFormSkeleton />} />
-      </Screen>
-    );
-  }
-
-  const { config, balances } = query.currentData;
-  const method = getMethod({ ...params, amountAud }, config);
+  const method = getMethod({ method: params.method, amountAud }, config);
   const methodSelector = config.bankDeposits?.isAvailable ? (
     <SegmentedControl
       label={t('funding.method')}
@@ -71,11 +57,25 @@ export function FundWalletScreen({ navigation, route }) {
   return (
     <FundingForm
       header={methodSelector}
-      refreshQuery={query}
       limits={config.fundings}
       balanceAud={balances.AUD}
       initialAmountAud={getInitialAmount(amountAud, config.fundings)}
-      returnTo={returnTo}
+      returnTo={params.returnTo}
     />
+  );
+}
+
+/** Optional params: `method`, `amountAud`, and the route name `returnTo` that follows a payment. */
+export function FundWalletScreen({ route }) {
+  const { t } = useTranslation();
+  const query = combineQueries({
+    config: useGetConfigQuery(),
+    balances: useGetAvailableBalancesQuery(),
+  });
+
+  return (
+    <QueryScreen title={t('funding.form.title')} query={query} skeleton={<FundingFormSkeleton />}>
+      {(data) => <FundingMethods {...data} params={route.params ?? {}} />}
+    </QueryScreen>
   );
 }

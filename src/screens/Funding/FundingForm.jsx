@@ -31,14 +31,7 @@ function getNewBalance({ balanceAud, amountAud, debt }) {
   return netAud.gt(0) ? netAud : '0';
 }
 
-export function FundingForm({
-  header,
-  refreshQuery,
-  limits,
-  balanceAud,
-  initialAmountAud,
-  returnTo,
-}) {
+export function FundingForm({ header, limits, balanceAud, initialAmountAud, returnTo }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAmountInput } = useFormatters();
@@ -80,7 +73,7 @@ export function FundingForm({
   );
 
   return (
-    <Screen title={t('funding.form.title')} refreshQuery={refreshQuery} footer={footer}>
+    <Screen title={t('funding.form.title')} footer={footer}>
       {header}
       <Card>
         <AmountInput

@@ -51,7 +51,7 @@ function OtcFormFooter({ form: { order, valueAud }, thresholdAud }) {
   );
 }
 
-export function OtcForm({ config, balances, refreshQuery, params }) {
+export function OtcForm({ config, balances, params }) {
   const { thresholdAud } = config.otc;
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
@@ -64,7 +64,6 @@ export function OtcForm({ config, balances, refreshQuery, params }) {
   return (
     <Screen
       title={t('otc.form.title')}
-      refreshQuery={refreshQuery}
       footer={<OtcFormFooter form={form} thresholdAud={thresholdAud} />}
     >
       <SideSelector side={selection.side} onChange={(side) => changeSelection({ side })} />

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { QueryState } from '../../components/feedback/QueryState';
-import { Screen } from '../../components/layout/Screen';
+import { QueryScreen } from '../../components/layout/QueryScreen';
 import { DetailRowsSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { useGetConfigQuery } from '../../services/configApi';
 import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
@@ -25,11 +24,9 @@ export function OtcFormScreen({ route }) {
     balances: useGetAvailableBalancesQuery(),
   });
 
-  if (query.currentData)
-    return <OtcForm {...query.currentData} refreshQuery={query} params={route.params} />;
   return (
-    <Screen title={t('otc.form.title')}>
-      <QueryState query={query} skeleton={<FormSkeleton />} />
-    </Screen>
+    <QueryScreen title={t('otc.form.title')} query={query} skeleton={<FormSkeleton />}>
+      {(data) => <OtcForm {...data} params={route.params} />}
+    </QueryScreen>
   );
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { FieldsSkeleton } from '../../components/feedback/FieldsSkeleton';
-import { QueryState } from '../../components/feedback/QueryState';
-import { Screen } from '../../components/layout/Screen';
+import { QueryScreen } from '../../components/layout/QueryScreen';
 import { selectEstimate } from '../../features/estimateSlice';
 import { useListCorridorsQuery } from '../../services/corridorsApi';
 import { useGetRecipientQuery } from '../../services/recipientsApi';
@@ -18,13 +17,9 @@ export function RecipientFormScreen({ route }) {
   const query = combineQueries(recipientId ? { corridors, recipient } : { corridors });
   const title = t(recipientId ? 'recipients.form.editTitle' : 'recipients.form.newTitle');
 
-  if (query.currentData) {
-    return <RecipientForm title={title} initialCountryCode={countryCode} {...query.currentData} />;
-  }
-
   return (
-    <Screen title={title}>
-      <QueryState query={query} skeleton={<FieldsSkeleton fieldCount={4} />} />
-    </Screen>
+    <QueryScreen title={title} query={query} skeleton={<FieldsSkeleton fieldCount={4} />}>
+      {(data) => <RecipientForm title={title} initialCountryCode={countryCode} {...data} />}
+    </QueryScreen>
   );
 }

@@ -4,11 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Notice } from '../../components/feedback/Notice';
-import { QueryState } from '../../components/feedback/QueryState';
 import { AmountInput } from '../../components/forms/AmountInput';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { FooterHint } from '../../components/forms/FooterHint';
 import { Card } from '../../components/layout/Card';
+import { QueryScreen } from '../../components/layout/QueryScreen';
 import { Screen } from '../../components/layout/Screen';
 import { TimingRows } from '../../components/schedules/TimingRows';
 import {
@@ -52,7 +52,7 @@ function EditForm({ schedule, amountField, amount, children }) {
   const footer = (
     <>
       <Notice tone="negative" message={errorMessage} />
-      {hint ? <FooterHint message={hint} /> : null}
+      <FooterHint message={hint} />
       <Button
         icon="finger-print"
         label={t('common.save')}
@@ -118,13 +118,14 @@ export function ScheduleEditScreen({ route }) {
   const query = useListCorridorsQuery(undefined, { skip: !recipient });
   if (!recipient) return <BuyEditForm schedule={schedule} />;
 
-  const corridor = query.currentData?.find(
-    ({ countryCode }) => countryCode === recipient.countryCode,
-  );
-  if (corridor) return <TransferEditForm schedule={schedule} corridor={corridor} />;
   return (
-    <Screen title={t('schedules.edit.title')}>
-      <QueryState query={query} skeleton={<CalculatorSkeleton />} />
-    </Screen>
+    <QueryScreen title={t('schedules.edit.title')} query={query} skeleton={<CalculatorSkeleton />}>
+      {(corridors) => (
+        <TransferEditForm
+          schedule={schedule}
+          corridor={corridors.find(({ countryCode }) => countryCode === recipient.countryCode)}
+        />
+      )}
+    </QueryScreen>
   );
 }

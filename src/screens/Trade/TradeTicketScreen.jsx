@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryState } from '../../components/feedback/QueryState';
-import { Screen } from '../../components/layout/Screen';
+import { QueryScreen } from '../../components/layout/QueryScreen';
 import { DetailRowsSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { isKnownAsset } from '../../constants/currencies';
 import { useResultNavigation } from '../../hooks/useResultNavigation';
@@ -30,7 +29,6 @@ export function TradeTicketScreen({ navigation, route }) {
   const { t } = useTranslation();
   const showResult = useResultNavigation();
   const balancesQuery = useGetAvailableBalancesQuery();
-  const balances = balancesQuery.currentData;
 
   const [{ mode, selection, paidAmount, isSellAll }, setTicket] = useState({
     mode: Object.hasOwn(TICKETS, route.params.mode) ? route.params.mode : 'now',
@@ -54,22 +52,22 @@ export function TradeTicketScreen({ navigation, route }) {
     else showResult('TradeResult', { trade });
   }
 
-  if (!balances) {
-    return (
-      <Screen title={getTicketTitle(t, selection)}>
-        <QueryState query={balancesQuery} skeleton={<TicketSkeleton />} />
-      </Screen>
-    );
-  }
-
   const Ticket = TICKETS[mode];
   return (
-    <Ticket
-      modes={modes}
-      initialSelection={selection}
-      initialAmount={isSellAll ? balances[selection.base] : paidAmount}
-      balances={balances}
-      onTraded={showTradeResult}
-    />
+    <QueryScreen
+      title={getTicketTitle(t, selection)}
+      query={balancesQuery}
+      skeleton={<TicketSkeleton />}
+    >
+      {(balances) => (
+        <Ticket
+          modes={modes}
+          initialSelection={selection}
+          initialAmount={isSellAll ? balances[selection.base] : paidAmount}
+          balances={balances}
+          onTraded={showTradeResult}
+        />
+      )}
+    </QueryScreen>
   );
 }

@@ -30,7 +30,7 @@ function BuyAssetCard({ asset }) {
   );
 }
 
-export function VaultMoveForm({ vault, walletBalances, refreshQuery, params }) {
+export function VaultMoveForm({ vault, walletBalances, params }) {
   const { t } = useTranslation();
   const { formatAmountInput } = useFormatters();
   const formatBalance = useBalanceFormatter();
@@ -43,11 +43,7 @@ export function VaultMoveForm({ vault, walletBalances, refreshQuery, params }) {
   });
 
   return (
-    <Screen
-      title={t('common.tabs.Vault')}
-      refreshQuery={refreshQuery}
-      footer={<VaultMoveFooter form={form} />}
-    >
+    <Screen title={t('common.tabs.Vault')} footer={<VaultMoveFooter form={form} />}>
       <SegmentedControl
         label={t('vault.form.direction')}
         options={DIRECTIONS.map((value) => ({ value, label: t(`vault.${value}.action`) }))}

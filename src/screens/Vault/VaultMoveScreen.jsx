@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { QueryState } from '../../components/feedback/QueryState';
-import { Screen } from '../../components/layout/Screen';
+import { QueryScreen } from '../../components/layout/QueryScreen';
 import { DetailRowsSkeleton, Skeleton } from '../../components/feedback/Skeleton';
 import { useGetVaultQuery } from '../../services/vaultApi';
 import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
@@ -25,11 +24,9 @@ export function VaultMoveScreen({ route }) {
     walletBalances: useGetAvailableBalancesQuery(),
   });
 
-  if (query.currentData)
-    return <VaultMoveForm {...query.currentData} refreshQuery={query} params={route.params} />;
   return (
-    <Screen title={t('common.tabs.Vault')}>
-      <QueryState query={query} skeleton={<FormSkeleton />} />
-    </Screen>
+    <QueryScreen title={t('common.tabs.Vault')} query={query} skeleton={<FormSkeleton />}>
+      {(data) => <VaultMoveForm {...data} params={route.params} />}
+    </QueryScreen>
   );
 }

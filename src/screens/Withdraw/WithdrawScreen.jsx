@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FieldsSkeleton } from '../../components/feedback/FieldsSkeleton';
-import { QueryState } from '../../components/feedback/QueryState';
 import { Skeleton } from '../../components/feedback/Skeleton';
-import { Screen } from '../../components/layout/Screen';
+import { QueryScreen } from '../../components/layout/QueryScreen';
 import { combineQueries } from '../../utils/combineQueries';
 import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
 import { useGetWithdrawalAccountQuery } from '../../services/withdrawalsApi';
@@ -26,23 +25,17 @@ export function WithdrawScreen({ isClosing = false }) {
     account: useGetWithdrawalAccountQuery(),
   });
 
-  if (!query.currentData) {
-    return (
-      <Screen title={title}>
-        <QueryState query={query} skeleton={<WithdrawalSkeleton />} />
-      </Screen>
-    );
-  }
-
-  const { balances, account } = query.currentData;
   return (
-    <WithdrawalForm
-      title={title}
-      refreshQuery={query}
-      balanceAud={balances.AUD}
-      rememberedAccount={account}
-      isClosing={isClosing}
-    />
+    <QueryScreen title={title} query={query} skeleton={<WithdrawalSkeleton />}>
+      {({ balances, account }) => (
+        <WithdrawalForm
+          title={title}
+          balanceAud={balances.AUD}
+          rememberedAccount={account}
+          isClosing={isClosing}
+        />
+      )}
+    </QueryScreen>
   );
 }
 

@@ -82,7 +82,7 @@ function findAmountProblem({ amountAud, balanceAud }, t) {
   return new Big(amountAud).gt(balanceAud) ? t('common.insufficientBalance') : null;
 }
 
-export function WithdrawalForm({ title, refreshQuery, balanceAud, rememberedAccount, isClosing }) {
+export function WithdrawalForm({ title, balanceAud, rememberedAccount, isClosing }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAud } = useFormatters();
@@ -122,7 +122,7 @@ export function WithdrawalForm({ title, refreshQuery, balanceAud, rememberedAcco
   );
 
   return (
-    <Screen title={title} refreshQuery={refreshQuery} footer={footer}>
+    <Screen title={title} footer={footer}>
       {isClosing ? (
         <WholeBalanceCard balanceAud={balanceAud} />
       ) : (

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/buttons/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { QueryState } from '../../../components/feedback/QueryState';
 import { ListSkeleton } from '../../../components/feedback/Skeleton';
+import { QueryScreen } from '../../../components/layout/QueryScreen';
 import { Screen } from '../../../components/layout/Screen';
 import { CalculatorSkeleton } from '../../../components/sending/TransferCalculator';
 import { selectEstimate } from '../../../features/estimateSlice';
@@ -78,31 +78,26 @@ export function SendQuoteScreen({ navigation, route }) {
     );
   }
 
-  if (!query.currentData) {
-    return (
-      <Screen title={t('send.quote.title')}>
-        <QueryState query={query} skeleton={<QuoteSkeleton />} />
-      </Screen>
-    );
-  }
-
-  const { recipient } = query.currentData;
   const hasAmount = route.params.sendAud || route.params.receiveAmount;
   const amountParams = hasAmount ? route.params : (estimate.amount ?? {});
   return (
-    <QuoteForm
-      // Another destination or currency starts a new draft.
-      key={`${recipient.id ?? recipient.handle}:${recipient.payoutCurrency}`}
-      {...query.currentData}
-      initialAmount={getInitialAmount(amountParams, recipient)}
-      isFortnightly={route.params.isFortnightly === true}
-      initialPayment={route.params.paymentMethod === 'card' ? 'card' : null}
-      initialReference={route.params.paymentReference ?? ''}
-      warning={
-        isRecipientEdited(recipient, route.params)
-          ? t('send.quote.recipientEdited', { name: route.params.expectedName })
-          : null
-      }
-    />
+    <QueryScreen title={t('send.quote.title')} query={query} skeleton={<QuoteSkeleton />}>
+      {({ recipient }) => (
+        <QuoteForm
+          // Another destination or currency starts a new draft.
+          key={`${recipient.id ?? recipient.handle}:${recipient.payoutCurrency}`}
+          {...query.currentData}
+          initialAmount={getInitialAmount(amountParams, recipient)}
+          isFortnightly={route.params.isFortnightly === true}
+          initialPayment={route.params.paymentMethod === 'card' ? 'card' : null}
+          initialReference={route.params.paymentReference ?? ''}
+          warning={
+            isRecipientEdited(recipient, route.params)
+              ? t('send.quote.recipientEdited', { name: route.params.expectedName })
+              : null
+          }
+        />
+      )}
+    </QueryScreen>
   );
 }
