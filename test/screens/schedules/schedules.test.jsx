@@ -56,6 +56,15 @@ describe('creating a schedule', () => {
     expect(screen.getByText('Transfer scheduled')).toBeOnTheScreen();
   });
 
+  it('keeps the name of its button while offline', async () => {
+    const app = createScheduleApp();
+    await app.openQuote({ sendAud: '100', isFortnightly: true });
+
+    await app.setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Schedule transfer' })).toBeDisabled();
+  });
+
   it('starts a fortnight after the transfer that offered it', async () => {
     const app = createScheduleApp();
     await app.open('TransferResult', { transfer: buildTransfer() });

@@ -10,12 +10,16 @@ import { QuoteCountdown } from '../QuoteCountdown';
 import { RestrictionHint } from '../RestrictionHint';
 import { ScheduleButton } from './ScheduleButton';
 
-function DisabledContinue({ reason, children = <FooterHint message={reason} /> }) {
+function DisabledAction({ isScheduled, reason, children = <FooterHint message={reason} /> }) {
   const { t } = useTranslation();
   return (
     <>
       {children}
-      <Button isDisabled label={t('common.continue')} />
+      {isScheduled ? (
+        <Button isDisabled icon="finger-print" label={t('schedules.submit.transfer')} />
+      ) : (
+        <Button isDisabled label={t('common.continue')} />
+      )}
     </>
   );
 }
@@ -33,10 +37,13 @@ export function QuoteFooter({
   const disabledReason = useMoneyDisabledReason();
   const { amount, typedField, quote, error, refreshQuote } = draft;
   const isExpired = useIsExpired(quote?.deadlineMs);
+  const renderDisabled = (reason) => (
+    <DisabledAction isScheduled={Boolean(scheduleFields)} reason={reason} />
+  );
 
-  if (disabledReason) return <DisabledContinue reason={disabledReason} />;
+  if (disabledReason) return renderDisabled(disabledReason);
   if (amount.errorMessage || error?.params.field === typedField) {
-    return <DisabledContinue reason={t('send.quote.correctAmount')} />;
+    return renderDisabled(t('send.quote.correctAmount'));
   }
   if (error) {
     return (
@@ -46,18 +53,16 @@ export function QuoteFooter({
       </>
     );
   }
-  if (!amount.value) {
-    return <DisabledContinue reason={t('send.quote.enterAmount', limits)} />;
-  }
-  if (!quote) return <DisabledContinue reason={t('send.quote.loading')} />;
+  if (!amount.value) return renderDisabled(t('send.quote.enterAmount', limits));
+  if (!quote) return renderDisabled(t('send.quote.loading'));
   if (scheduleFields) return <ScheduleButton fields={scheduleFields} />;
 
   const restriction = findQuoteRestriction(quote, payment);
   if (restriction) {
     return (
-      <DisabledContinue>
+      <DisabledAction>
         <RestrictionHint restriction={restriction} onChangePayment={onChangePayment} />
-      </DisabledContinue>
+      </DisabledAction>
     );
   }
   if (isExpired) {
