@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { globalAgent } from 'node:http';
 import supertest from 'supertest';
 
 /**
@@ -7,8 +8,9 @@ import supertest from 'supertest';
  */
 export function createApiClient(target, token) {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
+  // Without an agent, supertest opens a connection for each request.
   const sendRequest = (method, path, body) =>
-    supertest(target)[method](path).set(headers).send(body);
+    supertest(target)[method](path).agent(globalAgent).set(headers).send(body);
 
   return {
     get: (path) => sendRequest('get', path),
