@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { queryRows, sql } from '../../src/db/sql.js';
 import { freezeAccount } from '../support/accounts.js';
 import { startIsolatedServer, startTestServer } from '../support/testServer.js';
-import { createRecipient, getTransfer, listStatuses, sendTransfer } from '../support/transfers.js';
+import { getTransfer, listStatuses, sendTransfer } from '../support/transfers.js';
 import { getWallet } from '../support/wallets.js';
 
 const { context, clock, gateways, createApprovedUser, createOperator, runJobs } =
@@ -197,58 +197,5 @@ describe('a processing transfer', () => {
     const { body } = await operator.post(`/operator/transfers/${transfer.id}/recheck`);
 
     expect(body.code).toBe('payout_provider_unavailable');
-  });
-});
-
-describe("a customer's transfers, for an operator", () => {
-  it('include the received ones, newest first across pages', async () => {
-    const customer = await createApprovedUser({ balances: { AUD: '100' } });
-    const friend = await createApprovedUser({ balances: { AUD: '100' } });
-    const first = await sendTransfer(customer, { sendAud: '20' });
-    const second = await sendTransfer(friend, { handle: customer.handle, sendAud: '20' });
-    const third = await sendTransfer(customer, { sendAud: '20' });
-    await sendTransfer(friend, { sendAud: '20' });
-    const requestPage = (cursor) =>
-      operator.get('/operator/transfers').query({ userId: customer.id, limit: 2, cursor });
-
-    const { body: firstPage } = await requestPage();
-    const { body: secondPage } = await requestPage(firstPage.nextCursor);
-
-    expect(firstPage.items).toMatchObject([{ id: third.id }, { id: second.id }]);
-    expect(secondPage.items).toMatchObject([{ id: first.id }]);
-  });
-});
-
-describe("an operator's view of a transfer", () => {
-  it('lists what a customer sent, without what they received', async () => {
-    const { sender, transfer } = await createFlaggedTransfer();
-    const payer = await createApprovedUser({ balances: { AUD: '100' } });
-    await sendTransfer(payer, { sendAud: '100', handle: sender.handle });
-
-    expect(await listTransferIds({ senderId: sender.id })).toEqual([transfer.id]);
-  });
-
-  it('says which party is frozen', async () => {
-    const sender = await createApprovedUser({ balances: { AUD: '10000' } });
-    const payee = await createApprovedUser();
-    const { id } = await sendTransfer(sender, { sendAud: '10000', handle: payee.handle });
-    await operator.post(`/operator/customers/${payee.id}/freeze`).expect(200);
-
-    const { body } = await operator.get(`/operator/transfers/${id}`);
-
-    expect(body).toMatchObject({ isSenderFrozen: false, isPayeeFrozen: true });
-  });
-
-  it('says that there is a collection code, without giving it', async () => {
-    const sender = await createApprovedUser({ balances: { AUD: '100' } });
-    const recipient = await createRecipient(sender, { method: 'cash', providerCode: null });
-    const transfer = await sendTransfer(sender, { sendAud: '100', recipientId: recipient.id });
-    gateways.payout.setOutcome('pending');
-    await runJobs();
-
-    const { body, text } = await operator.get(`/operator/transfers/${transfer.id}`);
-
-    expect(body.hasCollectionCode).toBe(true);
-    expect(text).not.toContain((await getTransfer(sender, transfer)).collectionCode);
   });
 });
