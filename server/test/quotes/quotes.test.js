@@ -139,6 +139,16 @@ describe('confirming a quote', () => {
     expect((await confirmQuote(sender, quote)).body.code).toBe('quote_used');
   });
 
+  it('names the transfer that used it, also once it has expired', async () => {
+    const { sender, quote } = await createFundedQuote();
+    const { body: transfer } = await confirmQuote(sender, quote).expect(201);
+    clock.advanceBy({ seconds: 60 });
+
+    const { body } = await confirmQuote(sender, quote).expect(409);
+
+    expect(body).toMatchObject({ code: 'quote_used', params: { transferId: transfer.id } });
+  });
+
   it('is refused after the recipient was edited', async () => {
     const { sender, quote } = await createFundedQuote();
     await sender

@@ -1,4 +1,8 @@
-import { consumeQuote, createQuote, priceTypedAmount } from '../../sending/quotes/service.js';
+import {
+  assertRecipientUnchanged,
+  createQuote,
+  priceTypedAmount,
+} from '../../sending/quotes/service.js';
 import { sendTransfer } from '../../sending/transfers/service.js';
 
 /** Scheduled transfers. types.js describes the keys. */
@@ -13,8 +17,7 @@ export const transferType = {
     const currency = amountField === 'sendAud' ? 'AUD' : recipient.payoutCurrency;
 
     return async (transaction) => {
-      // This refuses a recipient that has been edited or deleted since the quote.
-      await consumeQuote(transaction, { userId: user.id, quoteId: quote.id });
+      await assertRecipientUnchanged(transaction, quote);
       return { recipientId, toUserId, recipient, paymentReference, amountField, amount, currency };
     };
   },

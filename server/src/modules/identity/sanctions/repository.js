@@ -27,13 +27,14 @@ export function selectMatch(context, matchId) {
  * customer is `{ id, legalName, hasUnresolvedMatch }`.
  */
 export async function selectScreeningInputs(context, { userId, toUserId }) {
+  // With NULL in the list, PostgreSQL plans the statement anew on every call.
   const customers = await queryRows(
     context,
     sql`SELECT users.id, users.legal_name, content_hash, loaded_at,
                EXISTS (SELECT FROM sanctions_matches
                        WHERE customer_id = users.id AND ${IS_UNRESOLVED}) AS has_unresolved_match
         FROM users LEFT JOIN sanctions_list ON is_current
-        WHERE users.id IN (${userId}, ${toUserId})`,
+        WHERE users.id IN (${userId}, ${toUserId ?? userId})`,
   );
   const [{ contentHash, loadedAt }] = customers;
   return { customers, listSummary: contentHash ? { contentHash, loadedAt } : undefined };

@@ -28,10 +28,11 @@ export function selectOpenUserByEmail(context, email) {
 
 /** Locks the users until the transaction ends, in ID order so that two callers cannot deadlock. */
 export function lockUsers(context, userIds) {
+  // With a short array, PostgreSQL plans the statement anew on every call.
+  const condition = userIds.length === 1 ? sql`id = ${userIds[0]}` : sql`id = ANY (${userIds})`;
   return queryRows(
     context,
-    sql`SELECT ${USER_COLUMNS} FROM users WHERE id = ANY (${userIds})
-        ORDER BY id FOR NO KEY UPDATE`,
+    sql`SELECT ${USER_COLUMNS} FROM users WHERE ${condition} ORDER BY id FOR NO KEY UPDATE`,
   );
 }
 

@@ -1,10 +1,6 @@
 import { pruneRows } from '../../../db/pruning.js';
 import { queryRow, sql } from '../../../db/sql.js';
 
-const COLUMNS = sql`
-  id, user_id, recipient_id, recipient_version, to_user_id, recipient, send_aud, fee_aud, rate,
-  receive_amount, typed_receive_amount, source_asset, source_price_aud, expires_at`;
-
 export function insertQuote(context, quote) {
   return queryRow(
     context,
@@ -23,17 +19,10 @@ export function insertQuote(context, quote) {
 export function selectQuote(context, { userId, quoteId }) {
   return queryRow(
     context,
-    sql`SELECT ${COLUMNS} FROM quotes WHERE id = ${quoteId} AND user_id = ${userId}`,
-  );
-}
-
-/** Returns the quote if it was open, or undefined. */
-export function markQuoteUsed(context, { userId, quoteId }) {
-  return queryRow(
-    context,
-    sql`UPDATE quotes SET status = 'used'
-        WHERE id = ${quoteId} AND user_id = ${userId} AND status = 'open'
-        RETURNING ${COLUMNS}`,
+    sql`SELECT id, user_id, recipient_id, recipient_version, to_user_id, recipient, send_aud,
+               fee_aud, rate, receive_amount, typed_receive_amount, source_asset, source_price_aud,
+               expires_at
+        FROM quotes WHERE id = ${quoteId} AND user_id = ${userId}`,
   );
 }
 

@@ -7,16 +7,11 @@ import { assertCanMoveMoney } from '../../identity/users/guards.js';
 import { priceSale } from '../../trading/trades/service.js';
 import { findProvider } from '../corridors/service.js';
 import { getMidRate } from '../currencyRates/service.js';
-import { findRecipient } from '../recipients/service.js';
+import { findRecipient, recordLastSend } from '../recipients/service.js';
 import { resolveDestination } from './destinations.js';
 import { createQuoteError } from './errors.js';
 import { findSendAud, LOCAL_RATE, priceTransfer } from './pricing.js';
-import {
-  deleteQuotesExpiredBefore,
-  insertQuote,
-  markQuoteUsed,
-  selectQuote,
-} from './repository.js';
+import { deleteQuotesExpiredBefore, insertQuote } from './repository.js';
 import { TRANSFER_RULES } from './rules.js';
 
 export { selectQuote as findQuote } from './repository.js';
@@ -51,23 +46,24 @@ export async function createQuote(context, { user, recipientId, handle, ...reque
     expiresAt,
   };
   // Pricing can call a gateway, and the recipient may have been edited meanwhile.
-  if (quote.recipientId) await assertRecipientUnchanged(context, quote);
+  await assertRecipientUnchanged(context, quote);
 
   const { id } = await insertQuote(context, quote);
   return { ...quote, id, exceededTypicalMaxAmount: findExceededWalletMaximum(quote) };
 }
 
-/** Marks the quote as used and returns it. A refusal rolls `transaction` back. */
-export async function consumeQuote(transaction, { userId, quoteId }) {
-  const quote = await markQuoteUsed(transaction, { userId, quoteId });
-  if (!quote) {
-    const isUsed = Boolean(await selectQuote(transaction, { userId, quoteId }));
-    throw createCommonError(isUsed ? 'quote_used' : 'not_found');
-  }
-
-  if (quote.recipientId) await assertRecipientUnchanged(transaction, quote);
+/** Throws unless `quote` is still valid, and records it as its recipient's last send. */
+export async function acceptQuote(transaction, quote) {
+  const isRecipientChanged = quote.recipientId && !(await recordLastSend(transaction, quote));
+  if (isRecipientChanged) throw createQuoteError('quote_invalidated');
   if (isExpired(quote.expiresAt, transaction.clock.now())) throw createCommonError('quote_expired');
-  return quote;
+}
+
+/** Throws if the recipient of `quote` has been edited or deleted since it was priced. */
+export async function assertRecipientUnchanged(context, { userId, recipientId, recipientVersion }) {
+  if (!recipientId) return;
+  const recipient = await findRecipient(context, { userId, recipientId });
+  if (recipient?.version !== recipientVersion) throw createQuoteError('quote_invalidated');
 }
 
 export function pruneQuotes(context) {
@@ -129,9 +125,4 @@ async function priceSourceSale(context, sale) {
 function findExceededWalletMaximum({ recipient, receiveAmount }) {
   const typicalMaxAmount = findProvider(recipient)?.typicalMaxAmount;
   return typicalMaxAmount && receiveAmount.gt(typicalMaxAmount) ? typicalMaxAmount : null;
-}
-
-async function assertRecipientUnchanged(context, { userId, recipientId, recipientVersion }) {
-  const recipient = await findRecipient(context, { userId, recipientId });
-  if (recipient?.version !== recipientVersion) throw createQuoteError('quote_invalidated');
 }

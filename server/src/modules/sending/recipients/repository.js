@@ -70,12 +70,15 @@ export function markRecipientDeleted(context, recipientId) {
   );
 }
 
-export function recordLastSend(context, { recipientId, sendAud, typedReceiveAmount }) {
-  return executeStatement(
+/** Returns false, and records nothing, if the recipient is deleted or not at `recipientVersion`. */
+export async function recordLastSend(context, quote) {
+  const { recipientId, recipientVersion, sendAud, typedReceiveAmount } = quote;
+  const rowCount = await executeStatement(
     context,
     sql`UPDATE recipients
         SET last_send_aud = ${sendAud}, last_receive_amount = ${typedReceiveAmount},
           last_sent_at = ${context.clock.now()}
-        WHERE id = ${recipientId}`,
+        WHERE id = ${recipientId} AND version = ${recipientVersion} AND deleted_at IS NULL`,
   );
+  return rowCount > 0;
 }

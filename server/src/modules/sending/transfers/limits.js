@@ -11,15 +11,19 @@ const { rollingLimitAud, rollingLimitDays } = TRANSFER_RULES;
 const FLAGGED_AMOUNT_AUD = new Big('10000');
 const FLAGGED_COUNT_PER_HOUR = 3;
 
-/** Returns `{ remainingLimitAud, lastHourCount }` before the user's next transfer. */
-export async function getRecentUsage(context, userId) {
+/**
+ * Returns `{ remainingLimitAud, lastHourCount }` before the user's next transfer. With `quoteId`, it
+ * also returns `quoteTransferId`, the ID of any transfer that has used that quote.
+ */
+export async function getRecentUsage(context, userId, quoteId) {
   const now = context.clock.now();
-  const { sentAud, lastHourCount } = await selectUsage(context, {
+  const { sentAud, lastHourCount, quoteTransferId } = await selectUsage(context, {
     userId,
+    quoteId,
     windowStart: subHours(now, rollingLimitDays * 24),
     lastHourStart: subHours(now, 1),
   });
-  return { remainingLimitAud: rollingLimitAud.minus(sentAud), lastHourCount };
+  return { remainingLimitAud: rollingLimitAud.minus(sentAud), lastHourCount, quoteTransferId };
 }
 
 export function assertWithinRollingLimit(sendAud, { remainingLimitAud }) {

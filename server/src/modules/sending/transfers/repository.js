@@ -107,10 +107,6 @@ export async function selectHasTransfers(context, userId) {
   return Boolean(row);
 }
 
-export function selectTransferByQuote(context, quoteId) {
-  return queryRow(context, sql`${SELECT_TRANSFERS} WHERE quote_id = ${quoteId}`);
-}
-
 /** Returns `{ id, feeAud }` of each transfer. The lateral join keeps it an index lookup. */
 export function selectTransferFees(context, transferIds) {
   return queryRows(
@@ -156,11 +152,12 @@ export function selectNewestTransfers(context, condition, { beforeSequence, rowL
 }
 
 /** A withdrawal, which has no quote, does not count. */
-export function selectUsage(context, { userId, windowStart, lastHourStart }) {
+export function selectUsage(context, { userId, quoteId, windowStart, lastHourStart }) {
   return queryRow(
     context,
     sql`SELECT coalesce(sum(send_aud) FILTER (WHERE status <> 'refunded'), 0) AS sent_aud,
-               count(*) FILTER (WHERE created_at > ${lastHourStart}) AS last_hour_count
+               count(*) FILTER (WHERE created_at > ${lastHourStart}) AS last_hour_count,
+               (SELECT id FROM transfers WHERE quote_id = ${quoteId}) AS quote_transfer_id
         FROM transfers
         WHERE user_id = ${userId} AND created_at > ${windowStart} AND status <> 'failed'
           AND quote_id IS NOT NULL`,
