@@ -119,6 +119,25 @@ describe('push delivery', () => {
     expect(gateways.push.send).not.toHaveBeenCalled();
   });
 
+  it('costs one statement for a user without a device', async () => {
+    const notification = buildNotification(await createApprovedUser(), 'transfer_received');
+    const query = vi.fn((statement) => context.db.query(statement));
+
+    await recordNotifications({ ...context, db: { query } }, [notification]);
+
+    expect(query).toHaveBeenCalledOnce();
+  });
+
+  it('reaches the users of a batch who have a device', async () => {
+    const { user, token } = await createUserWithDevice();
+    const otherUser = await createApprovedUser();
+    await recordNotifications(context, [buildNotification(otherUser), buildNotification(user)]);
+
+    await runQueuedJobs(context);
+
+    expect(listMessages(token)).toHaveLength(1);
+  });
+
   it('is repeated after the gateway throws', async () => {
     const { user, token } = await createUserWithDevice();
     vi.spyOn(gateways.push, 'send').mockRejectedValueOnce(new Error('Timed out'));

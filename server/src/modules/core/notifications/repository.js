@@ -5,13 +5,18 @@ const MAXIMUM_UNREAD_COUNT = 100;
 const getLastReadSequenceSql = (userId) =>
   sql`coalesce((SELECT last_read_sequence FROM notification_reads WHERE user_id = ${userId}), 0)`;
 
+/** Returns `{ userId, type, resourceId, hasPushTarget }` for each of `notifications`. */
 export function insertNotifications(context, notifications) {
-  return executeStatement(
+  const now = context.clock.now();
+  return queryRows(
     context,
     sql`INSERT INTO notifications (user_id, type, resource_id, created_at)
-        SELECT *, ${context.clock.now()}::timestamptz
+        SELECT *, ${now}::timestamptz
         FROM json_to_recordset(${JSON.stringify(notifications)})
-          AS notification ("userId" uuid, type text, "resourceId" uuid)`,
+          AS notification ("userId" uuid, type text, "resourceId" uuid)
+        RETURNING user_id, type, resource_id, EXISTS (
+          SELECT FROM push_targets
+          WHERE user_id = notifications.user_id AND expires_at > ${now}) AS has_push_target`,
   );
 }
 

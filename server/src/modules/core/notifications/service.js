@@ -22,21 +22,12 @@ const NOTIFICATIONS_PER_JOB = 100;
  * email's rows, and a template other than that of `type`.
  */
 export async function recordNotifications(context, events) {
-  const notifications = events.map(({ userId, type, resourceId }) => ({
-    userId,
-    type,
-    resourceId,
-  }));
-  await insertNotifications(context, notifications);
+  const rows = await insertNotifications(context, events.map(pickNotification));
+  await enqueuePushes(context, rows.filter((row) => row.hasPushTarget).map(pickNotification));
 
   for (const { userId, type, details, emailType = type } of events) {
     if (hasEmailTemplate(emailType))
       await queueEmail(context, { userId, type: emailType, details });
-  }
-
-  for (let index = 0; index < notifications.length; index += NOTIFICATIONS_PER_JOB) {
-    const payload = { notifications: notifications.slice(index, index + NOTIFICATIONS_PER_JOB) };
-    await enqueueJob(context, SEND_PUSH_JOB, { payload });
   }
 }
 
@@ -68,4 +59,15 @@ async function readNotifications(context, { userId, ...range }) {
     const { counterpartyName = null, amount = null, currency = null } = activity ?? {};
     return { ...notification, counterpartyName, amount, currency };
   });
+}
+
+function pickNotification({ userId, type, resourceId }) {
+  return { userId, type, resourceId };
+}
+
+async function enqueuePushes(context, notifications) {
+  for (let index = 0; index < notifications.length; index += NOTIFICATIONS_PER_JOB) {
+    const payload = { notifications: notifications.slice(index, index + NOTIFICATIONS_PER_JOB) };
+    await enqueueJob(context, SEND_PUSH_JOB, { payload });
+  }
 }

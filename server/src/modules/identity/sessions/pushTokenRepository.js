@@ -28,11 +28,7 @@ export function deletePushTokens(context, tokens) {
 export function selectPushTargets(context, userIds) {
   return queryRows(
     context,
-    sql`SELECT token, user_id, coalesce(push_tokens.language, users.language) AS language
-        FROM users
-        JOIN sessions ON sessions.user_id = users.id
-        JOIN push_tokens ON push_tokens.session_id = sessions.id
-        WHERE users.id = ANY (${userIds})
-          AND is_push_enabled AND sessions.expires_at > ${context.clock.now()}`,
+    sql`SELECT token, user_id, language FROM push_targets
+        WHERE user_id = ANY (${userIds}) AND expires_at > ${context.clock.now()}`,
   );
 }
