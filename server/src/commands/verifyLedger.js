@@ -1,4 +1,4 @@
-import { findLedgerDifferences } from '../modules/core/ledger/verification.js';
+import { findLedgerDifferences } from '../modules/operations/ledgerChecks/service.js';
 import { runCommand } from './runCommand.js';
 
 await runCommand(async (context) => {

@@ -70,6 +70,15 @@ export async function completeJob(context, claim) {
   if (rowCount === 0) await rescheduleJob(context, claim, context.clock.now());
 }
 
+/** Returns the subject of each job `name` that has not ended. */
+export async function listQueuedSubjectIds(context, name) {
+  const jobs = await queryRows(
+    context,
+    sql`SELECT subject_id FROM queued_jobs WHERE name = ${name}`,
+  );
+  return jobs.map(({ subjectId }) => subjectId);
+}
+
 function getLeaseEnd({ clock, config }) {
   return addMilliseconds(clock.now(), config.jobLeaseMs);
 }

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
+import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks/service.js';
 import { listBlockers, requestClosingWithdrawal } from '../support/closure.js';
 import { createFunding } from '../support/fundings.js';
 import { startTestServer } from '../support/testServer.js';

@@ -1,9 +1,9 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { runQueuedJobs } from '../../dev/runJobs.js';
-import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
 import { FUNDING_BATCH_SIZE } from '../../src/modules/funding/refunds/planning.js';
 import { listRefunds } from '../../src/modules/funding/refunds/service.js';
 import { advanceRefund } from '../../src/modules/funding/refunds/settlement.js';
+import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks/service.js';
 import { freezeAccount } from '../support/accounts.js';
 import { createCardFundedUser, listBlockers } from '../support/closure.js';
 import { createFunding } from '../support/fundings.js';

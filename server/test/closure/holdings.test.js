@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, it, onTestFinished } from 'vitest';
 import { executeStatement, sql } from '../../src/db/sql.js';
-import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
+import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks/service.js';
 import { listBlockers } from '../support/closure.js';
 import { resetPrices } from '../support/prices.js';
 import { startTestServer } from '../support/testServer.js';

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, it, onTestFinished } from 'vitest';
 import { createLogger } from '../../src/logger.js';
-import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
+import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks/service.js';
 import { startCheckout } from '../support/fundings.js';
 import { listNotificationTypes } from '../support/notifications.js';
 import { startTestServer } from '../support/testServer.js';

@@ -2,7 +2,7 @@ import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createDevGateways } from '../../dev/gateways/index.js';
 import { seedDatabase } from '../../dev/seed/index.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/testLogins.js';
-import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
+import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks/service.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { context, clock, anonymousClient, createClient } = await startTestServer();

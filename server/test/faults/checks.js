@@ -1,7 +1,7 @@
 import { queryRow, queryRows, sql } from '../../src/db/sql.js';
 import { isQueued } from '../../src/jobs/runner.js';
-import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
 import { jobs } from '../../src/modules/jobs.js';
+import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks/service.js';
 import { findScheduleViolations } from './schedules.js';
 
 // Only a job that moves no money may give up.

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, it } from 'vitest';
 import { createLogger } from '../../src/logger.js';
-import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
+import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks/service.js';
 import { listCases, requestCaseResolution } from '../support/cases.js';
 import { createCardFundedUser } from '../support/closure.js';
 import { getFunding, startCheckout } from '../support/fundings.js';

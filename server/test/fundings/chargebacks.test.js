@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, it } from 'vitest';
-import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
 import { readDisputes } from '../../src/modules/funding/chargebacks/disputes.js';
+import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks/service.js';
 import { startAdapters } from '../gateways/setup.js';
 import { listCases } from '../support/cases.js';
 import { listBlockers } from '../support/closure.js';

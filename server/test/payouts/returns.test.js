@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
+import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks/service.js';
 import { listCases, requestCaseResolution } from '../support/cases.js';
 import { startTestServer } from '../support/testServer.js';
 import { createQuote, getTransfer, listStatuses, sendAndPayOut } from '../support/transfers.js';

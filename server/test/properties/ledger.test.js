@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { queryRows, sql } from '../../src/db/sql.js';
 import { selectBalances } from '../../src/modules/core/ledger/repository.js';
-import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
+import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks/service.js';
 import { listPositions } from '../../src/modules/trading/holdings/positions.js';
 import { sumAmounts } from '../../src/utils/amounts.js';
 import { setPrices } from '../support/prices.js';

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, it } from 'vitest';
-import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
 import { advanceFunding } from '../../src/modules/funding/fundings/polling.js';
+import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks/service.js';
 import { applyCardPayment } from '../../src/modules/sending/transfers/cardPayments.js';
 import { listCases, requestCaseResolution } from '../support/cases.js';
 import { addListedName } from '../support/sanctions.js';

@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, it } from 'vitest';
-import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
+import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks/service.js';
 import { startTestServer } from '../support/testServer.js';
 import { confirmQuote, createQuote, createRecipient } from '../support/transfers.js';
 import { getAvailableBalance } from '../support/wallets.js';

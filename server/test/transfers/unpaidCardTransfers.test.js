@@ -1,9 +1,9 @@
 import { afterEach, describe, expect, it } from 'vitest';
 import { PLATFORM_ACCOUNTS } from '../../src/modules/core/ledger/accounts.js';
 import { chargeUser } from '../../src/modules/core/ledger/debts.js';
-import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
 import { advanceFunding } from '../../src/modules/funding/fundings/polling.js';
 import { withUserLock } from '../../src/modules/identity/users/service.js';
+import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks/service.js';
 import { Big } from '../../src/utils/amounts.js';
 import { listBlockers } from '../support/closure.js';
 import { startTestServer } from '../support/testServer.js';

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { TEST_PASSWORD } from '../../dev/testLogins.js';
 import { migrateDatabase } from '../../src/db/migrate.js';
 import { queryRows, sql } from '../../src/db/sql.js';
-import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
+import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks/service.js';
 import { getFunding } from '../support/fundings.js';
 import { startIsolatedServer } from '../support/testServer.js';
 import { confirmQuote, getTransfer } from '../support/transfers.js';

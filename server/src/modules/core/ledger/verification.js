@@ -49,11 +49,15 @@ const CHECKS = {
   debt_total: DEBTS_THAT_DIFFER_FROM_ENTRIES,
 };
 
-/** Returns `{ check, expected, actual }` and the identifying columns of every broken invariant. */
-export async function findLedgerDifferences(context) {
+/** Returns `{ check, expected, actual }` and the identifying columns of each incorrect total. */
+export async function findTotalDifferences(context) {
   const differences = [];
   for (const [check, statement] of Object.entries(CHECKS)) {
     for (const row of await queryRows(context, statement)) differences.push({ check, ...row });
   }
   return differences;
+}
+
+export function listAllHolds(context) {
+  return queryRows(context, sql`SELECT reference_id, user_id, currency, amount FROM holds`);
 }

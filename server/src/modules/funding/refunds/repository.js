@@ -34,6 +34,15 @@ export function selectFundingRefunds(context, fundingIds) {
   );
 }
 
+/** Returns the hold of each pending refund. */
+export function selectExpectedHolds(context) {
+  return queryRows(
+    context,
+    sql`SELECT id AS reference_id, user_id, 'AUD' AS currency, amount_aud AS amount
+        FROM card_refunds WHERE status = 'pending'`,
+  );
+}
+
 export function updateRefundStatus(context, { refundId, status }) {
   return executeStatement(
     context,

@@ -2,15 +2,18 @@ import { createCommonError } from '../../../errors.js';
 import { enqueueJob } from '../../../jobs/queue.js';
 import { recordActivities } from '../../core/activity/service.js';
 import { createHold } from '../../core/ledger/holds.js';
-import { findFunding } from '../fundings/service.js';
 import { hasUnresolvedMatch } from '../../identity/sanctions/service.js';
+import { findFunding } from '../fundings/service.js';
 import { createRefundError } from './errors.js';
 import { planRefunds } from './planning.js';
 import { insertRefund, selectRefund } from './repository.js';
 import { formatRefund } from './responses.js';
 
 export { planRefunds };
-export { selectRefunds as listRefunds } from './repository.js';
+export {
+  selectExpectedHolds as listExpectedRefundHolds,
+  selectRefunds as listRefunds,
+} from './repository.js';
 
 export const ADVANCE_REFUND_JOB = 'advance_card_refund';
 

@@ -46,3 +46,13 @@ export function markTransfersReported(context, { transferIds, reportId }) {
         WHERE id = ANY (${transferIds}) AND report_id IS NULL`,
   );
 }
+
+/** Returns the hold of each open transfer. A `created` one holds only the wallet's part. */
+export function selectExpectedHolds(context) {
+  return queryRows(
+    context,
+    sql`SELECT id AS reference_id, user_id, 'AUD' AS currency,
+               CASE status WHEN 'created' THEN send_aud - card_aud ELSE send_aud END AS amount
+        FROM transfers WHERE status IN ('created', 'flagged', 'processing')`,
+  );
+}

@@ -11,6 +11,7 @@ import { formatReceivedTransfer, formatSentTransfer } from './responses.js';
 
 export {
   markTransfersReported,
+  selectExpectedHolds as listExpectedTransferHolds,
   selectPayeeWindow as listPayeeWindow,
   selectSenderWindow as listSenderWindow,
   selectUnreportedTransfers as listUnreportedTransfers,

@@ -45,6 +45,10 @@ export function selectOpenOrders(context, userId) {
   );
 }
 
+export function selectAllOpenOrders(context) {
+  return queryRows(context, sql`SELECT ${COLUMNS} FROM orders WHERE status = 'open'`);
+}
+
 /**
  * Returns `{ userId, orderId }`, oldest first. Each branch reads one range of the price index.
  * Subqueries hide the values from PostgreSQL, which then plans once and not on every run. A range

@@ -9,7 +9,13 @@ import { assertTradeSize } from '../trades/limits.js';
 import { createOrderError } from './errors.js';
 import { changeOrderStatus, getHeldFunds, releaseOrderFunds } from './lifecycle.js';
 import { estimateValueAud, priceOrder } from './pricing.js';
-import { insertOrder, selectOpenOrders, selectOrder, selectOrders } from './repository.js';
+import {
+  insertOrder,
+  selectAllOpenOrders,
+  selectOpenOrders,
+  selectOrder,
+  selectOrders,
+} from './repository.js';
 import { formatOrder } from './responses.js';
 import { ORDER_RULES } from './rules.js';
 
@@ -59,6 +65,16 @@ export function listOrders(context, { userId, state, cursor, limit }) {
 export async function listOrderFunds(context, userId) {
   const orders = await selectOpenOrders(context, userId);
   return orders.map((order) => ({ orderId: order.id, ...getHeldFunds(order) }));
+}
+
+/** Returns the hold of each open order. */
+export async function listExpectedOrderHolds(context) {
+  const orders = await selectAllOpenOrders(context);
+  return orders.map((order) => ({
+    referenceId: order.id,
+    userId: order.userId,
+    ...getHeldFunds(order),
+  }));
 }
 
 function parseOrderFields({ base, side, type, ...request }) {
