@@ -53,6 +53,8 @@ schemas:
       - transfer_failed
       - transfer_payment_late
       - transfer_received
+      - withdrawal_paid_out
+      - withdrawal_refunded
       - cash_ready
       - funding_credited
       - funding_failed

@@ -22,6 +22,8 @@ const ROUTES_BY_TYPE = {
   transfer_failed: getTransferRoute,
   transfer_payment_late: getFundingRoute,
   transfer_received: getTransferRoute,
+  withdrawal_paid_out: getTransferRoute,
+  withdrawal_refunded: getTransferRoute,
   cash_ready: getTransferRoute,
   funding_credited: getFundingRoute,
   funding_failed: getFundingRoute,

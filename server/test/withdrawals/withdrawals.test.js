@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { receiveEmails } from '../support/emails.js';
+import { listNotificationTypes } from '../support/notifications.js';
 import { startTestServer } from '../support/testServer.js';
 import { createQuote, sendTransfer } from '../support/transfers.js';
 import { getAvailableBalance, getWallet } from '../support/wallets.js';
@@ -91,6 +92,19 @@ describe('POST /withdrawals', () => {
     expect(emails.filter(({ subject }) => subject.includes('new bank account'))).toMatchObject([
       { text: expect.stringContaining('BSB 062-000, •••• 3456') },
     ]);
+  });
+
+  it.each([
+    ['release', undefined, 'withdrawal_paid_out'],
+    ['refund', { reason: 'Another holder' }, 'withdrawal_refunded'],
+  ])('notifies the user of a %s as a withdrawal', async (action, body, expectedType) => {
+    const user = await createCustomer();
+    const { id } = await withdraw(user);
+    await operator.post(`/operator/transfers/${id}/${action}`, body).expect(200);
+
+    await runJobs();
+
+    expect(await listNotificationTypes(user)).toEqual([expectedType]);
   });
 
   it.each([

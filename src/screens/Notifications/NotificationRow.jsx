@@ -13,6 +13,8 @@ const ICONS = {
   transfer_failed: { icon: 'card-outline', tone: 'negative' },
   transfer_payment_late: { icon: 'wallet-outline', tone: 'warning' },
   transfer_received: { icon: 'arrow-down', tone: 'positive' },
+  withdrawal_paid_out: { icon: 'business-outline', tone: 'positive' },
+  withdrawal_refunded: { icon: 'arrow-undo-outline', tone: 'warning' },
   cash_ready: { icon: 'cash-outline', tone: 'positive' },
   funding_credited: { icon: 'card-outline', tone: 'positive' },
   funding_failed: { icon: 'card-outline', tone: 'negative' },

@@ -26,6 +26,14 @@ const MESSAGES = {
     en: { title: 'Money received', body: "It's in your wallet, ready to use." },
     fr: { title: 'Argent reçu', body: 'Il est disponible dans votre portefeuille.' },
   },
+  withdrawal_paid_out: {
+    en: { title: 'Withdrawal paid', body: "We've paid it to your bank account." },
+    fr: { title: 'Retrait versé', body: 'Nous l’avons versé sur votre compte bancaire.' },
+  },
+  withdrawal_refunded: {
+    en: { title: 'Withdrawal refunded', body: 'The full amount is back in your wallet.' },
+    fr: { title: 'Retrait remboursé', body: 'La totalité est revenue dans votre portefeuille.' },
+  },
   cash_ready: {
     en: { title: 'Cash ready to collect', body: 'Open the transfer to share its collection code.' },
     fr: {

@@ -18,16 +18,14 @@ const NOTIFICATIONS_PER_JOB = 100;
 
 /**
  * Notifies users in the app, by push, and by email if the type has an email template. Each event is
- * `{ userId, type, resourceId, details, emailType }`. The last two are optional: the values of the
- * email's rows, and a template other than that of `type`.
+ * `{ userId, type, resourceId, details }`. The optional `details` has the values of the email's rows.
  */
 export async function recordNotifications(context, events) {
   const rows = await insertNotifications(context, events.map(pickNotification));
   await enqueuePushes(context, rows.filter((row) => row.hasPushTarget).map(pickNotification));
 
-  for (const { userId, type, details, emailType = type } of events) {
-    if (hasEmailTemplate(emailType))
-      await queueEmail(context, { userId, type: emailType, details });
+  for (const { userId, type, details } of events) {
+    if (hasEmailTemplate(type)) await queueEmail(context, { userId, type, details });
   }
 }
 

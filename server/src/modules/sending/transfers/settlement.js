@@ -21,7 +21,7 @@ export const ADVANCE_PAYOUT_JOB = 'advance_payout';
 export const MONITOR_TRANSFER_JOB = 'monitor_transfer';
 export const PAYEE_CLOSED_REASON = 'The payee closed their account';
 
-const WITHDRAWAL_EMAIL_TYPES = {
+const WITHDRAWAL_NOTIFICATION_TYPES = {
   transfer_paid_out: 'withdrawal_paid_out',
   transfer_refunded: 'withdrawal_refunded',
 };
@@ -151,10 +151,8 @@ async function changeStatus(context, { id, status: fromStatus }, statuses, reaso
   return transfer;
 }
 
-function notifyUser(context, userId, type, transfer) {
+function notifyUser(context, userId, transferType, transfer) {
   const details = formatEmailDetails(transfer, context.clock.now());
-  const emailType = transfer.isWithdrawal ? WITHDRAWAL_EMAIL_TYPES[type] : type;
-  return recordNotifications(context, [
-    { userId, type, resourceId: transfer.id, details, emailType },
-  ]);
+  const type = transfer.isWithdrawal ? WITHDRAWAL_NOTIFICATION_TYPES[transferType] : transferType;
+  return recordNotifications(context, [{ userId, type, resourceId: transfer.id, details }]);
 }
