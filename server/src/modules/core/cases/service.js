@@ -31,6 +31,11 @@ export function openPaymentCase(context, type, { id, userId, amountAud }) {
   return insertCase(context, { type, subjectId: id, customerId: userId, details });
 }
 
+/** Throws `own_case` if the operator is the customer whom their action concerns. */
+export function assertNotOwnCase(operatorId, customerId) {
+  if (operatorId === customerId) throw createCaseError('own_case');
+}
+
 /** Audits that an operator opened `staffCase`, and stores their `reason` as a note. */
 export async function recordCaseOpening(transaction, staffCase, { operatorId, reason }) {
   const { id, number, type, customerId } = staffCase;
@@ -50,7 +55,7 @@ export async function recordCaseOpening(transaction, staffCase, { operatorId, re
 /** Closes `staffCase` with an operator's outcome, and audits that. Only one decision succeeds. */
 export async function recordCaseDecision(transaction, staffCase, { operatorId, outcome, reason }) {
   const { id, number, type, customerId, details } = staffCase;
-  if (customerId === operatorId) throw createCaseError('own_case');
+  assertNotOwnCase(operatorId, customerId);
 
   const rowCount = await updateOpenCase(transaction, id, { operatorId, outcome, reason });
   if (rowCount === 0) throw createCaseError('case_closed');

@@ -1,7 +1,6 @@
 import { createCommonError } from '../../../errors.js';
 import { recordAuditEntry } from '../../core/audit/service.js';
-import { createCaseError } from '../../core/cases/errors.js';
-import { updateCaseDetails } from '../../core/cases/service.js';
+import { assertNotOwnCase, updateCaseDetails } from '../../core/cases/service.js';
 import { findUser } from '../../identity/users/service.js';
 import { createDepositError } from './errors.js';
 import { selectDeposit } from './repository.js';
@@ -37,7 +36,7 @@ function createStatusHandler(status) {
 async function assignDeposit(transaction, staffCase, { operatorId, customerId, reason }) {
   const customer = customerId && (await findUser(transaction, customerId));
   if (!customer) throw createCommonError('invalid_request', { field: 'customerId' });
-  if (customer.id === operatorId) throw createCaseError('own_case');
+  assertNotOwnCase(operatorId, customer.id);
   if (customer.closedAt || customer.kycStatus !== 'approved') {
     throw createDepositError('deposit_not_assignable');
   }

@@ -3,7 +3,7 @@ import { enqueueJob } from '../../../jobs/queue.js';
 import { Big } from '../../../utils/amounts.js';
 import { updateActivityAmount } from '../../core/activity/service.js';
 import { recordAuditEntry } from '../../core/audit/service.js';
-import { openPaymentCase } from '../../core/cases/service.js';
+import { assertNotOwnCase, openPaymentCase } from '../../core/cases/service.js';
 import { createUserError } from '../../identity/users/errors.js';
 import { findUser, withUserLock } from '../../identity/users/service.js';
 import { readPayment } from './checkout.js';
@@ -26,6 +26,7 @@ export async function getOperatorFunding(context, fundingId) {
 export async function recheckForOperator(context, { operatorId, fundingId }) {
   const funding = await selectFunding(context, fundingId);
   if (!funding) throw createCommonError('not_found');
+  assertNotOwnCase(operatorId, funding.userId);
 
   const { userId, reference, amountAud } = formatOperatorFunding(funding);
   await recordAuditEntry(context, {

@@ -4,6 +4,7 @@ import { getSecondsSince } from '../../../utils/dates.js';
 import { recordPolledIdentityViews } from '../../core/audit/service.js';
 import {
   addCaseNote,
+  assertNotOwnCase,
   findCase,
   listCaseMessages,
   listCaseNotes,
@@ -66,7 +67,8 @@ export async function viewCase(context, { operatorId, caseId }) {
 }
 
 export async function annotateCase(context, { operatorId, caseId, text }) {
-  await loadCase(context, caseId);
+  const { customerId } = await loadCase(context, caseId);
+  assertNotOwnCase(operatorId, customerId);
   await addCaseNote(context, { caseId, authorId: operatorId, text: text.trim() });
   return viewCase(context, { operatorId, caseId });
 }

@@ -1,8 +1,12 @@
 import { createCommonError } from '../../../errors.js';
 import { addSydneyBusinessDays } from '../../../utils/dates.js';
 import { normalizeText } from '../../../utils/text.js';
-import { createCaseError } from '../../core/cases/errors.js';
-import { openOrLockCase, recordCaseOpening, updateCaseDetails } from '../../core/cases/service.js';
+import {
+  assertNotOwnCase,
+  openOrLockCase,
+  recordCaseOpening,
+  updateCaseDetails,
+} from '../../core/cases/service.js';
 import { withUserLock } from '../../identity/users/service.js';
 
 const DUE_BUSINESS_DAY_COUNT = 3;
@@ -11,7 +15,7 @@ const DUE_BUSINESS_DAY_COUNT = 3;
 export function openSuspiciousMatter(context, { operatorId, customerId, reason }) {
   return withUserLock(context, customerId, (transaction, user) => {
     if (!user) throw createCommonError('not_found');
-    if (user.id === operatorId) throw createCaseError('own_case');
+    assertNotOwnCase(operatorId, user.id);
 
     const subject = { subjectId: user.id, customerId: user.id };
     return recordSuspicion(transaction, subject, { operatorId, reason: reason.trim() });

@@ -103,7 +103,7 @@ export async function returnPayoutCase(transaction, { subjectId }, decision) {
 }
 
 export async function recheckTransfer(context, { operatorId, transferId }) {
-  const transfer = await loadTransfer(context, transferId);
+  const transfer = await loadOthersTransfer(context, { operatorId, transferId });
   await auditTransfer(context, transfer, { operatorId, action: 'transfer_rechecked' });
 
   const { isPending, error } = await advancePayout(context, transferId).catch((cause) => ({
@@ -121,8 +121,7 @@ export async function recheckTransfer(context, { operatorId, transferId }) {
 
 /** Calls `applyDecision(transaction, transfer)` with the parties of the transfer locked. */
 export async function decideTransfer(context, { operatorId, transferId }, applyDecision) {
-  const { userId, toUserId } = await loadTransfer(context, transferId);
-  if ([userId, toUserId].includes(operatorId)) throw createTransferError('own_transfer');
+  const { userId, toUserId } = await loadOthersTransfer(context, { operatorId, transferId });
 
   return withUserLocks(context, [userId, toUserId], async (transaction) => {
     // Another decision may have committed while this one waited for the locks.
@@ -145,6 +144,14 @@ function assertFlagged({ status }) {
 async function loadTransfer(context, transferId) {
   const transfer = await selectTransfer(context, transferId);
   if (!transfer) throw createCommonError('not_found');
+  return transfer;
+}
+
+/** Throws `own_transfer` if the operator is the sender or the payee. */
+async function loadOthersTransfer(context, { operatorId, transferId }) {
+  const transfer = await loadTransfer(context, transferId);
+  const { userId, toUserId } = transfer;
+  if ([userId, toUserId].includes(operatorId)) throw createTransferError('own_transfer');
   return transfer;
 }
 

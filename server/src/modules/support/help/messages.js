@@ -1,6 +1,11 @@
 import { createCommonError } from '../../../errors.js';
 import { createCaseError } from '../../core/cases/errors.js';
-import { addCaseMessage, findCase, listCaseMessages } from '../../core/cases/service.js';
+import {
+  addCaseMessage,
+  assertNotOwnCase,
+  findCase,
+  listCaseMessages,
+} from '../../core/cases/service.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { withUserLock } from '../../identity/users/service.js';
 import { createHelpError } from './errors.js';
@@ -36,7 +41,7 @@ export async function appendMessage(transaction, helpCase, { authorId, text }) {
 
 export async function sendStaffReply(context, { operatorId, caseId, text }) {
   const { customerId } = await loadHelpCase(context, caseId);
-  if (customerId === operatorId) throw createCaseError('own_case');
+  assertNotOwnCase(operatorId, customerId);
 
   await withUserLock(context, customerId, async (transaction) => {
     const helpCase = await findCase(transaction, caseId);

@@ -4,6 +4,7 @@ import { withTransaction } from '../../../db/transaction.js';
 import { createCommonError } from '../../../errors.js';
 import { Big } from '../../../utils/amounts.js';
 import { recordAuditEntry } from '../../core/audit/service.js';
+import { assertNotOwnCase } from '../../core/cases/service.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { getPairPrices, getPricesAud } from '../prices/service.js';
 import { calculateReferencePrice } from '../trades/pricing.js';
@@ -30,7 +31,7 @@ export function quoteOtcRequest(context, { operatorId, otcRequestId, ...quote })
   const { expiresInSeconds = OTC_RULES.maximumQuoteTtlSeconds } = quote;
 
   return withTransaction(context, async (transaction) => {
-    const request = await lockUnpricedRequest(transaction, otcRequestId);
+    const request = await lockUnpricedRequest(transaction, { operatorId, otcRequestId });
     const { userId, base } = request;
     const pairPrices = await getPairPrices(transaction, request);
     const prices = { quotedPrice, referencePrice: calculateReferencePrice(pairPrices) };
@@ -60,7 +61,7 @@ export function quoteOtcRequest(context, { operatorId, otcRequestId, ...quote })
 
 export function declineUnpricedRequest(context, { operatorId, otcRequestId, reason }) {
   return withTransaction(context, async (transaction) => {
-    const request = await lockUnpricedRequest(transaction, otcRequestId);
+    const request = await lockUnpricedRequest(transaction, { operatorId, otcRequestId });
     const { userId, base } = request;
     await recordAuditEntry(transaction, {
       operatorId,
@@ -81,9 +82,10 @@ export function declineUnpricedRequest(context, { operatorId, otcRequestId, reas
   });
 }
 
-async function lockUnpricedRequest(context, otcRequestId) {
+async function lockUnpricedRequest(context, { operatorId, otcRequestId }) {
   const request = await lockOtcRequest(context, otcRequestId);
   if (!request) throw createCommonError('not_found');
+  assertNotOwnCase(operatorId, request.userId);
   assertOpen(request, context.clock.now());
   if (request.status === 'quoted') throw createOtcError('otc_already_quoted');
   return request;
