@@ -1,3 +1,4 @@
+import { pruneRows } from '../../../db/pruning.js';
 import { executeStatement, queryRow, queryRows, sql } from '../../../db/sql.js';
 import { ASSETS } from '../../../utils/currencies.js';
 
@@ -101,14 +102,12 @@ export function selectHistoryGaps(context, { assets, since, stepHours }) {
 
 /** Deletes the prices before the Date `instant`, except the first of each UTC day. */
 export function deleteIntradayHistoryBefore(context, instant) {
-  return executeStatement(
-    context,
-    sql`DELETE FROM price_history AS later
-        WHERE interval_start < ${instant} AND interval_start > (
-          SELECT min(interval_start) FROM price_history
-          WHERE asset = later.asset
-            AND interval_start >= date_bin('1 day', later.interval_start, 'epoch'))`,
-  );
+  const condition = sql`
+    interval_start < ${instant} AND interval_start > (
+      SELECT min(interval_start) FROM price_history
+      WHERE asset = later.asset
+        AND interval_start >= date_bin('1 day', later.interval_start, 'epoch'))`;
+  return pruneRows(context, sql`price_history AS later`, condition);
 }
 
 function toPriceRows(prices) {
