@@ -5,7 +5,7 @@ const NOTE_RETRY_WINDOW_MINUTES = 10;
 
 const COLUMNS = sql`
   id, sequence, number, type, subject_id, customer_id, details, created_at, due_at, closed_at,
-  outcome, reason, closed_by, is_answered`;
+  outcome, reason, closed_by, is_answered AS is_latest_message_from_staff`;
 
 /** Returns undefined if the subject already has an open case of `type`. */
 export function insertCase(context, { type, subjectId, customerId, details = {}, ...dates }) {

@@ -19,7 +19,7 @@ export function formatCaseSummary(staffCase, { usersById, now }) {
     ageSeconds: getSecondsSince(createdAt, now),
     dueAt,
     isOverdue: !closedAt && dueAt !== null && isExpired(dueAt, now),
-    isAnswered: staffCase.isAnswered,
+    isAnswered: staffCase.isLatestMessageFromStaff,
     closedAt,
     outcome: staffCase.outcome,
     reason: staffCase.reason,

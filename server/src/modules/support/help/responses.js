@@ -17,7 +17,7 @@ export function formatMessage({ id, authorId, text, createdAt }, { customerId })
   return { id, isFromStaff: authorId !== customerId, text, createdAt };
 }
 
-function getStatus({ closedAt, isAnswered }) {
+function getStatus({ closedAt, isLatestMessageFromStaff }) {
   if (closedAt) return 'closed';
-  return isAnswered ? 'answered' : 'open';
+  return isLatestMessageFromStaff ? 'answered' : 'open';
 }
