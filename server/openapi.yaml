@@ -106,6 +106,7 @@ paths:
   /fundings/{id}/cancel: { $ref: './openapi/fundings.yaml#/paths/cancellation' }
   /card-refunds/{id}: { $ref: './openapi/fundings.yaml#/paths/cardRefund' }
   /chargebacks/{id}: { $ref: './openapi/fundings.yaml#/paths/chargeback' }
+  /corrections/{id}: { $ref: './openapi/fundings.yaml#/paths/correction' }
   /checkout-return: { $ref: './openapi/fundings.yaml#/paths/checkoutReturn' }
   /deposit-details: { $ref: './openapi/bankDeposits.yaml#/paths/details' }
   /bank-deposits/{id}: { $ref: './openapi/bankDeposits.yaml#/paths/deposit' }

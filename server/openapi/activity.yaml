@@ -23,7 +23,8 @@ schemas:
   ActivityType:
     {
       type: string,
-      enum: [transfer, funding, trade, vault, interest, forfeiture, chargeback, repayment],
+      enum:
+        [transfer, funding, trade, vault, interest, forfeiture, chargeback, correction, repayment],
     }
 
   Activity:
@@ -48,10 +49,10 @@ schemas:
       type: { $ref: '#/schemas/ActivityType' }
       subtype:
         description: >-
-          Marks a funding that is a bank deposit or a transfer's card payment, and a transfer that
-          is a withdrawal.
+          Marks a funding that is a bank deposit or a transfer's card payment, a transfer that is a
+          withdrawal, and a repayment whose resource is a correction.
         type: string
-        enum: [bank_deposit, transfer_payment, withdrawal, null]
+        enum: [bank_deposit, transfer_payment, withdrawal, correction_repayment, null]
         nullable: true
       direction:
         type: string
@@ -84,7 +85,7 @@ schemas:
       currency: { $ref: './common.yaml#/schemas/Currency' }
       counterAmount:
         allOf: [{ $ref: './common.yaml#/schemas/NullableDecimal' }]
-        description: What the recipient gets, the quote amount of a trade, or a chargeback’s change to the debt.
+        description: What the recipient gets, the quote amount of a trade, or the change to the debt of a chargeback, a correction or a reversed deposit.
       counterCurrency: { type: string, nullable: true }
       counterpartyName: { type: string, nullable: true }
       counterpartyCountryCode: { type: string, nullable: true }

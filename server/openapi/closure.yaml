@@ -121,6 +121,10 @@ schemas:
       currency: { type: string, nullable: true }
       amount: { $ref: './common.yaml#/schemas/NullableDecimal' }
       valueAud: { $ref: './common.yaml#/schemas/NullableDecimal' }
+      resourceType:
+        description: For amount_owed, the type of the resource that last added to the debt.
+        type: string
+        enum: [chargeback, correction]
       resourceId:
         type: string
         format: uuid

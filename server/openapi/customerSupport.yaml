@@ -236,7 +236,7 @@ schemas:
         type: string
         nullable: true
       subject:
-        description: The funding, card refund, bank deposit, chargeback or trade.
+        description: The funding, card refund, bank deposit, chargeback, correction or trade.
         type: object
         nullable: true
         additionalProperties: true

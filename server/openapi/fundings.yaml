@@ -65,6 +65,18 @@ paths:
           content: { application/json: { schema: { $ref: '#/schemas/Chargeback' } } }
         default: { $ref: './common.yaml#/responses/Error' }
 
+  correction:
+    get:
+      operationId: getCorrection
+      summary: Get a correction of the wallet
+      tags: [fundings]
+      parameters: [{ $ref: './common.yaml#/parameters/Id' }]
+      responses:
+        '200':
+          description: OK
+          content: { application/json: { schema: { $ref: '#/schemas/Correction' } } }
+        default: { $ref: './common.yaml#/responses/Error' }
+
   checkoutReturn:
     get:
       operationId: getCheckoutReturnPage
@@ -153,15 +165,40 @@ schemas:
       amountAud: { $ref: './common.yaml#/schemas/Decimal' }
       owedAud:
         allOf: [{ $ref: './common.yaml#/schemas/Decimal' }]
-        description: What the account owes now, for all of its chargebacks.
+        description: What the account owes now, from every cause.
       status: { type: string, enum: [open, lost, won], description: Won undoes the chargeback. }
       createdAt: { type: string, format: date-time }
 
-  Debt:
-    description: Absent unless the account owes money.
+  Correction:
+    description: Money that a provider or the bank moved against what Boab had recorded.
     type: object
     additionalProperties: false
-    required: [owedAud, chargebackId]
+    required: [id, cause, direction, reference, amountAud, owedAud, createdAt]
+    properties:
+      id: { $ref: './common.yaml#/schemas/Id' }
+      cause:
+        type: string
+        enum:
+          - paid_transfer
+          - reversed_deposit
+          - unpaid_funding
+          - paid_card_refund
+          - paid_funding
+          - failed_card_refund
+      direction: { type: string, enum: [in, out] }
+      reference: { type: string, description: 'That of the transfer, deposit or funding.' }
+      amountAud: { $ref: './common.yaml#/schemas/Decimal' }
+      owedAud:
+        allOf: [{ $ref: './common.yaml#/schemas/Decimal' }]
+        description: What the account owes now, from every cause.
+      createdAt: { type: string, format: date-time }
+
+  Debt:
+    description: Absent unless the account owes money. The ID that is not null last added to it.
+    type: object
+    additionalProperties: false
+    required: [owedAud, chargebackId, correctionId]
     properties:
       owedAud: { $ref: './common.yaml#/schemas/Decimal' }
-      chargebackId: { $ref: './common.yaml#/schemas/Id' }
+      chargebackId: { type: string, format: uuid, nullable: true }
+      correctionId: { type: string, format: uuid, nullable: true }

@@ -63,6 +63,10 @@ schemas:
       - card_refund_failed
       - chargeback_opened
       - chargeback_reversed
+      - correction_debited
+      - correction_credited
+      - chargeback_written_off
+      - correction_written_off
       - kyc_approved
       - kyc_rejected
       - name_change_approved

@@ -16,6 +16,10 @@ const fundingsApi = api.injectEndpoints({
       query: (chargebackId) => ({ url: `/chargebacks/${encodeURIComponent(chargebackId)}` }),
       providesTags: ['Ledger'],
     }),
+    getCorrection: build.query({
+      query: (correctionId) => ({ url: `/corrections/${encodeURIComponent(correctionId)}` }),
+      providesTags: ['Ledger'],
+    }),
     getCardRefund: build.query({
       query: (refundId) => ({ url: `/card-refunds/${encodeURIComponent(refundId)}` }),
     }),
@@ -34,6 +38,7 @@ export const {
   useCancelFundingMutation,
   useGetCardRefundQuery,
   useGetChargebackQuery,
+  useGetCorrectionQuery,
 } = fundingsApi;
 export const { useQueryState: useFundingState } = fundingsApi.endpoints.getFunding;
 export const { useQueryState: useCardRefundState } = fundingsApi.endpoints.getCardRefund;

@@ -4,6 +4,7 @@ export const getAlertRoute = (alertId) => ['AlertDetail', { alertId }];
 export const getCardRefundRoute = (refundId) => ['CardRefundDetail', { refundId }];
 export const getCaseRoute = (caseId) => ['CaseDetail', { caseId }];
 export const getChargebackRoute = (chargebackId) => ['ChargebackDetail', { chargebackId }];
+export const getCorrectionRoute = (correctionId) => ['CorrectionDetail', { correctionId }];
 export const getDepositRoute = (depositId) => ['BankDepositDetail', { depositId }];
 export const getFundingRoute = (fundingId) => ['FundingDetail', { fundingId }];
 export const getInterestPaymentRoute = (paymentId) => ['InterestPaymentDetail', { paymentId }];

@@ -6,6 +6,7 @@ import { addActivityRoutes } from './core/activity/routes.js';
 import { addNotificationRoutes } from './core/notifications/routes.js';
 import { addBankDepositRoutes } from './funding/bankDeposits/routes.js';
 import { addChargebackRoutes } from './funding/chargebacks/routes.js';
+import { addCorrectionRoutes } from './funding/corrections/routes.js';
 import { addFundingRoutes } from './funding/fundings/routes.js';
 import { addRefundRoutes } from './funding/refunds/routes.js';
 import { addDetailsRoutes } from './identity/details/routes.js';
@@ -55,6 +56,7 @@ const MODULE_ROUTES = [
   addFundingRoutes,
   addRefundRoutes,
   addChargebackRoutes,
+  addCorrectionRoutes,
   addMoneyActionRoutes,
   addHealthRoutes,
   addSessionRoutes,

@@ -4,6 +4,7 @@ import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks
 import { listCases, requestCaseResolution } from '../support/cases.js';
 import { createCardFundedUser } from '../support/closure.js';
 import { getFunding, startCheckout } from '../support/fundings.js';
+import { measurePlatformChanges } from '../support/platformAccounts.js';
 import { startTestServer } from '../support/testServer.js';
 import { getAvailableBalance, getWallet } from '../support/wallets.js';
 
@@ -96,6 +97,28 @@ describe('a payment without a final status after an hour', () => {
     });
   });
 
+  it.each([
+    ['debited', '0.00'],
+    ['absorbed', '200.00'],
+  ])('is %s after that decline, until the bank approves it late', async (outcome, availableAud) => {
+    const { user, processorRef } = await abandonChallenge();
+    await resolveLatestCase(user, 'credited');
+    gateways.funding.declinePayment(processorRef);
+    await runJobs();
+
+    const changes = await measurePlatformChanges(testServer, async () => {
+      await resolveLatestCase(user, outcome);
+      expect(await getAvailableBalance(user, 'AUD')).toBe(availableAud);
+
+      gateways.funding.approvePayment(processorRef);
+      clock.advanceBy({ minutes: 2 });
+      await runJobs();
+    });
+
+    expect(changes).toEqual({});
+    expect(await getAvailableBalance(user, 'AUD')).toBe('200.00');
+  });
+
   it('can be credited if it succeeds after staff failed it', async () => {
     const { user, processorRef } = await abandonChallenge();
     await resolveLatestCase(user, 'failed');
@@ -166,5 +189,20 @@ describe('a card refund without a final status after 24 hours', () => {
     await runJobs();
 
     expect((await getLatestCase(user)).type).toBe('contradicted_card_refund');
+  });
+
+  it.each([
+    ['sent_to_card', 'failed', 'returned_to_wallet', '50.00'],
+    ['returned_to_wallet', 'succeeded', 'debited', '0.00'],
+    ['returned_to_wallet', 'succeeded', 'absorbed', '50.00'],
+  ])('that was %s and has %s is %s', async (outcome, processorOutcome, correction, available) => {
+    const user = await leaveRefundUnconfirmed();
+    await resolveLatestCase(user, outcome);
+    gateways.funding.setRefundOutcome(processorOutcome);
+    await runJobs();
+
+    await resolveLatestCase(user, correction);
+
+    expect(await getAvailableBalance(user, 'AUD')).toBe(available);
   });
 });

@@ -109,6 +109,6 @@ describe('a contradicted payout', () => {
 
     await requestCaseResolution(operator, staffCase, 'payout_returned').expect(409);
 
-    expect(staffCase.outcomes).toEqual(['handled']);
+    expect(staffCase.outcomes).toEqual(['handled', 'debited', 'absorbed']);
   });
 });

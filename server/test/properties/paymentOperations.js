@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { runQueuedJobs } from '../../dev/runJobs.js';
 import { Big } from '../../src/utils/amounts.js';
 import { reportBankEntry } from '../support/bankDeposits.js';
+import { listCases, requestCaseResolution } from '../support/cases.js';
 import { createFunding, getFunding } from '../support/fundings.js';
 import { scheduleTransfer } from '../support/schedules.js';
 import {
@@ -166,6 +167,38 @@ export const PAYMENT_OPERATIONS = {
     predict({ model, user }, { sendAud, outcome, returnCount }) {
       if (outcome === 'refunded' || returnCount > 0) return;
       model.debit(user, { currency: 'AUD', amount: sendAud });
+    },
+  },
+
+  // Staff refund a pending payout, which the provider then pays.
+  correctedTransfer: {
+    fields: fc.record({
+      sendAud: generateAud(10, 2000),
+      outcome: fc.constantFrom('debited', 'absorbed'),
+    }),
+    async run(environment, { sendAud, outcome }) {
+      const { context, operator, user } = environment;
+      const response = await confirmQuote(user, await createQuote(user, { sendAud }));
+      if (!isExecuted(response)) return false;
+      context.gateways.payout.setOutcome('pending');
+      await settleTransfer(environment, response.body);
+
+      const resolution = { outcome: 'refunded', reason: 'Confirmed by phone' };
+      await operator
+        .post(`/operator/transfers/${response.body.id}/resolve`, resolution)
+        .expect(200);
+      context.gateways.payout.setOutcome('paid_out');
+      await runQueuedJobs(context);
+
+      const cases = await listCases(operator, user);
+      const staffCase = cases.find(({ type }) => type === 'contradicted_payout');
+      await requestCaseResolution(operator, staffCase, outcome).expect(200);
+      return true;
+    },
+    predict({ model, user }, { sendAud, outcome }) {
+      if (outcome === 'absorbed') return;
+      const amount = new Big(sendAud).minus(predictTransferFee(sendAud));
+      model.debit(user, { currency: 'AUD', amount });
     },
   },
 

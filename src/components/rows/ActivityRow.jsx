@@ -6,6 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import {
   getCardRefundRoute,
   getChargebackRoute,
+  getCorrectionRoute,
   getDepositRoute,
   getFundingRoute,
   getInterestPaymentRoute,
@@ -26,6 +27,8 @@ const ICONS = {
   withdrawal: { out: 'business-outline' },
   chargeback: { in: 'arrow-redo-outline', out: 'arrow-undo-outline' },
   repayment: { out: 'arrow-undo-outline' },
+  correction: { in: 'arrow-redo-outline', out: 'arrow-undo-outline' },
+  correction_repayment: { out: 'arrow-undo-outline' },
   vault: { in: 'lock-closed-outline', out: 'lock-open-outline' },
   interest: { in: 'sparkles-outline' },
   forfeiture: { out: 'remove-circle-outline' },
@@ -39,12 +42,16 @@ const DETAIL_ROUTES = {
     direction === 'in' ? getFundingRoute(id) : getCardRefundRoute(id),
   chargeback: getChargebackRoute,
   repayment: getChargebackRoute,
+  correction: getCorrectionRoute,
+  correction_repayment: getCorrectionRoute,
   trade: getTradeRoute,
   vault: getVaultMoveRoute,
   interest: getInterestPaymentRoute,
   forfeiture: (_id, activity) => ['ForfeitureDetail', { activity }],
 };
 
+/** Their counter amount is the change to what the user owes. */
+const DEBT_CHANGE_TYPES = ['chargeback', 'correction', 'funding'];
 const UNLABELLED_STATUSES = ['completed', 'succeeded'];
 const SETTLED_STATUSES = [...UNLABELLED_STATUSES, 'paid_out'];
 const REVERSED_STATUSES = ['failed', 'refunded', 'cancelled'];
@@ -71,7 +78,7 @@ function describeAmount({ type, direction, status, amount, currency }, formatAmo
 
 function formatCounterAmount(activity, formatAmount, t) {
   const { type, direction, currency, counterAmount, counterCurrency, valueAud } = activity;
-  if (type === 'chargeback' && counterAmount)
+  if (DEBT_CHANGE_TYPES.includes(type) && counterAmount)
     return t(`common.activity.debt.${direction}`, { amount: formatAmount(counterAmount, 'AUD') });
   if (counterAmount && counterCurrency !== currency)
     return formatAmount(counterAmount, counterCurrency);

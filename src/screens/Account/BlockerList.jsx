@@ -28,13 +28,14 @@ const ICONS = {
 };
 
 /** Returns the route name and params of the screen that clears or tracks one blocker, if any. */
-function findRoute({ type, action, currency, resourceId }) {
+function findRoute({ type, action, currency, resourceType, resourceId }) {
   if (action === 'sell') return ['TradeTicket', { asset: currency, side: 'sell', isSellAll: true }];
   if (type === 'open_order') return ['OrderDetail', { orderId: resourceId }];
   if (type === 'open_otc_request') return ['OtcDetail', { otcRequestId: resourceId }];
   if (type === 'open_transfer') return ['TransferDetail', { transferId: resourceId }];
   if (type === 'pending_funding') return ['FundingDetail', { fundingId: resourceId }];
   if (type === 'pending_refund') return ['CardRefundDetail', { refundId: resourceId }];
+  if (resourceType === 'correction') return ['CorrectionDetail', { correctionId: resourceId }];
   if (['open_chargeback', 'amount_owed'].includes(type))
     return ['ChargebackDetail', { chargebackId: resourceId }];
   return null;

@@ -1,6 +1,4 @@
-import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/buttons/Button';
 import { SupportButton } from '../../components/buttons/SupportButton';
 import { QueryState } from '../../components/feedback/QueryState';
 import { DetailSkeleton } from '../../components/feedback/Skeleton';
@@ -14,10 +12,9 @@ import { Timeline } from '../../components/rows/Timeline';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetChargebackQuery } from '../../services/fundingsApi';
+import { hasDebt, RepayButton } from './RepayButton';
 
 const STATUS_TONES = { open: 'warning', lost: 'negative', won: 'positive' };
-
-const hasDebt = ({ owedAud }) => new Big(owedAud).gt(0);
 
 function ChargebackTimeline({ chargeback }) {
   const { t } = useTranslation();
@@ -63,19 +60,13 @@ function ChargebackDetail({ chargeback }) {
   );
 }
 
-export function ChargebackDetailScreen({ navigation, route }) {
+export function ChargebackDetailScreen({ route }) {
   const { t } = useTranslation();
   const query = useGetChargebackQuery(route.params.chargebackId);
   const chargeback = query.currentData;
 
   const footer =
-    chargeback && hasDebt(chargeback) ? (
-      <Button
-        icon="card-outline"
-        label={t('funding.chargeback.repay')}
-        onPress={() => navigation.navigate('FundWallet', { amountAud: chargeback.owedAud })}
-      />
-    ) : null;
+    chargeback && hasDebt(chargeback) ? <RepayButton owedAud={chargeback.owedAud} /> : null;
 
   return (
     <Screen

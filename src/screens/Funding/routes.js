@@ -1,5 +1,6 @@
 import { BankDepositDetailScreen } from './BankDepositDetailScreen';
 import { ChargebackDetailScreen } from './ChargebackDetailScreen';
+import { CorrectionDetailScreen } from './CorrectionDetailScreen';
 import { FundingDetailScreen } from './FundingDetailScreen';
 import { FundingResultScreen } from './FundingResultScreen';
 import { FundWalletScreen } from './FundWalletScreen';
@@ -13,5 +14,10 @@ export const fundingRoutes = [
     name: 'ChargebackDetail',
     component: ChargebackDetailScreen,
     path: 'chargebacks/:chargebackId',
+  },
+  {
+    name: 'CorrectionDetail',
+    component: CorrectionDetailScreen,
+    path: 'corrections/:correctionId',
   },
 ];

@@ -5,7 +5,12 @@ import { LinkCard } from '../../components/layout/LinkCard';
 import { Notice } from '../../components/feedback/Notice';
 import { selectAreFirstStepsHidden } from '../../features/preferencesSlice';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { getChargebackRoute, getCorrectionRoute } from '../../utils/resourceRoutes';
 import { FirstStepsCard } from './FirstStepsCard';
+
+function getDebtRoute({ chargebackId, correctionId }) {
+  return correctionId ? getCorrectionRoute(correctionId) : getChargebackRoute(chargebackId);
+}
 
 /** An unverified customer always gets the steps, since they are Home's link to Verification. */
 function useHasFirstSteps({ hasTransfers }) {
@@ -38,9 +43,7 @@ export function AccountNotices({ home }) {
           icon="card-outline"
           title={t('home.debt.title')}
           message={t('home.debt.message')}
-          onPress={() =>
-            navigation.navigate('ChargebackDetail', { chargebackId: debt.chargebackId })
-          }
+          onPress={() => navigation.navigate(...getDebtRoute(debt))}
         />
       ) : null}
       {isFrozen ? (

@@ -7,6 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { getNotificationRoute } from '../../utils/getNotificationRoute';
 
 const SKIPPED_ICON = { icon: 'play-skip-forward-outline', tone: 'warning' };
+const WRITE_OFF_ICON = { icon: 'checkmark-done-outline', tone: 'positive' };
 const ICONS = {
   transfer_paid_out: { icon: 'checkmark', tone: 'positive' },
   transfer_refunded: { icon: 'arrow-undo-outline', tone: 'warning' },
@@ -23,6 +24,10 @@ const ICONS = {
   chargeback_opened: { icon: 'arrow-undo-outline', tone: 'negative' },
   chargeback_reversed: { icon: 'arrow-redo-outline', tone: 'positive' },
   card_refund_failed: { icon: 'card-outline', tone: 'negative' },
+  correction_debited: { icon: 'arrow-undo-outline', tone: 'warning' },
+  correction_credited: { icon: 'arrow-redo-outline', tone: 'positive' },
+  chargeback_written_off: WRITE_OFF_ICON,
+  correction_written_off: WRITE_OFF_ICON,
   kyc_approved: { icon: 'shield-checkmark-outline', tone: 'positive' },
   kyc_rejected: { icon: 'alert-circle-outline', tone: 'negative' },
   name_change_approved: { icon: 'id-card-outline', tone: 'positive' },

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { postCorrection } from '../../../src/modules/funding/corrections/service.js';
 import { listRefunds, refundToCards } from '../../../src/modules/funding/refunds/service.js';
 import { withUserLock } from '../../../src/modules/identity/users/service.js';
 import { Big } from '../../../src/utils/amounts.js';
@@ -53,6 +55,17 @@ async function createReversedChargeback(user, { gateways, runJobs }) {
   return { id: (await user.get('/activity?type=chargeback')).body.items[0].resourceId };
 }
 
+function createCorrection({ id: userId }, { context }) {
+  const fields = {
+    cause: 'failed_card_refund',
+    reference: 'BOAB-7K2M-Q9XW',
+    amountAud: new Big('10'),
+  };
+  return withUserLock(context, userId, (transaction) =>
+    postCorrection(transaction, { ...fields, userId, resourceId: randomUUID() }),
+  );
+}
+
 async function createQuotedOtcRequest(user, server) {
   return quoteOtcRequest(await server.createOperator(), await createOtcRequest(user));
 }
@@ -85,6 +98,7 @@ export const resourceCases = [
   { name: 'DELETE /recipients/{id}', buildInput: withRecipient() },
   { name: 'GET /fundings/{id}', buildInput: withResource((user) => createFunding(user)) },
   { name: 'POST /fundings/{id}/cancel', buildInput: withResource((user) => createFunding(user)) },
+  { name: 'GET /corrections/{id}', buildInput: withResource(createCorrection) },
   { name: 'GET /chargebacks/{id}', buildInput: withResource(createReversedChargeback) },
   {
     name: 'GET /bank-deposits/{id}',

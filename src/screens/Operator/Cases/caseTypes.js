@@ -12,17 +12,17 @@ import { NameChangeDetails } from './NameChangeDetails';
 
 const PAYOUT_CASE = {
   Details: PayoutCaseDetails,
-  destructiveOutcomes: ['refunded', 'payout_returned'],
+  destructiveOutcomes: ['refunded', 'payout_returned', 'debited', 'absorbed'],
 };
 const DEPOSIT_CASE = {
   Details: DepositCaseDetails,
   icon: 'business-outline',
-  destructiveOutcomes: ['debited', 'dismissed'],
+  destructiveOutcomes: ['debited', 'absorbed', 'dismissed'],
 };
 const CARD_CASE = {
   Details: CardCaseDetails,
   icon: 'card-outline',
-  destructiveOutcomes: ['failed', 'returned_to_wallet'],
+  destructiveOutcomes: ['failed', 'returned_to_wallet', 'debited', 'absorbed'],
 };
 const FUNDING_CASE = { ...CARD_CASE, Details: FundingCaseDetails };
 const HELP_CASE = { Details: HelpCaseDetails, isReplyRequired: true };
@@ -71,6 +71,7 @@ const CASE_TYPES = {
   sanctions_list: { icon: 'cloud-offline-outline', Details: ListDetails },
   frozen_assets: { icon: 'lock-closed-outline', Details: MatchDetails },
   chargeback: { Details: ChargebackCaseDetails, icon: 'arrow-undo-outline' },
+  unpaid_debt: { icon: 'wallet-outline', destructiveOutcomes: ['written_off'] },
   problem_report: { ...HELP_CASE, icon: 'chatbubble-ellipses-outline' },
   recall: { ...HELP_CASE, icon: 'arrow-undo-outline' },
   complaint: { ...HELP_CASE, icon: 'megaphone-outline' },

@@ -1,3 +1,8 @@
+const buildCorrectionFields = ({ subject: correction }, { formatAud }) => ({
+  reference: correction.reference,
+  total: formatAud(correction.amountAud),
+});
+
 /** Each builder returns the fields of one type of record, by their key in `customer.fields`. */
 const FIELD_BUILDERS = {
   trade: ({ subject: trade }, { formatAmount, formatPrice }) => ({
@@ -13,6 +18,7 @@ const FIELD_BUILDERS = {
     payerName: deposit.payerName,
     reversedAt: deposit.reversedAt && formatDateTime(deposit.reversedAt),
   }),
+  correction: buildCorrectionFields,
   order: ({ event: { order } }, { formatDateTime, formatPrice }) => ({
     price: formatPrice(order.price),
     expiresAt: order.status === 'open' && formatDateTime(order.expiresAt),

@@ -54,14 +54,14 @@ export function selectReceivedTransferActivities(context, { userId, beforeSequen
   );
 }
 
-/** A chargeback is omitted: it has several events, and none needs to have its whole amount. */
+/** Chargebacks and corrections are omitted, since no event of one needs to have its whole amount. */
 export function selectResourceActivities(context, { userId, resourceIds }) {
   return queryRows(
     context,
     sql`SELECT activity.* FROM unnest(${resourceIds}::uuid[]) AS resources (id), LATERAL (
           SELECT ${EVENT_COLUMNS} FROM activities
           WHERE resource_id = resources.id AND user_id = ${userId}
-            AND type NOT IN ('chargeback', 'repayment') LIMIT 1) AS activity`,
+            AND type NOT IN ('chargeback', 'correction', 'repayment') LIMIT 1) AS activity`,
   );
 }
 

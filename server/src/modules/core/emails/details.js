@@ -32,6 +32,8 @@ const DETAILS = {
     format: formatAud,
     isTotal: true,
   },
+  owedAud: { en: 'Left to repay', fr: 'Reste à régler', format: formatAud },
+  correctionAud: { en: 'Correction', fr: 'Correction', format: formatAud, isTotal: true },
   payerName: { en: 'From', fr: 'Émetteur' },
   bankAccount: { en: 'Bank account', fr: 'Compte bancaire' },
   reason: { en: 'Reason', fr: 'Motif', isLongText: true },

@@ -8,6 +8,8 @@ export const PLATFORM_ACCOUNTS = {
   payout: { userId: null, name: 'payout' },
   /** The negative of what customers owe. */
   receivable: { userId: null, name: 'receivable' },
+  /** Debts written off, and corrections that no customer pays for. */
+  losses: { userId: null, name: 'losses' },
   fees: { userId: null, name: 'fees' },
   /** The counterparty of every trade. */
   exchange: { userId: null, name: 'exchange' },

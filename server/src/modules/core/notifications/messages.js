@@ -1,3 +1,8 @@
+const WRITE_OFF_MESSAGE = {
+  en: { title: 'Nothing left to repay', body: "We've cancelled the amount that you owed." },
+  fr: { title: 'Plus rien à régler', body: 'Nous avons annulé le montant que vous deviez.' },
+};
+
 // A push shows on the lock screen, so no message contains an amount or a name.
 const MESSAGES = {
   transfer_paid_out: {
@@ -67,10 +72,29 @@ const MESSAGES = {
   deposit_reversed: {
     en: {
       title: 'Bank deposit reversed',
-      body: 'The bank took it back, so it has left your wallet.',
+      body: 'The bank took it back, so we took it off your account.',
     },
-    fr: { title: 'Virement annulé', body: 'La banque l’a repris. Il a quitté votre portefeuille.' },
+    fr: {
+      title: 'Virement annulé',
+      body: 'La banque l’a repris. Nous l’avons déduit de votre compte.',
+    },
   },
+  correction_debited: {
+    en: { title: 'We corrected your wallet', body: 'It had received too much. See why.' },
+    fr: {
+      title: 'Portefeuille corrigé',
+      body: 'Il avait reçu un montant en trop. Voyez pourquoi.',
+    },
+  },
+  correction_credited: {
+    en: { title: 'We corrected your wallet', body: "We've given you an amount back. See why." },
+    fr: {
+      title: 'Portefeuille corrigé',
+      body: 'Nous vous avons rendu un montant. Voyez pourquoi.',
+    },
+  },
+  chargeback_written_off: WRITE_OFF_MESSAGE,
+  correction_written_off: WRITE_OFF_MESSAGE,
   card_refund_failed: {
     en: { title: 'Card refund declined', body: 'The money is back in your wallet.' },
     fr: { title: 'Remboursement refusé', body: 'L’argent est revenu dans votre portefeuille.' },

@@ -5,7 +5,7 @@ import { findUser } from '../../identity/users/service.js';
 import { createDepositError } from './errors.js';
 import { selectDeposit } from './repository.js';
 import { formatOperatorDeposit } from './responses.js';
-import { changeStatus, creditDeposit, reverseDeposit } from './settlement.js';
+import { absorbReversal, changeStatus, creditDeposit, reverseDeposit } from './settlement.js';
 
 const DEPOSIT_CASE = {
   queue: 'bank_deposits',
@@ -22,7 +22,14 @@ export const bankDepositCaseTypes = {
     outcomes: { assigned: assignDeposit, returned, dismissed },
   },
   foreign_deposit: { ...DEPOSIT_CASE, outcomes: { returned, dismissed } },
-  reversed_deposit: { ...DEPOSIT_CASE, outcomes: { debited: applyReversal, handled: dismissed } },
+  reversed_deposit: {
+    ...DEPOSIT_CASE,
+    outcomes: {
+      debited: createReversalHandler(reverseDeposit),
+      absorbed: createReversalHandler(absorbReversal),
+      handled: dismissed,
+    },
+  },
   unmatched_reversal: { ...DEPOSIT_CASE, outcomes: { handled: dismissed } },
   unreadable_statement: { queue: 'bank_deposits', outcomes: { handled: null } },
 };
@@ -54,8 +61,10 @@ async function assignDeposit(transaction, staffCase, { operatorId, customerId, r
   });
 }
 
-async function applyReversal(transaction, { subjectId }) {
-  const reversal = await selectDeposit(transaction, subjectId);
-  await changeStatus(transaction, reversal, { status: 'returned' });
-  await reverseDeposit(transaction, await selectDeposit(transaction, reversal.originalId));
+function createReversalHandler(bookReversal) {
+  return async (transaction, { subjectId }) => {
+    const reversal = await selectDeposit(transaction, subjectId);
+    await changeStatus(transaction, reversal, { status: 'returned' });
+    await bookReversal(transaction, await selectDeposit(transaction, reversal.originalId));
+  };
 }

@@ -4,6 +4,7 @@ import { closeCases, openCase } from '../../core/cases/service.js';
 import { getAvailableAccount, PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { postToLedger } from '../../core/ledger/postings.js';
 import { recordNotifications } from '../../core/notifications/service.js';
+import { absorbCorrection, postCorrection } from '../corrections/service.js';
 import { collectDebt } from '../repayments/service.js';
 import { createDepositError } from './errors.js';
 import { depositLifecycle } from './lifecycle.js';
@@ -22,26 +23,34 @@ export async function creditDeposit(transaction, uncreditedDeposit, userId) {
     status: 'credited',
     userId,
   });
+  const { id, amount } = deposit;
   const accounts = { from: PLATFORM_ACCOUNTS.bank, to: getAvailableAccount(userId) };
+  const movements = [{ ...accounts, currency: 'AUD', amount }];
 
-  await postDeposit(transaction, deposit, { type: 'bank_deposit', accounts });
+  await postToLedger(transaction, [{ type: 'bank_deposit', referenceId: id, movements }]);
   await recordActivityAndNotification(transaction, deposit, {
     type: 'deposit_credited',
-    direction: 'in',
+    activityFields: { direction: 'in', amount, currency: 'AUD', valueAud: amount },
+    details: { creditAud: amount },
   });
   await collectDebt(transaction, userId);
 }
 
-/** Takes a credited deposit back from the wallet. Throws if the wallet no longer has the amount. */
+/** Takes a credited deposit back: from the wallet, and the rest as a debt. */
 export async function reverseDeposit(transaction, creditedDeposit) {
   const deposit = await changeStatus(transaction, creditedDeposit, { status: 'reversed' });
-  const accounts = { from: getAvailableAccount(deposit.userId), to: PLATFORM_ACCOUNTS.bank };
 
-  await postDeposit(transaction, deposit, { type: 'bank_deposit_reversal', accounts });
+  const { activityAmounts } = await postCorrection(transaction, toCorrectionFields(deposit));
   await recordActivityAndNotification(transaction, deposit, {
     type: 'deposit_reversed',
-    direction: 'out',
+    activityFields: { direction: 'out', ...activityAmounts },
+    details: { debitAud: activityAmounts.amount, owedAud: activityAmounts.counterAmount },
   });
+}
+
+/** Books the reversal of a credited deposit as the platform's loss. The customer keeps the money. */
+export function absorbReversal(transaction, deposit) {
+  return absorbCorrection(transaction, toCorrectionFields(deposit));
 }
 
 export async function sendToReview(transaction, deposit, { type, customerId, ...changes }) {
@@ -68,29 +77,24 @@ export async function changeStatus(transaction, { id, status: fromStatus }, chan
   return deposit;
 }
 
-function postDeposit(transaction, { id, amount }, { type, accounts }) {
-  const movements = [{ ...accounts, currency: 'AUD', amount }];
-  return postToLedger(transaction, [{ type, referenceId: id, movements }]);
+function toCorrectionFields({ id, userId, reference, amount }) {
+  return { userId, cause: 'reversed_deposit', resourceId: id, reference, amountAud: amount };
 }
 
-async function recordActivityAndNotification(transaction, deposit, { type, direction }) {
-  const { id: resourceId, userId, amount, reference, payerName } = deposit;
+async function recordActivityAndNotification(transaction, deposit, event) {
+  const { id: resourceId, userId, reference, payerName } = deposit;
   await recordActivities(transaction, [
     {
       userId,
       type: 'funding',
       subtype: 'bank_deposit',
-      direction,
       resourceId,
       reference,
-      amount,
-      currency: 'AUD',
       counterpartyName: payerName,
-      valueAud: amount,
+      ...event.activityFields,
     },
   ]);
 
-  const amounts = direction === 'in' ? { creditAud: amount } : { debitAud: amount };
-  const details = { ...amounts, payerName, reference, time: transaction.clock.now() };
-  await recordNotifications(transaction, [{ userId, type, resourceId, details }]);
+  const details = { ...event.details, payerName, reference, time: transaction.clock.now() };
+  await recordNotifications(transaction, [{ userId, type: event.type, resourceId, details }]);
 }

@@ -3,7 +3,7 @@ import { Big, getSmallerAmount } from '../../../utils/amounts.js';
 import { recordActivities } from '../../core/activity/service.js';
 import { closeCases, openPaymentCase } from '../../core/cases/service.js';
 import { PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
-import { chargeUser, reverseCharge } from '../../core/ledger/debts.js';
+import { chargeUser, creditUser, getActivityAmounts } from '../../core/ledger/debts.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { liftFreeze, setFrozenState, withUserLock } from '../../identity/users/service.js';
 import { findFundingByProcessorRef } from '../fundings/service.js';
@@ -91,12 +91,13 @@ async function endDispute(transaction, { user, chargeback, status }) {
   await updateChargebackStatus(transaction, { chargebackId: id, status });
   if (status !== 'won') return;
 
-  const amount = await reverseCharge(transaction, {
+  const amount = await creditUser(transaction, {
     type: 'chargeback_reversal',
     referenceId: id,
     userId,
     from: PLATFORM_ACCOUNTS.funding,
     amount: amountAud,
+    chargedAt: chargeback.createdAt,
   });
   await recordActivityAndNotification(transaction, chargeback, {
     direction: 'in',
@@ -112,26 +113,15 @@ async function endDispute(transaction, { user, chargeback, status }) {
   else await closeCases(transaction, { types: ['chargeback'], subjectId: id, outcome: 'won' });
 }
 
-/** `amount` is the change to the wallet. The activity's counter amount is the change to the debt. */
+/** `amount` is the change to the wallet. */
 async function recordActivityAndNotification(
   transaction,
   { id: resourceId, userId, amountAud },
   { direction, amount, type },
 ) {
+  const amounts = getActivityAmounts({ totalAmount: amountAud, walletAmount: amount });
   await recordActivities(transaction, [
-    {
-      userId,
-      type: 'chargeback',
-      direction,
-      resourceId,
-      amount,
-      currency: 'AUD',
-      valueAud: amount,
-      ...(amount.lt(amountAud) && {
-        counterAmount: amountAud.minus(amount),
-        counterCurrency: 'AUD',
-      }),
-    },
+    { userId, type: 'chargeback', direction, resourceId, ...amounts },
   ]);
   await recordNotifications(transaction, [{ userId, type, resourceId }]);
 }

@@ -18,12 +18,6 @@ export async function getOperatorChargeback(context, chargebackId) {
   return { ...(await describeChargeback(context, chargeback)), disputeRef, reason };
 }
 
-/** Returns the contract's Debt, or undefined if the user owes nothing. */
-export async function describeDebt(context, userId) {
-  const debt = await findDebt(context, userId);
-  return debt && { owedAud: formatAmount(debt.amount, 'AUD'), chargebackId: debt.referenceId };
-}
-
 async function describeChargeback(context, chargeback) {
   const { id, userId, fundingId, amountAud, status, createdAt } = chargeback;
   const { reference } = await findFunding(context, fundingId);

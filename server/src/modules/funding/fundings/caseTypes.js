@@ -1,4 +1,10 @@
-import { getOperatorFunding, resolveAsCredited, resolveAsFailed } from './review.js';
+import { createOverpaymentOutcomes } from '../corrections/service.js';
+import {
+  getOperatorFunding,
+  loadUnpaidFundingCorrection,
+  resolveAsCredited,
+  resolveAsFailed,
+} from './review.js';
 
 const FUNDING_CASE = {
   queue: 'stuck_transfers',
@@ -10,5 +16,8 @@ export const fundingCaseTypes = {
   unconfirmed_funding: FUNDING_CASE,
   mismatched_funding: FUNDING_CASE,
   late_funding: FUNDING_CASE,
-  contradicted_funding: { ...FUNDING_CASE, outcomes: { handled: null } },
+  contradicted_funding: {
+    ...FUNDING_CASE,
+    outcomes: { handled: null, ...createOverpaymentOutcomes(loadUnpaidFundingCorrection) },
+  },
 };

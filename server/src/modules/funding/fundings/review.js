@@ -3,9 +3,10 @@ import { enqueueJob } from '../../../jobs/queue.js';
 import { Big } from '../../../utils/amounts.js';
 import { updateActivityAmount } from '../../core/activity/service.js';
 import { recordAuditEntry } from '../../core/audit/service.js';
-import { assertNotOwnCase, openPaymentCase } from '../../core/cases/service.js';
+import { assertNotOwnCase, closeCases, openPaymentCase } from '../../core/cases/service.js';
 import { createUserError } from '../../identity/users/errors.js';
 import { findUser, withUserLock } from '../../identity/users/service.js';
+import { absorbCorrection, correctWallet, findCorrection } from '../corrections/service.js';
 import { readPayment } from './checkout.js';
 import { createFundingError } from './errors.js';
 import { RECHECK_FUNDING_JOB } from './jobNames.js';
@@ -71,6 +72,11 @@ export async function resolveAsFailed(transaction, { subjectId: fundingId }) {
     await failFunding(transaction, funding, { failureCause: 'reviewed' });
 }
 
+export async function loadUnpaidFundingCorrection(transaction, fundingId) {
+  const { id, userId, reference, amountAud } = await selectFunding(transaction, fundingId);
+  return { userId, cause: 'unpaid_funding', resourceId: id, reference, amountAud };
+}
+
 /** Reads the payment of a failed or staff-resolved funding, in case it has changed since. */
 export async function recheckFunding(context, fundingId) {
   const storedFunding = await selectFunding(context, fundingId);
@@ -91,10 +97,29 @@ async function applyLateResult(transaction, { user, funding, status }) {
   if (funding.status === 'succeeded' && UNPAID_STATUSES.includes(status)) {
     await openPaymentCase(transaction, 'contradicted_funding', funding);
   }
+  if (funding.status === 'succeeded' && status === 'succeeded')
+    await endContradiction(transaction, funding.id);
   if (funding.status === 'failed' && PAID_STATUSES.includes(status)) {
     // Staff may already have returned the money of a funding that they resolved.
     const needsStaff = status === 'mismatched' || funding.isResolvedByStaff || user.closedAt;
     if (needsStaff) await openPaymentCase(transaction, 'late_funding', funding);
     else await creditFunding(transaction, funding);
   }
+}
+
+/** The bank has approved a credited payment after all, so any correction of it is reversed once. */
+async function endContradiction(transaction, resourceId) {
+  const resolution = {
+    types: ['contradicted_funding'],
+    subjectId: resourceId,
+    outcome: 'credited',
+  };
+  await closeCases(transaction, resolution);
+
+  const charge = await findCorrection(transaction, { resourceId, cause: 'unpaid_funding' });
+  const credit = { resourceId, cause: 'paid_funding' };
+  if (!charge || (await findCorrection(transaction, credit))) return;
+
+  const bookCorrection = charge.isAbsorbed ? absorbCorrection : correctWallet;
+  await bookCorrection(transaction, { ...charge, ...credit, chargedAt: charge.createdAt });
 }

@@ -1,6 +1,9 @@
 import { withTransaction } from '../../../db/transaction.js';
 import { enqueueJob } from '../../../jobs/queue.js';
 import { openPaymentCase } from '../../core/cases/service.js';
+import { createUserError } from '../../identity/users/errors.js';
+import { findUser } from '../../identity/users/service.js';
+import { correctWallet } from '../corrections/service.js';
 import { scheduleRecheck } from '../fundings/rechecks.js';
 import { findFunding } from '../fundings/service.js';
 import { selectRefund, updateProcessorResponse } from './repository.js';
@@ -18,6 +21,20 @@ export async function resolveRefund(transaction, { subjectId }, { outcome }) {
   const status = outcome === 'sent_to_card' ? 'succeeded' : 'failed';
   await settleRefund(transaction, await selectRefund(transaction, subjectId), status);
   await enqueueJob(transaction, RECHECK_REFUND_JOB, { subjectId });
+}
+
+/** Returns the correction of a refund that the processor has ended the other way than staff did. */
+export async function loadRefundCorrection(transaction, refundId) {
+  const { id, userId, fundingId, status, amountAud } = await selectRefund(transaction, refundId);
+  const { reference } = await findFunding(transaction, fundingId);
+  const cause = status === 'failed' ? 'paid_card_refund' : 'failed_card_refund';
+  return { userId, cause, resourceId: id, reference, amountAud };
+}
+
+export async function returnFailedRefund(transaction, { subjectId, customerId }) {
+  const { closedAt } = await findUser(transaction, customerId);
+  if (closedAt) throw createUserError('account_closed');
+  await correctWallet(transaction, await loadRefundCorrection(transaction, subjectId));
 }
 
 /** Reads a staff-resolved refund until the processor has ended it, and reports a contradiction. */

@@ -2,6 +2,7 @@ import { bankDepositCaseTypes } from '../../funding/bankDeposits/caseTypes.js';
 import { chargebackCaseTypes } from '../../funding/chargebacks/caseTypes.js';
 import { fundingCaseTypes } from '../../funding/fundings/caseTypes.js';
 import { refundCaseTypes } from '../../funding/refunds/caseTypes.js';
+import { debtCaseTypes } from '../../funding/repayments/caseTypes.js';
 import { detailsCaseTypes } from '../../identity/details/caseTypes.js';
 import { kycCaseTypes } from '../../identity/kyc/caseTypes.js';
 import { currencyRateCaseTypes } from '../../sending/currencyRates/caseTypes.js';
@@ -23,6 +24,7 @@ export const CASE_TYPES = {
   ...detailsCaseTypes,
   ...sanctionsCaseTypes,
   ...chargebackCaseTypes,
+  ...debtCaseTypes,
   ...bankDepositCaseTypes,
   ...monitoringCaseTypes,
 };

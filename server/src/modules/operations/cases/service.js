@@ -2,6 +2,7 @@ import { readPage, toSinglePage } from '../../../db/paging.js';
 import { createCommonError } from '../../../errors.js';
 import { getSecondsSince } from '../../../utils/dates.js';
 import { recordPolledIdentityViews } from '../../core/audit/service.js';
+import { createCaseError } from '../../core/cases/errors.js';
 import {
   addCaseNote,
   assertNotOwnCase,
@@ -89,9 +90,18 @@ export async function resolveCase(context, { caseId, ...request }) {
   const decision = { ...request, reason: request.reason.trim() };
   await withUserLocks(context, [staffCase.customerId, decision.customerId], async (transaction) => {
     await recordCaseDecision(transaction, staffCase, decision);
+    await assertOutcomeOffered(transaction, staffCase, decision.outcome);
     await outcomes[decision.outcome]?.(transaction, staffCase, decision);
   });
   return viewCase(context, { operatorId: decision.operatorId, caseId });
+}
+
+async function assertOutcomeOffered(transaction, staffCase, outcome) {
+  const { isOutcomeOffered, loadSubject } = CASE_TYPES[staffCase.type];
+  if (!isOutcomeOffered) return;
+
+  const subject = await loadSubject(transaction, staffCase.subjectId, staffCase);
+  if (!isOutcomeOffered(outcome, subject)) throw createCaseError('case_changed');
 }
 
 // This runs in the API, so that staff see what is overdue even while no worker runs.

@@ -4,6 +4,7 @@ import { formatActivity } from '../../core/activity/responses.js';
 import { listActivityRows } from '../../core/activity/service.js';
 import { getDeposit } from '../../funding/bankDeposits/service.js';
 import { getOperatorChargeback } from '../../funding/chargebacks/service.js';
+import { getCorrection } from '../../funding/corrections/service.js';
 import { getOperatorFunding } from '../../funding/fundings/review.js';
 import { getOperatorRefund } from '../../funding/refunds/review.js';
 import { listSignIns } from '../../identity/security/staffService.js';
@@ -39,6 +40,7 @@ const SUBJECT_LOADERS = {
   bank_deposit: (context, depositId, userId) => getDeposit(context, { userId, depositId }),
   chargeback: getOperatorChargeback,
   repayment: getOperatorChargeback,
+  correction: (context, correctionId, userId) => getCorrection(context, { userId, correctionId }),
   trade: (context, tradeId, userId) => getTrade(context, { userId, tradeId }),
 };
 

@@ -54,8 +54,10 @@ async function listOrderBlockers(context, userId) {
 async function listDebtBlockers(context, userId) {
   const debt = await findDebt(context, userId);
   if (!debt) return [];
-  const { amount, referenceId: resourceId } = debt;
-  return [{ type: 'amount_owed', action: 'repay', currency: 'AUD', amount, resourceId }];
+  const { amount, referenceType: resourceType, referenceId: resourceId } = debt;
+  return [
+    { type: 'amount_owed', action: 'repay', currency: 'AUD', amount, resourceType, resourceId },
+  ];
 }
 
 async function listOtcBlockers(context, userId) {

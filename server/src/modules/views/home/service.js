@@ -3,7 +3,7 @@ import { findNextSchedule } from '../../automation/schedules/service.js';
 import { listActivity } from '../../core/activity/service.js';
 import { findBalance, listBalances } from '../../core/ledger/balances.js';
 import { countUnreadNotifications } from '../../core/notifications/service.js';
-import { describeDebt } from '../../funding/chargebacks/service.js';
+import { describeDebt } from '../../funding/repayments/service.js';
 import { formatUser } from '../../identity/users/responses.js';
 import { formatRecipient } from '../../sending/recipients/responses.js';
 import { listRecentRecipients } from '../../sending/recipients/service.js';

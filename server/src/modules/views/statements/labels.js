@@ -40,6 +40,11 @@ export const TYPE_LABELS = {
     out: { en: 'Card chargeback', fr: 'Paiement contesté' },
   },
   repayment: { out: { en: 'Chargeback repayment', fr: 'Règlement du montant dû' } },
+  correction: {
+    in: { en: 'Correction', fr: 'Correction' },
+    out: { en: 'Correction', fr: 'Correction' },
+  },
+  correction_repayment: { out: { en: 'Repayment', fr: 'Règlement du montant dû' } },
   trade: { in: { en: 'Buy', fr: 'Achat' }, out: { en: 'Sell', fr: 'Vente' } },
   vault: {
     in: { en: 'Vault deposit', fr: 'Dépôt au coffre' },

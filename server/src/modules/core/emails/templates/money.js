@@ -60,16 +60,46 @@ export const MONEY_TEMPLATES = {
     },
   },
   deposit_reversed: {
-    details: ['debitAud', 'payerName', 'reference', 'time'],
+    details: ['debitAud', 'owedAud', 'payerName', 'reference', 'time'],
     en: {
       subject: 'Your bank deposit was reversed',
-      message: 'The bank took this deposit back, so it has left your wallet.',
+      message: 'The bank took this deposit back, so we took it off your account.',
       advice: "Didn't expect this? Ask your bank why, or contact support from the app.",
     },
     fr: {
       subject: 'Votre virement a été annulé',
-      message: 'La banque a repris ce virement. Il a donc quitté votre portefeuille.',
+      message: 'La banque a repris ce virement. Nous l’avons donc déduit de votre compte.',
       advice: 'Pour en connaître la raison, contactez votre banque ou notre assistance.',
+    },
+  },
+  correction_debited: {
+    details: ['correctionAud', 'reference', 'time'],
+    en: {
+      subject: 'We corrected your wallet',
+      message:
+        "Your wallet had received too much, so we took it off your account. We're sorry for the mistake.",
+      advice: 'Open Activity in the app to see why, and whether anything is left to repay.',
+    },
+    fr: {
+      subject: 'Nous avons corrigé votre portefeuille',
+      message:
+        'Votre portefeuille avait reçu un montant en trop, que nous avons déduit de votre compte. Veuillez nous en excuser.',
+      advice: 'Ouvrez Activité dans l’application pour en voir la raison et ce qui reste à régler.',
+    },
+  },
+  correction_credited: {
+    details: ['correctionAud', 'reference', 'time'],
+    en: {
+      subject: 'We corrected your wallet',
+      message:
+        "We owed you this amount, and have put it back on your account. We're sorry for the mistake.",
+      advice: 'Open Activity in the app to see why.',
+    },
+    fr: {
+      subject: 'Nous avons corrigé votre portefeuille',
+      message:
+        'Nous vous devions ce montant, et l’avons remis sur votre compte. Veuillez nous en excuser.',
+      advice: 'Ouvrez Activité dans l’application pour en voir la raison.',
     },
   },
   withdrawal_paid_out: {
