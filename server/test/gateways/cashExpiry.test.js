@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { runQueuedJobs } from '../../dev/runJobs.js';
-import { findLedgerDifferences } from '../../src/modules/core/ledger/verification.js';
+import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks/service.js';
 import { listCases } from '../support/cases.js';
 import { startTestServer } from '../support/testServer.js';
 import { createRecipient, getTransfer, sendTransfer } from '../support/transfers.js';
