@@ -38,3 +38,8 @@ function replaceProperty(object, [key, ...childKeys], value) {
   const child = childKeys.length > 0 ? replaceProperty(object?.[key], childKeys, value) : value;
   return { ...object, [key]: child };
 }
+
+/** Names `field` and `value` in a failure message. */
+export function describeValue({ keys }, value) {
+  return `${keys.join('.')} = ${JSON.stringify(value)}`.slice(0, 80);
+}
