@@ -8,20 +8,25 @@ const MISSING_DATABASE_CODE = '3D000';
 
 export const configuredDatabaseUrl = process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
 
-/** Migrates `databaseUrl`. A missing database starts empty, or as a copy of `templateUrl`. */
-export async function prepareDatabase({ databaseUrl, templateUrl, logger }) {
+/** Migrates `databaseUrl`, and first creates it if it is missing. */
+export async function prepareDatabase({ databaseUrl, logger }) {
   if (!(await isDatabasePresent(databaseUrl))) {
-    const template = templateUrl ? getQuotedName(templateUrl) : 'DEFAULT';
-    await runOnServer(
-      databaseUrl,
-      `CREATE DATABASE ${getQuotedName(databaseUrl)} TEMPLATE ${template}`,
-    );
+    await runOnServer(databaseUrl, [`CREATE DATABASE ${getQuotedName(databaseUrl)}`]);
   }
   await migrateDatabase({ databaseUrl, logger });
 }
 
+/** Creates `databaseUrl` as a disposable copy of `templateUrl`: its commits do not wait for the disk. */
+export function copyDatabase({ databaseUrl, templateUrl }) {
+  const name = getQuotedName(databaseUrl);
+  return runOnServer(databaseUrl, [
+    `CREATE DATABASE ${name} TEMPLATE ${getQuotedName(templateUrl)}`,
+    `ALTER DATABASE ${name} SET synchronous_commit = off`,
+  ]);
+}
+
 export function dropDatabase(databaseUrl) {
-  return runOnServer(databaseUrl, `DROP DATABASE ${getQuotedName(databaseUrl)} WITH (FORCE)`);
+  return runOnServer(databaseUrl, [`DROP DATABASE ${getQuotedName(databaseUrl)} WITH (FORCE)`]);
 }
 
 /** Returns the URL of a database that does not exist yet, on the configured PostgreSQL server. */
@@ -39,12 +44,12 @@ async function isDatabasePresent(databaseUrl) {
   }
 }
 
-async function runOnServer(databaseUrl, statement) {
+async function runOnServer(databaseUrl, statements) {
   const connectionString = replaceDatabaseName(databaseUrl, 'postgres');
   const client = new pg.Client({ connectionString });
   await client.connect();
   try {
-    await client.query(statement);
+    for (const statement of statements) await client.query(statement);
   } finally {
     await client.end();
   }

@@ -6,7 +6,7 @@ import { allCases, operatorCases, publicCases } from './cases/index.js';
 import { operations } from './operations.js';
 import { prepareRequest, sendRequest } from './requests.js';
 
-const server = await startTestServer();
+const server = await startTestServer({ hasPriceHistory: true });
 const signedOutUser = await server.createOperator();
 await signedOutUser.post('/auth/logout').expect(204);
 

@@ -4,7 +4,7 @@ import { startTestServer } from '../support/testServer.js';
 import { placeTrade } from '../support/trades.js';
 import { depositToVault } from '../support/vault.js';
 
-const { context, clock, createApprovedUser } = await startTestServer();
+const { context, clock, createApprovedUser } = await startTestServer({ hasPriceHistory: true });
 
 let trader;
 

@@ -5,7 +5,9 @@ import { START_TIME, startTestServer } from '../support/testServer.js';
 import { placeTrade } from '../support/trades.js';
 import { depositToVault } from '../support/vault.js';
 
-const { context, clock, createApprovedUser, runJobs } = await startTestServer();
+const { context, clock, createApprovedUser, runJobs } = await startTestServer({
+  hasPriceHistory: true,
+});
 
 let trader;
 

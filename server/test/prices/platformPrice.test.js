@@ -5,7 +5,7 @@ import { startTestServer } from '../support/testServer.js';
 import { requestTradeQuote } from '../support/trades.js';
 
 const { context, clock, gateways, createApprovedUser, createOperator, runJobs } =
-  await startTestServer();
+  await startTestServer({ hasPriceHistory: true });
 
 let customer;
 

@@ -5,7 +5,9 @@ import { refreshExchangePrices } from '../../src/modules/trading/prices/exchange
 import { getPrice } from '../support/prices.js';
 import { START_TIME, startTestServer } from '../support/testServer.js';
 
-const { context, clock, gateways, createApprovedUser, runJobs } = await startTestServer();
+const { context, clock, gateways, createApprovedUser, runJobs } = await startTestServer({
+  hasPriceHistory: true,
+});
 
 let customer;
 

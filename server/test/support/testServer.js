@@ -4,11 +4,15 @@ import { dropDatabase, generateDatabaseUrl } from '../../dev/database.js';
 import { runAllJobs } from '../../dev/runJobs.js';
 import { createSettableClock } from '../../dev/settableClock.js';
 import { createLogger } from '../../src/logger.js';
+import { jobs as allJobs } from '../../src/modules/jobs.js';
 import { startStandInServer } from '../standIn/standInServer.js';
 import { createTestUser } from '../standIn/testUsers.js';
 
 /** Noon in Sydney. Every test starts with the clock frozen here. */
 export const START_TIME = '2026-06-01T02:00:00.000Z';
+
+// These read or write a year of prices, which costs more than all the other jobs together.
+const PRICE_HISTORY_JOB_NAMES = ['backfill_price_history', 'prune_price_history'];
 
 /** Starts one server and database for the calling test file. Call it at the top level. */
 export async function startTestServer(options) {
@@ -31,8 +35,15 @@ export async function startIsolatedServer(options) {
   return testServer;
 }
 
-/** Starts a server on a new database. The caller calls `stop`, which also drops the database. */
-export async function startServer({ config, logger = createLogger({ level: 'error' }) } = {}) {
+/**
+ * Starts a server on a new database. The caller calls `stop`, which also drops the database.
+ * `hasPriceHistory` adds a year of past prices, and the jobs that maintain them to `runJobs`.
+ */
+export async function startServer(options = {}) {
+  const { config, logger = createLogger({ level: 'error' }), hasPriceHistory = false } = options;
+  const jobs = allJobs.filter(
+    ({ name }) => hasPriceHistory || !PRICE_HISTORY_JOB_NAMES.includes(name),
+  );
   const databaseUrl = generateDatabaseUrl('boab_test');
   const clock = createSettableClock();
   clock.freezeAt(START_TIME);
@@ -44,6 +55,7 @@ export async function startServer({ config, logger = createLogger({ level: 'erro
     clock,
     config: { isResponseValidationEnabled: true, ...config },
     logger,
+    jobs,
   });
 
   /** Returns the new user's fields, `token`, and the methods of an API client signed in as them. */
@@ -63,7 +75,7 @@ export async function startServer({ config, logger = createLogger({ level: 'erro
     createUser,
     createApprovedUser: (attributes) => createUser({ kycStatus: 'approved', ...attributes }),
     createOperator: (attributes) => createUser({ role: 'operator', ...attributes }),
-    runJobs: () => runAllJobs(context),
+    runJobs: () => runAllJobs(context, jobs),
     async stop() {
       await stop();
       await dropDatabase(databaseUrl);
