@@ -2,6 +2,7 @@ import { useLayoutEffect, useRef } from 'react';
 import Animated, {
   Easing,
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
   withDelay,
   withTiming,
@@ -11,21 +12,23 @@ export const TRANSITION_DURATION_MS = 220;
 
 /**
  * Animates its children from the style values in `from` when it mounts, and whenever `trigger`
- * changes. Reanimated skips both the delay and the animation under Reduce Motion.
+ * changes. With Reduce Motion, it shows the end state from the first frame.
  *
  * @param {{ opacity?: number, translateY?: number, scaleY?: number }} props.from
  */
 export function Transition({ from, trigger, isSkippedOnMount, delayMs = 0, style, children }) {
   const { opacity = 1, translateY = 0, scaleY = 1 } = from;
-  const remainingFraction = useSharedValue(isSkippedOnMount ? 0 : 1);
+  const isMotionReduced = useReducedMotion();
+  const remainingFraction = useSharedValue(isSkippedOnMount || isMotionReduced ? 0 : 1);
   const previousTrigger = useRef(trigger);
 
   useLayoutEffect(() => {
+    if (isMotionReduced) return;
     if (previousTrigger.current !== trigger) remainingFraction.set(1);
     previousTrigger.current = trigger;
     const timing = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.quad) };
     remainingFraction.set(withDelay(delayMs, withTiming(0, timing)));
-  }, [delayMs, remainingFraction, trigger]);
+  }, [delayMs, isMotionReduced, remainingFraction, trigger]);
 
   const animatedStyle = useAnimatedStyle(() => {
     const fraction = remainingFraction.get();

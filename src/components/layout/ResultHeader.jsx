@@ -1,6 +1,11 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { EmptyState } from '../feedback/EmptyState';
@@ -25,7 +30,7 @@ export function ResultHeader({
   message,
 }) {
   const { playHaptic } = useDeviceServices();
-  const scale = useSharedValue(0.5);
+  const scale = useSharedValue(useReducedMotion() ? 1 : 0.5);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   useAnnouncement(title);
 
