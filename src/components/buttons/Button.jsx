@@ -14,11 +14,15 @@ const VARIANTS = {
   outline: { className: 'border border-positive', color: 'positive' },
   link: { className: 'bg-transparent', color: 'positive' },
   destructive: { className: 'bg-negativeBackground', color: 'negative' },
-  onPrimary: { className: 'bg-onPrimary', color: 'onSurfaceDark' },
-  onPrimaryMuted: { className: 'bg-primaryMuted', color: 'onPrimary' },
+  onPrimary: { className: 'bg-onPrimary', color: 'onSurfaceDark', isOnPrimary: true },
+  onPrimaryMuted: { className: 'bg-primaryMuted', color: 'onPrimary', isOnPrimary: true },
 };
 
-const DISABLED_APPEARANCE = { className: 'bg-border', color: 'textSecondary' };
+function getDisabledAppearance({ isOnPrimary }) {
+  return isOnPrimary
+    ? { className: 'bg-primaryMuted opacity-50', color: 'onPrimary' }
+    : { className: 'bg-disabled', color: 'onDisabled' };
+}
 
 export function Button({
   label,
@@ -32,7 +36,8 @@ export function Button({
   ...props
 }) {
   const pressedClasses = usePressedClasses();
-  const appearance = isDisabled && !isLoading ? DISABLED_APPEARANCE : VARIANTS[variant];
+  const appearance =
+    isDisabled && !isLoading ? getDisabledAppearance(VARIANTS[variant]) : VARIANTS[variant];
 
   return (
     <Pressable
