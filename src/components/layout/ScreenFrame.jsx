@@ -1,6 +1,7 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScreenQueryContext, useScreenQuery } from '../../hooks/useScreenQuery';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { ConnectionBanner } from '../feedback/ConnectionBanner';
 import { StackHeader, TabHeader } from './ScreenHeader';
@@ -32,12 +33,13 @@ export function ScreenFrame({
   title,
   headerAction,
   query,
-  banner = <ConnectionBanner query={query} className="px-5 pb-3" />,
+  banner = <ConnectionBanner className="px-5 pb-3" />,
   footer,
   onFooterLayout,
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const screenQuery = useScreenQuery(query);
   const { height } = useWindowDimensions();
 
   return (
@@ -48,7 +50,7 @@ export function ScreenFrame({
       ) : (
         <StackHeader title={title} action={headerAction} isResult={variant === 'result'} />
       )}
-      {banner}
+      <ScreenQueryContext value={screenQuery}>{banner}</ScreenQueryContext>
       {children}
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>

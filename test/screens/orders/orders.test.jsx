@@ -16,6 +16,16 @@ beforeEach(() => {
 });
 
 describe('Orders', () => {
+  it('says when an open order failed to refresh', async () => {
+    await app.open('OrderDetail', { orderId: 'order-1' });
+    app.api.onGet('/orders/order-1').reply(500, buildApiError('internal_error'));
+
+    await advanceTime(3000);
+    await flushUpdates();
+
+    expect(screen.getByRole('button', { name: /may be out of date/ })).toBeOnTheScreen();
+  });
+
   it('lists open and past orders, reached from the nearest one on Markets', async () => {
     const ordersByState = {
       open: [
