@@ -1,11 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { Text } from '../text/Text';
 import { interpolateTime } from './chartGeometry';
 
 export const LABEL_HEIGHT = 16;
-const TIME_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
+const TIME_FRACTIONS = { standard: [0, 1 / 3, 2 / 3, 1], narrow: [0, 1 / 2, 1] };
 const THOUSANDS_MINIMUM = 10_000;
 
 function AxisLabel(props) {
@@ -36,7 +37,8 @@ export function ValueAxis({ ticks: { values, decimals }, getTop }) {
 
 export function TimeAxis({ points }) {
   const { formatTime, formatShortDate, formatShortMonth } = useFormatters();
-  const timesMs = TIME_FRACTIONS.map((fraction) => interpolateTime(points, fraction));
+  const fractions = TIME_FRACTIONS[useIsNarrowScreen() ? 'narrow' : 'standard'];
+  const timesMs = fractions.map((fraction) => interpolateTime(points, fraction));
   const dayCount = (timesMs.at(-1) - timesMs[0]) / millisecondsInDay;
   const formatLongerSpan = dayCount < 120 ? formatShortDate : formatShortMonth;
   const formatTick = dayCount < 3 ? formatTime : formatLongerSpan;
@@ -44,9 +46,7 @@ export function TimeAxis({ points }) {
   return (
     <View aria-hidden className="mr-[52px] flex-row justify-between pt-2">
       {timesMs.map((timeMs, index) => (
-        <AxisLabel key={TIME_FRACTIONS[index]}>
-          {formatTick(new Date(timeMs).toISOString())}
-        </AxisLabel>
+        <AxisLabel key={fractions[index]}>{formatTick(new Date(timeMs).toISOString())}</AxisLabel>
       ))}
     </View>
   );

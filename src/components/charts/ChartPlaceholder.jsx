@@ -20,7 +20,9 @@ export function ChartPlaceholder({ query: { currentData, error, refetch }, heigh
   const state = currentData ? 'empty' : errorState;
   return (
     <View className="items-center justify-center gap-1 px-5" style={{ minHeight: height }}>
-      <Icon name="analytics-outline" size={28} color="textSecondary" />
+      {state === 'failed' ? null : (
+        <Icon name="analytics-outline" size={28} color="textSecondary" />
+      )}
       <Text variant="caption" color="textSecondary" className="text-center">
         {t(`markets.chart.${state}`)}
       </Text>

@@ -26,7 +26,9 @@ export function Notice({ tone = 'warning', icon = DEFAULT_ICONS[tone], title, me
     <View
       className={clsx('min-h-11 flex-row items-center gap-2.5 rounded-2xl px-4 py-3', className)}
     >
-      <Icon name={icon} color={color} />
+      <View className="self-start">
+        <Icon name={icon} color={color} />
+      </View>
       <View className="flex-1 gap-0.5">
         {title ? (
           <Text variant="row" color={color}>

@@ -1,34 +1,48 @@
 import { clsx } from 'clsx';
 import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { Icon } from '../graphics/Icon';
 import { Text } from '../text/Text';
 
 const MINIMUM_LABEL_WIDTH = 68;
 
-/** Puts `value` at the right of `label`, or under it when it would leave the label too little room. */
+/** Returns the gap and side padding with which a custom row lines up with a ListRow. */
+export const useRowSpacingClasses = () => (useIsNarrowScreen() ? 'gap-2.5 px-3' : 'gap-3 px-4');
+
+/**
+ * Puts `value` at the right of `label`, or under it when it would leave the label too little room.
+ * With large text, it is always under the label, at the left.
+ */
 function RowLine({ variant, label, labelColor, labelLineLimit, isLabelAmount, value, valueColor }) {
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isNarrowScreen = useIsNarrowScreen();
   if (!label && !value) return null;
 
+  const isValueReduced = variant === 'row' && isNarrowScreen && !isLargeText;
+  const isLabelFlexible = !isLabelAmount && !isLargeText;
   return (
-    <View className="flex-row flex-wrap gap-x-2.5">
+    <View className={isLargeText ? 'flex-col' : 'flex-row flex-wrap gap-x-2.5'}>
       <Text
         variant={variant}
         color={labelColor}
         numberOfLines={labelLineLimit}
         className="max-w-full grow"
-        style={isLabelAmount ? undefined : { width: MINIMUM_LABEL_WIDTH * fontScale }}
+        style={isLabelFlexible ? { width: MINIMUM_LABEL_WIDTH * fontScale } : undefined}
       >
         {label}
       </Text>
       {value ? (
         <Text
-          variant={isNarrowScreen ? 'caption' : variant}
+          variant={isValueReduced ? 'caption' : variant}
           weight={variant === 'row' ? 'semibold' : 'normal'}
           color={valueColor}
-          className={clsx('max-w-full text-right', !isLabelAmount && 'ml-auto')}
+          className={clsx(
+            'max-w-full',
+            isLabelFlexible && 'ml-auto text-right',
+            isValueReduced && 'pt-0.5',
+          )}
         >
           {value}
         </Text>
@@ -57,8 +71,7 @@ export function ListRow({
   onPress,
   ...props
 }) {
-  const spacingClasses = useIsNarrowScreen() ? 'gap-2.5 px-3' : 'gap-3 px-4';
-  const rowClasses = `min-h-16 flex-row items-center py-2.5 ${spacingClasses}`;
+  const rowClasses = clsx('min-h-16 flex-row items-center py-2.5', useRowSpacingClasses());
 
   const content = (
     <>

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Sparkline } from '../../components/charts/Sparkline';
 import { AssetIcon } from '../../components/graphics/AssetIcon';
-import { ListRow } from '../../components/rows/ListRow';
+import { ListRow, useRowSpacingClasses } from '../../components/rows/ListRow';
 import { Text } from '../../components/text/Text';
 import { getAssetName } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
@@ -32,6 +33,7 @@ export function AssetRow({ asset }) {
   const { width, fontScale } = useWindowDimensions();
   const { formatMarketPrice, formatPercent } = useFormatters();
   const price = usePrice(asset);
+  const spacingClasses = useRowSpacingClasses();
 
   const name = getAssetName(asset);
   const icon = <AssetIcon asset={asset} />;
@@ -59,7 +61,7 @@ export function AssetRow({ asset }) {
       role="button"
       aria-label={t('markets.rowLabel', { name, price: priceText, change: changeText })}
       onPress={() => navigation.navigate('AssetDetail', { asset })}
-      className="min-h-16 flex-row items-center gap-3 px-4 py-2.5 active:opacity-60"
+      className={clsx('min-h-16 flex-row items-center py-2.5 active:opacity-60', spacingClasses)}
     >
       {icon}
       {width / fontScale >= THREE_COLUMN_MINIMUM_WIDTH ? (

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
 import { IconCircle } from '../../components/graphics/IconCircle';
+import { useRowSpacingClasses } from '../../components/rows/ListRow';
 import { Text } from '../../components/text/Text';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -58,6 +60,7 @@ const ICONS = {
 export function NotificationRow({ notification }) {
   const navigation = useNavigation();
   const { formatShortTimestamp } = useFormatters();
+  const spacingClasses = useRowSpacingClasses();
   const formatBalance = useBalanceFormatter();
   const { type, title, body, counterpartyName, amount, currency, createdAt } = notification;
   const summary = [
@@ -71,7 +74,7 @@ export function NotificationRow({ notification }) {
     <Pressable
       role="button"
       onPress={() => navigation.navigate(...getNotificationRoute(notification))}
-      className="flex-row gap-3 px-4 py-3 active:opacity-60"
+      className={clsx('flex-row py-3 active:opacity-60', spacingClasses)}
     >
       <IconCircle {...ICONS[type]} />
       <View className="flex-1 justify-center gap-0.5">
