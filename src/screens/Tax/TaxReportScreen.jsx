@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { ChipGroup } from '../../components/buttons/ChipGroup';
 import { EmptyState } from '../../components/feedback/EmptyState';
@@ -77,7 +78,7 @@ function YearReport({ years }) {
         value={financialYear}
         onSelect={setFinancialYear}
       />
-      {report ? (
+      {items.length > 0 ? (
         <>
           <TaxSummaryCard report={report} isCurrent={isCurrent} />
           <Footnote>{t('tax.disclaimer')}</Footnote>
@@ -95,7 +96,12 @@ function YearReport({ years }) {
       renderItem={renderItem}
       getGroupTitle={getGroupTitle}
       header={header}
-      emptyState={<TaxEmptyState />}
+      emptyState={
+        <View className="grow">
+          <TaxEmptyState />
+          <TaxExports report={report} />
+        </View>
+      }
       skeleton={<TaxSkeleton />}
     />
   );
