@@ -42,6 +42,10 @@ test('order ticket', async ({ app, server, t, captureScreen }) => {
   await app.getButton(t('common.done')).waitFor();
   await captureScreen('order-result-placed');
 
+  await app.pressButton(t('orders.result.view'));
+  await app.getText(t('orders.prices.stop')).waitFor();
+  await captureScreen('order-detail-stop-loss');
+
   await server.setPrice('BTC', '70000');
   await server.runJobs();
   await app.openAs(user, '/markets/BTC/buy');

@@ -38,7 +38,7 @@ test('otc request to acceptance', async ({ app, server, t, captureScreen }) => {
   await captureScreen('otc-detail-quoted');
   await app.pressButton(t('otc.decline.action'));
   await captureScreen('otc-detail-declining');
-  await app.pressButton(t('common.cancel'));
+  await app.pressButton(t('otc.decline.keep'));
 
   await app.pressButton(t('otc.detail.accept'));
   await app.authenticate();

@@ -61,6 +61,10 @@ test('vault of a new saver', async ({ app, server, t, captureScreen }) => {
   await app.getText(t('vault.summary.title')).waitFor();
   await captureScreen('vault-tab-empty');
 
+  await app.pressButton(t('vault.info.title'));
+  await captureScreen('vault-tab-info');
+  await app.pressButton(t('common.close'));
+
   await app.getText('Tether').click();
   await app.getText(t('vault.form.buyMessage')).waitFor();
   await captureScreen('vault-move-empty');
@@ -69,6 +73,7 @@ test('vault of a new saver', async ({ app, server, t, captureScreen }) => {
 
   await app.getText('Bitcoin').click();
   await app.pressButton(t('common.max'));
+  await captureScreen('vault-move-first-deposit');
   await app.pressButton(t('vault.deposit.submit', { asset: 'BTC' }));
   await app.pressButton(t('common.done'));
   await app

@@ -10,6 +10,7 @@ const MARKERS = {
   completed: { className: 'bg-primary', icon: 'checkmark', iconColor: 'onPrimary' },
   current: { className: 'border-[7px] border-primary' },
   upcoming: { className: 'border-2 border-border' },
+  stopped: { className: 'bg-surfaceMuted', icon: 'remove', iconColor: 'text' },
   failed: { className: 'bg-negativeBackground', icon: 'close', iconColor: 'negative' },
 };
 
@@ -72,7 +73,7 @@ function TimelineStep({ step: { title, caption, state = 'current' }, index, isLa
   );
 }
 
-/** A card of `steps`: `{ title, caption, state: 'completed' | 'current' | 'upcoming' | 'failed' }`. */
+/** A card of `steps`, each `{ title, caption, state }`. `state` is a key of MARKERS. */
 export function Timeline({ steps }) {
   return (
     <Card role="list">

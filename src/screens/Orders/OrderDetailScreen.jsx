@@ -7,7 +7,6 @@ import { SupportButton } from '../../components/buttons/SupportButton';
 import { QueryState } from '../../components/feedback/QueryState';
 import { DetailSkeleton } from '../../components/feedback/Skeleton';
 import { StatusBadge } from '../../components/feedback/StatusBadge';
-import { FooterHint } from '../../components/forms/FooterHint';
 import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { DetailHeader } from '../../components/layout/DetailHeader';
 import { Screen } from '../../components/layout/Screen';
@@ -48,13 +47,10 @@ function OrderActions({ order: { status, tradeId, base, side }, onCancel }) {
     );
   }
   return (
-    <>
-      <FooterHint message={t('orders.detail.released')} />
-      <Button
-        label={t('orders.newOrder')}
-        onPress={() => navigation.replace('TradeTicket', { asset: base, side, mode: 'price' })}
-      />
-    </>
+    <Button
+      label={t('orders.newOrder')}
+      onPress={() => navigation.replace('TradeTicket', { asset: base, side, mode: 'price' })}
+    />
   );
 }
 

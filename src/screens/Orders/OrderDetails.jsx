@@ -41,7 +41,7 @@ function OpenOrderDetails({ order }) {
           />
         ) : null}
       </OrderTerms>
-      {kind === 'stopLoss' ? <Footnote>{t('orders.stopWarning')}</Footnote> : null}
+      {kind === 'stopLoss' ? <Notice message={t('orders.stopWarning')} /> : null}
       <Footnote>{t('orders.setAside', { amount: formatAmount(...getHeldFunds(order)) })}</Footnote>
     </>
   );
@@ -53,15 +53,18 @@ function ClosedOrderDetails({ order }) {
   const { currentData: trade } = useGetTradeQuery(order.tradeId ?? skipToken);
 
   return (
-    <Card padding="detailRows">
-      <OrderPriceRow order={order} />
-      {trade ? (
-        <>
-          <DetailRow label={t('trade.executedPrice')} value={formatPrice(trade.price)} />
-          <TradeAmountRows trade={trade} />
-        </>
-      ) : null}
-    </Card>
+    <>
+      <Card padding="detailRows">
+        <OrderPriceRow order={order} />
+        {trade ? (
+          <>
+            <DetailRow label={t('trade.executedPrice')} value={formatPrice(trade.price)} />
+            <TradeAmountRows trade={trade} />
+          </>
+        ) : null}
+      </Card>
+      {order.tradeId ? null : <Notice tone="neutral" message={t('orders.detail.released')} />}
+    </>
   );
 }
 
@@ -79,7 +82,7 @@ function OrderTimeline({ order: { status, createdAt, updatedAt } }) {
       : {
           title: t(`orders.statuses.${status}`),
           caption: formatRelativeDateTime(updatedAt),
-          state: status === 'filled' ? 'completed' : 'failed',
+          state: status === 'filled' ? 'completed' : 'stopped',
         };
   return <Timeline steps={[firstStep, lastStep]} />;
 }

@@ -4,7 +4,6 @@ import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { PushPermissionCard } from '../../components/feedback/PushPermissionCard';
 import { ResultHeader } from '../../components/layout/ResultHeader';
 import { Screen } from '../../components/layout/Screen';
-import { DetailRow } from '../../components/rows/DetailRow';
 import { OrderTerms } from '../../components/trading/OrderTerms';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getHeldFunds, getOrderKind } from '../../utils/orders';
@@ -32,14 +31,13 @@ export function OrderResultScreen({ navigation, route }) {
         icon="flag"
         badges={[order.base, 'AUD']}
         title={t('orders.result.title')}
+        amount={formatAmount(...getHeldFunds(order))}
         message={t(`orders.result.messages.${kind}`, {
           asset: order.base,
           price: formatPrice(order.price),
         })}
       />
-      <OrderTerms base={order.base} kind={kind} order={order} expiresAt={order.expiresAt}>
-        <DetailRow label={t('orders.held')} value={formatAmount(...getHeldFunds(order))} />
-      </OrderTerms>
+      <OrderTerms base={order.base} kind={kind} order={order} expiresAt={order.expiresAt} />
       <PushPermissionCard
         title={t('orders.result.push.title')}
         message={t('orders.result.push.message')}

@@ -26,6 +26,7 @@ export function DeclineButton({ request, isDisabled }) {
         isDestructive
         isVisible={isConfirming}
         textKey={textKey}
+        cancelLabel={t(`${textKey}.keep`)}
         onSubmit={() => declineRequest(request.id)}
         onClose={() => setIsConfirming(false)}
       />

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/feedback/Notice';
 import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { Button } from '../../components/buttons/Button';
 import { DetailHeader } from '../../components/layout/DetailHeader';
-import { FooterHint } from '../../components/forms/FooterHint';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Screen } from '../../components/layout/Screen';
 import { DetailSkeleton } from '../../components/feedback/Skeleton';
@@ -37,15 +37,12 @@ function OtcActions({ request }) {
     );
   }
   return (
-    <>
-      <FooterHint message={t('otc.detail.noTrade')} />
-      <Button
-        label={t('otc.detail.requestAgain')}
-        onPress={() =>
-          navigation.replace('OtcForm', { base, quote, side, [`${fixedLeg}Amount`]: amount })
-        }
-      />
-    </>
+    <Button
+      label={t('otc.detail.requestAgain')}
+      onPress={() =>
+        navigation.replace('OtcForm', { base, quote, side, [`${fixedLeg}Amount`]: amount })
+      }
+    />
   );
 }
 
@@ -75,6 +72,9 @@ export function OtcDetailScreen({ route }) {
             {status === 'quoted' || status === 'accepted' ? <OtcTerms request={request} /> : null}
             <OtcTimeline request={request} />
             {status === 'requested' ? <UnpricedDetails request={request} /> : null}
+            {status === 'declined' || status === 'expired' ? (
+              <Notice tone="neutral" message={t('otc.detail.noTrade')} />
+            ) : null}
           </>
         )}
       </QueryState>

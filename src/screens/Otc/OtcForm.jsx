@@ -11,9 +11,8 @@ import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { DetailRow } from '../../components/rows/DetailRow';
 import { Footnote } from '../../components/text/Footnote';
-import { CustodyNotice } from '../../components/trading/CustodyNotice';
+import { CustodyTerms } from '../../components/trading/CustodyTerms';
 import { PairPicker } from '../../components/trading/PairPicker';
-import { SideSelector } from '../../components/trading/SideSelector';
 import { AUD_DECIMALS } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useCustomerDisabledReason } from '../../hooks/useCustomerDisabledReason';
@@ -22,6 +21,7 @@ import { useMoneyAction } from '../../hooks/useMoneyAction';
 import { buildOtcCreationRequest } from '../../services/otcApi';
 import { getOtherLeg, getPaidCurrency, getPaidLeg } from '../../utils/tradeOrder';
 import { ReferencePriceRow } from './ReferencePriceRow';
+import { SideSelector } from './SideSelector';
 import { useOtcForm } from './useOtcForm';
 
 function OtcFormFooter({ form: { order, valueAud }, thresholdAud }) {
@@ -67,40 +67,41 @@ export function OtcForm({ config, balances, params }) {
       footer={<OtcFormFooter form={form} thresholdAud={thresholdAud} />}
     >
       <SideSelector side={selection.side} onChange={(side) => changeSelection({ side })} />
-      <PairPicker selection={selection} balances={balances} onChange={changeSelection} />
-      <Card>
-        <AmountInput
-          amount={amount}
-          label={t('otc.form.amount')}
-          hint={
-            otherAmount
-              ? t('otc.form.estimate', { amount: formatAmount(otherAmount, otherCurrency) })
-              : t('otc.form.minimum', { thresholdAud })
-          }
-          trailing={
-            <CurrencyPill
-              currency={amount.currency}
-              icon="swap-vertical"
-              label={t('trade.enterAmountIn', { currency: otherCurrency })}
-              onPress={() => form.switchInputLeg(otherAmount)}
-            />
-          }
+      <CustodyTerms side={selection.side}>
+        <PairPicker selection={selection} balances={balances} onChange={changeSelection} />
+        <Card>
+          <AmountInput
+            amount={amount}
+            label={t('otc.form.amount')}
+            hint={
+              otherAmount
+                ? t('otc.form.estimate', { amount: formatAmount(otherAmount, otherCurrency) })
+                : t('otc.form.minimum', { thresholdAud })
+            }
+            trailing={
+              <CurrencyPill
+                currency={amount.currency}
+                icon="swap-vertical"
+                label={t('trade.enterAmountIn', { currency: otherCurrency })}
+                onPress={() => form.switchInputLeg(otherAmount)}
+              />
+            }
+          />
+        </Card>
+        <BalancePresets
+          balance={balances[paidCurrency]}
+          decimals={paidCurrency === 'AUD' ? AUD_DECIMALS : undefined}
+          onSelect={(value) => form.setAmount(getPaidLeg(selection.side), value)}
         />
-      </Card>
-      <BalancePresets
-        balance={balances[paidCurrency]}
-        decimals={paidCurrency === 'AUD' ? AUD_DECIMALS : undefined}
-        onSelect={(value) => form.setAmount(getPaidLeg(selection.side), value)}
-      />
-      <Card padding="detailRows">
-        <ReferencePriceRow pair={selection} />
-        <DetailRow
-          label={t('otc.form.available')}
-          value={formatBalance(balances[paidCurrency], paidCurrency)}
-        />
-      </Card>
-      {selection.side === 'buy' ? <CustodyNotice /> : null}
-      <Footnote>{t('otc.form.terms')}</Footnote>
+        <Card padding="detailRows">
+          <ReferencePriceRow pair={selection} />
+          <DetailRow
+            label={t('otc.form.available')}
+            value={formatBalance(balances[paidCurrency], paidCurrency)}
+          />
+        </Card>
+        <Footnote>{t('otc.form.terms')}</Footnote>
+      </CustodyTerms>
       <DiscardGuard isDirty={form.isDirty} />
     </Screen>
   );

@@ -3,6 +3,8 @@ import { Timeline } from '../../components/rows/Timeline';
 import { useFormatters } from '../../hooks/useFormatters';
 import { describeStatus, isRequestOpen } from './otcStatus';
 
+const FINAL_STATES = { positive: 'completed', neutral: 'stopped', negative: 'failed' };
+
 export function OtcTimeline({ request }) {
   const { t } = useTranslation();
   const { formatPrice, formatRelativeDateTime } = useFormatters();
@@ -30,10 +32,11 @@ export function OtcTimeline({ request }) {
     if (isRequestOpen(request)) {
       return { title: t('otc.timeline.decision'), state: quotedPrice ? 'current' : 'upcoming' };
     }
+    const { label, tone } = describeStatus(t, request);
     return {
-      title: describeStatus(t, request).label,
+      title: label,
       caption: formatRelativeDateTime(updatedAt),
-      state: status === 'accepted' ? 'completed' : 'failed',
+      state: FINAL_STATES[tone],
     };
   }
 

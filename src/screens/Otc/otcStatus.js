@@ -1,9 +1,9 @@
+// The user chose, or let happen, every other ending, so those are neutral.
 const STATUS_TONES = {
   requested: 'warning',
   quoted: 'positive',
   accepted: 'positive',
-  declined: 'negative',
-  expired: 'negative',
+  declinedByDesk: 'negative',
 };
 
 export const isRequestOpen = ({ status }) => status === 'requested' || status === 'quoted';
@@ -16,5 +16,6 @@ function getStatusKey({ status, quotedPrice, declinedBy }) {
 }
 
 export function describeStatus(t, request) {
-  return { label: t(`otc.statuses.${getStatusKey(request)}`), tone: STATUS_TONES[request.status] };
+  const key = getStatusKey(request);
+  return { label: t(`otc.statuses.${key}`), tone: STATUS_TONES[key] ?? 'neutral' };
 }

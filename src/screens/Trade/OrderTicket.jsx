@@ -5,6 +5,7 @@ import { BalancePresets } from '../../components/buttons/BalancePresets';
 import { ChipGroup } from '../../components/buttons/ChipGroup';
 import { Notice } from '../../components/feedback/Notice';
 import { AmountInput } from '../../components/forms/AmountInput';
+import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { Card } from '../../components/layout/Card';
 import { Divider } from '../../components/layout/Divider';
 import { Footnote } from '../../components/text/Footnote';
@@ -83,6 +84,7 @@ export function OrderTicket({ initialSelection, initialAmount, balances, modes }
           ? t('orders.setAside', { amount: formatAmount(...getHeldFunds(order)) })
           : t('orders.setAsideFunds')}
       </Footnote>
+      <DiscardGuard isDirty={form.price.field.value !== ''} />
     </TicketFrame>
   );
 }

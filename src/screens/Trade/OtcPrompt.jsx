@@ -13,7 +13,7 @@ export function OtcPrompt({ order, error }) {
   return (
     <>
       <Notice
-        tone="positive"
+        tone="neutral"
         icon="briefcase-outline"
         title={t(isCumulative ? 'trade.otc.recentTitle' : 'trade.otc.title')}
         message={

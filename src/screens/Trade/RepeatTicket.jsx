@@ -31,7 +31,7 @@ export function RepeatTicket({ initialSelection: { base }, initialAmount, balanc
     frequency: 'weekly',
     startDate: getFutureDate(1),
   }));
-  const hint = disabledReason ?? (amount.value ? null : t('schedules.enterAmount'));
+  const hint = disabledReason ?? (Number(amount.value) > 0 ? null : t('schedules.enterAmount'));
 
   const footer = (
     <>

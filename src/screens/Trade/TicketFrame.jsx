@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '../../components/buttons/SegmentedControl';
 import { TextButton } from '../../components/buttons/TextButton';
 import { Screen } from '../../components/layout/Screen';
-import { CustodyNotice } from '../../components/trading/CustodyNotice';
+import { CustodyTerms } from '../../components/trading/CustodyTerms';
 import { PriceBanner } from '../../components/trading/PriceBanner';
 import { usePricePolling } from '../../hooks/usePrices';
 import { useIsScreenSubmitting } from '../../hooks/useSubmit';
@@ -40,8 +40,7 @@ export function TicketFrame({ selection, amount, modes, onSideChange, footer, ch
         value={modes.current}
         onChange={(mode) => !isSubmitting && modes.onChange(mode, selection, paidAmount)}
       />
-      {selection.side === 'buy' ? <CustodyNotice /> : null}
-      {children}
+      <CustodyTerms side={selection.side}>{children}</CustodyTerms>
     </Screen>
   );
 }

@@ -7,11 +7,10 @@ import { ResultHeader } from '../../components/layout/ResultHeader';
 import { Screen } from '../../components/layout/Screen';
 import { getAssetName } from '../../constants/currencies';
 import { useFormatters } from '../../hooks/useFormatters';
-import { TradeAmountRows } from '../../components/trading/TradeAmountRows';
 
 export function TradeResultScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { formatPrice } = useFormatters();
+  const { formatAmount, formatPrice } = useFormatters();
   const { trade } = route.params;
 
   const footer = (
@@ -33,10 +32,14 @@ export function TradeResultScreen({ navigation, route }) {
           asset: trade.base,
           assetName: getAssetName(trade.base),
         })}
+        amount={formatAmount(trade.baseAmount, trade.base)}
         message={t('trade.result.message')}
       />
       <Card padding="detailRows">
-        <TradeAmountRows trade={trade} />
+        <DetailRow
+          label={t(trade.side === 'buy' ? 'trade.youPaid.buy' : 'trade.youGot')}
+          value={formatAmount(trade.quoteAmount, trade.quote)}
+        />
         <DetailRow label={t('trade.executedPrice')} value={formatPrice(trade.price, trade.quote)} />
       </Card>
     </Screen>

@@ -14,6 +14,7 @@ import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AssetSelector } from './AssetSelector';
 import { ProjectionCard } from './ProjectionCard';
+import { RiskNotice } from './RiskNotice';
 import { DIRECTIONS, useVaultMoveForm } from './useVaultMoveForm';
 import { VaultMoveFooter } from './VaultMoveFooter';
 
@@ -37,6 +38,7 @@ export function VaultMoveForm({ vault, walletBalances, params }) {
   const form = useVaultMoveForm({ vault, walletBalances, params });
   const { direction, asset, amount, sourceBalances, hasBalance, changeSelection } = form;
 
+  const isFirstDeposit = direction === 'deposit' && Number(vault.totalValueAud) === 0;
   const balance = sourceBalances[asset];
   const balanceMessage = t(`vault.${direction}.available`, {
     amount: formatBalance(balance, asset),
@@ -66,15 +68,14 @@ export function VaultMoveForm({ vault, walletBalances, params }) {
           }
         />
       </Card>
-      {hasBalance ? (
-        <BalancePresets
-          balance={balance}
-          onSelect={(value) => amount.field.onChange(formatAmountInput(value))}
-        />
-      ) : null}
+      <BalancePresets
+        balance={balance}
+        onSelect={(value) => amount.field.onChange(formatAmountInput(value))}
+      />
       {!hasBalance && direction === 'deposit' && !form.isZeroRate ? (
         <BuyAssetCard asset={asset} />
       ) : null}
+      {isFirstDeposit && hasBalance ? <RiskNotice /> : null}
       {form.isZeroRate ? (
         <Notice message={t('vault.form.zeroRate', { assetName: getAssetName(asset) })} />
       ) : (

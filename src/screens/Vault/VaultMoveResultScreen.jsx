@@ -18,9 +18,9 @@ export function VaultMoveResultScreen({ navigation, route }) {
       <ResultHeader
         badges={[move.asset]}
         title={t(`vault.${move.type}.resultTitle`)}
+        amount={formatAmount(move.amount, move.asset)}
         message={t(`vault.${move.type}.resultMessage`, {
           context: isZeroRate ? 'zeroRate' : undefined,
-          amount: formatAmount(move.amount, move.asset),
         })}
       />
       <VaultMoveSummary move={move} />

@@ -9,9 +9,9 @@ import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetVaultQuery, useListInterestPaymentsInfiniteQuery } from '../../services/vaultApi';
 import { combineQueries } from '../../utils/combineQueries';
-import { Notice } from '../../components/feedback/Notice';
 import { InterestPaymentRow } from './InterestPaymentRow';
 import { PositionList } from './PositionList';
+import { RiskNotice } from './RiskNotice';
 import { VaultInfoButton } from './VaultInfoButton';
 import { VaultSummaryCard } from './VaultSummaryCard';
 
@@ -23,11 +23,7 @@ function VaultOverview({ vault }) {
     <>
       <VaultSummaryCard vault={vault} />
       <PositionList positions={vault.items} />
-      <Notice
-        icon="pulse-outline"
-        title={t('vault.risk.title')}
-        message={t('vault.risk.message')}
-      />
+      <RiskNotice />
       <SectionHeader title={t('vault.payments.title')} />
     </>
   );
@@ -38,6 +34,7 @@ function NoPaymentsCard() {
   return (
     <Card padding="detailRows">
       <EmptyState
+        isCompact
         illustration="vault"
         title={t('vault.payments.emptyTitle')}
         message={t('vault.payments.emptyMessage')}

@@ -34,6 +34,23 @@ describe('Order ticket', () => {
     expect(screen.getByText('0.01111111 BTC')).toBeOnTheScreen();
   });
 
+  it('asks before Back discards a typed price', async () => {
+    await fillLimitBuy('90,000', '1000');
+
+    await pressButton('Back');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Buy when the price falls to')).toHaveDisplayValue('90,000');
+  });
+
+  it('does not schedule a recurring buy of zero', async () => {
+    await app.openTicket({ mode: 'repeat' });
+
+    await typeText('You spend each time', '0');
+
+    expect(screen.getByRole('button', { name: 'Start recurring buy' })).toBeDisabled();
+  });
+
   it('keeps the typed amount in each mode', async () => {
     await app.openTicket();
     await typeText('You pay', '1250.5');

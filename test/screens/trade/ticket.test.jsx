@@ -112,6 +112,13 @@ describe('Trade ticket terms', () => {
     expect(screen.getByLabelText(AMOUNT_LABEL).props).toBe(amountProps);
   });
 
+  it('offers no share of an empty balance', async () => {
+    await app.openTicket({ asset: 'ETH', side: 'sell' });
+
+    expect(screen.getByText('You have no ETH in your wallet')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /%|Max/ })).not.toBeOnTheScreen();
+  });
+
   it.each([
     ['shows the custody notice before a first purchase', [], 1],
     ['omits the custody notice after a trade', [buildHolding()], 0],

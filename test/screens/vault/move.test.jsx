@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildApiError } from '../../support/fixtures';
 import { createTestApp, pressButton, pressControl, typeText } from '../../support/testApp';
-import { buildVaultMove, mockVault } from '../../support/vaultFixtures';
+import { buildVault, buildVaultMove, mockVault } from '../../support/vaultFixtures';
 
 async function openForm(params = { direction: 'deposit', asset: 'ETH' }, user) {
   const app = createTestApp({ user, balances: { ETH: '1.20000000', USDT: '0.00997008' } });
@@ -23,6 +23,16 @@ describe('Deposit', () => {
 
     expect(screen.getByText('+0.00328767 ETH')).toBeOnTheScreen();
     expect(screen.getByText("About $16.43 at today's price")).toBeOnTheScreen();
+  });
+
+  it('states the risk before a first deposit', async () => {
+    const app = createTestApp({ balances: { BTC: '1.00000000' } });
+    mockVault(app.api);
+    app.api.onGet('/vault').reply(200, { ...buildVault(), totalValueAud: '0.00' });
+
+    await app.open('VaultMove', { direction: 'deposit', asset: 'BTC' });
+
+    expect(screen.getByText('Know the risk')).toBeOnTheScreen();
   });
 
   it('sends the typed amount and shows the result', async () => {

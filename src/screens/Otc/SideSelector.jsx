@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SegmentedControl } from '../buttons/SegmentedControl';
+import { SegmentedControl } from '../../components/buttons/SegmentedControl';
 
 const SIDES = ['buy', 'sell'];
 
