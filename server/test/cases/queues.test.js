@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { subSeconds } from 'date-fns';
 import { describe, expect, it } from 'vitest';
+import { openCase } from '../../src/modules/core/cases/service.js';
 import { submitKyc } from '../support/kyc.js';
 import { createOtcRequest } from '../support/otc.js';
 import { startIsolatedServer } from '../support/testServer.js';
@@ -35,6 +38,24 @@ describe('operator queues', () => {
       { name: 'monitoring', count: 0, oldestAgeSeconds: null },
       { name: 'suspicious_matters', count: 0, oldestAgeSeconds: null },
     ]);
+  });
+
+  it('pages by age when a case opens about an earlier event', async () => {
+    const { clock, context, createOperator } = await startIsolatedServer();
+    const operator = await createOperator();
+    for (const ageSeconds of [60, 900, 60]) {
+      const createdAt = subSeconds(clock.now(), ageSeconds);
+      await openCase(context, { type: 'rate_jump', subjectId: randomUUID(), createdAt });
+    }
+    const getPage = async (cursor) =>
+      (await operator.get('/operator/cases').query({ queue: 'stuck_transfers', limit: 2, cursor }))
+        .body;
+
+    const firstPage = await getPage();
+    const secondPage = await getPage(firstPage.nextCursor);
+
+    expect(firstPage.items.map(({ ageSeconds }) => ageSeconds)).toEqual([900, 60]);
+    expect(secondPage).toMatchObject({ items: [{ ageSeconds: 60 }], nextCursor: null });
   });
 
   it('counts no submission that is decided or whose account is closed', async () => {

@@ -53,14 +53,18 @@ export function updateOpenCase(context, caseId, resolution) {
   return updateOutcome(context, sql`id = ${caseId}`, resolution);
 }
 
-/** Lists the open cases of `types`, oldest first. */
+/** Lists the open cases of `types`, oldest first. A case can be older than its `sequence` implies. */
 export function selectOpenCases(context, { types, customerId, afterSequence, rowLimit }) {
+  const pageCondition = afterSequence
+    ? sql`(created_at, sequence) > (
+            SELECT created_at, sequence FROM cases WHERE sequence = ${afterSequence})`
+    : sql`true`;
   return queryRows(
     context,
     sql`SELECT ${COLUMNS} FROM cases
         WHERE closed_at IS NULL AND type = ANY (${types}) AND ${getCustomerCondition(customerId)}
-          AND sequence > ${afterSequence}
-        ORDER BY sequence LIMIT ${rowLimit}`,
+          AND ${pageCondition}
+        ORDER BY created_at, sequence LIMIT ${rowLimit}`,
   );
 }
 
