@@ -16,9 +16,13 @@ export function listStateOptions(t) {
   }));
 }
 
-export function AddressFields({ control, setFocus }) {
+const NO_AUTOFILL = { autoComplete: 'off', textContentType: 'none' };
+
+/** With `isForStaff`, the address is a customer's, so the phone must not offer its owner's. */
+export function AddressFields({ control, setFocus, isForStaff }) {
   const { t } = useTranslation();
   const postcodeMessage = t('verification.postcode.invalid');
+  const autofillOverrides = isForStaff ? NO_AUTOFILL : null;
 
   return (
     <>
@@ -28,13 +32,14 @@ export function AddressFields({ control, setFocus }) {
         name="address.line1"
         rules={{ required: t('verification.line1.required') }}
         label={t('verification.line1.label')}
-        hint={t('verification.line1.hint')}
+        hint={t('verification.line1.hint', { context: isForStaff ? 'staff' : undefined })}
         autoComplete="street-address"
         textContentType="streetAddressLine1"
         autoCapitalize="words"
         maxLength={120}
         returnKeyType="next"
         onSubmitEditing={() => setFocus('address.suburb')}
+        {...autofillOverrides}
       />
       <TextField
         control={control}
@@ -49,6 +54,7 @@ export function AddressFields({ control, setFocus }) {
         maxLength={60}
         returnKeyType="next"
         onSubmitEditing={() => setFocus('address.postcode')}
+        {...autofillOverrides}
       />
       <View className="flex-row gap-3">
         <TextField
@@ -64,6 +70,7 @@ export function AddressFields({ control, setFocus }) {
           maxLength={4}
           returnKeyType="done"
           className="flex-1"
+          {...autofillOverrides}
         />
         <SelectField
           control={control}

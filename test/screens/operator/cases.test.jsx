@@ -109,6 +109,19 @@ describe('Cases', () => {
     expect(screen.getByLabelText('New note')).toHaveDisplayValue('No answer');
   });
 
+  it.each([
+    ['fraudulent', 'Not authorised by the cardholder'],
+    ['Merchandise not received', 'Paid for, but not received'],
+    ['subscription_canceled', '“subscription canceled”'],
+  ])('words the chargeback reason %s', async (reason, expectedText) => {
+    const amounts = { amountAud: '200.00', owedAud: '0.00' };
+    const subject = { ...amounts, status: 'open', reason, reference: 'R', disputeRef: 'dp_1' };
+
+    await openCase({ type: 'chargeback', subject, outcomes: ['handled'] });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('closes the sheet of a decision when a link opens another case', async () => {
     const app = await openCase();
     const otherCase = buildCase({ id: 'case-2', number: 'C-100043' });

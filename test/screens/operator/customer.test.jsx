@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildCase } from '../../support/caseFixtures';
 import { buildApiError, buildPage, NOW } from '../../support/fixtures';
 import { buildCustomer, createOperatorApp, OPERATOR_ID } from '../../support/operatorFixtures';
 import { advanceTime, pressButton, pressControl, typeText } from '../../support/testApp';
@@ -109,6 +110,32 @@ describe('staff actions', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/email/);
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue(REASON);
+  });
+
+  it("does not autofill a customer's address with the operator's own", async () => {
+    await openCustomer();
+
+    await pressButton('Actions');
+    await pressButton(/Correct address/);
+
+    for (const label of ['Street address', 'Suburb', 'Postcode'])
+      expect(screen.getByLabelText(label)).toHaveProp('textContentType', 'none');
+  });
+
+  it('opens a suspicious matter whose response was lost', async () => {
+    const app = await openCustomer();
+    const matter = buildCase({ type: 'suspicious_matter', subject: null, outcomes: [] });
+    const url = '/operator/suspicious-matters';
+    app.api.onPost(url).timeoutOnce().onPost(url).reply(200, matter);
+    app.api.onGet('/operator/cases/case-1').reply(200, matter);
+
+    await pressButton('Actions');
+    await pressButton(/Raise a suspicious matter/);
+    await advanceTime(500);
+    await typeText('Reason', REASON);
+    await pressButton('Open matter');
+
+    expect(screen.getByText(matter.number)).toBeOnTheScreen();
   });
 
   it('offers only a suspicious matter on a closed account', async () => {

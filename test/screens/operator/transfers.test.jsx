@@ -119,6 +119,18 @@ describe('Operator transfer detail', () => {
     ]);
   });
 
+  it('reports a recall whose response was lost', async () => {
+    const app = await openTransfer(PROCESSING);
+    const url = `${TRANSFER_URL}/recall`;
+    app.api.onPost(url).timeoutOnce().onPost(url).reply(200, { caseId: 'case-1' });
+
+    await pressButton(/Sent to the wrong person/);
+    await typeText('Reason', 'Wrong number');
+    await pressButton('Recall transfer');
+
+    expect(screen.getByText('Recall case opened')).toBeOnTheScreen();
+  });
+
   it('disables decisions on a transfer to the operator', async () => {
     await openTransfer({ toUserId: OPERATOR_ID });
 

@@ -44,6 +44,21 @@ it('opens the case of a complaint whose response was lost', async () => {
   expect(screen.getByText('C-100042')).toBeOnTheScreen();
 });
 
+it('shows a message whose response was lost, and clears its field', async () => {
+  const app = await openScreen('CaseDetail');
+  const messages = [MESSAGE, { ...MESSAGE, id: 'message-2', text: 'Any news?' }];
+  const helpCase = { ...COMPLAINT, messages };
+  const url = '/cases/case-1/messages';
+  app.api.onPost(url).timeoutOnce().onPost(url).reply(200, helpCase);
+  app.api.onGet('/cases/case-1').reply(200, helpCase);
+
+  await typeText('Your message', 'Any news?');
+  await pressButton('Send message');
+
+  expect(screen.getByText('Any news?')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your message')).toHaveDisplayValue('');
+});
+
 it('keeps a message that could not be sent', async () => {
   const app = await openScreen('CaseDetail');
   app.api

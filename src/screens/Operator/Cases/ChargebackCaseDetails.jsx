@@ -4,6 +4,21 @@ import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
 import { useFormatters } from '../../../hooks/useFormatters';
 
+// The processor passes on each acquirer's own code or English text.
+const REASON_PATTERNS = {
+  fraud: /fraud|unauthori[sz]ed/i,
+  unrecognized: /(un|not.)recogni[sz]e/i,
+  duplicate: /duplicate/i,
+  notReceived: /not.(received|provided)/i,
+  notRefunded: /credit.not.processed/i,
+};
+
+/** Translates a common `reason`, and quotes any other. */
+function describeReason(t, reason) {
+  const key = Object.keys(REASON_PATTERNS).find((name) => REASON_PATTERNS[name].test(reason));
+  return t(`cases.dispute.reasons.${key ?? 'other'}`, { reason: reason.replaceAll('_', ' ') });
+}
+
 export function ChargebackCaseDetails({ staffCase: { subject } }) {
   const { t } = useTranslation();
   const { formatAud } = useFormatters();
@@ -16,7 +31,9 @@ export function ChargebackCaseDetails({ staffCase: { subject } }) {
         <DetailRow label={t('funding.amount')} value={formatAud(amountAud)} />
         <DetailRow label={t('cases.dispute.owed')} value={formatAud(owedAud)} />
         <DetailRow label={t('cases.card.status')} value={t(`cases.dispute.statuses.${status}`)} />
-        {reason ? <DetailRow label={t('cases.dispute.reason')} value={reason} /> : null}
+        {reason ? (
+          <DetailRow label={t('cases.dispute.reason')} value={describeReason(t, reason)} />
+        ) : null}
         <CopyableDetailRow label={t('funding.reference')} value={reference} />
         <CopyableDetailRow label={t('cases.card.processorRef')} value={disputeRef} />
       </Card>

@@ -79,7 +79,7 @@ export function CorrectAddressScreen({ route }) {
   const form = useForm({ defaultValues: { address: EMPTY_ADDRESS, reason: '' } });
   return (
     <CorrectionForm customerId={route.params.customerId} action="correct-address" form={form}>
-      <AddressFields control={form.control} setFocus={form.setFocus} />
+      <AddressFields isForStaff control={form.control} setFocus={form.setFocus} />
     </CorrectionForm>
   );
 }

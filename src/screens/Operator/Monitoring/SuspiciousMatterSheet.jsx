@@ -6,13 +6,15 @@ import { useOpenSuspiciousMatterMutation } from '../../../services/operatorApi';
 export function SuspiciousMatterSheet({ customerId, customerName, ...sheetProps }) {
   const navigation = useNavigation();
   const [openSuspiciousMatter] = useOpenSuspiciousMatterMutation();
+  const sendSuspicion = (reason) => openSuspiciousMatter({ customerId, reason });
 
   return (
     <DecisionSheet
       isReasonRequired
       textKey="cases.matter.open"
       textParams={{ customerName }}
-      onSubmit={(reason) => openSuspiciousMatter({ customerId, reason })}
+      onSubmit={sendSuspicion}
+      findResult={({ reason }) => sendSuspicion(reason)}
       onSuccess={({ id }) => navigation.push('OperatorCase', { caseId: id })}
       {...sheetProps}
     />

@@ -16,6 +16,7 @@ export function RecallCard({ transfer: { id, status, sendAud, customer, userId, 
   const [recallTransfer] = useRecallTransferMutation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const disabledReason = useDecisionDisabledReason([userId, toUserId]);
+  const sendRecall = (reason) => recallTransfer({ id, reason });
 
   return (
     <>
@@ -36,9 +37,9 @@ export function RecallCard({ transfer: { id, status, sendAud, customer, userId, 
           amount: formatAud(sendAud),
           context: status,
         }}
-        onSubmit={(reason) => recallTransfer({ id, reason })}
+        onSubmit={sendRecall}
+        findResult={({ reason }) => sendRecall(reason)}
         getSuccessContext={({ caseId }) => (caseId ? 'opened' : 'refunded')}
-
         onClose={() => setIsSheetVisible(false)}
       />
     </>
