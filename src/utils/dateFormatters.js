@@ -1,3 +1,4 @@
+import { secondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isSameDay } from 'date-fns/isSameDay';
@@ -31,6 +32,12 @@ export function createDateFormatters(language, t, todayMs = Date.now()) {
     return formatPattern(isoString, isSameYear(date, todayMs) ? 'd MMM' : 'd MMM yyyy');
   }
 
+  /** Returns "< 1 minute", "42 minutes" or "3 days". */
+  function formatDuration(seconds) {
+    if (seconds < secondsInMinute) return `<\u00A0${formatDuration(secondsInMinute)}`;
+    return formatDistanceStrict(0, seconds * 1000, { locale });
+  }
+
   return {
     formatTime,
     formatRelativeDate,
@@ -52,6 +59,6 @@ export function createDateFormatters(language, t, todayMs = Date.now()) {
     formatZonedDateTime: (isoString) => formatPattern(isoString, 'd MMM yyyy, HH:mm (O)'),
     formatMonth: (isoString) => capitalizeText(formatPattern(isoString, 'LLLL yyyy')),
     formatMonthName: (isoString) => capitalizeText(formatPattern(isoString, 'LLLL')),
-    formatDuration: (seconds) => formatDistanceStrict(0, seconds * 1000, { locale }),
+    formatDuration,
   };
 }

@@ -37,7 +37,7 @@ export function describeFunding(t, funding) {
 }
 
 /** Translates a common `failureReason`, and quotes any other. */
-function describeDecline(t, failureReason) {
+export function describeDecline(t, failureReason) {
   if (!failureReason) return t('funding.reasons.unknown');
   const key = Object.keys(REASON_PATTERNS).find((name) =>
     REASON_PATTERNS[name].test(failureReason),

@@ -11,8 +11,11 @@ test('a stuck payout case', async ({ app, server, t, captureScreen }) => {
   await captureScreen('operator-customer-cases');
 
   await app.getText(t('cases.types.stuck_payout.title')).click();
-  await app.typeText(t('cases.notes.label'), 'Called the provider: they are looking for it.');
-  await app.pressButton(t('cases.notes.add'));
+  await app.pressButton(t('customer.note.action'));
+  await app.typeText(t('customer.records.note'), 'Called the provider: they are looking for it.');
+  await captureScreen('operator-case-note');
+
+  await app.pressButton(t('customer.note.confirm'));
   await app.getText(/priya@boab\.test/).waitFor();
   await captureScreen('operator-case-open');
 

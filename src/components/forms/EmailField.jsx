@@ -3,14 +3,14 @@ import { TextField } from './TextField';
 
 const EMAIL_PATTERN = /^\s*[^\s@,;:<>]+@[^\s@,;:<>.]+(\.[^\s@,;:<>.]+)+\s*$/;
 
-export function EmailField(props) {
+export function EmailField({ requiredMessage, ...props }) {
   const { t } = useTranslation();
   return (
     <TextField
       name="email"
       label={t('common.email.label')}
       rules={{
-        required: t('common.email.required'),
+        required: requiredMessage ?? t('common.email.required'),
         pattern: { value: EMAIL_PATTERN, message: t('common.email.invalid') },
       }}
       inputMode="email"

@@ -42,8 +42,8 @@ function findRoute({ type, action, currency, resourceType, resourceId }) {
 }
 
 function BlockerIcon({ type, currency }) {
-  if (type in ICONS) return <IconCircle icon={ICONS[type]} size={40} />;
-  return <AssetIcon asset={currency} size={40} />;
+  if (type in ICONS) return <IconCircle icon={ICONS[type]} />;
+  return <AssetIcon asset={currency} />;
 }
 
 function BlockerRow({ blocker, isConfirming }) {

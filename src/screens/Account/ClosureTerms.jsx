@@ -9,7 +9,7 @@ function TermRow({ name, icon, ...rowProps }) {
   const { t } = useTranslation();
   return (
     <ListRow
-      leading={<IconCircle icon={icon} size={40} />}
+      leading={<IconCircle icon={icon} />}
       title={t(`account.terms.${name}.title`)}
       subtitle={t(`account.terms.${name}.message`)}
       {...rowProps}

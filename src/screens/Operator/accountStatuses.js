@@ -2,7 +2,7 @@
 export const ACCOUNT_STATUS_BADGES = {
   closed: { tone: 'negative' },
   frozen: { tone: 'negative', icon: 'snow' },
-  none: { tone: 'warning', icon: 'shield-outline' },
+  none: { tone: 'warning', icon: 'help-circle' },
   pending: { tone: 'warning' },
   approved: { tone: 'positive', icon: 'shield-checkmark' },
   rejected: { tone: 'negative' },

@@ -9,9 +9,7 @@ const THUMB_TIMING = { duration: 160 };
 
 /** A ListRow with an icon. It has a chevron unless `hasChevron` is false. */
 export function SettingsRow({ icon, tone, ...rowProps }) {
-  return (
-    <ListRow hasChevron leading={<IconCircle icon={icon} tone={tone} size={40} />} {...rowProps} />
-  );
+  return <ListRow hasChevron leading={<IconCircle icon={icon} tone={tone} />} {...rowProps} />;
 }
 
 function SwitchIndicator({ isOn }) {

@@ -18,7 +18,7 @@ export function ThemeRow() {
     value,
     label: t(`settings.theme.${value}`),
     description: value === 'system' ? t('settings.theme.systemHint') : undefined,
-    leading: <IconCircle icon={icon} size={40} />,
+    leading: <IconCircle icon={icon} />,
   }));
 
   function selectTheme(value) {

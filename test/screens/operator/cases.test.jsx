@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { buildCase } from '../../support/caseFixtures';
 import { buildPage, NOW } from '../../support/fixtures';
 import { createOperatorApp } from '../../support/operatorFixtures';
-import { flushUpdates, pressButton, typeText } from '../../support/testApp';
+import { advanceTime, flushUpdates, pressButton, typeText } from '../../support/testApp';
 
 const CASE_URL = '/operator/cases/case-1';
 const REFUNDED_CASE = buildCase({
@@ -24,6 +24,12 @@ async function submitRefund() {
   await pressButton('Refund');
   await typeText('Reason', 'The provider has no record');
   await pressButton('Refund transfer');
+}
+
+async function submitNote(text) {
+  await pressButton('Add note');
+  await typeText('Note', text);
+  await pressButton('Save note');
 }
 
 describe('Cases', () => {
@@ -64,16 +70,17 @@ describe('Cases', () => {
     expect(screen.getByText('Transfer refunded')).toBeOnTheScreen();
   });
 
-  it('adds a note and clears its field', async () => {
+  it('adds a note and starts the next one empty', async () => {
     const app = await openCase();
     const note = { id: 'note-1', text: 'Called', authorEmail: 'priya@boab.test', createdAt: NOW };
     app.mockAction(CASE_URL, 'notes', buildCase({ notes: [note] }));
 
-    await typeText('New note', 'Called');
+    await submitNote('Called');
+    await advanceTime(500);
     await pressButton('Add note');
 
     expect(screen.getByText(/by priya@boab.test/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('New note')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
   });
 
   it('cannot close a complaint before a reply', async () => {
@@ -98,15 +105,22 @@ describe('Cases', () => {
     expect(screen.getByLabelText('Reply to the customer')).toHaveDisplayValue('');
   });
 
+  it('cannot send a reply offline', async () => {
+    const app = await openCase({ type: 'complaint', subject: null, outcomes: ['resolved'] });
+
+    await app.setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Send reply' })).toBeDisabled();
+  });
+
   it('keeps a failed note that repeats an earlier one', async () => {
     const note = { id: 'note-1', text: 'No answer', authorEmail: 'sam@boab.test', createdAt: NOW };
     const app = await openCase({ notes: [note] });
     app.api.onPost(`${CASE_URL}/notes`).reply(502);
 
-    await typeText('New note', 'No answer');
-    await pressButton('Add note');
+    await submitNote('No answer');
 
-    expect(screen.getByLabelText('New note')).toHaveDisplayValue('No answer');
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('No answer');
   });
 
   it.each([

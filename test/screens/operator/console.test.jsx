@@ -31,7 +31,34 @@ describe('Operator console', () => {
     await createOperatorApp().open('OperatorConsole');
 
     expect(screen.getByLabelText('Identity checks, 3, Oldest 2 hours')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Stuck transfers, 0, Nothing waiting')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Stuck transfers' })).toBeOnTheScreen();
+  });
+
+  it('starts with the queue that has the oldest case to decide', async () => {
+    const app = createOperatorApp();
+    const queues = [
+      { name: 'kyc', count: 1, oldestAgeSeconds: 30 },
+      { name: 'frozen_assets', count: 1, oldestAgeSeconds: 86_400 },
+      { name: 'complaints', count: 2, oldestAgeSeconds: 600 },
+    ];
+    app.api.onGet('/operator/queues').reply(200, buildPage(queues));
+
+    await app.open('OperatorConsole');
+
+    const [first, second, third] = screen.getAllByRole('button', { name: /Oldest/ });
+    expect(first).toHaveAccessibleName('Complaints, 2, Oldest 10 minutes');
+    expect(second).toHaveAccessibleName('Identity checks, 1, Oldest < 1 minute');
+    expect(third).toHaveAccessibleName('Frozen assets, 1, Oldest 1 day');
+  });
+
+  it('says when every queue is empty', async () => {
+    const app = createOperatorApp();
+    const queue = { name: 'kyc', count: 0, oldestAgeSeconds: null };
+    app.api.onGet('/operator/queues').reply(200, buildPage([queue]));
+
+    await app.open('OperatorConsole');
+
+    expect(screen.getByText('All caught up')).toBeOnTheScreen();
   });
 
   it('opens a customer from the search results', async () => {

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { buildCase } from '../../support/caseFixtures';
 import { buildApiError, buildWallets } from '../../support/fixtures';
 import { mockMarket } from '../../support/marketFixtures';
+import { createOperatorApp } from '../../support/operatorFixtures';
 import { buildRates, buildSchedule } from '../../support/scheduleFixtures';
 import { createSendApp, typeAmount } from '../../support/sendApp';
 import { buildQuote } from '../../support/sendFixtures';
@@ -32,6 +34,22 @@ describe('a form whose data failed to refresh', () => {
     ['TradeTicket', '/wallets', { asset: 'BTC', side: 'buy' }],
   ])('says so on %s when %s fails', async (routeName, url, params) => {
     const app = createFormApp();
+    await app.open(routeName, params);
+
+    await failRefresh(app, url);
+
+    expect(screen.getByRole('button', { name: NOTICE })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['OperatorAssignDeposit', '/operator/cases/case-1', { caseId: 'case-1' }],
+    ['OperatorCorrectAddress', '/operator/customers/user-1', { customerId: 'user-1' }],
+    ['OperatorEptPrice', '/operator/prices/EPT/limits', {}],
+  ])("says so on the console's %s when %s fails", async (routeName, url, params) => {
+    const app = createOperatorApp();
+    mockMarket(app.api);
+    app.api.onGet('/operator/cases/case-1').reply(200, buildCase({ customer: null }));
+    app.api.onGet('/operator/prices/EPT/limits').reply(200, { minimumAud: '1', maximumAud: '2' });
     await app.open(routeName, params);
 
     await failRefresh(app, url);

@@ -6,6 +6,7 @@ import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecheckFundingMutation } from '../../../services/customersApi';
 import { RecheckButton } from '../RecheckButton';
+import { ProcessorIdRow } from './CaseRows';
 
 function ProcessorResponse({ response }) {
   const { t } = useTranslation();
@@ -13,6 +14,7 @@ function ProcessorResponse({ response }) {
   if (!response) return <Text variant="row">{t('cases.providerResponse.none')}</Text>;
 
   const { status, receivedAud, summary, receivedAt } = response;
+  const time = formatRelativeDateTime(receivedAt);
   return (
     <>
       <Text variant="row">{t(`cases.card.responses.${status}`)}</Text>
@@ -20,7 +22,7 @@ function ProcessorResponse({ response }) {
         <Text>{t('cases.card.received', { amount: formatAud(receivedAud) })}</Text>
       ) : null}
       <Text variant="caption" color="textSecondary">
-        {t('cases.card.summary', { summary, time: formatRelativeDateTime(receivedAt) })}
+        {summary === status ? time : t('cases.card.summary', { summary, time })}
       </Text>
     </>
   );
@@ -45,9 +47,7 @@ export function CardCaseDetails({ staffCase: { subject }, children }) {
         <DetailRow label={t('cases.card.status')} value={t(`cases.card.statuses.${status}`)} />
         <DetailRow label={t('cases.card.createdAt')} value={formatDateTime(createdAt)} />
         <CopyableDetailRow label={t('funding.reference')} value={reference} />
-        {processorRef ? (
-          <CopyableDetailRow label={t('cases.card.processorRef')} value={processorRef} />
-        ) : null}
+        {processorRef ? <ProcessorIdRow id={processorRef} /> : null}
       </Card>
     </>
   );

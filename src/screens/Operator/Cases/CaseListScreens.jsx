@@ -18,11 +18,12 @@ function getSubjectName({ customer, details, number }) {
   return details.recipientName ?? details.payerName ?? details.currency ?? number;
 }
 
-function CaseRow({ staffCase }) {
+/** A queue shows whose case it is and its age. A customer's list shows its number and status. */
+function CaseRow({ staffCase, isInQueue }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAud, formatDuration } = useFormatters();
-  const { id, type, status, details, ageSeconds, isOverdue } = staffCase;
+  const { id, number, type, status, details, ageSeconds, isOverdue } = staffCase;
   const { label, tone } = describeCaseStatus(staffCase, t);
   const isWaiting = status === 'open' && !isOverdue && !staffCase.isAnswered;
 
@@ -30,15 +31,16 @@ function CaseRow({ staffCase }) {
     <ListRow
       leading={<IconCircle icon={getCaseType(type).icon} tone={tone} />}
       title={t(`cases.types.${type}.title`)}
-      subtitle={getSubjectName(staffCase)}
+      subtitle={isInQueue ? getSubjectName(staffCase) : number}
       value={details.amountAud && formatAud(details.amountAud)}
-      valueCaption={isWaiting ? formatDuration(ageSeconds) : label}
+      valueCaption={isInQueue && isWaiting ? formatDuration(ageSeconds) : label}
       valueCaptionColor={isWaiting || isOverdue ? tone : 'textSecondary'}
       onPress={() => navigation.navigate('OperatorCase', { caseId: id })}
     />
   );
 }
 
+const renderQueuedCase = (staffCase) => <CaseRow isInQueue staffCase={staffCase} />;
 const renderCase = (staffCase) => <CaseRow staffCase={staffCase} />;
 
 const useLiveCasesQuery = (filter) =>
@@ -50,7 +52,7 @@ export function CaseQueueScreen({ route }) {
     <QueueScreen
       name={queue}
       query={useLiveCasesQuery({ queue })}
-      renderItem={renderCase}
+      renderItem={renderQueuedCase}
       emptyKey="cases.empty.queue"
     />
   );

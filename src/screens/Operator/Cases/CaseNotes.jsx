@@ -1,10 +1,14 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TextButton } from '../../../components/buttons/TextButton';
 import { Card } from '../../../components/layout/Card';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { Footnote } from '../../../components/text/Footnote';
 import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useAddCaseNoteMutation } from '../../../services/operatorApi';
-import { CaseTextForm } from './CaseTextForm';
+import { NoteSheet } from '../NoteSheet';
+import { createTextFinder } from './createTextFinder';
 
 /** What an operator wrote on a case: a note, or the reason for its outcome. */
 export function NoteCard({ title, text, authorEmail, createdAt }) {
@@ -25,18 +29,22 @@ export function CaseNotes({ caseQuery }) {
   const { t } = useTranslation();
   const { id, notes } = caseQuery.currentData;
   const [addCaseNote] = useAddCaseNoteMutation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
     <>
-      <SectionHeader title={t('cases.notes.title')} />
+      <SectionHeader title={t('cases.notes.title')}>
+        <TextButton label={t('customer.note.action')} onPress={() => setIsSheetVisible(true)} />
+      </SectionHeader>
       {notes.map((note) => (
         <NoteCard key={note.id} {...note} />
       ))}
-      <CaseTextForm
-        caseQuery={caseQuery}
-        listName="notes"
-        textKey="cases.notes"
+      {notes.length === 0 ? <Footnote>{t('cases.notes.empty')}</Footnote> : null}
+      <NoteSheet
+        isVisible={isSheetVisible}
         onSubmit={({ text }) => addCaseNote({ id, text })}
+        findResult={createTextFinder(caseQuery, 'notes')}
+        onClose={() => setIsSheetVisible(false)}
       />
     </>
   );

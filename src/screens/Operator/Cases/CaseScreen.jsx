@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { QueryState } from '../../../components/feedback/QueryState';
 import { DetailSkeleton } from '../../../components/feedback/Skeleton';
-import { StatusBadge } from '../../../components/feedback/StatusBadge';
-import { IconCircle } from '../../../components/graphics/IconCircle';
+import { CaseHeader } from '../../../components/help/CaseHeader';
 import { Card } from '../../../components/layout/Card';
+import { Divider } from '../../../components/layout/Divider';
 import { Screen } from '../../../components/layout/Screen';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
@@ -27,24 +26,23 @@ function getTextParams({ details, customer }) {
   return { ...details, customerName: customer && getCustomerName(customer) };
 }
 
-function CaseHeader({ staffCase }) {
+/** What staff have to do, and for whom. */
+function CaseBrief({ staffCase }) {
   const { t } = useTranslation();
-  const { type, status } = staffCase;
-  const badge = describeCaseStatus(staffCase, t);
+  const { type, status, customer } = staffCase;
+  const isOpen = status === 'open';
+  if (!isOpen && !customer) return null;
 
   return (
-    <View className="items-center gap-2 pb-1.5">
-      <IconCircle icon={getCaseType(type).icon} tone={badge.tone} size={64} />
-      <Text role="heading" variant="heading" className="text-center">
-        {t(`cases.types.${type}.title`)}
-      </Text>
-      {status === 'open' ? (
-        <Text color="textSecondary" className="text-center">
+    <Card padding="listRows">
+      {isOpen ? (
+        <Text className="px-4 py-3">
           {t(`cases.types.${type}.message`, getTextParams(staffCase))}
         </Text>
       ) : null}
-      <StatusBadge {...badge} />
-    </View>
+      {isOpen && customer ? <Divider className="mx-4" /> : null}
+      {customer ? <CustomerRow customer={customer} /> : null}
+    </Card>
   );
 }
 
@@ -60,7 +58,7 @@ function CaseOutcome({ staffCase: { type, outcome, reason, closedByEmail, closed
   );
 }
 
-function CaseFacts({ staffCase: { number, customer, createdAt, dueAt } }) {
+function CaseFacts({ staffCase: { number, createdAt, dueAt } }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   return (
@@ -71,25 +69,26 @@ function CaseFacts({ staffCase: { number, customer, createdAt, dueAt } }) {
         <DetailRow label={t('cases.createdAt')} value={formatDateTime(createdAt)} />
         {dueAt ? <DetailRow label={t('cases.dueAt')} value={formatDateTime(dueAt)} /> : null}
       </Card>
-      {customer ? (
-        <Card padding="listRows">
-          <CustomerRow customer={customer} />
-        </Card>
-      ) : null}
     </>
   );
 }
 
 function CaseContent({ caseQuery, selection }) {
+  const { t } = useTranslation();
   const [resolveCase] = useResolveCaseMutation();
   const staffCase = caseQuery.currentData;
   const { id, type, status } = staffCase;
-  const { Details } = getCaseType(type);
+  const { icon, Details } = getCaseType(type);
 
   return (
     <>
-      <CaseHeader staffCase={staffCase} />
+      <CaseHeader
+        icon={icon}
+        title={t(`cases.types.${type}.title`)}
+        badge={describeCaseStatus(staffCase, t)}
+      />
       {status === 'closed' ? <CaseOutcome staffCase={staffCase} /> : null}
+      <CaseBrief staffCase={staffCase} />
       {Details ? <Details staffCase={staffCase} caseQuery={caseQuery} /> : null}
       <CaseFacts staffCase={staffCase} />
       <CaseNotes caseQuery={caseQuery} />
@@ -125,7 +124,8 @@ function CaseActions({ staffCase, selection }) {
       type={type}
       outcomes={outcomes}
       partyIds={[customer?.id]}
-      selection={{ selectOutcome }}
+      variant={outcomes.length === 1 ? 'contrast' : 'secondary'}
+      onSelect={selectOutcome}
       unmetCondition={isReplyMissing ? t('errors.case_unanswered') : null}
     />
   );

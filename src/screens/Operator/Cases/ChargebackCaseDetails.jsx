@@ -3,6 +3,7 @@ import { Card } from '../../../components/layout/Card';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { ProcessorIdRow, TextRow } from './CaseRows';
 
 // The processor passes on each acquirer's own code or English text.
 const REASON_PATTERNS = {
@@ -31,11 +32,9 @@ export function ChargebackCaseDetails({ staffCase: { subject } }) {
         <DetailRow label={t('funding.amount')} value={formatAud(amountAud)} />
         <DetailRow label={t('cases.dispute.owed')} value={formatAud(owedAud)} />
         <DetailRow label={t('cases.card.status')} value={t(`cases.dispute.statuses.${status}`)} />
-        {reason ? (
-          <DetailRow label={t('cases.dispute.reason')} value={describeReason(t, reason)} />
-        ) : null}
+        <TextRow label={t('cases.dispute.reason')} text={reason && describeReason(t, reason)} />
         <CopyableDetailRow label={t('funding.reference')} value={reference} />
-        <CopyableDetailRow label={t('cases.card.processorRef')} value={disputeRef} />
+        <ProcessorIdRow id={disputeRef} />
       </Card>
     </>
   );

@@ -6,9 +6,8 @@ import { LinkCard } from '../../../components/layout/LinkCard';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useReplyToCaseMutation } from '../../../services/operatorApi';
 import { getCustomerName } from '../getCustomerName';
-import { CaseTextForm } from './CaseTextForm';
+import { ReplyForm } from './ReplyForm';
 
 function ReportedResource({ details: { resourceType, resourceId, reference, amountAud } }) {
   const { t } = useTranslation();
@@ -38,13 +37,12 @@ function ReportedResource({ details: { resourceType, resourceId, reference, amou
 /** The conversation of a problem report or a complaint. */
 export function HelpCaseDetails({ staffCase, caseQuery }) {
   const { t } = useTranslation();
-  const { id, status, customer, details, messages } = staffCase;
-  const [replyToCase] = useReplyToCaseMutation();
+  const { status, customer, details, messages } = staffCase;
 
   return (
     <>
       {details.resourceType ? <ReportedResource details={details} /> : null}
-      <SectionHeader title={t('help.messages')} />
+      {messages.length > 0 ? <SectionHeader title={t('help.messages')} /> : null}
       {messages.map((message) => (
         <MessageBubble
           key={message.id}
@@ -53,14 +51,7 @@ export function HelpCaseDetails({ staffCase, caseQuery }) {
           authorName={message.isFromStaff ? message.authorEmail : getCustomerName(customer)}
         />
       ))}
-      {status === 'open' ? (
-        <CaseTextForm
-          caseQuery={caseQuery}
-          listName="messages"
-          textKey="cases.replies"
-          onSubmit={({ text }) => replyToCase({ id, text })}
-        />
-      ) : null}
+      {status === 'open' ? <ReplyForm caseQuery={caseQuery} /> : null}
     </>
   );
 }

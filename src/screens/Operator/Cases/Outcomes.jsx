@@ -19,8 +19,15 @@ export function useOutcomeSelection() {
   };
 }
 
-/** No button is primary, because no outcome is the usual one. `unmetCondition` disables them. */
-export function OutcomeButtons({ type, outcomes, partyIds, selection, unmetCondition = null }) {
+/** Among several outcomes, none is the usual one, so none stands out. `unmetCondition` disables them. */
+export function OutcomeButtons({
+  type,
+  outcomes,
+  partyIds,
+  variant = 'secondary',
+  unmetCondition = null,
+  onSelect,
+}) {
   const { t } = useTranslation();
   const disabledReason = useDecisionDisabledReason(partyIds) ?? unmetCondition;
 
@@ -31,10 +38,10 @@ export function OutcomeButtons({ type, outcomes, partyIds, selection, unmetCondi
         {outcomes.map((outcome) => (
           <Button
             key={outcome}
-            variant="secondary"
+            variant={variant}
             label={t(`cases.outcomes.${outcome}.action`, { context: type })}
             isDisabled={disabledReason !== null}
-            onPress={() => selection.selectOutcome(outcome)}
+            onPress={() => onSelect(outcome)}
           />
         ))}
       </ButtonRow>

@@ -40,6 +40,7 @@ const CASE_TYPES = {
   },
   flagged_transfer: {
     icon: 'flag-outline',
+    Details: PayoutCaseDetails,
     getRoute: (transferId) => ['OperatorTransfer', { transferId }],
   },
   stuck_payout: { ...PAYOUT_CASE, icon: 'hourglass-outline' },
@@ -64,7 +65,7 @@ const CASE_TYPES = {
     destructiveOutcomes: ['rate_accepted'],
   },
   sanctions_match: {
-    icon: 'shield-outline',
+    icon: 'ban-outline',
     Details: MatchDetails,
     destructiveOutcomes: ['confirmed'],
   },

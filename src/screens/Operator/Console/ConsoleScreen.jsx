@@ -3,30 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../../components/feedback/QueryState';
 import { Screen } from '../../../components/layout/Screen';
 import { SearchField } from '../../../components/forms/SearchField';
-import { SectionHeader } from '../../../components/layout/SectionHeader';
-import { ListSkeleton } from '../../../components/feedback/Skeleton';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useListQueuesQuery } from '../../../services/operatorApi';
 import { ConsoleLinks } from './ConsoleLinks';
 import { POLLING_INTERVAL_MS } from '../polling';
-import { QueueTiles, QueueTilesSkeleton } from './QueueTiles';
+import { Queues, QueuesSkeleton } from './Queues';
 import { SearchResults } from './SearchResults';
 
 // The length of the longest email address.
 const MAXIMUM_SEARCH_LENGTH = 254;
-
-function ConsoleSkeleton() {
-  const { t } = useTranslation();
-  return (
-    <>
-      <SectionHeader title={t('operator.queues.title')} />
-      <QueueTilesSkeleton />
-      <SectionHeader title={t('operator.links.title')} />
-      <ListSkeleton rowCount={6} />
-    </>
-  );
-}
 
 export function ConsoleScreen() {
   const { t } = useTranslation();
@@ -47,15 +33,12 @@ export function ConsoleScreen() {
       {isSearching ? (
         <SearchResults searchText={searchText.trim()} />
       ) : (
-        <QueryState query={queuesQuery} skeleton={<ConsoleSkeleton />}>
-          {({ items }) => (
-            <>
-              <SectionHeader title={t('operator.queues.title')} />
-              <QueueTiles queues={items} />
-              <ConsoleLinks />
-            </>
-          )}
-        </QueryState>
+        <>
+          <QueryState isInline query={queuesQuery} skeleton={<QueuesSkeleton />}>
+            {({ items }) => <Queues queues={items} />}
+          </QueryState>
+          <ConsoleLinks />
+        </>
       )}
     </Screen>
   );

@@ -13,6 +13,8 @@ import { formatLocality } from '../../../utils/addresses';
 import { ACCOUNT_STATUS_BADGES, listAccountStatuses } from '../accountStatuses';
 import { getCustomerName } from '../getCustomerName';
 
+const FACT_COUNT = 4;
+
 function CallerName({ customer: { user, closedAt } }) {
   const { t } = useTranslation();
   const name = getCustomerName(user);
@@ -81,6 +83,19 @@ function CallerFacts({ identity: { dob, phone, address }, wallets }) {
   );
 }
 
+function FactsSkeleton() {
+  return (
+    <View className="flex-row flex-wrap gap-y-4 py-1">
+      {Array.from({ length: FACT_COUNT }, (_, index) => (
+        <View key={index} className="w-1/2 gap-2">
+          <Skeleton className="h-3 w-1/2 rounded-full" />
+          <Skeleton className="h-3.5 w-3/4 rounded-full" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 /** What staff check a caller against. */
 export function CallerCard({
   customer,
@@ -90,7 +105,7 @@ export function CallerCard({
 
   function renderFacts() {
     if (identity) return <CallerFacts identity={identity} wallets={customer.wallets} />;
-    if (!isError) return <Skeleton className="h-28 rounded-xl" />;
+    if (!isError) return <FactsSkeleton />;
     return <Notice icon="refresh" message={t('customer.facts.failed')} onPress={refetch} />;
   }
 

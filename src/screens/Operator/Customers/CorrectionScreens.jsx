@@ -6,6 +6,7 @@ import { DiscardGuard } from '../../../components/forms/DiscardGuard';
 import { EmailField } from '../../../components/forms/EmailField';
 import { FormFooter } from '../../../components/forms/FormFooter';
 import { AddressFields, EMPTY_ADDRESS } from '../../../components/identity/AddressFields';
+import { Card } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
 import { ReasonField } from '../../../components/sheets/DecisionSheet';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
@@ -14,13 +15,21 @@ import { useGetCustomerQuery } from '../../../services/operatorApi';
 import { normalizeEmail } from '../../../services/securityApi';
 import { createResultFinder } from '../../../utils/lostResponses';
 import { showSuccessToast } from '../../../utils/toasts';
+import { CustomerRow } from '../CustomerRow';
 
-/** Submits `form` as the staff action `action`. `children` holds the fields before the reason. */
-function CorrectionForm({ customerId, action, form, findResult, children }) {
+/**
+ * Submits `form` as the staff action `action`. `children` holds the fields before the reason.
+ * `isApplied(customer, values)` tells whether a request whose response was lost took effect.
+ */
+function CorrectionForm({ customerId, action, form, isApplied, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [runStaffAction] = useRunStaffActionMutation();
+  const customerQuery = useGetCustomerQuery(customerId);
+  const user = customerQuery.currentData?.user;
   const getText = (name) => t(`customer.${action}.${name}`);
+  const findResult = (values) =>
+    isApplied && createResultFinder(customerQuery, (customer) => isApplied(customer, values))();
 
   const { submitForm } = useFormSubmit(
     form,
@@ -35,11 +44,17 @@ function CorrectionForm({ customerId, action, form, findResult, children }) {
   return (
     <Screen
       title={getText('action')}
+      refreshQuery={customerQuery}
       footer={
         <FormFooter control={form.control} label={getText('confirm')} onSubmit={submitForm} />
       }
     >
-      <Notice icon="shield-outline" message={getText('message')} />
+      {user ? (
+        <Card padding="listRows">
+          <CustomerRow customer={user} hasChevron={false} onPress={undefined} />
+        </Card>
+      ) : null}
+      <Notice message={getText('message')} />
       {children}
       <ReasonField form={form} />
       <DiscardGuard isDirty={form.formState.isDirty} />
@@ -49,23 +64,19 @@ function CorrectionForm({ customerId, action, form, findResult, children }) {
 
 export function CorrectEmailScreen({ route }) {
   const { t } = useTranslation();
-  const { customerId } = route.params;
-  const customerQuery = useGetCustomerQuery(customerId);
   const form = useForm({ defaultValues: { email: '', reason: '' } });
-
-  const findCorrection = ({ email }) =>
-    createResultFinder(customerQuery, ({ user }) => user.email === normalizeEmail(email))();
 
   return (
     <CorrectionForm
-      customerId={customerId}
+      customerId={route.params.customerId}
       action="correct-email"
       form={form}
-      findResult={findCorrection}
+      isApplied={({ user }, { email }) => user.email === normalizeEmail(email)}
     >
       <EmailField
         control={form.control}
         label={t('customer.correct-email.label')}
+        requiredMessage={t('customer.correct-email.required')}
         autoComplete="off"
         textContentType="none"
         returnKeyType="next"

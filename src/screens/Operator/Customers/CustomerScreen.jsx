@@ -4,21 +4,24 @@ import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { SegmentedControl } from '../../../components/buttons/SegmentedControl';
-import { QueryState } from '../../../components/feedback/QueryState';
 import { DetailRowsSkeleton, ListSkeleton } from '../../../components/feedback/Skeleton';
 import { FooterHint } from '../../../components/forms/FooterHint';
 import { ListScreen } from '../../../components/layout/ListScreen';
-import { Screen } from '../../../components/layout/Screen';
+import { QueryScreen } from '../../../components/layout/QueryScreen';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
-import { useGetCallerIdentityQuery } from '../../../services/customersApi';
+import {
+  useAddCustomerNoteMutation,
+  useGetCallerIdentityQuery,
+} from '../../../services/customersApi';
 import { useGetCustomerQuery } from '../../../services/operatorApi';
+import { createResultFinder } from '../../../utils/lostResponses';
+import { NoteSheet } from '../NoteSheet';
 import { POLLING_INTERVAL_MS } from '../polling';
 import { useDecisionDisabledReason } from '../useDecisionDisabledReason';
 import { AccountSheet } from './AccountSheet';
 import { ActionSheets } from './ActionSheets';
 import { CallerCard } from './CallerCard';
 import { CustomerNotices } from './CustomerNotices';
-import { NoteSheet } from './NoteSheet';
 import { TAB_NAMES, useTabList } from './useTabList';
 
 function CustomerButtons({ customerId, onOpenSheet }) {
@@ -32,7 +35,7 @@ function CustomerButtons({ customerId, onOpenSheet }) {
       <ButtonRow>
         <Button
           variant="secondary"
-          label={t('customer.note.action')}
+          label={t('customer.note.shortAction')}
           isDisabled={isDisabled}
           onPress={() => onOpenSheet('note')}
         />
@@ -53,7 +56,10 @@ function CustomerPage({ customerQuery, identityQuery }) {
   const [tab, setTab] = useState(TAB_NAMES[0]);
   const [sheet, setSheet] = useState(null);
   const { listProps, notesQuery } = useTabList(tab, customerQuery);
+  const [addNote] = useAddCustomerNoteMutation();
   const closeSheet = () => setSheet(null);
+  const findNote = ({ text }) =>
+    createResultFinder(notesQuery, ({ pages }) => pages[0].items[0]?.text === text.trim())();
 
   const header = (
     <>
@@ -93,8 +99,8 @@ function CustomerPage({ customerQuery, identityQuery }) {
       />
       <NoteSheet
         isVisible={sheet === 'note'}
-        customerId={customer.id}
-        notesQuery={notesQuery}
+        onSubmit={({ text }) => addNote({ id: customer.id, text })}
+        findResult={findNote}
         onClose={closeSheet}
       />
       <ActionSheets customerQuery={customerQuery} sheet={sheet} onChange={setSheet} />
@@ -108,11 +114,6 @@ export function CustomerScreen({ route }) {
   const customerQuery = useGetCustomerQuery(customerId, usePollingOptions(POLLING_INTERVAL_MS));
   const identityQuery = useGetCallerIdentityQuery(customerId);
 
-  if (customerQuery.currentData) {
-    return (
-      <CustomerPage key={customerId} customerQuery={customerQuery} identityQuery={identityQuery} />
-    );
-  }
   const skeleton = (
     <>
       <DetailRowsSkeleton />
@@ -120,8 +121,8 @@ export function CustomerScreen({ route }) {
     </>
   );
   return (
-    <Screen title={t('customer.title')}>
-      <QueryState query={customerQuery} skeleton={skeleton} />
-    </Screen>
+    <QueryScreen title={t('customer.title')} query={customerQuery} skeleton={skeleton}>
+      {() => <CustomerPage customerQuery={customerQuery} identityQuery={identityQuery} />}
+    </QueryScreen>
   );
 }

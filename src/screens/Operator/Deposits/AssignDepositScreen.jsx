@@ -69,7 +69,7 @@ export function AssignDepositScreen({ route }) {
   const caseQuery = useGetCaseQuery(route.params.caseId);
 
   return (
-    <Screen title={t('deposits.assignment.title')}>
+    <Screen title={t('deposits.assignment.title')} refreshQuery={caseQuery}>
       <QueryState query={caseQuery} skeleton={<ListSkeleton rowCount={3} />}>
         {() => <CustomerPicker caseQuery={caseQuery} />}
       </QueryState>

@@ -4,6 +4,7 @@ import { Card } from '../../../components/layout/Card';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { TextRow } from '../Cases/CaseRows';
 import { CustomerRow } from '../CustomerRow';
 
 function Assignee({ customer }) {
@@ -52,7 +53,7 @@ export function StatementCaseDetails({ staffCase: { details } }) {
   return (
     <Card padding="detailRows">
       <CopyableDetailRow label={t('deposits.case.file')} value={details.fileName} />
-      <DetailRow label={t('deposits.case.problem')} value={details.failureReason} />
+      <TextRow label={t('deposits.case.problem')} text={details.failureReason} />
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { ListRow } from '../../../components/rows/ListRow';
 import { Footnote } from '../../../components/text/Footnote';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { describeDecline } from '../../../utils/describeFunding';
 import { EvidenceTransferRow } from '../Transfers/TransferRows';
 
 /** `details` counts all of the evidence, of which the case lists the newest `rowCount` items. */
@@ -41,6 +42,7 @@ export function TransferEvidence({ staffCase: { type, details, subject } }) {
 }
 
 export function DeclineEvidence({ staffCase: { details, subject } }) {
+  const { t } = useTranslation();
   const { formatAud, formatRelativeDateTime } = useFormatters();
   const { declines } = subject;
   return (
@@ -50,7 +52,7 @@ export function DeclineEvidence({ staffCase: { details, subject } }) {
           key={id}
           leading={<IconCircle icon="card-outline" tone="negative" />}
           title={reference}
-          subtitle={failureReason}
+          subtitle={failureReason && describeDecline(t, failureReason)}
           value={formatAud(amountAud)}
           valueCaption={formatRelativeDateTime(createdAt)}
         />

@@ -70,7 +70,11 @@ export function EptPriceScreen() {
   );
 
   return (
-    <Screen title={t('operator.links.eptPrice.title')} footer={limits ? footer : null}>
+    <Screen
+      title={t('operator.links.eptPrice.title')}
+      refreshQuery={query}
+      footer={limits ? footer : null}
+    >
       <QueryState query={query} skeleton={<DetailSkeleton />}>
         {() => (
           <>

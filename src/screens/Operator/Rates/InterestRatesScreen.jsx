@@ -36,7 +36,7 @@ function RateList({ rateList: { items, businessDate } }) {
       <ListRow
         key={`${asset} ${effectiveFrom}`}
         hasChevron
-        leading={<AssetIcon asset={asset} size={40} />}
+        leading={<AssetIcon asset={asset} />}
         title={getAssetName(asset)}
         subtitle={
           effectiveFrom ? t(dateKey, { date: formatDate(effectiveFrom) }) : t('vault.rates.unset')

@@ -3,6 +3,7 @@ import { Notice } from '../../../components/feedback/Notice';
 import { Card } from '../../../components/layout/Card';
 import { DetailRow } from '../../../components/rows/DetailRow';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { TextRow } from '../Cases/CaseRows';
 
 export function ListDetails({ staffCase: { subject: list, details } }) {
   const { t } = useTranslation();
@@ -19,9 +20,7 @@ export function ListDetails({ staffCase: { subject: list, details } }) {
           value={list.loadedAt ? formatDateTime(list.loadedAt) : t('cases.sanctions.never')}
         />
         <DetailRow label={t('cases.sanctions.entryCount')} value={formatNumber(list.entryCount)} />
-        {details.error ? (
-          <DetailRow label={t('cases.sanctions.error')} value={details.error} />
-        ) : null}
+        <TextRow label={t('cases.sanctions.error')} text={details.error} />
       </Card>
     </>
   );

@@ -4,6 +4,7 @@ import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { DetailRow } from '../../../components/rows/DetailRow';
 import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { TextRow } from '../Cases/CaseRows';
 
 const ISO_DATE = /\b(19|20)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])\b/g;
 
@@ -19,18 +20,6 @@ function PersonCard({ name, rows, children }) {
       )}
       {children}
     </Card>
-  );
-}
-
-function Paragraph({ label, text }) {
-  if (!text) return null;
-  return (
-    <>
-      <Text color="textSecondary" className="pt-[7px]">
-        {label}
-      </Text>
-      <Text className="pb-[7px] pt-0.5">{text}</Text>
-    </>
   );
 }
 
@@ -67,8 +56,8 @@ function Listing({ match: { listedName, entry } }) {
     <>
       <SectionHeader title={t('cases.sanctions.listing', { reference: entry.reference })} />
       <PersonCard name={listedName} rows={rows}>
-        <Paragraph label={t('cases.sanctions.otherNames')} text={otherNames.join(' · ')} />
-        <Paragraph label={t('cases.sanctions.information')} text={entry.information} />
+        <TextRow label={t('cases.sanctions.otherNames')} text={otherNames.join(' · ')} />
+        <TextRow label={t('cases.sanctions.information')} text={entry.information} />
       </PersonCard>
     </>
   );

@@ -90,7 +90,9 @@ function TransferActions({ transfer, selection, onDecide }) {
   const { status, userId, toUserId } = transfer;
   if (status !== 'flagged') {
     const outcomes = listPayoutOutcomes(transfer);
-    return <OutcomeButtons outcomes={outcomes} partyIds={[userId]} selection={selection} />;
+    return (
+      <OutcomeButtons outcomes={outcomes} partyIds={[userId]} onSelect={selection.selectOutcome} />
+    );
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../../components/feedback/QueryState';
-import { ListSkeleton } from '../../../components/feedback/Skeleton';
+import { DetailSkeleton } from '../../../components/feedback/Skeleton';
 import { Card } from '../../../components/layout/Card';
 import { LinkCard } from '../../../components/layout/LinkCard';
 import { Screen } from '../../../components/layout/Screen';
@@ -79,7 +79,7 @@ export function DetailsScreen({ navigation }) {
 
   return (
     <Screen title={t('details.title')} refreshQuery={query}>
-      <QueryState query={query} skeleton={<ListSkeleton rowCount={5} />}>
+      <QueryState query={query} skeleton={<DetailSkeleton />}>
         {(details) => (
           <>
             {details.identity ? (

@@ -35,7 +35,7 @@ export function ReauthenticationForm({
   const footer = <FormFooter control={form.control} label={submitLabel} onSubmit={submitForm} />;
 
   return (
-    <Screen title={title} footer={query.data ? footer : null}>
+    <Screen title={title} refreshQuery={query} footer={query.data ? footer : null}>
       <FormIntro icon={icon} message={message} />
       <QueryState query={query} skeleton={<FieldsSkeleton fieldCount={2} />}>
         {({ isEnabled }) => (

@@ -22,7 +22,7 @@ function Conversation({ helpCase: { type, status, messages }, control }) {
   const { t } = useTranslation();
   return (
     <>
-      <SectionHeader title={t('help.messages')} />
+      {messages.length > 0 ? <SectionHeader title={t('help.messages')} /> : null}
       {messages.map((message) => (
         <MessageBubble
           key={message.id}

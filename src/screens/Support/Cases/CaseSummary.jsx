@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Notice } from '../../../components/feedback/Notice';
-import { StatusBadge } from '../../../components/feedback/StatusBadge';
-import { IconCircle } from '../../../components/graphics/IconCircle';
+import { CaseHeader } from '../../../components/help/CaseHeader';
 import { Card } from '../../../components/layout/Card';
 import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
-import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { CASE_ICONS, STATUS_TONES } from './caseAppearance';
 
@@ -21,16 +18,14 @@ export function CaseSummary({ helpCase }) {
 
   return (
     <>
-      <View className="items-center gap-2 pb-1.5">
-        <IconCircle icon={CASE_ICONS[type]} tone={tone} size={64} />
-        <Text role="heading" variant="heading" className="text-center">
-          {t(`help.titles.${subject?.resourceType ?? type}`, { context: type })}
-        </Text>
-        <StatusBadge tone={tone} icon={STATUS_ICONS[status]} label={t(`help.statuses.${status}`)} />
-      </View>
+      <CaseHeader
+        icon={CASE_ICONS[type]}
+        title={t(`help.titles.${subject?.resourceType ?? type}`, { context: type })}
+        badge={{ tone, icon: STATUS_ICONS[status], label: t(`help.statuses.${status}`) }}
+      />
       {isAwaitingFirstReply ? (
         <Notice
-          tone="positive"
+          tone={type === 'recall' ? 'neutral' : 'positive'}
           title={t(`help.received.${type}`)}
           message={t('help.received.message', { context: type })}
         />
