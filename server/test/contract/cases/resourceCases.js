@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { postCorrection } from '../../../src/modules/funding/corrections/service.js';
-import { listRefunds, refundToCards } from '../../../src/modules/funding/refunds/service.js';
 import { withUserLock } from '../../../src/modules/identity/users/service.js';
 import { Big } from '../../../src/utils/amounts.js';
 import { createAlert } from '../../support/alerts.js';
 import { createBankDeposit } from '../../support/bankDeposits.js';
 import { buildProblemReport, makeComplaint } from '../../support/cases.js';
-import { createFunding } from '../../support/fundings.js';
+import { createCardRefund, createFunding } from '../../support/fundings.js';
 import { placeOrder } from '../../support/orders.js';
 import { createOtcRequest, quoteOtcRequest } from '../../support/otc.js';
 import { buildTransferSchedule, createSchedule, WEEKLY_BUY } from '../../support/schedules.js';
@@ -34,15 +33,6 @@ async function createInterestPayment(user, { clock, runJobs }) {
   clock.freezeAt(START_TIME);
   await runJobs();
   return (await user.get('/vault/interest-payments')).body.items[0];
-}
-
-async function createCardRefund(user, { context, gateways, runJobs }) {
-  gateways.funding.approvePayment((await createFunding(user, '10')).processorRef);
-  await runJobs();
-  await withUserLock(context, user.id, (transaction) =>
-    refundToCards(transaction, { userId: user.id, amountAud: new Big('10') }),
-  );
-  return (await listRefunds(context, { userId: user.id, status: 'pending' }))[0];
 }
 
 async function createReversedChargeback(user, { gateways, runJobs }) {

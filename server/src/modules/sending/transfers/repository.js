@@ -153,11 +153,14 @@ export function selectNewestTransfers(context, condition, { beforeSequence, rowL
 
 /** A withdrawal, which has no quote, does not count. */
 export function selectUsage(context, { userId, quoteId, windowStart, lastHourStart }) {
+  const quoteTransferId = quoteId
+    ? sql`(SELECT id FROM transfers WHERE quote_id = ${quoteId})`
+    : sql`NULL`;
   return queryRow(
     context,
     sql`SELECT coalesce(sum(send_aud) FILTER (WHERE status <> 'refunded'), 0) AS sent_aud,
                count(*) FILTER (WHERE created_at > ${lastHourStart}) AS last_hour_count,
-               (SELECT id FROM transfers WHERE quote_id = ${quoteId}) AS quote_transfer_id
+               ${quoteTransferId} AS quote_transfer_id
         FROM transfers
         WHERE user_id = ${userId} AND created_at > ${windowStart} AND status <> 'failed'
           AND quote_id IS NOT NULL`,
