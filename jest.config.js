@@ -14,6 +14,7 @@ const TRANSFORMED_PACKAGES = [
 // Android runs the tests of code that branches on the platform, and one that opens every screen.
 const ANDROID_TESTS = [
   'screens/shell/*.test.jsx',
+  'unit/components/sheet.test.jsx',
   'screens/send/unknownOutcome.test.jsx',
   'screens/send/interruptedTransfer.test.jsx',
 ];

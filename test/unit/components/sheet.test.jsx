@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState, Keyboard } from 'react-native';
+import { AppState, Keyboard, Platform } from 'react-native';
 import { Sheet } from '../../../src/components/sheets/Sheet';
 import { renderComponent } from '../../support/renderComponent';
+
+const DISMISSAL_DURATION_MS = Platform.select({ ios: 500, android: 0 });
 
 function Sheets({ visibleTitles }) {
   return ['First', 'Second'].map((title) => (
@@ -13,7 +15,7 @@ beforeEach(() => {
   AppState.currentState = 'active';
 });
 
-describe('Sheet on iOS', () => {
+describe('Sheet', () => {
   it('waits while another sheet is open', () => {
     renderComponent(<Sheets visibleTitles={['First']} />);
 
@@ -27,7 +29,7 @@ describe('Sheet on iOS', () => {
     screen.rerender(<Sheets visibleTitles={['Second']} />);
     expect(screen.queryByRole('heading')).not.toBeOnTheScreen();
 
-    act(() => jest.advanceTimersByTime(500));
+    act(() => jest.advanceTimersByTime(DISMISSAL_DURATION_MS));
 
     expect(screen.getByRole('heading')).toHaveTextContent('Second');
   });

@@ -1,4 +1,4 @@
-import { preventScreenCaptureAsync } from 'expo-screen-capture';
+import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 import { browserDeviceServices } from '../../../dev/standIns/browserDeviceServices';
 import { deviceServices } from '../../../src/device/deviceServices';
@@ -8,11 +8,16 @@ import { createFakeDeviceServices } from '../../support/fakeDeviceServices';
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('expo-contacts/legacy', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
-jest.mock('expo-screen-capture', () => ({ preventScreenCaptureAsync: jest.fn() }));
+jest.mock('expo-screen-capture', () => ({
+  enableAppSwitcherProtectionAsync: jest.fn(),
+  preventScreenCaptureAsync: jest.fn(),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 const listMembers = (services) =>
   [...Object.keys(services), ...Object.keys(services.notifications)].sort();
+
+beforeEach(() => jest.clearAllMocks());
 
 describe('the device services of a phone', () => {
   it.each([
@@ -20,6 +25,13 @@ describe('the device services of a phone', () => {
     ['test fakes', createFakeDeviceServices()],
   ])('have the same members as the %s', (_name, services) => {
     expect(listMembers(services)).toEqual(listMembers(deviceServices));
+  });
+
+  it('blur the iOS app switcher fully, and leave screenshots allowed', () => {
+    deviceServices.protectAppSwitcher();
+
+    expect(enableAppSwitcherProtectionAsync).toHaveBeenCalledWith(1);
+    expect(preventScreenCaptureAsync).not.toHaveBeenCalled();
   });
 
   it('protect each Android activity under a new key', () => {

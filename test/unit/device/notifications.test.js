@@ -15,6 +15,8 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
 }));
 
+beforeEach(() => jest.clearAllMocks());
+
 describe('notifications', () => {
   it('reports the tap that launched the app', () => {
     const data = { type: 'transfer_paid_out', resourceId: 'transfer-1' };
@@ -38,6 +40,11 @@ describe('notifications', () => {
       'default',
       expect.anything(),
     );
+  });
+
+  it('gets the push token without a channel on iOS', async () => {
+    expect(await notifications.getPushToken()).toBe('ExponentPushToken[test]');
+    expect(Notifications.setNotificationChannelAsync).not.toHaveBeenCalled();
   });
 
   it.each([
