@@ -61,5 +61,21 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_CODE] }] },
   },
   { files: ['**/*.config.js', 'test/**'], languageOptions: { globals: globals.node } },
-  { files: ['test/{support,unit,screens}/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['test/{support,unit,screens,screenGroups}/**'],
+    languageOptions: { globals: globals.jest },
+  },
+  {
+    files: ['test/screens/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'jest',
+          property: 'mock',
+          message: 'The screen tests of a group share their modules. Use the fake device services.',
+        },
+      ],
+    },
+  },
 ]);

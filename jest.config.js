@@ -14,9 +14,10 @@ const TRANSFORMED_PACKAGES = [
 // Android runs the tests of code that branches on the platform, and one that opens every screen.
 const ANDROID_TESTS = [
   'screens/shell/*.test.jsx',
-  'unit/components/sheet.test.jsx',
   'screens/send/unknownOutcome.test.jsx',
   'screens/send/interruptedTransfer.test.jsx',
+  'unit/components/sheet.test.jsx',
+  'unit/device/datePicker.test.jsx',
 ];
 
 // Reading a global is slow in Jest's sandbox, so each module gets these as local variables.
@@ -33,6 +34,8 @@ function createProject(platform, testPatterns) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: testPatterns.map((pattern) => `<rootDir>/test/${pattern}`),
+    clearMocks: true,
+    restoreMocks: true,
     resolver: 'react-native-worklets/jest/resolver.js',
     sandboxInjectedGlobals: INJECTED_GLOBALS,
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
@@ -44,6 +47,8 @@ function createProject(platform, testPatterns) {
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
+      // React's prebuilt renderer needs no transform, and is the largest module.
+      '/node_modules/react-native/Libraries/Renderer/implementations/',
     ],
   };
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 // It defines hooks, which Jest refuses if a test is the first to load it.
 import '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { NOW } from './fixtures';
 
@@ -35,8 +36,11 @@ Error.stackTraceLimit = 10;
 // React keeps this clock under fake timers, and captures 10,000 more stacks for each second of it.
 performance.now = () => 0;
 
-// Fake timers make every wait independent of the machine's speed.
+const DEFAULT_WINDOW = Dimensions.get('window');
+
 beforeEach(async () => {
+  Dimensions.set({ window: DEFAULT_WINDOW });
+  // Fake timers make every wait independent of the machine's speed.
   jest.useFakeTimers({ now: new Date(NOW) });
   await AsyncStorage.clear();
 });

@@ -5,6 +5,11 @@ import { createSendApp, typeAmount } from '../../support/sendApp';
 
 const CONTENT_WIDTH = 280;
 
+const defaultImplementation = useKeyboardState.getMockImplementation();
+afterEach(() => {
+  useKeyboardState.mockImplementation(defaultImplementation);
+});
+
 function createSmallPhoneApp({ fontScale = 1, isKeyboardVisible = false }) {
   Dimensions.set({ window: { width: 320, height: 640, scale: 2, fontScale } });
   useKeyboardState.mockImplementation((selector) => selector({ isVisible: isKeyboardVisible }));

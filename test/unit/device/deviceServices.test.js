@@ -17,8 +17,6 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 const listMembers = (services) =>
   [...Object.keys(services), ...Object.keys(services.notifications)].sort();
 
-beforeEach(() => jest.clearAllMocks());
-
 describe('the device services of a phone', () => {
   it.each([
     ['browser stand-ins', browserDeviceServices],

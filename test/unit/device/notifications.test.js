@@ -15,8 +15,6 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
 }));
 
-beforeEach(() => jest.clearAllMocks());
-
 describe('notifications', () => {
   it('reports the tap that launched the app', () => {
     const data = { type: 'transfer_paid_out', resourceId: 'transfer-1' };

@@ -1,0 +1,3 @@
+import { defineGroup } from './defineGroup';
+
+defineGroup(__filename);
