@@ -6,6 +6,7 @@ const [iosProject, androidProject] = config.projects;
 // than most files' tests. A full run therefore loads test/screens/ through a few group files.
 module.exports = {
   ...config,
+  testSequencer: '<rootDir>/test/screenGroups/GroupSequencer.js',
   projects: [
     { ...iosProject, testMatch: ['<rootDir>/test/{unit,screenGroups}/**/*.test.js?(x)'] },
     androidProject,
