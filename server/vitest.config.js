@@ -30,7 +30,7 @@ export default defineConfig({
           include: ['test/**/*.test.js'],
           exclude: FILES_WITH_MODULE_MOCKS,
           isolate: false,
-          // Node loads these as it does in production, without Vite's transform.
+          // Node loads these as it does in production, without Vite's transform. Watch mode ignores them.
           server: { deps: { external: [SOURCE_DIRECTORIES] } },
         },
       },
