@@ -9,15 +9,21 @@ const NO_DESTINATION = {
   expectedAccountNumber: undefined,
 };
 
+/** Returns the params that say why a destination is being chosen, for the choice's next screen. */
+export function useChoiceParams() {
+  const { isPicking, scheduleLeadDays } = useRoute().params ?? {};
+  return { isPicking, scheduleLeadDays };
+}
+
 /**
  * Returns a function that opens SendQuote for `{ recipientId }` or `{ handle }`. On a route with
  * the param `isPicking`, it returns to the open draft instead, which keeps its amount.
  */
 export function useOpenQuote() {
   const navigation = useNavigation();
-  const isPicking = useRoute().params?.isPicking;
+  const { isPicking, scheduleLeadDays } = useChoiceParams();
   return (destination) =>
     isPicking
       ? navigation.popTo('SendQuote', { ...NO_DESTINATION, ...destination }, { merge: true })
-      : navigation.navigate('SendQuote', destination);
+      : navigation.navigate('SendQuote', { ...destination, scheduleLeadDays });
 }

@@ -41,7 +41,7 @@ export function ReasonField({ form, suggestions }) {
 }
 
 /**
- * Confirms an operator's decision, submits it and shows its error. A typed reason survives an
+ * Confirms a decision, submits it and shows its error. A typed reason survives an
  * error and a dismissal. Other props go to ConfirmSheet.
  *
  * @param {object} props

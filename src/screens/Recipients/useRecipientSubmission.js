@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormErrors } from '../../hooks/useFormErrors';
+import { useChoiceParams } from '../../hooks/useOpenQuote';
 import { useSubmit } from '../../hooks/useSubmit';
 import {
   useCheckRecipientNameMutation,
@@ -16,6 +17,7 @@ import { showSuccessToast } from '../../utils/toasts';
 export function useRecipientSubmission({ form, recipientId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { scheduleLeadDays } = useChoiceParams();
   const [checkRecipientName] = useCheckRecipientNameMutation();
   const [saveRecipient] = useSaveRecipientMutation();
   const { showApiError } = useFormErrors(form);
@@ -26,12 +28,14 @@ export function useRecipientSubmission({ form, recipientId }) {
     const { name } = navigation.getState().routes.at(-2);
     if (['Recipients', 'RecipientDetail'].includes(name))
       navigation.popTo(name, undefined, { merge: true });
-    else navigation.replace('SendQuote', { recipientId: recipient.id });
+    else navigation.replace('SendQuote', { recipientId: recipient.id, scheduleLeadDays });
   }
 
   function saveValues(values) {
     setNameCheck(null);
-    return submit(() => saveRecipient({ recipientId, data: values }), {
+    const sendRequest = () => saveRecipient({ recipientId, data: values });
+    return submit(sendRequest, {
+      findResult: sendRequest,
       onSuccess: () => showSuccessToast(t('recipients.form.saved')),
       navigate: leaveForm,
       onError: showApiError,

@@ -42,8 +42,10 @@ function EditForm({ schedule, amountField, amount, children }) {
   const isDirty = timing !== initialTiming || amount !== initialAmount;
   const hint = disabledReason ?? (amount ? null : t('schedules.enterAmount'));
 
+  const sendChanges = () => editSchedule({ id, [amountField]: amount, ...dates });
   const saveChanges = () =>
-    submit(() => editSchedule({ id, [amountField]: amount, ...dates }), {
+    submit(sendChanges, {
+      findResult: sendChanges,
       promptMessage: t('schedules.prompt'),
       onSuccess: () => showSuccessToast(t('schedules.edit.saved')),
       navigate: () => navigation.popTo('ScheduleDetail', { scheduleId: id }),

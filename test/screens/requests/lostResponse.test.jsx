@@ -1,11 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { buildApiError, buildUser } from '../../support/fixtures';
 import { buildSubmission, createOperatorApp } from '../../support/operatorFixtures';
-import { createSendApp } from '../../support/sendApp';
+import { KENYAN_RECIPIENT } from '../../support/recipientFixtures';
+import { buildSchedule } from '../../support/scheduleFixtures';
+import { createSendApp, openTransfer } from '../../support/sendApp';
+import { buildQuote, buildTransfer } from '../../support/sendFixtures';
 import { createTestApp, pressButton, pressControl, typeText } from '../../support/testApp';
 
 const NEW_PASSWORD = 'a new passphrase';
 const SESSION = { token: 'token-2', user: buildUser() };
+
+/** Makes the mock API's `handler` time out once, and then respond with `body`. */
+function loseFirstResponse(handler, body) {
+  handler.timeoutOnce();
+  handler.reply(200, body);
+}
 
 describe('after a lost response', () => {
   it('a password reset that succeeded signs the user in', async () => {
@@ -55,6 +64,39 @@ describe('after a lost response', () => {
     await pressButton('Save');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('a saved recipient is reported as saved', async () => {
+    const app = createSendApp();
+    app.api.onPost('/recipients/name-checks').reply(200, { result: 'unavailable' });
+    loseFirstResponse(app.api.onPut('/recipients/recipient-1'), KENYAN_RECIPIENT);
+    await app.open('RecipientForm', { recipientId: 'recipient-1' });
+
+    await pressButton('Save recipient');
+
+    expect(screen.getByText('Recipient saved')).toBeOnTheScreen();
+  });
+
+  it('an edited schedule is reported as updated', async () => {
+    const app = createSendApp();
+    const schedule = buildSchedule();
+    app.api.onGet('/estimates').reply(200, buildQuote());
+    loseFirstResponse(app.api.onPatch('/schedules/schedule-1'), schedule);
+    await app.open('ScheduleEdit', { schedule });
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Schedule updated')).toBeOnTheScreen();
+  });
+
+  it('a cancelled transfer is reported as cancelled', async () => {
+    const app = await openTransfer({ statuses: ['created', 'flagged'], isCancellable: true });
+    loseFirstResponse(app.api.onPost('/transfers/transfer-1/cancel'), buildTransfer());
+    await pressButton('Cancel transfer');
+
+    await pressButton('Yes, cancel it');
+
+    expect(screen.getByText('Transfer cancelled')).toBeOnTheScreen();
   });
 
   it('a repeated deletion says that the recipient is deleted', async () => {

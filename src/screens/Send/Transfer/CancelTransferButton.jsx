@@ -28,6 +28,7 @@ export function CancelTransferButton({ transfer }) {
 
   function confirmCancellation() {
     submit(() => cancelTransfer(id), {
+      findResult: () => cancelTransfer(id),
       onSuccess() {
         closeSheet();
         showSuccessToast(t('send.result.cancelled.title', { context }));
