@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../hooks/useFormatters';
-import { CopyableDetailRow, DetailRow } from './DetailRow';
+import { DateTimeRow } from './DateTimeRow';
+import { CopyableDetailRow } from './DetailRow';
 
 const MAXIMUM_REFERENCE_LENGTH = 20;
 const SUFFIX_LENGTH = 8;
@@ -13,11 +13,10 @@ function abbreviateReference(reference) {
 /** The rows that a bank or a payment provider asks for to trace a payment. */
 export function TracingRows({ providerReference, createdAt }) {
   const { t } = useTranslation();
-  const { formatZonedDateTime } = useFormatters();
 
   return (
     <>
-      <DetailRow label={t('send.labels.date')} value={formatZonedDateTime(createdAt)} />
+      <DateTimeRow label={t('send.labels.date')} timestamp={createdAt} />
       {providerReference ? (
         <CopyableDetailRow
           label={t('send.labels.providerReference')}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { Card } from '../../components/layout/Card';
 import { DetailHeader } from '../../components/layout/DetailHeader';
+import { DateTimeRow } from '../../components/rows/DateTimeRow';
 import { DetailRow } from '../../components/rows/DetailRow';
 import { Footnote } from '../../components/text/Footnote';
 import { Screen } from '../../components/layout/Screen';
@@ -10,7 +11,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 
 export function ForfeitureDetailScreen({ route }) {
   const { t } = useTranslation();
-  const { formatAmount, formatZonedDateTime } = useFormatters();
+  const { formatAmount } = useFormatters();
   const { amount, currency, createdAt } = route.params.activity;
 
   return (
@@ -26,7 +27,7 @@ export function ForfeitureDetailScreen({ route }) {
           label={t('activity.forfeiture.value')}
           value={t('activity.forfeiture.underOneCent')}
         />
-        <DetailRow label={t('activity.forfeiture.date')} value={formatZonedDateTime(createdAt)} />
+        <DateTimeRow label={t('activity.forfeiture.date')} timestamp={createdAt} />
       </Card>
       <Footnote>{t('activity.forfeiture.explanation')}</Footnote>
     </Screen>

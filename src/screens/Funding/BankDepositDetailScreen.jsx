@@ -8,6 +8,7 @@ import { IconCircle } from '../../components/graphics/IconCircle';
 import { Card } from '../../components/layout/Card';
 import { DetailHeader } from '../../components/layout/DetailHeader';
 import { Screen } from '../../components/layout/Screen';
+import { DateTimeRow } from '../../components/rows/DateTimeRow';
 import { CopyableDetailRow, DetailRow } from '../../components/rows/DetailRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetBankDepositQuery } from '../../services/bankDepositsApi';
@@ -17,7 +18,7 @@ const STATUS_TONES = { credited: 'positive', reversed: 'negative' };
 
 function BankDepositDetail({ deposit }) {
   const { t } = useTranslation();
-  const { formatAud, formatZonedDateTime } = useFormatters();
+  const { formatAud } = useFormatters();
   const { status, amountAud, payerName, reference, creditedAt, reversedAt } = deposit;
   const tone = STATUS_TONES[status];
 
@@ -32,15 +33,9 @@ function BankDepositDetail({ deposit }) {
       {reversedAt ? <Notice message={t('deposits.detail.reversal')} /> : null}
       <Card padding="detailRows">
         {payerName ? <DetailRow label={t('deposits.payer')} value={payerName} /> : null}
-        <DetailRow
-          label={t('deposits.detail.creditedAt')}
-          value={formatZonedDateTime(creditedAt)}
-        />
+        <DateTimeRow label={t('deposits.detail.creditedAt')} timestamp={creditedAt} />
         {reversedAt ? (
-          <DetailRow
-            label={t('deposits.detail.reversedAt')}
-            value={formatZonedDateTime(reversedAt)}
-          />
+          <DateTimeRow label={t('deposits.detail.reversedAt')} timestamp={reversedAt} />
         ) : null}
         <DetailRow label={t('funding.fee')} value={t('funding.noFee')} />
         <CopyableDetailRow label={t('funding.reference')} value={reference} />

@@ -7,7 +7,8 @@ import { IconCircle } from '../../components/graphics/IconCircle';
 import { Card } from '../../components/layout/Card';
 import { DetailHeader } from '../../components/layout/DetailHeader';
 import { Screen } from '../../components/layout/Screen';
-import { CopyableDetailRow, DetailRow } from '../../components/rows/DetailRow';
+import { DateTimeRow } from '../../components/rows/DateTimeRow';
+import { CopyableDetailRow } from '../../components/rows/DetailRow';
 import { Timeline } from '../../components/rows/Timeline';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -36,7 +37,7 @@ function ChargebackTimeline({ chargeback }) {
 
 function ChargebackDetail({ chargeback }) {
   const { t } = useTranslation();
-  const { formatAud, formatZonedDateTime } = useFormatters();
+  const { formatAud } = useFormatters();
   const { amountAud, status, reference, createdAt } = chargeback;
   const tone = STATUS_TONES[status];
 
@@ -50,10 +51,7 @@ function ChargebackDetail({ chargeback }) {
       />
       <ChargebackTimeline chargeback={chargeback} />
       <Card padding="detailRows">
-        <DetailRow
-          label={t('funding.chargeback.createdAt')}
-          value={formatZonedDateTime(createdAt)}
-        />
+        <DateTimeRow label={t('funding.chargeback.createdAt')} timestamp={createdAt} />
         <CopyableDetailRow label={t('funding.reference')} value={reference} />
       </Card>
     </>

@@ -6,7 +6,8 @@ import { IconCircle } from '../../components/graphics/IconCircle';
 import { Card } from '../../components/layout/Card';
 import { DetailHeader } from '../../components/layout/DetailHeader';
 import { Screen } from '../../components/layout/Screen';
-import { CopyableDetailRow, DetailRow } from '../../components/rows/DetailRow';
+import { DateTimeRow } from '../../components/rows/DateTimeRow';
+import { CopyableDetailRow } from '../../components/rows/DetailRow';
 import { Timeline } from '../../components/rows/Timeline';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGetCorrectionQuery } from '../../services/fundingsApi';
@@ -34,7 +35,7 @@ function CorrectionTimeline({ correction }) {
 
 function CorrectionDetail({ correction }) {
   const { t } = useTranslation();
-  const { formatAud, formatZonedDateTime } = useFormatters();
+  const { formatAud } = useFormatters();
   const { direction, amountAud, reference, createdAt } = correction;
 
   return (
@@ -46,10 +47,7 @@ function CorrectionDetail({ correction }) {
       />
       <CorrectionTimeline correction={correction} />
       <Card padding="detailRows">
-        <DetailRow
-          label={t('funding.correction.createdAt')}
-          value={formatZonedDateTime(createdAt)}
-        />
+        <DateTimeRow label={t('funding.correction.createdAt')} timestamp={createdAt} />
         <CopyableDetailRow label={t('funding.reference')} value={reference} />
       </Card>
     </>

@@ -3,6 +3,7 @@ import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { Button } from '../../components/buttons/Button';
 import { Card } from '../../components/layout/Card';
 import { DetailHeader } from '../../components/layout/DetailHeader';
+import { DateTimeRow } from '../../components/rows/DateTimeRow';
 import { CopyableDetailRow, DetailRow } from '../../components/rows/DetailRow';
 import { QueryState } from '../../components/feedback/QueryState';
 import { Screen } from '../../components/layout/Screen';
@@ -18,7 +19,7 @@ import { TradeAmountRows } from '../../components/trading/TradeAmountRows';
 
 function TradeDetail({ trade }) {
   const { t } = useTranslation();
-  const { formatAmount, formatAud, formatZonedDateTime } = useFormatters();
+  const { formatAmount, formatAud } = useFormatters();
   const direction = trade.side === 'buy' ? 'in' : 'out';
 
   return (
@@ -35,7 +36,7 @@ function TradeDetail({ trade }) {
         {trade.quote === 'AUD' ? null : (
           <DetailRow label={t('trade.detail.valueAud')} value={formatAud(trade.valueAud)} />
         )}
-        <DetailRow label={t('trade.detail.date')} value={formatZonedDateTime(trade.createdAt)} />
+        <DateTimeRow label={t('trade.detail.date')} timestamp={trade.createdAt} />
       </Card>
       <PriceTerms terms={trade} />
       <ReportProblemLink resourceType="trade" resource={trade} />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { Card } from '../../components/layout/Card';
 import { DetailHeader } from '../../components/layout/DetailHeader';
+import { DateTimeRow } from '../../components/rows/DateTimeRow';
 import { DetailRow } from '../../components/rows/DetailRow';
 import { Footnote } from '../../components/text/Footnote';
 import { StatusBadge } from '../../components/feedback/StatusBadge';
@@ -12,7 +13,7 @@ import { VaultRecordScreen } from './VaultRecordScreen';
 
 export function InterestPaymentDetailScreen({ route }) {
   const { t } = useTranslation();
-  const { formatAmount, formatAud, formatZonedDateTime, formatMonth } = useFormatters();
+  const { formatAmount, formatAud, formatMonth } = useFormatters();
   const paymentQuery = useGetInterestPaymentQuery(route.params.paymentId);
 
   return (
@@ -29,7 +30,7 @@ export function InterestPaymentDetailScreen({ route }) {
           <Card padding="detailRows">
             <DetailRow label={t('vault.payments.period')} value={formatMonth(periodMonth)} />
             <DetailRow label={t('vault.details.to')} value={t('vault.accounts.vault')} />
-            <DetailRow label={t('vault.details.date')} value={formatZonedDateTime(paidAt)} />
+            <DateTimeRow label={t('vault.details.date')} timestamp={paidAt} />
             <DetailRow label={t('vault.details.value')} value={formatAud(valueAud)} />
           </Card>
           <Footnote>{t('vault.payments.explanation')}</Footnote>
