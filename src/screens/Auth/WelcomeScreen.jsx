@@ -1,5 +1,6 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -7,6 +8,7 @@ import { Button } from '../../components/buttons/Button';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { FocusedStatusBar } from '../../components/layout/FocusedStatusBar';
 import { Icon } from '../../components/graphics/Icon';
+import { Logo } from '../../components/graphics/Logo';
 import { ThemeProvider } from '../../components/layout/ThemeProvider';
 import { EstimateCalculator } from '../../components/sending/EstimateCalculator';
 import { Text } from '../../components/text/Text';
@@ -19,6 +21,8 @@ import { WelcomeArtwork } from './WelcomeArtwork';
 
 // Keeps the other amount above the keyboard while the first is typed.
 const FOCUSED_FIELD_MARGIN = 240;
+// In a shorter window, the artwork and the pinned links would push the payout out of view.
+const FULL_LAYOUT_MINIMUM_HEIGHT = 760;
 const BENEFIT_ICONS = { instant: 'flash', lowCost: 'pricetag', safe: 'shield-checkmark' };
 
 function Benefits() {
@@ -41,7 +45,9 @@ export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const colorScheme = useSelector(selectColorScheme);
   const insets = useSafeAreaInsets();
-  const headlineVariant = useIsNarrowScreen() ? 'title' : 'amount';
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = useIsNarrowScreen() || height / fontScale < FULL_LAYOUT_MINIMUM_HEIGHT;
+  const headlineVariant = isCompact ? 'title' : 'amount';
   // The calculator follows the system's theme, and a dark card needs the darker background.
   const backgroundClass = useColorScheme() === 'dark' ? 'bg-background' : 'bg-tabBar';
 
@@ -57,7 +63,12 @@ export function WelcomeScreen({ navigation }) {
         contentContainerStyle={{ flexGrow: 1, paddingTop: insets.top }}
       >
         <View className="flex-row items-center justify-between px-5 py-2">
-          <Text variant="title">boab</Text>
+          <View className="flex-row items-center gap-1.5">
+            {isCompact ? <Logo size={32} /> : null}
+            <Text variant="title" allowFontScaling={false}>
+              boab
+            </Text>
+          </View>
           <LanguagePill />
         </View>
         <View className="grow px-5">
@@ -67,14 +78,15 @@ export function WelcomeScreen({ navigation }) {
               {t('auth.welcome.headlineAccent')}
             </Text>
           </Text>
-          <WelcomeArtwork />
+          {isCompact ? <View className="h-2" /> : <WelcomeArtwork />}
           <ThemeProvider scheme={colorScheme} className="gap-3">
             <EstimateCalculator />
           </ThemeProvider>
           <Benefits />
+          {isCompact ? <LegalLinks hasHelp /> : null}
         </View>
       </KeyboardAwareScrollView>
-      <View className="gap-2.5 px-5 pb-1 pt-3">
+      <View className={clsx('gap-2.5 px-5 pt-3', isCompact ? 'pb-4' : 'pb-1')}>
         <SessionEndNotice />
         <ButtonRow>
           <Button
@@ -84,7 +96,7 @@ export function WelcomeScreen({ navigation }) {
           />
           <Button label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
         </ButtonRow>
-        <LegalLinks hasHelp />
+        {isCompact ? null : <LegalLinks hasHelp />}
       </View>
     </View>
   );
