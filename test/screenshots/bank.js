@@ -23,6 +23,12 @@ test('a bank deposit', async ({ app, server, t, captureScreen }) => {
   await captureScreen('deposit-detail');
 });
 
+test('a bank deposit before verification', async ({ app, server, t, captureScreen }) => {
+  await app.openAs(await server.createUser({ kycStatus: 'none' }), '/fund?method=bank');
+  await app.getText(t('deposits.unverified.title')).waitFor();
+  await captureScreen('deposit-unverified');
+});
+
 test('an unmatched deposit', async ({ app, server, t, captureScreen }) => {
   const { paymentReference } = await (
     await server.createUser({ email: 'amina@boab.test' })

@@ -73,6 +73,18 @@ test('managing schedules', async ({ app, server, t, captureScreen }) => {
   await app.getText(/83[.,]725/).waitFor();
   await captureScreen('schedule-edit');
 
+  await app.typeText(t('send.labels.youSend'), '320');
+  await app.pressButton(t('common.back'));
+  await captureScreen('schedule-edit-discard');
+
+  await app.pressButton(t('common.discard.confirm'));
+  await app.pressButton(t('schedules.actions.pause'));
+  await app.getButton(t('schedules.actions.resume')).waitFor();
+  await captureScreen('schedule-paused');
+
+  await app.pressButton(t('schedules.deletion.action'));
+  await captureScreen('schedule-delete');
+
   const location = { path: `/schedules/${schedule.id}`, apiPath: `/schedules/${schedule.id}` };
   await captureQueryStates({ app, t, captureScreen }, { user, name: 'schedule', ...location });
 });

@@ -27,7 +27,13 @@ test('send quote', async ({ app, server, t, language, captureScreen }) => {
 
   await app.setOnline(false);
   await captureScreen('send-quote-filled-offline');
+
+  await app.failRequests('/wallets');
   await app.setOnline(true);
+  await app.getText(t('common.refreshFailed')).waitFor();
+  await captureScreen('send-quote-stale');
+  await app.restoreRequests();
+  await app.pressButton(new RegExp(t('common.refreshFailed')));
 
   await typeSendAmount('5');
   await app.getText(t('send.quote.correctAmount')).waitFor();
