@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useIsLargeText } from './useIsLargeText';
 import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 const MAXIMUM_NUMBER_LENGTH = 20;
@@ -12,8 +13,10 @@ function abbreviateNumber(number) {
 export function useAccountDescription({ handle, method, providerName, formattedAccountNumber }) {
   const { t } = useTranslation();
   const separator = useIsNarrowScreen() ? '\n' : ' · ';
+  // With large text, a number can be wider than the row, so it must wrap between its groups.
+  const space = useIsLargeText() ? ' ' : '\u00A0';
   if (handle) return `@${handle}`;
 
-  const unbrokenNumber = abbreviateNumber(formattedAccountNumber).replaceAll(' ', '\u00A0');
-  return (providerName ?? t(`common.payoutMethods.${method}`)) + separator + unbrokenNumber;
+  const number = abbreviateNumber(formattedAccountNumber).replaceAll(' ', space);
+  return (providerName ?? t(`common.payoutMethods.${method}`)) + separator + number;
 }

@@ -12,7 +12,7 @@ export function useTransferFormatters() {
 
   function formatRate({ rate, payoutCurrency }) {
     const displayedRate = new Big(rate).prec(RATE_SIGNIFICANT_DIGITS, Big.roundDown);
-    return `1 AUD = ${formatters.formatNumber(displayedRate)} ${payoutCurrency}`;
+    return `1 AUD = ${formatters.formatNumber(displayedRate)}\u00A0${payoutCurrency}`;
   }
 
   function formatPayout({ receiveAmount, payoutCurrency }, options) {

@@ -21,11 +21,10 @@ export const getFundingContext = ({ transferId }) => (transferId ? 'transfer' : 
  * @param {import('../services/fundingsApi').Funding} funding
  */
 export function describeFunding(t, funding) {
-  const { status, stage, failureCause, failureReason, amountAud, repaidAud } = funding;
+  const { status, stage, failureCause, failureReason, repaidAud } = funding;
   const detailKey = stage ? `funding.stages.${stage}` : `funding.causes.${failureCause}`;
   const context = getFundingContext(funding);
-  const getText = (name) =>
-    t([`${detailKey}.${name}`, `funding.${status}.${name}`], { amountAud, context });
+  const getText = (name) => t([`${detailKey}.${name}`, `funding.${status}.${name}`], { context });
 
   return {
     tone: UNPAID_CAUSES.includes(failureCause) ? 'neutral' : STATUS_TONES[status],

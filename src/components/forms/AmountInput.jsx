@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFittedFont } from '../../hooks/useFittedFont';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { editAmountText } from '../../utils/editAmountText';
 import { CurrencyPill } from './CurrencyPill';
 import { FieldMessage } from './FieldMessage';
@@ -27,6 +28,8 @@ export function AmountInput({
   const { currency, decimals } = amount;
   const { ref, value: text, onChange, onBlur } = amount.field;
   const { fontSize, lineHeight, onLayout } = useFittedFont(text || '0', FONT_SIZE);
+  // Beside `trailing`, a long amount would shrink below the size of large body text.
+  const isLargeText = useIsLargeText();
 
   function handleChangeText(newText) {
     const editedText = editAmountText(text, newText, { language, currency, decimals });
@@ -36,9 +39,12 @@ export function AmountInput({
 
   return (
     <View className="gap-0.5">
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <Text variant="caption" color="textSecondary" className="max-w-full">
+          {label}
+        </Text>
+        {isLargeText ? trailing : null}
+      </View>
       <View className="flex-row items-center gap-2">
         <View className="flex-1" onLayout={onLayout}>
           <Input
@@ -57,7 +63,7 @@ export function AmountInput({
             {...inputProps}
           />
         </View>
-        {trailing}
+        {isLargeText ? null : trailing}
       </View>
       <FieldMessage errorMessage={amount.errorMessage ?? errorMessage} hint={hint} />
     </View>

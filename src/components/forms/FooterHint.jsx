@@ -17,13 +17,7 @@ export function FooterHint({
       className="flex-row items-center justify-center gap-1.5"
     >
       <Icon name={icon} size={17} color={color} />
-      <Text
-        variant="caption"
-        weight="medium"
-        color={color}
-        maxFontSizeMultiplier={1.5}
-        className="shrink"
-      >
+      <Text variant="caption" weight="medium" color={color} className="shrink">
         {message}
       </Text>
     </View>

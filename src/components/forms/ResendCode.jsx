@@ -36,7 +36,7 @@ export function ResendCode({ sendCode, isCodeSent }) {
       </Text>
       {seconds > 0 ? (
         <View className="min-h-11 justify-center">
-          <Text isNumeric weight="medium" color="textSecondary">
+          <Text isNumeric weight="medium" color="textSecondary" className="text-center">
             {t('auth.resetPassword.resendIn', { seconds })}
           </Text>
         </View>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SectionHeader } from '../layout/SectionHeader';
 import { SelectField } from '../forms/SelectField';
 import { TextField } from '../forms/TextField';
@@ -23,6 +24,8 @@ export function AddressFields({ control, setFocus, isForStaff }) {
   const { t } = useTranslation();
   const postcodeMessage = t('verification.postcode.invalid');
   const autofillOverrides = isForStaff ? NO_AUTOFILL : null;
+  const isStacked = useIsLargeText();
+  const columnClass = isStacked ? undefined : 'flex-1';
 
   return (
     <>
@@ -56,7 +59,7 @@ export function AddressFields({ control, setFocus, isForStaff }) {
         onSubmitEditing={() => setFocus('address.postcode')}
         {...autofillOverrides}
       />
-      <View className="flex-row gap-3">
+      <View className={isStacked ? 'gap-3' : 'flex-row gap-3'}>
         <TextField
           control={control}
           name="address.postcode"
@@ -69,7 +72,7 @@ export function AddressFields({ control, setFocus, isForStaff }) {
           inputMode="numeric"
           maxLength={4}
           returnKeyType="done"
-          className="flex-1"
+          className={columnClass}
           {...autofillOverrides}
         />
         <SelectField
@@ -78,7 +81,7 @@ export function AddressFields({ control, setFocus, isForStaff }) {
           rules={{ required: t('verification.state.required') }}
           label={t('verification.state.label')}
           options={listStateOptions(t)}
-          className="flex-1"
+          className={columnClass}
         />
       </View>
     </>

@@ -19,6 +19,8 @@ export function QuoteAmountInput({ draft, name, ...inputProps }) {
     <AmountInput
       amount={{ field, ...units[name], errorMessage: isTyped ? amount.errorMessage : null }}
       errorMessage={error?.params.field === name ? getErrorMessage(t, error) : null}
+      // A zero would read as the price of the typed amount.
+      placeholder={amount.value && !isTyped ? '–' : '0'}
       onChangeText={() => setTypedField(name)}
       {...inputProps}
     />

@@ -28,7 +28,11 @@ export function OptionSheet({ isVisible, title, options, value, onChange, onClos
             subtitle={option.description}
             trailing={
               option.value === value ? (
-                <Icon name="checkmark-circle" size={24} color="positive" />
+                <Icon
+                  name="checkmark-circle"
+                  size={24}
+                  color={option.isDisabled ? 'textSecondary' : 'positive'}
+                />
               ) : (
                 <Icon
                   name="ellipse-outline"

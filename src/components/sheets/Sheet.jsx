@@ -9,7 +9,7 @@ import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useSheetQueue } from '../../hooks/useSheetQueue';
 import { useTheme } from '../../hooks/useTheme';
 import { IconButton } from '../buttons/IconButton';
-import { Text } from '../text/Text';
+import { MaximumFontScaleContext, Text } from '../text/Text';
 import { ThemeProvider } from '../layout/ThemeProvider';
 
 const EDGE_MARGIN = 20;
@@ -71,7 +71,8 @@ export function Sheet({ isVisible, title, onClose, children }) {
             </View>
             <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
               <View className="gap-3 px-5" style={{ paddingBottom: insets.bottom + EDGE_MARGIN }}>
-                {children}
+                {/* A sheet can belong to a button in a pinned footer. */}
+                <MaximumFontScaleContext value={Infinity}>{children}</MaximumFontScaleContext>
               </View>
             </ScrollView>
             <PrivacyOverlay />

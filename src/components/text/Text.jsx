@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { createContext, use } from 'react';
 import { Text as NativeText } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 
@@ -23,6 +24,9 @@ const WEIGHT_CLASSES = {
 // NativeWind drops Tailwind's class for this on phones.
 export const TABULAR_FIGURES = { fontVariant: ['tabular-nums'] };
 
+/** Limits the system font scale of each Text inside, where the space cannot scroll away. */
+export const MaximumFontScaleContext = createContext(Infinity);
+
 /** `color` is a token from colors.json. Set `isNumeric` on a number that changes in place. */
 export function Text({
   variant = 'body',
@@ -35,10 +39,11 @@ export function Text({
 }) {
   const { colors } = useTheme();
   const definition = VARIANTS[variant];
+  const maximumScale = Math.min(definition.maximumScale, use(MaximumFontScaleContext));
 
   return (
     <NativeText
-      maxFontSizeMultiplier={definition.maximumScale}
+      maxFontSizeMultiplier={maximumScale}
       className={clsx(definition.className, WEIGHT_CLASSES[weight ?? definition.weight], className)}
       style={{ color: colors[color], ...(isNumeric && TABULAR_FIGURES), ...style }}
       {...props}

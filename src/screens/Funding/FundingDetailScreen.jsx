@@ -24,6 +24,7 @@ function FundingHeader({ funding }) {
     <DetailHeader
       icon={<IconCircle icon="card-outline" tone={tone} size={64} />}
       amount={formatAud(funding.amountAud)}
+      amountColor={funding.status === 'failed' ? 'textSecondary' : 'text'}
       caption={t('funding.detail.caption', { context: getFundingContext(funding) })}
       badge={<StatusBadge tone={tone} label={label} />}
     />

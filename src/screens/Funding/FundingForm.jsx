@@ -83,7 +83,6 @@ export function FundingForm({ header, limits, balanceAud, initialAmountAud, retu
           hint={t('funding.form.balance', { balance: formatBalance(balanceAud, 'AUD') })}
         />
       </Card>
-      <Notice message={debt && t('funding.form.debt', debt)} />
       <ChipGroup
         options={PRESET_AMOUNTS_AUD.map((presetAud) => ({
           value: presetAud,
@@ -91,6 +90,7 @@ export function FundingForm({ header, limits, balanceAud, initialAmountAud, retu
         }))}
         onSelect={amount.field.onChange}
       />
+      <Notice message={debt && t('funding.form.debt', debt)} />
       <Card padding="detailRows">
         <DetailRow label={t('funding.method')} value={t('funding.card')} />
         <DetailRow label={t('funding.fee')} value={t('funding.noFee')} />

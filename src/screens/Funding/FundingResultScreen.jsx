@@ -8,6 +8,7 @@ import { QueryState } from '../../components/feedback/QueryState';
 import { ResultHeader } from '../../components/layout/ResultHeader';
 import { Screen } from '../../components/layout/Screen';
 import { DetailSkeleton } from '../../components/feedback/Skeleton';
+import { useFormatters } from '../../hooks/useFormatters';
 import { api } from '../../services/api';
 import { describeFunding } from '../../utils/describeFunding';
 import { FundingActions } from './FundingActions';
@@ -32,11 +33,19 @@ function FinishButton({ returnTo }) {
 
 function FundingResult({ funding }) {
   const { t } = useTranslation();
+  const { formatAud } = useFormatters();
   const { tone, title, message, declineReason } = describeFunding(t, funding);
+  const amount = funding.status === 'succeeded' ? formatAud(funding.amountAud) : undefined;
 
   return (
     <>
-      <ResultHeader key={funding.status} tone={tone} title={title} message={message} />
+      <ResultHeader
+        key={funding.status}
+        tone={tone}
+        title={title}
+        amount={amount}
+        message={message}
+      />
       <Notice tone="negative" title={t('funding.failed.reason')} message={declineReason} />
       <FundingSummary funding={funding} />
     </>

@@ -16,7 +16,7 @@ import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
 function SecondaryAmount({ label, amount }) {
   return (
-    <View className="flex-row flex-wrap gap-x-1">
+    <View className="max-w-full flex-row flex-wrap gap-x-1">
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
@@ -28,7 +28,6 @@ function SecondaryAmount({ label, amount }) {
 }
 
 export function BalanceCard({ home: { audAvailable, audLocked, audInOrders, totalValueAud } }) {
-  const audInTransit = new Big(audLocked).minus(audInOrders);
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
@@ -36,6 +35,7 @@ export function BalanceCard({ home: { audAvailable, audLocked, audInOrders, tota
   // With icons, the two buttons do not fit side by side on a narrow screen.
   const hasButtonIcons = !useIsNarrowScreen();
   const formatBalance = useBalanceFormatter();
+  const audInTransit = new Big(audLocked).minus(audInOrders);
 
   return (
     <Card className="gap-1">

@@ -9,6 +9,7 @@ import { Card } from '../../components/layout/Card';
 import { Text } from '../../components/text/Text';
 import { preferencesChanged } from '../../features/preferencesSlice';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { listFirstSteps } from './listFirstSteps';
 
 const MARKERS = {
@@ -42,6 +43,7 @@ function Marker({ marker: { className, color, icon }, number }) {
 function StepRow({ step: { state, title, caption, route }, marker = MARKERS[state], number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   if (INACTIVE_STATES.includes(state)) {
     return (
@@ -49,7 +51,7 @@ function StepRow({ step: { state, title, caption, route }, marker = MARKERS[stat
         accessible
         role="group"
         aria-label={`${title}, ${t(`common.timeline.${state}`)}`}
-        className="min-h-11 flex-row items-center gap-3"
+        className="min-h-11 flex-row items-center gap-3 py-1.5"
       >
         <Marker marker={marker} number={number} />
         <Text weight="medium" color="textSecondary" className="flex-1">
@@ -71,7 +73,7 @@ function StepRow({ step: { state, title, caption, route }, marker = MARKERS[stat
           {caption}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={18} color="textSecondary" />
+      {isLargeText ? null : <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Pressable>
   );
 }

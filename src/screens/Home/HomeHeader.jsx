@@ -61,7 +61,7 @@ export function HomeHeader({ unreadCount = 0 }) {
           onPress={() => navigation.navigate('Settings')}
           className="active:opacity-70"
         >
-          <Avatar variant="onPrimary" name={legalName ?? email} />
+          <Avatar variant="onPrimary" size={44} name={legalName ?? email} />
         </Pressable>
         <View className="flex-1">
           <Text variant="caption" color="onPrimary" maxFontSizeMultiplier={1.4}>

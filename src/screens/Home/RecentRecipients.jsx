@@ -13,7 +13,7 @@ function RecipientButton({ label, caption, onPress, children }) {
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="w-[70px] items-center gap-1.5 active:opacity-60"
+      className="min-w-[70px] max-w-24 items-center px-1 gap-1.5 active:opacity-60"
     >
       {children}
       <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} className="max-w-full">

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Card } from '../../components/layout/Card';
 import { CopyableDetailRow } from '../../components/rows/DetailRow';
-import { IconCircle } from '../../components/graphics/IconCircle';
-import { ListRow } from '../../components/rows/ListRow';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { ListSkeleton } from '../../components/feedback/Skeleton';
@@ -51,11 +50,12 @@ export function ReceiveScreen() {
         </>
       }
       emptyState={
-        <Card padding="listRows">
-          <ListRow
-            leading={<IconCircle tone="positive" icon="arrow-down" />}
+        <Card padding="detailRows">
+          <EmptyState
+            isCompact
+            illustration="wallet"
             title={t('receive.emptyTitle')}
-            subtitle={t('receive.emptyMessage')}
+            message={t('receive.emptyMessage')}
           />
         </Card>
       }

@@ -1,16 +1,16 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '../../components/graphics/Avatar';
 import { IconButton } from '../../components/buttons/IconButton';
 import { ListRow } from '../../components/rows/ListRow';
 import { useAccountDescription } from '../../hooks/useAccountDescription';
-import { useOpenQuote } from '../../hooks/useOpenQuote';
+import { useChoiceParams, useOpenQuote } from '../../hooks/useOpenQuote';
 
 export function RecipientRow({ recipient }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isPicking = useRoute().params?.isPicking;
+  const choiceParams = useChoiceParams();
   const accountDescription = useAccountDescription(recipient);
   const openQuote = useOpenQuote();
   const { id: recipientId, name, countryCode } = recipient;
@@ -29,7 +29,7 @@ export function RecipientRow({ recipient }) {
         variant="plain"
         icon="information-circle-outline"
         label={t('recipients.list.details', { name })}
-        onPress={() => navigation.navigate('RecipientDetail', { recipientId, isPicking })}
+        onPress={() => navigation.navigate('RecipientDetail', { recipientId, ...choiceParams })}
       />
     </View>
   );

@@ -2,10 +2,10 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { IconButton } from '../../components/buttons/IconButton';
 import { LinkCard } from '../../components/layout/LinkCard';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { SearchField } from '../../components/forms/SearchField';
+import { useChoiceParams } from '../../hooks/useOpenQuote';
 import { useGetRecipientsQuery } from '../../services/recipientsApi';
 import { filterRecipients } from './filterRecipients';
 import { RecipientRow } from './RecipientRow';
@@ -13,9 +13,9 @@ import { RecipientRow } from './RecipientRow';
 const renderRecipient = (recipient) => <RecipientRow recipient={recipient} />;
 
 /** With the param `isPicking`, a choice replaces the destination of the open draft. */
-export function RecipientsScreen({ navigation, route }) {
-  const isPicking = route.params?.isPicking;
+export function RecipientsScreen({ navigation }) {
   const { t } = useTranslation();
+  const choiceParams = useChoiceParams();
   const query = useGetRecipientsQuery();
   const [searchText, setSearchText] = useState('');
   const recipients = query.currentData;
@@ -25,7 +25,7 @@ export function RecipientsScreen({ navigation, route }) {
     [t, recipients, searchText],
   );
 
-  const openPayeeLookup = () => navigation.navigate('PayeeLookup', { isPicking });
+  const openPayeeLookup = () => navigation.navigate('PayeeLookup', choiceParams);
 
   function addRecipient() {
     setSearchText('');
@@ -76,9 +76,6 @@ export function RecipientsScreen({ navigation, route }) {
   return (
     <ListScreen
       title={t('recipients.list.title')}
-      headerAction={
-        <IconButton icon="add" label={t('recipients.form.newTitle')} onPress={addRecipient} />
-      }
       query={query}
       items={matches}
       renderItem={renderRecipient}

@@ -1,10 +1,14 @@
 import { useForm, useWatch } from 'react-hook-form';
+import { formatBsb } from '../../utils/formatBsb';
 
 function getDefaultValues(recipient, corridor) {
   return {
     countryCode: recipient?.countryCode ?? corridor?.countryCode ?? '',
     method: recipient?.method ?? corridor?.methods[0] ?? 'mobile_money',
-    providerCode: recipient?.providerCode ?? '',
+    providerCode:
+      recipient?.countryCode === 'AU'
+        ? formatBsb(recipient.providerCode)
+        : (recipient?.providerCode ?? ''),
     accountNumber: recipient?.formattedAccountNumber ?? '',
     name: recipient?.name ?? '',
     town: recipient?.town ?? '',

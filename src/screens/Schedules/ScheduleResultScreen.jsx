@@ -32,8 +32,8 @@ export function ScheduleResultScreen({ navigation, route }) {
         icon="calendar"
         badges={[recipient?.countryCode ?? asset]}
         title={t(`schedules.result.${type}.title`)}
+        amount={formatAmount(...getFixedAmount(schedule))}
         message={t(`schedules.result.${type}.message`, {
-          amount: formatAmount(...getFixedAmount(schedule)),
           name: recipient ? getFirstName(recipient.name) : asset,
         })}
       />

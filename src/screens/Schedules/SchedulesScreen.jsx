@@ -26,7 +26,10 @@ export function SchedulesScreen({ navigation }) {
         />
       }
       footer={
-        <Button label={t('schedules.list.add')} onPress={() => navigation.navigate('Recipients')} />
+        <Button
+          label={t('schedules.list.add')}
+          onPress={() => navigation.navigate('Recipients', { scheduleLeadDays: 1 })}
+        />
       }
     />
   );

@@ -16,6 +16,11 @@ export function SubmissionSummary({ kycQuery }) {
         <Card padding="detailRows">
           <DetailRow label={t('verification.summary.name')} value={submission.legalName} />
           <DetailRow label={t('verification.summary.dob')} value={formatDate(submission.dob)} />
+          <DetailRow label={t('verification.summary.address')} value={submission.address.line1} />
+          <DetailRow
+            label={t('verification.summary.suburb')}
+            value={formatLocality(submission.address)}
+          />
           <DetailRow
             label={t('verification.document.label')}
             value={t(`verification.document.${submission.docType}.name`)}
@@ -23,11 +28,6 @@ export function SubmissionSummary({ kycQuery }) {
           <DetailRow
             label={t('verification.summary.submittedAt')}
             value={formatRelativeDateTime(submission.submittedAt)}
-          />
-          <DetailRow label={t('verification.summary.address')} value={submission.address.line1} />
-          <DetailRow
-            label={t('verification.summary.suburb')}
-            value={formatLocality(submission.address)}
           />
         </Card>
       )}

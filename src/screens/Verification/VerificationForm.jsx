@@ -1,11 +1,12 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { FooterHint } from '../../components/forms/FooterHint';
 import { FormFooter } from '../../components/forms/FormFooter';
-import { Notice } from '../../components/feedback/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
+import { Text } from '../../components/text/Text';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSubmitKycMutation } from '../../services/kycApi';
 import { AddressFields, EMPTY_ADDRESS } from '../../components/identity/AddressFields';
@@ -54,12 +55,12 @@ export function VerificationForm({ previousSubmission = EMPTY_SUBMISSION, notice
   return (
     <Screen title={t('verification.title')} footer={footer}>
       {notice ?? (
-        <Notice
-          tone="positive"
-          icon="shield-checkmark-outline"
-          title={t('verification.form.title')}
-          message={t('verification.form.introduction')}
-        />
+        <View className="gap-1 pt-1">
+          <Text role="heading" variant="heading">
+            {t('verification.form.title')}
+          </Text>
+          <Text color="textSecondary">{t('verification.form.introduction')}</Text>
+        </View>
       )}
       <SectionHeader title={t('verification.form.personalDetails')} />
       <LegalNameField control={control} />

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { PushPermissionCard } from '../../components/feedback/PushPermissionCard';
-import { IconCircle } from '../../components/graphics/IconCircle';
 import { Screen } from '../../components/layout/Screen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { EstimateCalculator } from '../../components/sending/EstimateCalculator';
-import { Text } from '../../components/text/Text';
 import { useGetKycQuery } from '../../services/kycApi';
 import { SubmissionSummary } from './SubmissionSummary';
 
@@ -26,21 +24,18 @@ export function VerificationPending() {
 
   return (
     <Screen title={t('verification.title')} refreshQuery={kycQuery} footer={footer}>
-      <View className="items-center gap-1.5 pb-1">
-        <IconCircle tone="warning" icon="hourglass-outline" size={56} />
-        <Text role="heading" variant="heading" className="text-center">
-          {t('verification.pending.title')}
-        </Text>
-        <Text color="textSecondary" className="text-center">
-          {t('verification.pending.message')}
-        </Text>
-      </View>
+      <EmptyState
+        illustration="identity"
+        title={t('verification.pending.title')}
+        message={t('verification.pending.message')}
+      />
       <SectionHeader title={t('rates.calculator.whileWaiting')} />
       <EstimateCalculator />
       <PushPermissionCard
         title={t('verification.pending.pushTitle')}
         message={t('verification.pending.pushMessage')}
       />
+      <SectionHeader title={t('verification.summary.title')} />
       <SubmissionSummary kycQuery={kycQuery} />
     </Screen>
   );

@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { TextButton } from '../../components/buttons/TextButton';
 import { TextField } from '../../components/forms/TextField';
 import { IconCircle } from '../../components/graphics/IconCircle';
-import { Card } from '../../components/layout/Card';
-import { ListRow } from '../../components/rows/ListRow';
-import { useAccountDescription } from '../../hooks/useAccountDescription';
+import { DestinationCard } from '../../components/sending/DestinationCard';
 import { formatBsb } from '../../utils/formatBsb';
 
 export function BankAccountFields({ form }) {
@@ -37,19 +34,14 @@ export function BankAccountFields({ form }) {
 
 export function RememberedAccountCard({ account: { bsb, accountNumber }, onChange }) {
   const { t } = useTranslation();
-  const description = useAccountDescription({
-    providerName: `${t('withdrawals.bsb')} ${formatBsb(bsb)}`,
-    formattedAccountNumber: accountNumber,
-  });
+  const providerName = `${t('withdrawals.bsb')} ${formatBsb(bsb)}`;
 
   return (
-    <Card padding="listRows">
-      <ListRow
-        leading={<IconCircle icon="business-outline" />}
-        title={t('withdrawals.ownAccount')}
-        subtitle={description}
-        trailing={<TextButton label={t('withdrawals.change')} onPress={onChange} />}
-      />
-    </Card>
+    <DestinationCard
+      leading={<IconCircle icon="business-outline" />}
+      title={t('withdrawals.ownAccount')}
+      account={{ providerName, formattedAccountNumber: accountNumber }}
+      onChange={onChange}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { Card } from '../../components/layout/Card';
 import { ResultHeader } from '../../components/layout/ResultHeader';
 import { Screen } from '../../components/layout/Screen';
@@ -20,17 +21,17 @@ export function WithdrawalResultScreen({ navigation, route }) {
   const textKey = getTextKey(route.params);
 
   const footer = (
-    <>
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={t('withdrawals.results.track')}
+        onPress={() => navigation.replace('TransferDetail', { transferId })}
+      />
       <Button
         label={t(isClosing ? 'common.continue' : 'common.done')}
         onPress={navigation.goBack}
       />
-      <Button
-        variant="link"
-        label={t('withdrawals.results.track')}
-        onPress={() => navigation.replace('TransferDetail', { transferId })}
-      />
-    </>
+    </ButtonRow>
   );
 
   return (
@@ -38,10 +39,10 @@ export function WithdrawalResultScreen({ navigation, route }) {
       <ResultHeader
         tone={status === 'flagged' ? 'warning' : 'positive'}
         title={t(`${textKey}.title`)}
+        amount={formatAud(sendAud)}
         message={t(`${textKey}.message`)}
       />
       <Card padding="detailRows">
-        <DetailRow label={t('funding.amount')} value={formatAud(sendAud)} />
         <DetailRow label={t('withdrawals.bank')} value={recipient.providerName} />
         <DetailRow label={t('withdrawals.accountNumber')} value={recipient.accountNumber} />
         <CopyableDetailRow label={t('send.labels.reference')} value={reference} />

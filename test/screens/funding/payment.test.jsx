@@ -61,7 +61,8 @@ describe('the payment', () => {
 
     await settleFunding(app, { status: 'succeeded' });
 
-    expect(screen.getByText('$200.00 is now in your AUD wallet.')).toBeOnTheScreen();
+    expect(screen.getByText("It's in your AUD wallet, ready to use.")).toBeOnTheScreen();
+    expect(screen.getAllByText('$200.00')).toHaveLength(2);
   });
 
   it('is no longer polled once settled', async () => {

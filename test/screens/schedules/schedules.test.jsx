@@ -58,11 +58,25 @@ describe('creating a schedule', () => {
 
   it('keeps the name of its button while offline', async () => {
     const app = createScheduleApp();
-    await app.openQuote({ sendAud: '100', isFortnightly: true });
+    await app.openQuote({ sendAud: '100', scheduleLeadDays: 1 });
 
     await app.setOnline(false);
 
     expect(screen.getByRole('button', { name: 'Schedule transfer' })).toBeDisabled();
+  });
+
+  it('opens the quote as a schedule from the list of schedules', async () => {
+    const app = createScheduleApp();
+    await app.open('Schedules');
+
+    await pressButton('Schedule a transfer');
+    await pressButton(/^Grace Wanjiru/);
+    await typeAmount('You send', '100');
+    await pressButton('Schedule transfer');
+
+    expect(listBodies(app, 'post', '/schedules')).toMatchObject([
+      { frequency: 'fortnightly', startDate: '2027-01-11' },
+    ]);
   });
 
   it('starts a fortnight after the transfer that offered it', async () => {

@@ -42,6 +42,17 @@ describe('Send confirmation with 200% font size at 320 points', () => {
     expect(amount).toHaveProp('allowFontScaling', false);
   });
 
+  it('limits the font scale of the pinned footer only', async () => {
+    const app = createSmallPhoneApp({ fontScale: 2 });
+    await app.openConfirmation();
+
+    await app.setOnline(false);
+
+    const footer = within(screen.UNSAFE_getAllByType(ScrollView).at(-1));
+    expect(footer.getByText("You're offline")).toHaveProp('maxFontSizeMultiplier', 1.5);
+    expect(screen.getByText('to Grace Wanjiru')).toHaveProp('maxFontSizeMultiplier', 2);
+  });
+
   it('pins Confirm outside the scrolling content', async () => {
     await createSmallPhoneApp({ fontScale: 2 }).openConfirmation();
 

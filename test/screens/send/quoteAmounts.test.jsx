@@ -152,3 +152,11 @@ describe('Send quote with an insufficient balance', () => {
     expect(getContinueButton()).toBeEnabled();
   });
 });
+
+it('shows a dash, not a zero, for the payout of an amount that is not yet quoted', async () => {
+  await createSendApp().openQuote();
+
+  await typeText('You send', '100');
+
+  expect(screen.getByLabelText('Grace gets')).toHaveProp('placeholder', '–');
+});

@@ -11,13 +11,15 @@ import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { Text } from '../../../components/text/Text';
 import { TextField } from '../../../components/forms/TextField';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useMoneyDisabledReason } from '../../../hooks/useMoneyAction';
-import { useOpenQuote } from '../../../hooks/useOpenQuote';
+import { useChoiceParams, useOpenQuote } from '../../../hooks/useOpenQuote';
 import { useLazyGetPayeeQuery } from '../../../services/payeesApi';
 import { extractPayeeIdentifier } from '../../../utils/paymentLinks';
 
 function LocalTransferBanner() {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View className="mb-1 flex-row items-center gap-4 rounded-card bg-primary p-5">
       <View className="flex-1 gap-1">
@@ -28,7 +30,7 @@ function LocalTransferBanner() {
           {t('send.payee.message')}
         </Text>
       </View>
-      <Logo size={64} color="onPrimary" />
+      {isLargeText ? null : <Logo size={64} color="onPrimary" />}
     </View>
   );
 }
@@ -38,6 +40,7 @@ export function PayeeLookupScreen({ navigation }) {
   const form = useForm({ defaultValues: { handle: '' } });
   const [getPayee] = useLazyGetPayeeQuery();
   const openQuote = useOpenQuote();
+  const { scheduleLeadDays } = useChoiceParams();
   const disabledReason = useMoneyDisabledReason();
 
   const { submitForm, isSubmitting, formErrorMessage } = useFormSubmit(
@@ -85,7 +88,9 @@ export function PayeeLookupScreen({ navigation }) {
         icon="business-outline"
         title={t('send.payee.bankTitle')}
         subtitle={t('send.payee.bankMessage')}
-        onPress={() => navigation.navigate('RecipientForm', { countryCode: 'AU' })}
+        onPress={() =>
+          navigation.navigate('RecipientForm', { countryCode: 'AU', scheduleLeadDays })
+        }
       />
     </Screen>
   );

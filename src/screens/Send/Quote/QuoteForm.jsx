@@ -3,9 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Notice } from '../../../components/feedback/Notice';
+import { Avatar } from '../../../components/graphics/Avatar';
 import { Card } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
 import { TimingRows } from '../../../components/schedules/TimingRows';
+import { DestinationCard } from '../../../components/sending/DestinationCard';
 import { KeyboardAmountRow } from '../../../components/sending/KeyboardAmountRow';
 import { TransferCalculator } from '../../../components/sending/TransferCalculator';
 import { Footnote } from '../../../components/text/Footnote';
@@ -17,15 +19,14 @@ import { WalletMaximumNotice } from '../WalletMaximumNotice';
 import { PaymentRow } from './PaymentRow';
 import { QuoteFooter } from './QuoteFooter';
 import { QuoteTerms } from './QuoteTerms';
-import { RecipientCard } from './RecipientCard';
 import { ReferenceRow } from './ReferenceRow';
 import { useQuoteDraft } from './useQuoteDraft';
 
 const FREQUENCIES = ['now', 'once', ...REPEATING_FREQUENCIES];
 
-function getInitialTiming(isFortnightly) {
-  if (isFortnightly) return { frequency: 'fortnightly', startDate: getFutureDate(14) };
-  return { frequency: 'now', startDate: getFutureDate(1) };
+function getInitialTiming(scheduleLeadDays) {
+  const frequency = scheduleLeadDays ? 'fortnightly' : 'now';
+  return { frequency, startDate: getFutureDate(scheduleLeadDays ?? 1) };
 }
 
 export function QuoteForm({
@@ -36,7 +37,7 @@ export function QuoteForm({
   initialAmount,
   initialPayment,
   initialReference,
-  isFortnightly,
+  scheduleLeadDays,
   warning,
 }) {
   const { t } = useTranslation();
@@ -47,7 +48,7 @@ export function QuoteForm({
   );
   const [paymentChoice, setPaymentChoice] = useState(initialPayment);
   const [isPickingPayment, setIsPickingPayment] = useState(false);
-  const [timing, setTiming] = useState(() => getInitialTiming(isFortnightly));
+  const [timing, setTiming] = useState(() => getInitialTiming(scheduleLeadDays));
   // A schedule is always paid from the wallet.
   const isScheduled = timing.frequency !== 'now';
   const sourceAsset = isKnownAsset(paymentChoice) && !isScheduled ? paymentChoice : undefined;
@@ -98,7 +99,13 @@ export function QuoteForm({
         </>
       }
     >
-      <RecipientCard recipient={recipient} onChange={changeRecipient} />
+      <DestinationCard
+        leading={<Avatar name={recipient.name} countryCode={recipient.countryCode} />}
+        title={recipient.name}
+        account={recipient}
+        changeLabel={t('send.quote.changeRecipient')}
+        onChange={changeRecipient}
+      />
       <Notice message={warning} />
       <TransferCalculator draft={draft} destination={recipient} autoFocus={!initialAmount.value} />
       <WalletMaximumNotice quote={draft.quote} />

@@ -36,14 +36,15 @@ function isRecipientEdited({ name, accountNumber }, { expectedName, expectedAcco
 
 /**
  * Params: `recipientId` or `handle`, and optionally `sendAud`; a deep link can set all three.
- * Without an amount, the calculator's applies. `isFortnightly` starts as a schedule.
+ * Without an amount, the calculator's applies. With `scheduleLeadDays`, it opens as a fortnightly
+ * schedule that starts in that many days.
  * `receiveAmount` with its `payoutCurrency` replaces `sendAud`. Repeating a transfer sets its
  * `paymentReference`, and `payeeId` in place of `handle` or the `expectedName` and
  * `expectedAccountNumber` that the saved recipient had then. `paymentMethod: 'card'` retries a card.
  */
 export function SendQuoteScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { recipientId, handle, payeeId } = route.params ?? {};
+  const { recipientId, handle, payeeId, scheduleLeadDays } = route.params ?? {};
   const estimate = useSelector(selectEstimate);
   const destinationQuery = useDestinationQuery({ recipientId, handle, payeeId });
   const balancesQuery = useGetAvailableBalancesQuery();
@@ -88,7 +89,7 @@ export function SendQuoteScreen({ navigation, route }) {
           key={`${recipient.id ?? recipient.handle}:${recipient.payoutCurrency}`}
           {...query.currentData}
           initialAmount={getInitialAmount(amountParams, recipient)}
-          isFortnightly={route.params.isFortnightly === true}
+          scheduleLeadDays={Number.isInteger(scheduleLeadDays) ? scheduleLeadDays : null}
           initialPayment={route.params.paymentMethod === 'card' ? 'card' : null}
           initialReference={route.params.paymentReference ?? ''}
           warning={

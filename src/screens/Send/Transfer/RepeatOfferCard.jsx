@@ -21,7 +21,7 @@ export function RepeatOfferCard({ transfer }) {
         icon="repeat"
         title={t('schedules.offer.title')}
         subtitle={t('schedules.offer.hint')}
-        onPress={() => navigation.navigate('SendQuote', { ...quoteParams, isFortnightly: true })}
+        onPress={() => navigation.navigate('SendQuote', { ...quoteParams, scheduleLeadDays: 14 })}
       />
     </Card>
   );

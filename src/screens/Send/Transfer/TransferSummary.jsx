@@ -26,7 +26,10 @@ export function TransferSummary({ transfer }) {
             })}
             value={formatAud(sendAud)}
           />
-          <DetailRow label={t('send.labels.fee')} value={formatAud(feeAud)} />
+          <DetailRow
+            label={t('send.labels.fee')}
+            value={Number(feeAud) === 0 ? t('funding.noFee') : formatAud(feeAud)}
+          />
           <PaymentRows payment={transfer} />
         </>
       )}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useAccountDescription } from '../../hooks/useAccountDescription';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { TextButton } from '../buttons/TextButton';
+import { Card } from '../layout/Card';
+import { ListRow } from '../rows/ListRow';
+
+/** Shows the `account` that a form pays. `changeLabel` names its Change button for a screen reader. */
+export function DestinationCard({ leading, title, account, changeLabel, onChange }) {
+  const { t } = useTranslation();
+  const accountDescription = useAccountDescription(account);
+  const isLargeText = useIsLargeText();
+  const changeButton = (
+    <TextButton label={t('send.quote.change')} aria-label={changeLabel} onPress={onChange} />
+  );
+
+  return (
+    <Card padding="listRows">
+      <ListRow
+        leading={leading}
+        title={title}
+        subtitle={accountDescription}
+        trailing={isLargeText ? null : changeButton}
+      />
+      {isLargeText ? changeButton : null}
+    </Card>
+  );
+}
