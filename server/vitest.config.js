@@ -1,9 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 import { BaseSequencer } from 'vitest/node';
 
 // The other files share their worker's loaded modules, which is faster but defeats `vi.mock`.
 const FILES_WITH_MODULE_MOCKS = ['test/transfers/references.test.js'];
 const SOURCE_DIRECTORIES = /\/server\/(src|dev)\//;
+// A worker opens up to 12 connections, and PostgreSQL allows 100 by default.
+const MAXIMUM_WORKER_COUNT = 6;
 const TIMEOUTS = { testTimeout: 60_000, hookTimeout: 60_000 };
 const SLOW_DIRECTORIES = /\/test\/(contract|faults|production)\//;
 
@@ -20,7 +23,7 @@ class SlowFirstSequencer extends BaseSequencer {
 export default defineConfig({
   test: {
     globalSetup: 'test/support/templateDatabase.js',
-    maxWorkers: '75%',
+    maxWorkers: Math.min(availableParallelism(), MAXIMUM_WORKER_COUNT),
     sequence: { sequencer: SlowFirstSequencer },
     projects: [
       {

@@ -1,4 +1,4 @@
-import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createApiClient } from '../../dev/apiClient.js';
 import { generateDatabaseUrl } from '../../dev/database.js';
 import { systemClock } from '../../src/clock.js';
@@ -60,8 +60,15 @@ describe('start-up', () => {
 });
 
 describe('the API', () => {
+  let api;
+
+  beforeAll(async () => {
+    api = await startProcess('src/server.js', environment);
+    return () => api.stop('SIGKILL');
+  });
+
   it('serves no metrics, test routes or fake checkout on its public port', async () => {
-    const client = createApiClient((await startEntry('src/server.js')).url);
+    const client = createApiClient(api.url);
 
     for (const path of ['/metrics', '/test/emails', '/dev/checkout/1']) {
       expect((await client.get(path)).body.code).toBe('not_found');
@@ -69,8 +76,6 @@ describe('the API', () => {
   });
 
   it('reports request durations by route on its metrics port', async () => {
-    const api = await startEntry('src/server.js');
-
     await createApiClient(api.url).get('/ready').expect(200);
 
     expect(await readMetrics(api)).toContain(
