@@ -8,7 +8,7 @@ paths:
         - { name: type, in: query, schema: { $ref: '#/schemas/ActivityType' } }
         - name: query
           in: query
-          description: Keeps the events with this name, reference or amount.
+          description: Keeps the events with this name, asset, reference or amount.
           allowReserved: true
           schema: { type: string, maxLength: 100 }
         - { $ref: './common.yaml#/parameters/Cursor' }

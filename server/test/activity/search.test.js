@@ -52,6 +52,24 @@ describe('GET /activity?query', () => {
     },
   );
 
+  it.each([
+    ['bitcoin', ['BCH', 'BTC']],
+    ['Bitcoin Cash', ['BCH']],
+    ['btc', ['BTC']],
+    ['ether', ['ETH']],
+    ['bi', []],
+  ])('finds the events of an asset by %s', async (query, expectedAssets) => {
+    const trader = await createUser();
+    await recordActivities(
+      context,
+      ['BTC', 'BCH', 'ETH'].map((currency) => buildActivity(trader, { type: 'trade', currency })),
+    );
+
+    const { items } = await search(trader, { query });
+
+    expect(items.map((item) => item.currency)).toEqual(expectedAssets);
+  });
+
   it('pages through several names, newest first', async () => {
     const sender = await createUser();
     const names = ['Grace Otieno', 'Peter Otieno', 'Kofi Mensah', 'Grace Otieno'];

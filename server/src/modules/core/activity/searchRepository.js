@@ -23,7 +23,7 @@ export async function selectMatchingNames(context, { userId, words }) {
 
 /** Reads at most one page from an index for each value of `terms`, and merges those pages. */
 export function selectMatchingActivities(context, { userId, type, terms, ...range }) {
-  const { names, amounts, firstGroups, referencePrefix, lastGroups, text } = terms;
+  const { names, assets, amounts, firstGroups, referencePrefix, lastGroups, text } = terms;
 
   // With `key = value`, the planner may filter the user's whole history in the order of `sequence`.
   // Only the index of `key` has the order of this range.
@@ -41,6 +41,7 @@ export function selectMatchingActivities(context, { userId, type, terms, ...rang
     sql`SELECT id, sequence, ${EVENT_COLUMNS} FROM activities
         WHERE user_id = ${userId} AND sequence = ANY (ARRAY(
           ${selectPages(sql`counterparty_name`, sql`${names}::text[]`)}
+          UNION ${selectPages(sql`currency`, sql`${assets}::text[]`, sql`currency <> 'AUD'`)}
           UNION ${selectPages(sql`amount`, sql`${amounts}::numeric[]`)}
           UNION ${selectPages(sql`counter_amount`, sql`${amounts}::numeric[]`)}
           UNION ${selectPages(sql`substr(reference, 6, 4)`, sql`${firstGroups}::text[]`, hasPrefix)}
