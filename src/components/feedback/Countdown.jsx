@@ -11,11 +11,15 @@ const WARNING_FRACTION = 1 / 6;
 const formatClock = (seconds) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
-/** Shows `label` and the time until `deadlineMs`, with a ring that empties over `totalSeconds`. */
-export function Countdown({ label, deadlineMs, totalSeconds }) {
+/**
+ * Shows `label` and the time until `deadlineMs`, with a ring that empties over `totalSeconds`. Any
+ * `endLabel` replaces the label and the time at zero.
+ */
+export function Countdown({ label, endLabel, deadlineMs, totalSeconds }) {
   const { colors } = useTheme();
   const seconds = useSecondsRemaining(deadlineMs);
   const remainingFraction = Math.min(1, seconds / totalSeconds);
+  const hasEnded = seconds === 0 && Boolean(endLabel);
 
   return (
     <View accessible role="timer" className="flex-row items-center justify-center gap-2">
@@ -29,11 +33,13 @@ export function Countdown({ label, deadlineMs, totalSeconds }) {
         />
       </Svg>
       <Text maxFontSizeMultiplier={1.5} className="shrink">
-        {label}
+        {hasEnded ? endLabel : label}
       </Text>
-      <Text variant="row" isNumeric maxFontSizeMultiplier={1.5}>
-        {formatClock(seconds)}
-      </Text>
+      {hasEnded ? null : (
+        <Text variant="row" isNumeric maxFontSizeMultiplier={1.5}>
+          {formatClock(seconds)}
+        </Text>
+      )}
     </View>
   );
 }

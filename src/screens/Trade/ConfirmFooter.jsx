@@ -29,7 +29,8 @@ function useRestriction({ form: { selection, order }, quoteQuery, balances }) {
 export function ConfirmFooter({ form, quoteQuery, balances, confirmation }) {
   const { t } = useTranslation();
   const restriction = useRestriction({ form, quoteQuery, balances });
-  const { confirmTrade, failureMessage, isAwaitingQuote, isSubmitting } = confirmation;
+  const { confirmTrade, failureMessage, isAwaitingQuote, isSubmitting, submittedQuote } =
+    confirmation;
   const { tradeQuote } = quoteQuery;
 
   return (
@@ -37,7 +38,9 @@ export function ConfirmFooter({ form, quoteQuery, balances, confirmation }) {
       {failureMessage ? (
         <Notice tone="negative" title={failureMessage} message={t('trade.notTraded')} />
       ) : null}
-      {restriction ? null : <PriceCountdown tradeQuote={tradeQuote} isSubmitting={isSubmitting} />}
+      {restriction ? null : (
+        <PriceCountdown tradeQuote={tradeQuote} submittedQuote={submittedQuote} />
+      )}
       <TicketActions
         restriction={restriction}
         label={t('common.confirm')}

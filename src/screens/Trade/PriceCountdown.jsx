@@ -2,15 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { Countdown } from '../../components/feedback/Countdown';
 import { QUOTE_REFRESH_SECONDS } from './useTradeQuote';
 
-/** Counts down to the next refresh or, during a submission, to the expiry of `tradeQuote`. */
-export function PriceCountdown({ tradeQuote: { deadlineMs, expiresInSeconds }, isSubmitting }) {
+/** Counts down to the refresh of `tradeQuote`, or to the expiry of any `submittedQuote`. */
+export function PriceCountdown({ tradeQuote, submittedQuote }) {
   const { t } = useTranslation();
+  const { deadlineMs, expiresInSeconds } = submittedQuote ?? tradeQuote;
   const receivedAtMs = deadlineMs - expiresInSeconds * 1000;
-  const totalSeconds = isSubmitting ? expiresInSeconds : QUOTE_REFRESH_SECONDS;
+  const totalSeconds = submittedQuote ? expiresInSeconds : QUOTE_REFRESH_SECONDS;
 
   return (
     <Countdown
-      label={t(isSubmitting ? 'trade.priceHeld' : 'trade.nextPrice')}
+      label={t(submittedQuote ? 'trade.priceHeld' : 'trade.nextPrice')}
+      endLabel={submittedQuote ? null : t('trade.updatingPrice')}
       deadlineMs={receivedAtMs + totalSeconds * 1000}
       totalSeconds={totalSeconds}
     />

@@ -16,6 +16,7 @@ export function useTradeConfirmation(order, onTraded) {
   const dispatch = useDispatch();
   const { submit, isSubmitting } = useMoneyAction();
   const [isAwaitingQuote, setIsAwaitingQuote] = useState(false);
+  const [lastSubmittedQuote, setLastSubmittedQuote] = useState(null);
   const [failure, setFailure] = useState(null);
   const isFailureOutdated = useIsExpired(failure?.deadlineMs);
 
@@ -27,12 +28,14 @@ export function useTradeConfirmation(order, onTraded) {
     setFailure({ order, message: getErrorMessage(t, error), deadlineMs });
   }
 
-  const submitQuote = ({ id }) =>
-    submit(buildTradeRequest(id), {
+  function submitQuote(tradeQuote) {
+    setLastSubmittedQuote(tradeQuote);
+    return submit(buildTradeRequest(tradeQuote.id), {
       promptMessage: getTicketTitle(t, order),
       navigate: onTraded,
       onError: showError,
     });
+  }
 
   async function confirmTrade(displayedPrice) {
     setFailure(null);
@@ -51,6 +54,7 @@ export function useTradeConfirmation(order, onTraded) {
     confirmTrade,
     isAwaitingQuote,
     isSubmitting,
+    submittedQuote: isSubmitting ? lastSubmittedQuote : null,
     failureMessage: failure?.order === order && !isFailureOutdated ? failure.message : null,
   };
 }

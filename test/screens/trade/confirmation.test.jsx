@@ -39,6 +39,22 @@ describe('Trade ticket confirmation', () => {
     expect(screen.getByRole('timer')).toHaveTextContent(/Price updates in.*0:08/);
   });
 
+  it('says that the price is updating while a refresh is slow', async () => {
+    app.mockQuotes({ latencyMs: 3000 });
+
+    await waitForQuote(9000);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('Updating the price…');
+  });
+
+  it('counts down the submitted quote after a tap during a refresh', async () => {
+    app.device.authenticate.mockReturnValueOnce(new Promise(() => {}));
+
+    await confirmDuringRefresh('100300');
+
+    expect(screen.getByRole('timer')).toHaveTextContent(/Price held for.*0:15/);
+  });
+
   it('trades on a tap during a refresh that keeps the price', async () => {
     await confirmDuringRefresh('100300');
 
