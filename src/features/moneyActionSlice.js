@@ -1,7 +1,7 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { sessionEnded } from './sessionSlice';
 
-const initialState = { request: null, status: 'idle', refusal: null };
+const initialState = { request: null, status: 'idle', refusal: null, settledAtMs: null };
 
 /**
  * The one money action whose outcome is not yet known. `status` is:
@@ -32,7 +32,10 @@ export const moneyActionSlice = createSlice({
       state.status = 'cancelling';
       state.refusal = refusal;
     },
-    moneyActionSettled: () => initialState,
+    moneyActionSettled: {
+      prepare: (outcome) => ({ payload: outcome, meta: { settledAtMs: Date.now() } }),
+      reducer: (_state, { meta }) => ({ ...initialState, settledAtMs: meta.settledAtMs }),
+    },
   },
   extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),
   selectors: { selectMoneyAction: (state) => state },

@@ -22,6 +22,16 @@ import { baseQuery } from './baseQuery';
  * @typedef {{ data?: object, error?: object }} MoneyOutcome Empty if the user cancelled.
  */
 
+/** Whether a query of the ledger is reloading data that it received before the last money action. */
+export function selectIsLedgerOutdated(state) {
+  const { settledAtMs } = selectMoneyAction(state);
+  if (!settledAtMs) return false;
+  return api.util.selectInvalidatedBy(state, ['Ledger']).some(({ endpointName, originalArgs }) => {
+    const query = api.endpoints[endpointName].select(originalArgs)(state);
+    return query.isLoading && query.fulfilledTimeStamp < settledAtMs;
+  });
+}
+
 function settleMoneyAction(outcome) {
   return async (dispatch, _getState, { deviceServices }) => {
     // A key that remains stored is harmless: the next start looks up its result again.

@@ -2,14 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../buttons/IconButton';
+import { LedgerSpinner } from '../feedback/LedgerSpinner';
 import { Text } from '../text/Text';
 
 export function TabHeader({ title, action }) {
   return (
     <View className="min-h-[68px] flex-row items-center gap-3 px-5 py-3">
-      <Text role="heading" variant="title" className="flex-1">
-        {title}
-      </Text>
+      <View className="flex-1 flex-row items-center gap-3">
+        <Text role="heading" variant="title" className="shrink">
+          {title}
+        </Text>
+        <LedgerSpinner />
+      </View>
       {action}
     </View>
   );

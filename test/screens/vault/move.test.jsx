@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildApiError } from '../../support/fixtures';
-import { createTestApp, pressButton, pressControl, typeText } from '../../support/testApp';
+import {
+  createTestApp,
+  flushUpdates,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../../support/testApp';
 import { buildVault, buildVaultMove, mockVault } from '../../support/vaultFixtures';
 
 async function openForm(params = { direction: 'deposit', asset: 'ETH' }, user) {
@@ -23,6 +29,27 @@ describe('Deposit', () => {
 
     expect(screen.getByText('+0.00328767 ETH')).toBeOnTheScreen();
     expect(screen.getByText("About $16.43 at today's price")).toBeOnTheScreen();
+  });
+
+  it('shows a spinner on the Vault tab until its balance includes the deposit', async () => {
+    const app = createTestApp({ balances: { ETH: '1.20000000' } });
+    mockVault(app.api);
+    app.api.onPost('/vault/deposits').reply(201, buildVaultMove());
+    await app.open('Vault');
+    await pressButton('Deposit');
+    await typeText('You deposit', '0.12');
+    let respond;
+    const slowResponse = new Promise((resolve) => (respond = resolve));
+    app.api.onGet('/vault').reply(() => slowResponse);
+
+    await pressButton('Deposit ETH');
+    await pressButton('Done');
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+
+    respond([200, { ...buildVault(), totalValueAud: '5000.00' }]);
+    await flushUpdates();
+    expect(screen.getByText('$5,000.00')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen();
   });
 
   it('states the risk before a first deposit', async () => {
