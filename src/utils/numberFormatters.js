@@ -18,14 +18,14 @@ const CONVENTIONS = {
     groupSeparator: ',',
     decimalSeparator: '.',
     addDollarSign: (number) => `$${number}`,
-    addCurrencyCode: (number, code) => `${code}${NO_BREAK_SPACE}${number}`,
+    addCurrencyCode: (number, code, space) => `${code}${space}${number}`,
     addPercentSign: (number) => `${number}%`,
   },
   fr: {
     groupSeparator: NO_BREAK_SPACE,
     decimalSeparator: ',',
     addDollarSign: (number) => `${number}${NO_BREAK_SPACE}$`,
-    addCurrencyCode: (number, code) => `${number}${NO_BREAK_SPACE}${code}`,
+    addCurrencyCode: (number, code, space) => `${number}${space}${code}`,
     addPercentSign: (number) => `${number}${NO_BREAK_SPACE}%`,
   },
 };
@@ -52,9 +52,11 @@ function getSign(value, { isSigned = false } = {}) {
  * is never displayed rounded up. The option `isSigned` adds "+" to a positive value. `isAbbreviated`,
  * for lists, keeps four significant digits of an asset amount, and at least two decimals.
  */
-export function createNumberFormatters(language) {
+export function createNumberFormatters(language, { isLargeText } = {}) {
   const conventions = CONVENTIONS[language];
   const { groupSeparator, decimalSeparator } = conventions;
+  // With large text, an amount and its code can be wider than a line, which would split the code.
+  const codeSpace = isLargeText ? ' ' : NO_BREAK_SPACE;
 
   /** Formats the magnitude of `value`; without `decimals`, trailing zeros are dropped. */
   function formatNumber(value, decimals) {
@@ -69,7 +71,7 @@ export function createNumberFormatters(language) {
   function formatAssetAmount(value, asset, options) {
     const decimals = options?.isAbbreviated ? countAbbreviatedDecimals(value) : ASSET_DECIMALS;
     const amount = new Big(value).round(decimals, Big.roundDown);
-    return `${getSign(amount, options)}${formatNumber(amount)}${NO_BREAK_SPACE}${asset}`;
+    return `${getSign(amount, options)}${formatNumber(amount)}${codeSpace}${asset}`;
   }
 
   /** A payout amount keeps the decimals of `value`, which the server sets by currency. */
@@ -81,14 +83,16 @@ export function createNumberFormatters(language) {
     if (isAsset) return formatAssetAmount(value, currency, options);
 
     const number = formatNumber(value, decimals);
-    return getSign(new Big(value), options) + conventions.addCurrencyCode(number, currency);
+    return (
+      getSign(new Big(value), options) + conventions.addCurrencyCode(number, currency, codeSpace)
+    );
   }
 
   /** Formats the price at which one unit of an asset trades, in AUD or USDT. */
   function formatPrice(value, currency = 'AUD') {
     const number = formatNumber(value, countPriceDecimals(value, TRADE_PRICE_DIGITS));
     if (currency === 'AUD') return conventions.addDollarSign(number);
-    return `${number}${NO_BREAK_SPACE}${currency}`;
+    return `${number}${codeSpace}${currency}`;
   }
 
   /** Formats an AUD price that is only for information, more briefly than formatPrice. */

@@ -14,6 +14,12 @@ function createFormatters(language) {
 const replaceNoBreakSpaces = (text) => text.replaceAll('\u00A0', ' ');
 
 describe('formatAmount', () => {
+  it('lets a line break before the code with large text', () => {
+    const { formatAmount } = createNumberFormatters('fr', { isLargeText: true });
+
+    expect(formatAmount('1234.5', 'USDT')).toBe('1\u00A0234,5 USDT');
+  });
+
   it.each([
     ['en', '1234567.89', 'AUD', '$1,234,567.89'],
     ['fr', '1234567.89', 'AUD', '1 234 567,89 $'],

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useTheme } from '../../hooks/useTheme';
 import { Text } from '../text/Text';
@@ -12,10 +13,11 @@ const SELECTED_APPEARANCES = {
 
 /**
  * Offers one of a few short `options`: `{ value, label }`. `isPlain` removes the track, and
- * `isFitted` gives a longer label more room.
+ * `isFitted` gives a longer label more room. With large text, the options wrap.
  */
 export function SegmentedControl({ label, options, value, isPlain, isFitted, onChange }) {
   const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const { scheme } = useTheme();
   const selectedAppearance = SELECTED_APPEARANCES[isPlain ? 'plain' : scheme];
   const trackClass = isPlain ? 'bg-transparent' : 'bg-surface';
@@ -24,7 +26,7 @@ export function SegmentedControl({ label, options, value, isPlain, isFitted, onC
     <View
       role="radiogroup"
       aria-label={label}
-      className={clsx('flex-row rounded-full px-1', trackClass)}
+      className={clsx('flex-row rounded-3xl px-1', isLargeText && 'flex-wrap', trackClass)}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -34,7 +36,10 @@ export function SegmentedControl({ label, options, value, isPlain, isFitted, onC
             role="radio"
             aria-checked={isSelected}
             onPress={() => !isSelected && onChange(option.value)}
-            className={clsx('py-1 active:opacity-70', isFitted ? 'shrink grow' : 'flex-1')}
+            className={clsx(
+              'py-1 active:opacity-70',
+              isFitted || isLargeText ? 'shrink grow' : 'flex-1',
+            )}
           >
             <View
               className={clsx(

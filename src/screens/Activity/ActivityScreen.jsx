@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/buttons/ChipGroup';
+import { IconButton } from '../../components/buttons/IconButton';
 import { ActivityRow } from '../../components/rows/ActivityRow';
 import { Button } from '../../components/buttons/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { SearchField } from '../../components/forms/SearchField';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useListActivityInfiniteQuery } from '../../services/activityApi';
@@ -19,6 +21,21 @@ const SEARCH_DELAY_MS = 250;
 const MAXIMUM_SEARCH_LENGTH = 100;
 
 const renderActivity = (activity) => <ActivityRow isDateHidden activity={activity} />;
+
+function StatementsButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const props = {
+    icon: 'document-text-outline',
+    label: t('activity.statements.title'),
+    onPress: () => navigation.navigate('Statements'),
+  };
+  return useIsLargeText() ? (
+    <IconButton {...props} />
+  ) : (
+    <Button isCompact variant="secondary" {...props} />
+  );
+}
 
 function FilterChips({ value, onSelect }) {
   const { t } = useTranslation();
@@ -70,7 +87,7 @@ function NoMatches({ onClear }) {
   );
 }
 
-export function ActivityScreen({ navigation }) {
+export function ActivityScreen() {
   const { t } = useTranslation();
   const { formatRelativeDate } = useFormatters();
   const [filter, setFilter] = useState('all');
@@ -91,15 +108,7 @@ export function ActivityScreen({ navigation }) {
     <ListScreen
       variant="tab"
       title={t('common.tabs.Activity')}
-      headerAction={
-        <Button
-          isCompact
-          variant="secondary"
-          icon="document-text-outline"
-          label={t('activity.statements.title')}
-          onPress={() => navigation.navigate('Statements')}
-        />
-      }
+      headerAction={<StatementsButton />}
       query={activityQuery}
       renderItem={renderActivity}
       getGroupTitle={getGroupTitle}

@@ -13,6 +13,7 @@ import { Screen } from '../../components/layout/Screen';
 import { AlertIcon } from '../../components/rows/AlertRow';
 import { DetailRow } from '../../components/rows/DetailRow';
 import { DecisionSheet } from '../../components/sheets/DecisionSheet';
+import { getAssetName } from '../../constants/currencies';
 import { useAlertFormatters } from '../../hooks/useAlertFormatters';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePrice, usePriceFreshness, usePricePolling } from '../../hooks/usePrices';
@@ -65,10 +66,10 @@ function NextStepButton({ alert: { countryCode, currency } }) {
   const navigation = useNavigation();
   const [labelKey, route] = countryCode
     ? ['rates.send', ['Recipients']]
-    : ['alerts.detail.viewAsset', ['AssetDetail', { asset: currency }]];
+    : ['trade.detail.viewAsset', ['AssetDetail', { asset: currency }]];
   return (
     <Button
-      label={t(labelKey, { asset: currency })}
+      label={t(labelKey, { asset: currency, assetName: getAssetName(currency) })}
       onPress={() => navigation.navigate(...route)}
     />
   );

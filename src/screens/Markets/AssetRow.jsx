@@ -9,6 +9,7 @@ import { Text } from '../../components/text/Text';
 import { getAssetName } from '../../constants/currencies';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePrice } from '../../hooks/usePrices';
 import { getChangeColor } from '../../utils/priceChange';
 import { useHolding } from './useHolding';
@@ -33,6 +34,7 @@ export function AssetRow({ asset }) {
   const { width, fontScale } = useWindowDimensions();
   const { formatMarketPrice, formatPercent } = useFormatters();
   const price = usePrice(asset);
+  const isLargeText = useIsLargeText();
   const spacingClasses = useRowSpacingClasses();
 
   const name = getAssetName(asset);
@@ -44,6 +46,23 @@ export function AssetRow({ asset }) {
     ? t('markets.paused')
     : formatPercent(price.change24hPct, { isSigned: true });
   const color = price.isPaused ? 'warning' : getChangeColor(price.change24hPct);
+  const buttonProps = {
+    'aria-label': t('markets.rowLabel', { name, price: priceText, change: changeText }),
+    onPress: () => navigation.navigate('AssetDetail', { asset }),
+  };
+  if (isLargeText) {
+    return (
+      <ListRow
+        leading={icon}
+        title={name}
+        value={priceText}
+        subtitle={changeText}
+        subtitleColor={color}
+        {...buttonProps}
+      />
+    );
+  }
+
   const nameCell = <Text variant="row">{name}</Text>;
   const priceCell = (
     <Text variant="row" isNumeric>
@@ -59,8 +78,7 @@ export function AssetRow({ asset }) {
   return (
     <Pressable
       role="button"
-      aria-label={t('markets.rowLabel', { name, price: priceText, change: changeText })}
-      onPress={() => navigation.navigate('AssetDetail', { asset })}
+      {...buttonProps}
       className={clsx('min-h-16 flex-row items-center py-2.5 active:opacity-60', spacingClasses)}
     >
       {icon}

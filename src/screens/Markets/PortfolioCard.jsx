@@ -17,6 +17,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { usePortfolioState } from '../../services/holdingsApi';
 import { getChangeColor } from '../../utils/priceChange';
 import { ChangeLine, useRangePeriod } from './ChangeLine';
+import { listAccountValues } from './listAccountValues';
 
 const RANGES = ['1D', '1W', '1M', '1Y', 'ALL'];
 const CHART_HEIGHT = 104;
@@ -72,9 +73,7 @@ function PortfolioTotals({ portfolio }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatBalance = useBalanceFormatter();
-  const { walletValueAud, vaultValueAud, orderValueAud, totalReturnAud } = portfolio;
-  const values = { wallet: walletValueAud, vault: vaultValueAud, orders: orderValueAud };
-  const accounts = Object.keys(values).filter((key) => key !== 'orders' || Number(values[key]) > 0);
+  const { totalReturnAud } = portfolio;
 
   return (
     <Pressable
@@ -83,11 +82,11 @@ function PortfolioTotals({ portfolio }) {
       className="mt-2 gap-2.5 active:opacity-60"
     >
       <View className="flex-row flex-wrap gap-x-3 gap-y-2">
-        {accounts.map((account) => (
+        {listAccountValues(portfolio).map(([account, valueAud]) => (
           <Statistic
             key={account}
             label={t(`markets.accounts.${account}`)}
-            value={formatBalance(values[account], 'AUD')}
+            value={formatBalance(valueAud, 'AUD')}
             className="grow"
           />
         ))}

@@ -19,9 +19,9 @@ import { useListOpenOrdersQuery } from '../../services/ordersApi';
 import { combineQueries } from '../../utils/combineQueries';
 import { getChangeColor } from '../../utils/priceChange';
 import { Allocation } from './Allocation';
+import { listAccountValues } from './listAccountValues';
 
 const RETURN_KEYS = ['unrealisedGainAud', 'realisedGainAud', 'interestAud'];
-const VALUE_KEYS = { wallet: 'walletValueAud', vault: 'vaultValueAud', orders: 'orderValueAud' };
 
 function ReturnCard({ portfolio }) {
   const { t } = useTranslation();
@@ -60,11 +60,11 @@ function ValueCard({ portfolio }) {
 
   return (
     <Card padding="detailRows">
-      {Object.entries(VALUE_KEYS).map(([account, key]) => (
+      {listAccountValues(portfolio).map(([account, valueAud]) => (
         <DetailRow
-          key={key}
+          key={account}
           label={t(`markets.accounts.${account}`)}
-          value={formatBalance(portfolio[key], 'AUD')}
+          value={formatBalance(valueAud, 'AUD')}
         />
       ))}
       <Divider className="my-1.5" />

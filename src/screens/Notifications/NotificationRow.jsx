@@ -6,6 +6,7 @@ import { useRowSpacingClasses } from '../../components/rows/ListRow';
 import { Text } from '../../components/text/Text';
 import { useBalanceFormatter } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getNotificationRoute } from '../../utils/getNotificationRoute';
 
 const SKIPPED_ICON = { icon: 'play-skip-forward-outline', tone: 'warning' };
@@ -60,6 +61,7 @@ const ICONS = {
 export function NotificationRow({ notification }) {
   const navigation = useNavigation();
   const { formatShortTimestamp } = useFormatters();
+  const isLargeText = useIsLargeText();
   const spacingClasses = useRowSpacingClasses();
   const formatBalance = useBalanceFormatter();
   const { type, title, body, counterpartyName, amount, currency, createdAt } = notification;
@@ -78,11 +80,11 @@ export function NotificationRow({ notification }) {
     >
       <IconCircle {...ICONS[type]} />
       <View className="flex-1 justify-center gap-0.5">
-        <View className="flex-row items-baseline gap-2">
-          <Text variant="row" className="flex-1">
+        <View className={clsx(!isLargeText && 'flex-row items-baseline gap-2')}>
+          <Text variant="row" className="shrink grow">
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+          <Text variant="caption" color="textSecondary" className="shrink-0">
             {formatShortTimestamp(createdAt)}
           </Text>
         </View>

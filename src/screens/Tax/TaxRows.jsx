@@ -16,9 +16,7 @@ function Leg({ label, amount }) {
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Text variant="caption" className="ml-auto">
-        {amount}
-      </Text>
+      <Text variant="caption">{amount}</Text>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -10,6 +11,7 @@ import { Text } from '../../components/text/Text';
 import { selectIsOnline } from '../../features/networkSlice';
 import { useBalanceMask } from '../../hooks/useBalanceMask';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { InterestBars } from './InterestBars';
 
 /** @param {{ vault: import('../../services/vaultApi').Vault }} props */
@@ -18,6 +20,7 @@ export function VaultSummaryCard({ vault }) {
   const navigation = useNavigation();
   const { formatAud, formatDayAndMonth } = useFormatters();
   const maskBalance = useBalanceMask();
+  const isLargeText = useIsLargeText();
   const isOnline = useSelector(selectIsOnline);
   const accruedText = maskBalance(formatAud(vault.accruedThisMonthAud));
   const hasAccruedInterest = vault.items.some(
@@ -37,7 +40,9 @@ export function VaultSummaryCard({ vault }) {
         {t('vault.summary.title')}
       </Text>
       <AmountText color="onPrimary" text={maskBalance(formatAud(vault.totalValueAud))} />
-      <View className="mb-4 mt-2.5 flex-row items-end justify-between gap-3">
+      <View
+        className={clsx('mb-4 mt-2.5 gap-3', !isLargeText && 'flex-row items-end justify-between')}
+      >
         <Statistic
           label={t('vault.summary.accrued')}
           value={
