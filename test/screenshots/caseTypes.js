@@ -18,7 +18,7 @@ async function captureTypes(fixtures, operator, types) {
   for (const type of types) await captureCase(fixtures, operator, await getCase(operator, type));
 }
 
-/** Captures the types that the fake providers cannot cause, each as a change to a real case. */
+/** Captures the types that the stand-in server cannot cause quickly, each as a change to a real case. */
 async function captureVariants(fixtures, operator, baseType, changesByType) {
   const baseCase = await getCase(operator, baseType);
   for (const [type, { subject, ...changes }] of Object.entries(changesByType)) {
@@ -82,15 +82,19 @@ test('card cases', async ({ app, server, captureScreen }) => {
   await captureVariants(fixtures, operator, 'mismatched_funding', {
     unconfirmed_funding: { subject: { processorResponse: null } },
     late_funding: { subject: buildSubject('failed', 'succeeded', '200.00') },
-    contradicted_funding: { outcomes: ['handled'], subject: buildSubject('succeeded', 'declined') },
+    contradicted_funding: {
+      outcomes: ['handled', 'debited', 'absorbed'],
+      subject: buildSubject('succeeded', 'declined'),
+    },
     unconfirmed_card_refund: {
       outcomes: ['sent_to_card', 'returned_to_wallet'],
       subject: buildSubject('pending', 'pending'),
     },
     contradicted_card_refund: {
-      outcomes: ['handled'],
+      outcomes: ['handled', 'returned_to_wallet'],
       subject: buildSubject('succeeded', 'failed'),
     },
+    unpaid_debt: { outcomes: ['deferred', 'written_off'] },
   });
 });
 
