@@ -8,7 +8,7 @@ const closureApi = api.injectEndpoints({
     closeAccount: build.mutation({
       query: () => ({ method: 'DELETE', url: '/me' }),
       // A refusal means that a blocker has appeared since the list was read. After a lost
-      // response, the refetch gets a 401 with the reason `account_closed` if the account is closed.
+      // response, any request gets a 401 with the reason `account_closed` if the account is closed.
       invalidatesTags: (_result, error) => (error ? ['Ledger'] : []),
     }),
   }),

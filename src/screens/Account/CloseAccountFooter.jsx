@@ -45,7 +45,7 @@ export function CloseAccountFooter({ canClose }) {
         cancelLabel={t('account.close.cancel')}
         errorMessage={errorMessage}
         isLoading={isSubmitting}
-        onConfirm={() => submit(closeAccount, { onSuccess: endSession })}
+        onConfirm={() => submit(closeAccount, { findResult: closeAccount, onSuccess: endSession })}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

@@ -14,9 +14,15 @@ export function ChangePasswordScreen({ navigation }) {
   const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
   const [changePassword] = useChangePasswordMutation();
 
+  // The server finds the new password unchanged only if it is already the current one.
+  async function findChange({ currentPassword, newPassword }) {
+    if (currentPassword === newPassword) return null;
+    const { error } = await changePassword({ currentPassword: newPassword, newPassword });
+    return error?.code === 'unchanged_password' ? { data: null } : null;
+  }
+
   const { submitForm } = useFormSubmit(form, changePassword, {
-    // The server accepts the new password as the current one only if the change took effect.
-    findResult: ({ newPassword }) => changePassword({ currentPassword: newPassword, newPassword }),
+    findResult: findChange,
     onSuccess: () => showSuccessToast(t('settings.password.changed')),
     navigate: () => navigation.popTo('Settings'),
   });

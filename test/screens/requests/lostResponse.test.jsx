@@ -57,7 +57,7 @@ describe('after a lost response', () => {
       .onPut('/me/password')
       .reply(({ data }) =>
         JSON.parse(data).currentPassword === storedPassword
-          ? [204]
+          ? [422, buildApiError('unchanged_password')]
           : [422, buildApiError('incorrect_password')],
       );
 

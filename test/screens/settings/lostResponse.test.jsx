@@ -43,6 +43,20 @@ describe('after a lost response', () => {
     expect(screen.getByText('Account frozen')).toBeOnTheScreen();
   });
 
+  it('a closure is confirmed without waiting for its screen to reload', async () => {
+    const app = createTestApp();
+    app.api.onGet('/me/closure').reply(200, { canClose: true, blockers: [] });
+    await app.open('CloseAccount');
+    const error = buildApiError('unauthenticated', { reason: 'account_closed' });
+    app.api.onDelete('/me').timeoutOnce().onDelete('/me').reply(401, error);
+    app.api.onGet('/me/closure').reply(() => new Promise(() => {}));
+
+    await pressButton('Close my account');
+    await pressButton('Yes, close my account');
+
+    expect(screen.getByText(/Your account is closed/)).toBeOnTheScreen();
+  });
+
   it('a device that the first request signed out leaves the list', async () => {
     const app = createTestApp();
     app.api.onGet('/me/sessions').reply(200, { items: [CURRENT_DEVICE, OTHER_DEVICE] });
