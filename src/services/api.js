@@ -63,10 +63,10 @@ export function definePagedQuery(build, { url, providesTags, isQueue = false }) 
 
 /** Creates an `onQueryStarted` handler that dispatches `createAction(data)` after a success, if it is an action. */
 export function dispatchOnSuccess(createAction) {
-  return async (_argument, { dispatch, queryFulfilled }) => {
+  return async (argument, { dispatch, queryFulfilled }) => {
     // The hook that started the request reports its error.
     const result = await queryFulfilled.catch(() => null);
-    const action = result && createAction(result.data);
+    const action = result && createAction(result.data, argument);
     if (action) dispatch(action);
   };
 }

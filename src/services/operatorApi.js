@@ -10,9 +10,25 @@ import { api, definePagedQuery, dispatchOnSuccess } from './api';
 
 const TAGS = ['Operator'];
 
-const SUBMISSIONS = { url: '/operator/kyc', itemQueryName: 'getKycSubmission' };
-const TRANSFERS = { url: '/operator/transfers', itemQueryName: 'getOperatorTransfer' };
-const CASES = { url: '/operator/cases', itemQueryName: 'getCase' };
+// An item waits in the query `getQueue(item)`, a name and an argument, while it has `queuedStatus`.
+const SUBMISSIONS = {
+  url: '/operator/kyc',
+  itemQueryName: 'getKycSubmission',
+  queuedStatus: 'pending',
+  getQueue: () => ['listKycSubmissions', undefined],
+};
+const TRANSFERS = {
+  url: '/operator/transfers',
+  itemQueryName: 'getOperatorTransfer',
+  queuedStatus: 'flagged',
+  getQueue: () => ['listOperatorTransfers', { status: 'flagged' }],
+};
+const CASES = {
+  url: '/operator/cases',
+  itemQueryName: 'getCase',
+  queuedStatus: 'open',
+  getQueue: ({ queue }) => ['listCases', { queue }],
+};
 const CUSTOMERS = { url: '/operator/customers' };
 
 const getItemUrl = (resource, id) => `${resource.url}/${encodeURIComponent(id)}`;
@@ -22,7 +38,20 @@ const defineQuery = (build, query) => build.query({ query, providesTags: TAGS })
 const defineQueue = (build, { url }) =>
   definePagedQuery(build, { url, providesTags: TAGS, isQueue: true });
 
-/** Defines a mutation of `{ id, ...body }` whose response replaces the cached item of `resource`. */
+/** Creates a thunk that replaces the cached `item`, and takes it out of its queue once decided. */
+function storeItem({ itemQueryName, queuedStatus, getQueue }, item) {
+  return (dispatch) => {
+    dispatch(api.util.updateQueryData(itemQueryName, item.id, () => item));
+    if (item.status === queuedStatus) return;
+    dispatch(
+      api.util.updateQueryData(...getQueue(item), ({ pages }) => {
+        for (const page of pages) page.items = page.items.filter(({ id }) => id !== item.id);
+      }),
+    );
+  };
+}
+
+/** Defines a mutation of `{ id, ...body }` whose response is the changed item of `resource`. */
 function defineAction(build, resource, actionName) {
   return build.mutation({
     query: ({ id, ...data }) => ({
@@ -30,9 +59,7 @@ function defineAction(build, resource, actionName) {
       url: `${getItemUrl(resource, id)}/${actionName}`,
       data,
     }),
-    onQueryStarted: dispatchOnSuccess((item) =>
-      api.util.updateQueryData(resource.itemQueryName, item.id, () => item),
-    ),
+    onQueryStarted: dispatchOnSuccess((item) => storeItem(resource, item)),
     invalidatesTags: TAGS,
   });
 }

@@ -6,6 +6,12 @@ export const normalizeEmail = (email) => email.trim().toLowerCase();
 
 const createPostQuery = (url) => (data) => ({ method: 'POST', url, data });
 
+/** Creates the action that keeps the listed devices for which `isKept` is true. */
+const filterDevices = (isKept) =>
+  api.util.updateQueryData('listDevices', undefined, (page) => {
+    page.items = page.items.filter(isKept);
+  });
+
 const securityApi = api.injectEndpoints({
   endpoints: (build) => ({
     getPendingEmail: build.query({
@@ -48,6 +54,11 @@ const securityApi = api.injectEndpoints({
     }),
     disableSecondFactor: build.mutation({
       query: createPostQuery('/me/second-factor/disable'),
+      onQueryStarted: dispatchOnSuccess(() =>
+        api.util.updateQueryData('getSecondFactor', undefined, (factor) => {
+          factor.isEnabled = false;
+        }),
+      ),
       invalidatesTags: ['SecondFactor'],
     }),
     verifySecondFactor: build.mutation({
@@ -63,10 +74,14 @@ const securityApi = api.injectEndpoints({
     listDevices: build.query({ query: () => ({ url: '/me/sessions' }), providesTags: ['Devices'] }),
     signOutDevice: build.mutation({
       query: (sessionId) => buildDeleteRequest(`/me/sessions/${sessionId}`),
+      onQueryStarted: dispatchOnSuccess((_data, sessionId) =>
+        filterDevices(({ id }) => id !== sessionId),
+      ),
       invalidatesTags: ['Devices'],
     }),
     signOutOtherDevices: build.mutation({
       query: () => buildDeleteRequest('/me/sessions'),
+      onQueryStarted: dispatchOnSuccess(() => filterDevices(({ isCurrent }) => isCurrent)),
       invalidatesTags: ['Devices'],
     }),
   }),

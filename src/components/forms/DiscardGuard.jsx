@@ -6,8 +6,11 @@ import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
-/** Asks before Back discards typed input. After a save, leave with `popTo`, `replace` or `reset`. */
-export function DiscardGuard({ isDirty }) {
+/**
+ * Asks before Back discards typed input. After a save, leave with `popTo`, `replace` or `reset`.
+ * `textKey` holds the sheet's `title`, `message`, `confirm` and `cancel`.
+ */
+export function DiscardGuard({ isDirty, textKey = 'common.discard' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSubmitting = useIsScreenSubmitting();
@@ -27,10 +30,10 @@ export function DiscardGuard({ isDirty }) {
     <ConfirmSheet
       isVisible={blockedAction !== null}
       isDestructive
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
+      title={t(`${textKey}.title`)}
+      message={t(`${textKey}.message`)}
+      confirmLabel={t(`${textKey}.confirm`)}
+      cancelLabel={t(`${textKey}.cancel`)}
       onConfirm={discardChanges}
       onClose={() => setBlockedAction(null)}
     />

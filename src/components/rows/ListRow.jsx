@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useHasRoomForIcon } from '../../hooks/useHasRoomForIcon';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { Icon } from '../graphics/Icon';
@@ -71,11 +72,12 @@ export function ListRow({
   onPress,
   ...props
 }) {
+  const hasRoomForIcon = useHasRoomForIcon();
   const rowClasses = clsx('min-h-16 flex-row items-center py-2.5', useRowSpacingClasses());
 
   const content = (
     <>
-      {leading}
+      {hasRoomForIcon ? leading : null}
       <View className="flex-1 gap-0.5">
         <RowLine
           variant="row"

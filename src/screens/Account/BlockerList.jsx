@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AssetIcon } from '../../components/graphics/AssetIcon';
 import { IconCircle } from '../../components/graphics/IconCircle';
-import { ListRow } from '../../components/rows/ListRow';
+import { ListRow, useRowSpacingClasses } from '../../components/rows/ListRow';
 import { TextButton } from '../../components/buttons/TextButton';
 import { getAssetName, isKnownAsset } from '../../constants/currencies';
 import { useBalanceMask } from '../../hooks/useBalanceMask';
@@ -52,6 +52,7 @@ function BlockerRow({ blocker, isConfirming }) {
   const { formatAmount, formatAud } = useFormatters();
   const maskBalance = useBalanceMask();
   const isLargeText = useIsLargeText();
+  const spacingClasses = useRowSpacingClasses();
   const { type, action, currency, amount, valueAud } = blocker;
 
   const title = t(`account.blockers.${type}`, { asset: getAssetName(currency) });
@@ -63,21 +64,30 @@ function BlockerRow({ blocker, isConfirming }) {
   const route = isConfirming ? null : findRoute(blocker);
   const linkLabel = action === 'sell' ? t('account.close.sell') : t('account.close.view');
 
+  const link = route && (
+    <TextButton
+      label={linkLabel}
+      aria-label={`${linkLabel}, ${title}`}
+      onPress={() => navigation.navigate(...route)}
+    />
+  );
+  const subtitle = amountText && !isConfirming ? maskBalance(amountText) : amountText;
+
+  // With large text, an amount needs the whole width to stay on one line.
+  if (isLargeText) {
+    return (
+      <View>
+        <ListRow title={title} subtitle={subtitle} />
+        <View className={clsx('flex-row', spacingClasses)}>{link}</View>
+      </View>
+    );
+  }
   return (
     <ListRow
-      // With large text, an amount needs the icon's width to stay on one line.
-      leading={isLargeText ? null : <BlockerIcon type={type} currency={currency} />}
+      leading={<BlockerIcon type={type} currency={currency} />}
       title={title}
-      subtitle={amountText && !isConfirming ? maskBalance(amountText) : amountText}
-      trailing={
-        route ? (
-          <TextButton
-            label={linkLabel}
-            aria-label={`${linkLabel}, ${title}`}
-            onPress={() => navigation.navigate(...route)}
-          />
-        ) : null
-      }
+      subtitle={subtitle}
+      trailing={link}
     />
   );
 }

@@ -113,7 +113,7 @@ export function StepCard({ step: { action, blockers }, index }) {
               {index + 1}
             </Text>
           </View>
-          <Text role="heading" variant="section" className="flex-1">
+          <Text role="heading" variant="section" className="min-w-0 flex-1">
             {t(`account.steps.${action}.title`)}
           </Text>
         </View>

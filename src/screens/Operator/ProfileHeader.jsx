@@ -13,7 +13,7 @@ export function ProfileHeader({ name, caption, children }) {
       <Text color="textSecondary" className="max-w-full text-center">
         {caption}
       </Text>
-      <View className="mt-2.5 flex-row flex-wrap justify-center gap-2">{children}</View>
+      <View className="mt-2.5 max-w-full flex-row flex-wrap justify-center gap-2">{children}</View>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -11,7 +12,7 @@ export function RecheckButton({ label, sendRequest, describeResult }) {
   const showResult = (data) => showSuccessToast(describeResult(data));
 
   return (
-    <>
+    <View className="mt-2 gap-2">
       <Notice tone="negative" message={errorMessage} />
       <Button
         isCompact
@@ -21,8 +22,7 @@ export function RecheckButton({ label, sendRequest, describeResult }) {
         isDisabled={disabledReason !== null}
         isLoading={isSubmitting}
         onPress={() => submit(sendRequest, { onSuccess: showResult })}
-        className="mt-2"
       />
-    </>
+    </View>
   );
 }

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { preferencesChanged, selectIsAppLockEnabled } from '../../features/preferencesSlice';
 import { useAuthentication } from '../../hooks/useAuthentication';
 import { showErrorToast } from '../../utils/toasts';
-import { SwitchRow } from './SettingsRow';
+import { SwitchRow } from './SwitchRow';
 
 export function BiometricLockRow() {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useUpdateMeMutation } from '../../services/usersApi';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { showErrorToast } from '../../utils/toasts';
-import { SwitchRow } from './SettingsRow';
+import { SwitchRow } from './SwitchRow';
 
 export function EmailsRow() {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OptionRow } from '../../components/rows/OptionRow';
 import { DecisionSheet } from '../../components/sheets/DecisionSheet';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFreezeOwnAccountMutation } from '../../services/helpApi';
-import { SettingsRow } from './SettingsRow';
 
 export function FreezeAccountRow() {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function FreezeAccountRow() {
 
   return (
     <>
-      <SettingsRow icon="snow-outline" {...rowProps} />
+      <OptionRow icon="snow-outline" {...rowProps} />
       <DecisionSheet
         isDestructive
         isVisible={isSheetVisible}

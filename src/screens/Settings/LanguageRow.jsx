@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OptionRow } from '../../components/rows/OptionRow';
 import { LanguageSheet } from '../../components/sheets/LanguageSheet';
 import { LANGUAGE_NAMES } from '../../constants/languages';
-import { SettingsRow } from './SettingsRow';
 
 export function LanguageRow() {
   const { t, i18n } = useTranslation();
@@ -10,7 +10,7 @@ export function LanguageRow() {
 
   return (
     <>
-      <SettingsRow
+      <OptionRow
         icon="globe-outline"
         title={t('common.language')}
         subtitle={LANGUAGE_NAMES[i18n.language]}

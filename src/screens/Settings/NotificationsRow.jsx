@@ -7,7 +7,7 @@ import { usePushRegistration } from '../../hooks/usePushRegistration';
 import { useUpdateMeMutation } from '../../services/usersApi';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { showErrorToast } from '../../utils/toasts';
-import { SwitchRow } from './SettingsRow';
+import { SwitchRow } from './SwitchRow';
 
 /** Is on only when both the account's preference and the system permission allow notifications. */
 export function NotificationsRow() {

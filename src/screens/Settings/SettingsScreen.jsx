@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/layout/Card';
 import { Screen } from '../../components/layout/Screen';
 import { SectionHeader } from '../../components/layout/SectionHeader';
+import { OptionRow } from '../../components/rows/OptionRow';
 import { Text } from '../../components/text/Text';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -12,7 +13,6 @@ import { FreezeAccountRow } from './FreezeAccountRow';
 import { LanguageRow } from './LanguageRow';
 import { NotificationsRow } from './NotificationsRow';
 import { ProfileCard } from './ProfileCard';
-import { SettingsRow } from './SettingsRow';
 import { SignOutRow } from './SignOutRow';
 import { ThemeRow } from './ThemeRow';
 
@@ -43,31 +43,31 @@ export function SettingsScreen({ navigation }) {
     <Screen title={t('settings.title')} refreshQuery={userQuery}>
       <ProfileCard />
       <Section title={t('settings.sections.account')}>
-        <SettingsRow
+        <OptionRow
           icon="person-outline"
           title={t('details.title')}
           subtitle={t('details.caption')}
           onPress={() => navigation.navigate('Details')}
         />
-        <SettingsRow
+        <OptionRow
           icon="at-outline"
           title={t('settings.handle.label')}
           subtitle={`@${handle}`}
           onPress={() => navigation.navigate('ChangeHandle')}
         />
-        <SettingsRow
+        <OptionRow
           icon="shield-checkmark-outline"
           title={t('settings.verification.title')}
           subtitle={t(`settings.verification.${kycStatus}`)}
           subtitleColor={KYC_STATUS_COLORS[kycStatus]}
           onPress={() => navigation.navigate('Verification')}
         />
-        <SettingsRow
+        <OptionRow
           icon="document-text-outline"
           title={t('settings.statements')}
           onPress={() => navigation.navigate('Statements')}
         />
-        <SettingsRow
+        <OptionRow
           icon="calculator-outline"
           title={t('tax.title')}
           onPress={() => navigation.navigate('TaxReport')}
@@ -81,18 +81,18 @@ export function SettingsScreen({ navigation }) {
       </Section>
       <Section title={t('settings.sections.security')}>
         <BiometricLockRow />
-        <SettingsRow
+        <OptionRow
           icon="key-outline"
           title={t('settings.password.title')}
           onPress={() => navigation.navigate('ChangePassword')}
         />
-        <SettingsRow
+        <OptionRow
           icon="shield-half-outline"
           title={t('security.twoStep.title')}
           subtitle={t('security.twoStep.hint')}
           onPress={() => navigation.navigate('TwoStep')}
         />
-        <SettingsRow
+        <OptionRow
           icon="phone-portrait-outline"
           title={t('security.devices.title')}
           subtitle={t('security.devices.hint')}
@@ -101,17 +101,17 @@ export function SettingsScreen({ navigation }) {
         <FreezeAccountRow />
       </Section>
       <Section title={t('settings.sections.help')}>
-        <SettingsRow
+        <OptionRow
           icon="headset-outline"
           title={t('common.support')}
           onPress={() => navigation.navigate('Support')}
         />
-        <SettingsRow
+        <OptionRow
           icon="chatbubbles-outline"
           title={t('help.cases.title')}
           onPress={() => navigation.navigate('Cases')}
         />
-        <SettingsRow
+        <OptionRow
           icon="information-circle-outline"
           title={t('settings.about')}
           onPress={() => navigation.navigate('About')}
@@ -119,7 +119,7 @@ export function SettingsScreen({ navigation }) {
       </Section>
       <Card padding="listRows" className="mt-3">
         <SignOutRow />
-        <SettingsRow
+        <OptionRow
           icon="close-circle-outline"
           tone="negative"
           title={t('account.close.title')}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { OptionRow } from '../../components/rows/OptionRow';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { signOut } from '../../services/signOut';
-import { SettingsRow } from './SettingsRow';
 
 export function SignOutRow() {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function SignOutRow() {
 
   return (
     <>
-      <SettingsRow
+      <OptionRow
         icon="log-out-outline"
         title={t('common.signOut')}
         hasChevron={false}

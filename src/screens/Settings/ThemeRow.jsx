@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconCircle } from '../../components/graphics/IconCircle';
+import { OptionRow } from '../../components/rows/OptionRow';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { preferencesChanged, selectColorScheme } from '../../features/preferencesSlice';
-import { SettingsRow } from './SettingsRow';
 
 const THEME_ICONS = { system: 'contrast-outline', light: 'sunny-outline', dark: 'moon-outline' };
 
@@ -27,7 +27,7 @@ export function ThemeRow() {
 
   return (
     <>
-      <SettingsRow
+      <OptionRow
         icon={THEME_ICONS[theme]}
         title={t('settings.theme.title')}
         subtitle={t(`settings.theme.${theme}`)}

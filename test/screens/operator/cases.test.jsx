@@ -58,6 +58,21 @@ describe('Cases', () => {
     expect(screen.getByText('Closed')).toBeOnTheScreen();
   });
 
+  it('takes a resolved case out of its queue without waiting for a reload', async () => {
+    const app = createOperatorApp();
+    app.api.onGet('/operator/cases').reply(200, buildPage([buildCase()]));
+    app.api.onGet(CASE_URL).reply(200, buildCase());
+    app.mockAction(CASE_URL, 'resolve', REFUNDED_CASE);
+    await app.open('OperatorCaseQueue', { queue: 'stuck_transfers' });
+    await pressButton(/Payout not confirmed/);
+    app.api.onGet('/operator/cases').reply(() => new Promise(() => {}));
+
+    await submitRefund();
+    await pressButton('Back');
+
+    expect(screen.getByText('Nothing to decide')).toBeOnTheScreen();
+  });
+
   it('reports a resolution whose response is lost', async () => {
     const app = await openCase();
     app.api.onPost(`${CASE_URL}/resolve`).reply(() => {
@@ -81,6 +96,12 @@ describe('Cases', () => {
 
     expect(screen.getByText(/by priya@boab.test/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
+  });
+
+  it('shows a deadline in place of the open status', async () => {
+    await openCase({ dueAt: '2031-03-14T02:00:00.000Z' });
+
+    expect(screen.getByText('Due 14 Mar')).toBeOnTheScreen();
   });
 
   it('cannot close a complaint before a reply', async () => {

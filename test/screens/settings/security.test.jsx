@@ -48,6 +48,35 @@ describe('setting up two-step sign-in', () => {
   });
 });
 
+describe('new recovery codes', () => {
+  async function openNewCodes() {
+    const app = createTestApp();
+    app.api.onGet(FACTOR_URL).reply(200, FACTOR);
+    app.api.onPost('/me/recovery-codes').reply(200, { recoveryCodes: SETUP.recoveryCodes });
+    await app.open('TwoStep');
+    await pressButton(/Recovery codes/);
+    await typeText('Password', 'my password');
+    await typeText(CODE_LABEL, '123456');
+    await pressButton('Get new codes');
+  }
+
+  it('are not lost to Back without a question', async () => {
+    await openNewCodes();
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Leave without your codes?')).toBeOnTheScreen();
+  });
+
+  it('close without a question once they are saved', async () => {
+    await openNewCodes();
+
+    await pressButton("I've saved my codes");
+
+    expect(screen.getByRole('button', { name: /10 codes left/ })).toBeOnTheScreen();
+  });
+});
+
 it('warns that recovery codes may have been replaced after a lost response', async () => {
   const app = createTestApp();
   app.api.onGet(FACTOR_URL).reply(200, FACTOR);
@@ -59,6 +88,21 @@ it('warns that recovery codes may have been replaced after a lost response', asy
   await pressButton('Get new codes');
 
   expect(screen.getByText(/old codes may no longer work/)).toBeOnTheScreen();
+});
+
+it('shows two-step sign-in as off without waiting for it to reload', async () => {
+  const app = createTestApp();
+  app.api.onGet(FACTOR_URL).reply(200, FACTOR);
+  app.api.onPost(`${FACTOR_URL}/disable`).reply(204);
+  await app.open('TwoStep');
+  await pressButton(/Turn off/);
+  await typeText('Password', 'my password');
+  await typeText(CODE_LABEL, '123456');
+  app.api.onGet(FACTOR_URL).reply(() => new Promise(() => {}));
+
+  await pressButton('Turn off');
+
+  expect(screen.getByRole('button', { name: 'Set up two-step sign-in' })).toBeOnTheScreen();
 });
 
 describe('the console', () => {
@@ -95,7 +139,7 @@ describe('the console', () => {
 });
 
 describe('Devices', () => {
-  it('signs out the chosen device', async () => {
+  it('signs out the chosen device, without waiting for the list to reload', async () => {
     const app = createTestApp();
     const current = {
       id: 'session-1',
@@ -108,7 +152,7 @@ describe('Devices', () => {
     app.api.onGet('/me/sessions').reply(200, { items: [current, other] });
     app.api.onDelete('/me/sessions/session-2').reply(204);
     await app.open('Devices');
-    app.api.onGet('/me/sessions').reply(200, { items: [current] });
+    app.api.onGet('/me/sessions').reply(() => new Promise(() => {}));
 
     await pressButton(/Pixel 8/);
     await pressButton('Sign out');

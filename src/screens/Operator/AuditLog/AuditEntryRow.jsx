@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { IconCircle } from '../../../components/graphics/IconCircle';
 import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasRoomForIcon } from '../../../hooks/useHasRoomForIcon';
 import { useAuditEntrySummary } from './useAuditEntrySummary';
 
 /** @param {{ entry: import('../../../services/operatorApi').AuditEntry }} props */
@@ -11,6 +12,7 @@ export function AuditEntryRow({ entry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatters = useFormatters();
+  const hasRoomForIcon = useHasRoomForIcon();
   const { details, operatorEmail, customerEmail, createdAt } = entry;
   const { title, icon, tone, route } = useAuditEntrySummary(entry);
   const { reference, amountAud } = details;
@@ -25,7 +27,7 @@ export function AuditEntryRow({ entry }) {
       onPress={() => navigation.navigate(...route)}
       className="flex-row gap-3 px-4 py-3 active:opacity-60"
     >
-      <IconCircle icon={icon} tone={tone} />
+      {hasRoomForIcon ? <IconCircle icon={icon} tone={tone} /> : null}
       <View className="flex-1 justify-center gap-0.5">
         <Text variant="row">{title}</Text>
         {summary ? (

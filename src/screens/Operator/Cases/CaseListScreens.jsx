@@ -10,8 +10,8 @@ import { EmptyList } from '../EmptyList';
 import { getCustomerName } from '../getCustomerName';
 import { POLLING_INTERVAL_MS } from '../polling';
 import { QueueScreen } from '../QueueScreen';
-import { describeCaseStatus } from './caseStatus';
 import { getCaseType } from './caseTypes';
+import { useCaseBadge } from './useCaseBadge';
 
 function getSubjectName({ customer, details, number }) {
   if (customer) return getCustomerName(customer);
@@ -24,7 +24,7 @@ function CaseRow({ staffCase, isInQueue }) {
   const navigation = useNavigation();
   const { formatAud, formatDuration } = useFormatters();
   const { id, number, type, status, details, ageSeconds, isOverdue } = staffCase;
-  const { label, tone } = describeCaseStatus(staffCase, t);
+  const { label, tone } = useCaseBadge(staffCase);
   const isWaiting = status === 'open' && !isOverdue && !staffCase.isAnswered;
 
   return (

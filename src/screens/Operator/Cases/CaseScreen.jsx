@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { QueryState } from '../../../components/feedback/QueryState';
@@ -9,6 +10,7 @@ import { Divider } from '../../../components/layout/Divider';
 import { Screen } from '../../../components/layout/Screen';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
+import { useRowSpacingClasses } from '../../../components/rows/ListRow';
 import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
@@ -18,9 +20,11 @@ import { CustomerRow } from '../CustomerRow';
 import { getCustomerName } from '../getCustomerName';
 import { POLLING_INTERVAL_MS } from '../polling';
 import { CaseNotes, NoteCard } from './CaseNotes';
-import { describeCaseStatus } from './caseStatus';
 import { getCaseType } from './caseTypes';
 import { OutcomeButtons, OutcomeSheet, useOutcomeSelection } from './Outcomes';
+import { useCaseBadge } from './useCaseBadge';
+
+const CLOSING_OUTCOMES = ['handled', 'resolved'];
 
 function getTextParams({ details, customer }) {
   return { ...details, customerName: customer && getCustomerName(customer) };
@@ -30,17 +34,18 @@ function getTextParams({ details, customer }) {
 function CaseBrief({ staffCase }) {
   const { t } = useTranslation();
   const { type, status, customer } = staffCase;
+  const spacingClasses = useRowSpacingClasses();
   const isOpen = status === 'open';
   if (!isOpen && !customer) return null;
 
   return (
     <Card padding="listRows">
       {isOpen ? (
-        <Text className="px-4 py-3">
+        <Text className={clsx('py-3', spacingClasses)}>
           {t(`cases.types.${type}.message`, getTextParams(staffCase))}
         </Text>
       ) : null}
-      {isOpen && customer ? <Divider className="mx-4" /> : null}
+      {isOpen && customer ? <Divider /> : null}
       {customer ? <CustomerRow customer={customer} /> : null}
     </Card>
   );
@@ -79,14 +84,11 @@ function CaseContent({ caseQuery, selection }) {
   const staffCase = caseQuery.currentData;
   const { id, type, status } = staffCase;
   const { icon, Details } = getCaseType(type);
+  const badge = useCaseBadge(staffCase);
 
   return (
     <>
-      <CaseHeader
-        icon={icon}
-        title={t(`cases.types.${type}.title`)}
-        badge={describeCaseStatus(staffCase, t)}
-      />
+      <CaseHeader icon={icon} title={t(`cases.types.${type}.title`)} badge={badge} />
       {status === 'closed' ? <CaseOutcome staffCase={staffCase} /> : null}
       <CaseBrief staffCase={staffCase} />
       {Details ? <Details staffCase={staffCase} caseQuery={caseQuery} /> : null}
@@ -109,6 +111,7 @@ function CaseActions({ staffCase, selection }) {
   const { id, type, subjectId, customer, outcomes, messages } = staffCase;
   const { getRoute, isReplyRequired, outcomeRouteNames = {} } = getCaseType(type);
   const isReplyMissing = isReplyRequired && !messages.some(({ isFromStaff }) => isFromStaff);
+  const isClosingOnly = outcomes.every((outcome) => CLOSING_OUTCOMES.includes(outcome));
 
   function selectOutcome(outcome) {
     if (outcomeRouteNames[outcome]) navigation.navigate(outcomeRouteNames[outcome], { caseId: id });
@@ -124,7 +127,7 @@ function CaseActions({ staffCase, selection }) {
       type={type}
       outcomes={outcomes}
       partyIds={[customer?.id]}
-      variant={outcomes.length === 1 ? 'contrast' : 'secondary'}
+      variant={isClosingOnly ? 'contrast' : 'secondary'}
       onSelect={selectOutcome}
       unmetCondition={isReplyMissing ? t('errors.case_unanswered') : null}
     />

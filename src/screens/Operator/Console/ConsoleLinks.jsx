@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/layout/Card';
-import { IconCircle } from '../../../components/graphics/IconCircle';
-import { ListRow } from '../../../components/rows/ListRow';
+import { OptionRow } from '../../../components/rows/OptionRow';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 
 const LINKS = [
@@ -23,10 +22,9 @@ export function ConsoleLinks() {
       <SectionHeader title={t('operator.links.title')} />
       <Card padding="listRows">
         {LINKS.map(({ name, icon, routeName }) => (
-          <ListRow
+          <OptionRow
             key={name}
-            hasChevron
-            leading={<IconCircle icon={icon} />}
+            icon={icon}
             title={t(`operator.links.${name}.title`)}
             subtitle={t(`operator.links.${name}.caption`)}
             onPress={() => navigation.navigate(routeName)}

@@ -151,7 +151,7 @@ export function Queues({ queues }) {
       {emptyQueueOptions.length > 0 ? (
         <>
           <SectionHeader title={t('operator.queues.empty')} />
-          <ChipGroup options={emptyQueueOptions} onSelect={openQueue} />
+          <ChipGroup isScrollable options={emptyQueueOptions} onSelect={openQueue} />
         </>
       ) : null}
     </>

@@ -9,6 +9,7 @@ import { Divider } from '../../../components/layout/Divider';
 import { Statistic } from '../../../components/text/Statistic';
 import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasRoomForIcon } from '../../../hooks/useHasRoomForIcon';
 import { formatLocality } from '../../../utils/addresses';
 import { ACCOUNT_STATUS_BADGES, listAccountStatuses } from '../accountStatuses';
 import { getCustomerName } from '../getCustomerName';
@@ -17,12 +18,13 @@ const FACT_COUNT = 4;
 
 function CallerName({ customer: { user, closedAt } }) {
   const { t } = useTranslation();
+  const hasRoomForIcon = useHasRoomForIcon();
   const name = getCustomerName(user);
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2.5">
       <View className="max-w-full grow flex-row items-center gap-3">
-        <Avatar name={name} />
+        {hasRoomForIcon ? <Avatar name={name} /> : null}
         <View className="shrink">
           <Text role="heading" variant="section">
             {name}

@@ -2,20 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/feedback/Notice';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { describeCaseStatus } from '../Cases/caseStatus';
 import { getCaseType } from '../Cases/caseTypes';
+import { useCaseBadge } from '../Cases/useCaseBadge';
 
 const VISIBLE_CASE_COUNT = 3;
 
 function CaseNotice({ staffCase }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAud, formatShortDate } = useFormatters();
-  const { id, number, type, details, dueAt, isOverdue } = staffCase;
-  const status =
-    dueAt && !isOverdue
-      ? t('customer.caseDue', { date: formatShortDate(dueAt) })
-      : describeCaseStatus(staffCase, t).label;
+  const { formatAud } = useFormatters();
+  const { id, number, type, details, isOverdue } = staffCase;
+  const status = useCaseBadge(staffCase).label;
 
   return (
     <Notice

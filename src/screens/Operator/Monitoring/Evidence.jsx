@@ -52,9 +52,13 @@ export function DeclineEvidence({ staffCase: { details, subject } }) {
           key={id}
           leading={<IconCircle icon="card-outline" tone="negative" />}
           title={reference}
-          subtitle={failureReason && describeDecline(t, failureReason)}
+          subtitle={[
+            formatRelativeDateTime(createdAt),
+            failureReason && describeDecline(t, failureReason),
+          ]
+            .filter(Boolean)
+            .join('\n')}
           value={formatAud(amountAud)}
-          valueCaption={formatRelativeDateTime(createdAt)}
         />
       ))}
     </EvidenceSection>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { QueryState } from '../../../components/feedback/QueryState';
-import { ListSkeleton } from '../../../components/feedback/Skeleton';
+import { DetailRowsSkeleton } from '../../../components/feedback/Skeleton';
 import { Screen } from '../../../components/layout/Screen';
 import { Footnote } from '../../../components/text/Footnote';
 import { useFileSharing } from '../../../hooks/useFileSharing';
@@ -81,7 +81,7 @@ export function ReconciliationScreen({ navigation, route }) {
           onChange={(value) => navigation.setParams({ date: value })}
         />
       ) : null}
-      <QueryState query={query} skeleton={<ListSkeleton rowCount={5} />}>
+      <QueryState query={query} skeleton={<DetailRowsSkeleton rowCount={6} />}>
         {({ currencies }) => (
           <>
             {currencies.filter(isInUse).map((item) => (

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup } from '../../../components/buttons/ChipGroup';
 import { FieldMessage } from '../../../components/forms/FieldMessage';
+import { OptionList } from '../../../components/sheets/OptionList';
 import { Text } from '../../../components/text/Text';
 
 const METHODS = ['electronic', 'original', 'certified_copy'];
@@ -17,9 +17,8 @@ export function VerificationMethodField({ control }) {
 
   return (
     <>
-      <Text variant="row">{label}</Text>
-      <ChipGroup
-        isOnCard
+      <Text color="textSecondary">{label}</Text>
+      <OptionList
         label={label}
         options={METHODS.map((value) => ({
           value,

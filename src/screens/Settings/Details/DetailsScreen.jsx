@@ -7,11 +7,11 @@ import { LinkCard } from '../../../components/layout/LinkCard';
 import { Screen } from '../../../components/layout/Screen';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { ListRow } from '../../../components/rows/ListRow';
+import { OptionRow } from '../../../components/rows/OptionRow';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useGetDetailsQuery } from '../../../services/detailsApi';
 import { formatAddress } from '../../../utils/addresses';
-import { SettingsRow } from '../SettingsRow';
 import { IdentitySection } from './IdentitySection';
 
 function ContactSection({ details: { phone, addresses } }) {
@@ -23,7 +23,7 @@ function ContactSection({ details: { phone, addresses } }) {
     <>
       <SectionHeader title={t('details.contact')} />
       <Card padding="listRows">
-        <SettingsRow
+        <OptionRow
           icon="mail-outline"
           title={t('details.email')}
           subtitle={email}
@@ -31,14 +31,14 @@ function ContactSection({ details: { phone, addresses } }) {
           valueColor="warning"
           onPress={() => navigation.navigate(isEmailConfirmed ? 'ChangeEmail' : 'ConfirmEmail')}
         />
-        <SettingsRow
+        <OptionRow
           icon="call-outline"
           title={t('details.phone.title')}
           subtitle={phone ?? t('details.phone.missing')}
           onPress={() => navigation.navigate('ChangePhone', { phone })}
         />
         {addresses.length > 0 ? (
-          <SettingsRow
+          <OptionRow
             icon="home-outline"
             title={t('details.address.label')}
             subtitle={formatAddress(addresses[0].address)}

@@ -7,6 +7,7 @@ import { ListSkeleton } from '../../../components/feedback/Skeleton';
 import { Card } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
+import { OptionRow } from '../../../components/rows/OptionRow';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSubmit } from '../../../hooks/useSubmit';
@@ -16,7 +17,6 @@ import {
   useSignOutOtherDevicesMutation,
 } from '../../../services/securityApi';
 import { showSuccessToast } from '../../../utils/toasts';
-import { SettingsRow } from '../SettingsRow';
 
 const getDeviceName = (t, device) => device.deviceModel ?? t('security.devices.unknown');
 
@@ -32,7 +32,7 @@ function DeviceRow({ device, onPress }) {
   ];
 
   return (
-    <SettingsRow
+    <OptionRow
       icon="phone-portrait-outline"
       tone={isCurrent ? 'positive' : 'neutral'}
       title={getDeviceName(t, device)}
@@ -57,7 +57,7 @@ function DeviceList({ devices: [currentDevice, ...otherDevices], onSelect, onCha
           <DeviceRow key={device.id} device={device} onPress={() => onSelect(device)} />
         ))}
         {otherDevices.length === 0 ? (
-          <SettingsRow
+          <OptionRow
             icon="checkmark"
             title={t('security.devices.noneTitle')}
             subtitle={t('security.devices.noneMessage')}

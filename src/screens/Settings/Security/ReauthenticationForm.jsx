@@ -19,6 +19,7 @@ export function ReauthenticationForm({
   form,
   title,
   icon,
+  tone,
   message,
   submitLabel,
   sendRequest,
@@ -36,7 +37,7 @@ export function ReauthenticationForm({
 
   return (
     <Screen title={title} refreshQuery={query} footer={query.data ? footer : null}>
-      <FormIntro icon={icon} message={message} />
+      <FormIntro icon={icon} tone={tone} message={message} />
       <QueryState query={query} skeleton={<FieldsSkeleton fieldCount={2} />}>
         {({ isEnabled }) => (
           <>

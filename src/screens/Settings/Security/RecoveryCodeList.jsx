@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Notice } from '../../../components/feedback/Notice';
+import { DiscardGuard } from '../../../components/forms/DiscardGuard';
 import { IconCircle } from '../../../components/graphics/IconCircle';
 import { DarkCard } from '../../../components/layout/DarkCard';
 import { Screen } from '../../../components/layout/Screen';
@@ -23,12 +24,15 @@ export function RecoveryCodeList({ heading, codes }) {
   const text = [t('security.recoveryCodes.exportTitle'), ...codes].join('\n');
   useAnnouncement(heading);
 
+  function leaveScreen() {
+    const { name, params } = navigation.getState().routes.at(-2);
+    navigation.popTo(name, params);
+  }
+
   return (
     <Screen
       title={t('security.recoveryCodes.title')}
-      footer={
-        <Button label={t('security.recoveryCodes.done')} onPress={() => navigation.goBack()} />
-      }
+      footer={<Button label={t('security.recoveryCodes.done')} onPress={leaveScreen} />}
     >
       <View className="items-center gap-2 pb-1">
         <IconCircle tone="positive" icon="shield-checkmark" size={64} />
@@ -72,6 +76,7 @@ export function RecoveryCodeList({ heading, codes }) {
         />
       </ButtonRow>
       <Notice message={t('security.recoveryCodes.shownOnce')} />
+      <DiscardGuard isDirty textKey="security.recoveryCodes.leave" />
     </Screen>
   );
 }

@@ -7,11 +7,25 @@ import { QueryState } from '../../../components/feedback/QueryState';
 import { DetailSkeleton } from '../../../components/feedback/Skeleton';
 import { Card } from '../../../components/layout/Card';
 import { Screen } from '../../../components/layout/Screen';
+import { OptionRow } from '../../../components/rows/OptionRow';
 import { Text } from '../../../components/text/Text';
 import { useGetSecondFactorQuery } from '../../../services/securityApi';
-import { SettingsRow } from '../SettingsRow';
 
 const LOW_RECOVERY_CODE_COUNT = 3;
+
+/** The View stops the EmptyState from growing, so that the card follows it. */
+function Status({ name }) {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <EmptyState
+        illustration="security"
+        title={t(`security.twoStep.${name}Title`)}
+        message={t(`security.twoStep.${name}Message`)}
+      />
+    </View>
+  );
+}
 
 function EnabledContent({ isRequired, recoveryCodeCount }) {
   const { t } = useTranslation();
@@ -19,29 +33,23 @@ function EnabledContent({ isRequired, recoveryCodeCount }) {
 
   return (
     <>
-      <View>
-        <EmptyState
-          illustration="security"
-          title={t('security.twoStep.onTitle')}
-          message={t('security.twoStep.onMessage')}
-        />
-      </View>
+      <Status name="on" />
       <Card padding="listRows">
-        <SettingsRow
+        <OptionRow
           icon="key-outline"
           title={t('security.recoveryCodes.title')}
           subtitle={t('security.recoveryCodes.count', { count: recoveryCodeCount })}
           subtitleColor={recoveryCodeCount <= LOW_RECOVERY_CODE_COUNT ? 'warning' : undefined}
           onPress={() => navigation.navigate('RecoveryCodes')}
         />
-        <SettingsRow
+        <OptionRow
           icon="phone-portrait-outline"
           title={t('security.twoStep.replace')}
           subtitle={t('security.twoStep.replaceHint')}
           onPress={() => navigation.navigate('TwoStepSetup')}
         />
         {isRequired ? null : (
-          <SettingsRow
+          <OptionRow
             icon="power-outline"
             tone="negative"
             title={t('security.turnOff.submit')}
@@ -63,19 +71,15 @@ function DisabledContent() {
   const { t } = useTranslation();
   return (
     <>
-      <EmptyState
-        illustration="security"
-        title={t('security.twoStep.offTitle')}
-        message={t('security.twoStep.offMessage')}
-      />
+      <Status name="off" />
       <Card padding="listRows">
-        <SettingsRow
+        <OptionRow
           icon="phone-portrait-outline"
           title={t('security.twoStep.appTitle')}
           subtitle={t('security.twoStep.appMessage')}
           hasChevron={false}
         />
-        <SettingsRow
+        <OptionRow
           icon="key-outline"
           title={t('security.recoveryCodes.title')}
           subtitle={t('security.twoStep.recoveryMessage')}

@@ -19,6 +19,7 @@ export function TwoStepTurnOffScreen({ navigation }) {
       form={form}
       title={t('security.twoStep.title')}
       icon="power-outline"
+      tone="warning"
       message={t('security.turnOff.message')}
       submitLabel={t('security.turnOff.submit')}
       sendRequest={disableSecondFactor}

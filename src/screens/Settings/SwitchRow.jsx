@@ -1,16 +1,10 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { IconCircle } from '../../components/graphics/IconCircle';
-import { ListRow } from '../../components/rows/ListRow';
+import { OptionRow } from '../../components/rows/OptionRow';
 
 const THUMB_TRAVEL = 20;
 const THUMB_TIMING = { duration: 160 };
-
-/** A ListRow with an icon. It has a chevron unless `hasChevron` is false. */
-export function SettingsRow({ icon, tone, ...rowProps }) {
-  return <ListRow hasChevron leading={<IconCircle icon={icon} tone={tone} />} {...rowProps} />;
-}
 
 function SwitchIndicator({ isOn }) {
   const thumbStyle = useAnimatedStyle(() => ({
@@ -39,7 +33,7 @@ function SwitchIndicator({ isOn }) {
  */
 export function SwitchRow({ isOn, title, onChange, ...rowProps }) {
   return (
-    <SettingsRow
+    <OptionRow
       role="switch"
       aria-label={title}
       aria-checked={isOn}
