@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { Icon } from '../components/graphics/Icon';
@@ -27,7 +28,17 @@ const TOAST_CONFIG = {
   error: (props) => <ToastMessage {...props} icon="alert-circle" color="negative" />,
 };
 
+const NO_ANIMATION = { type: 'timing', duration: 0 };
+
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 10} visibilityTime={3000} />;
+  const animationProps = useReducedMotion() ? { animationConfig: NO_ANIMATION } : null;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + 10}
+      visibilityTime={3000}
+      {...animationProps}
+    />
+  );
 }
