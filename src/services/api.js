@@ -61,7 +61,10 @@ export function definePagedQuery(build, { url, providesTags, isQueue = false }) 
   });
 }
 
-/** Creates an `onQueryStarted` handler that dispatches `createAction(data)` after a success, if it is an action. */
+/**
+ * Creates an `onQueryStarted` handler that dispatches `createAction(data, argument)` after a
+ * success, if it is an action.
+ */
 export function dispatchOnSuccess(createAction) {
   return async (argument, { dispatch, queryFulfilled }) => {
     // The hook that started the request reports its error.
@@ -69,6 +72,22 @@ export function dispatchOnSuccess(createAction) {
     const action = result && createAction(result.data, argument);
     if (action) dispatch(action);
   };
+}
+
+/** Creates an `onQueryStarted` handler that merges the response into `queryName`'s entry for its ID. */
+export function mergeOnSuccess(queryName) {
+  return dispatchOnSuccess((resource) =>
+    api.util.updateQueryData(queryName, resource.id, (cached) => ({ ...cached, ...resource })),
+  );
+}
+
+/** Creates an `onQueryStarted` handler that removes the deleted ID from the array of `queryName`. */
+export function removeOnSuccess(queryName) {
+  return dispatchOnSuccess((_data, deletedId) =>
+    api.util.updateQueryData(queryName, undefined, (items) =>
+      items.filter(({ id }) => id !== deletedId),
+    ),
+  );
 }
 
 /** A 404 is a success too: another phone, or a request whose response was lost, has deleted it. */

@@ -1,4 +1,4 @@
-import { api } from './api';
+import { api, mergeOnSuccess } from './api';
 
 /** @typedef {import('./api').Schemas['Funding']} Funding */
 
@@ -10,6 +10,7 @@ const fundingsApi = api.injectEndpoints({
     }),
     cancelFunding: build.mutation({
       query: (fundingId) => ({ method: 'POST', url: `/fundings/${fundingId}/cancel` }),
+      onQueryStarted: mergeOnSuccess('getFunding'),
       invalidatesTags: ['Ledger'],
     }),
     getChargeback: build.query({

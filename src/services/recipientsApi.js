@@ -1,8 +1,14 @@
-import { api, buildDeleteRequest, definePagedQuery } from './api';
+import {
+  api,
+  buildDeleteRequest,
+  definePagedQuery,
+  dispatchOnSuccess,
+  removeOnSuccess,
+} from './api';
 
 const recipientsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getRecipients: build.query({
+    listRecipients: build.query({
       query: () => ({ url: '/recipients' }),
       transformResponse: (recipientList) => recipientList.items,
       providesTags: ['Recipients'],
@@ -27,14 +33,28 @@ const recipientsApi = api.injectEndpoints({
         recipientId
           ? { method: 'PUT', url: getRecipientUrl(recipientId), data }
           : { method: 'POST', url: '/recipients', data },
+      onQueryStarted: dispatchOnSuccess(storeRecipient),
       invalidatesTags: ['Recipients'],
     }),
     deleteRecipient: build.mutation({
       query: (recipientId) => buildDeleteRequest(getRecipientUrl(recipientId)),
+      onQueryStarted: removeOnSuccess('listRecipients'),
       invalidatesTags: ['Recipients'],
     }),
   }),
 });
+
+/** Shows `recipient` on its page and in the list, which is sorted by name, before they refetch. */
+function storeRecipient(recipient) {
+  const storeInList = (recipients) =>
+    [...recipients.filter(({ id }) => id !== recipient.id), recipient].sort((left, right) =>
+      left.name.localeCompare(right.name, 'en'),
+    );
+  return (dispatch) => {
+    dispatch(api.util.updateQueryData('getRecipient', recipient.id, () => recipient));
+    dispatch(api.util.updateQueryData('listRecipients', undefined, storeInList));
+  };
+}
 
 function getRecipientUrl(recipientId) {
   return `/recipients/${encodeURIComponent(recipientId)}`;
@@ -44,8 +64,8 @@ export const {
   useCheckRecipientNameMutation,
   useDeleteRecipientMutation,
   useGetRecipientQuery,
-  useGetRecipientsQuery,
   useGetRecipientTotalQuery,
   useListRecipientTransfersInfiniteQuery,
+  useListRecipientsQuery,
   useSaveRecipientMutation,
 } = recipientsApi;

@@ -1,4 +1,4 @@
-import { api, buildDeleteRequest } from './api';
+import { api, buildDeleteRequest, mergeOnSuccess, removeOnSuccess } from './api';
 
 // An occurrence moves money, and a change to its recipient can pause or end a schedule.
 const SCHEDULE_TAGS = ['Ledger', 'Recipients', 'Notifications'];
@@ -6,7 +6,8 @@ const getScheduleUrl = (scheduleId) => `/schedules/${encodeURIComponent(schedule
 
 const schedulesApi = api.injectEndpoints({
   endpoints: (build) => {
-    const defineChange = (query) => build.mutation({ query, invalidatesTags: ['Ledger'] });
+    const defineChange = (query, onQueryStarted = mergeOnSuccess('getSchedule')) =>
+      build.mutation({ query, onQueryStarted, invalidatesTags: ['Ledger'] });
     const defineAction = (name) =>
       defineChange((id) => ({ method: 'POST', url: `${getScheduleUrl(id)}/${name}`, data: {} }));
 
@@ -27,7 +28,10 @@ const schedulesApi = api.injectEndpoints({
       })),
       pauseSchedule: defineAction('pause'),
       resumeSchedule: defineAction('resume'),
-      deleteSchedule: defineChange((id) => buildDeleteRequest(getScheduleUrl(id))),
+      deleteSchedule: defineChange(
+        (id) => buildDeleteRequest(getScheduleUrl(id)),
+        removeOnSuccess('listSchedules'),
+      ),
     };
   },
 });

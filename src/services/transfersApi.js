@@ -1,4 +1,4 @@
-import { api, definePagedQuery } from './api';
+import { api, definePagedQuery, mergeOnSuccess } from './api';
 
 /** @typedef {import('./api').Schemas['Transfer']} Transfer */
 
@@ -10,6 +10,7 @@ const transfersApi = api.injectEndpoints({
     }),
     cancelTransfer: build.mutation({
       query: (transferId) => ({ method: 'POST', url: `/transfers/${transferId}/cancel` }),
+      onQueryStarted: mergeOnSuccess('getTransfer'),
       invalidatesTags: ['Ledger'],
     }),
     listTransfers: definePagedQuery(build, { url: '/transfers', providesTags: ['Ledger'] }),

@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { AmountText } from '../../components/text/AmountText';
 import { Button } from '../../components/buttons/Button';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { LedgerSpinner } from '../../components/feedback/LedgerSpinner';
 import { Card } from '../../components/layout/Card';
 import { Flag } from '../../components/graphics/Flag';
 import { IconButton } from '../../components/buttons/IconButton';
@@ -39,17 +40,18 @@ export function BalanceCard({ home: { audAvailable, audLocked, audInOrders, tota
 
   return (
     <Card className="gap-1">
-      <View className="flex-row items-center gap-2">
+      <View className="min-h-5 flex-row items-center gap-2">
         <Flag countryCode="AU" size={18} />
         <Text variant="caption" color="textSecondary" className="flex-1">
           {t('home.balance.title')}
         </Text>
+        <LedgerSpinner />
         <IconButton
           variant="plain"
           icon={isHidden ? 'eye-off-outline' : 'eye-outline'}
           label={t(isHidden ? 'home.balance.show' : 'home.balance.hide')}
           onPress={() => dispatch(preferencesChanged({ isBalanceHidden: !isHidden }))}
-          className="-m-3"
+          className="-my-3 -mr-3"
         />
       </View>
       <AmountText isFractionMuted text={formatBalance(audAvailable, 'AUD')} />

@@ -6,7 +6,7 @@ import { LinkCard } from '../../components/layout/LinkCard';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { SearchField } from '../../components/forms/SearchField';
 import { useChoiceParams } from '../../hooks/useOpenQuote';
-import { useGetRecipientsQuery } from '../../services/recipientsApi';
+import { useListRecipientsQuery } from '../../services/recipientsApi';
 import { filterRecipients } from './filterRecipients';
 import { RecipientRow } from './RecipientRow';
 
@@ -16,7 +16,7 @@ const renderRecipient = (recipient) => <RecipientRow recipient={recipient} />;
 export function RecipientsScreen({ navigation }) {
   const { t } = useTranslation();
   const choiceParams = useChoiceParams();
-  const query = useGetRecipientsQuery();
+  const query = useListRecipientsQuery();
   const [searchText, setSearchText] = useState('');
   const recipients = query.currentData;
   const hasRecipients = recipients?.length > 0;
