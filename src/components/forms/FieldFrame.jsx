@@ -11,8 +11,8 @@ function getBorderClass({ errorMessage, isFocused }) {
 /** The label, box and message that every form field shares. */
 export function FieldFrame({ label, hint, errorMessage, isFocused, className, children }) {
   return (
-    <View className={clsx('gap-1.5', className)}>
-      <Text variant="caption" weight="medium" color="textSecondary">
+    <View className={clsx('gap-1.5 pb-1', className)}>
+      <Text variant="caption" weight="medium">
         {label}
       </Text>
       <View

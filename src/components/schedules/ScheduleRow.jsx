@@ -26,7 +26,7 @@ export function ScheduleRow({ schedule, ...rowProps }) {
 
   return (
     <ListRow
-      leading={<ScheduleIcon schedule={schedule} size={40} />}
+      leading={<ScheduleIcon schedule={schedule} />}
       title={formatScheduleName(schedule)}
       subtitle={formatScheduleState(schedule)}
       subtitleColor={schedule.status === 'paused' ? 'warning' : 'textSecondary'}

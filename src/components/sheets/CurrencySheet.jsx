@@ -14,7 +14,7 @@ export function CurrencySheet({ currencies, balances, ...sheetProps }) {
     label: currency === 'AUD' ? t('trade.australianDollars') : getAssetName(currency),
     description:
       balances && t('trade.available', { amount: formatBalance(balances[currency], currency) }),
-    leading: <AssetIcon asset={currency} size={40} />,
+    leading: <AssetIcon asset={currency} />,
   }));
 
   return <OptionSheet options={options} {...sheetProps} />;

@@ -31,6 +31,7 @@ function getMethod({ method, amountAud }, { fundings, bankDeposits }) {
 function FundingFormSkeleton() {
   return (
     <>
+      <Skeleton className="h-12 rounded-full" />
       <Skeleton className="h-[124px] rounded-card" />
       <Skeleton className="h-11 rounded-full" />
       <DetailRowsSkeleton rowCount={3} />

@@ -3,13 +3,18 @@ import { Timeline } from '../../components/rows/Timeline';
 import { useFormatters } from '../../hooks/useFormatters';
 import { describeFunding, getFundingContext } from '../../utils/describeFunding';
 
-const STEP_STATES = { pending: 'current', succeeded: 'completed', failed: 'failed' };
+const STEP_STATES = {
+  warning: 'current',
+  positive: 'completed',
+  negative: 'failed',
+  neutral: 'stopped',
+};
 
 export function FundingTimeline({ funding }) {
   const { t } = useTranslation();
   const { formatRelativeDateTime } = useFormatters();
   const { status, createdAt, updatedAt } = funding;
-  const { title, message, declineReason } = describeFunding(t, funding);
+  const { tone, title, message, declineReason } = describeFunding(t, funding);
   const caption =
     status === 'succeeded' ? formatRelativeDateTime(updatedAt) : (declineReason ?? message);
 
@@ -19,7 +24,7 @@ export function FundingTimeline({ funding }) {
       caption: formatRelativeDateTime(createdAt),
       state: 'completed',
     },
-    { title, caption, state: STEP_STATES[status] },
+    { title, caption, state: STEP_STATES[tone] },
   ];
   return <Timeline steps={steps} />;
 }

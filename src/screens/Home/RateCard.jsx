@@ -72,7 +72,7 @@ export function RateCard({ home: { usualCountryCode, nextSchedule } }) {
       {nextSchedule ? (
         <ScheduleRow
           schedule={nextSchedule}
-          leading={<IconCircle icon="calendar-outline" size={40} />}
+          leading={<IconCircle icon="calendar-outline" />}
           onPress={() => navigation.navigate('Schedules')}
         />
       ) : null}

@@ -41,8 +41,8 @@ export function MethodSelector({ methods, value, onChange }) {
   const { t } = useTranslation();
 
   return (
-    <View className="gap-1.5">
-      <Text variant="caption" weight="medium" color="textSecondary">
+    <View className="gap-1.5 pb-1">
+      <Text variant="caption" weight="medium">
         {t('recipients.method')}
       </Text>
       <View role="radiogroup" aria-label={t('recipients.method')} className="flex-row gap-2">

@@ -5,12 +5,11 @@ import { Button } from '../../components/buttons/Button';
 import { IconButton } from '../../components/buttons/IconButton';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
-import { QueryState } from '../../components/feedback/QueryState';
 import { DetailSkeleton } from '../../components/feedback/Skeleton';
 import { Avatar } from '../../components/graphics/Avatar';
 import { Card } from '../../components/layout/Card';
 import { ListScreen } from '../../components/layout/ListScreen';
-import { Screen } from '../../components/layout/Screen';
+import { QueryScreen } from '../../components/layout/QueryScreen';
 import { ListRow } from '../../components/rows/ListRow';
 import { AmountText } from '../../components/text/AmountText';
 import { Text } from '../../components/text/Text';
@@ -111,41 +110,43 @@ export function RecipientDetailScreen({ navigation, route }) {
     total: useGetRecipientTotalQuery(recipientId, pollingOptions),
   });
 
-  if (!summaryQuery.currentData) {
-    return (
-      <Screen title={t('recipients.detail.title')}>
-        <QueryState query={summaryQuery} skeleton={<DetailSkeleton />} />
-      </Screen>
-    );
-  }
-
-  const { name } = summaryQuery.currentData.recipient;
   return (
-    <ListScreen
-      isInline
+    <QueryScreen
       title={t('recipients.detail.title')}
-      headerAction={
-        <IconButton
-          icon="create-outline"
-          label={t('recipients.list.edit', { name })}
-          onPress={() => navigation.navigate('RecipientForm', { recipientId })}
+      query={summaryQuery}
+      skeleton={<DetailSkeleton />}
+    >
+      {({ recipient, total }) => (
+        <ListScreen
+          isInline
+          title={t('recipients.detail.title')}
+          headerAction={
+            <IconButton
+              icon="create-outline"
+              label={t('recipients.list.edit', { name: recipient.name })}
+              onPress={() => navigation.navigate('RecipientForm', { recipientId })}
+            />
+          }
+          query={transfersQuery}
+          renderItem={renderTransfer}
+          getGroupTitle={getYear}
+          header={<RecipientSummary recipient={recipient} total={total} />}
+          emptyState={
+            <EmptyState
+              isCompact
+              illustration="transfer"
+              title={t('recipients.detail.emptyTitle')}
+              message={t('recipients.detail.emptyMessage', { name: getFirstName(recipient.name) })}
+            />
+          }
+          footer={
+            <Button
+              label={t('recipients.detail.send')}
+              onPress={() => openQuote({ recipientId })}
+            />
+          }
         />
-      }
-      query={transfersQuery}
-      renderItem={renderTransfer}
-      getGroupTitle={getYear}
-      header={<RecipientSummary {...summaryQuery.currentData} />}
-      emptyState={
-        <EmptyState
-          isCompact
-          illustration="transfer"
-          title={t('recipients.detail.emptyTitle')}
-          message={t('recipients.detail.emptyMessage', { name: getFirstName(name) })}
-        />
-      }
-      footer={
-        <Button label={t('recipients.detail.send')} onPress={() => openQuote({ recipientId })} />
-      }
-    />
+      )}
+    </QueryScreen>
   );
 }

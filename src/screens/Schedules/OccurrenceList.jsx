@@ -17,7 +17,7 @@ function OccurrenceRow({ type, occurrence: { date, resourceId, skipReason } }) {
   if (skipReason) {
     return (
       <ListRow
-        leading={<IconCircle tone="warning" icon="play-skip-forward-outline" size={40} />}
+        leading={<IconCircle tone="warning" icon="play-skip-forward-outline" />}
         title={formatDate(date)}
         subtitle={t(`schedules.skipReasons.${skipReason}`)}
       />
@@ -26,7 +26,7 @@ function OccurrenceRow({ type, occurrence: { date, resourceId, skipReason } }) {
   return (
     <ListRow
       hasChevron
-      leading={<IconCircle tone="positive" icon="checkmark" size={40} />}
+      leading={<IconCircle tone="positive" icon="checkmark" />}
       title={formatDate(date)}
       subtitle={t(`schedules.detail.occurred.${type}`)}
       onPress={() => navigation.navigate(...RESOURCE_ROUTES[type](resourceId))}

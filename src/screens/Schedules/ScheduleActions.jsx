@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../components/buttons/Button';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { Notice } from '../../components/feedback/Notice';
+import { FooterHint } from '../../components/forms/FooterHint';
 import { selectIsOnline } from '../../features/networkSlice';
 import { useAuthenticatedSubmit } from '../../hooks/useMoneyAction';
 import { usePauseScheduleMutation, useResumeScheduleMutation } from '../../services/schedulesApi';
@@ -38,6 +39,7 @@ export function ScheduleActions({ schedule }) {
   return (
     <>
       <Notice tone="negative" message={errorMessage} />
+      <FooterHint message={isOnline ? null : t('common.offline')} />
       <ButtonRow>
         <Button
           variant="secondary"

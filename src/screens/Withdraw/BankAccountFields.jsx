@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/forms/TextField';
 import { IconCircle } from '../../components/graphics/IconCircle';
+import { SectionHeader } from '../../components/layout/SectionHeader';
 import { DestinationCard } from '../../components/sending/DestinationCard';
 import { formatBsb } from '../../utils/formatBsb';
 
@@ -8,6 +9,7 @@ export function BankAccountFields({ form }) {
   const { t } = useTranslation();
   return (
     <>
+      <SectionHeader title={t('withdrawals.ownAccount')} />
       <TextField
         control={form.control}
         name="bsb"

@@ -127,6 +127,15 @@ describe('a schedule', () => {
     expect(app.listRequests('post', `${PATH}/resume`)).toHaveLength(1);
   });
 
+  it('says beside Pause why it is disabled offline', async () => {
+    const app = await openSchedule();
+
+    await app.setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeDisabled();
+    expect(screen.getAllByText("You're offline")).toHaveLength(2);
+  });
+
   it('says why it was skipped, and that the wallet is still short', async () => {
     const occurrences = [{ date: '2026-12-31', resourceId: null, skipReason: 'balance' }];
     await openSchedule({ occurrences }, { availableAud: '99.99' });

@@ -128,6 +128,12 @@ describe('Cancelling a transfer', () => {
     expect(screen.getByText(/full \$100\.00, fee included, is back/)).toBeOnTheScreen();
   });
 
+  it('does not show the check of a cancelled transfer as passed', async () => {
+    await openTransfer(CANCELLED);
+
+    expect(screen.getByLabelText(/^Routine check.*stopped$/)).toBeOnTheScreen();
+  });
+
   it('says so when the transfer has just been released', async () => {
     const app = await openTransfer(UNDER_REVIEW);
     app.api

@@ -9,8 +9,6 @@ import { useBalanceFormatter } from '../../../hooks/useBalanceMask';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { estimateSaleAmount, splitCardPayment } from '../payments';
 
-const ICON_SIZE = 40;
-
 /**
  * Lists the ways to pay `sendAud`, which can be empty, as the options of an OptionSheet. Each also
  * has the `title` of the quote's row.
@@ -51,7 +49,7 @@ export function usePaymentOptions({ sendAud, quote, balances, minimumCardAud, so
       label: t(`send.payment.${textKey}.label`),
       title: t(`send.payment.${textKey}.title`),
       description,
-      leading: <IconCircle icon="card-outline" size={ICON_SIZE} />,
+      leading: <IconCircle icon="card-outline" />,
       isDisabled: Boolean(sendAud) && !isWalletShort,
     };
   }
@@ -73,7 +71,7 @@ export function usePaymentOptions({ sendAud, quote, balances, minimumCardAud, so
       label: getAssetName(asset),
       title: t('send.payment.asset.title', { name: getAssetName(asset) }),
       description: amount && !isShort ? describeSale() : describeBalance(asset, isShort),
-      leading: <AssetIcon asset={asset} size={ICON_SIZE} />,
+      leading: <AssetIcon asset={asset} />,
       isDisabled: isShort,
     };
   }
@@ -83,7 +81,7 @@ export function usePaymentOptions({ sendAud, quote, balances, minimumCardAud, so
     label: t('send.payment.wallet.label'),
     title: t('send.payment.wallet.title'),
     description: describeBalance('AUD', isWalletShort),
-    leading: <AssetIcon asset="AUD" size={ICON_SIZE} />,
+    leading: <AssetIcon asset="AUD" />,
     isDisabled: isWalletShort,
   };
   return [walletOption, createCardOption(), ...heldAssets.map(createAssetOption)];

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { IconCircle } from '../../../components/graphics/IconCircle';
 import { Card } from '../../../components/layout/Card';
-import { ListRow } from '../../../components/rows/ListRow';
+import { ListRow, useRowSpacingClasses } from '../../../components/rows/ListRow';
 import { Text } from '../../../components/text/Text';
 import { useDeviceServices } from '../../../hooks/useDeviceServices';
 import { useTransferFormatters } from '../../../hooks/useTransferFormatters';
@@ -15,6 +15,7 @@ export function TellRecipientCard({ transfer }) {
   const { t } = useTranslation();
   const { shareText } = useDeviceServices();
   const { formatPayout } = useTransferFormatters();
+  const spacingClasses = useRowSpacingClasses();
   const { trackingUrl, recipientId, recipient } = transfer;
   if (!trackingUrl || !recipientId || !isPaidFor(transfer)) return null;
 
@@ -24,11 +25,11 @@ export function TellRecipientCard({ transfer }) {
   return (
     <Card padding="listRows">
       <ListRow
-        leading={<IconCircle tone="positive" icon="chatbubbles-outline" size={40} />}
+        leading={<IconCircle tone="positive" icon="chatbubbles-outline" />}
         title={t('send.tell.title', { name })}
         subtitle={t('send.tell.subtitle')}
       />
-      <View className="gap-3 px-4 pb-3">
+      <View className={`pb-3 ${spacingClasses}`}>
         <View className="rounded-2xl bg-surfaceMuted px-4 py-3">
           <Text>{message}</Text>
           <Text variant="row" color="positive" numberOfLines={1}>

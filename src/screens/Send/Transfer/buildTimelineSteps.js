@@ -47,17 +47,19 @@ function getPendingCaption(status, { deliveryEstimate, collectionCode, typicalRe
   return t(`send.timeline.captions.${key}`);
 }
 
-function getEventState(status, transfer) {
+function getEventState(status, nextStatus, transfer) {
   if (status === 'failed') return 'failed';
+  const isInterruptedCheck = status === 'flagged' && nextStatus === 'refunded';
+  if (transfer.isCancelled && (status === 'refunded' || isInterruptedCheck)) return 'stopped';
   return status === transfer.status && ONGOING_STATUSES.includes(status) ? 'current' : 'completed';
 }
 
 /** Converts the events of `transfer`, and the statuses expected after them, to Timeline steps. */
 export function buildTimelineSteps(transfer, { t, formatTimestamp }) {
   const steps = [
-    ...transfer.timeline.map((event) => ({
+    ...transfer.timeline.map((event, index) => ({
       ...event,
-      state: getEventState(event.status, transfer),
+      state: getEventState(event.status, transfer.timeline[index + 1]?.status, transfer),
     })),
     ...(UPCOMING_STATUSES[transfer.status] ?? []).map((status) => ({
       status,

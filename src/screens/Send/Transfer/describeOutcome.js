@@ -1,6 +1,6 @@
 import { getFirstName } from '../../../utils/names';
 import { isLocalPayout } from '../../../utils/isLocalPayout';
-import { getPhase, isRefunded } from '../transferStatus';
+import { getPhase, getTextContext, isRefunded } from '../transferStatus';
 import { describeReview } from './buildTimelineSteps';
 import { describeCardPayment } from './describeCardPayment';
 
@@ -33,6 +33,7 @@ function describeRefund(transfer, t) {
   return t(sourceAsset ? 'send.detail.refundedSale' : 'send.detail.refunded', {
     sendAud,
     sourceAsset,
+    context: getTextContext(transfer),
   });
 }
 
