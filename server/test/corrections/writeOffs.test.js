@@ -1,7 +1,7 @@
 import { afterEach, describe, expect, it } from 'vitest';
 import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks/service.js';
+import { createChargebackSteps } from '../fundings/chargebackSteps.js';
 import { listCases, requestCaseResolution } from '../support/cases.js';
-import { createFunding } from '../support/fundings.js';
 import { listNotificationTypes } from '../support/notifications.js';
 import { measurePlatformChanges } from '../support/platformAccounts.js';
 import { startTestServer } from '../support/testServer.js';
@@ -9,23 +9,12 @@ import { sendAndPayOut } from '../support/transfers.js';
 import { getAvailableBalance } from '../support/wallets.js';
 
 const server = await startTestServer();
-const { clock, context, gateways, createApprovedUser, createOperator, runJobs } = server;
+const { clock, context, createApprovedUser, createOperator } = server;
+const { payByCard, setDisputeStatus } = createChargebackSteps(server);
 
 afterEach(async () => {
   expect(await findLedgerDifferences(context)).toEqual([]);
 });
-
-async function payByCard(user, amountAud) {
-  const funding = await createFunding(user, amountAud);
-  gateways.funding.approvePayment(funding.processorRef);
-  await runJobs();
-  return funding;
-}
-
-function setDisputeStatus({ processorRef }, status) {
-  gateways.funding.disputePayment(processorRef, status);
-  return runJobs();
-}
 
 /** Creates a customer who sent AUD 150 of a top-up of AUD 200 that was then charged back. */
 async function createDebtor() {

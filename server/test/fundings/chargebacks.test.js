@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 import { readDisputes } from '../../src/modules/funding/chargebacks/disputes.js';
 import { findLedgerDifferences } from '../../src/modules/operations/ledgerChecks/service.js';
 import { startAdapters } from '../gateways/setup.js';
@@ -9,25 +9,15 @@ import { startIsolatedServer, startTestServer } from '../support/testServer.js';
 import { confirmQuote, createQuote, sendTransfer } from '../support/transfers.js';
 import { getAvailableBalance } from '../support/wallets.js';
 import { requestWithdrawal } from '../support/withdrawals.js';
+import { createChargebackSteps } from './chargebackSteps.js';
 
 const { context, createApprovedUser, createOperator, gateways, runJobs } = await startTestServer();
+const { payByCard, setDisputeStatus } = createChargebackSteps({ gateways, runJobs });
 const operator = await createOperator();
 
 afterEach(async () => {
   expect(await findLedgerDifferences(context)).toEqual([]);
 });
-
-async function payByCard(user, amountAud) {
-  const funding = await createFunding(user, amountAud);
-  gateways.funding.approvePayment(funding.processorRef);
-  await runJobs();
-  return funding;
-}
-
-function setDisputeStatus({ processorRef }, status) {
-  gateways.funding.disputePayment(processorRef, status);
-  return runJobs();
-}
 
 /** Creates a customer who has paid in AUD 200 and sent AUD 150 of it. */
 async function createSender(attributes) {
@@ -73,6 +63,21 @@ describe('a chargeback', () => {
 
     expect((await getAccountState(user)).owedAud).toBe('150.00');
     expect(await listCases(operator, user)).toMatchObject([{ type: 'chargeback', status: 'open' }]);
+  });
+
+  it('is applied after a dispute that cannot be stored', async () => {
+    const { user, funding } = await createSender();
+    const dispute = { processorRef: funding.processorRef, status: 'open' };
+    const listDisputes = async () => [
+      { ...dispute, disputeRef: 'empty', amountAud: '0.00' },
+      { ...dispute, disputeRef: 'partial', amountAud: '20.00' },
+    ];
+    const logger = { error: vi.fn() };
+
+    await readDisputes({ ...context, logger, gateways: { funding: { listDisputes } } });
+
+    expect(await getAvailableBalance(user, 'AUD')).toBe('30.00');
+    expect(logger.error).toHaveBeenCalledOnce();
   });
 
   it('is emailed to the customer', async () => {

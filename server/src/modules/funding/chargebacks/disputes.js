@@ -1,4 +1,5 @@
 import { subYears } from 'date-fns/subYears';
+import { processEach } from '../../../jobs/processEach.js';
 import { Big, getSmallerAmount } from '../../../utils/amounts.js';
 import { recordActivities } from '../../core/activity/service.js';
 import { closeCases, openPaymentCase } from '../../core/cases/service.js';
@@ -29,10 +30,10 @@ export async function readDisputes(context) {
     chargebacks.map((chargeback) => [chargeback.disputeRef, chargeback]),
   );
 
-  for (const dispute of disputes) {
-    if (hasChanged(dispute, chargebacksByRef.get(dispute.disputeRef)))
-      await applyDispute(context, dispute);
-  }
+  const changedDisputes = disputes.filter((dispute) =>
+    hasChanged(dispute, chargebacksByRef.get(dispute.disputeRef)),
+  );
+  await processEach(context, changedDisputes, applyDispute);
 }
 
 /** A dispute that was won before it was first read has moved no money. */
