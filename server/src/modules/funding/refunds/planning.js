@@ -1,4 +1,4 @@
-import { getSmallerAmount, sumAmounts, ZERO } from '../../../utils/amounts.js';
+import { getSmallerAmount, sumField, ZERO } from '../../../utils/amounts.js';
 import { listActiveChargebacks } from '../chargebacks/service.js';
 import { listCreditedFundings } from '../fundings/service.js';
 import { selectFundingRefunds } from './repository.js';
@@ -45,7 +45,7 @@ async function* readRefundableFundings(context, userId) {
 function describeFunding({ id, amountAud }, { refunds, chargebacks }) {
   const isOwn = ({ fundingId }) => fundingId === id;
   const statuses = refunds.filter(isOwn).map(({ status }) => status);
-  const disputedAud = sumAmounts(chargebacks.filter(isOwn).map((item) => item.amountAud));
+  const disputedAud = sumField(chargebacks.filter(isOwn), 'amountAud');
   const isRefunded = statuses.some((status) => status !== 'failed');
 
   return {

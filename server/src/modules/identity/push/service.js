@@ -1,6 +1,6 @@
 import { subHours } from 'date-fns/subHours';
 import { getMessage } from '../../core/notifications/messages.js';
-import { forgetPushTokens, listPushTargets } from '../sessions/pushTokens.js';
+import { deletePushTokens, listPushTargets } from '../sessions/pushTokens.js';
 import {
   deletePushTickets,
   deletePushTicketsBefore,
@@ -74,7 +74,7 @@ async function handleRefusals(context, results) {
   const listTokens = (status) =>
     results.filter((result) => result.status === status).map(({ to }) => to);
 
-  await forgetPushTokens(context, listTokens('unregistered'));
+  await deletePushTokens(context, listTokens('unregistered'));
   const failedCount = listTokens('failed').length;
   if (failedCount > 0) context.logger.warn({ failedCount }, 'The push service refused messages');
 }

@@ -1,9 +1,6 @@
 import { deleteSessionPushTokens, upsertPushToken } from './pushTokenRepository.js';
 
-export {
-  deletePushTokens as forgetPushTokens,
-  selectPushTargets as listPushTargets,
-} from './pushTokenRepository.js';
+export { deletePushTokens, selectPushTargets as listPushTargets } from './pushTokenRepository.js';
 
 export async function setPushToken(context, { sessionId, token, language = null }) {
   await upsertPushToken(context, { sessionId, token, language });

@@ -7,6 +7,7 @@ import {
   insertUser,
   lockUsers,
   selectOpenUserByEmail,
+  selectUsers,
   updatePreferences,
   updateRole,
 } from './repository.js';
@@ -18,7 +19,6 @@ export {
   selectOpenUserByEmail as findOpenUserByEmail,
   selectUser as findUser,
   selectUserByIdentifier as findUserByIdentifier,
-  selectUsers as listUsers,
   updateClosedAt as closeUser,
   updateEmail as setEmail,
   updateFrozenState as setFrozenState,
@@ -43,6 +43,12 @@ export async function createUser(context, { email, passwordHash, language = 'en'
       return user;
     }
   }
+}
+
+/** Returns a Map from ID to user. `userIds` can contain null. */
+export async function loadUsersById(context, userIds) {
+  const users = await selectUsers(context, userIds);
+  return new Map(users.map((user) => [user.id, user]));
 }
 
 /** Calls `action(transaction, user)` in a transaction that holds the row lock of `userId`. */

@@ -14,7 +14,7 @@ import {
   recordCaseDecision,
   summarizeOpenCases,
 } from '../../core/cases/service.js';
-import { listUsers, withUserLocks } from '../../identity/users/service.js';
+import { loadUsersById, withUserLocks } from '../../identity/users/service.js';
 import { sendStaffReply } from '../../support/help/messages.js';
 import { CASE_TYPES, listQueueTypes, QUEUE_NAMES } from './caseTypes.js';
 import { formatCase, formatCaseSummary } from './responses.js';
@@ -123,9 +123,4 @@ async function loadCase(context, caseId) {
 
 function listUserIds({ customerId, closedBy }) {
   return [customerId, closedBy];
-}
-
-async function loadUsersById(context, userIds) {
-  const users = await listUsers(context, userIds);
-  return new Map(users.map((user) => [user.id, user]));
 }

@@ -1,5 +1,5 @@
 import { toSinglePage } from '../../../db/paging.js';
-import { formatAmount, sumAmounts } from '../../../utils/amounts.js';
+import { formatAmount, sumField } from '../../../utils/amounts.js';
 import { WALLET_CURRENCIES } from '../../../utils/currencies.js';
 import { PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { listPlatformBalances } from '../../core/ledger/balances.js';
@@ -29,13 +29,9 @@ function calculatePosition(platformBalances, currency) {
   return {
     currency,
     // Each currency sums to zero, so the customers hold the negative of the platform's total.
-    customerLiabilities: sumBalances(balances).neg(),
-    netPosition: sumBalances(ownBalances),
+    customerLiabilities: sumField(balances, 'amount').neg(),
+    netPosition: sumField(ownBalances, 'amount'),
   };
-}
-
-function sumBalances(balances) {
-  return sumAmounts(balances.map((balance) => balance.amount));
 }
 
 function formatPosition({ currency, customerLiabilities, netPosition }, pricesAud) {

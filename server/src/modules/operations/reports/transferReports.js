@@ -1,7 +1,7 @@
 import { readPage } from '../../../db/paging.js';
 import { withTransaction } from '../../../db/transaction.js';
 import { createCommonError } from '../../../errors.js';
-import { formatAmount, sumAmounts } from '../../../utils/amounts.js';
+import { formatAmount, sumField } from '../../../utils/amounts.js';
 import { addSydneyBusinessDays, getSydneyDate } from '../../../utils/dates.js';
 import { decryptText, deriveKey, encryptText } from '../../../utils/secrets.js';
 import { recordAuditEntry } from '../../core/audit/service.js';
@@ -66,7 +66,7 @@ async function storeReport(transaction, { operatorId, transfers }) {
   return insertReport(transaction, {
     operatorId,
     transferCount: transfers.length,
-    totalAud: sumAmounts(transfers.map(({ sendAud }) => sendAud)),
+    totalAud: sumField(transfers, 'sendAud'),
     encryptedCsv: encryptText(getFileKey(transaction), csv),
   });
 }

@@ -1,6 +1,6 @@
 import { readPage } from '../../../db/paging.js';
 import { normalizeText } from '../../../utils/text.js';
-import { listUsers } from '../../identity/users/service.js';
+import { loadUsersById } from '../../identity/users/service.js';
 import { formatOperatorTransfer } from '../../sending/transfers/responses.js';
 import { listTransfersById } from '../../sending/transfers/service.js';
 import { selectMatchingTerms } from './repository.js';
@@ -37,12 +37,10 @@ async function loadTransfers(context, terms) {
 async function loadCustomers(context, { terms, transfers }) {
   const payeeIds = transfers.flatMap(({ toUserId }) => toUserId ?? []);
   const userIds = [...new Set([...terms.map(({ userId }) => userId), ...payeeIds])];
-  const users = await listUsers(context, userIds);
+  const usersById = await loadUsersById(context, userIds);
 
   return userIds.map((id) => {
-    const { email, handle, legalName, kycStatus, isFrozen, closedAt } = users.find(
-      (user) => user.id === id,
-    );
+    const { email, handle, legalName, kycStatus, isFrozen, closedAt } = usersById.get(id);
     const matchedText = terms.find(({ userId }) => userId === id)?.sourceText ?? null;
     return { id, email, handle, legalName, kycStatus, isFrozen, closedAt, matchedText };
   });

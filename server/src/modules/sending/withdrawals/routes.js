@@ -1,5 +1,5 @@
 import { readAttempt } from '../../core/idempotency/attempt.js';
-import { getRememberedAccount, withdrawToBank } from './service.js';
+import { getLatestAccount, withdrawToBank } from './service.js';
 
 export function addWithdrawalRoutes(router, context, { requireUser }) {
   router.post('/withdrawals', requireUser, async (request, response) => {
@@ -8,6 +8,6 @@ export function addWithdrawalRoutes(router, context, { requireUser }) {
   });
 
   router.get('/withdrawals/account', requireUser, async ({ user }, response) => {
-    response.json(await getRememberedAccount(context, user.id));
+    response.json(await getLatestAccount(context, user.id));
   });
 }

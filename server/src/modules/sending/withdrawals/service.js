@@ -52,7 +52,7 @@ export async function createWithdrawal(transaction, user, { account, sendAud, is
 }
 
 /** Returns the account of the user's latest withdrawal that did not come back. */
-export async function getRememberedAccount(context, userId) {
+export async function getLatestAccount(context, userId) {
   const withdrawal = await findLatestUnrefundedWithdrawal(context, userId);
   if (!withdrawal) return { account: null };
 

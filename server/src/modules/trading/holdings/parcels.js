@@ -1,4 +1,4 @@
-import { roundHalfUp, ZERO } from '../../../utils/amounts.js';
+import { getSmallerAmount, roundHalfUp, ZERO } from '../../../utils/amounts.js';
 import { ASSETS } from '../../../utils/currencies.js';
 import { selectAcquisitions } from './eventRepository.js';
 
@@ -53,7 +53,7 @@ function* matchDisposals(disposals, acquisitions) {
 /** Returns the overlap of `disposal` and `acquisition` that starts at the unit `offset`. */
 function createParcel(disposal, acquisition, offset) {
   const { acquiredAmount } = acquisition;
-  const end = acquiredAmount.lt(disposal.matchedAmount) ? acquiredAmount : disposal.matchedAmount;
+  const end = getSmallerAmount(acquiredAmount, disposal.matchedAmount);
   const amount = end.minus(offset);
   return {
     disposal,
