@@ -64,6 +64,8 @@ describe('Notifications', () => {
     ['transfer_paid_out', '/transfers/id-1'],
     ['transfer_refunded', '/transfers/id-1'],
     ['transfer_received', '/transfers/id-1'],
+    ['withdrawal_paid_out', '/transfers/id-1'],
+    ['correction_debited', '/corrections/id-1'],
     ['kyc_approved', '/me'],
     ['kyc_rejected', '/me'],
     ['otc_quoted', '/otc/id-1'],

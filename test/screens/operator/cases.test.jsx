@@ -73,6 +73,14 @@ describe('Cases', () => {
     expect(screen.getByText('Nothing to decide')).toBeOnTheScreen();
   });
 
+  it('names the amount of a debt before it is written off', async () => {
+    await openCase({ type: 'unpaid_debt', subject: null, outcomes: ['deferred', 'written_off'] });
+
+    await pressButton('Write off');
+
+    expect(screen.getByText('Write off $10,000.00?')).toBeOnTheScreen();
+  });
+
   it('reports a resolution whose response is lost', async () => {
     const app = await openCase();
     app.api.onPost(`${CASE_URL}/resolve`).reply(() => {
