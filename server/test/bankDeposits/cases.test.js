@@ -144,6 +144,32 @@ describe('a reversal', () => {
     expect(changes).toEqual(expectedChanges);
   });
 
+  it('is matched to another deposit than an absorbed reversal of the same amount', async () => {
+    const user = await createApprovedUser();
+    await createBankDeposit(server, user);
+    await createBankDeposit(server, user);
+    const firstCase = await openDepositCase(user, { isReversal: true });
+    await requestCaseResolution(operator, firstCase, 'absorbed').expect(200);
+    const secondCase = await openDepositCase(user, { isReversal: true });
+
+    await requestCaseResolution(operator, secondCase, 'debited').expect(200);
+
+    expect(await getAvailableBalance(user, 'AUD')).toBe('100.00');
+  });
+
+  it('is matched to another deposit than an undecided reversal of the same amount', async () => {
+    const user = await createApprovedUser();
+    await createBankDeposit(server, user);
+    await createBankDeposit(server, user);
+    const firstCase = await openDepositCase(user, { isReversal: true });
+    const secondCase = await openDepositCase(user, { isReversal: true });
+
+    await requestCaseResolution(operator, firstCase, 'debited').expect(200);
+    await requestCaseResolution(operator, secondCase, 'debited').expect(200);
+
+    expect(await getAvailableBalance(user, 'AUD')).toBe('0.00');
+  });
+
   it('ends the case of a credit that was never assigned', async () => {
     const bankReference = randomUUID();
     const { id } = await openUnmatchedCase({ bankReference });

@@ -67,11 +67,16 @@ export function selectDepositsByBankReference(context, { references, isReversal 
   );
 }
 
+/** Omits a deposit that already has a reversal, whether that is undecided or absorbed. */
 export function selectLatestCreditedDeposit(context, { userId, amount }) {
   return queryRow(
     context,
     sql`SELECT ${COLUMNS} FROM bank_deposits
         WHERE user_id = ${userId} AND amount = ${amount} AND status = 'credited'
+          AND NOT EXISTS (
+            SELECT FROM bank_deposits AS reversals
+            WHERE reversals.original_id = bank_deposits.id
+              AND reversals.status IN ('in_review', 'returned'))
         ORDER BY sequence DESC LIMIT 1`,
   );
 }
