@@ -7,6 +7,7 @@ import { PLATFORM_ACCOUNTS } from '../../core/ledger/accounts.js';
 import { chargeUser, creditUser, getActivityAmounts } from '../../core/ledger/debts.js';
 import { recordNotifications } from '../../core/notifications/service.js';
 import { liftFreeze, setFrozenState, withUserLock } from '../../identity/users/service.js';
+import { endContradiction } from '../fundings/review.js';
 import { findFundingByProcessorRef } from '../fundings/service.js';
 import { chargebackLifecycle } from './lifecycle.js';
 import {
@@ -58,6 +59,9 @@ async function applyDispute(context, dispute) {
 }
 
 async function createChargeback(transaction, { user, funding, dispute }) {
+  // Only a paid funding can be disputed, so a correction of it as unpaid would charge it twice.
+  await endContradiction(transaction, funding.id);
+
   const userId = user.id;
   const amountAud = getSmallerAmount(
     new Big(dispute.amountAud ?? funding.amountAud),

@@ -42,7 +42,7 @@ export async function getCorrection(context, { userId, correctionId }) {
   };
 }
 
-/** Corrects the customer's wallet, and records the activity and the notification. */
+/** Corrects the wallet, records the activity and the notification, and returns the wallet's change. */
 export async function correctWallet(transaction, fields) {
   const { userId, cause, reference, amountAud } = fields;
   const { direction } = CAUSES[cause];
@@ -54,6 +54,7 @@ export async function correctWallet(transaction, fields) {
   const details = { correctionAud: amountAud, reference, time: transaction.clock.now() };
   const type = direction === 'in' ? 'correction_credited' : 'correction_debited';
   await recordNotifications(transaction, [{ userId, type, resourceId, details }]);
+  return activityAmounts.amount;
 }
 
 /**

@@ -1,6 +1,6 @@
 import { createCommonError } from '../../../errors.js';
 import { enqueueJob } from '../../../jobs/queue.js';
-import { Big } from '../../../utils/amounts.js';
+import { Big, ZERO } from '../../../utils/amounts.js';
 import { updateActivityAmount } from '../../core/activity/service.js';
 import { recordAuditEntry } from '../../core/audit/service.js';
 import { assertNotOwnCase, closeCases, openPaymentCase } from '../../core/cases/service.js';
@@ -97,8 +97,13 @@ async function applyLateResult(transaction, { user, funding, status }) {
   if (funding.status === 'succeeded' && UNPAID_STATUSES.includes(status)) {
     await openPaymentCase(transaction, 'contradicted_funding', funding);
   }
-  if (funding.status === 'succeeded' && status === 'succeeded')
-    await endContradiction(transaction, funding.id);
+  if (funding.status === 'succeeded' && status === 'succeeded') {
+    const amountAud = await endContradiction(transaction, funding.id);
+    // Only staff can pass money on from a closed account.
+    if (user.closedAt && amountAud.gt(ZERO)) {
+      await openPaymentCase(transaction, 'late_funding', { ...funding, amountAud });
+    }
+  }
   if (funding.status === 'failed' && PAID_STATUSES.includes(status)) {
     // Staff may already have returned the money of a funding that they resolved.
     const needsStaff = status === 'mismatched' || funding.isResolvedByStaff || user.closedAt;
@@ -107,8 +112,11 @@ async function applyLateResult(transaction, { user, funding, status }) {
   }
 }
 
-/** The bank has approved a credited payment after all, so any correction of it is reversed once. */
-async function endContradiction(transaction, resourceId) {
+/**
+ * The bank has approved a credited payment after all, so any correction of it is reversed once.
+ * Returns the amount that this added to the wallet.
+ */
+export async function endContradiction(transaction, resourceId) {
   const resolution = {
     types: ['contradicted_funding'],
     subjectId: resourceId,
@@ -118,8 +126,11 @@ async function endContradiction(transaction, resourceId) {
 
   const charge = await findCorrection(transaction, { resourceId, cause: 'unpaid_funding' });
   const credit = { resourceId, cause: 'paid_funding' };
-  if (!charge || (await findCorrection(transaction, credit))) return;
+  if (!charge || (await findCorrection(transaction, credit))) return ZERO;
 
-  const bookCorrection = charge.isAbsorbed ? absorbCorrection : correctWallet;
-  await bookCorrection(transaction, { ...charge, ...credit, chargedAt: charge.createdAt });
+  const fields = { ...charge, ...credit, chargedAt: charge.createdAt };
+  if (!charge.isAbsorbed) return correctWallet(transaction, fields);
+
+  await absorbCorrection(transaction, fields);
+  return ZERO;
 }

@@ -2,6 +2,7 @@ import { defineLifecycle } from '../../../utils/lifecycle.js';
 
 export const refundLifecycle = defineLifecycle('a card refund', {
   pending: ['succeeded', 'failed'],
-  succeeded: [],
+  // The processor can fail a refund that staff marked as sent.
+  succeeded: ['failed'],
   failed: [],
 });

@@ -6,7 +6,7 @@ import { findUser } from '../../identity/users/service.js';
 import { correctWallet } from '../corrections/service.js';
 import { scheduleRecheck } from '../fundings/rechecks.js';
 import { findFunding } from '../fundings/service.js';
-import { selectRefund, updateProcessorResponse } from './repository.js';
+import { selectRefund, updateProcessorResponse, updateRefundStatus } from './repository.js';
 import { formatOperatorRefund } from './responses.js';
 import { settleRefund } from './settlement.js';
 
@@ -31,10 +31,13 @@ export async function loadRefundCorrection(transaction, refundId) {
   return { userId, cause, resourceId: id, reference, amountAud };
 }
 
+/** The refund's activity stays completed, since the correction has an activity of its own. */
 export async function returnFailedRefund(transaction, { subjectId, customerId }) {
   const { closedAt } = await findUser(transaction, customerId);
   if (closedAt) throw createUserError('account_closed');
   await correctWallet(transaction, await loadRefundCorrection(transaction, subjectId));
+  // Its funding can be refunded again only after this.
+  await updateRefundStatus(transaction, { refundId: subjectId, status: 'failed' });
 }
 
 /** Reads a staff-resolved refund until the processor has ended it, and reports a contradiction. */

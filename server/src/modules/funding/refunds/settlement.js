@@ -21,7 +21,7 @@ const HELD_RESULT = {
 /** Submits or polls a refund, and settles it on a final status. The gateway deduplicates on its ID. */
 export async function advanceRefund(context, refundId) {
   const refund = await selectRefund(context, refundId);
-  if (!refundLifecycle.isOpen(refund.status)) return { isPending: false };
+  if (refund.status !== 'pending') return { isPending: false };
 
   try {
     const result = await requestRefund(context, refund);
@@ -85,6 +85,6 @@ async function escalateIfOverdue(transaction, refund) {
 function withPendingRefund(context, { id, userId }, action) {
   return withUserLock(context, userId, async (transaction) => {
     const { status } = await selectRefund(transaction, id);
-    if (refundLifecycle.isOpen(status)) await action(transaction);
+    if (status === 'pending') await action(transaction);
   });
 }
