@@ -38,7 +38,7 @@ export function SegmentedControl({ label, options, value, isPlain, isFitted, onC
             onPress={() => !isSelected && onChange(option.value)}
             className={clsx(
               'py-1 active:opacity-70',
-              isFitted || isLargeText ? 'shrink grow' : 'flex-1',
+              isFitted || isLargeText ? 'min-w-11 shrink grow' : 'flex-1',
             )}
           >
             <View

@@ -84,3 +84,16 @@ export function DetailSkeleton() {
     </>
   );
 }
+
+/** Has the shape of a form with a SegmentedControl, an amount, its presets and its terms. */
+export function AmountFormSkeleton({ hasPairPicker }) {
+  return (
+    <>
+      <Skeleton className="h-12 rounded-full" />
+      {hasPairPicker ? <Skeleton className="h-[60px] rounded-card" /> : null}
+      <Skeleton className="h-36 rounded-card" />
+      <Skeleton className="h-11 rounded-full" />
+      <DetailRowsSkeleton rowCount={3} />
+    </>
+  );
+}

@@ -21,7 +21,7 @@ export function AlertRow({ alert }) {
   return (
     <ListRow
       hasChevron
-      leading={<AlertIcon alert={alert} size={40} />}
+      leading={<AlertIcon alert={alert} />}
       title={t(`alerts.directions.${alert.direction}`, { level: formatLevel(alert.target) })}
       subtitle={formatSubject()}
       onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}

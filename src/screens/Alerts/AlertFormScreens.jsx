@@ -65,7 +65,7 @@ export function PriceAlertScreen({ navigation, route }) {
           <Card padding="listRows">
             <ListRow
               hasChevron
-              leading={<AssetIcon asset={asset} size={40} />}
+              leading={<AssetIcon asset={asset} />}
               title={getAssetName(asset)}
               subtitle={t('alerts.form.changeAsset')}
               onPress={() => setIsChoosingAsset(true)}

@@ -1,21 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '../../components/layout/QueryScreen';
-import { DetailRowsSkeleton, Skeleton } from '../../components/feedback/Skeleton';
+import { AmountFormSkeleton } from '../../components/feedback/Skeleton';
 import { useGetConfigQuery } from '../../services/configApi';
 import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
 import { combineQueries } from '../../utils/combineQueries';
 import { OtcForm } from './OtcForm';
-
-function FormSkeleton() {
-  return (
-    <>
-      <Skeleton className="h-12 rounded-full" />
-      <Skeleton className="mt-6 h-14 rounded-2xl" />
-      <Skeleton className="h-32 rounded-card" />
-      <DetailRowsSkeleton rowCount={2} />
-    </>
-  );
-}
 
 export function OtcFormScreen({ route }) {
   const { t } = useTranslation();
@@ -25,7 +14,11 @@ export function OtcFormScreen({ route }) {
   });
 
   return (
-    <QueryScreen title={t('otc.form.title')} query={query} skeleton={<FormSkeleton />}>
+    <QueryScreen
+      title={t('otc.form.title')}
+      query={query}
+      skeleton={<AmountFormSkeleton hasPairPicker />}
+    >
       {(data) => <OtcForm {...data} params={route.params} />}
     </QueryScreen>
   );

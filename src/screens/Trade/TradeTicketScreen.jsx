@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '../../components/layout/QueryScreen';
-import { DetailRowsSkeleton, Skeleton } from '../../components/feedback/Skeleton';
+import { AmountFormSkeleton } from '../../components/feedback/Skeleton';
 import { isKnownAsset } from '../../constants/currencies';
 import { useResultNavigation } from '../../hooks/useResultNavigation';
 import { useGetAvailableBalancesQuery } from '../../services/walletsApi';
@@ -12,18 +12,6 @@ import { RepeatTicket } from './RepeatTicket';
 import { TradeTicket } from './TradeTicket';
 
 const TICKETS = { now: TradeTicket, price: OrderTicket, repeat: RepeatTicket };
-
-function TicketSkeleton() {
-  return (
-    <>
-      <Skeleton className="h-12 rounded-full" />
-      <Skeleton className="h-[60px] rounded-card" />
-      <Skeleton className="h-44 rounded-card" />
-      <Skeleton className="h-11 rounded-full" />
-      <DetailRowsSkeleton rowCount={2} />
-    </>
-  );
-}
 
 export function TradeTicketScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -57,7 +45,7 @@ export function TradeTicketScreen({ navigation, route }) {
     <QueryScreen
       title={getTicketTitle(t, selection)}
       query={balancesQuery}
-      skeleton={<TicketSkeleton />}
+      skeleton={<AmountFormSkeleton hasPairPicker />}
     >
       {(balances) => (
         <Ticket
