@@ -9,7 +9,7 @@ export function TabHeader({ title, action }) {
   return (
     <View className="min-h-[68px] flex-row items-center gap-3 px-5 py-3">
       <View className="flex-1 flex-row items-center gap-3">
-        <Text role="heading" variant="title" className="shrink">
+        <Text role="heading" variant="title" numberOfLines={1} className="shrink">
           {title}
         </Text>
         <LedgerSpinner />
