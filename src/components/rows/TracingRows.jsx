@@ -5,9 +5,11 @@ import { CopyableDetailRow } from './DetailRow';
 const MAXIMUM_REFERENCE_LENGTH = 20;
 const SUFFIX_LENGTH = 8;
 
-function abbreviateReference(reference) {
+/** Shows only the end of a provider's long `reference`, and copies all of it. */
+export function ProviderReferenceRow({ label, reference }) {
   const isLong = reference.length > MAXIMUM_REFERENCE_LENGTH;
-  return isLong ? `…${reference.slice(-SUFFIX_LENGTH)}` : reference;
+  const value = isLong ? `…${reference.slice(-SUFFIX_LENGTH)}` : reference;
+  return <CopyableDetailRow label={label} value={value} copiedText={reference} />;
 }
 
 /** The rows that a bank or a payment provider asks for to trace a payment. */
@@ -18,10 +20,9 @@ export function TracingRows({ providerReference, createdAt }) {
     <>
       <DateTimeRow label={t('send.labels.date')} timestamp={createdAt} />
       {providerReference ? (
-        <CopyableDetailRow
+        <ProviderReferenceRow
           label={t('send.labels.providerReference')}
-          value={abbreviateReference(providerReference)}
-          copiedText={providerReference}
+          reference={providerReference}
         />
       ) : null}
     </>

@@ -12,6 +12,8 @@ export function FreezeAccountRow() {
   const { isFrozen } = useCurrentUser();
   const [freezeOwnAccount] = useFreezeOwnAccountMutation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  // After a lost response, the reloaded user shows that the freeze took effect.
+  if (isFrozen && isSheetVisible) setIsSheetVisible(false);
 
   const rowProps = isFrozen
     ? {

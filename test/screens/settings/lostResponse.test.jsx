@@ -43,6 +43,19 @@ describe('after a lost response', () => {
     expect(screen.getByText('Account frozen')).toBeOnTheScreen();
   });
 
+  it('the freeze sheet closes once the account is known to be frozen', async () => {
+    const app = createTestApp();
+    await app.open('Settings');
+    app.api.onPost('/me/freeze').timeout();
+    app.api.onGet('/me').reply(200, buildUser({ isFrozen: true }));
+
+    await pressButton(/Freeze my account/);
+    await pressButton('Freeze now');
+
+    expect(screen.getByText('Call us to unfreeze it')).toBeOnTheScreen();
+    expect(screen.queryByText('Freeze your account?')).not.toBeOnTheScreen();
+  });
+
   it('a closure is confirmed without waiting for its screen to reload', async () => {
     const app = createTestApp();
     app.api.onGet('/me/closure').reply(200, { canClose: true, blockers: [] });

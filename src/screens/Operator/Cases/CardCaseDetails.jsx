@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/layout/Card';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
+import { ProviderReferenceRow } from '../../../components/rows/TracingRows';
 import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecheckFundingMutation } from '../../../services/customersApi';
 import { RecheckButton } from '../RecheckButton';
-import { ProcessorIdRow } from './CaseRows';
 
 function ProcessorResponse({ response }) {
   const { t } = useTranslation();
@@ -47,7 +47,9 @@ export function CardCaseDetails({ staffCase: { subject }, children }) {
         <DetailRow label={t('cases.card.status')} value={t(`cases.card.statuses.${status}`)} />
         <DetailRow label={t('cases.card.createdAt')} value={formatDateTime(createdAt)} />
         <CopyableDetailRow label={t('funding.reference')} value={reference} />
-        {processorRef ? <ProcessorIdRow id={processorRef} /> : null}
+        {processorRef ? (
+          <ProviderReferenceRow label={t('cases.card.processorRef')} reference={processorRef} />
+        ) : null}
       </Card>
     </>
   );

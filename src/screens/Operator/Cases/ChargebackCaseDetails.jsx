@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/layout/Card';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
+import { ProviderReferenceRow } from '../../../components/rows/TracingRows';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { ProcessorIdRow, TextRow } from './CaseRows';
+import { TextRow } from './TextRow';
 
 // The processor passes on each acquirer's own code or English text.
 const REASON_PATTERNS = {
@@ -34,7 +35,7 @@ export function ChargebackCaseDetails({ staffCase: { subject } }) {
         <DetailRow label={t('cases.card.status')} value={t(`cases.dispute.statuses.${status}`)} />
         <TextRow label={t('cases.dispute.reason')} text={reason && describeReason(t, reason)} />
         <CopyableDetailRow label={t('funding.reference')} value={reference} />
-        <ProcessorIdRow id={disputeRef} />
+        <ProviderReferenceRow label={t('cases.card.processorRef')} reference={disputeRef} />
       </Card>
     </>
   );

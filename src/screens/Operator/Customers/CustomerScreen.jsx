@@ -2,14 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
-import { ChipGroup } from '../../../components/buttons/ChipGroup';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { SegmentedControl } from '../../../components/buttons/SegmentedControl';
 import { DetailRowsSkeleton, ListSkeleton } from '../../../components/feedback/Skeleton';
 import { FooterHint } from '../../../components/forms/FooterHint';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { QueryScreen } from '../../../components/layout/QueryScreen';
-import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { usePollingOptions } from '../../../hooks/usePollingOptions';
 import {
   useAddCustomerNoteMutation,
@@ -52,21 +50,6 @@ function CustomerButtons({ customerId, onOpenSheet }) {
   );
 }
 
-/** With large text, four segments would break their words, so the tabs scroll instead. */
-function TabSelector({ value, onChange }) {
-  const { t } = useTranslation();
-  const props = {
-    label: t('customer.tabs.label'),
-    options: TAB_NAMES.map((name) => ({ value: name, label: t(`customer.tabs.${name}`) })),
-    value,
-  };
-  return useIsLargeText() ? (
-    <ChipGroup isScrollable {...props} onSelect={onChange} />
-  ) : (
-    <SegmentedControl isFitted {...props} onChange={onChange} />
-  );
-}
-
 function CustomerPage({ customerQuery, identityQuery }) {
   const { t } = useTranslation();
   const customer = customerQuery.currentData;
@@ -82,7 +65,13 @@ function CustomerPage({ customerQuery, identityQuery }) {
     <>
       <CallerCard customer={customer} identityQuery={identityQuery} />
       <CustomerNotices customer={customer} />
-      <TabSelector value={tab} onChange={setTab} />
+      <SegmentedControl
+        isFitted
+        label={t('customer.tabs.label')}
+        options={TAB_NAMES.map((name) => ({ value: name, label: t(`customer.tabs.${name}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
     </>
   );
 

@@ -4,7 +4,7 @@ import { Card } from '../../../components/layout/Card';
 import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { CopyableDetailRow, DetailRow } from '../../../components/rows/DetailRow';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { TextRow } from '../Cases/CaseRows';
+import { TextRow } from '../Cases/TextRow';
 import { CustomerRow } from '../CustomerRow';
 
 function Assignee({ customer }) {

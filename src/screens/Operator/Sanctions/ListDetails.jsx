@@ -3,7 +3,7 @@ import { Notice } from '../../../components/feedback/Notice';
 import { Card } from '../../../components/layout/Card';
 import { DetailRow } from '../../../components/rows/DetailRow';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { TextRow } from '../Cases/CaseRows';
+import { TextRow } from '../Cases/TextRow';
 
 export function ListDetails({ staffCase: { subject: list, details } }) {
   const { t } = useTranslation();

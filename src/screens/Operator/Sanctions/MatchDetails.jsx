@@ -4,7 +4,7 @@ import { SectionHeader } from '../../../components/layout/SectionHeader';
 import { DetailRow } from '../../../components/rows/DetailRow';
 import { Text } from '../../../components/text/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { TextRow } from '../Cases/CaseRows';
+import { TextRow } from '../Cases/TextRow';
 
 const ISO_DATE = /\b(19|20)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])\b/g;
 
