@@ -37,12 +37,18 @@ Error.stackTraceLimit = 10;
 performance.now = () => 0;
 
 const DEFAULT_WINDOW = Dimensions.get('window');
+let consoleErrorSpy;
 
 beforeEach(async () => {
+  consoleErrorSpy = jest.spyOn(console, 'error');
   Dimensions.set({ window: DEFAULT_WINDOW });
   // Fake timers make every wait independent of the machine's speed.
   jest.useFakeTimers({ now: new Date(NOW) });
   await AsyncStorage.clear();
 });
 
-afterEach(() => jest.clearAllTimers());
+afterEach(() => {
+  jest.clearAllTimers();
+  // React and Redux Toolkit report their development warnings here.
+  expect(consoleErrorSpy).not.toHaveBeenCalled();
+});
