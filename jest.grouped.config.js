@@ -7,6 +7,8 @@ const [iosProject, androidProject] = config.projects;
 module.exports = {
   ...config,
   testSequencer: '<rootDir>/test/screenGroups/GroupSequencer.js',
+  // More workers repeat more transforms, and `npm test` runs other stages on the other cores.
+  maxWorkers: '50%',
   projects: [
     { ...iosProject, testMatch: ['<rootDir>/test/{unit,screenGroups}/**/*.test.js?(x)'] },
     androidProject,

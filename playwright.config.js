@@ -25,7 +25,7 @@ module.exports = defineConfig({
   reporter: 'list',
   // Node loads the server's ES modules as they are.
   build: { external: ['**/server/{dev,src,test}/**'] },
-  globalSetup: ['./server/test/support/templateDatabase.js', './test/browser/buildBundle.js'],
+  globalSetup: './server/test/support/templateDatabase.js',
   use: {
     baseURL: APP_URL,
     actionTimeout: 30_000,
@@ -41,7 +41,12 @@ module.exports = defineConfig({
     createProject('screenshots-fr', { testDir: 'test/screenshots', ...SMALL_PHONE }),
   ],
   webServer: {
-    command: `expo start dev --port ${APP_PORT}`,
+    // An export renders in React's production mode, and leaves the phone-only modules out.
+    command: [
+      'expo export --platform web --no-minify --max-workers 2',
+      `node ../server/test/standIn/serveApp.js dist ${APP_PORT}`,
+    ].join(' && '),
+    cwd: 'dev',
     url: `${APP_URL}/status`,
     env: { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     reuseExistingServer: !process.env.CI,
