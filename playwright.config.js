@@ -43,10 +43,9 @@ module.exports = defineConfig({
   webServer: {
     // An export renders in React's production mode, and leaves the phone-only modules out.
     command: [
-      'expo export --platform web --no-minify --max-workers 2',
-      `node ../server/test/standIn/serveApp.js dist ${APP_PORT}`,
+      'expo export --platform web --no-minify --max-workers 2 dev',
+      `node server/test/standIn/serveApp.js dev/dist ${APP_PORT}`,
     ].join(' && '),
-    cwd: 'dev',
     url: `${APP_URL}/status`,
     env: { CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     reuseExistingServer: !process.env.CI,

@@ -9,7 +9,7 @@ module.exports = () => {
     version,
     userInterfaceStyle,
     platforms: ['ios', 'android', 'web'],
-    web: { favicon: '../assets/icon.png' },
+    web: { favicon: require.resolve('../assets/icon.png') },
     extra,
   };
 };
