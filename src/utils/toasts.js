@@ -9,3 +9,5 @@ function showToast(type, message) {
 export const showSuccessToast = (message) => showToast('success', message);
 
 export const showErrorToast = (message) => showToast('error', message);
+
+export const hideToast = () => Toast.hide();

@@ -149,6 +149,15 @@ describe('Send confirmation of an unusable quote', () => {
     expect(screen.getByText('Your new quote is ready')).toBeOnTheScreen();
   });
 
+  it('hides the expiry once the new quote is confirmed', async () => {
+    await confirmExpiredQuote();
+
+    await pressButton('Confirm');
+
+    expect(screen.getByText('Your money is on its way')).toBeOnTheScreen();
+    expect(screen.queryByText('Quote expired')).not.toBeOnTheScreen();
+  });
+
   it('does not submit the new quote without a new confirmation', async () => {
     const app = await confirmExpiredQuote();
 

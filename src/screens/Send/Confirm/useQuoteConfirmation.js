@@ -7,7 +7,7 @@ import { useOpenCheckout } from '../../../hooks/useOpenCheckout';
 import { useResultNavigation } from '../../../hooks/useResultNavigation';
 import { runWhenFocused } from '../../../hooks/useSubmit';
 import { buildTransferRequest } from '../../../services/transfersApi';
-import { showErrorToast, showSuccessToast } from '../../../utils/toasts';
+import { hideToast, showErrorToast, showSuccessToast } from '../../../utils/toasts';
 
 const REQUOTE_CODES = ['quote_expired', 'quote_invalidated', 'price_moved'];
 
@@ -51,6 +51,8 @@ export function useQuoteConfirmation({ currentData: quote, refetch }, transferFi
 
   function submitQuote() {
     const { id, sendAud, recipient } = quote;
+    // The previous quote's expiry must not remain above the result.
+    hideToast();
     submit(buildTransferRequest({ quoteId: id, ...transferFields }), {
       promptMessage: t('send.confirm.prompt', { sendAud, name: recipient.name }),
       navigate: showTransfer,
