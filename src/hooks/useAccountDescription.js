@@ -12,9 +12,10 @@ function abbreviateNumber(number) {
 /** Returns the subtitle of a recipient's row, such as "M-Pesa · +254 712 345678" or "@kofi". */
 export function useAccountDescription({ handle, method, providerName, formattedAccountNumber }) {
   const { t } = useTranslation();
-  const separator = useIsNarrowScreen() ? '\n' : ' · ';
+  const isLargeText = useIsLargeText();
+  const separator = useIsNarrowScreen() || isLargeText ? '\n' : ' · ';
   // With large text, a number can be wider than the row, so it must wrap between its groups.
-  const space = useIsLargeText() ? ' ' : '\u00A0';
+  const space = isLargeText ? ' ' : '\u00A0';
   if (handle) return `@${handle}`;
 
   const number = abbreviateNumber(formattedAccountNumber).replaceAll(' ', space);

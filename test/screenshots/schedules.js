@@ -27,7 +27,7 @@ test('scheduling a transfer', async ({ app, server, t, captureScreen }) => {
   await app.getText(t('schedules.offer.title')).click();
   await app.getButton(t('schedules.submit.transfer')).waitFor();
   await captureScreen('schedule-quote');
-  await app.pressButton(startsWith(t('schedules.timing.transfer.fortnightly')));
+  await app.getText(t('schedules.timing.transfer.fortnightly')).click();
   await captureScreen('schedule-frequencies');
   await app.selectOption(startsWith(t('schedules.timing.transfer.monthly')));
 

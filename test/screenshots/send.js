@@ -33,7 +33,7 @@ test('send quote', async ({ app, server, t, language, captureScreen }) => {
   await app.getText(t('common.refreshFailed')).waitFor();
   await captureScreen('send-quote-stale');
   await app.restoreRequests();
-  await app.pressButton(new RegExp(t('common.refreshFailed')));
+  await app.getText(t('common.refreshFailed')).click();
 
   await typeSendAmount('5');
   await app.getText(t('send.quote.correctAmount')).waitFor();

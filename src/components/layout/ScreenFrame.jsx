@@ -4,14 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenQueryContext, useScreenQuery } from '../../hooks/useScreenQuery';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { ConnectionBanner } from '../feedback/ConnectionBanner';
-import { MaximumFontScaleContext } from '../text/Text';
+import { PinnedText } from '../text/Text';
 import { StackHeader, TabHeader } from './ScreenHeader';
 
 const CONTENT_MARGIN = 16;
 // Clears the Send button, which rises above the tab bar.
 const TAB_CONTENT_MARGIN = 40;
-// At a larger scale, the header, the banner and the footer would leave no room for the content.
-const PINNED_MAXIMUM_FONT_SCALE = 1.5;
 // With very large text, a footer that is taller than this fraction of the window scrolls.
 const MAXIMUM_FOOTER_FRACTION = 0.6;
 
@@ -48,14 +46,14 @@ export function ScreenFrame({
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <FocusedStatusBar />
-      <MaximumFontScaleContext value={PINNED_MAXIMUM_FONT_SCALE}>
+      <PinnedText>
         {variant === 'tab' ? (
           <TabHeader title={title} action={headerAction} />
         ) : (
           <StackHeader title={title} action={headerAction} isResult={variant === 'result'} />
         )}
         <ScreenQueryContext value={screenQuery}>{banner}</ScreenQueryContext>
-      </MaximumFontScaleContext>
+      </PinnedText>
       {children}
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -70,9 +68,7 @@ export function ScreenFrame({
               className="gap-2.5 px-5 pt-3"
               style={{ paddingBottom: insets.bottom + CONTENT_MARGIN }}
             >
-              <MaximumFontScaleContext value={PINNED_MAXIMUM_FONT_SCALE}>
-                {footer}
-              </MaximumFontScaleContext>
+              <PinnedText>{footer}</PinnedText>
             </View>
           </ScrollView>
         </KeyboardStickyView>

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useAccountDescription } from '../../hooks/useAccountDescription';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { TextButton } from '../buttons/TextButton';
 import { Card } from '../layout/Card';
-import { ListRow } from '../rows/ListRow';
+import { ListRow, useRowSpacingClasses } from '../rows/ListRow';
 
 /** Shows the `account` that a form pays. `changeLabel` names its Change button for a screen reader. */
 export function DestinationCard({ leading, title, account, changeLabel, onChange }) {
   const { t } = useTranslation();
   const accountDescription = useAccountDescription(account);
   const isLargeText = useIsLargeText();
+  const spacingClasses = useRowSpacingClasses();
   const changeButton = (
     <TextButton label={t('send.quote.change')} aria-label={changeLabel} onPress={onChange} />
   );
@@ -22,7 +24,9 @@ export function DestinationCard({ leading, title, account, changeLabel, onChange
         subtitle={accountDescription}
         trailing={isLargeText ? null : changeButton}
       />
-      {isLargeText ? changeButton : null}
+      {isLargeText ? (
+        <View className={`items-start pb-1 ${spacingClasses}`}>{changeButton}</View>
+      ) : null}
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useSheetQueue } from '../../hooks/useSheetQueue';
 import { useTheme } from '../../hooks/useTheme';
 import { IconButton } from '../buttons/IconButton';
-import { MaximumFontScaleContext, Text } from '../text/Text';
+import { PinnedText, Text } from '../text/Text';
 import { ThemeProvider } from '../layout/ThemeProvider';
 
 const EDGE_MARGIN = 20;
@@ -57,7 +57,12 @@ export function Sheet({ isVisible, title, onClose, children }) {
         >
           <View onAccessibilityEscape={requestClose} className="shrink rounded-t-sheet bg-surface">
             <View className="min-h-[72px] flex-row items-center gap-3 px-5 pb-2 pt-4">
-              <Text role="heading" variant="heading" className="flex-1">
+              <Text
+                role="heading"
+                variant="heading"
+                maxFontSizeMultiplier={1.3}
+                className="min-w-0 flex-1"
+              >
                 {title}
               </Text>
               {onClose ? (
@@ -72,7 +77,7 @@ export function Sheet({ isVisible, title, onClose, children }) {
             <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
               <View className="gap-3 px-5" style={{ paddingBottom: insets.bottom + EDGE_MARGIN }}>
                 {/* A sheet can belong to a button in a pinned footer. */}
-                <MaximumFontScaleContext value={Infinity}>{children}</MaximumFontScaleContext>
+                <PinnedText isPinned={false}>{children}</PinnedText>
               </View>
             </ScrollView>
             <PrivacyOverlay />

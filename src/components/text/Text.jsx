@@ -24,8 +24,13 @@ const WEIGHT_CLASSES = {
 // NativeWind drops Tailwind's class for this on phones.
 export const TABULAR_FIGURES = { fontVariant: ['tabular-nums'] };
 
-/** Limits the system font scale of each Text inside, where the space cannot scroll away. */
-export const MaximumFontScaleContext = createContext(Infinity);
+const PINNED_MAXIMUM_SCALE = 1.5;
+const IsPinnedContext = createContext(false);
+
+/** Limits the font scale of text that cannot scroll away, so that it leaves room for the content. */
+export function PinnedText({ isPinned = true, children }) {
+  return <IsPinnedContext value={isPinned}>{children}</IsPinnedContext>;
+}
 
 /** `color` is a token from colors.json. Set `isNumeric` on a number that changes in place. */
 export function Text({
@@ -39,7 +44,10 @@ export function Text({
 }) {
   const { colors } = useTheme();
   const definition = VARIANTS[variant];
-  const maximumScale = Math.min(definition.maximumScale, use(MaximumFontScaleContext));
+  const maximumScale = Math.min(
+    definition.maximumScale,
+    use(IsPinnedContext) ? PINNED_MAXIMUM_SCALE : Infinity,
+  );
 
   return (
     <NativeText

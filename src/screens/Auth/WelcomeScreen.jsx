@@ -11,7 +11,7 @@ import { Icon } from '../../components/graphics/Icon';
 import { Logo } from '../../components/graphics/Logo';
 import { ThemeProvider } from '../../components/layout/ThemeProvider';
 import { EstimateCalculator } from '../../components/sending/EstimateCalculator';
-import { Text } from '../../components/text/Text';
+import { PinnedText, Text } from '../../components/text/Text';
 import { selectColorScheme } from '../../features/preferencesSlice';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { LegalLinks } from '../../components/legal/LegalLinks';
@@ -87,7 +87,9 @@ export function WelcomeScreen({ navigation }) {
         </View>
       </KeyboardAwareScrollView>
       <View className={clsx('gap-2.5 px-5 pt-3', isCompact ? 'pb-4' : 'pb-1')}>
-        <SessionEndNotice />
+        <PinnedText>
+          <SessionEndNotice />
+        </PinnedText>
         <ButtonRow>
           <Button
             variant="outline"

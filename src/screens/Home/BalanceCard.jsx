@@ -17,7 +17,7 @@ import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 
 function SecondaryAmount({ label, amount }) {
   return (
-    <View className="max-w-full flex-row flex-wrap gap-x-1">
+    <View className="max-w-full flex-row flex-wrap gap-x-1.5">
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>

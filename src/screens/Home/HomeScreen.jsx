@@ -5,6 +5,7 @@ import { ConnectionBanner } from '../../components/feedback/ConnectionBanner';
 import { QueryState } from '../../components/feedback/QueryState';
 import { useContentBottomPadding } from '../../components/layout/ScreenFrame';
 import { ListSkeleton, Skeleton } from '../../components/feedback/Skeleton';
+import { PinnedText } from '../../components/text/Text';
 import { usePollingOptions } from '../../hooks/usePollingOptions';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -82,8 +83,10 @@ export function HomeScreen() {
   return (
     <View className="flex-1 bg-background">
       <FocusedStatusBar style="dark" />
-      <HomeHeader unreadCount={homeQuery.currentData?.unreadNotificationCount} />
-      <ConnectionBanner query={homeQuery} className="bg-primary px-5 pb-1" />
+      <PinnedText>
+        <HomeHeader unreadCount={homeQuery.currentData?.unreadNotificationCount} />
+        <ConnectionBanner query={homeQuery} className="bg-primary px-5 pb-1" />
+      </PinnedText>
       <View className="flex-1">
         {/* Pulling to refresh on iOS uncovers this above the opaque content. */}
         <View className="absolute inset-x-0 top-0 h-1/2 bg-primary" />
