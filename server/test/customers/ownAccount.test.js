@@ -49,3 +49,58 @@ describe('an operator', () => {
     expect(body.code).toBe('own_case');
   });
 });
+
+describe('an operator who is the subject of a suspicious matter', () => {
+  async function createSuspect() {
+    const [suspect, reporter] = [await createOperator(), await createOperator()];
+    const { body: matter } = await reporter
+      .post('/operator/suspicious-matters', { customerId: suspect.id, reason: 'Splits transfers' })
+      .expect(201);
+    return { suspect, reporter, matter };
+  }
+
+  const listItems = async (operator, path) => (await operator.get(path).expect(200)).body.items;
+
+  it.each(['/operator/cases', '/operator/cases?queue=suspicious_matters'])(
+    'does not see it in %s',
+    async (path) => {
+      const { suspect, reporter, matter } = await createSuspect();
+      const listedMatter = expect.objectContaining({ id: matter.id });
+
+      expect(await listItems(reporter, path)).toContainEqual(listedMatter);
+      expect(await listItems(suspect, path)).not.toContainEqual(listedMatter);
+    },
+  );
+
+  it('does not see it in the size of its queue', async () => {
+    const { suspect, reporter } = await createSuspect();
+    const getQueueSize = async (operator) =>
+      (await listItems(operator, '/operator/queues')).find(
+        ({ name }) => name === 'suspicious_matters',
+      ).count;
+
+    expect(await getQueueSize(suspect)).toBe((await getQueueSize(reporter)) - 1);
+  });
+
+  it('cannot open it', async () => {
+    const { suspect, matter } = await createSuspect();
+
+    expect((await suspect.get(`/operator/cases/${matter.id}`)).body.code).toBe('not_found');
+  });
+
+  it('does not see it in the audit log', async () => {
+    const { suspect, reporter } = await createSuspect();
+    const path = `/operator/audit-log?customerId=${suspect.id}`;
+
+    expect(await listItems(reporter, path)).toHaveLength(1);
+    expect(await listItems(suspect, path)).toEqual([]);
+  });
+
+  it.each(['', '/timeline', '/notes'])('cannot read their customer page%s', async (subpath) => {
+    const { suspect } = await createSuspect();
+
+    const { body } = await suspect.get(`/operator/customers/${suspect.id.toUpperCase()}${subpath}`);
+
+    expect(body.code).toBe('own_account');
+  });
+});

@@ -33,13 +33,14 @@ export function insertIdentityViews(context, { operatorId, views, since }) {
 
 /** Lists the entries that pass every given filter, newest first. `topic` is an action's first word. */
 export function selectAuditEntries(context, { beforeSequence, rowLimit, ...filter }) {
-  const { customerId, operatorId, topic, date, areViewsOmitted } = filter;
+  const { customerId, hiddenCustomerId, operatorId, topic, date, areViewsOmitted } = filter;
   return queryRows(
     context,
     sql`SELECT id, sequence, operator_id, action, customer_id, resource_id, details, created_at
         FROM audit_entries
         WHERE sequence < ${beforeSequence}
           AND ${customerId ? sql`customer_id = ${customerId}` : sql`true`}
+          AND ${hiddenCustomerId ? sql`customer_id IS DISTINCT FROM ${hiddenCustomerId}` : sql`true`}
           AND ${operatorId ? sql`operator_id = ${operatorId}` : sql`true`}
           AND ${topic ? sql`split_part(action, '_', 1) = ${topic}` : sql`true`}
           AND ${areViewsOmitted ? sql`action <> 'kyc_viewed'` : sql`true`}

@@ -54,7 +54,7 @@ export function updateOpenCase(context, caseId, resolution) {
 }
 
 /** Lists the open cases of `types`, oldest first. A case can be older than its `sequence` implies. */
-export function selectOpenCases(context, { types, customerId, afterSequence, rowLimit }) {
+export function selectOpenCases(context, { types, afterSequence, rowLimit, ...filter }) {
   const pageCondition = afterSequence
     ? sql`(created_at, sequence) > (
             SELECT created_at, sequence FROM cases WHERE sequence = ${afterSequence})`
@@ -62,30 +62,30 @@ export function selectOpenCases(context, { types, customerId, afterSequence, row
   return queryRows(
     context,
     sql`SELECT ${COLUMNS} FROM cases
-        WHERE closed_at IS NULL AND type = ANY (${types}) AND ${getCustomerCondition(customerId)}
+        WHERE closed_at IS NULL AND type = ANY (${types}) AND ${getCustomerCondition(filter)}
           AND ${pageCondition}
         ORDER BY created_at, sequence LIMIT ${rowLimit}`,
   );
 }
 
 /** Lists open and closed cases, newest first. */
-export function selectNewestCases(context, { types, customerId, beforeSequence, rowLimit }) {
+export function selectNewestCases(context, { types, beforeSequence, rowLimit, ...filter }) {
   const typeCondition = types ? sql`type = ANY (${types})` : sql`true`;
   return queryRows(
     context,
     sql`SELECT ${COLUMNS} FROM cases
-        WHERE ${getCustomerCondition(customerId)} AND ${typeCondition}
+        WHERE ${getCustomerCondition(filter)} AND ${typeCondition}
           AND sequence < ${beforeSequence}
         ORDER BY sequence DESC LIMIT ${rowLimit}`,
   );
 }
 
 /** Returns `{ count, oldestAt }` of the open cases of `types`. */
-export function selectOpenCaseSummary(context, types) {
+export function selectOpenCaseSummary(context, { types, ...filter }) {
   return queryRow(
     context,
     sql`SELECT count(*), min(created_at) AS oldest_at FROM cases
-        WHERE closed_at IS NULL AND type = ANY (${types})`,
+        WHERE closed_at IS NULL AND type = ANY (${types}) AND ${getCustomerCondition(filter)}`,
   );
 }
 
@@ -121,6 +121,8 @@ function updateOutcome(context, condition, { outcome, reason, operatorId }) {
   );
 }
 
-function getCustomerCondition(customerId) {
-  return customerId ? sql`customer_id = ${customerId}` : sql`true`;
+/** Keeps only the cases about any `customerId`, and omits those about any `hiddenCustomerId`. */
+function getCustomerCondition({ customerId, hiddenCustomerId }) {
+  return sql`${customerId ? sql`customer_id = ${customerId}` : sql`true`}
+    AND ${hiddenCustomerId ? sql`customer_id IS DISTINCT FROM ${hiddenCustomerId}` : sql`true`}`;
 }

@@ -9,12 +9,12 @@ import {
 } from './service.js';
 
 export function addCaseRoutes(router, context, { requireOperator }) {
-  router.get('/operator/queues', requireOperator, async (_request, response) => {
-    response.json(await listQueues(context));
+  router.get('/operator/queues', requireOperator, async ({ user }, response) => {
+    response.json(await listQueues(context, { operatorId: user.id }));
   });
 
-  router.get('/operator/cases', requireOperator, async ({ query }, response) => {
-    response.json(await listCases(context, query));
+  router.get('/operator/cases', requireOperator, async ({ user, query }, response) => {
+    response.json(await listCases(context, { ...query, operatorId: user.id }));
   });
 
   router.get('/operator/cases/:id', requireOperator, async ({ user, params }, response) => {

@@ -21,11 +21,14 @@ import { formatCase, formatCaseSummary } from './responses.js';
 
 const MAXIMUM_CUSTOMER_CASE_COUNT = 20;
 
-export async function listQueues(context) {
+// An operator never sees a case about themselves, since that would tip off a suspect.
+
+export async function listQueues(context, { operatorId } = {}) {
   await openDueCases(context);
   const queues = [];
   for (const name of QUEUE_NAMES) {
-    const { count, oldestAt } = await summarizeOpenCases(context, listQueueTypes(name));
+    const filter = { types: listQueueTypes(name), hiddenCustomerId: operatorId };
+    const { count, oldestAt } = await summarizeOpenCases(context, filter);
     const oldestAgeSeconds = oldestAt && getSecondsSince(oldestAt, context.clock.now());
     queues.push({ name, count, oldestAgeSeconds });
   }
@@ -33,12 +36,13 @@ export async function listQueues(context) {
 }
 
 /** Lists the open cases of `queue` oldest first, or without it, all cases newest first. */
-export async function listCases(context, { queue, customerId, ...pageQuery }) {
+export async function listCases(context, { operatorId, queue, customerId, ...pageQuery }) {
   await openDueCases(context);
+  const filter = { customerId, hiddenCustomerId: operatorId };
   const selectCases = (range) =>
     queue
-      ? listOpenCases(context, { types: listQueueTypes(queue), customerId, ...range })
-      : listNewestCases(context, { customerId, ...range });
+      ? listOpenCases(context, { types: listQueueTypes(queue), ...filter, ...range })
+      : listNewestCases(context, { ...filter, ...range });
 
   const page = await readPage(pageQuery, selectCases, (staffCase) => staffCase);
   return { ...page, items: await summarizeCases(context, page.items) };
@@ -53,6 +57,8 @@ export async function listOpenCustomerCases(context, customerId) {
 
 export async function viewCase(context, { operatorId, caseId }) {
   const staffCase = await loadCase(context, caseId);
+  if (staffCase.customerId === operatorId) throw createCommonError('not_found');
+
   const { loadSubject, showsIdentity } = CASE_TYPES[staffCase.type];
   if (showsIdentity) {
     const views = [{ customerId: staffCase.customerId, resourceId: null }];

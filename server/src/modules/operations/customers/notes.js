@@ -1,8 +1,7 @@
 import { readPage } from '../../../db/paging.js';
-import { findUser } from '../../identity/users/service.js';
 import { insertNote, selectNotes } from './repository.js';
 import { omitSequence } from './responses.js';
-import { assertOtherAccount } from './staffActions.js';
+import { loadCustomer } from './service.js';
 
 export function listNotes(context, { customerId, ...pageQuery }) {
   return readPage(
@@ -13,6 +12,6 @@ export function listNotes(context, { customerId, ...pageQuery }) {
 }
 
 export async function addNote(context, { operatorId, customerId, text }) {
-  assertOtherAccount(await findUser(context, customerId), operatorId);
+  await loadCustomer(context, customerId);
   await insertNote(context, { customerId, authorId: operatorId, text: text.trim() });
 }

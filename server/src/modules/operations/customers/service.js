@@ -48,7 +48,7 @@ export async function viewIdentity(context, { operatorId, customerId }) {
   return { dob: identity?.dob ?? null, address: identity?.address ?? null, phone, addressHistory };
 }
 
-async function loadCustomer(context, customerId) {
+export async function loadCustomer(context, customerId) {
   const user = await findUser(context, customerId);
   if (!user) throw createCommonError('not_found');
   return user;

@@ -49,7 +49,7 @@ export function runStaffAction(context, { auditAction, isRecovery, apply }, requ
   const { operatorId, customerId, reason } = request;
 
   return withUserLock(context, customerId, async (transaction, user) => {
-    assertOtherAccount(user, operatorId);
+    if (!user) throw createCommonError('not_found');
     if (user.closedAt) throw createUserError('account_closed');
 
     await apply(transaction, user, request);
@@ -65,11 +65,6 @@ export function runStaffAction(context, { auditAction, isRecovery, apply }, requ
     });
     return getCustomer(transaction, user.id);
   });
-}
-
-export function assertOtherAccount(user, operatorId) {
-  if (!user) throw createCommonError('not_found');
-  if (user.id === operatorId) throw createCustomerError('own_account');
 }
 
 async function unfreezeAccount(transaction, { id: userId }) {
