@@ -36,7 +36,8 @@ Error.stackTraceLimit = 10;
 // React keeps this clock under fake timers, and captures 10,000 more stacks for each second of it.
 performance.now = () => 0;
 
-const DEFAULT_WINDOW = Dimensions.get('window');
+// React Native's preset reports 200% text, which would select every large-text layout.
+const DEFAULT_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 let consoleErrorSpy;
 
 beforeEach(async () => {
