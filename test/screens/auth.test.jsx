@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { SESSION_STORAGE_KEY } from '../../src/constants/storageKeys';
 import { buildApiError, buildHome, buildUser } from '../support/fixtures';
-import { createTestApp, pressButton, pressControl, typeText } from '../support/testApp';
+import {
+  createTestApp,
+  mountFirstScreen,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../support/testApp';
 
 const PASSWORD = 'a long password';
 
@@ -19,6 +25,8 @@ async function openSignedOut(routeName) {
   await app.open(routeName);
   return app;
 }
+
+mountFirstScreen();
 
 describe('Welcome', () => {
   it.each(['Instant', 'Low-cost', 'Safe'])('presents transfers as "%s"', async (benefit) => {

@@ -37,11 +37,28 @@ export async function typeText(label, text) {
   await flushUpdates();
 }
 
+let isFirstScreenMounted = false;
+
+/**
+ * Makes `open` put its screen above Home, or above Welcome while signed out, in every test of the
+ * calling file. Tests of Back and of Home's reloads need that, and it would only slow the others.
+ */
+export function mountFirstScreen() {
+  beforeEach(() => {
+    isFirstScreenMounted = true;
+  });
+  afterEach(() => {
+    isFirstScreenMounted = false;
+  });
+}
+
 function createNavigationState({ name, params, isSignedIn }) {
   if (!name) return undefined;
   if (TAB_NAMES.includes(name))
     return { routes: [{ name: 'Tabs', state: { routes: [{ name, params }] } }] };
-  return { routes: [{ name: isSignedIn ? 'Tabs' : 'Welcome' }, { name, params }] };
+
+  const routesBelow = isFirstScreenMounted ? [{ name: isSignedIn ? 'Tabs' : 'Welcome' }] : [];
+  return { routes: [...routesBelow, { name, params }] };
 }
 
 function mockAppState(initialState) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildCardRefund } from '../../support/accountFixtures';
 import { buildActivity, buildHome } from '../../support/fixtures';
-import { advanceTime, createTestApp, pressButton } from '../../support/testApp';
+import { advanceTime, createTestApp, mountFirstScreen, pressButton } from '../../support/testApp';
 
 const REFUND_URL = '/card-refunds/refund-1';
 
@@ -17,6 +17,8 @@ async function openRefund(status) {
   await pressButton(/Card refund/);
   return app;
 }
+
+mountFirstScreen();
 
 describe('Card refund detail', () => {
   it.each([

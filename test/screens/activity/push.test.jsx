@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildHome, buildPage } from '../../support/fixtures';
 import { buildTransfer } from '../../support/sendFixtures';
-import { createTestApp, flushUpdates, pressButton } from '../../support/testApp';
+import { createTestApp, flushUpdates, mountFirstScreen, pressButton } from '../../support/testApp';
 
 const TRANSFER = buildTransfer();
 const PUSH_DATA = { type: 'transfer_paid_out', resourceId: TRANSFER.id };
@@ -35,6 +35,8 @@ async function emitPushEvent(app, listenerName, data) {
 }
 
 const listTokenRequests = (app) => app.listRequests('put', '/me/push-token');
+
+mountFirstScreen();
 
 describe('the push token', () => {
   it('is refreshed at a start with permission', async () => {

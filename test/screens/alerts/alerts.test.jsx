@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildPage } from '../../support/fixtures';
 import { mockMarket } from '../../support/marketFixtures';
 import { buildAlert, buildRates } from '../../support/scheduleFixtures';
-import { createTestApp, pressButton, typeText } from '../../support/testApp';
+import { createTestApp, mountFirstScreen, pressButton, typeText } from '../../support/testApp';
 
 const RATES = buildRates(['85', '81', '82', '82', '83', '83', '83.725']);
 
@@ -15,6 +15,8 @@ function createAlertApp(rates = RATES) {
 }
 
 const listAlertBodies = (app) => app.listRequests('post', '/alerts').map(({ body }) => body);
+
+mountFirstScreen();
 
 it("goes from Home's rate to a listed rate alert", async () => {
   const app = createAlertApp();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildHome, NOW } from '../../support/fixtures';
-import { createTestApp, pressButton } from '../../support/testApp';
+import { createTestApp, mountFirstScreen, pressButton } from '../../support/testApp';
 
 const CORRECTION = {
   id: 'correction-1',
@@ -11,6 +11,8 @@ const CORRECTION = {
   owedAud: '56.00',
   createdAt: NOW,
 };
+
+mountFirstScreen();
 
 describe('a correction', () => {
   it("explains Home's debt, and leads to its repayment", async () => {

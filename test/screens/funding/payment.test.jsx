@@ -6,7 +6,13 @@ import {
   PENDING_FUNDING,
   setFunding,
 } from '../../support/fundingApp';
-import { advanceTime, createTestApp, flushUpdates, pressButton } from '../../support/testApp';
+import {
+  advanceTime,
+  createTestApp,
+  flushUpdates,
+  mountFirstScreen,
+  pressButton,
+} from '../../support/testApp';
 
 async function startPayment() {
   const app = await openFundingForm({ amountAud: '200' });
@@ -19,6 +25,8 @@ async function settleFunding(app, changes) {
   await advanceTime(2000);
   await flushUpdates();
 }
+
+mountFirstScreen();
 
 describe('the payment', () => {
   it("opens the processor's checkout", async () => {

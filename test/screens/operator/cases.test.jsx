@@ -3,7 +3,13 @@ import { Linking } from 'react-native';
 import { buildCase } from '../../support/caseFixtures';
 import { buildPage, NOW } from '../../support/fixtures';
 import { createOperatorApp } from '../../support/operatorFixtures';
-import { advanceTime, flushUpdates, pressButton, typeText } from '../../support/testApp';
+import {
+  advanceTime,
+  flushUpdates,
+  mountFirstScreen,
+  pressButton,
+  typeText,
+} from '../../support/testApp';
 
 const CASE_URL = '/operator/cases/case-1';
 const REFUNDED_CASE = buildCase({
@@ -31,6 +37,8 @@ async function submitNote(text) {
   await typeText('Note', text);
   await pressButton('Save note');
 }
+
+mountFirstScreen();
 
 describe('Cases', () => {
   it("leads from a queue to a case, with the provider's last response", async () => {

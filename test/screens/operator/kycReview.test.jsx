@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildApiError, buildPage, NOW } from '../../support/fixtures';
 import { buildSubmission, createOperatorApp, OPERATOR_ID } from '../../support/operatorFixtures';
-import { pressButton, pressControl, typeText } from '../../support/testApp';
+import { mountFirstScreen, pressButton, pressControl, typeText } from '../../support/testApp';
 
 const SUBMISSION_URL = '/operator/kyc/submission-1';
 const OTHER_CUSTOMER = {
@@ -31,6 +31,8 @@ async function rejectSubmission(reason) {
   await typeText('Reason', reason);
   await pressButton('Reject identity');
 }
+
+mountFirstScreen();
 
 describe('KYC queue', () => {
   it('shows how long a submission has waited', async () => {

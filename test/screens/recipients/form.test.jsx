@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { buildApiError, buildPage } from '../../support/fixtures';
 import { CORRIDORS, KENYAN_RECIPIENT } from '../../support/recipientFixtures';
-import { createTestApp, pressButton, pressControl, typeText } from '../../support/testApp';
+import {
+  createTestApp,
+  mountFirstScreen,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../../support/testApp';
 
 async function openForm(params) {
   const app = createTestApp();
@@ -25,6 +31,8 @@ async function chooseOption(fieldLabel, optionLabel) {
   await pressButton(fieldLabel);
   await pressControl('radio', optionLabel);
 }
+
+mountFirstScreen();
 
 describe('a new recipient', () => {
   async function completeForm(numberLabel, number) {

@@ -9,6 +9,7 @@ import {
   advanceTime,
   createTestApp,
   flushUpdates,
+  mountFirstScreen,
   pressButton,
   pressControl,
   typeText,
@@ -20,6 +21,8 @@ async function waitForResponse() {
   await advanceTime(DELAY_MS);
   await flushUpdates();
 }
+
+mountFirstScreen();
 
 describe('a money action in flight', () => {
   async function confirmWithDelay(response) {

@@ -5,7 +5,13 @@ import { KENYAN_RECIPIENT } from '../../support/recipientFixtures';
 import { buildSchedule } from '../../support/scheduleFixtures';
 import { createSendApp, openTransfer } from '../../support/sendApp';
 import { buildQuote, buildTransfer } from '../../support/sendFixtures';
-import { createTestApp, pressButton, pressControl, typeText } from '../../support/testApp';
+import {
+  createTestApp,
+  mountFirstScreen,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../../support/testApp';
 
 const NEW_PASSWORD = 'a new passphrase';
 const SESSION = { token: 'token-2', user: buildUser() };
@@ -15,6 +21,8 @@ function loseFirstResponse(handler, body) {
   handler.timeoutOnce();
   handler.reply(200, body);
 }
+
+mountFirstScreen();
 
 describe('after a lost response', () => {
   it('a password reset that succeeded signs the user in', async () => {

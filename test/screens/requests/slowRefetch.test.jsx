@@ -3,7 +3,7 @@ import { KENYAN_RECIPIENT } from '../../support/recipientFixtures';
 import { buildSchedule } from '../../support/scheduleFixtures';
 import { createSendApp, openTransfer } from '../../support/sendApp';
 import { buildTransfer } from '../../support/sendFixtures';
-import { pressButton, typeText } from '../../support/testApp';
+import { mountFirstScreen, pressButton, typeText } from '../../support/testApp';
 
 const RECIPIENT_URL = '/recipients/recipient-1';
 
@@ -19,6 +19,8 @@ async function openRecipientForm() {
   suspendRequests(app, RECIPIENT_URL);
   return app;
 }
+
+mountFirstScreen();
 
 describe('before the refetch that follows a change', () => {
   it('the list has a saved recipient', async () => {

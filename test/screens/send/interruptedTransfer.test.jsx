@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createSendApp } from '../../support/sendApp';
 import { buildTransfer } from '../../support/sendFixtures';
-import { flushUpdates, pressButton } from '../../support/testApp';
+import { flushUpdates, mountFirstScreen, pressButton } from '../../support/testApp';
 import {
   confirmWithTimeout,
   getStoredAction,
@@ -14,6 +14,8 @@ async function restartApp(app) {
   await app.open();
   await flushUpdates();
 }
+
+mountFirstScreen();
 
 describe('A transfer interrupted by a restart', () => {
   it('has its key stored before the request is sent', async () => {

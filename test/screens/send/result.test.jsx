@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createSendApp } from '../../support/sendApp';
-import { advanceTime, pressButton } from '../../support/testApp';
+import { advanceTime, mountFirstScreen, pressButton } from '../../support/testApp';
+
+mountFirstScreen();
 
 describe('Transfer result', () => {
   async function sendTransfer(transferOverrides) {

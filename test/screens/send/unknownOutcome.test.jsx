@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildApiError } from '../../support/fixtures';
 import { createSendApp, delayResponse } from '../../support/sendApp';
 import { buildTransfer } from '../../support/sendFixtures';
-import { advanceTime, flushUpdates, pressButton } from '../../support/testApp';
+import { advanceTime, flushUpdates, mountFirstScreen, pressButton } from '../../support/testApp';
 import {
   CANCELLATION_URL,
   confirmWithTimeout,
@@ -18,6 +18,8 @@ async function waitForNextLookup() {
   await advanceTime(LOOKUP_INTERVAL_MS);
   await flushUpdates();
 }
+
+mountFirstScreen();
 
 describe('A transfer with an unknown outcome', () => {
   it.each([

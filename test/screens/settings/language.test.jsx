@@ -1,5 +1,13 @@
 import { buildHome } from '../../support/fixtures';
-import { advanceTime, createTestApp, pressButton, pressControl } from '../../support/testApp';
+import {
+  advanceTime,
+  createTestApp,
+  mountFirstScreen,
+  pressButton,
+  pressControl,
+} from '../../support/testApp';
+
+mountFirstScreen();
 
 describe("the account's language", () => {
   it('is left alone by a phone in another language, which asks for its own', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildApiError, buildUser, NOW } from '../../support/fixtures';
-import { createTestApp, pressButton, typeText } from '../../support/testApp';
+import { createTestApp, mountFirstScreen, pressButton, typeText } from '../../support/testApp';
 
 const FACTOR_URL = '/me/second-factor';
 const CODE_LABEL = '6-digit code from your app';
@@ -22,6 +22,8 @@ async function openAuthenticatorStep() {
   await pressButton('Continue');
   return app;
 }
+
+mountFirstScreen();
 
 describe('setting up two-step sign-in', () => {
   it('points to the key when no authenticator app opens the link', async () => {

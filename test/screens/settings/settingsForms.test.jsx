@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildApiError } from '../../support/fixtures';
-import { createTestApp, pressButton, typeText } from '../../support/testApp';
+import { createTestApp, mountFirstScreen, pressButton, typeText } from '../../support/testApp';
 
 async function openForm(rowName) {
   const app = createTestApp();
@@ -8,6 +8,8 @@ async function openForm(rowName) {
   await pressButton(rowName);
   return app;
 }
+
+mountFirstScreen();
 
 describe('Change handle', () => {
   async function submitHandle(handle) {

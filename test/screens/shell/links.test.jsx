@@ -5,6 +5,7 @@ import {
   advanceTime,
   createTestApp,
   flushUpdates,
+  mountFirstScreen,
   pressButton,
   typeText,
 } from '../../support/testApp';
@@ -26,6 +27,8 @@ async function signIn(app) {
   await typeText('Password', 'a long password');
   await pressButton('Sign in');
 }
+
+mountFirstScreen();
 
 describe('a link that launches the app', () => {
   it('opens although the system reports it late', async () => {

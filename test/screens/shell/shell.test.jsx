@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
 import { DeviceEventEmitter, Keyboard } from 'react-native';
 import { buildHome } from '../../support/fixtures';
-import { advanceTime, createTestApp, pressButton } from '../../support/testApp';
+import { advanceTime, createTestApp, mountFirstScreen, pressButton } from '../../support/testApp';
 
 const MINUTE_MS = 60_000;
 const LOCK_TITLE = 'Boab is locked';
@@ -21,6 +21,8 @@ async function leaveAndReturn({ state = 'background', durationMs }) {
   jest.setSystemTime(Date.now() + durationMs);
   await app.setAppState('active');
 }
+
+mountFirstScreen();
 
 describe('app lock', () => {
   it('hides the balance at a cold start', async () => {

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { SERVER_CONFIG } from '../../support/fixtures';
-import { createTestApp, pressButton, typeText } from '../../support/testApp';
+import { createTestApp, mountFirstScreen, pressButton, typeText } from '../../support/testApp';
 
 const SEARCH_LABEL = 'Search for an answer';
 
@@ -10,6 +10,8 @@ async function openScreen(name, { params, config } = {}) {
   await app.open(name, params);
   return app;
 }
+
+mountFirstScreen();
 
 describe('contacting support', () => {
   it.each([

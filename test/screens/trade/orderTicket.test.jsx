@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildOrder } from '../../support/marketFixtures';
-import { pressButton, pressControl, typeText } from '../../support/testApp';
+import { mountFirstScreen, pressButton, pressControl, typeText } from '../../support/testApp';
 import { createTradeApp } from '../../support/tradeApp';
 
 const getPlaceButton = () => screen.getByRole('button', { name: 'Place order' });
@@ -20,6 +20,8 @@ async function fillLimitBuy(price, amount) {
   await typeText('Buy when the price falls to', price);
   await typeText('You spend', amount);
 }
+
+mountFirstScreen();
 
 describe('Order ticket', () => {
   it('places a limit buy', async () => {

@@ -4,6 +4,7 @@ import {
   advanceTime,
   createTestApp,
   flushUpdates,
+  mountFirstScreen,
   pressButton,
   pressControl,
   typeText,
@@ -40,6 +41,8 @@ async function openVerification(user, routeName = 'Verification') {
 }
 
 const listSubmissions = (app) => app.listRequests('post', '/kyc').map(({ body }) => body);
+
+mountFirstScreen();
 
 describe('the form', () => {
   async function openFilledForm() {
