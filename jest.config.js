@@ -11,9 +11,9 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
-// Android runs the tests of code that branches on the platform, and one that opens every screen.
+// Android runs the tests of code that branches on the platform, and of the shell around every screen.
 const ANDROID_TESTS = [
-  'screens/shell/*.test.jsx',
+  'screens/shell/{links,shell,versionGate}.test.jsx',
   'screens/send/unknownOutcome.test.jsx',
   'screens/send/interruptedTransfer.test.jsx',
   'unit/components/sheet.test.jsx',
