@@ -39,6 +39,8 @@ module.exports = defineConfig([
   globalIgnores(['server/', '**/dist/', '**/.expo/', 'test-results/', 'src/services/schema.d.ts']),
   expoConfig,
   {
+    // The import rules parse each imported package, but check only those imported as a namespace.
+    settings: { 'import/ignore': ['node_modules[\\\\/](?!expo-|@sentry)'] },
     rules: {
       eqeqeq: 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { hash } from '@node-rs/argon2';
 import { TEST_PASSWORD } from '../../dev/testLogins.js';
 import { queryRow, sql } from '../../src/db/sql.js';
 import { withTransaction } from '../../src/db/transaction.js';
@@ -22,7 +23,8 @@ import { generateCode } from '../../src/utils/randomCodes.js';
 const ADDRESS = { line1: '12 Wattle Street', suburb: 'Blacktown', state: 'NSW', postcode: '2148' };
 const REJECT_REASON = 'The document number could not be matched.';
 
-const defaultPasswordHash = await hashPassword(TEST_PASSWORD);
+// A hash names its own cost, so this one is quick to verify. The API's own hashes have the full cost.
+const defaultPasswordHash = await hash(TEST_PASSWORD, { memoryCost: 8, timeCost: 1 });
 
 /** Creates a user in the given state, without the steps that lead there. Returns `{ token, user }`. */
 export async function createTestUser(context, attributes = {}) {
