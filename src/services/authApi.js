@@ -25,6 +25,14 @@ const authApi = api.injectEndpoints({
       queryFn: signIn,
       onQueryStarted: dispatchOnSuccess((result) => result.token && sessionStarted(result)),
     }),
+    // After a sign-up's response is lost, signing in shows whether the account exists.
+    findSignUp: build.mutation({
+      queryFn: signIn,
+      onQueryStarted: dispatchOnSuccess(
+        ({ token, user }) =>
+          token && sessionStarted({ token, user, isNewAccount: user.kycStatus === 'none' }),
+      ),
+    }),
     completeSignIn: build.mutation({
       queryFn: createDeviceQuery('POST', '/auth/login/second-factor'),
       onQueryStarted: dispatchOnSuccess(sessionStarted),
@@ -32,4 +40,9 @@ const authApi = api.injectEndpoints({
   }),
 });
 
-export const { useSignUpMutation, useSignInMutation, useCompleteSignInMutation } = authApi;
+export const {
+  useSignUpMutation,
+  useSignInMutation,
+  useFindSignUpMutation,
+  useCompleteSignInMutation,
+} = authApi;

@@ -1,4 +1,4 @@
-import { api, definePagedQuery, mergeOnSuccess } from './api';
+import { api, definePagedQuery, dispatchOnSuccess } from './api';
 
 /** @typedef {import('./api').Schemas['Transfer']} Transfer */
 
@@ -10,7 +10,10 @@ const transfersApi = api.injectEndpoints({
     }),
     cancelTransfer: build.mutation({
       query: (transferId) => ({ method: 'POST', url: `/transfers/${transferId}/cancel` }),
-      onQueryStarted: mergeOnSuccess('getTransfer'),
+      // A merge would keep `isCancellable`, which the response omits.
+      onQueryStarted: dispatchOnSuccess((transfer) =>
+        api.util.updateQueryData('getTransfer', transfer.id, () => transfer),
+      ),
       invalidatesTags: ['Ledger'],
     }),
     listTransfers: definePagedQuery(build, { url: '/transfers', providesTags: ['Ledger'] }),

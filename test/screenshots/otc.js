@@ -89,6 +89,7 @@ test('otc desk', async ({ app, server, t, captureScreen }) => {
   await captureScreen('otc-queue-filled');
 
   await app.suspendRequests('/config');
+  await app.openAs(operator, '/operator/otc');
   await requestRow.click();
   await captureScreen('otc-pricing-loading');
 

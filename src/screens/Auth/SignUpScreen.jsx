@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSignInMutation, useSignUpMutation } from '../../services/authApi';
+import { useFindSignUpMutation, useSignUpMutation } from '../../services/authApi';
 import { LegalLinks } from '../../components/legal/LegalLinks';
 import { CredentialsForm, EMPTY_CREDENTIALS } from './CredentialsForm';
 
@@ -8,7 +8,7 @@ export function SignUpScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const form = useForm({ defaultValues: EMPTY_CREDENTIALS });
   const [signUp] = useSignUpMutation();
-  const [signIn] = useSignInMutation();
+  const [findSignUp] = useFindSignUpMutation();
 
   return (
     <CredentialsForm
@@ -23,7 +23,7 @@ export function SignUpScreen({ navigation }) {
         onPress: () => navigation.replace('SignIn'),
       }}
       onSubmit={(credentials) => signUp({ ...credentials, language: i18n.language })}
-      findResult={signIn}
+      findResult={findSignUp}
     >
       <LegalLinks message={t('support.documents.signUp')} />
     </CredentialsForm>

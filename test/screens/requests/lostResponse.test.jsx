@@ -51,6 +51,20 @@ describe('after a lost response', () => {
     expect(screen.getByText('AUD wallet')).toBeOnTheScreen();
   });
 
+  it('a sign-up that created the account continues to verification', async () => {
+    const app = createTestApp({ user: null });
+    const user = { ...SESSION.user, kycStatus: 'none' };
+    app.api.onPost('/auth/signup').timeout();
+    app.api.onPost('/auth/login').reply(200, { ...SESSION, user });
+    await app.open('SignUp');
+    await typeText('Email', 'amina@boab.test');
+    await typeText('Password', NEW_PASSWORD);
+
+    await pressButton('Create account');
+
+    expect(screen.getByRole('heading', { name: 'Verification' })).toBeOnTheScreen();
+  });
+
   it.each([
     ['succeeded', NEW_PASSWORD, /Password changed/i],
     ['had a wrong current password', 'another passphrase', /isn't your current password/],

@@ -83,5 +83,6 @@ describe('before the refetch that follows a change', () => {
     await pressButton('Yes, cancel it');
 
     expect(screen.getByText('Cancelled by you')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Cancel transfer' })).not.toBeOnTheScreen();
   });
 });
