@@ -4,6 +4,7 @@ const MAXIMUM_WAITING_COUNT = 256;
 const WAIT_TIMEOUT_MS = 15_000;
 const THROTTLE_WAITING_COUNT = 16;
 const THROTTLE_DELAY_MS = 50;
+const REFUSAL_DELAY_MS = 1000;
 
 /**
  * Creates `runLimited(key, action)`, which runs at most `concurrency` actions of one key at once in
@@ -40,8 +41,10 @@ export function createConcurrencyLimiter(concurrency) {
   };
 }
 
-function waitForSlot(waiters) {
+async function waitForSlot(waiters) {
   if (waiters.size >= MAXIMUM_WAITING_COUNT) {
+    // A client that repeats each refused request at once would otherwise occupy the event loop.
+    await new Promise((resolve) => setTimeout(resolve, REFUSAL_DELAY_MS));
     throw new UnavailableError(`${MAXIMUM_WAITING_COUNT} actions are already waiting for a slot`);
   }
 

@@ -41,11 +41,17 @@ describe('the concurrency limiter', () => {
     expect(action).toHaveBeenCalledTimes(2);
   });
 
-  it('refuses an action when 256 are waiting', async () => {
+  it('refuses an action when 256 are waiting, after a pause of one second', async () => {
     const { runLimited } = await createBusyLimiter();
     for (let index = 0; index < 256; index += 1) runLimited('busy', () => {});
+    const onError = vi.fn();
 
-    await expect(runLimited('busy', () => {})).rejects.toThrow(UnavailableError);
+    runLimited('busy', () => {}).catch(onError);
+    await vi.advanceTimersByTimeAsync(999);
+    expect(onError).not.toHaveBeenCalled();
+    await vi.advanceTimersByTimeAsync(1);
+
+    expect(onError).toHaveBeenCalledWith(expect.any(UnavailableError));
   });
 
   it('ends a wait of 15 seconds, and gives the slot to a later action', async () => {
