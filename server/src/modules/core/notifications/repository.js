@@ -8,14 +8,15 @@ const getLastReadSequenceSql = (userId) =>
 /** Returns `{ userId, type, resourceId, hasPushTarget }` for each of `notifications`. */
 export function insertNotifications(context, notifications) {
   const now = context.clock.now();
+  // With EXISTS in place of the count, PostgreSQL can choose to read every user's push targets.
   return queryRows(
     context,
     sql`INSERT INTO notifications (user_id, type, resource_id, created_at)
         SELECT *, ${now}::timestamptz
         FROM json_to_recordset(${JSON.stringify(notifications)})
           AS notification ("userId" uuid, type text, "resourceId" uuid)
-        RETURNING user_id, type, resource_id, EXISTS (
-          SELECT FROM push_targets
+        RETURNING user_id, type, resource_id, (
+          SELECT count(*) > 0 FROM push_targets
           WHERE user_id = notifications.user_id AND expires_at > ${now}) AS has_push_target`,
   );
 }
