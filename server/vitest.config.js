@@ -23,7 +23,7 @@ class SlowFirstSequencer extends BaseSequencer {
 export default defineConfig({
   test: {
     globalSetup: 'test/support/templateDatabase.js',
-    maxWorkers: Math.min(Math.ceil(availableParallelism() * 0.75), MAXIMUM_WORKER_COUNT),
+    maxWorkers: Math.min(availableParallelism(), MAXIMUM_WORKER_COUNT),
     sequence: { sequencer: SlowFirstSequencer },
     projects: [
       {
